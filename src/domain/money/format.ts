@@ -1,0 +1,41 @@
+import type { Paise } from './paise';
+
+const MINUS = '−';
+
+function splitScaled(scaled: number, decimals: number): [whole: string, fraction: string] {
+  const digits = String(Math.abs(scaled)).padStart(decimals + 1, '0');
+  return [digits.slice(0, -decimals), digits.slice(-decimals)];
+}
+
+function withSymbol(scaled: number, decimals: number, currency: string): string {
+  const [whole, fraction] = splitScaled(scaled, decimals);
+  const groups = currency === '₹' ? /\B(?=(?:\d{2})*\d{3}$)/g : /\B(?=(?:\d{3})+$)/g;
+  const significant = fraction.replace(/0+$/, '');
+  const tail = significant === '' ? '' : `.${significant.padEnd(2, '0')}`;
+  return `${scaled < 0 ? MINUS : ''}${currency}${whole.replace(groups, ',')}${tail}`;
+}
+
+/** ₹1,00,000, ₹280 or ₹12.50. */
+export const formatMoney = (amount: Paise, currency: string): string =>
+  withSymbol(amount, 2, currency);
+
+/** A game's net: +₹280, −₹100 or ₹0. */
+export const formatNet = (amount: Paise, currency: string): string =>
+  `${amount > 0 ? '+' : ''}${formatMoney(amount, currency)}`;
+
+/** A balance is put in words, because its sign runs the other way from a net. */
+export function formatBalance(balance: Paise, currency: string): string {
+  if (balance === 0) return 'settled';
+  return `${balance > 0 ? 'owes' : 'gets'} ${withSymbol(Math.abs(balance), 2, currency)}`;
+}
+
+export const formatPointValue = (pointValue: number, currency: string): string =>
+  withSymbol(pointValue, 4, currency);
+
+/** A scaled integer as it would be typed into a field: 1250 with two decimals is "12.5". */
+export function toDecimalText(scaled: number, decimals: number): string {
+  const text = splitScaled(scaled, decimals).join('.');
+  return `${scaled < 0 ? '-' : ''}${text.replace(/\.?0*$/, '')}`;
+}
+
+export const formatPercent = (hundredths: number): string => `${toDecimalText(hundredths, 2)}%`;

@@ -1,0 +1,117 @@
+import * as v from 'valibot';
+
+import { LIMITS } from '../limits';
+import { PaiseSchema } from '../money/paise';
+import { distinctIds, IdSchema, TimeSchema, UnsignedPaiseSchema, wholeNumber } from './fields';
+import { GameTypeSchema, RulesSchema } from './rules';
+
+export const GameSchema = v.object({
+  id: IdSchema,
+  type: GameTypeSchema,
+  state: v.picklist(['active', 'ended', 'settled', 'abandoned']),
+  /** In seat order, late joiners and leavers included. */
+  playerIds: distinctIds(2, LIMITS.seatsInGame),
+  firstDealerId: IdSchema,
+  groupId: v.nullable(IdSchema),
+  rules: RulesSchema,
+  /** Earlier rounds may be edited once the game has been reopened. */
+  reopened: v.boolean(),
+  /** Empty until settled. A split prize or a tie gives several. */
+  winnerIds: distinctIds(0, LIMITS.seatsInGame),
+  startedAt: TimeSchema,
+  endedAt: v.nullable(TimeSchema),
+  updatedAt: TimeSchema,
+});
+export type Game = v.InferOutput<typeof GameSchema>;
+
+const ScoreSchema = wholeNumber(0, LIMITS.score);
+const ScoreKindSchema = v.picklist(['win', 'drop', 'middle', 'full', 'count']);
+export type ScoreKind = v.InferOutput<typeof ScoreKindSchema>;
+
+/** A player who did not play the round is in neither map. */
+export const RoundSchema = v.object({
+  id: IdSchema,
+  gameId: IdSchema,
+  index: wholeNumber(0, LIMITS.roundsInGame - 1),
+  scores: v.record(IdSchema, ScoreSchema),
+  kinds: v.record(IdSchema, ScoreKindSchema),
+  edited: v.boolean(),
+  createdAt: TimeSchema,
+});
+export type Round = v.InferOutput<typeof RoundSchema>;
+
+/** A re-entry, a late join or a leave. */
+export const SeatEventSchema = v.object({
+  id: IdSchema,
+  gameId: IdSchema,
+  playerId: IdSchema,
+  kind: v.picklist(['reentry', 'join', 'leave']),
+  /** How many rounds had been played. */
+  roundIndex: wholeNumber(1, LIMITS.roundsInGame),
+  /** Its place among the game's seat events. */
+  order: wholeNumber(0, LIMITS.seatEventsInGame - 1),
+  /** The player's total afterwards and the buy-in paid, both as replay gives them. */
+  newScore: wholeNumber(0),
+  amount: UnsignedPaiseSchema,
+  createdAt: TimeSchema,
+});
+export type SeatEvent = v.InferOutput<typeof SeatEventSchema>;
+
+/** What a form holds for one player. A player with no entry is blank, which is never zero. */
+const EntrySchema = v.variant('kind', [
+  v.object({ kind: v.picklist(['win', 'drop', 'middle', 'full', 'sitOut']) }),
+  v.object({ kind: v.literal('count'), score: ScoreSchema }),
+]);
+export type Entry = v.InferOutput<typeof EntrySchema>;
+export type Entries = Record<string, Entry>;
+
+/** The unsaved Add Round form of the game whose id it shares. */
+export const DraftSchema = v.object({
+  id: IdSchema,
+  roundId: IdSchema,
+  entries: v.record(IdSchema, EntrySchema),
+});
+export type Draft = v.InferOutput<typeof DraftSchema>;
+
+const SettlementLineSchema = v.object({
+  playerId: IdSchema,
+  invested: UnsignedPaiseSchema,
+  payout: UnsignedPaiseSchema,
+  net: PaiseSchema,
+});
+export type SettlementLine = v.InferOutput<typeof SettlementLineSchema>;
+
+export const SettlementSchema = v.object({
+  id: IdSchema,
+  gameId: IdSchema,
+  method: v.picklist(['winner', 'equal', 'drops', 'manual', 'perRound', 'lowestTotal']),
+  pot: UnsignedPaiseSchema,
+  welfareAmount: UnsignedPaiseSchema,
+  /** In seat order. */
+  lines: v.pipe(v.array(SettlementLineSchema), v.maxLength(LIMITS.seatsInGame)),
+  settledAt: TimeSchema,
+});
+export type Settlement = v.InferOutput<typeof SettlementSchema>;
+
+/** One player's summary of one settled game, so that statistics never read rounds. */
+export const GameResultSchema = v.object({
+  id: IdSchema,
+  gameId: IdSchema,
+  playerId: IdSchema,
+  type: GameTypeSchema,
+  /** When the game started. */
+  playedAt: TimeSchema,
+  /** From 1. Tied players share a rank. */
+  rank: wholeNumber(1, LIMITS.seatsInGame),
+  won: v.boolean(),
+  net: PaiseSchema,
+  roundsPlayed: wholeNumber(0),
+  /** The sum of the player's round scores, which a re-entry does not reset. */
+  pointsScored: wholeNumber(0),
+  /** Drops and middle drops. */
+  drops: wholeNumber(0),
+  reentries: wholeNumber(0),
+  reentryCost: UnsignedPaiseSchema,
+  payout: UnsignedPaiseSchema,
+});
+export type GameResult = v.InferOutput<typeof GameResultSchema>;

@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+
+import { LIMITS } from '../limits';
+import { distinctIds, IdSchema, NameSchema, TimeSchema, UpiIdSchema } from './fields';
+import { GameTypeSchema, RulesSchema } from './rules';
+
+export const PlayerSchema = v.object({
+  id: IdSchema,
+  name: NameSchema,
+  archived: v.boolean(),
+  upiId: v.nullable(UpiIdSchema),
+  createdAt: TimeSchema,
+});
+export type Player = v.InferOutput<typeof PlayerSchema>;
+
+export const GroupSchema = v.object({
+  id: IdSchema,
+  name: NameSchema,
+  playerIds: distinctIds(0, LIMITS.groupSize),
+  /** The rules with which the group last played each type. */
+  rules: v.record(GameTypeSchema, RulesSchema),
+});
+export type Group = v.InferOutput<typeof GroupSchema>;

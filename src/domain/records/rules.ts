@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+
+import { LIMITS } from '../limits';
+import { UnsignedPaiseSchema, wholeNumber } from './fields';
+
+export const GAME_TYPES = ['pool101', 'pool201', 'pool51', 'points', 'single'] as const;
+export const GameTypeSchema = v.picklist(GAME_TYPES);
+export type GameType = v.InferOutput<typeof GameTypeSchema>;
+
+export const isPool = (type: GameType): boolean => type !== 'points' && type !== 'single';
+
+export const PenaltiesSchema = v.object({
+  dropPenalty: wholeNumber(1, LIMITS.score),
+  middleDropPenalty: wholeNumber(1, LIMITS.score),
+  maxCount: wholeNumber(1, LIMITS.score),
+});
+export type Penalties = v.InferOutput<typeof PenaltiesSchema>;
+
+/** The part of the rules that can be corrected until the game is settled. */
+const StakeSchema = v.object({
+  buyIn: v.pipe(
+    UnsignedPaiseSchema,
+    v.check((amount) => amount <= LIMITS.amount, 'This buy-in is too large'),
+  ),
+  /** Ten-thousandths of a rupee. */
+  pointValue: wholeNumber(0, LIMITS.pointValue),
+  welfareMode: v.picklist(['none', 'percent', 'fixed']),
+  /** Hundredths of a percent, or paise when the mode is fixed. */
+  welfareValue: wholeNumber(0, LIMITS.amount),
+});
+export type Stake = v.InferOutput<typeof StakeSchema>;
+
+/** Everything chosen when a game starts. Fields that a game's type has no use for are ignored. */
+export const RulesSchema = v.object({
+  ...PenaltiesSchema.entries,
+  ...StakeSchema.entries,
+  limit: wholeNumber(0, LIMITS.poolLimit),
+  reentryAllowed: v.boolean(),
+  maxReentries: wholeNumber(0, LIMITS.reentries),
+  reentryScore: v.picklist(['highest', 'highestPlusOne']),
+  reentryWindow: v.picklist(['anyTime', 'beforeNextRound']),
+  pointsMethod: v.picklist(['perRound', 'lowestTotal']),
+  largeTable: v.boolean(),
+});
+export type Rules = v.InferOutput<typeof RulesSchema>;

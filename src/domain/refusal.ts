@@ -1,0 +1,67 @@
+import type { NumberRefusal } from './input/numbers';
+import type { Paise } from './money/paise';
+import type { Game } from './records/game';
+
+/** Why a player cannot re-enter, join or leave. */
+export type SeatRefusal =
+  | { code: 'reentryOff' | 'tooFewIn' | 'tableFull' | 'seatsFixed' }
+  | { code: 'notEliminated' | 'hasLeft' | 'alreadySeated' | 'notSeated'; playerId: string }
+  | { code: 'reentryWindowClosed'; playerId: string }
+  | { code: 'reentriesUsed'; playerId: string; max: number }
+  | { code: 'entryScoreTooHigh'; score: number; highestAllowed: number };
+
+/** Why a round cannot stand. */
+export type RoundRefusal =
+  | { code: 'noWinner' | 'tooFewIn' | 'singleHasRound' | 'sitOutNotAllowed' }
+  | { code: 'severalWinners' | 'scoresMissing' | 'scoredWhileOut'; playerIds: string[] }
+  | { code: 'scoreTooHigh'; playerId: string; max: number }
+  | { code: 'scoreKindMismatch'; playerId: string };
+
+/** The first thing in a game that could not have happened. */
+export interface IllegalMove {
+  /** The round's index or, for a seat event, that of the round that it comes before. */
+  roundIndex: number;
+  seatEventId: string | null;
+  cause: RoundRefusal | SeatRefusal;
+}
+
+export type RulesRefusal =
+  | { code: 'dropNotPositive' | 'middleBelowDrop' | 'maxCountBelowMiddle' | 'limitNotAboveDrop' }
+  | { code: 'welfarePercentTooHigh' | 'maxReentriesNotPositive' };
+
+type GameRefusal =
+  | { code: 'playerCount'; max: number }
+  | { code: 'wrongState'; state: Game['state'] }
+  | { code: 'gameTooLong' | 'nothingToUndo' | 'gameChanged' | 'notReopened' }
+  | { code: 'correctionConflicts'; conflicts: IllegalMove[] }
+  /** Keeping the later rounds needs this one filled in for these players. */
+  | { code: 'roundNeedsScores'; roundIndex: number; playerIds: string[]; cause: RoundRefusal }
+  | { code: 'winnerNotChosen' | 'splitNotOffered' }
+  /** `left` is below zero when more than the prize was shared out. */
+  | { code: 'splitDoesNotAddUp'; left: Paise };
+
+type BooksRefusal =
+  | { code: 'amountNotPositive' | 'samePartyTwice' | 'entryNotManual' }
+  /** `outstanding` is what could move in that direction, so zero if the balance runs the other way. */
+  | { code: 'overpayment'; playerId: string; side: 'owes' | 'gets'; outstanding: Paise }
+  | { code: 'writeOffTooLarge'; playerId: string; outstanding: Paise }
+  | { code: 'fundShort'; shortfall: Paise }
+  | { code: 'gameHasPayments'; paymentIds: string[]; adjustmentIds: string[] };
+
+type PeopleRefusal =
+  | { code: 'nameBlank' | 'nameTooLong' | 'noteTooLong' | 'reasonBlank' }
+  | { code: 'upiIdUnreadable' | 'currencyUnreadable' | 'groupSize' }
+  | { code: 'nameTaken'; name: string }
+  | { code: 'playerArchived' | 'playerInGame'; playerId: string }
+  | { code: 'balanceOpen'; playerId: string; balance: Paise };
+
+/** Every "no" that the rules can give. Wording it is the screen's job. */
+export type Refusal =
+  | NumberRefusal
+  | SeatRefusal
+  | RoundRefusal
+  | RulesRefusal
+  | GameRefusal
+  | BooksRefusal
+  | PeopleRefusal
+  | { code: 'notFound' };
