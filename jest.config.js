@@ -1,0 +1,55 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const shared = {
+  roots: ['src', 'test', 'server'].map((folder) => `<rootDir>/${folder}`),
+  moduleNameMapper: { '^expo-crypto$': '<rootDir>/test/setup/expo-crypto.ts' },
+};
+
+/** Rules, storage and the backend need no React Native, so only types and imports are compiled. */
+const node = {
+  ...shared,
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  globals: { __DEV__: true },
+  transform: {
+    '\\.tsx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-typescript', { allowDeclareFields: true }]],
+        plugins: [
+          '@babel/plugin-transform-dynamic-import',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+};
+
+const SHIPPED_AS_MODULES = 'gifted-charts-core|@shopify/flash-list|jotai';
+
+/** @param {'ios' | 'android'} platform */
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  setupFiles: ['react-native-unistyles/mocks', '<rootDir>/test/setup/phone.ts'],
+  transformIgnorePatterns: transformIgnorePatterns.map((/** @type {string} */ pattern) =>
+    pattern.replace('(?!(', `(?!(${SHIPPED_AS_MODULES}|`),
+  ),
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+/** @type {import('jest').Config} */
+module.exports = {
+  projects: [node, phone('ios'), phone('android')],
+  // The first screen of a file compiles React Native while its test runs.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};

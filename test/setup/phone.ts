@@ -1,0 +1,17 @@
+import '../../src/ui/unistyles';
+
+// Nothing is laid out under Jest, and FlashList draws no rows until it has sizes.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (width, height) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(360, 2000),
+    measureFirstChildLayout: sized(360, 2000),
+    measureItemLayout: sized(360, 56),
+  };
+});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
