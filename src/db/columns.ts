@@ -1,0 +1,178 @@
+import type { RecordOf, Table } from '../domain/records/tables';
+import type { Row, SqlValue } from './connection';
+import { StorageError } from './storageError';
+
+type Stored<V> = [V] extends [string]
+  ? 'string'
+  : [V] extends [number]
+    ? 'number'
+    : [V] extends [boolean]
+      ? 'boolean'
+      : 'json';
+type KindOf<V> = null extends V ? `${Stored<NonNullable<V>>}?` : Stored<V>;
+type Columns = {
+  [T in Table]: { [F in Exclude<keyof RecordOf<T>, 'id'>]: KindOf<RecordOf<T>[F]> };
+};
+
+/** Tables and columns are named as in the records. A line that disagrees with them won't compile. */
+const COLUMNS = {
+  settings: {
+    theme: 'string',
+    currency: 'string',
+    penalties: 'json',
+    changedPenalties: 'json',
+    cashBoxUpiId: 'string?',
+  },
+  players: { name: 'string', archived: 'boolean', upiId: 'string?', createdAt: 'number' },
+  groups: { name: 'string', playerIds: 'json', rules: 'json' },
+  games: {
+    type: 'string',
+    state: 'string',
+    playerIds: 'json',
+    firstDealerId: 'string',
+    groupId: 'string?',
+    rules: 'json',
+    reopened: 'boolean',
+    winnerIds: 'json',
+    startedAt: 'number',
+    endedAt: 'number?',
+    updatedAt: 'number',
+  },
+  rounds: {
+    gameId: 'string',
+    index: 'number',
+    scores: 'json',
+    kinds: 'json',
+    edited: 'boolean',
+    createdAt: 'number',
+  },
+  seatEvents: {
+    gameId: 'string',
+    playerId: 'string',
+    kind: 'string',
+    roundIndex: 'number',
+    order: 'number',
+    newScore: 'number',
+    amount: 'number',
+    createdAt: 'number',
+  },
+  drafts: { roundId: 'string', entries: 'json' },
+  settlements: {
+    gameId: 'string',
+    method: 'string',
+    pot: 'number',
+    welfareAmount: 'number',
+    lines: 'json',
+    settledAt: 'number',
+  },
+  results: {
+    gameId: 'string',
+    playerId: 'string',
+    type: 'string',
+    playedAt: 'number',
+    rank: 'number',
+    won: 'boolean',
+    net: 'number',
+    roundsPlayed: 'number',
+    pointsScored: 'number',
+    drops: 'number',
+    reentries: 'number',
+    reentryCost: 'number',
+    payout: 'number',
+  },
+  ledgerEntries: {
+    seq: 'number',
+    playerId: 'string',
+    kind: 'string',
+    sourceId: 'string',
+    gameId: 'string?',
+    amount: 'number',
+    date: 'number',
+    note: 'string',
+  },
+  payments: {
+    fromId: 'string?',
+    toId: 'string?',
+    amount: 'number',
+    method: 'string',
+    gameId: 'string?',
+    againstGameIds: 'json',
+    date: 'number',
+    note: 'string',
+  },
+  adjustments: {
+    kind: 'string',
+    playerId: 'string',
+    amount: 'number',
+    bearerId: 'string?',
+    againstGameIds: 'json',
+    reason: 'string',
+    date: 'number',
+  },
+  welfareEntries: {
+    seq: 'number',
+    kind: 'string',
+    gameId: 'string?',
+    adjustmentId: 'string?',
+    amount: 'number',
+    reason: 'string',
+    date: 'number',
+  },
+  entitlements: {
+    installId: 'string',
+    isPremium: 'boolean',
+    expiresAt: 'number?',
+    checkedAt: 'number',
+  },
+  backupMarks: { at: 'number', settledGames: 'number' },
+} satisfies Columns;
+
+export interface Column {
+  name: string;
+  type: 'string' | 'number' | 'boolean' | 'json';
+  isOptional: boolean;
+}
+
+export const TABLES = Object.keys(COLUMNS) as Table[];
+
+/** Each table's columns, the id first. */
+export const COLUMNS_OF = Object.fromEntries(
+  TABLES.map((table) => [
+    table,
+    Object.entries({ id: 'string', ...COLUMNS[table] }).map(([name, kind]) => ({
+      name,
+      type: kind.replace('?', ''),
+      isOptional: kind.endsWith('?'),
+    })),
+  ]),
+) as Record<Table, Column[]>;
+
+export function toRow<T extends Table>(table: T, record: RecordOf<T>): Row {
+  const row: Row = {};
+  for (const { name, type } of COLUMNS_OF[table]) {
+    const value = (record as Record<string, unknown>)[name];
+    if (value === null) row[name] = null;
+    else if (type === 'json') row[name] = JSON.stringify(value);
+    else row[name] = type === 'boolean' ? Number(value) : (value as SqlValue);
+  }
+  return row;
+}
+
+export function toRecord<T extends Table>(table: T, row: Row): RecordOf<T> {
+  const record: Record<string, unknown> = {};
+  for (const { name, type } of COLUMNS_OF[table]) {
+    const value = row[name];
+    if (value === null) record[name] = null;
+    else if (type === 'json') record[name] = parseStored(value as string);
+    else record[name] = type === 'boolean' ? value === 1 : value;
+  }
+  return record as RecordOf<T>;
+}
+
+export function parseStored(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch (cause) {
+    throw new StorageError('damaged', 'A stored record cannot be read', cause);
+  }
+}

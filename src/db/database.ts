@@ -1,0 +1,97 @@
+import type Database from '@nozbe/watermelondb/Database';
+
+import type { Change } from '../domain/records/changes';
+import { connect, type Connection, type Driver } from './connection';
+import { GameCache } from './gameCache';
+import { migrate } from './migrate';
+import { createWatermelon, validated, writeBatch } from './models';
+import { createQueue, type Queue } from './queue';
+import { MIGRATIONS, SCHEMA } from './schema';
+import { toStorageError } from './storageError';
+
+type Commit = (changes: readonly Change[]) => Promise<void>;
+type Committed = readonly Change[] | 'everything';
+
+export interface Db {
+  /** Joins the writer queue. `commit` writes one batch, all or nothing. Reads work inside. */
+  write<T>(work: (commit: Commit) => Promise<T>): Promise<T>;
+  /** The listener is called once a batch is durable, and before its `commit` resolves. */
+  onCommit(listener: (changes: Committed) => void): () => void;
+  close(): Promise<void>;
+
+  // The rest is for the modules of db/.
+  /** Holds commits back, so that several reads see one state. It cannot be nested. */
+  snapshot: Queue;
+  /** Joins the writer queue to change tables without models, and then notifies 'everything'. */
+  rewrite(work: () => Promise<void>): Promise<void>;
+  watermelon: Database;
+  connection: Connection;
+  games: GameCache;
+}
+
+/** Takes the driver over: it is closed with the database, or at once if that cannot be opened. */
+export async function openDatabase(driver: Driver, pragmas = ''): Promise<Db> {
+  const connection = connect(driver);
+  try {
+    // Deleted records are overwritten, and sorting never asks for a temporary file.
+    await connection.exec(`pragma secure_delete = on; pragma temp_store = memory; ${pragmas}`);
+    await migrate(connection, SCHEMA, MIGRATIONS);
+  } catch (error) {
+    await connection.close().catch(() => undefined);
+    throw error;
+  }
+
+  const watermelon = createWatermelon(connection);
+  const games = new GameCache();
+  const listeners = new Set<(changes: Committed) => void>();
+  const writers = createQueue();
+  const snapshot = createQueue();
+
+  async function change(committed: Committed, work: () => Promise<void>) {
+    await snapshot(async () => {
+      try {
+        await work();
+      } catch (error) {
+        // Only the file knows what a failing disk has kept.
+        games.clear();
+        throw toStorageError(error);
+      }
+      if (committed === 'everything') games.clear();
+      else games.apply(committed);
+    });
+    for (const listener of [...listeners]) {
+      try {
+        listener(committed);
+      } catch (error) {
+        // The batch is saved, so its commit must not report a failure.
+        console.error(error);
+      }
+    }
+  }
+
+  const commit: Commit = async (changes) => {
+    if (changes.length === 0) return;
+    const checked = changes.map(validated);
+    await change(checked, () => writeBatch(watermelon, checked));
+  };
+
+  return {
+    write: (work) => writers(() => work(commit)),
+    onCommit(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () =>
+      writers(() =>
+        snapshot(() => {
+          games.clear();
+          return connection.close();
+        }),
+      ),
+    snapshot,
+    rewrite: (work) => writers(() => change('everything', work)),
+    watermelon,
+    connection,
+    games,
+  };
+}

@@ -1,0 +1,55 @@
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+
+import type { Driver, Row } from './connection';
+
+export interface OpenOptions {
+  /** Picks another database than the real books. */
+  name?: string;
+  /** Called when another browser tab has the books. Opening goes on once that tab lets go. */
+  onBlocked: () => void;
+}
+
+export const BOOKS = 'books';
+
+export const fileOf = (name: string) => `${name}.db`;
+
+const KEPT_STATEMENTS = 48;
+
+/** Finalizing a statement that failed repeats the failure, in words that hide its cause. */
+const discard = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => undefined);
+
+export async function openExpoDriver(file: string): Promise<Driver> {
+  const database = await openDatabaseAsync(file, { useNewConnection: true });
+  // Least recently used first. A kept statement saves two of a read's five trips to SQLite's thread.
+  const statements = new Map<string, SQLiteStatement>();
+
+  async function discardBeyond(kept: number) {
+    for (const [sql, statement] of statements) {
+      if (statements.size <= kept) return;
+      statements.delete(sql);
+      await discard(statement);
+    }
+  }
+
+  return {
+    exec: (script) => database.execAsync(script),
+    async all(sql, params) {
+      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+      statements.delete(sql);
+      try {
+        const result = await statement.executeAsync<Row>([...params]);
+        const rows = await result.getAllAsync();
+        statements.set(sql, statement);
+        await discardBeyond(KEPT_STATEMENTS);
+        return rows;
+      } catch (error) {
+        await discard(statement);
+        throw error;
+      }
+    },
+    async close() {
+      await discardBeyond(0);
+      await database.closeAsync();
+    },
+  };
+}

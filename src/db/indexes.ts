@@ -1,0 +1,26 @@
+/** Watermelon can declare only one-column indexes, so all of ours are listed here. */
+const INDEXES = {
+  gamesByStart: 'games (startedAt)',
+  gamesByType: 'games (type, startedAt)',
+  unfinishedGames: `games (updatedAt) where state in ('active', 'ended')`,
+  roundsByGame: 'rounds (gameId, "index")',
+  seatEventsByGame: 'seatEvents (gameId, "order")',
+  settlementsByGame: 'settlements (gameId)',
+  resultsByGame: 'results (gameId)',
+  ledgerBySeq: 'ledgerEntries (seq)',
+  ledgerByPlayer: 'ledgerEntries (playerId, seq, amount)',
+  ledgerBySource: 'ledgerEntries (sourceId)',
+  ledgerByGame: 'ledgerEntries (gameId)',
+  paymentsByGame: 'payments (gameId)',
+  welfareBySeq: 'welfareEntries (seq)',
+  welfareByGame: 'welfareEntries (gameId)',
+  welfareByAdjustment: 'welfareEntries (adjustmentId)',
+};
+
+export const CREATE_INDEXES = Object.entries(INDEXES)
+  .map(([name, on]) => `create index ${name} on ${on};`)
+  .join('');
+
+export const DROP_INDEXES = Object.keys(INDEXES)
+  .map((name) => `drop index if exists ${name};`)
+  .join('');

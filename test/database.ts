@@ -1,0 +1,52 @@
+import Sqlite from 'better-sqlite3';
+
+import type { Driver, Row } from '../src/db/connection';
+import { openDatabase, type Db } from '../src/db/database';
+
+export interface TestDriver extends Driver {
+  sqlite: Sqlite.Database;
+  /** SQLite's message for the next commit to fail with, after all its statements have run. */
+  nextCommitFailure?: string;
+}
+
+export function openTestDriver(file = ':memory:'): TestDriver {
+  const sqlite = new Sqlite(file);
+  const driver: TestDriver = {
+    sqlite,
+    async exec(script) {
+      const failure = script.endsWith('commit') && driver.nextCommitFailure;
+      if (!failure) return void sqlite.exec(script);
+      driver.nextCommitFailure = undefined;
+      sqlite.exec(script.slice(0, -'commit'.length));
+      throw new Error(failure);
+    },
+    async all(sql, params) {
+      const statement = sqlite.prepare(sql);
+      // Copied, since Jest's strict matchers tell a native module's objects from a test's own.
+      if (statement.reader)
+        return Array.from(statement.all(params), (row) => ({ ...(row as Row) }));
+      statement.run(params);
+      return [];
+    },
+    async close() {
+      sqlite.close();
+    },
+  };
+  return driver;
+}
+
+const drivers = new WeakMap<Db, TestDriver>();
+
+export async function openTestDatabase(file = ':memory:'): Promise<Db> {
+  const driver = openTestDriver(file);
+  const db = await openDatabase(driver);
+  drivers.set(db, driver);
+  return db;
+}
+
+export const driverOf = (db: Db) => drivers.get(db)!;
+
+/** The next commit runs its statements and then fails, by default as on a full disk. */
+export function failNextCommit(db: Db, message = 'database or disk is full'): void {
+  driverOf(db).nextCommitFailure = message;
+}
