@@ -1,10 +1,25 @@
 const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
+const { dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 // expo-sqlite ships SQLite to browsers as WebAssembly.
 config.resolver.assetExts.push('wasm');
+
+const expoSqlite = dirname(require.resolve('expo-sqlite/package.json'));
+
+/** @param {string} name */
+function substitute(name) {
+  // The SQLite worker gets our guarded file system, which wraps the one that it asks for.
+  if (name === './wa-sqlite/AccessHandlePoolVFS')
+    return join(__dirname, 'src/db/browser/fileSystem');
+  if (name.startsWith('expo-sqlite/web/')) return name.replace('expo-sqlite', expoSqlite);
+  if (name.endsWith('/__wmelonRxShim')) return join(__dirname, 'src/db/unobserved');
+  return name;
+}
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, substitute(name), platform);
 
 // Every checkout on a machine shares one cache, keyed by each file's relative path and content.
 // These inputs also shape the output, so without them a build could get another's backend address.

@@ -1,7 +1,15 @@
+import encodeValue from '@nozbe/watermelondb/adapters/sqlite/encodeValue';
+
 import type { Change } from '../domain/records/changes';
-import { BOOK_TABLES, emptyBooks, type Books, type BookTable } from '../domain/records/tables';
+import {
+  BOOK_TABLES,
+  emptyBooks,
+  type Books,
+  type BookTable,
+  type RecordOf,
+} from '../domain/records/tables';
 import { batchScript } from './adapter';
-import { COLUMNS_OF, parseStored, type Column } from './columns';
+import { COLUMNS_OF, parseStored, toRow, type Column } from './columns';
 import type { Driver } from './connection';
 import type { Db } from './database';
 import { CREATE_INDEXES, DROP_INDEXES } from './indexes';
@@ -53,20 +61,38 @@ export const readBooks = (db: Db, onProgress?: OnProgress): Promise<Books> =>
     return books;
   });
 
-function insertPage(driver: Driver, table: BookTable, records: readonly object[]) {
-  const names = COLUMNS_OF[table].map(({ name }) => name);
-  const rows = records.map((record) =>
-    names.map((name) => (record as Record<string, unknown>)[name]),
-  );
-  return driver.all(
-    `insert into "${table}" ("${names.join('", "')}")
-     select ${names.map((_, at) => `value ->> ${at}`).join()} from json_each(?)`,
-    [JSON.stringify(rows)],
-  );
+/** Literals in one statement measured up to twice as quick as a JSON parameter for `json_each`. */
+function insertScript<T extends BookTable>(table: T, records: readonly RecordOf<T>[]): string {
+  const names = COLUMNS_OF[table].map(({ name }) => `"${name}"`);
+  const rows = records.map((record) => Object.values(toRow(table, record)).map(encodeValue).join());
+  return `insert into "${table}" (${names.join()}) values (${rows.join('),(')})`;
+}
+
+async function insertBooks(driver: Driver, books: Books, onProgress: OnProgress) {
+  const total = BOOK_TABLES.reduce((sum, table) => sum + books[table].length, 0);
+  let done = 0;
+  let inserting = Promise.resolve();
+  for (const table of BOOK_TABLES) {
+    for (let from = 0; from < books[table].length; from += PAGE) {
+      const records = books[table].slice(from, from + PAGE);
+      // Each page is encoded while SQLite's thread inserts the one before.
+      const script = insertScript(table, records);
+      await inserting;
+      inserting = driver.exec(script);
+      onProgress(done / total);
+      done += records.length;
+    }
+  }
+  await inserting;
 }
 
 /** The share of a replacement's time that goes into inserting. The rest builds the indexes. */
-const INSERTING = 0.75;
+const INSERTING = 0.7;
+
+/** Random ids touch every page of a table's index, which the usual 2 MB cannot hold. */
+const LARGE_CACHE = 'pragma cache_size = -32000;';
+/** On a phone the old records would linger in the write-ahead log. */
+const TIDY_UP = 'pragma cache_size = -2000; pragma wal_checkpoint(truncate)';
 
 /**
  * Replaces every book table in one transaction, with books that are already validated. The device's
@@ -79,26 +105,19 @@ export async function replaceBooks(
   { onProgress, alongside = [] }: { onProgress?: OnProgress; alongside?: Change[] } = {},
 ): Promise<void> {
   const operations = alongside.map((change) => toOperation(validated(change)));
-  const total = BOOK_TABLES.reduce((sum, table) => sum + books[table].length, 0);
 
-  await db.rewrite(() =>
-    db.connection.transaction(async (driver) => {
-      // Building indexes and totals once at the end is quicker than keeping them row by row.
-      const deletes = BOOK_TABLES.map((table) => `delete from "${table}";`);
-      await driver.exec(DROP_TOTALS + DROP_INDEXES + deletes.join(''));
-      let done = 0;
-      for (const table of BOOK_TABLES) {
-        for (let from = 0; from < books[table].length; from += PAGE) {
-          const records = books[table].slice(from, from + PAGE);
-          await insertPage(driver, table, records);
-          done += records.length;
-          onProgress?.((done / total) * INSERTING);
-        }
-      }
-      await driver.exec(CREATE_INDEXES + CREATE_TOTALS + batchScript(operations));
-    }),
-  );
-  // On a phone the old pages would linger in the write-ahead log. The books are saved either way.
-  await db.connection.exec('pragma wal_checkpoint(truncate)').catch(() => undefined);
+  const replace = async (driver: Driver) => {
+    // Building indexes and totals once at the end is quicker than keeping them row by row.
+    const deletes = BOOK_TABLES.map((table) => `delete from "${table}";`);
+    await driver.exec(LARGE_CACHE + DROP_TOTALS + DROP_INDEXES + deletes.join(''));
+    await insertBooks(driver, books, (fraction) => onProgress?.(fraction * INSERTING));
+    await driver.exec(CREATE_INDEXES + CREATE_TOTALS + batchScript(operations));
+  };
+  try {
+    await db.rewrite(() => db.connection.transaction(replace));
+  } finally {
+    // Whether this succeeds has no bearing on which books the file holds.
+    await db.connection.exec(TIDY_UP).catch(() => undefined);
+  }
   onProgress?.(1);
 }

@@ -17,7 +17,9 @@ export interface Db {
   write<T>(work: (commit: Commit) => Promise<T>): Promise<T>;
   /** The listener is called once a batch is durable, and before its `commit` resolves. */
   onCommit(listener: (changes: Committed) => void): () => void;
+  /** Lets the writers already in the queue finish first. */
   close(): Promise<void>;
+  readonly isClosed: boolean;
 
   // The rest is for the modules of db/.
   /** Holds commits back, so that several reads see one state. It cannot be nested. */
@@ -46,6 +48,7 @@ export async function openDatabase(driver: Driver, pragmas = ''): Promise<Db> {
   const listeners = new Set<(changes: Committed) => void>();
   const writers = createQueue();
   const snapshot = createQueue();
+  let closing: Promise<void> | undefined;
 
   async function change(committed: Committed, work: () => Promise<void>) {
     await snapshot(async () => {
@@ -82,12 +85,15 @@ export async function openDatabase(driver: Driver, pragmas = ''): Promise<Db> {
       return () => void listeners.delete(listener);
     },
     close: () =>
-      writers(() =>
+      (closing ??= writers(() =>
         snapshot(() => {
           games.clear();
           return connection.close();
         }),
-      ),
+      )),
+    get isClosed() {
+      return closing !== undefined;
+    },
     snapshot,
     rewrite: (work) => writers(() => change('everything', work)),
     watermelon,

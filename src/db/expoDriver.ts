@@ -2,17 +2,6 @@ import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 import type { Driver, Row } from './connection';
 
-export interface OpenOptions {
-  /** Picks another database than the real books. */
-  name?: string;
-  /** Called when another browser tab has the books. Opening goes on once that tab lets go. */
-  onBlocked: () => void;
-}
-
-export const BOOKS = 'books';
-
-export const fileOf = (name: string) => `${name}.db`;
-
 const KEPT_STATEMENTS = 48;
 
 /** Finalizing a statement that failed repeats the failure, in words that hide its cause. */

@@ -1,35 +1,32 @@
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 
-import { openDatabase, type Db } from './database';
-import { BOOKS, fileOf, openExpoDriver, type OpenOptions } from './expoDriver';
-import { toStorageError } from './storageError';
+import type { Db } from './database';
+import { openExpoDriver } from './expoDriver';
+import { BOOKS, fileOf, openOnce, whileClosed, type OpenOptions } from './openOnce';
 
-const PRAGMAS = 'pragma journal_mode = wal; pragma synchronous = full';
+const PRAGMAS =
+  'pragma journal_mode = wal; pragma synchronous = full; pragma checkpoint_fullfsync = on';
 
-export async function openBooks({ name = BOOKS }: OpenOptions): Promise<Db> {
-  try {
-    return await openDatabase(await openExpoDriver(fileOf(name)), PRAGMAS);
-  } catch (error) {
-    throw toStorageError(error, 'unavailable');
-  }
-}
+/** Opening a database that is already open gives the same `Db`. */
+export const openBooks = ({ name = BOOKS }: OpenOptions): Promise<Db> =>
+  openOnce(name, () => openExpoDriver(fileOf(name)), PRAGMAS);
 
 /** A database and the files that SQLite keeps beside it. */
-function filesOf(name: string): File[] {
-  const directory = new Directory(`file://${defaultDatabaseDirectory}`);
-  return ['', '-wal', '-shm', '-journal']
-    .map((suffix) => new File(directory, fileOf(name) + suffix))
+const filesOf = (name: string): File[] =>
+  ['', '-wal', '-shm', '-journal']
+    .map((suffix) => new File(`file://${defaultDatabaseDirectory}`, fileOf(name) + suffix))
     .filter((file) => file.exists);
-}
 
-/** The database must be closed. */
-export async function deleteBooks(name: string): Promise<void> {
-  for (const file of filesOf(name)) file.delete();
-}
+/** Closes the database first if it is open. */
+export const deleteBooks = (name: string): Promise<void> =>
+  whileClosed(name, async () => {
+    for (const file of filesOf(name)) file.delete();
+  });
 
-/** Keeps the damaged file under another name, so that the next `openBooks` starts a new one. */
-export async function setAsideDamagedBooks(): Promise<void> {
-  const prefix = `damaged-${Date.now()}-`;
-  for (const file of filesOf(BOOKS)) file.rename(prefix + file.name);
-}
+/** Closes every database and keeps the damaged one under another name. `openBooks` then starts anew. */
+export const setAsideDamagedBooks = (): Promise<void> =>
+  whileClosed(undefined, async () => {
+    const prefix = `damaged-${Date.now()}-`;
+    for (const file of filesOf(BOOKS)) file.rename(prefix + file.name);
+  });

@@ -1,48 +1,47 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
-import { openDatabase, type Db } from './database';
-import { BOOKS, fileOf, openExpoDriver, type OpenOptions } from './expoDriver';
-import { toStorageError } from './storageError';
+import { holdTabLock } from './browser/tabLock';
+import type { Db } from './database';
+import { openExpoDriver } from './expoDriver';
+import { BOOKS, fileOf, openOnce, whileClosed, type OpenOptions } from './openOnce';
 
 // In WAL mode a full quota can report failure for a write that did commit.
 const PRAGMAS =
   'pragma locking_mode = exclusive; pragma journal_mode = truncate; pragma synchronous = full';
 
-let lock: Promise<void> | undefined;
-
-function holdLock(onBlocked: () => void): Promise<void> {
-  return (lock ??= new Promise((resolve, reject) => {
-    const hold = () => {
-      resolve();
-      return new Promise<never>(() => undefined);
-    };
-    navigator.locks
-      .request(BOOKS, { ifAvailable: true }, (free) => {
-        if (free) return hold();
-        onBlocked();
-        return navigator.locks.request(BOOKS, hold);
-      })
-      .catch(reject);
-  }));
-}
-
-const generation = () => Number(localStorage.getItem('generation') ?? 0);
+/** Where expo-sqlite keeps every database, in files with random names. */
+const POOL_FOLDER = 'expo-sqlite';
 
 export async function openBooks({ name = BOOKS, onBlocked }: OpenOptions): Promise<Db> {
-  try {
-    await holdLock(onBlocked);
-    const file = fileOf(name === BOOKS && generation() ? `${name}-${generation()}` : name);
-    return await openDatabase(await openExpoDriver(file), PRAGMAS);
-  } catch (error) {
-    throw toStorageError(error, 'unavailable');
-  }
+  await holdTabLock(onBlocked);
+  const db = await openOnce(name, () => openExpoDriver(fileOf(name)), PRAGMAS);
+  // Asks the browser not to evict the books when space runs low. It may refuse.
+  navigator.storage.persist().catch(() => undefined);
+  return db;
 }
 
-export async function deleteBooks(name: string): Promise<void> {
-  await deleteDatabaseAsync(fileOf(name));
-  await deleteDatabaseAsync(`${fileOf(name)}-journal`);
+export const deleteBooks = (name: string): Promise<void> =>
+  whileClosed(name, async () => {
+    // The worker can reach the files only while it has a database open.
+    const driver = await openExpoDriver(fileOf(name));
+    await deleteDatabaseAsync(`${fileOf(name)}-journal`);
+    await deleteDatabaseAsync(fileOf(name));
+    await driver.close();
+  });
+
+interface StoredFile {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 }
 
-export async function setAsideDamagedBooks(): Promise<void> {
-  localStorage.setItem('generation', String(generation() + 1));
-}
+/** The whole pool moves, since a damaged file may no longer say which database it holds. */
+export const setAsideDamagedBooks = (): Promise<void> =>
+  whileClosed(undefined, async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle(POOL_FOLDER);
+    const kept = await root.getDirectoryHandle(`damaged-${Date.now()}`, { create: true });
+    const files: [string, StoredFile][] = [];
+    for await (const entry of pool as unknown as AsyncIterable<[string, StoredFile]>) {
+      files.push(entry);
+    }
+    for (const [name, file] of files) await file.move(kept, name);
+  });
