@@ -1,3 +1,6 @@
+// First, because every stylesheet reads the theme as its module loads.
+import './src/ui/unistyles';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';

@@ -1,5 +1,14 @@
-import { Text } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { fetchDisplayFont } from './platform/font';
+import { Navigator } from './screens/Navigator';
+
+fetchDisplayFont();
 
 export function App() {
-  return <Text>Rummy Score Ledger</Text>;
+  return (
+    <SafeAreaProvider>
+      <Navigator />
+    </SafeAreaProvider>
+  );
 }

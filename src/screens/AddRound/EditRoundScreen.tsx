@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function EditRoundScreen() {
+  return <Screen title="EditRound" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function NewGameScreen() {
+  return <Screen title="NewGame" />;
+}

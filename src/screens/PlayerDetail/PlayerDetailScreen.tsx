@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function PlayerDetailScreen() {
+  return <Screen title="PlayerDetail" />;
+}

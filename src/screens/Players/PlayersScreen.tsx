@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function PlayersScreen() {
+  return <Screen title="Players" />;
+}

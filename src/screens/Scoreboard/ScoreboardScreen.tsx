@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function ScoreboardScreen() {
+  return <Screen title="Scoreboard" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function SettleUpScreen() {
+  return <Screen title="SettleUp" />;
+}

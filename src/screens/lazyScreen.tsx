@@ -1,0 +1,27 @@
+import { useEffect, useState, type ComponentType } from 'react';
+
+import type { LATER_SCREENS } from './laterScreens';
+import type { RouteName, ScreenProps } from './routes';
+
+type LaterScreens = typeof LATER_SCREENS;
+
+let loaded: LaterScreens | undefined;
+
+export async function loadLaterScreens(): Promise<void> {
+  loaded = (await import('./laterScreens')).LATER_SCREENS;
+}
+
+/** Unlike React.lazy, this draws a screen that has already arrived in the same frame as the tap. */
+export function lazyScreen(name: keyof LaterScreens) {
+  return function LazyScreen(props: ScreenProps<RouteName>) {
+    const [screens, setScreens] = useState(loaded);
+    const [failure, setFailure] = useState<Error>();
+    useEffect(() => {
+      if (!screens) loadLaterScreens().then(() => setScreens(loaded), setFailure);
+    }, [screens]);
+
+    if (failure) throw failure;
+    const Loaded = screens?.[name] as ComponentType<typeof props> | undefined;
+    return Loaded ? <Loaded {...props} /> : null;
+  };
+}

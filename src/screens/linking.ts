@@ -1,0 +1,72 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+
+import type { RouteName, Routes } from './routes';
+
+const screens = {
+  Home: '',
+  NewGame: 'new',
+  Scoreboard: 'game/:gameId',
+  AddRound: 'game/:gameId/round',
+  EditRound: {
+    path: 'game/:gameId/round/:roundIndex',
+    parse: { roundIndex: Number, seat: Number },
+  },
+  Settlement: 'game/:gameId/settlement',
+  Night: 'night/:gameId',
+  Players: 'players',
+  PlayerDetail: 'players/:playerId',
+  Groups: 'groups',
+  Ledger: 'ledger',
+  RecordPayment: 'ledger/payment',
+  SettleUp: 'ledger/settle-up',
+  OpeningBalances: 'ledger/opening',
+  Welfare: 'welfare',
+  History: 'history',
+  GameDetail: 'history/:gameId',
+  Stats: 'stats',
+  Paywall: 'premium',
+  Settings: 'settings',
+} satisfies Record<RouteName, unknown>;
+
+export const ROUTE_NAMES = Object.keys(screens) as RouteName[];
+
+/** Where Back leads, on the way to Home, from a screen that was opened by its address. */
+const PARENTS: Partial<Record<string, RouteName>> = {
+  AddRound: 'Scoreboard',
+  EditRound: 'Scoreboard',
+  PlayerDetail: 'Players',
+  RecordPayment: 'Ledger',
+  SettleUp: 'Ledger',
+  OpeningBalances: 'Ledger',
+  GameDetail: 'History',
+};
+
+function routeAt(path: string) {
+  try {
+    return getStateFromPath<Routes>(path, { screens })?.routes.at(-1);
+  } catch {
+    // A stray % cannot be decoded, which makes it one more unknown address.
+    return undefined;
+  }
+}
+
+/** The stack for an address. An unknown one gives Home alone. */
+export function stackAt(path: string) {
+  const home = { name: 'Home' };
+  const route = routeAt(path);
+  if (!route || route.name === 'Home') return { routes: [home] };
+
+  const parent = PARENTS[route.name];
+  if (!parent) return { routes: [home, route] };
+  const params =
+    parent === 'Scoreboard' ? { gameId: (route.params as Routes['AddRound']).gameId } : undefined;
+  return { routes: [home, { name: parent, params }, route] };
+}
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: [],
+  config: { screens },
+  getStateFromPath: stackAt,
+  // An address stands for a whole stack, so it replaces the present one and never adds to it.
+  getActionFromState: () => undefined,
+};

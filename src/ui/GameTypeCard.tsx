@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { Text, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { GameType } from '../domain/records/rules';
+import { displayFace } from './font';
+import { SUIT_PATHS, type Suit } from './suits';
+import { themes } from './theme';
+
+const FACES: Record<GameType, { mark: string; suit: Suit }> = {
+  pool101: { mark: '101', suit: 'spade' },
+  pool201: { mark: '201', suit: 'heart' },
+  pool51: { mark: '51', suit: 'club' },
+  points: { mark: 'Pts', suit: 'diamond' },
+  single: { mark: '1', suit: 'spade' },
+};
+
+const { redSuit, blackSuit } = themes.light.colors;
+
+interface Props {
+  type: GameType;
+  /** The card's width. */
+  size?: number;
+}
+
+/** A game type as a playing card. It is decoration, so the type's name must be beside it. */
+export const GameTypeCard = memo(function GameTypeCard({ type, size = 34 }: Props) {
+  const { mark, suit } = FACES[type];
+  const ink = suit === 'heart' || suit === 'diamond' ? redSuit : blackSuit;
+  return (
+    <View aria-hidden style={styles.card(size)}>
+      <Text allowFontScaling={false} style={styles.mark(size, ink)}>
+        {mark}
+      </Text>
+      <Svg width={size * 0.4} height={size * 0.4} viewBox="0 0 24 24">
+        <Path d={SUIT_PATHS[suit]} fill={ink} />
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  card: (size: number) => ({
+    width: size,
+    height: Math.round(size * 1.36),
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: Math.round(size * 0.06),
+    borderRadius: Math.round(size * 0.15),
+    borderWidth: 1,
+    borderColor: theme.colors.rule,
+    backgroundColor: theme.colors.card,
+  }),
+  mark: (size: number, color: string) => ({
+    ...displayFace,
+    fontSize: Math.round(size * 0.46),
+    lineHeight: Math.round(size * 0.56),
+    color,
+  }),
+}));

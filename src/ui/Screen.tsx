@@ -1,0 +1,133 @@
+import { NavigationContext } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { use, type ReactNode, type Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from './IconButton';
+import { KeyboardSafe } from './KeyboardSafe';
+import { SCROLL_PROPS } from './scrolling';
+import { Text } from './Text';
+import { size } from './theme';
+import { ToastHost } from './ToastHost';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Takes the place of Back. */
+  leading?: ReactNode;
+  /** IconButtons or small Buttons, at the right of the header. */
+  actions?: ReactNode;
+  /** Pinned under the body and above the keyboard: the main action. */
+  footer?: ReactNode;
+  /** False for a body that fills the screen and scrolls by itself, such as a List. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Drops the body's gutters and gaps. */
+  bleed?: boolean;
+  /** Lets the column grow to hold two in a wide window. */
+  wide?: boolean;
+  /** Keeps toasts off a screen that has no room for one. */
+  noToasts?: boolean;
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  leading,
+  actions,
+  footer,
+  scroll = true,
+  scrollRef,
+  bleed,
+  wide,
+  noToasts,
+  children,
+  testID,
+}: Props) {
+  const navigation = use(NavigationContext);
+  const insets = useSafeAreaInsets();
+  const column = styles.column(wide ? size.wideColumn : size.column);
+  const start =
+    leading ??
+    (navigation && (
+      <IconButton icon={ArrowLeft} label="Back" testID="back" onPress={navigation.goBack} />
+    ));
+
+  return (
+    <KeyboardSafe>
+      <View
+        role="main"
+        testID={testID}
+        style={[
+          styles.screen,
+          {
+            paddingTop: insets.top,
+            paddingRight: insets.right,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+          },
+        ]}
+      >
+        <View style={[column, styles.header]}>
+          {start}
+          <View style={[styles.titles, !start && styles.titlesAlone]}>
+            <Text
+              role="heading"
+              variant={subtitle ? 'heading' : 'title'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions}
+        </View>
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView {...SCROLL_PROPS} ref={scrollRef} contentContainerStyle={GROW}>
+              <View style={[column, styles.scrolled, !bleed && styles.gutters]}>{children}</View>
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fill, !bleed && styles.gutters]}>{children}</View>
+          )}
+          <ToastHost muted={noToasts} />
+        </View>
+        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+      </View>
+    </KeyboardSafe>
+  );
+}
+
+const GROW = { flexGrow: 1 };
+
+const styles = StyleSheet.create((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.colors.background },
+  column: (maxWidth: number) => ({ width: '100%', maxWidth, alignSelf: 'center' }),
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: 6,
+    paddingVertical: theme.space.xs,
+  },
+  titles: { flex: 1, paddingHorizontal: theme.space.xs },
+  titlesAlone: { paddingLeft: 10 },
+  fill: { flex: 1 },
+  scrolled: { flexGrow: 1, paddingTop: theme.space.xs, paddingBottom: theme.space.xl },
+  gutters: { paddingHorizontal: theme.space.lg, gap: theme.space.lg },
+  footer: {
+    gap: theme.space.sm,
+    paddingHorizontal: theme.space.lg,
+    paddingTop: theme.space.sm,
+    paddingBottom: theme.space.md,
+  },
+}));

@@ -1,0 +1,81 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { DiscardDialog } from './ConfirmDialog';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { SCROLL_PROPS } from './scrolling';
+import { Text } from './Text';
+import { useWide } from './useWide';
+
+interface Props {
+  /** Leave it out to show the sheet for as long as it is rendered. */
+  visible?: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Holds unsaved input, so closing asks first. */
+  dirty?: boolean;
+  /** Pinned under the scrolling body and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+  testID?: string;
+}
+
+export function Sheet({ visible = true, ...props }: Props) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, subtitle, onClose, dirty, footer, children, testID }: Props) {
+  const [asking, setAsking] = useState(false);
+  const close = () => (dirty ? setAsking(true) : onClose());
+  return (
+    <Overlay label={title} centred={useWide()} maxWidth={520} onClose={close} testID={testID}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton icon={X} label="Close" tone="muted" onPress={close} testID="close-sheet" />
+      </View>
+      <ScrollView {...SCROLL_PROPS} style={styles.scroll}>
+        <View style={styles.body}>{children}</View>
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <DiscardDialog visible={asking} onConfirm={onClose} onCancel={() => setAsking(false)} />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: theme.space.md,
+    paddingBottom: theme.space.sm,
+    paddingLeft: theme.space.lg,
+    paddingRight: 6,
+  },
+  titles: { flex: 1, paddingTop: 6 },
+  scroll: { flexGrow: 0 },
+  body: {
+    gap: theme.space.lg,
+    paddingHorizontal: theme.space.lg,
+    paddingTop: theme.space.xs,
+    paddingBottom: theme.space.lg,
+  },
+  footer: {
+    gap: theme.space.sm,
+    paddingHorizontal: theme.space.lg,
+    paddingTop: theme.space.xs,
+    paddingBottom: theme.space.lg,
+  },
+}));

@@ -1,0 +1,130 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { displayFace } from './font';
+import { Icon, type Glyph } from './Icon';
+import { Notice } from './Notice';
+import { Text } from './Text';
+import type { ColorName } from './theme';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Keeps the label for screen readers only, as in a search box or beside a name. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string | null;
+  icon?: Glyph;
+  prefix?: string;
+  suffix?: string;
+  /** A control inside the field's right end. */
+  action?: ReactNode;
+  /** Shares a row equally with its neighbours. */
+  fill?: boolean;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+/** With `inputMode` set to `decimal` or `numeric`, what is typed shows as a figure. */
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  icon,
+  prefix,
+  suffix,
+  action,
+  fill,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: Props) {
+  const { theme } = useUnistyles();
+  const [focused, setFocused] = useState(false);
+  const isFigure = input.inputMode === 'decimal' || input.inputMode === 'numeric';
+  const restingEdge = focused ? 'primary' : 'edge';
+  const affix = (text: string | undefined) =>
+    text ? (
+      <Text variant={isFigure ? 'figure' : 'body'} tone="muted">
+        {text}
+      </Text>
+    ) : null;
+
+  return (
+    <View style={[styles.field, fill && styles.fill, style]}>
+      {!hideLabel && <FieldLabel label={label} />}
+      <View
+        style={[styles.box(error ? 'loss' : restingEdge, focused), !!action && styles.withAction]}
+      >
+        {icon && <Icon icon={icon} tone="muted" />}
+        {affix(prefix)}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          autoComplete="off"
+          autoCorrect={false}
+          selectTextOnFocus={isFigure}
+          placeholderTextColor={theme.colors.muted}
+          cursorColor={theme.colors.primary}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, isFigure && styles.figure]}
+        />
+        {affix(suffix)}
+        {action}
+      </View>
+      <Notice bare message={error} />
+      {hint && !error ? (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function FieldLabel({ label }: { label: string }) {
+  return (
+    <Text variant="label" tone="muted">
+      {label}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  field: { gap: 6 },
+  fill: { flex: 1 },
+  // The padding gives up what the focused border takes, so that nothing moves.
+  box: (edge: ColorName, focused: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: focused ? 11 : 12,
+    paddingVertical: focused ? 0 : 1,
+    borderWidth: focused ? 2 : 1,
+    borderColor: theme.colors[edge],
+    borderRadius: theme.radius.control,
+    backgroundColor: theme.colors.surface,
+  }),
+  withAction: { paddingRight: 1 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: 0,
+    paddingVertical: theme.space.sm,
+    fontSize: 16,
+    color: theme.colors.text,
+    _web: { outline: 'none', width: '100%' },
+  },
+  figure: { ...displayFace, fontSize: 20, fontVariant: ['tabular-nums'] },
+}));

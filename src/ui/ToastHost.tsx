@@ -1,0 +1,78 @@
+import { NavigationContext } from '@react-navigation/native';
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { use, useEffect, useId, useMemo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Button } from './Button';
+import { Text } from './Text';
+import { hideToast, toastAtom } from './toast';
+import { OnFelt } from './tone';
+
+/** Each screen and sheet has a host. The one that came to the front last shows the toast. */
+const hostsAtom = atom<string[]>([]);
+
+/** Sits at the foot of its parent, which ends above the main action. */
+export function ToastHost({ muted = false }: { muted?: boolean }) {
+  const id = useId();
+  const navigation = use(NavigationContext);
+  const setHosts = useSetAtom(hostsAtom);
+  const toast = useAtomValue(
+    useMemo(() => atom((get) => (get(hostsAtom).at(-1) === id ? get(toastAtom) : null)), [id]),
+  );
+
+  useEffect(() => {
+    const others = (hosts: string[]) => hosts.filter((host) => host !== id);
+    const claim = () => setHosts((hosts) => [...others(hosts), id]);
+    if (navigation?.isFocused() ?? true) claim();
+    const stopListening = navigation?.addListener('focus', claim);
+    return () => {
+      stopListening?.();
+      setHosts(others);
+    };
+  }, [id, navigation, setHosts]);
+
+  if (!toast || muted) return null;
+  const { message, action } = toast;
+  return (
+    <View pointerEvents={action ? 'box-none' : 'none'} style={styles.host}>
+      <View role="alert" testID="toast" style={styles.toast}>
+        <OnFelt value>
+          <Text style={styles.message}>{message}</Text>
+          {action && (
+            <Button
+              small
+              variant="quiet"
+              label={action.label}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </OnFelt>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  host: {
+    position: 'absolute',
+    left: theme.space.lg,
+    right: theme.space.lg,
+    bottom: theme.space.sm,
+    alignItems: 'center',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: theme.space.xs,
+    borderRadius: theme.radius.control,
+    borderWidth: 1,
+    borderColor: theme.colors.feltRule,
+    backgroundColor: theme.colors.feltDeep,
+  },
+  message: { flexShrink: 1, padding: theme.space.md, fontSize: 15, lineHeight: 20 },
+}));

@@ -1,0 +1,7 @@
+import { Platform } from 'react-native';
+
+/** What every scrolling body shares. A browser's keyboard can scroll only what it can focus. */
+export const SCROLL_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  ...(Platform.OS === 'web' && { tabIndex: 0 as const }),
+} as const;
