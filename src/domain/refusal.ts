@@ -1,6 +1,7 @@
+import type { Table } from './game/table';
 import type { NumberRefusal } from './input/numbers';
 import type { Paise } from './money/paise';
-import type { Game } from './records/game';
+import type { Entries, Game } from './records/game';
 
 /** Why a player cannot re-enter, join or leave. */
 export type SeatRefusal =
@@ -32,10 +33,16 @@ export type RulesRefusal =
 type GameRefusal =
   | { code: 'playerCount'; max: number }
   | { code: 'wrongState'; state: Game['state'] }
-  | { code: 'gameTooLong' | 'nothingToUndo' | 'gameChanged' | 'notReopened' }
-  | { code: 'correctionConflicts'; conflicts: IllegalMove[] }
-  /** Keeping the later rounds needs this one filled in for these players. */
-  | { code: 'roundNeedsScores'; roundIndex: number; playerIds: string[]; cause: RoundRefusal }
+  | { code: 'gameTooLong' | 'gameChanged' | 'notReopened' }
+  | { code: 'correctionConflict'; conflict: IllegalMove }
+  /** Keeping the later rounds needs this one filled in again, for the table as it now stands. */
+  | {
+      code: 'roundNeedsScores';
+      roundIndex: number;
+      table: Table;
+      entries: Entries;
+      cause: RoundRefusal;
+    }
   | { code: 'winnerNotChosen' | 'splitNotOffered' }
   /** `left` is below zero when more than the prize was shared out. */
   | { code: 'splitDoesNotAddUp'; left: Paise };

@@ -1,4 +1,4 @@
-import type { Paise } from '../money/paise';
+import { magnitude, paise, sumPaise, type Paise } from '../money/paise';
 
 /** Where a player stands with the group. */
 export interface Account {
@@ -9,3 +9,16 @@ export interface Account {
   openSince: number | null;
   settledGames: number;
 }
+
+/** What is to come in and to go out, kept apart because their sum would hide both. */
+export function outstanding(accounts: readonly Pick<Account, 'balance'>[]) {
+  const balances = accounts.map((account) => account.balance);
+  return {
+    toCollect: sumPaise(balances.filter((balance) => balance > 0)),
+    toPayOut: magnitude(sumPaise(balances.filter((balance) => balance < 0))),
+  };
+}
+
+/** What should be in the cash box. Below zero, the scorekeeper has advanced that much. */
+export const cashInHand = (fund: Paise, accounts: readonly Pick<Account, 'balance'>[]): Paise =>
+  paise(fund - sumPaise(accounts.map((account) => account.balance)));

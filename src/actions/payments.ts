@@ -1,0 +1,25 @@
+import { readOpenEntries } from '../db/queries/ledger';
+import { findRecord, findWhere } from '../db/read';
+import * as payment from '../domain/ledger/payment';
+import { reverse } from '../domain/ledger/reversal';
+import { ZERO } from '../domain/money/paise';
+import { remove } from '../domain/records/changes';
+import { ALREADY_DONE, pickUpPen, transact, type Action } from './context';
+
+export const recordPayment: Action<payment.NewPayment> = (context, input) =>
+  transact(context, async () => {
+    const { db } = context;
+    if (await findRecord(db, 'payments', input.id)) return ALREADY_DONE;
+    const openOf = async (playerId: string | null) =>
+      playerId ? readOpenEntries(db, playerId) : [];
+    const open = { from: await openOf(input.fromId), to: await openOf(input.toId) };
+    return payment.recordPayment(input, open, await pickUpPen(context));
+  });
+
+export const removePayment: Action<{ paymentId: string }> = (context, { paymentId }) =>
+  transact(context, async () => {
+    const { db } = context;
+    if (!(await findRecord(db, 'payments', paymentId))) return ALREADY_DONE;
+    const ledger = await findWhere(db, 'ledgerEntries', { kind: 'payment', sourceId: paymentId });
+    return reverse([remove('payments', paymentId)], { ledger, welfare: [] }, ZERO);
+  });

@@ -1,0 +1,94 @@
+import type { Db } from '../db/database';
+import { readGameLog } from '../db/queries/games';
+import { findRecord } from '../db/read';
+import * as correction from '../domain/game/correction';
+import * as lifecycle from '../domain/game/lifecycle';
+import type { GameLog } from '../domain/game/log';
+import { logChanges } from '../domain/game/logChanges';
+import * as play from '../domain/game/play';
+import { isUnfinished } from '../domain/game/revise';
+import { put, remove, update, type Change } from '../domain/records/changes';
+import type { Stake } from '../domain/records/rules';
+import { accept, refuse, type Result } from '../domain/result';
+import { ALREADY_DONE, NOT_FOUND, transact, type Action } from './context';
+import { checkCanPlay } from './players';
+
+interface OfGame {
+  gameId: string;
+}
+
+/** Gives the game as it now stands, so that the screen can tell whether it has ended. */
+type GameAction<Input = unknown> = Action<Input & OfGame, GameLog>;
+
+type Move<Input> = (log: GameLog, input: Input, now: number) => Result<GameLog>;
+type Alongside = (db: Db, before: GameLog, after: GameLog) => Promise<Result<Change[]>>;
+
+/** Makes an action of one of the rules' moves. `alongside` may add to its batch, or refuse it. */
+const gameAction =
+  <Input>(move: Move<Input>, alongside?: Alongside): GameAction<Input> =>
+  ({ db, now }, input) =>
+    db.write(async (commit) => {
+      const before = await readGameLog(db, input.gameId);
+      if (!before) return NOT_FOUND;
+      const after = move(before, input, now());
+      if (!after.ok || after.value === before) return after;
+      const more = (await alongside?.(db, before, after.value)) ?? accept([]);
+      if (!more.ok) return more;
+      await commit([...logChanges(before, after.value), ...more.value]);
+      return after;
+    });
+
+export const draftRemoval = async (db: Db, gameId: string): Promise<Change[]> =>
+  (await findRecord(db, 'drafts', gameId)) ? [remove('drafts', gameId)] : [];
+
+const dropDraft: Alongside = async (db, { game }) => accept(await draftRemoval(db, game.id));
+
+const dropDraftIfFinished: Alongside = async (db, before, after) =>
+  isUnfinished(after.game) ? accept([]) : dropDraft(db, before, after);
+
+const checkNewcomers: Alongside = async (db, before, after) => {
+  const newcomers = after.game.playerIds.filter((id) => !before.game.playerIds.includes(id));
+  const refusal = newcomers.length > 0 ? await checkCanPlay(db, newcomers) : null;
+  return refusal ? refuse(refusal) : accept([]);
+};
+
+/** A group that took its stake from this game takes the corrected one too. */
+const correctGroupStake: Alongside = async (db, before, { game }) => {
+  const group = game.groupId === null ? undefined : await findRecord(db, 'groups', game.groupId);
+  const remembered = group?.rules[game.type];
+  const fromThisGame = Object.entries(before.game.rules).every(
+    ([rule, value]) => remembered?.[rule as keyof typeof remembered] === value,
+  );
+  if (!group || !fromThisGame) return accept([]);
+  return accept([
+    update('groups', { ...group, rules: { ...group.rules, [game.type]: game.rules } }),
+  ]);
+};
+
+export const addRound = gameAction(play.addRound, dropDraft);
+export const correctRound = gameAction(correction.correctRound);
+/** A re-entry, a join or a leave. */
+export const addSeatEvent = gameAction(play.addSeatEvent, checkNewcomers);
+export const undo = gameAction(play.undo);
+export const arrangeTable = gameAction(lifecycle.arrangeTable, checkNewcomers);
+export const correctStake = gameAction<Stake>(lifecycle.correctStake, correctGroupStake);
+export const endGame = gameAction(
+  (log, _, now) => lifecycle.endGame(log, now),
+  dropDraftIfFinished,
+);
+export const reopenGame = gameAction((log, _, now) => lifecycle.reopenGame(log, now));
+export const discardGame = gameAction((log, _, now) => lifecycle.discardGame(log, now), dropDraft);
+
+/** Keeps the Add Round form. A form with nothing in it leaves no draft. */
+export const saveDraft: Action<play.NewRound & OfGame> = (context, { gameId, roundId, entries }) =>
+  transact(context, async () => {
+    const { db } = context;
+    const log = await readGameLog(db, gameId);
+    // A draft that arrives after its round was saved must not come back as the next round.
+    if (log?.game.state !== 'active' || log.rounds.some(({ id }) => id === roundId)) {
+      return ALREADY_DONE;
+    }
+    if (Object.keys(entries).length === 0) return accept(await draftRemoval(db, gameId));
+    const stored = await findRecord(db, 'drafts', gameId);
+    return accept([put('drafts', { id: gameId, roundId, entries }, stored)]);
+  });

@@ -1,0 +1,47 @@
+import { findRecord } from '../db/read';
+import { checkRules, standardRules } from '../domain/game/rules';
+import { parseCurrency, parseUpiId } from '../domain/input/text';
+import { put } from '../domain/records/changes';
+import type { GameType, Penalties } from '../domain/records/rules';
+import { DEFAULT_SETTINGS, type Settings } from '../domain/records/settings';
+import { accept, refuse, type Result } from '../domain/result';
+import { transact, type Action, type Context } from './context';
+
+const changeSettings = (
+  context: Context,
+  decide: (settings: Settings) => Result<Partial<Settings>>,
+) =>
+  transact(context, async () => {
+    const stored = await findRecord(context.db, 'settings', 'settings');
+    const settings = stored ?? DEFAULT_SETTINGS;
+    const fields = decide(settings);
+    return fields.ok ? accept([put('settings', { ...settings, ...fields.value }, stored)]) : fields;
+  });
+
+export const setTheme: Action<Pick<Settings, 'theme'>> = (context, { theme }) =>
+  changeSettings(context, () => accept({ theme }));
+
+export const setCurrency: Action<{ currency: string }> = (context, input) =>
+  changeSettings(context, () => {
+    const currency = parseCurrency(input.currency);
+    return currency.ok ? accept({ currency: currency.value }) : currency;
+  });
+
+export const setCashBoxUpiId: Action<{ upiId: string }> = (context, input) =>
+  changeSettings(context, () => {
+    const upiId = parseUpiId(input.upiId);
+    return upiId.ok ? accept({ cashBoxUpiId: upiId.value }) : upiId;
+  });
+
+export const setDefaultPenalties: Action<{ type: GameType; penalties: Penalties }> = (
+  context,
+  { type, penalties },
+) =>
+  changeSettings(context, (settings) => {
+    const refusal = checkRules(type, standardRules(type, penalties));
+    if (refusal) return refuse(refusal);
+    return accept({
+      penalties: { ...settings.penalties, [type]: penalties },
+      changedPenalties: [...new Set([...settings.changedPenalties, type])],
+    });
+  });

@@ -1,0 +1,50 @@
+import type { Books } from '../records/tables';
+import type { Cause } from './problem';
+
+function groupBy<T>(records: readonly T[], keyOf: (record: T) => string | null) {
+  const groups = new Map<string | null, T[]>();
+  for (const record of records) {
+    const group = groups.get(keyOf(record));
+    if (group) group.push(record);
+    else groups.set(keyOf(record), [record]);
+  }
+  return (key: string): T[] => groups.get(key) ?? [];
+}
+
+/** A data set indexed for the audit, so that it takes time in proportion to its size. */
+export function indexBooks(books: Books) {
+  const byGame = <T extends { gameId: string | null }>(records: T[]) =>
+    groupBy(records, (record) => record.gameId);
+  const ids = {
+    players: new Set(books.players.map((player) => player.id)),
+    games: new Set(books.games.map((game) => game.id)),
+  };
+  return {
+    rounds: byGame(books.rounds),
+    seatEvents: byGame(books.seatEvents),
+    settlements: byGame(books.settlements),
+    results: byGame(books.results),
+    ledgerFrom: groupBy(books.ledgerEntries, (entry) => `${entry.kind} ${entry.sourceId}`),
+    collections: byGame(books.welfareEntries),
+    writeOffs: groupBy(books.welfareEntries, (entry) => entry.adjustmentId),
+    missing(table: keyof typeof ids, named: readonly (string | null)[]): Cause | null {
+      const id = named.find((candidate) => candidate !== null && !ids[table].has(candidate));
+      return id ? { code: 'missingReference', table, id } : null;
+    },
+  };
+}
+
+export type Lookup = ReturnType<typeof indexBooks>;
+
+/** Whether the stored records are the expected ones, in any order, whatever ids they were given. */
+export function areExpected<T extends object>(
+  stored: readonly T[],
+  expected: readonly Partial<T>[],
+) {
+  const matches = (record: T, fields: Partial<T>) =>
+    (Object.keys(fields) as (keyof T)[]).every((key) => record[key] === fields[key]);
+  return (
+    stored.length === expected.length &&
+    expected.every((fields) => stored.some((record) => matches(record, fields)))
+  );
+}

@@ -1,0 +1,27 @@
+import type { IllegalMove, Refusal } from '../refusal';
+import type { BookTable } from '../records/tables';
+
+export type Cause =
+  | { code: 'duplicateId' | 'duplicateSeq' | 'nameTaken' }
+  /** It names a record that is not there. */
+  | { code: 'missingReference'; table: BookTable; id: string }
+  | { code: 'badSetup'; refusal: Refusal }
+  | { code: 'illegalMove'; move: IllegalMove }
+  /** A gap or repeat among a game's rounds or seat events. */
+  | { code: 'outOfOrder' }
+  /** Its state disagrees with its rounds, its dates or whether it has a settlement. */
+  | { code: 'stateMismatch' }
+  /** Its figures are not those that its game or source gives. */
+  | { code: 'figuresDiffer' }
+  /** The entries or results that it should have written are missing or differ. */
+  | { code: 'entriesDiffer' }
+  /** Nothing wrote it. */
+  | { code: 'orphan' }
+  | { code: 'fundNegative' | 'sumTooLarge' };
+
+/** The first thing found wrong with a data set. */
+export interface Problem {
+  table: BookTable;
+  id: string;
+  cause: Cause;
+}

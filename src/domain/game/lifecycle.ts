@@ -1,0 +1,116 @@
+import type { Game } from '../records/game';
+import type { Rules, Stake } from '../records/rules';
+import type { Refusal } from '../refusal';
+import { accept, refuse, type Result } from '../result';
+import { lateJoiners, type GameLog } from './log';
+import { replay } from './replay';
+import { isUnfinished, stampedSeatEvents, withGame, wrongState } from './revise';
+import { checkRules, tableSize } from './rules';
+import { nextDealerAmong, seatsHeld } from './table';
+
+export type Seating = Pick<Game, 'playerIds' | 'firstDealerId'>;
+export type GameSetup = Seating & Pick<Game, 'id' | 'type' | 'groupId' | 'rules'>;
+
+/** Checks those who sit down for the first round. */
+export function checkStarters(rules: Rules, { playerIds, firstDealerId }: Seating): Refusal | null {
+  const max = tableSize(rules);
+  if (playerIds.length < 2 || playerIds.length > max) return { code: 'playerCount', max };
+  const twice = playerIds.find((playerId, seat) => playerIds.indexOf(playerId) !== seat);
+  if (twice) return { code: 'alreadySeated', playerId: twice };
+  return playerIds.includes(firstDealerId) ? null : { code: 'notSeated', playerId: firstDealerId };
+}
+
+export function startersOf(log: GameLog): string[] {
+  const late = lateJoiners(log);
+  return log.game.playerIds.filter((playerId) => !late.includes(playerId));
+}
+
+export function newGame(setup: GameSetup, now: number): Result<Game> {
+  const { id, type, playerIds, firstDealerId, groupId, rules } = setup;
+  const refusal = checkRules(type, rules) ?? checkStarters(rules, setup);
+  if (refusal) return refuse(refusal);
+  return accept({
+    id,
+    type,
+    state: 'active',
+    playerIds,
+    firstDealerId,
+    groupId,
+    rules,
+    reopened: false,
+    winnerIds: [],
+    startedAt: now,
+    endedAt: null,
+    updatedAt: now,
+  });
+}
+
+/** The same seats and rules, less anyone who left, with the deal moved on by one. */
+export function rematchSetup(log: GameLog, id: string): GameSetup {
+  const { game } = log;
+  const { table } = replay(log);
+  const playerIds = seatsHeld(table).map((seat) => seat.playerId);
+  const firstDealerId = nextDealerAmong(game, table, playerIds) ?? game.firstDealerId;
+  return {
+    id,
+    type: game.type,
+    playerIds,
+    firstDealerId,
+    groupId: game.groupId,
+    rules: game.rules,
+  };
+}
+
+/** Sets the seats and the first dealer. Once play has begun, the same players must remain. */
+export function arrangeTable(log: GameLog, seating: Seating, now: number): Result<GameLog> {
+  const { game } = log;
+  const { playerIds, firstDealerId } = seating;
+  if (game.state !== 'active') return wrongState(game);
+  const samePlayers =
+    playerIds.length === game.playerIds.length &&
+    game.playerIds.every((playerId) => playerIds.includes(playerId));
+  if (log.rounds.length > 0 && !samePlayers) return refuse({ code: 'gameChanged' });
+
+  const next = withGame(log, { playerIds, firstDealerId }, now);
+  const refusal = checkStarters(game.rules, { playerIds: startersOf(next), firstDealerId });
+  return refusal ? refuse(refusal) : accept(next);
+}
+
+export function correctStake(log: GameLog, stake: Stake, now: number): Result<GameLog> {
+  if (!isUnfinished(log.game)) return wrongState(log.game);
+  const { buyIn, pointValue, welfareMode, welfareValue } = stake;
+  const rules = { ...log.game.rules, buyIn, pointValue, welfareMode, welfareValue };
+  const refusal = checkRules(log.game.type, rules);
+  if (refusal) return refuse(refusal);
+  const next = withGame(log, { rules }, now);
+  return accept({ ...next, seatEvents: stampedSeatEvents(next) });
+}
+
+export function discardGame(log: GameLog, now: number): Result<GameLog> {
+  if (log.game.state === 'abandoned') return accept(log);
+  if (!isUnfinished(log.game)) return wrongState(log.game);
+  return accept(withGame(log, { state: 'abandoned', endedAt: log.game.endedAt ?? now }, now));
+}
+
+export function endGame(log: GameLog, now: number): Result<GameLog> {
+  if (log.rounds.length === 0) return discardGame(log, now);
+  if (log.game.state === 'ended') return accept(log);
+  if (log.game.state !== 'active') return wrongState(log.game);
+  return accept(withGame(log, { state: 'ended', endedAt: now }, now));
+}
+
+/** Makes an ended game active again, and unlocks the earlier rounds of either. */
+export function reopenGame(log: GameLog, now: number): Result<GameLog> {
+  if (!isUnfinished(log.game)) return wrongState(log.game);
+  return accept(withGame(log, { state: 'active', endedAt: null, reopened: true }, now));
+}
+
+/** A settled game's play as a new ended game, so that a mistake can be mended without retyping. */
+export function copyAsEnded(log: GameLog, gameId: string, newId: () => string, now: number) {
+  const copy: GameLog = {
+    game: log.game,
+    rounds: log.rounds.map((round) => ({ ...round, id: newId(), gameId })),
+    seatEvents: log.seatEvents.map((event) => ({ ...event, id: newId(), gameId })),
+  };
+  return withGame(copy, { id: gameId, state: 'ended', winnerIds: [] }, now);
+}

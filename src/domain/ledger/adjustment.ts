@@ -1,0 +1,80 @@
+import { parseReason } from '../input/text';
+import { magnitude, negate, type Paise } from '../money/paise';
+import type { Adjustment } from '../records/books';
+import { create, type Change } from '../records/changes';
+import { accept, refuse, type Result } from '../result';
+import {
+  balanceOf,
+  checkFund,
+  checkPositive,
+  checkWithinLimit,
+  gamesBehind,
+  type OpenEntries,
+} from './bounds';
+import { adjustmentPostings, post, type Pen } from './postings';
+
+const record = (adjustments: Adjustment[], pen: Pen) =>
+  accept([
+    ...adjustments.map((adjustment) => create('adjustments', adjustment)),
+    ...post(pen, adjustments.map(adjustmentPostings)),
+  ]);
+
+export interface OpeningBalances {
+  /** Positive means that the player owes. Zeros are left out. */
+  balances: { id: string; playerId: string; amount: Paise }[];
+  reason: string;
+  date: number;
+}
+
+export function openBalances(input: OpeningBalances, pen: Pen): Result<Change[]> {
+  const reason = parseReason(input.reason);
+  if (!reason.ok) return reason;
+  const balances = input.balances.filter(({ amount }) => amount !== 0);
+  const tooLarge = balances.map(({ amount }) => checkWithinLimit(amount)).find(Boolean);
+  if (tooLarge) return refuse(tooLarge);
+  const adjustments = balances.map(({ id, playerId, amount }): Adjustment => ({
+    id,
+    kind: 'opening',
+    playerId,
+    amount,
+    bearerId: null,
+    againstGameIds: [],
+    reason: reason.value,
+    date: input.date,
+  }));
+  return record(adjustments, pen);
+}
+
+/** Its amount is positive, whether the player is let off a debt or gives up winnings. */
+export type WriteOff = Omit<Adjustment, 'kind' | 'againstGameIds'>;
+
+export function writeOff(
+  input: WriteOff,
+  open: OpenEntries,
+  fund: Paise,
+  pen: Pen,
+): Result<Change[]> {
+  const { id, playerId, bearerId, date } = input;
+  const balance = balanceOf(open);
+  if (bearerId === playerId) return refuse({ code: 'samePartyTwice' });
+  if (input.amount > magnitude(balance)) {
+    return refuse({ code: 'writeOffTooLarge', playerId, outstanding: magnitude(balance) });
+  }
+  const amount = balance > 0 ? negate(input.amount) : input.amount;
+  const refusal = checkPositive(input.amount) ?? (bearerId ? null : checkFund(fund, amount));
+  if (refusal) return refuse(refusal);
+  const reason = parseReason(input.reason);
+  if (!reason.ok) return reason;
+
+  const adjustment: Adjustment = {
+    id,
+    kind: 'writeOff',
+    playerId,
+    amount,
+    bearerId,
+    againstGameIds: gamesBehind(open),
+    reason: reason.value,
+    date,
+  };
+  return record([adjustment], pen);
+}

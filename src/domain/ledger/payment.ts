@@ -1,0 +1,52 @@
+import { parseNote } from '../input/text';
+import { paise, type Paise } from '../money/paise';
+import type { Payment } from '../records/books';
+import { create, type Change } from '../records/changes';
+import type { Refusal } from '../refusal';
+import { accept, refuse, type Result } from '../result';
+import { balanceOf, checkPositive, gamesBehind, type OpenEntries } from './bounds';
+import { paymentPostings, post, type Pen } from './postings';
+
+export type NewPayment = Omit<Payment, 'gameId' | 'againstGameIds'>;
+
+/** A payment must move a balance toward zero and not past it. */
+function checkSide(
+  playerId: string | null,
+  side: 'owes' | 'gets',
+  open: OpenEntries,
+  amount: Paise,
+) {
+  if (playerId === null) return null;
+  const outstanding = paise(Math.max(0, side === 'owes' ? balanceOf(open) : -balanceOf(open)));
+  const refusal: Refusal = { code: 'overpayment', playerId, side, outstanding };
+  return amount > outstanding ? refusal : null;
+}
+
+export function recordPayment(
+  input: NewPayment,
+  open: { from: OpenEntries; to: OpenEntries },
+  pen: Pen,
+): Result<Change[]> {
+  const { id, fromId, toId, amount, method, date } = input;
+  if (fromId === toId) return refuse({ code: 'samePartyTwice' });
+  const refusal =
+    checkPositive(amount) ??
+    checkSide(fromId, 'owes', open.from, amount) ??
+    checkSide(toId, 'gets', open.to, amount);
+  if (refusal) return refuse(refusal);
+  const note = parseNote(input.note);
+  if (!note.ok) return note;
+
+  const payment: Payment = {
+    id,
+    fromId,
+    toId,
+    amount,
+    method,
+    gameId: null,
+    againstGameIds: gamesBehind([...open.from, ...open.to]),
+    date,
+    note: note.value,
+  };
+  return accept([create('payments', payment), ...post(pen, [paymentPostings(payment)])]);
+}

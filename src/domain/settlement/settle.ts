@@ -1,0 +1,60 @@
+import type { GameLog } from '../game/log';
+import { logChanges } from '../game/logChanges';
+import { withGame, wrongState } from '../game/revise';
+import { paymentPostings, post, settlementPostings, type Pen } from '../ledger/postings';
+import { magnitude } from '../money/paise';
+import type { Payment, PaymentMethod } from '../records/books';
+import { create, type Change } from '../records/changes';
+import type { Settlement, SettlementLine } from '../records/game';
+import { accept, type Result } from '../result';
+import { outcomeOf } from './outcome';
+import type { Split } from './pool';
+import { resultsOf } from './results';
+
+export interface Confirmation {
+  settlementId: string;
+  split: Split;
+  /** How each player who squares this game on the spot paid, or was paid. */
+  paidNow: Record<string, PaymentMethod>;
+}
+
+/** The payment that clears one player's net for a game, through the cash box. */
+export const clearingOf = ({ playerId, net }: SettlementLine) => ({
+  fromId: net < 0 ? playerId : null,
+  toId: net < 0 ? null : playerId,
+  amount: magnitude(net),
+});
+
+/** Everything that confirming a settlement writes. */
+export function settleGame(log: GameLog, input: Confirmation, pen: Pen): Result<Change[]> {
+  if (log.game.state !== 'ended') return wrongState(log.game);
+  const outcome = outcomeOf(log, input.split);
+  if (!outcome.ok) return outcome;
+
+  const gameId = log.game.id;
+  const { now, newId } = pen;
+  const settlement: Settlement = {
+    id: input.settlementId,
+    gameId,
+    ...outcome.value,
+    settledAt: now,
+  };
+  const results = resultsOf(log, input.split, outcome.value);
+  const winnerIds = results.filter((result) => result.won).map((result) => result.playerId);
+  const payments = settlement.lines.flatMap((line): Payment[] => {
+    const method = input.paidNow[line.playerId];
+    if (!method || line.net === 0) return [];
+    const againstGameIds = [gameId];
+    return [
+      { id: newId(), ...clearingOf(line), method, gameId, againstGameIds, date: now, note: '' },
+    ];
+  });
+
+  return accept([
+    ...logChanges(log, withGame(log, { state: 'settled', winnerIds }, now)),
+    create('settlements', settlement),
+    ...results.map((result) => create('results', { id: newId(), ...result })),
+    ...payments.map((payment) => create('payments', payment)),
+    ...post(pen, [settlementPostings(settlement), ...payments.map(paymentPostings)]),
+  ]);
+}
