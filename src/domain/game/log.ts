@@ -9,8 +9,10 @@ export interface GameLog {
 
 export type GameEvent = { kind: 'round'; round: Round } | { kind: 'seat'; seatEvent: SeatEvent };
 
-export const idOf = (event: GameEvent): string =>
-  event.kind === 'round' ? event.round.id : event.seatEvent.id;
+export const recordOf = (event: GameEvent) =>
+  event.kind === 'round' ? event.round : event.seatEvent;
+
+export const idOf = (event: GameEvent): string => recordOf(event).id;
 
 /** Rounds and seat events as one list, in the order of play. */
 export function eventsOf({ rounds, seatEvents }: GameLog): GameEvent[] {

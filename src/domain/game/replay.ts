@@ -1,7 +1,7 @@
 import type { Game } from '../records/game';
 import type { IllegalMove } from '../refusal';
 import { accept, refuse, type Result } from '../result';
-import { eventsOf, lateJoiners, type GameEvent, type GameLog } from './log';
+import { eventsOf, lateJoiners, recordOf, type GameEvent, type GameLog } from './log';
 import { playRound } from './round';
 import { moveSeat } from './seating';
 import type { Table } from './table';
@@ -35,15 +35,36 @@ export const playEvent = (game: Game, table: Table, event: GameEvent) =>
     : moveSeat(game, table, event.seatEvent);
 
 const replays = new WeakMap<GameLog, Replay>();
+let latest: { log: GameLog; steps: readonly Step[] } | undefined;
+
+/**
+ * The opening steps that the latest replay has already worked out. Reusing them makes a new round
+ * cost one step however long the game, and keeps the identity that the grid's rows memoise on.
+ */
+function knownSteps(log: GameLog, events: readonly GameEvent[]): Step[] {
+  if (!latest) return [];
+  const { log: previous, steps } = latest;
+  const sameStart =
+    (['type', 'rules', 'playerIds', 'firstDealerId'] as const).every(
+      (field) => previous.game[field] === log.game[field],
+    ) && lateJoiners(previous).join() === lateJoiners(log).join();
+  if (!sameStart) return [];
+  const differs = steps.findIndex((step, place) => {
+    const event = events[place];
+    return !event || recordOf(step) !== recordOf(event);
+  });
+  return steps.slice(0, differs === -1 ? undefined : differs);
+}
 
 /** Plays the log from the start. Gives every step, or the first that could not have happened. */
 export function tryReplay(log: GameLog): Result<Replay, IllegalMove> {
   const known = replays.get(log);
   if (known) return accept(known);
 
-  const steps: Step[] = [];
-  let table = openingTable(log);
-  for (const event of eventsOf(log)) {
+  const events = eventsOf(log);
+  const steps = knownSteps(log, events);
+  let table = steps.at(-1)?.after ?? openingTable(log);
+  for (const event of events.slice(steps.length)) {
     const played = playEvent(log.game, table, event);
     if (!played.ok) {
       const seatEventId = event.kind === 'seat' ? event.seatEvent.id : null;
@@ -54,6 +75,7 @@ export function tryReplay(log: GameLog): Result<Replay, IllegalMove> {
   }
   const replayed = { steps, table };
   replays.set(log, replayed);
+  latest = { log, steps };
   return accept(replayed);
 }
 

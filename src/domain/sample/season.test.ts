@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+
+import { audit } from '../audit/audit';
+import { BOOK_TABLES, SCHEMAS } from '../records/tables';
+import { generateSeason } from './season';
+
+const season = { seed: 7, games: 203, players: 40, endsAt: Date.UTC(2026, 11, 31, 14) };
+
+test('a season is valid, passes the audit and ends before the time asked', () => {
+  const books = generateSeason(season);
+  for (const table of BOOK_TABLES) {
+    expect(books[table].filter((record) => !v.is(SCHEMAS[table], record))).toEqual([]);
+  }
+  expect(audit(books)).toBeNull();
+  expect(books.games).toHaveLength(203);
+  expect(books.rounds.length / 203).toBeCloseTo(12, 0);
+  expect(Math.max(...books.ledgerEntries.map((entry) => entry.date))).toBeLessThan(season.endsAt);
+});
+
+test('the seed decides the season', () => {
+  const small = { ...season, games: 8, players: 3 };
+  expect(generateSeason(small)).toEqual(generateSeason(small));
+  expect(generateSeason({ ...small, seed: 8 }).rounds).not.toEqual(generateSeason(small).rounds);
+});
