@@ -1,3 +1,4 @@
+/** @param {import('@babel/core').ConfigAPI} api */
 module.exports = (api) => {
   const isTest = api.env('test');
   return {

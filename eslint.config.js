@@ -1,4 +1,5 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
+// @ts-expect-error It ships no types.
 const expo = require('eslint-config-expo/flat');
 
 const TESTS = ['**/*.test.{ts,tsx}'];

@@ -4,5 +4,7 @@ import './src/ui/unistyles';
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
+import { keepOnDevice } from './src/platform/offline';
 
 registerRootComponent(App);
+keepOnDevice();

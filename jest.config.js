@@ -1,4 +1,7 @@
+// @ts-expect-error It ships no types.
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const TOOLING = '/test/tooling/';
 
 const shared = {
   roots: ['src', 'test', 'server'].map((folder) => `<rootDir>/${folder}`),
@@ -11,6 +14,7 @@ const node = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', TOOLING],
   globals: { __DEV__: true },
   transform: {
     '\\.tsx?$': [
@@ -25,6 +29,14 @@ const node = {
       },
     ],
   },
+};
+
+/** Checks that run other tools, and are too slow for daily work. */
+const tooling = {
+  ...node,
+  displayName: 'tooling',
+  testMatch: [`**${TOOLING}*.test.ts`],
+  testPathIgnorePatterns: ['/node_modules/'],
 };
 
 const SHIPPED_AS_MODULES = 'gifted-charts-core|@shopify/flash-list|jotai';
@@ -48,7 +60,7 @@ const phone = (platform) => ({
 
 /** @type {import('jest').Config} */
 module.exports = {
-  projects: [node, phone('ios'), phone('android')],
+  projects: [node, phone('ios'), phone('android'), tooling],
   // The first screen of a file compiles React Native while its test runs.
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findBrowser } from './scripts/find-browser';
+import { findBrowser } from './scripts/browser';
 
 const port = Number(process.env.E2E_PORT ?? 4714);
 

@@ -13,7 +13,6 @@ export async function serve(folder: string, port: number): Promise<Server> {
     dev: true,
     etag: true,
     gzip: true,
-    brotli: true,
     single: true,
     setHeaders(response, path) {
       response.setHeader('X-Content-Type-Options', 'nosniff');

@@ -1,0 +1,85 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { description, version } from './package.json';
+
+const APP_ID = 'com.rummyscoreledger.app';
+const BACKGROUND = { light: '#F5EFE2', dark: '#0E1613' };
+const PRIMARY = { light: '#155740', dark: '#7FD1A8' };
+const SPLASH = './assets/splash.png';
+
+/** With no backend the app simulates purchases, which a store's customers must never get. */
+function checkStoreBuild(): void {
+  const variant = process.env.APP_VARIANT;
+  if (!variant) return;
+  if (variant !== 'store') throw new Error(`APP_VARIANT is "store" or unset, not "${variant}".`);
+  const backend = process.env.EXPO_PUBLIC_BACKEND_URL ?? '';
+  if (!backend.startsWith('https://') || !URL.canParse(backend)) {
+    throw new Error(
+      `A store build needs EXPO_PUBLIC_BACKEND_URL to be the backend's https address, not "${backend}".`,
+    );
+  }
+}
+
+/** The folder of the site that the browser build will be served from. */
+function basePath(): string {
+  const path = process.env.BASE_PATH ?? '';
+  if (/^(\/[\w.~-]+)*$/.test(path)) return path;
+  throw new Error(`BASE_PATH is like /rummy, with a slash before and none after, not "${path}".`);
+}
+
+export default function appConfig(): ExpoConfig {
+  checkStoreBuild();
+  return {
+    name: 'Rummy Score Ledger',
+    slug: 'rummy-score-ledger',
+    description,
+    version,
+    icon: './assets/icon.png',
+    orientation: 'default',
+    userInterfaceStyle: 'automatic',
+    ios: {
+      bundleIdentifier: APP_ID,
+      supportsTablet: true,
+      // The only encryption is the system's HTTPS.
+      config: { usesNonExemptEncryption: false },
+      // The full name would be cut short under the icon.
+      infoPlist: { CFBundleDisplayName: 'Rummy Ledger' },
+    },
+    android: {
+      package: APP_ID,
+      // Auto Backup takes the files folder, where expo-sqlite keeps the database.
+      allowBackup: true,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-foreground.png',
+        backgroundImage: './assets/adaptive-background.png',
+        monochromeImage: './assets/adaptive-monochrome.png',
+      },
+      // Expo's template and libraries ask for these, for features that the app does not use.
+      blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    web: { bundler: 'metro', output: 'single', lang: 'en-IN', description },
+    experiments: { baseUrl: basePath() },
+    plugins: [
+      'expo-iap',
+      ['expo-sqlite', { enableFTS: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: SPLASH,
+          imageWidth: 180,
+          backgroundColor: BACKGROUND.light,
+          dark: { image: SPLASH, backgroundColor: BACKGROUND.dark },
+        },
+      ],
+      [
+        '@react-native-community/datetimepicker',
+        { android: { datePicker: { colorAccent: PRIMARY } } },
+      ],
+    ],
+  };
+}

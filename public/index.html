@@ -1,0 +1,59 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <meta name="theme-color" content="#124734" />
+    <meta name="apple-mobile-web-app-title" content="Rummy Ledger" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/favicon.png" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <style>
+      /* The themes' backgrounds, so that the page is the right colour before the app has loaded. */
+      html {
+        background: #f5efe2;
+        color-scheme: light;
+      }
+      html[data-theme='dark'] {
+        background: #0e1613;
+        color-scheme: dark;
+      }
+      @media (prefers-color-scheme: dark) {
+        html:not([data-theme='light']) {
+          background: #0e1613;
+          color-scheme: dark;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        /* Pulling down on the scores must not reload the page. */
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+    <script>
+      // The database opens too late for the first paint, so the app leaves a copy of the choice here.
+      try {
+        document.documentElement.dataset.theme = localStorage.getItem('rummy-ledger-theme');
+      } catch {
+        // Storage is blocked, which the app goes on to explain.
+      }
+    </script>
+  </head>
+  <body>
+    <noscript>Rummy Score Ledger needs JavaScript. Turn it on and reload this page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,4 @@
+import { main } from './tools';
+import { buildWeb } from './web-build';
+
+main(buildWeb);

@@ -1,0 +1,4 @@
+import { runCommand } from '../bin/command';
+import { buildWebIfChanged } from './web-build';
+
+void runCommand(buildWebIfChanged);

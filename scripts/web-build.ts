@@ -1,0 +1,75 @@
+import { copyFileSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { build } from 'esbuild';
+import { getManifest } from 'workbox-build';
+
+import { fingerprint, isStamped } from './fingerprint';
+import { filesAt, OFFLINE, ROOT, runTool } from './tools';
+
+const DIST = join(ROOT, 'dist');
+const STAMP = join(DIST, 'build-id.txt');
+const SOURCES = [
+  ...['index.ts', 'src', 'public', 'web'],
+  ...['babel.config.js', 'metro.config.js', 'scripts/web-build.ts'],
+];
+const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|svg|webmanifest)$/;
+
+function edit(file: string, change: (text: string) => string): void {
+  writeFileSync(file, change(readFileSync(file, 'utf8')));
+}
+
+/** Several hosts leave out of an upload any folder called node_modules, here the fonts and SQLite. */
+function renameVendorAssets(): void {
+  const folder = join(DIST, 'assets', 'node_modules');
+  if (filesAt(folder).length === 0) return;
+  renameSync(folder, join(DIST, 'assets', 'vendor'));
+  for (const bundle of filesAt(join(DIST, '_expo'))) {
+    edit(bundle, (code) => code.replaceAll('/assets/node_modules/', '/assets/vendor/'));
+  }
+}
+
+async function writeServiceWorker(id: string): Promise<void> {
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: DIST,
+    globPatterns: ['**/*'],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
+    maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
+  });
+  // A warning means that a file was left out, and the app would break offline.
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+  await build({
+    entryPoints: [join(ROOT, 'web', 'service-worker.ts')],
+    outfile: join(DIST, 'sw.js'),
+    bundle: true,
+    minify: true,
+    define: { BUILD_ID: JSON.stringify(id), BUILD_FILES: JSON.stringify(manifestEntries) },
+  });
+}
+
+export async function buildWeb(): Promise<void> {
+  const id = fingerprint(SOURCES);
+  runTool('expo', ['export', '--platform', 'web'], OFFLINE);
+  rmSync(join(DIST, 'metadata.json'));
+  renameVendorAssets();
+
+  const page = join(DIST, 'index.html');
+  const base = process.env.BASE_PATH ?? '';
+  edit(page, (html) => html.replace(/href="\/(?=icons\/|manifest)/g, `href="${base}/`));
+  await writeServiceWorker(id);
+
+  // Hosts with no rewrite rule answer an address such as /ledger with 404.html.
+  copyFileSync(page, join(DIST, '404.html'));
+  // Without this, GitHub Pages hides _expo/.
+  writeFileSync(join(DIST, '.nojekyll'), '');
+  for (const file of filesAt(DIST).filter((path) => COMPRESSIBLE.test(path))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+  // Last, so that an interrupted build is never taken for a finished one.
+  writeFileSync(STAMP, id);
+}
+
+export async function buildWebIfChanged(): Promise<void> {
+  if (!isStamped(STAMP, fingerprint(SOURCES))) await buildWeb();
+}

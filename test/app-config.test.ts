@@ -1,0 +1,35 @@
+import appConfig from '../app.config';
+import eas from '../eas.json';
+
+const configWith = (env) => {
+  jest.replaceProperty(process, 'env', env);
+  return appConfig();
+};
+afterEach(() => jest.restoreAllMocks());
+
+describe("EAS's store profile", () => {
+  const store = eas.build.store.env;
+
+  test.each([undefined, '', 'http://billing.example', 'billing.example', 'https://'])(
+    'refuses to build with the backend address %p',
+    (address) => {
+      expect(() => configWith({ ...store, EXPO_PUBLIC_BACKEND_URL: address })).toThrow(
+        /store build needs EXPO_PUBLIC_BACKEND_URL/,
+      );
+    },
+  );
+
+  test('builds with an https backend', () => {
+    const config = configWith({ ...store, EXPO_PUBLIC_BACKEND_URL: 'https://billing.example' });
+    expect(config.android.package).toBe(config.ios.bundleIdentifier);
+  });
+});
+
+test('a mistyped variant is not taken for an ordinary build', () => {
+  expect(() => configWith({ APP_VARIANT: 'Store' })).toThrow(/APP_VARIANT/);
+});
+
+test('a sub-path is passed on, or refused if it is not one', () => {
+  expect(configWith({ BASE_PATH: '/club/rummy' }).experiments.baseUrl).toBe('/club/rummy');
+  expect(() => configWith({ BASE_PATH: 'rummy/' })).toThrow(/BASE_PATH is like \/rummy/);
+});
