@@ -1,10 +1,8 @@
-// First, because every stylesheet reads the theme as its module loads.
-import './src/ui/unistyles';
+// First: stylesheets need the theme as they load, and the database opens while the rest does.
+import './src/start';
 
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
-import { keepOnDevice } from './src/platform/offline';
 
 registerRootComponent(App);
-keepOnDevice();

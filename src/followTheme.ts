@@ -1,0 +1,30 @@
+import { Appearance } from 'react-native';
+import { UnistylesRuntime } from 'react-native-unistyles';
+
+import { applyThemeChoice, lastThemeChoice, paintWindow } from './platform/appearance';
+import { contextAtom, settingsAtom, store } from './state/books';
+import { themes } from './ui/theme';
+
+/** Keeps the theme in step with the setting and the system. It runs ahead of React's first frame. */
+export function followTheme(): void {
+  let choice = lastThemeChoice();
+
+  function paint() {
+    const system = Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+    const scheme = choice === 'system' ? system : choice;
+    UnistylesRuntime.setTheme(scheme);
+    paintWindow(scheme, themes[scheme].colors.background);
+  }
+
+  function choose() {
+    choice = store.get(settingsAtom).theme;
+    applyThemeChoice(choice);
+    paint();
+  }
+
+  paint();
+  Appearance.addChangeListener(paint);
+  store.sub(settingsAtom, choose);
+  // Books with no saved settings leave that atom as it was, and the early guess may be stale.
+  store.sub(contextAtom, choose);
+}

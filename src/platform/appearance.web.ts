@@ -1,0 +1,26 @@
+import type { Settings } from '../domain/records/settings';
+
+// A copy of the setting, which is there before the database is. Blocked storage only loses the hint.
+const KEY = 'theme';
+
+export function lastThemeChoice(): Settings['theme'] {
+  try {
+    const choice = localStorage.getItem(KEY);
+    return choice === 'light' || choice === 'dark' ? choice : 'system';
+  } catch {
+    return 'system';
+  }
+}
+
+export function applyThemeChoice(choice: Settings['theme']): void {
+  try {
+    localStorage.setItem(KEY, choice);
+  } catch {}
+}
+
+export function paintWindow(scheme: 'light' | 'dark', background: string): void {
+  Object.assign(document.documentElement.style, { colorScheme: scheme, background });
+  for (const meta of document.querySelectorAll('meta[name="theme-color"]')) {
+    meta.setAttribute('content', background);
+  }
+}

@@ -1,0 +1,12 @@
+import './ui/unistyles';
+
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { followTheme } from './followTheme';
+import { fetchDisplayFont } from './platform/font';
+import { openAndAttachBooks } from './state/opening';
+
+void preventAutoHideAsync();
+void openAndAttachBooks();
+followTheme();
+fetchDisplayFont();

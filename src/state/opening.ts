@@ -1,0 +1,23 @@
+import { atom, useAtomValue } from 'jotai';
+
+import { openBooks } from '../db/open';
+import { toStorageError, type StorageError } from '../db/storageError';
+import { attachBooks, contextAtom, store } from './books';
+
+/** `blocked` is another browser tab holding the books. Opening goes on when it lets go. */
+export type StorageProblem = StorageError['kind'] | 'blocked';
+
+const problemAtom = atom<StorageProblem | null>(null);
+
+const statusAtom = atom((get) => get(problemAtom) ?? (get(contextAtom) ? 'open' : 'opening'));
+
+export const useBooksStatus = () => useAtomValue(statusAtom);
+
+export async function openAndAttachBooks(): Promise<void> {
+  try {
+    await attachBooks(await openBooks({ onBlocked: () => store.set(problemAtom, 'blocked') }));
+    store.set(problemAtom, null);
+  } catch (error) {
+    store.set(problemAtom, toStorageError(error).kind);
+  }
+}

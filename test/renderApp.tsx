@@ -1,0 +1,27 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { act, cleanup, render } from '@testing-library/react-native';
+
+import { App } from '../src/App';
+import type { Db } from '../src/db/database';
+import { loadLaterScreens } from '../src/screens/lazyScreen';
+import { stackAt } from '../src/screens/linking';
+import type { Routes } from '../src/screens/routes';
+import { attachBooks } from '../src/state/books';
+import { hideToast } from '../src/ui/toast';
+import { openTestDatabase } from './database';
+
+afterEach(() => {
+  cleanup();
+  hideToast();
+});
+
+/** Renders the whole app on real SQLite at an address, such as `/game/g1/round`. */
+export async function renderApp(path = '/', books?: Db) {
+  const db = books ?? (await openTestDatabase());
+  await Promise.all([attachBooks(db), loadLaterScreens()]);
+  const navigation = createNavigationContainerRef<Routes>();
+  render(<App navigation={{ initialState: stackAt(path), ref: navigation }} />);
+  // Lets the screens' first reads arrive.
+  await act(() => db.write(async () => undefined));
+  return { db, navigation, routeName: () => navigation.getCurrentRoute()?.name };
+}
