@@ -5,7 +5,11 @@ const TOOLING = '/test/tooling/';
 
 const shared = {
   roots: ['src', 'test', 'server'].map((folder) => `<rootDir>/${folder}`),
-  moduleNameMapper: { '^expo-crypto$': '<rootDir>/test/setup/expo-crypto.ts' },
+  moduleNameMapper: {
+    '^expo-crypto$': '<rootDir>/test/setup/expo-crypto.ts',
+    // As metro.config.js does.
+    '/__wmelonRxShim$': '<rootDir>/src/db/unobserved.ts',
+  },
 };
 
 /** Rules, storage and the backend need no React Native, so only types and imports are compiled. */

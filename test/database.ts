@@ -23,10 +23,7 @@ export function openTestDriver(file = ':memory:'): TestDriver {
     async all(sql, params) {
       const statement = sqlite.prepare(sql);
       // Copied, since Jest's strict matchers tell a native module's objects from a test's own.
-      if (statement.reader)
-        return Array.from(statement.all(params), (row) => ({ ...(row as Row) }));
-      statement.run(params);
-      return [];
+      return Array.from(statement.all(params), (row) => ({ ...(row as Row) }));
     },
     async close() {
       sqlite.close();

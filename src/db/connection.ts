@@ -4,7 +4,7 @@ import { toStorageError } from './storageError';
 export type SqlValue = string | number | null;
 export type Row = Record<string, SqlValue>;
 
-/** All that the app asks of SQLite. A driver is given one call at a time. */
+/** All that the app asks of SQLite. Calls to `all` may overlap each other, but no other call. */
 export interface Driver {
   /** Runs statements that take no parameters, stopping at the first that fails. */
   exec(script: string): Promise<void>;
@@ -17,13 +17,35 @@ export interface Connection extends Driver {
   transaction(work: string | ((driver: Driver) => Promise<void>)): Promise<void>;
 }
 
-/** Puts reads and writes in one queue, and turns each failure into a StorageError. */
+const rethrow = (error: unknown): never => {
+  throw toStorageError(error);
+};
+
+/**
+ * Puts reads and writes in one queue, and turns each failure into a StorageError. Reads that are
+ * next to each other in it run together, so a screen waits for their trips only once.
+ */
 export function connect(driver: Driver): Connection {
   const queue = createQueue();
-  const inTurn = <T>(work: () => Promise<T>) =>
-    queue(work).catch((error: unknown) => {
-      throw toStorageError(error);
+  const reading = new Set<Promise<Row[]>>();
+
+  const alone = <T>(work: () => Promise<T>) =>
+    queue(async () => {
+      await Promise.allSettled(reading);
+      return work();
+    }).catch(rethrow);
+
+  async function all(sql: string, params: readonly SqlValue[]) {
+    const { rows } = await queue(async () => {
+      const started = driver.all(sql, params).catch(rethrow);
+      const forget = () => reading.delete(started);
+      reading.add(started);
+      started.then(forget, forget);
+      // Wrapped, so that the queue moves on without waiting for them.
+      return { rows: started };
     });
+    return rows;
+  }
 
   async function transaction(work: Parameters<Connection['transaction']>[0]) {
     try {
@@ -40,9 +62,9 @@ export function connect(driver: Driver): Connection {
   }
 
   return {
-    exec: (script) => inTurn(() => driver.exec(script)),
-    all: (sql, params) => inTurn(() => driver.all(sql, params)),
-    close: () => inTurn(() => driver.close()),
-    transaction: (work) => inTurn(() => transaction(work)),
+    exec: (script) => alone(() => driver.exec(script)),
+    all,
+    close: () => alone(() => driver.close()),
+    transaction: (work) => alone(() => transaction(work)),
   };
 }

@@ -31,12 +31,14 @@ export interface Db {
   games: GameCache;
 }
 
+/** Deleted records are overwritten, and sorting never asks for a temporary file. */
+const PRAGMAS = 'pragma page_size = 8192; pragma secure_delete = on; pragma temp_store = memory;';
+
 /** Takes the driver over: it is closed with the database, or at once if that cannot be opened. */
 export async function openDatabase(driver: Driver, pragmas = ''): Promise<Db> {
   const connection = connect(driver);
   try {
-    // Deleted records are overwritten, and sorting never asks for a temporary file.
-    await connection.exec(`pragma secure_delete = on; pragma temp_store = memory; ${pragmas}`);
+    await connection.exec(PRAGMAS + pragmas);
     await migrate(connection, SCHEMA, MIGRATIONS);
   } catch (error) {
     await connection.close().catch(() => undefined);

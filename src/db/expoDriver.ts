@@ -23,18 +23,22 @@ export async function openExpoDriver(file: string): Promise<Driver> {
   return {
     exec: (script) => database.execAsync(script),
     async all(sql, params) {
-      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+      // Taken out while it runs, since a statement has a single cursor.
+      const kept = statements.get(sql);
       statements.delete(sql);
+      const statement = kept ?? (await database.prepareAsync(sql));
+      let rows: Row[];
       try {
         const result = await statement.executeAsync<Row>([...params]);
-        const rows = await result.getAllAsync();
-        statements.set(sql, statement);
-        await discardBeyond(KEPT_STATEMENTS);
-        return rows;
+        rows = await result.getAllAsync();
       } catch (error) {
         await discard(statement);
         throw error;
       }
+      if (statements.has(sql)) await discard(statement);
+      else statements.set(sql, statement);
+      await discardBeyond(KEPT_STATEMENTS);
+      return rows;
     },
     async close() {
       await discardBeyond(0);

@@ -18,14 +18,20 @@ export const TimeSchema = wholeNumber(0, 253_402_300_799_999);
 
 const characters = (text: string) => [...text].length;
 
-export const NameSchema = v.pipe(
+/** SQLite ends text at a NUL, and stores something else for half of a surrogate pair. */
+export const TextSchema = v.pipe(
   v.string(),
+  v.check((text) => !/[\0\ud800-\udfff]/u.test(text), 'This text holds a broken character'),
+);
+
+export const NameSchema = v.pipe(
+  TextSchema,
   v.check((name) => name.trim() === name && name !== '', 'A name must be trimmed and not empty'),
   v.check((name) => characters(name) <= LIMITS.nameLength, 'This name is too long'),
 );
 
 export const NoteSchema = v.pipe(
-  v.string(),
+  TextSchema,
   v.check((note) => characters(note) <= LIMITS.noteLength, 'This note is too long'),
 );
 

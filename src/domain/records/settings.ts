@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import { UpiIdSchema } from './fields';
+import { TextSchema, UpiIdSchema } from './fields';
 import { GAME_TYPES, GameTypeSchema, PenaltiesSchema } from './rules';
 
-export const CurrencySchema = v.pipe(v.string(), v.regex(/^[^\s\d+\-−=@,]{1,4}$/u));
+export const CurrencySchema = v.pipe(TextSchema, v.regex(/^[^\s\d+\-−=@,]{1,4}$/u));
 
 export const SettingsSchema = v.object({
   id: v.literal('settings'),

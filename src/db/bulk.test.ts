@@ -1,0 +1,90 @@
+import { readFileSync } from 'node:fs';
+
+import { driverOf, failNextCommit, openTestDatabase, openTestDriver } from '../../test/database';
+import { oneOfEach, save, stored, temporaryFile } from '../../test/storedRecords';
+import { create, remove } from '../domain/records/changes';
+import { emptyBooks } from '../domain/records/tables';
+import { readBooks, replaceBooks } from './bulk';
+import { openDatabase } from './database';
+import { readGameLog } from './queries/games';
+import { readFund } from './queries/welfare';
+import { findRecord } from './read';
+
+const file = temporaryFile();
+
+const manyPages = () => ({
+  ...oneOfEach(),
+  rounds: Array.from({ length: 4500 }, (_, n) =>
+    stored('rounds', { id: `r${n}`, edited: n % 2 > 0 }),
+  ),
+});
+
+test('books come back as they went in, with progress that rises to 1', async () => {
+  const db = await openTestDatabase();
+  const writing: number[] = [];
+  const reading: number[] = [];
+  await replaceBooks(db, manyPages(), { onProgress: (done) => writing.push(done) });
+  expect(await readBooks(db, (done) => reading.push(done))).toEqual(manyPages());
+  for (const progress of [writing, reading]) {
+    expect(progress.length).toBeGreaterThan(3);
+    expect(progress).toEqual([...progress].sort((a, b) => a - b));
+    expect(progress.at(-1)).toBe(1);
+  }
+});
+
+test('a commit made while the books are read is not in them', async () => {
+  const db = await openTestDatabase();
+  await replaceBooks(db, manyPages());
+  let saving;
+  const books = await readBooks(db, () => {
+    saving ??= save(db, remove('welfareEntries', 'x'));
+  });
+  await saving;
+  expect(books).toEqual(manyPages());
+  expect(await readFund(db)).toBe(0);
+});
+
+test("replacing keeps the device's records, but for those changed alongside", async () => {
+  const db = await openTestDatabase();
+  await replaceBooks(db, oneOfEach());
+  await save(db, create('entitlements', stored('entitlements')));
+  await save(db, create('backupMarks', stored('backupMarks')));
+  expect(await readGameLog(db, 'x')).toBeDefined();
+  const listener = jest.fn();
+  db.onCommit(listener);
+
+  await replaceBooks(db, emptyBooks(), { alongside: [remove('backupMarks', 'backup')] });
+
+  expect(listener.mock.calls).toEqual([['everything']]);
+  expect(await readBooks(db)).toEqual(emptyBooks());
+  expect(await readGameLog(db, 'x')).toBeUndefined();
+  expect(await findRecord(db, 'entitlements', 'entitlement')).toEqual(stored('entitlements'));
+  expect(await findRecord(db, 'backupMarks', 'backup')).toBeUndefined();
+});
+
+test.each([
+  ['the disk fills', 'full', (db) => driverOf(db).sqlite.pragma('max_page_count = 1')],
+  ['its commit fails', 'failed', (db) => failNextCommit(db, 'disk I/O error')],
+  ['an id comes twice', 'invalid', (_, books) => books.rounds.push(books.rounds[0])],
+])('the old books and their totals stay whole when %s', async (_, kind, spoil) => {
+  const db = await openTestDatabase();
+  await replaceBooks(db, oneOfEach());
+  const books = manyPages();
+  spoil(db, books);
+  await expect(replaceBooks(db, books)).rejects.toMatchObject({ kind });
+  expect(await readBooks(db)).toEqual(oneOfEach());
+  expect(await readFund(db)).toBe(500);
+  await save(db, remove('welfareEntries', 'x'));
+  expect(await readFund(db)).toBe(0);
+});
+
+test('replaced records leave no trace in the file or its write-ahead log', async () => {
+  const db = await openDatabase(openTestDriver(file()), 'pragma journal_mode = wal');
+  const onDisk = () => Buffer.concat([readFileSync(file()), readFileSync(`${file()}-wal`)]);
+  const players = Array.from({ length: 900 }, (_, n) => stored('players', { id: `p${n}` }));
+  await save(db, ...players.map((player) => create('players', player)));
+  expect(onDisk().includes('రమేష్')).toBe(true);
+  await replaceBooks(db, emptyBooks());
+  expect(onDisk().includes('రమేష్')).toBe(false);
+  await db.close();
+});

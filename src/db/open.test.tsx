@@ -1,0 +1,79 @@
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+import { openTestDriver } from '../../test/database';
+import { save, stored, temporaryFile } from '../../test/storedRecords';
+import { create } from '../domain/records/changes';
+import { openExpoDriver } from './expoDriver';
+import { deleteBooks, openBooks, setAsideDamagedBooks } from './open';
+import { readPlayers } from './queries/people';
+import { selectRows } from './read';
+
+const mockFile = temporaryFile();
+
+jest.mock('./expoDriver', () => ({ openExpoDriver: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ defaultDatabaseDirectory: '/SQLite' }));
+jest.mock('expo-file-system', () => {
+  const fs = jest.requireActual('node:fs');
+  const path = (name) => mockFile().replace(/books\.db$/, name);
+  return {
+    File: function (_directory, name) {
+      return {
+        name,
+        exists: fs.existsSync(path(name)),
+        delete: () => fs.rmSync(path(name)),
+        rename: (newName) => fs.renameSync(path(name), path(newName)),
+      };
+    },
+  };
+});
+
+const folder = () => dirname(mockFile());
+const open = (name?: string) => openBooks({ name, onBlocked: () => {} });
+
+beforeEach(() => {
+  jest
+    .mocked(openExpoDriver)
+    .mockImplementation(async (file) => openTestDriver(join(folder(), file)));
+});
+afterEach(() => deleteBooks('books'));
+
+test('a phone syncs a write-ahead log at every commit', async () => {
+  expect(
+    await selectRows(await open(), 'select * from pragma_journal_mode, pragma_synchronous'),
+  ).toEqual([{ journal_mode: 'wal', synchronous: 2 }]);
+});
+
+test('a database has one connection until it is closed', async () => {
+  const [first, second] = await Promise.all([open(), open()]);
+  expect(second).toBe(first);
+  await save(first, create('players', stored('players')));
+  void first.close();
+  expect(await readPlayers(await open())).toHaveLength(1);
+});
+
+test('a second database lives and goes without touching the books', async () => {
+  const books = await open();
+  await save(books, create('players', stored('players', { id: 'real' })));
+  await save(await open('sample'), create('players', stored('players', { id: 'sample' })));
+  await deleteBooks('sample');
+  expect(readdirSync(folder()).filter((name) => !name.startsWith('books.db'))).toEqual([]);
+  expect(await readPlayers(books)).toMatchObject([{ id: 'real' }]);
+});
+
+test('a damaged file is kept, and a new one started only when asked', async () => {
+  const damaged = 'not a database. '.repeat(500);
+  writeFileSync(mockFile(), damaged);
+  await expect(open()).rejects.toMatchObject({ kind: 'damaged' });
+  await expect(open()).rejects.toMatchObject({ kind: 'damaged' });
+
+  await setAsideDamagedBooks();
+  expect(await readPlayers(await open())).toEqual([]);
+  const kept = readdirSync(folder()).filter((name) => name.startsWith('damaged-'));
+  expect(kept.map((name) => readFileSync(join(folder(), name), 'utf8'))).toEqual([damaged]);
+});
+
+test('a file that cannot be opened is reported', async () => {
+  mkdirSync(join(folder(), 'folder.db'));
+  await expect(open('folder')).rejects.toMatchObject({ kind: 'unavailable' });
+});

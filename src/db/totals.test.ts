@@ -1,0 +1,94 @@
+import fc from 'fast-check';
+
+import { failNextCommit, openTestDatabase } from '../../test/database';
+import { save, stored } from '../../test/storedRecords';
+import { put, remove } from '../domain/records/changes';
+import { emptyBooks, type Books } from '../domain/records/tables';
+import { readBooks, replaceBooks } from './bulk';
+import type { Db } from './database';
+import {
+  nextLedgerSeq,
+  readAccounts,
+  readBalance,
+  readBlockers,
+  readOpenEntries,
+} from './queries/ledger';
+import { nextWelfareSeq, readFund } from './queries/welfare';
+import { findRecord } from './read';
+
+const PLAYERS = ['a', 'b'];
+const GAMES = ['g', 'h'];
+const sum = (entries) => entries.reduce((total, { amount }) => total + amount, 0);
+const ids = (records) => records.map(({ id }) => id).sort();
+const after = (entries) => 1 + Math.max(0, ...entries.map(({ seq }) => seq));
+
+async function expectNaiveRecount(db: Db, books: Books) {
+  const accounts = await readAccounts(db);
+  expect(accounts).toHaveLength(PLAYERS.length);
+  for (const playerId of PLAYERS) {
+    const entries = books.ledgerEntries.filter((entry) => entry.playerId === playerId);
+    let open: typeof entries = [];
+    for (const entry of entries.sort((a, b) => a.seq - b.seq)) {
+      open = sum([...open, entry]) === 0 ? [] : [...open, entry];
+    }
+    expect(accounts).toContainEqual({
+      playerId,
+      balance: sum(entries),
+      openSince: open[0]?.date ?? null,
+      settledGames: books.results.filter((result) => result.playerId === playerId).length,
+    });
+    expect(await readBalance(db, playerId)).toBe(sum(entries));
+    expect(await readOpenEntries(db, playerId)).toEqual(open);
+  }
+  for (const gameId of GAMES) {
+    const blockers = await readBlockers(db, gameId);
+    for (const table of ['payments', 'adjustments'] as const) {
+      const against = books[table].filter((record) => record.againstGameIds.includes(gameId));
+      expect(ids(blockers[table])).toEqual(ids(against));
+    }
+  }
+  expect(await readFund(db)).toBe(sum(books.welfareEntries));
+  expect(await nextLedgerSeq(db)).toBe(after(books.ledgerEntries));
+  expect(await nextWelfareSeq(db)).toBe(after(books.welfareEntries));
+}
+
+// Few ids and small amounts, so that records are often changed and balances often pass zero.
+const step = fc.record({
+  table: fc.oneof(
+    fc.constant('ledgerEntries' as const),
+    fc.constantFrom(...(['welfareEntries', 'results', 'payments', 'adjustments'] as const)),
+  ),
+  seq: fc.integer({ min: 1, max: 10 }),
+  playerId: fc.constantFrom(...PLAYERS),
+  amount: fc.constantFrom(-2, -1, 0, 1, 2),
+  date: fc.nat(99),
+  againstGameIds: fc.array(fc.constantFrom(...GAMES), { maxLength: 3 }),
+  action: fc.constantFrom('put', 'put', 'put', 'put', 'remove', 'remove', 'fail', 'replace'),
+});
+
+test('totals equal a naive recount after any writes, failures and replacements', async () => {
+  const db = await openTestDatabase();
+  const players = PLAYERS.map((id) => stored('players', { id }));
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
+      await replaceBooks(db, { ...emptyBooks(), players });
+      for (const { table, action, ...fields } of steps) {
+        const id = `r${fields.seq}`;
+        const existing = await findRecord(db, table, id);
+        const record = stored(table, { ...fields, id, ...(table === 'payments' && { amount: 1 }) });
+        const change =
+          action === 'remove' && existing ? remove(table, id) : put(table, record, existing);
+        if (action === 'fail') {
+          failNextCommit(db);
+          await expect(save(db, change)).rejects.toThrow();
+        } else {
+          await save(db, change);
+        }
+        const books = await readBooks(db);
+        if (action === 'replace') await replaceBooks(db, books);
+        await expectNaiveRecount(db, books);
+      }
+    }),
+    { seed: 7, numRuns: 50 },
+  );
+});

@@ -1,0 +1,91 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { Db } from '../src/db/database';
+import type { Change } from '../src/domain/records/changes';
+import { DEFAULT_SETTINGS } from '../src/domain/records/settings';
+import { BOOK_TABLES, type Books, type RecordOf, type Table } from '../src/domain/records/tables';
+
+const rules = {
+  ...DEFAULT_SETTINGS.penalties.pool101,
+  buyIn: 10000,
+  pointValue: 0,
+  welfareMode: 'none',
+  welfareValue: 0,
+  limit: 101,
+  reentryAllowed: true,
+  maxReentries: 1,
+  reentryScore: 'highest',
+  reentryWindow: 'anyTime',
+  pointsMethod: 'perRound',
+  largeTable: false,
+};
+const date = 1_700_000_000_000;
+
+const EXAMPLES: Record<Table, object> = {
+  settings: DEFAULT_SETTINGS,
+  players: { name: 'రమేష్', archived: true, upiId: null, createdAt: date },
+  groups: { name: `Rao's "50%_(" ?`, playerIds: ['a', 'b'], rules: { pool101: rules } },
+  games: {
+    ...{ type: 'pool101', state: 'active', playerIds: ['a', 'b'], firstDealerId: 'a', rules },
+    ...{ groupId: null, reopened: false, winnerIds: [] },
+    ...{ startedAt: date, endedAt: null, updatedAt: date },
+  },
+  rounds: {
+    ...{ gameId: 'g', index: 0, edited: false, createdAt: date },
+    ...{ scores: { a: 0, b: 24 }, kinds: { a: 'win', b: 'count' } },
+  },
+  seatEvents: {
+    ...{ gameId: 'g', playerId: 'b', kind: 'reentry', roundIndex: 1, order: 0 },
+    ...{ newScore: 60, amount: 10000, createdAt: date },
+  },
+  drafts: { roundId: 'next', entries: { a: { kind: 'count', score: 7 } } },
+  settlements: {
+    ...{ gameId: 'g', method: 'winner', pot: 20000, welfareAmount: 0, settledAt: date },
+    lines: [{ playerId: 'a', invested: 10000, payout: 20000, net: 10000 }],
+  },
+  results: {
+    ...{ gameId: 'g', playerId: 'a', type: 'pool101', playedAt: date, rank: 1, won: true },
+    ...{ net: 10000, roundsPlayed: 1, pointsScored: 0, drops: 0 },
+    ...{ reentries: 0, reentryCost: 0, payout: 20000 },
+  },
+  ledgerEntries: {
+    ...{ seq: 1, playerId: 'a', kind: 'settlement', sourceId: 's', gameId: 'g' },
+    ...{ amount: -10000, date, note: '' },
+  },
+  payments: {
+    ...{ fromId: 'b', toId: null, amount: 1, method: 'upi', gameId: null },
+    ...{ againstGameIds: ['g'], date, note: "🂡'); drop table payments; --" },
+  },
+  adjustments: {
+    ...{ kind: 'opening', playerId: 'a', amount: Number.MAX_SAFE_INTEGER, bearerId: null },
+    ...{ againstGameIds: [], reason: '007', date },
+  },
+  welfareEntries: {
+    ...{ seq: 1, kind: 'deposit', gameId: null, adjustmentId: null },
+    ...{ amount: 500, reason: 'null', date },
+  },
+  entitlements: {
+    ...{ id: 'entitlement', installId: 'install', isPremium: true },
+    ...{ expiresAt: date, checkedAt: date },
+  },
+  backupMarks: { id: 'backup', at: date, settledGames: 3 },
+};
+
+/** A record that its schema accepts, for tests of storage alone: it obeys no rule of play. */
+export const stored = <T extends Table>(table: T, fields: object = {}) =>
+  ({ id: 'x', ...EXAMPLES[table], ...fields }) as RecordOf<T>;
+
+export const oneOfEach = () =>
+  Object.fromEntries(BOOK_TABLES.map((table) => [table, [stored(table)]])) as Books;
+
+export const save = (db: Db, ...changes: Change[]) => db.write((commit) => commit(changes));
+
+/** Gives each test of the calling file its own path for a database file. */
+export function temporaryFile(): () => string {
+  let folder: string;
+  beforeEach(() => void (folder = mkdtempSync(join(tmpdir(), 'rummy-db-'))));
+  afterEach(() => rmSync(folder, { recursive: true, force: true }));
+  return () => join(folder, 'books.db');
+}
