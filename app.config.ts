@@ -6,6 +6,8 @@ const APP_ID = 'com.rummyscoreledger.app';
 const BACKGROUND = { light: '#F5EFE2', dark: '#0E1613' };
 const PRIMARY = { light: '#155740', dark: '#7FD1A8' };
 const SPLASH = './assets/splash.png';
+const DISPLAY_FONT =
+  './node_modules/@expo-google-fonts/anek-latin/600SemiBold/AnekLatin_600SemiBold.ttf';
 
 /** With no backend the app simulates purchases, which a store's customers must never get. */
 function checkStoreBuild(): void {
@@ -66,6 +68,7 @@ export default function appConfig(): ExpoConfig {
     experiments: { baseUrl: basePath() },
     plugins: [
       'expo-iap',
+      ['expo-font', { fonts: [DISPLAY_FONT] }],
       ['expo-sqlite', { enableFTS: false }],
       [
         'expo-splash-screen',

@@ -1,7 +1,7 @@
 import type { Settings } from '../domain/records/settings';
 
-// A copy of the setting, which is there before the database is. Blocked storage only loses the hint.
-const KEY = 'theme';
+// A copy of the setting, which index.html reads for the first paint. Blocked storage only loses that.
+const KEY = 'rummy-ledger-theme';
 
 export function lastThemeChoice(): Settings['theme'] {
   try {

@@ -1,10 +1,11 @@
 import * as Q from '@nozbe/watermelondb/QueryDescription';
 
 import type { GameLog } from '../../domain/game/log';
+import type { Paise } from '../../domain/money/paise';
 import type { Game } from '../../domain/records/game';
 import type { GameType } from '../../domain/records/rules';
 import type { Db } from '../database';
-import { findRecord, queryRecords } from '../read';
+import { findRecord, queryRecords, selectRows } from '../read';
 
 async function loadGameLog(db: Db, gameId: string): Promise<GameLog | undefined> {
   const ofGame = Q.where('gameId', gameId);
@@ -52,4 +53,14 @@ export async function readLastGame(db: Db, type: GameType): Promise<Game | undef
     Q.take(1),
   );
   return game;
+}
+
+/** The pot of each of these games that has been settled. */
+export async function readPots(db: Db, gameIds: readonly string[]): Promise<Map<string, Paise>> {
+  const rows = await selectRows<{ gameId: string; pot: Paise }>(
+    db,
+    'select gameId, pot from settlements where gameId in (select value from json_each(?))',
+    [JSON.stringify(gameIds)],
+  );
+  return new Map(rows.map(({ gameId, pot }) => [gameId, pot]));
 }

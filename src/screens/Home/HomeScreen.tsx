@@ -1,5 +1,108 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useHome, type Home } from '../../state/home';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { Inline, Stack } from '../../ui/Stack';
+import { useWide } from '../../ui/useWide';
+import { loadLaterScreens } from '../lazyScreen';
+import { useAppNavigation } from '../routes';
+import { BalancesOnFelt, BalancesOnPaper } from './Balances';
+import { Destinations } from './Destinations';
+import { RecentGames, TonightLink } from './RecentGames';
+import { LatestGame, OtherGames } from './UnfinishedGames';
+import { Welcome } from './Welcome';
 
 export function HomeScreen() {
-  return <Screen title="Home" />;
+  const navigation = useAppNavigation();
+  const home = useHome();
+  const isUp = home !== undefined;
+  useEffect(() => {
+    // A screen that is opened tries again, and says so if it fails.
+    if (isUp) loadLaterScreens().catch(() => undefined);
+  }, [isUp]);
+
+  return (
+    <Screen
+      wide
+      title="Rummy Score Ledger"
+      leading={false}
+      actions={
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          testID="open-settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      footer={
+        home && (
+          <>
+            <Button
+              label="New game"
+              icon={Plus}
+              variant={home.unfinished.length > 0 ? 'secondary' : 'primary'}
+              testID="new-game"
+              style={styles.newGame}
+              onPress={() => navigation.navigate('NewGame')}
+            />
+          </>
+        )
+      }
+    >
+      {home && <Body home={home} />}
+    </Screen>
+  );
 }
+
+function Body({ home }: { home: Home }) {
+  const isWide = useWide();
+  const { unfinished, recent, balances, tonight } = home;
+  const [latest, ...others] = unfinished;
+  const hasBooks = recent.length > 0 || Object.values(balances).some((amount) => amount !== 0);
+
+  const table = (
+    <>
+      {latest && <LatestGame log={latest} />}
+      {!latest && (hasBooks ? <BalancesOnFelt {...balances} /> : <Welcome />)}
+      <OtherGames logs={others} />
+      {tonight && <TonightLink gameId={tonight.id} />}
+    </>
+  );
+  const books = (
+    <>
+      {(latest || !hasBooks) && <BalancesOnPaper {...balances} />}
+      <Destinations />
+    </>
+  );
+  const history = recent.length > 0 && <RecentGames games={recent} />;
+
+  if (!isWide) {
+    return (
+      <>
+        {table}
+        {books}
+        {history}
+      </>
+    );
+  }
+  return (
+    <Inline gap="xl" align="flex-start">
+      <Stack fill gap="lg">
+        {table}
+        {history && books}
+      </Stack>
+      <Stack fill gap="lg">
+        {history || books}
+      </Stack>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  newGame: { width: '100%', maxWidth: 512, alignSelf: 'center' },
+});

@@ -1,5 +1,18 @@
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { MoneySection } from './MoneySection';
+import { PenaltiesSection } from './PenaltiesSection';
+import { ThemeSection } from './ThemeSection';
 
 export function SettingsScreen() {
-  return <Screen title="Settings" />;
+  return (
+    <Screen title="Settings">
+      <ThemeSection />
+      <MoneySection />
+      <PenaltiesSection />
+      <Text variant="caption" tone="muted" align="center">
+        Rummy Score Ledger needs no account and no network.
+      </Text>
+    </Screen>
+  );
 }
