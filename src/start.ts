@@ -5,8 +5,10 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { followTheme } from './followTheme';
 import { fetchDisplayFont } from './platform/font';
 import { openAndAttachBooks } from './state/opening';
+import { watchPremium } from './state/premiumWatch';
 
 void preventAutoHideAsync();
 void openAndAttachBooks();
 followTheme();
+watchPremium();
 fetchDisplayFont();

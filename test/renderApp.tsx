@@ -7,6 +7,7 @@ import { loadLaterScreens } from '../src/screens/lazyScreen';
 import { stackAt } from '../src/screens/linking';
 import type { Routes } from '../src/screens/routes';
 import { attachBooks } from '../src/state/books';
+import { attachPremium } from '../src/state/premium';
 import { hideToast } from '../src/ui/toast';
 import { openTestDatabase } from './database';
 
@@ -18,7 +19,7 @@ afterEach(() => {
 /** Renders the whole app on real SQLite at an address, such as `/game/g1/round`. */
 export async function renderApp(path = '/', books?: Db) {
   const db = books ?? (await openTestDatabase());
-  await Promise.all([attachBooks(db), loadLaterScreens()]);
+  await Promise.all([attachPremium(db), attachBooks(db), loadLaterScreens()]);
   const navigation = createNavigationContainerRef<Routes>();
   render(<App navigation={{ initialState: stackAt(path), ref: navigation }} />);
   // Lets the screens' first reads arrive.

@@ -120,8 +120,10 @@ const COLUMNS = {
   },
   entitlements: {
     installId: 'string',
+    source: 'string',
     isPremium: 'boolean',
     expiresAt: 'number?',
+    receipt: 'string?',
     checkedAt: 'number',
   },
   backupMarks: { at: 'number', settledGames: 'number' },
