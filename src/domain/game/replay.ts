@@ -35,20 +35,21 @@ export const playEvent = (game: Game, table: Table, event: GameEvent) =>
     : moveSeat(game, table, event.seatEvent);
 
 const replays = new WeakMap<GameLog, Replay>();
-let latest: { log: GameLog; steps: readonly Step[] } | undefined;
+let latest: { start: string; steps: readonly Step[] } | undefined;
+
+/** All that a replay depends on besides its events. */
+function startOf(log: GameLog): string {
+  const { type, rules, playerIds, firstDealerId } = log.game;
+  return JSON.stringify([type, rules, playerIds, firstDealerId, lateJoiners(log)]);
+}
 
 /**
  * The opening steps that the latest replay has already worked out. Reusing them makes a new round
  * cost one step however long the game, and keeps the identity that the grid's rows memoise on.
  */
-function knownSteps(log: GameLog, events: readonly GameEvent[]): Step[] {
-  if (!latest) return [];
-  const { log: previous, steps } = latest;
-  const sameStart =
-    (['type', 'rules', 'playerIds', 'firstDealerId'] as const).every(
-      (field) => previous.game[field] === log.game[field],
-    ) && lateJoiners(previous).join() === lateJoiners(log).join();
-  if (!sameStart) return [];
+function knownSteps(start: string, events: readonly GameEvent[]): Step[] {
+  if (latest?.start !== start) return [];
+  const { steps } = latest;
   const differs = steps.findIndex((step, place) => {
     const event = events[place];
     return !event || recordOf(step) !== recordOf(event);
@@ -62,7 +63,8 @@ export function tryReplay(log: GameLog): Result<Replay, IllegalMove> {
   if (known) return accept(known);
 
   const events = eventsOf(log);
-  const steps = knownSteps(log, events);
+  const start = startOf(log);
+  const steps = knownSteps(start, events);
   let table = steps.at(-1)?.after ?? openingTable(log);
   for (const event of events.slice(steps.length)) {
     const played = playEvent(log.game, table, event);
@@ -75,7 +77,7 @@ export function tryReplay(log: GameLog): Result<Replay, IllegalMove> {
   }
   const replayed = { steps, table };
   replays.set(log, replayed);
-  latest = { log, steps };
+  latest = { start, steps };
   return accept(replayed);
 }
 

@@ -52,7 +52,9 @@ function manualPayouts(log: GameLog, amounts: Record<string, Paise>): Result<Pay
     stillIn(log).map(({ playerId }) => [playerId, amounts[playerId] ?? ZERO]),
   );
   if ([...payouts.values()].some((amount) => amount < 0)) return refuse({ code: 'numberNegative' });
-  const left = paise(poolPrize(log) - sumPaise([...payouts.values()]));
+  // A backup can claim any amounts, so their sum may be more than money can hold.
+  const shared = [...payouts.values()].reduce<number>((sum, amount) => sum + amount, 0);
+  const left = paise(poolPrize(log) - Math.min(shared, Number.MAX_SAFE_INTEGER));
   return left === 0 ? accept(payouts) : refuse({ code: 'splitDoesNotAddUp', left });
 }
 

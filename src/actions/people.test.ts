@@ -1,0 +1,75 @@
+import { rulesOf } from '../../test/play';
+import { scorekeeper } from '../../test/scorekeeper';
+import { readPlayers } from '../db/queries/people';
+import { readSettings } from '../db/queries/settings';
+import { findRecord } from '../db/read';
+import { saveGroup } from './groups';
+import { addSeatEvent, correctStake } from './play';
+import { archivePlayer, findOrAddPlayer, restorePlayer, savePlayer } from './players';
+import { setDefaultPenalties } from './settings';
+
+test('a name typed another way is the same player', async () => {
+  const { db, run, refusal } = await scorekeeper('');
+  const [one, other] = await Promise.all(
+    ['Ravi', 'ravi '].map((name) => run(findOrAddPlayer, { name })),
+  );
+  expect(other).toEqual(one);
+  expect(await refusal(savePlayer, { id: 'new', name: ' RAVI' })).toEqual({
+    code: 'nameTaken',
+    name: 'Ravi',
+  });
+  expect(await readPlayers(db)).toHaveLength(1);
+});
+
+test('archiving waits for a zero balance and for unfinished games', async () => {
+  const { refusal, settled, start } = await scorekeeper();
+  await settled({ A: 0, B: 20, C: 40 }, {}, { B: 'cash' });
+  await start('pool101');
+  expect(await refusal(archivePlayer, { playerId: 'C' })).toEqual({
+    code: 'balanceOpen',
+    playerId: 'C',
+    balance: 40_00,
+  });
+  expect(await refusal(archivePlayer, { playerId: 'B' })).toEqual({
+    code: 'playerInGame',
+    playerId: 'B',
+  });
+});
+
+test('an archived player cannot sit down, and is restored unless their name was taken', async () => {
+  const { run, refusal, start } = await scorekeeper();
+  await run(archivePlayer, { playerId: 'C' });
+  await expect(start('points')).rejects.toThrow('playerArchived');
+  const gameId = await start('points', {}, { playerIds: ['A', 'B'] });
+  const join = { gameId, eventId: 'join', kind: 'join', playerId: 'C' };
+  expect((await refusal(addSeatEvent, join)).code).toBe('playerArchived');
+
+  await run(savePlayer, { id: 'namesake', name: 'c' });
+  expect((await refusal(restorePlayer, { playerId: 'C' })).code).toBe('nameTaken');
+  await run(savePlayer, { id: 'C', name: 'C senior' });
+  expect(await refusal(restorePlayer, { playerId: 'C' })).toBeUndefined();
+});
+
+test('a group remembers its rules, and a corrected stake', async () => {
+  const { db, run, start } = await scorekeeper();
+  await run(saveGroup, { id: 'friday', name: 'Friday', playerIds: ['A', 'B'] });
+  const gameId = await start('pool201', { buyIn: 500_00, limit: 251 }, { groupId: 'friday' });
+  await run(correctStake, { gameId, ...rulesOf('pool201', { buyIn: 50_00 }) });
+  await run(saveGroup, { id: 'friday', name: 'Saturday', playerIds: ['A', 'C'] });
+  expect((await findRecord(db, 'groups', 'friday')).rules.pool201).toMatchObject({
+    buyIn: 50_00,
+    limit: 251,
+  });
+});
+
+test('new default penalties leave games alone, and override until the next one starts', async () => {
+  const { db, run, start } = await scorekeeper();
+  const gameId = await start('pool101');
+  const penalties = { dropPenalty: 15, middleDropPenalty: 30, maxCount: 75 };
+  await run(setDefaultPenalties, { type: 'pool101', penalties });
+  expect((await findRecord(db, 'games', gameId)).rules.dropPenalty).toBe(20);
+  await start('points');
+  expect((await readSettings(db)).changedPenalties).toEqual(['pool101']);
+  await start('pool101');
+  expect((await readSettings(db)).changedPenalties).toEqual([]);
+});

@@ -1,0 +1,185 @@
+import fc from 'fast-check';
+
+import { sitDown, valueOf } from '../../../test/play';
+import { GAME_TYPES, isPool } from '../records/rules';
+import { offeredSplits, outcomeOf } from '../settlement/outcome';
+import { poolPrize } from '../settlement/pool';
+import { resultsOf } from '../settlement/results';
+import { correctRound } from './correction';
+import { reopenGame } from './lifecycle';
+import { eventsOf, idOf } from './log';
+import { addRound, addSeatEvent, undo } from './play';
+import { replay, roundStep } from './replay';
+import { stampedSeatEvents } from './revise';
+import { idsIn, seatsHeld } from './table';
+
+const PLAYERS = 'ABCDEFGHIJKL';
+
+const welfare = fc.oneof(
+  fc.constant({ welfareMode: 'none', welfareValue: 0 }),
+  fc.record({ welfareMode: fc.constant('percent'), welfareValue: fc.nat(20_00) }),
+  fc.record({ welfareMode: fc.constant('fixed'), welfareValue: fc.nat(500_00) }),
+);
+const houseRules = fc.record({
+  buyIn: fc.oneof(fc.nat(1000_00), fc.nat(1_00_00_000_00)),
+  pointValue: fc.oneof(fc.nat(5_0000), fc.nat(10_000_0000)),
+  limit: fc.integer({ min: 51, max: 251 }),
+  reentryAllowed: fc.boolean(),
+  maxReentries: fc.integer({ min: 1, max: 3 }),
+  reentryScore: fc.constantFrom('highest', 'highestPlusOne'),
+  reentryWindow: fc.constantFrom('anyTime', 'beforeNextRound'),
+  pointsMethod: fc.constantFrom('perRound', 'lowestTotal'),
+  largeTable: fc.boolean(),
+});
+const entry = fc.oneof(
+  {
+    weight: 6,
+    arbitrary: fc.record({ kind: fc.constant('count'), score: fc.integer({ min: 1, max: 80 }) }),
+  },
+  { weight: 3, arbitrary: fc.record({ kind: fc.constantFrom('drop', 'middle', 'full') }) },
+);
+const move = fc.record({
+  kind: fc.constantFrom(
+    'round',
+    'round',
+    'round',
+    'reentry',
+    'reentry',
+    'join',
+    'leave',
+    'undo',
+    'keepLater',
+    'rollBack',
+  ),
+  pick: fc.nat(1000),
+  sitsOut: fc.boolean(),
+  losers: fc.array(entry, { minLength: 10, maxLength: 10 }),
+});
+
+function fill(log, table, { pick, losers, sitsOut }) {
+  const playerIds = idsIn(table);
+  const entries = Object.fromEntries(playerIds.map((id, seat) => [id, losers[seat]]));
+  const { type, rules } = log.game;
+  if (sitsOut && type === 'points' && rules.pointsMethod === 'perRound' && playerIds.length > 2) {
+    entries[playerIds[(pick + 1) % playerIds.length]] = { kind: 'sitOut' };
+  }
+  return { ...entries, [playerIds[pick % playerIds.length]]: { kind: 'win' } };
+}
+
+function correct(log, step) {
+  const roundIndex = step.pick % log.rounds.length;
+  const entries = fill(log, roundStep(log, roundIndex).before, step);
+  const open = valueOf(reopenGame(log, 1));
+  const resolution = { mode: step.kind, answers: {} };
+  for (;;) {
+    const result = correctRound(open, { roundIndex, entries, resolution }, 1);
+    if (result.refusal?.code !== 'roundNeedsScores') return { ok: true, value: valueOf(result) };
+    resolution.answers[result.refusal.roundIndex] = fill(log, result.refusal.table, step);
+  }
+}
+
+function attempt(log, step, id) {
+  const { kind, pick } = step;
+  const { table } = replay(log);
+  if (kind === 'round' || log.rounds.length === 0) {
+    return addRound(log, { roundId: id, entries: fill(log, table, step) }, 1);
+  }
+  if (kind === 'undo') return undo(log, { eventId: idOf(eventsOf(log).at(-1)) }, 1);
+  if (kind === 'keepLater' || kind === 'rollBack') return correct(log, step);
+  const out = table.seats.filter((seat) => seat.status === 'out').map((seat) => seat.playerId);
+  const candidates = kind === 'reentry' && out.length > 0 ? out : PLAYERS;
+  return addSeatEvent(
+    log,
+    { eventId: id, kind, playerId: candidates[pick % candidates.length] },
+    1,
+  );
+}
+
+/** Every state that a game passes through under random moves, the refused ones left out. */
+const histories = fc
+  .tuple(
+    fc.constantFrom(...GAME_TYPES),
+    fc.nat(100),
+    houseRules,
+    welfare,
+    fc.array(move, { minLength: 1, maxLength: 30, size: 'max' }),
+  )
+  .map(([type, size, rules, welfareRules, moves]) => {
+    const players = PLAYERS.slice(0, 2 + (size % (rules.largeTable ? 9 : 5)));
+    const logs = [sitDown(type, players, { ...rules, ...welfareRules })];
+    moves.forEach((step, place) => {
+      const result = attempt(logs.at(-1), step, `event${place}`);
+      if (result.ok) logs.push(result.value);
+    });
+    return logs;
+  });
+
+const forAllGames = (check) =>
+  fc.assert(
+    fc.property(histories, (logs) => logs.forEach(check)),
+    { seed: 101, numRuns: 250 },
+  );
+
+const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
+
+test('every legal game replays, from storage too, to a table that the rules allow', () => {
+  forAllGames((log) => {
+    const { type, rules } = log.game;
+    const { table } = replay(log);
+    const stored = JSON.parse(JSON.stringify(log));
+    expect(replay(stored).table).toEqual(table);
+    expect(stampedSeatEvents(stored)).toEqual(log.seatEvents);
+    expect(seatsHeld(table).length).toBeLessThanOrEqual(rules.largeTable ? 10 : 6);
+    const misplaced = table.seats.filter(
+      ({ status, total, reentries }) =>
+        status === 'waiting' ||
+        reentries > rules.maxReentries ||
+        (status !== 'left' && (status === 'out') !== (isPool(type) && total >= rules.limit)),
+    );
+    expect(misplaced).toEqual([]);
+  });
+});
+
+test('undo gives back the table as it was before the latest event', () => {
+  forAllGames((log) => {
+    const last = replay(log).steps.at(-1);
+    if (!last) return;
+    const undone = valueOf(undo(log, { eventId: idOf(last) }, 1));
+    const seats = last.before.seats.filter((seat) => seat.status !== 'waiting');
+    expect(replay(undone).table).toEqual({ ...last.before, seats });
+  });
+});
+
+test('every settlement adds up to the paisa, however the prize is split', () => {
+  forAllGames((log) => {
+    const { type, rules } = log.game;
+    if (log.rounds.length === 0) return;
+    const playerIds = idsIn(replay(log).table);
+    for (const method of isPool(type) ? offeredSplits(log) : ['winner']) {
+      const amounts = { [playerIds[0]]: 1, [playerIds[1]]: poolPrize(log) - 1 };
+      const split = { method, winnerId: playerIds.at(-1), amounts };
+      const outcome = valueOf(outcomeOf(log, split));
+      const { pot, welfareAmount, lines } = outcome;
+      const due = {
+        none: 0,
+        percent: (pot * rules.welfareValue) / 100_00,
+        fixed: Math.min(pot, rules.welfareValue),
+      }[rules.welfareMode];
+
+      expect({
+        invested: sum(lines.map((line) => line.invested)),
+        paid: sum(lines.map((line) => line.payout)) + welfareAmount,
+        wholePaise: lines.every((line) => Number.isInteger(line.payout) && line.payout >= 0),
+        onlyRoundingAdded:
+          welfareAmount >= due && welfareAmount <= (due > 0 ? due + lines.length + 1 : 0),
+        hasWinner: resultsOf(log, split, outcome).some((result) => result.won),
+      }).toEqual({
+        invested: pot,
+        paid: pot,
+        wholePaise: true,
+        onlyRoundingAdded: true,
+        hasWinner: true,
+      });
+    }
+  });
+});
