@@ -96,6 +96,8 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: small ? theme.space.md : theme.space.lg,
     paddingVertical: theme.space.xs,
     borderRadius: theme.radius.control,
+    borderWidth: fill === 'sunken' ? 1 : 0,
+    borderColor: theme.colors.rule,
     backgroundColor: fill ? theme.colors[fill] : 'transparent',
   }),
   fill: { flex: 1 },

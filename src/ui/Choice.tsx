@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -133,8 +134,9 @@ export function Chip({
   leading,
   ...props
 }: ChipProps) {
-  const tone = selected ? 'onPrimary' : 'text';
-  const ticked = selected && role === 'checkbox';
+  // Several tick boxes are on at once, and so many solid chips would shout.
+  const isTickBox = role === 'checkbox';
+  const tone = selected && !isTickBox ? 'onPrimary' : 'text';
   return (
     <Touchable
       {...props}
@@ -144,7 +146,7 @@ export function Chip({
       style={[
         styles.chip,
         !!leading && styles.chipLed,
-        selected && styles.chosen,
+        selected && (isTickBox ? styles.ticked : styles.chosen),
         props.disabled && styles.disabled,
       ]}
     >
@@ -153,7 +155,9 @@ export function Chip({
       <Text variant="label" tone={tone} style={styles.shrink}>
         {label}
       </Text>
-      {ticked && <Icon icon={Check} tone={tone} size={16} />}
+      {isTickBox && (
+        <Icon icon={selected ? Check : Plus} tone={selected ? 'primary' : 'muted'} size={16} />
+      )}
     </Touchable>
   );
 }
@@ -194,8 +198,9 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.rule,
     backgroundColor: theme.colors.surface,
   },
-  chipLed: { paddingLeft: 7 },
+  chipLed: { paddingLeft: 7, paddingRight: 10 },
   chosen: { backgroundColor: theme.colors.primary, borderColor: theme.colors.primary },
+  ticked: { backgroundColor: theme.colors.primaryTint, borderColor: theme.colors.primary },
   disabled: { opacity: 0.45 },
   shrink: { flexShrink: 1 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm },

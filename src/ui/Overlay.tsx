@@ -39,7 +39,7 @@ export function Overlay({ label, onClose, centred, maxWidth, children, testID }:
           ]}
         >
           <View pointerEvents="box-none" style={styles.gap}>
-            <ToastHost />
+            <ToastHost onlyNew />
           </View>
           <View
             testID={testID}

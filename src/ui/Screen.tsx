@@ -1,13 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { use, type ReactNode, type Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from './IconButton';
 import { KeyboardSafe } from './KeyboardSafe';
-import { SCROLL_PROPS } from './scrolling';
+import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
 import { size } from './theme';
 import { ToastHost } from './ToastHost';
@@ -93,9 +93,9 @@ export function Screen({
         </View>
         <View style={styles.fill}>
           {scroll ? (
-            <ScrollView {...SCROLL_PROPS} ref={scrollRef} contentContainerStyle={GROW}>
-              <View style={[column, styles.scrolled, !bleed && styles.gutters]}>{children}</View>
-            </ScrollView>
+            <ScrollBody ref={scrollRef} style={[column, styles.scrolled, !bleed && styles.gutters]}>
+              {children}
+            </ScrollBody>
           ) : (
             <View style={[column, styles.fill, !bleed && styles.gutters]}>{children}</View>
           )}
@@ -106,8 +106,6 @@ export function Screen({
     </KeyboardSafe>
   );
 }
-
-const GROW = { flexGrow: 1 };
 
 const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.background },

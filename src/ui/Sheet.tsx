@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { DiscardDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { SCROLL_PROPS } from './scrolling';
+import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
 import { useWide } from './useWide';
 
@@ -46,9 +46,9 @@ function OpenSheet({ title, subtitle, onClose, dirty, footer, children, testID }
         </View>
         <IconButton icon={X} label="Close" tone="muted" onPress={close} testID="close-sheet" />
       </View>
-      <ScrollView {...SCROLL_PROPS} style={styles.scroll}>
-        <View style={styles.body}>{children}</View>
-      </ScrollView>
+      <ScrollBody frameStyle={styles.scroll} style={styles.body}>
+        {children}
+      </ScrollBody>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       <DiscardDialog visible={asking} onConfirm={onClose} onCancel={() => setAsking(false)} />
     </Overlay>
@@ -75,7 +75,7 @@ const styles = StyleSheet.create((theme) => ({
   footer: {
     gap: theme.space.sm,
     paddingHorizontal: theme.space.lg,
-    paddingTop: theme.space.xs,
+    paddingTop: theme.space.sm,
     paddingBottom: theme.space.lg,
   },
 }));

@@ -45,9 +45,9 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const isFigure = input.inputMode === 'decimal' || input.inputMode === 'numeric';
   const restingEdge = focused ? 'primary' : 'edge';
-  const affix = (text: string | undefined) =>
+  const affix = (text: string | undefined, asFigure = false) =>
     text ? (
-      <Text variant={isFigure ? 'figure' : 'body'} tone="muted">
+      <Text variant={asFigure ? 'figure' : 'body'} tone="muted">
         {text}
       </Text>
     ) : null;
@@ -59,7 +59,7 @@ export function TextField({
         style={[styles.box(error ? 'loss' : restingEdge, focused), !!action && styles.withAction]}
       >
         {icon && <Icon icon={icon} tone="muted" />}
-        {affix(prefix)}
+        {affix(prefix, isFigure)}
         <TextInput
           aria-label={label}
           aria-invalid={!!error}

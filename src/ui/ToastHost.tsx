@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { atom, useAtomValue, useSetAtom } from 'jotai';
-import { use, useEffect, useId, useMemo } from 'react';
+import { atom, useAtomValue, useSetAtom, useStore } from 'jotai';
+import { use, useEffect, useId, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -12,8 +12,16 @@ import { OnFelt } from './tone';
 /** Each screen and sheet has a host. The one that came to the front last shows the toast. */
 const hostsAtom = atom<string[]>([]);
 
+interface Props {
+  muted?: boolean;
+  /** Leaves out a toast that was already up, as a sheet does with its screen's. */
+  onlyNew?: boolean;
+}
+
 /** Sits at the foot of its parent, which ends above the main action. */
-export function ToastHost({ muted = false }: { muted?: boolean }) {
+export function ToastHost({ muted, onlyNew }: Props) {
+  const store = useStore();
+  const [earlier] = useState(() => onlyNew && store.get(toastAtom));
   const id = useId();
   const navigation = use(NavigationContext);
   const setHosts = useSetAtom(hostsAtom);
@@ -32,7 +40,7 @@ export function ToastHost({ muted = false }: { muted?: boolean }) {
     };
   }, [id, navigation, setHosts]);
 
-  if (!toast || muted) return null;
+  if (!toast || muted || toast === earlier) return null;
   const { message, action } = toast;
   return (
     <View pointerEvents={action ? 'box-none' : 'none'} style={styles.host}>

@@ -48,7 +48,7 @@ const styles = StyleSheet.create((theme) => ({
   // Three to a line, or fewer when the text is large.
   cell: {
     flexGrow: 1,
-    minWidth: '33%',
+    minWidth: '33.3%',
     alignItems: 'center',
     gap: theme.space.xs,
     paddingHorizontal: theme.space.sm,

@@ -71,22 +71,21 @@ function Body({ home }: { home: Home }) {
       {!latest && (hasBooks ? <BalancesOnFelt {...balances} /> : <Welcome />)}
       <OtherGames logs={others} />
       {tonight && <TonightLink gameId={tonight.id} />}
+      {(latest || !hasBooks) && <BalancesOnPaper {...balances} />}
     </>
   );
   const books = (
     <>
-      {(latest || !hasBooks) && <BalancesOnPaper {...balances} />}
       <Destinations />
+      {recent.length > 0 && <RecentGames games={recent} />}
     </>
   );
-  const history = recent.length > 0 && <RecentGames games={recent} />;
 
   if (!isWide) {
     return (
       <>
         {table}
         {books}
-        {history}
       </>
     );
   }
@@ -94,10 +93,9 @@ function Body({ home }: { home: Home }) {
     <Inline gap="xl" align="flex-start">
       <Stack fill gap="lg">
         {table}
-        {history && books}
       </Stack>
       <Stack fill gap="lg">
-        {history || books}
+        {books}
       </Stack>
     </Inline>
   );

@@ -45,7 +45,7 @@ export function TonightLink({ gameId }: { gameId: string }) {
         chevron
         icon={MoonStar}
         title="Tonight"
-        subtitle="Who is up, who is down, who pays whom"
+        subtitle="Who is up, and who pays whom"
         testID="open-tonight"
         onPress={() => navigation.navigate('Night', { gameId })}
       />

@@ -26,7 +26,7 @@ export function Welcome() {
           </View>
         ))}
       </View>
-      <Text role="heading" aria-level={2} variant="heading" align="center">
+      <Text role="heading" aria-level={2} variant="heading" align="center" style={styles.sentence}>
         {canPlay
           ? 'The table is ready for your first game.'
           : 'Add players to start your first game.'}
@@ -45,6 +45,7 @@ export function Welcome() {
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', paddingVertical: 20 },
+  sentence: { maxWidth: 230 },
   hand: { flexDirection: 'row', height: 88 },
   card: (fromMiddle: number) => ({
     marginHorizontal: -3,
