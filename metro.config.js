@@ -18,7 +18,9 @@ function substitute(name) {
   if (name.endsWith('/__wmelonRxShim')) return join(__dirname, 'src/db/unobserved');
   return name;
 }
-config.resolver.resolveRequest = (context, name, platform) =>
+
+/** @type {typeof config.resolver.resolveRequest} */
+const resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, substitute(name), platform);
 
 // Every checkout on a machine shares one cache, keyed by each file's relative path and content.
@@ -29,4 +31,4 @@ const cacheVersion = createHash('sha256')
   .update(readFileSync(require.resolve('./babel.config.js')))
   .digest('hex');
 
-module.exports = { ...config, cacheVersion };
+module.exports = { ...config, cacheVersion, resolver: { ...config.resolver, resolveRequest } };

@@ -84,6 +84,9 @@ function launch(args) {
   for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
     process.on(signal, () => script.kill(signal));
   }
+  // A signal sent to npm alone stops at its shell, and would leave the server holding the port.
+  const { ppid } = process;
+  setInterval(() => process.ppid !== ppid && script.kill(), 500);
   script.on('exit', (code) => process.exit(code ?? 1));
 }
 

@@ -28,6 +28,9 @@ const screens = {
   Settings: 'settings',
 } satisfies Record<RouteName, unknown>;
 
+// `path` is set only in a browser build made for a sub-path of its host.
+const config = { screens, path: process.env.EXPO_BASE_URL || undefined };
+
 export const ROUTE_NAMES = Object.keys(screens) as RouteName[];
 
 /** Where Back leads, on the way to Home, from a screen that was opened by its address. */
@@ -43,7 +46,7 @@ const PARENTS: Partial<Record<string, RouteName>> = {
 
 function routeAt(path: string) {
   try {
-    return getStateFromPath<Routes>(path, { screens })?.routes.at(-1);
+    return getStateFromPath<Routes>(path, config)?.routes.at(-1);
   } catch {
     // A stray % cannot be decoded, which makes it one more unknown address.
     return undefined;
@@ -65,7 +68,7 @@ export function stackAt(path: string) {
 
 export const linking: LinkingOptions<Routes> = {
   prefixes: [],
-  config: { screens },
+  config,
   getStateFromPath: stackAt,
   // An address stands for a whole stack, so it replaces the present one and never adds to it.
   getActionFromState: () => undefined,

@@ -95,6 +95,11 @@ describe('the Android project', () => {
     expect(read(MANIFEST)).toContain('android:windowSoftInputMode="adjustResize"');
   });
 
+  test('has the display face built in', () => {
+    const fonts = fs.readdirSync(join(project, 'android/app/src/main/assets/fonts'));
+    expect(fonts).toEqual(['AnekLatin_600SemiBold.ttf']);
+  });
+
   test('has a themed icon and a splash for each theme', () => {
     const resource = (path) => read(`android/app/src/main/res/${path}`);
     expect(resource('mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome');
@@ -109,6 +114,10 @@ describe('the iOS project', () => {
 
   test('asks for no permission, and keeps the database out of the Files app', () => {
     expect(text('Info.plist')).not.toMatch(/UsageDescription|UIFileSharingEnabled/);
+  });
+
+  test('has the display face built in', () => {
+    expect(text('Info.plist')).toContain('AnekLatin_600SemiBold.ttf');
   });
 
   test('runs on tablets and sideways, in both themes', () => {
