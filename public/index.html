@@ -7,7 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
-    <meta name="theme-color" content="#124734" />
+    <meta name="theme-color" content="#F5EFE2" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0E1613" media="(prefers-color-scheme: dark)" />
     <meta name="apple-mobile-web-app-title" content="Rummy Ledger" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icons/favicon.png" />
@@ -46,7 +47,7 @@
     <script>
       // The database opens too late for the first paint, so the app leaves a copy of the choice here.
       try {
-        document.documentElement.dataset.theme = localStorage.getItem('rummy-ledger-theme');
+        document.documentElement.dataset.theme = localStorage.getItem('theme');
       } catch {
         // Storage is blocked, which the app goes on to explain.
       }
