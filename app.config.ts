@@ -5,8 +5,6 @@ import { description, version } from './package.json';
 const APP_ID = 'com.rummyscoreledger.app';
 const BACKGROUND = { light: '#F5EFE2', dark: '#0E1613' };
 const PRIMARY = { light: '#155740', dark: '#7FD1A8' };
-const DISPLAY_FONT =
-  './node_modules/@expo-google-fonts/anek-latin/600SemiBold/AnekLatin_600SemiBold.ttf';
 const SPLASH = './assets/splash.png';
 const DISPLAY_FONT =
   './node_modules/@expo-google-fonts/anek-latin/600SemiBold/AnekLatin_600SemiBold.ttf';
