@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { followTheme } from './followTheme';
 import { fetchDisplayFont } from './platform/font';
+import { keepOnDevice } from './platform/offline';
 import { openAndAttachBooks } from './state/opening';
 import { watchPremium } from './state/premiumWatch';
 
@@ -12,3 +13,4 @@ void openAndAttachBooks();
 followTheme();
 watchPremium();
 fetchDisplayFont();
+keepOnDevice();

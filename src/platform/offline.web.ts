@@ -12,11 +12,10 @@ async function storeApp(): Promise<void> {
   });
 }
 
-/** Stores the app for use with no network, and asks the browser never to evict the books. */
+/** Stores the app for use with no network. */
 export function keepOnDevice(): void {
-  // Plain HTTP and some private windows offer neither, and the dev server has no sw.js.
+  // Plain HTTP and some private windows have no service workers, and the dev server has no sw.js.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
-  // If either is refused the app still works, and the next start asks again.
-  navigator.storage.persist().catch(console.warn);
+  // If this fails the app still works, and the next start tries again.
   setTimeout(() => storeApp().catch(console.warn), HEAD_START_MS);
 }

@@ -24,16 +24,6 @@ beforeAll(async () => {
   manifest = JSON.parse(fs.readFileSync(join(unpacked, 'package.json'), 'utf8'));
   command = join(unpacked, manifest.bin['rummy-ledger']);
 
-  // What an install would fetch, and nothing else, is linked in so that this needs no network.
-  fs.mkdirSync(join(scratch, 'node_modules'));
-  for (const name of Object.keys(manifest.dependencies)) {
-    fs.symlinkSync(
-      join(ROOT, 'node_modules', name),
-      join(scratch, 'node_modules', name),
-      'junction',
-    );
-  }
-
   port = await freePort();
   server = spawn(process.execPath, [command, '--port', port], {
     cwd: scratch,
@@ -47,11 +37,11 @@ afterAll(async () => {
   fs.rmSync(scratch, { recursive: true, force: true });
 });
 
-test('the package holds the command and the whole build, and depends only on a file server', () => {
+test('the package holds the command and the whole build, and depends on nothing', () => {
   const extras = listing(unpacked).filter((file) => !/^(dist\/|README|LICEN[CS]E)/.test(file));
-  expect(extras).toEqual(['build/rummy-ledger.js', 'package.json']);
+  expect(extras).toEqual(['build/NOTICES.txt', 'build/rummy-ledger.js', 'package.json']);
   expect(listing(join(unpacked, 'dist'))).toEqual(listing(join(ROOT, 'dist')));
-  expect(Object.keys(manifest.dependencies)).toEqual(['sirv']);
+  expect(manifest.dependencies).toBeUndefined();
 });
 
 test("the app's addresses get the page, which is never cached, and a missing file gets 404", async () => {

@@ -1,0 +1,26 @@
+const { scripts } = require('./package.json');
+
+// Knip does not look into the arguments of scripts/launch.js.
+const launched = Object.values(scripts).flatMap(
+  (command) => command.match(/\b(scripts|bench|test)\/\S+\.ts\b/g) ?? [],
+);
+
+/** @type {import('knip').KnipConfig} */
+module.exports = {
+  workspaces: {
+    '.': {
+      entry: [
+        'index.ts',
+        ...launched,
+        'bench/*.ts',
+        // Reached only by path: from prepare.js, esbuild and metro.config.js.
+        'scripts/package.ts',
+        'web/service-worker.ts',
+        'src/db/browser/fileSystem.ts',
+        'src/db/unobserved.ts',
+        'src/**/*.web.{ts,tsx}',
+      ],
+    },
+    server: { entry: ['src/main.ts'] },
+  },
+};
