@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Paper } from './Paper';
 import { SCROLL_PROPS } from './scrolling';
 import { space } from './theme';
+import { placeInOrder, useReadingOrder } from './useReadingOrder';
 
 interface Props<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'extraData' | 'testID'> {
   data: readonly T[];
@@ -31,8 +32,9 @@ export function List<T>({
   ...props
 }: Props<T>) {
   const isRow = (item: T | undefined) => item !== undefined && !isHeading?.(item);
+  const { listRef, restoreOrder } = useReadingOrder();
   return (
-    <View style={styles.list}>
+    <View ref={listRef} style={styles.list}>
       <FlashList
         {...SCROLL_PROPS}
         {...props}
@@ -41,16 +43,23 @@ export function List<T>({
         getItemType={(item) => (isRow(item) ? 'row' : 'heading')}
         renderItem={({ item, index }) =>
           isRow(item) ? (
-            <Paper openTop={isRow(data[index - 1])} openBottom={isRow(data[index + 1])}>
+            <Paper
+              {...placeInOrder(index)}
+              openTop={isRow(data[index - 1])}
+              openBottom={isRow(data[index + 1])}
+            >
               {renderRow(item, index)}
             </Paper>
           ) : (
-            <View style={styles.heading(index === 0)}>{renderRow(item, index)}</View>
+            <View {...placeInOrder(index)} style={styles.heading(index === 0)}>
+              {renderRow(item, index)}
+            </View>
           )
         }
         ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
         ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
         ListEmptyComponent={empty}
+        onCommitLayoutEffect={restoreOrder}
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={STAY_AT_TOP}
         contentContainerStyle={CONTENT}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { atom, useAtom } from 'jotai';
+import { useEffect, useId, type ReactNode } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -19,9 +20,23 @@ interface Props {
   testID?: string;
 }
 
+const openOverlaysAtom = atom<string[]>([]);
+
+/** Whether another overlay has opened over this one. */
+function useIsCovered(): boolean {
+  const id = useId();
+  const [open, setOpen] = useAtom(openOverlaysAtom);
+  useEffect(() => {
+    setOpen((ids) => [...ids, id]);
+    return () => setOpen((ids) => ids.filter((other) => other !== id));
+  }, [id, setOpen]);
+  return open.slice(0, -1).includes(id);
+}
+
 /** A panel over a dimmed screen: the base of sheets, dialogs and menus. */
 export function Overlay({ label, onClose, centred, maxWidth, children, testID }: Props) {
   const insets = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   const content = (
     <View style={styles.scrim} onAccessibilityEscape={onClose}>
       <View
@@ -63,6 +78,9 @@ export function Overlay({ label, onClose, centred, maxWidth, children, testID }:
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // A browser would leave it readable, with no role. A phone hides it by itself.
+      aria-hidden={Platform.OS === 'web' && isCovered}
+
       onRequestClose={onClose}
     >
       {content}

@@ -1,0 +1,10 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Each of these also lets what it set off, such as a save, come to rest. */
+export const tap = (element) => act(async () => fireEvent.press(element));
+
+export const tapId = async (testID) => tap(await screen.findByTestId(testID));
+
+export const tapButton = async (name) => tap(await screen.findByRole('button', { name }));
+
+export const typeInto = (testID, text) => fireEvent.changeText(screen.getByTestId(testID), text);
