@@ -1,6 +1,6 @@
 // The phone's store, through expo-iap.
 import {
-  ErrorCode,
+  type ErrorCode,
   fetchProducts,
   finishTransaction,
   getAvailablePurchases,
@@ -32,16 +32,16 @@ export interface Sale {
 /** How the store's sheet closed without a sale. */
 type NoSale = 'cancelled' | 'refused' | 'pending';
 
-const NO_SALES: Partial<Record<ErrorCode, NoSale>> = {
-  [ErrorCode.UserCancelled]: 'cancelled',
-  [ErrorCode.DeferredPayment]: 'pending',
-  [ErrorCode.Pending]: 'pending',
+const NO_SALES: Partial<Record<`${ErrorCode}`, NoSale>> = {
+  'user-cancelled': 'cancelled',
+  'deferred-payment': 'pending',
+  pending: 'pending',
 };
 
-const FAULTS: Partial<Record<ErrorCode, BillingFault>> = {
-  [ErrorCode.UserCancelled]: 'cancelled',
-  [ErrorCode.BillingUnavailable]: 'noStore',
-  [ErrorCode.IapNotAvailable]: 'noStore',
+const FAULTS: Partial<Record<`${ErrorCode}`, BillingFault>> = {
+  'user-cancelled': 'cancelled',
+  'billing-unavailable': 'noStore',
+  'iap-not-available': 'noStore',
 };
 
 type StoreError = { code?: ErrorCode };

@@ -21,7 +21,7 @@ const PERKS = [
   { icon: Swords, words: 'Head to head for any two players' },
   { icon: Flame, words: 'Streaks, drop rate and re-entries' },
   { icon: ImageIcon, words: 'Results as pictures to share' },
-  { icon: EyeOff, words: 'No ad' },
+  { icon: EyeOff, words: 'No ads' },
 ];
 
 const { card, brass, felt, onBrass, redSuit, blackSuit } = themes.light.colors;

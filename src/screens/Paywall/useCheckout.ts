@@ -8,7 +8,7 @@ const TOASTS: Partial<Record<ShopOutcome, string>> = {
   restored: 'Premium is active.',
   nothingFound: 'No active subscription was found.',
   cancelled: 'Cancelled. You were not charged.',
-  refused: 'The purchase did not go through. You were not charged.',
+  refused: 'The purchase did not go through. Try again.',
 };
 
 /** What stays on screen, because there is something left to do. */
