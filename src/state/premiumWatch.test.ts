@@ -85,7 +85,9 @@ it('does not count premium that a local build simulated', async () => {
 it('lasts through a store outage to the end of the grace, and no longer', async () => {
   await launch();
   await buy();
-  backend.stores.interfere = () => new Response('', { status: 503 });
+  // Not the sign-in, whose retries would wait on the stopped clock.
+  backend.stores.interfere = (path) =>
+    path.endsWith('/token') ? undefined : new Response('', { status: 503 });
   for (const [late, expected] of [
     [0, true],
     [1, false],
