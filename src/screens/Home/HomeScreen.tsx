@@ -11,6 +11,7 @@ import { Inline, Stack } from '../../ui/Stack';
 import { useWide } from '../../ui/useWide';
 import { loadLaterScreens } from '../lazyScreen';
 import { useAppNavigation } from '../routes';
+import { HouseBanner } from '../shared/HouseBanner';
 import { BalancesOnFelt, BalancesOnPaper } from './Balances';
 import { Destinations } from './Destinations';
 import { RecentGames, TonightLink } from './RecentGames';
@@ -50,6 +51,7 @@ export function HomeScreen() {
               style={styles.newGame}
               onPress={() => navigation.navigate('NewGame')}
             />
+            <HouseBanner />
           </>
         )
       }

@@ -2,6 +2,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { MoneySection } from './MoneySection';
 import { PenaltiesSection } from './PenaltiesSection';
+import { PremiumSection } from './PremiumSection';
 import { ThemeSection } from './ThemeSection';
 
 export function SettingsScreen() {
@@ -10,6 +11,7 @@ export function SettingsScreen() {
       <ThemeSection />
       <MoneySection />
       <PenaltiesSection />
+      <PremiumSection />
       <Text variant="caption" tone="muted" align="center">
         Rummy Score Ledger needs no account and no network.
       </Text>
