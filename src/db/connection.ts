@@ -15,11 +15,9 @@ export interface Driver {
 export interface Connection extends Driver {
   /** Runs a script, or work of many calls, all or nothing. No read can land inside it. */
   transaction(work: string | ((driver: Driver) => Promise<void>)): Promise<void>;
+  /** Opening looks at only a few pages, so any later read or write may be the one to meet damage. */
+  onDamage?: () => void;
 }
-
-const rethrow = (error: unknown): never => {
-  throw toStorageError(error);
-};
 
 /**
  * Puts reads and writes in one queue, and turns each failure into a StorageError. Reads that are
@@ -28,6 +26,12 @@ const rethrow = (error: unknown): never => {
 export function connect(driver: Driver): Connection {
   const queue = createQueue();
   const reading = new Set<Promise<Row[]>>();
+
+  const rethrow = (cause: unknown): never => {
+    const error = toStorageError(cause);
+    if (error.kind === 'damaged') connection.onDamage?.();
+    throw error;
+  };
 
   const alone = <T>(work: () => Promise<T>) =>
     queue(async () => {
@@ -61,10 +65,11 @@ export function connect(driver: Driver): Connection {
     }
   }
 
-  return {
+  const connection: Connection = {
     exec: (script) => alone(() => driver.exec(script)),
     all,
     close: () => alone(() => driver.close()),
     transaction: (work) => alone(() => transaction(work)),
   };
+  return connection;
 }

@@ -17,6 +17,8 @@ export interface Db {
   write<T>(work: (commit: Commit) => Promise<T>): Promise<T>;
   /** The listener is called once a batch is durable, and before its `commit` resolves. */
   onCommit(listener: (changes: Committed) => void): () => void;
+  /** Sets the one listener that is told whenever a read or a write meets damage. */
+  onDamage(listener: () => void): void;
   /** Lets the writers already in the queue finish first. */
   close(): Promise<void>;
   readonly isClosed: boolean;
@@ -85,6 +87,9 @@ export async function openDatabase(driver: Driver, pragmas = ''): Promise<Db> {
     onCommit(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
+    },
+    onDamage(listener) {
+      connection.onDamage = listener;
     },
     close: () =>
       (closing ??= writers(() =>

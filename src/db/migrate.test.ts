@@ -1,4 +1,6 @@
 import { readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 
 import {
   addColumns,
@@ -8,10 +10,12 @@ import {
 
 import { openTestDatabase, openTestDriver } from '../../test/database';
 import { oneOfEach, temporaryFile } from '../../test/storedRecords';
+import { audit } from '../domain/audit/audit';
 import { readBooks, replaceBooks } from './bulk';
 import { connect } from './connection';
 import { migrate } from './migrate';
 import { readGroups } from './queries/people';
+import { readFund } from './queries/welfare';
 import { MIGRATIONS, SCHEMA } from './schema';
 
 const file = temporaryFile();
@@ -59,8 +63,22 @@ describe('opening leaves the file as it is when it', () => {
 test('damage deeper in the file is reported by the read that meets it', async () => {
   alter(`update groups set playerIds = '["a'`);
   const db = await open();
+  const listener = jest.fn();
+  db.onDamage(listener);
   await expect(readGroups(db)).rejects.toMatchObject({ kind: 'damaged' });
   await expect(readBooks(db)).rejects.toMatchObject({ kind: 'damaged' });
+  expect(listener).toHaveBeenCalledTimes(2);
+  await db.close();
+});
+
+test('a database written by version 1 opens with its books whole', async () => {
+  const fixture = join(__dirname, '../../test/fixtures/database-1.db.gz');
+  writeFileSync(file(), gunzipSync(readFileSync(fixture)));
+  const db = await open();
+  const books = await readBooks(db);
+  expect(books.games).toHaveLength(10);
+  expect(audit(books)).toBeNull();
+  expect(await readFund(db)).toBe(31748);
   await db.close();
 });
 

@@ -5,7 +5,7 @@ import { openTestDriver } from '../../test/database';
 import { save, stored, temporaryFile } from '../../test/storedRecords';
 import { create } from '../domain/records/changes';
 import { openExpoDriver } from './expoDriver';
-import { deleteBooks, openBooks, setAsideDamagedBooks } from './open';
+import { deleteBooks, deleteDamagedBooks, openBooks, setAsideDamagedBooks } from './open';
 import { readPlayers } from './queries/people';
 import { selectRows } from './read';
 
@@ -16,16 +16,18 @@ jest.mock('expo-sqlite', () => ({ defaultDatabaseDirectory: '/SQLite' }));
 jest.mock('expo-file-system', () => {
   const fs = jest.requireActual('node:fs');
   const path = (name) => mockFile().replace(/books\.db$/, name);
-  return {
-    File: function (_directory, name) {
-      return {
-        name,
-        exists: fs.existsSync(path(name)),
-        delete: () => fs.rmSync(path(name)),
-        rename: (newName) => fs.renameSync(path(name), path(newName)),
-      };
-    },
-  };
+  function File(_directory, name) {
+    return {
+      name,
+      exists: fs.existsSync(path(name)),
+      delete: () => fs.rmSync(path(name)),
+      rename: (newName) => fs.renameSync(path(name), path(newName)),
+    };
+  }
+  function Directory() {
+    return { list: () => fs.readdirSync(path('')).map((name) => File(null, name)) };
+  }
+  return { File, Directory };
 });
 
 const folder = () => dirname(mockFile());
@@ -71,6 +73,9 @@ test('a damaged file is kept, and a new one started only when asked', async () =
   expect(await readPlayers(await open())).toEqual([]);
   const kept = readdirSync(folder()).filter((name) => name.startsWith('damaged-'));
   expect(kept.map((name) => readFileSync(join(folder(), name), 'utf8'))).toEqual([damaged]);
+
+  await deleteDamagedBooks();
+  expect(readdirSync(folder())).toEqual(['books.db', 'books.db-shm', 'books.db-wal']);
 });
 
 test('a file that cannot be opened is reported', async () => {

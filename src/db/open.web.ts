@@ -3,7 +3,7 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { holdTabLock } from './browser/tabLock';
 import type { Db } from './database';
 import { openExpoDriver } from './expoDriver';
-import { BOOKS, fileOf, openOnce, whileClosed, type OpenOptions } from './openOnce';
+import { BOOKS, fileOf, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
 
 // In WAL mode a full quota can report failure for a write that did commit.
 const PRAGMAS =
@@ -33,15 +33,26 @@ interface StoredFile {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 }
 
+/** Listed in full first, since the callers change the folder. */
+async function entriesOf(folder: FileSystemDirectoryHandle) {
+  const entries: [string, StoredFile][] = [];
+  for await (const entry of folder as unknown as AsyncIterable<[string, StoredFile]>)
+    entries.push(entry);
+  return entries;
+}
+
 /** The whole pool moves, since a damaged file may no longer say which database it holds. */
 export const setAsideDamagedBooks = (): Promise<void> =>
   whileClosed(undefined, async () => {
     const root = await navigator.storage.getDirectory();
     const pool = await root.getDirectoryHandle(POOL_FOLDER);
-    const kept = await root.getDirectoryHandle(`damaged-${Date.now()}`, { create: true });
-    const files: [string, StoredFile][] = [];
-    for await (const entry of pool as unknown as AsyncIterable<[string, StoredFile]>) {
-      files.push(entry);
-    }
-    for (const [name, file] of files) await file.move(kept, name);
+    const kept = await root.getDirectoryHandle(`${SET_ASIDE}${Date.now()}`, { create: true });
+    for (const [name, file] of await entriesOf(pool)) await file.move(kept, name);
   });
+
+export async function deleteDamagedBooks(): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  for (const [name] of await entriesOf(root)) {
+    if (name.startsWith(SET_ASIDE)) await root.removeEntry(name, { recursive: true });
+  }
+}

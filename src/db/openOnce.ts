@@ -12,6 +12,9 @@ export interface OpenOptions {
 
 export const BOOKS = 'books';
 
+/** Starts the name of whatever is kept of a damaged database. */
+export const SET_ASIDE = 'damaged-';
+
 export const fileOf = (name: string) => `${name}.db`;
 
 const opened = new Map<string, Db>();

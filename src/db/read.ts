@@ -12,7 +12,12 @@ export async function queryRecords<T extends Table>(
   ...clauses: Q.Clause[]
 ): Promise<RecordOf<T>[]> {
   const rows: Row[] = await db.watermelon.get(table).query(clauses).unsafeFetchRaw();
-  return rows.map((row) => toRecord(table, row));
+  try {
+    return rows.map((row) => toRecord(table, row));
+  } catch (error) {
+    db.connection.onDamage?.();
+    throw error;
+  }
 }
 
 /** Records by SQL that selects whole rows of the table. Values go in `params`, never in the text. */

@@ -1,6 +1,6 @@
 import { atom, useAtomValue } from 'jotai';
 
-import { openBooks } from '../db/open';
+import { openBooks, setAsideDamagedBooks } from '../db/open';
 import { toStorageError, type StorageError } from '../db/storageError';
 import { attachBooks, contextAtom, store } from './books';
 import { attachPremium } from './premium';
@@ -9,6 +9,11 @@ import { attachPremium } from './premium';
 export type StorageProblem = StorageError['kind'] | 'blocked';
 
 const problemAtom = atom<StorageProblem | null>(null);
+
+/** Whether a read or a write has just met damage, and how many files have been set aside. */
+const damageAtom = atom({ isMet: false, filesSetAside: 0 });
+
+const setDamageMet = (isMet: boolean) => store.set(damageAtom, (damage) => ({ ...damage, isMet }));
 
 const statusAtom = atom((get) => get(problemAtom) ?? (get(contextAtom) ? 'open' : 'opening'));
 
@@ -20,8 +25,25 @@ export async function openAndAttachBooks(): Promise<void> {
     // Before the books, whose arrival paints Home: a subscriber must never glimpse the banner.
     await attachPremium(db);
     await attachBooks(db);
+    db.onDamage(() => setDamageMet(true));
     store.set(problemAtom, null);
   } catch (error) {
     store.set(problemAtom, toStorageError(error).kind);
   }
+}
+
+export const useDamage = () => useAtomValue(damageAtom);
+
+export const ignoreDamage = () => setDamageMet(false);
+
+/** Keeps the damaged file and opens empty books in its place. Rejects if the file cannot be moved. */
+export async function beginNewBooks(): Promise<void> {
+  // The screens go first, since their database is about to close.
+  store.set(problemAtom, 'damaged');
+  await setAsideDamagedBooks();
+  store.set(damageAtom, ({ filesSetAside }) => ({
+    isMet: false,
+    filesSetAside: filesSetAside + 1,
+  }));
+  await openAndAttachBooks();
 }

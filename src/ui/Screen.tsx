@@ -77,6 +77,7 @@ export function Screen({
           <View style={[styles.titles, !start && styles.titlesAlone]}>
             <Text
               role="heading"
+              aria-level={1}
               variant={subtitle ? 'heading' : 'title'}
               numberOfLines={2}
               maxFontSizeMultiplier={1.4}

@@ -19,7 +19,7 @@ type Wording = {
 
 const STORAGE: Record<StorageFailure['kind'], string> = {
   full: 'Not saved: this device is out of space. Free some, then try again. Nothing was lost.',
-  damaged: 'Not saved: the stored data is damaged. Restart the app to restore a backup.',
+  damaged: 'Not saved: the stored data is damaged. Set it aside and restore a backup.',
   newer: 'Not saved: a newer version of the app wrote this data. Update the app.',
   unavailable: 'Not saved: storage is not available. Restart the app and try again.',
   invalid: 'Not saved: one of the values cannot be stored. Check them and try again.',

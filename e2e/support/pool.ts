@@ -1,0 +1,67 @@
+import { expect, type Page } from '@playwright/test';
+
+import { replaceBooks } from '../../src/db/bulk';
+import type { Books } from '../../src/domain/records/tables';
+import { driverOf, openTestDatabase } from '../../test/database';
+
+/** In a browser each SQLite file sits inside a file with a random name, after a header this long. */
+export const POOL_HEADER = 4096;
+
+/** Goes to a page of the app's origin that does not run the app, and so leaves its files free. */
+export async function leaveApp(page: Page): Promise<void> {
+  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
+}
+
+/** The files of every folder whose name starts so, by name. */
+export async function readPool(page: Page, folder = 'expo-sqlite'): Promise<Map<string, Buffer>> {
+  const files = await page.evaluate(async (prefix) => {
+    const found: [string, Uint8Array][] = [];
+    for await (const [name, handle] of await navigator.storage.getDirectory()) {
+      if (!name.startsWith(prefix)) continue;
+      for await (const [fileName, file] of handle) {
+        found.push([fileName, new Uint8Array(await (await file.getFile()).arrayBuffer())]);
+      }
+    }
+    return found;
+  }, folder);
+  return new Map(files.map(([name, bytes]) => [name, Buffer.from(bytes)]));
+}
+
+/** Rewrites the pool's file that holds the books, header included. The app must have been left. */
+export async function editBooksFile(page: Page, edit: (file: Buffer) => Buffer): Promise<void> {
+  const [name, file] = [...(await readPool(page))].find(([, bytes]) =>
+    bytes.includes('/books.db\0'),
+  )!;
+  await page.evaluate(
+    async ([fileName, base64]) => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      const handle = await pool.getFileHandle(fileName);
+      // The app's worker outlives its page by a moment.
+      let writer;
+      for (let tries = 100; !writer; tries--) {
+        writer = await handle.createWritable().catch(async (error) => {
+          if (tries === 0) throw error;
+          await new Promise((resolve) => setTimeout(resolve, 100));
+        });
+      }
+      await writer.write(Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)));
+      await writer.close();
+    },
+    [name, edit(file).toString('base64')],
+  );
+}
+
+/** Opens Home on these books, written straight into the browser's file. */
+export async function plantBooks(page: Page, books: Books): Promise<void> {
+  const db = await openTestDatabase();
+  await replaceBooks(db, books);
+  const planted = driverOf(db).sqlite.serialize();
+  await db.close();
+
+  await page.goto('/');
+  await expect(page.getByTestId('to-collect')).toBeVisible();
+  await leaveApp(page);
+  await editBooksFile(page, (file) => Buffer.concat([file.subarray(0, POOL_HEADER), planted]));
+  await page.goto('/');
+}
