@@ -68,7 +68,7 @@ const EXAMPLES: Record<Table, object> = {
   },
   entitlements: {
     ...{ id: 'entitlement', installId: '3f2b8c1e-7a4d-4e6f-9b0a-5c1d2e3f4a5b', isPremium: true },
-    ...{ expiresAt: date, checkedAt: date },
+    ...{ source: 'store', receipt: null, expiresAt: date, checkedAt: date },
   },
   backupMarks: { id: 'backup', at: date, settledGames: 3 },
 };
