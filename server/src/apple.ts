@@ -33,15 +33,16 @@ type LibraryResponse = ReturnType<AppStoreServerAPIClient['makeFetchRequest']>;
 
 function connect(config: AppleConfig, environment: keyof typeof API_HOSTS, send: StoreFetch) {
   // The library's own requests have no timeout, and overriding is its only way to change them.
+  // The one call that is made has no body.
   class Client extends AppStoreServerAPIClient {
     protected override makeFetchRequest(
       path: string,
       query: URLSearchParams,
       method: string,
-      body: string | Buffer | undefined,
+      _body: unknown,
       headers: Record<string, string>,
     ) {
-      const response = send(`${API_HOSTS[environment]}${path}?${query}`, { method, body, headers });
+      const response = send(`${API_HOSTS[environment]}${path}?${query}`, { method, headers });
       // It reads only `ok`, `status` and `json`, which both kinds of Response have.
       return response as unknown as LibraryResponse;
     }

@@ -14,7 +14,9 @@ import { now } from '../platform/clock';
 const attempt = <T>(call: Promise<T>): Promise<Result<T, BillingFault>> =>
   call.then(accept, (error: unknown) => {
     if (error instanceof BillingError) return refuse(error.fault);
-    throw error;
+    // Whatever else a native module throws, a screen must not be left spinning.
+    console.error(error);
+    return refuse('unreachable');
   });
 
 async function save(db: Db, entitlement: Entitlement) {

@@ -1,7 +1,7 @@
 import type { Verdict } from './api';
 
 /** A renewal cannot be seen offline, so a paid period is honoured this long past its end. */
-export const GRACE_MS = 3 * 24 * 60 * 60 * 1000;
+const GRACE_MS = 3 * 24 * 60 * 60 * 1000;
 
 export type Standing =
   | { kind: 'free' }
