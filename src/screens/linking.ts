@@ -1,4 +1,4 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import type { RouteName, Routes } from './routes';
 
@@ -28,8 +28,9 @@ const screens = {
   Settings: 'settings',
 } satisfies Record<RouteName, unknown>;
 
-// `path` is set only in a browser build made for a sub-path of its host.
-const config = { screens, path: process.env.EXPO_BASE_URL || undefined };
+/** Empty except in a browser build made for a sub-path of its host. */
+const BASE = process.env.EXPO_BASE_URL ?? '';
+const config = { screens, path: BASE || undefined };
 
 export const ROUTE_NAMES = Object.keys(screens) as RouteName[];
 
@@ -70,6 +71,8 @@ export const linking: LinkingOptions<Routes> = {
   prefixes: [],
   config,
   getStateFromPath: stackAt,
+  // Home keeps its last slash: without it the address is outside the service worker's scope.
+  getPathFromState: (state) => BASE + getPathFromState<Routes>(state, { screens }),
   // An address stands for a whole stack, so it replaces the present one and never adds to it.
   getActionFromState: () => undefined,
 };
