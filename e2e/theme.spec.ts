@@ -6,6 +6,29 @@ import { expect, test } from './support/test';
 const PAPER = { light: 'rgb(245, 239, 226)', dark: 'rgb(14, 22, 19)' };
 const INK = { light: 'rgb(27, 38, 32)', dark: 'rgb(241, 236, 223)' };
 
+const ADDRESSES = [
+  '/',
+  '/new',
+  '/game/none',
+  '/game/none/round',
+  '/game/none/round/0',
+  '/game/none/settlement',
+  '/night/none',
+  '/players',
+  '/players/none',
+  '/groups',
+  '/ledger',
+  '/ledger/payment',
+  '/ledger/settle-up',
+  '/ledger/opening',
+  '/welfare',
+  '/history',
+  '/history/none',
+  '/stats',
+  '/premium',
+  '/settings',
+];
+
 async function expectTheme(page: Page, theme: 'light' | 'dark') {
   await expect(page.getByRole('main')).toHaveCSS('background-color', PAPER[theme]);
   await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('color', INK[theme]);
@@ -13,6 +36,7 @@ async function expectTheme(page: Page, theme: 'light' | 'dark') {
 }
 
 test('check 11: Theme', async ({ device }) => {
+  test.slow();
   let page = await device.launch('/settings');
   await page.getByTestId('theme-light').click();
   await expectTheme(page, 'light');
@@ -27,7 +51,13 @@ test('check 11: Theme', async ({ device }) => {
 
   await device.kill();
   page = await device.launch();
-  await expectTheme(page, 'dark');
+  for (const address of ADDRESSES) {
+    await test.step(address, async () => {
+      await page.goto(address);
+      await expectTheme(page, 'dark');
+      await expectAccessible(page);
+    });
+  }
 });
 
 test('the system theme is followed until another is chosen', async ({ page }) => {

@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { followTheme } from './followTheme';
 import { fetchDisplayFont } from './platform/font';
+import { keepStyleClasses } from './platform/styleClasses';
 import { keepOnDevice } from './platform/offline';
 import { openAndAttachBooks } from './state/opening';
 import { watchPremium } from './state/premiumWatch';
@@ -13,4 +14,5 @@ void openAndAttachBooks();
 followTheme();
 watchPremium();
 fetchDisplayFont();
+keepStyleClasses();
 keepOnDevice();

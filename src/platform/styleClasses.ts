@@ -1,0 +1,2 @@
+/** A phone has no style sheet to rewrite. */
+export function keepStyleClasses(): void {}
