@@ -47,7 +47,7 @@
     <script>
       // The database opens too late for the first paint, so the app leaves a copy of the choice here.
       try {
-        document.documentElement.dataset.theme = localStorage.getItem('theme');
+        document.documentElement.dataset.theme = localStorage.getItem('rummy-ledger-theme');
       } catch {
         // Storage is blocked, which the app goes on to explain.
       }

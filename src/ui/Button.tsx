@@ -100,7 +100,7 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.rule,
     backgroundColor: fill ? theme.colors[fill] : 'transparent',
   }),
-  fill: { flex: 1 },
+  fill: { flex: 1, alignSelf: 'stretch' },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
   smallLabel: { fontSize: 16, lineHeight: 20 },

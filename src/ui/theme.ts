@@ -68,7 +68,7 @@ const dark: Record<ColorName, string> = {
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const radius = { tag: 6, control: 12, sheet: 14, panel: 18, round: 999 } as const;
+const radius = { tag: 6, control: 12, sheet: 14, panel: 18, round: 999 } as const;
 export const size = { target: 44, control: 52, column: 640, wideColumn: 1080 } as const;
 export const breakpoints = { phone: 0, wide: 760 } as const;
 

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useHome, type Home } from '../../state/home';
@@ -18,9 +19,14 @@ import { RecentGames, TonightLink } from './RecentGames';
 import { LatestGame, OtherGames } from './UnfinishedGames';
 import { Welcome } from './Welcome';
 
+/** In a shorter window, or with large text, the banner scrolls with the rest. */
+const ROOM_FOR_BANNER = 700;
+
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const home = useHome();
+  const { height, fontScale } = useWindowDimensions();
+  const pinsBanner = height / fontScale >= ROOM_FOR_BANNER;
   const isUp = home !== undefined;
   useEffect(() => {
     // A screen that is opened tries again, and says so if it fails.
@@ -51,12 +57,13 @@ export function HomeScreen() {
               style={styles.newGame}
               onPress={() => navigation.navigate('NewGame')}
             />
-            <HouseBanner />
+            {pinsBanner && <HouseBanner />}
           </>
         )
       }
     >
       {home && <Body home={home} />}
+      {home && !pinsBanner && <HouseBanner />}
     </Screen>
   );
 }

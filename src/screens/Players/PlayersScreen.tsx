@@ -1,3 +1,4 @@
+import Play from 'lucide-react-native/icons/play';
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -37,21 +38,7 @@ export function PlayersScreen() {
   const editing = usePlayer(editingId);
 
   return (
-    <Screen
-      title="Players"
-      scroll={false}
-      actions={
-        activePlayers(players).length >= 2 && (
-          <Button
-            small
-            variant="quiet"
-            label="Start a game"
-            onPress={() => navigation.navigate('NewGame')}
-          />
-        )
-      }
-      footer={<AddPlayer autoFocus={players.length === 0} />}
-    >
+    <Screen title="Players" scroll={false} footer={<AddPlayer autoFocus={players.length === 0} />}>
       {players.length >= SEARCH_FROM && (
         <TextField
           hideLabel
@@ -79,6 +66,16 @@ export function PlayersScreen() {
                 onEdit={() => setEditingId(item.id)}
               />
             )
+          }
+          footer={
+            activePlayers(players).length >= 2 && search === '' ? (
+              <Button
+                variant="secondary"
+                icon={Play}
+                label="Start a game"
+                onPress={() => navigation.navigate('NewGame')}
+              />
+            ) : null
           }
           empty={
             players.length === 0 ? (
