@@ -140,7 +140,10 @@ test.describe('before the app has loaded', () => {
       page,
     }) => {
       await page.emulateMedia({ colorScheme: system });
-      await page.addInitScript((saved) => localStorage.setItem('theme', saved), choice);
+      await page.addInitScript(
+        (saved) => localStorage.setItem('rummy-ledger-theme', saved),
+        choice,
+      );
       await page.route('**/*.js', (route) => route.abort());
       await page.goto('/');
       const [red, green, blue] = Buffer.from(themes[theme].colors.background.slice(1), 'hex');
