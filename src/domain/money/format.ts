@@ -39,3 +39,6 @@ export function toDecimalText(scaled: number, decimals: number): string {
 }
 
 export const formatPercent = (hundredths: number): string => `${toDecimalText(hundredths, 2)}%`;
+
+/** 12.50, for another program to read. The amount is not negative. */
+export const toFixedAmount = (amount: Paise): string => splitScaled(amount, 2).join('.');
