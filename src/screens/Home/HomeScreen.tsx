@@ -13,6 +13,7 @@ import { useWide } from '../../ui/useWide';
 import { loadLaterScreens } from '../lazyScreen';
 import { useAppNavigation } from '../routes';
 import { HouseBanner } from '../shared/HouseBanner';
+import { BackupReminder } from './BackupReminder';
 import { BalancesOnFelt, BalancesOnPaper } from './Balances';
 import { Destinations } from './Destinations';
 import { RecentGames, TonightLink } from './RecentGames';
@@ -87,6 +88,7 @@ function Body({ home }: { home: Home }) {
     <>
       <Destinations />
       {recent.length > 0 && <RecentGames games={recent} />}
+      <BackupReminder />
     </>
   );
 

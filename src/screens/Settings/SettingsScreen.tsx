@@ -1,5 +1,6 @@
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { DataSection } from './DataSection';
 import { MoneySection } from './MoneySection';
 import { PenaltiesSection } from './PenaltiesSection';
 import { PremiumSection } from './PremiumSection';
@@ -12,6 +13,7 @@ export function SettingsScreen() {
       <MoneySection />
       <PenaltiesSection />
       <PremiumSection />
+      <DataSection />
       <Text variant="caption" tone="muted" align="center">
         Rummy Score Ledger needs no account and no network.
       </Text>

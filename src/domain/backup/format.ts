@@ -1,0 +1,29 @@
+import type { Problem } from '../audit/problem';
+import type { Books, BookTable } from '../records/tables';
+
+export const APP = 'rummy-score-ledger';
+export const FORMAT = 1;
+
+/** Bounds a file and what it inflates to. 20,000 games of twelve rounds take about 170 MB. */
+export const MAX_BYTES = 256 * 1024 * 1024;
+
+export interface Backup {
+  createdAt: number;
+  books: Books;
+}
+
+export type BackupRefusal =
+  | { code: 'tooLarge' | 'zipDamaged' | 'jsonDamaged' | 'notABackup' | 'severalBackups' }
+  | { code: 'newerFormat' | 'fileFailed' | 'safetyCopyFailed' }
+  | { code: 'countDiffers'; table: BookTable }
+  | { code: 'badRecord'; table: BookTable; place: number; field: string; message: string }
+  /** `hint` is a name or a time by which a person can find the record. */
+  | { code: 'failsAudit'; problem: Problem; hint: string | number | null };
+
+/** Reports the fraction done. Long jobs await it, which is when the screen gets its turn. */
+export type Progress = (fraction: number) => Promise<void> | void;
+
+export const partOf =
+  (progress: Progress, from: number, to: number): Progress =>
+  (fraction) =>
+    progress(from + (to - from) * fraction);

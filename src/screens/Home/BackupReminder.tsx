@@ -1,0 +1,25 @@
+import Upload from 'lucide-react-native/icons/upload';
+
+import { plural } from '../../domain/words';
+import { useBackupStanding } from '../../state/backupReminder';
+import { Paper } from '../../ui/Paper';
+import { Row } from '../../ui/Row';
+import { useAppNavigation } from '../routes';
+
+export function BackupReminder() {
+  const navigation = useAppNavigation();
+  const games = useBackupStanding()?.unsavedGames;
+  if (!games) return null;
+  return (
+    <Paper>
+      <Row
+        chevron
+        icon={Upload}
+        title="Time for a backup"
+        subtitle={`${plural(games, 'game')} on this device alone`}
+        testID="backup-reminder"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </Paper>
+  );
+}

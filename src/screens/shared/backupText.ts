@@ -1,0 +1,89 @@
+import { format } from 'date-fns/format';
+
+import type { Cause } from '../../domain/audit/problem';
+import { MAX_BYTES, type BackupRefusal } from '../../domain/backup/format';
+import type { BookTable } from '../../domain/records/tables';
+import type { BackupFailure } from '../../state/backup';
+import { useRefusalText } from './refusalText';
+
+const RECORDS: Record<BookTable, string> = {
+  settings: 'settings record',
+  players: 'player',
+  groups: 'group',
+  games: 'game',
+  rounds: 'round',
+  seatEvents: 're-entry, join or leave',
+  drafts: 'draft',
+  settlements: 'settlement',
+  results: 'game result',
+  ledgerEntries: 'ledger entry',
+  payments: 'payment',
+  adjustments: 'adjustment',
+  welfareEntries: 'welfare entry',
+};
+
+function causeText(cause: Cause): string {
+  switch (cause.code) {
+    case 'duplicateId':
+      return 'has the same id as another';
+    case 'duplicateSeq':
+    case 'outOfOrder':
+      return 'has entries that are missing, repeated or out of order';
+    case 'nameTaken':
+      return 'has the same name as another';
+    case 'missingReference':
+      return `names a ${RECORDS[cause.table]} that is not there (${cause.id})`;
+    case 'badSetup':
+      return 'has rules or seats that are not allowed';
+    case 'illegalMove':
+      return `breaks the rules at round ${cause.move.roundIndex + 1}`;
+    case 'stateMismatch':
+      return 'has a state that does not fit its rounds and settlement';
+    case 'figuresDiffer':
+    case 'entriesDiffer':
+      return 'has amounts that no longer add up';
+    case 'orphan':
+      return 'comes from no game, payment or adjustment';
+    case 'fundNegative':
+      return 'leaves the welfare fund below zero';
+    case 'sumTooLarge':
+      return 'has an amount that is too large to add up';
+  }
+}
+
+export const momentText = (time: number): string => format(time, 'd MMM yyyy, h:mm aaa');
+
+function refusalText(refusal: BackupRefusal): string {
+  switch (refusal.code) {
+    case 'tooLarge':
+      return `A backup can hold ${MAX_BYTES / 2 ** 20} MB of data at most, and this is larger.`;
+    case 'zipDamaged':
+      return 'This zip is damaged or incomplete. Copy or download it again.';
+    case 'jsonDamaged':
+      return 'This file is not a backup, or it is damaged: its JSON cannot be read.';
+    case 'notABackup':
+      return 'This is not a Rummy Score Ledger backup.';
+    case 'severalBackups':
+      return 'This zip holds several JSON files. Unzip it and choose one.';
+    case 'newerFormat':
+      return 'A newer version of the app made this backup. Update the app first.';
+    case 'fileFailed':
+      return 'A file could not be read, written or removed. Check the free space and try again.';
+    case 'safetyCopyFailed':
+      return 'A safety copy could not be kept, so nothing was replaced. Free some space.';
+    case 'countDiffers':
+      return `The list “${refusal.table}” is missing, or has lost or gained records.`;
+    case 'badRecord':
+      return `In ${RECORDS[refusal.table]} ${refusal.place + 1}, “${refusal.field}” is wrong. ${refusal.message}.`;
+    case 'failsAudit': {
+      const { problem, hint } = refusal;
+      const which = typeof hint === 'number' ? `of ${momentText(hint)}` : (hint ?? 'record');
+      return `The ${RECORDS[problem.table]} ${which} (${problem.id}) ${causeText(problem.cause)}.`;
+    }
+  }
+}
+
+export function useBackupFailureText(failure: BackupFailure | null): string | undefined {
+  const describe = useRefusalText();
+  return !failure || failure.code === 'storage' ? describe(failure) : refusalText(failure);
+}

@@ -1,0 +1,20 @@
+import { findRecord, selectNumber } from '../db/read';
+import { gamesToRemindOf } from '../domain/backup/reminder';
+import { now } from '../platform/clock';
+import { defineRead, useRead } from './useRead';
+
+const standing = defineRead({
+  tables: ['settlements', 'backupMarks'],
+  async run(db) {
+    const [mark, settledGames, firstUse] = await Promise.all([
+      findRecord(db, 'backupMarks', 'backup'),
+      selectNumber(db, 'select count(*) from settlements'),
+      selectNumber(db, 'select min(createdAt) from players'),
+    ]);
+    const last = mark ?? { at: firstUse, settledGames: 0 };
+    return { settledGames, unsavedGames: gamesToRemindOf(last, settledGames, now()) };
+  },
+});
+
+/** `unsavedGames` is 0 until a reminder is due. */
+export const useBackupStanding = () => useRead(standing);
