@@ -1,5 +1,59 @@
-import { Screen } from '../../ui/Screen';
+import { useState } from 'react';
 
-export function AddRoundScreen() {
-  return <Screen title="AddRound" />;
+import { addRound, saveDraft } from '../../actions/play';
+import type { GameLog } from '../../domain/game/log';
+import { replay } from '../../domain/game/replay';
+import type { Draft, Entries } from '../../domain/records/game';
+import { useActionContext } from '../../state/books';
+import { useDraft } from '../../state/game';
+import { useAction, useFormId } from '../../state/useAction';
+import { Screen } from '../../ui/Screen';
+import type { ScreenProps } from '../routes';
+import { GameGate } from '../shared/GameGate';
+import { useRefusalText } from '../shared/refusalText';
+import { RoundForm } from './RoundForm';
+import { useReturnFromSave } from './useReturnFromSave';
+
+export function AddRoundScreen({ route }: ScreenProps<'AddRound'>) {
+  const draft = useDraft(route.params.gameId);
+  return (
+    <GameGate title="Add round" gameId={route.params.gameId}>
+      {(log) =>
+        draft === undefined ? <Screen title="Add round" /> : <AddRound log={log} draft={draft} />
+      }
+    </GameGate>
+  );
+}
+
+function AddRound(opened: { log: GameLog; draft: Draft | null }) {
+  // Held as it was on opening, so that the form does not change under its own save.
+  const [{ log, draft }] = useState(opened);
+  const [freshId] = useFormId();
+  const context = useActionContext();
+  const add = useAction(addRound);
+  const returnFromSave = useReturnFromSave();
+  const round = { gameId: log.game.id, roundId: draft?.roundId ?? freshId };
+
+  function keepDraft(entries: Entries) {
+    add.clearFailure();
+    // The form still holds the scores, and Save reports whatever is wrong with storage.
+    saveDraft(context, { ...round, entries }).catch(() => undefined);
+  }
+
+  async function save(entries: Entries) {
+    const result = await add.run({ ...round, entries });
+    if (result?.ok) returnFromSave(result.value);
+  }
+
+  return (
+    <RoundForm
+      title={`Round ${log.rounds.length + 1}`}
+      game={log.game}
+      table={replay(log).table}
+      initial={draft?.entries ?? {}}
+      error={useRefusalText()(add.failure)}
+      onChange={keepDraft}
+      onSave={save}
+    />
+  );
 }

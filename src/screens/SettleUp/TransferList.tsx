@@ -24,7 +24,7 @@ import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { useRefusalText } from '../shared/refusalText';
-import { useShareText } from '../shared/useShareText';
+import { useShare } from '../shared/useShare';
 import { UpiSheet } from './UpiSheet';
 
 type Planned = Transfer & { id: string };
@@ -56,7 +56,7 @@ export function TransferList({
   const nameOf = useNameOf();
   const money = useMoney();
   const describe = useRefusalText();
-  const shareText = useShareText();
+  const sharing = useShare();
 
   const party = (id: string | null) => (id ? nameOf(id) : 'Cash box');
   const upiIdOf = ({ toId }: Transfer) =>
@@ -83,7 +83,7 @@ export function TransferList({
 
   function share() {
     const lines = unpaid.map((t) => `• ${words(t)}${upiIdOf(t) ? ` (UPI: ${upiIdOf(t)})` : ''}`);
-    void shareText(['*Settle up*', ...lines].join('\n'));
+    void sharing.text(() => ['*Settle up*', ...lines].join('\n'));
   }
 
   if (plan.length === 0)

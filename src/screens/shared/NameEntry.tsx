@@ -9,23 +9,30 @@ interface Props {
   onAdd: () => void;
   error?: string;
   autoFocus?: boolean;
+  label?: string;
+  testID?: string;
 }
 
 /** A field for adding players one after another: the keyboard stays up between them. */
-export function NameEntry({ onAdd, ...field }: Props) {
+export function NameEntry({
+  onAdd,
+  label = 'New player’s name',
+  testID = 'new-player-name',
+  ...field
+}: Props) {
   return (
     <TextField
       {...field}
       hideLabel
-      label="New player’s name"
-      placeholder="New player’s name"
+      label={label}
+      placeholder={label}
       autoCapitalize="words"
       enterKeyHint="done"
       submitBehavior="submit"
       // Browsers know only the older name for it.
       blurOnSubmit={false}
       onSubmitEditing={onAdd}
-      testID="new-player-name"
+      testID={testID}
       action={
         <Button
           small

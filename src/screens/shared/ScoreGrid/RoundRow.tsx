@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { Round } from '../../../domain/records/game';
+import { Text } from '../../../ui/Text';
+import { Touchable } from '../../../ui/Touchable';
+import { KIND_NAMES } from './words';
+
+/** The width of the column of round numbers. */
+export const MARGIN = 26;
+
+interface Props {
+  round: Round;
+  playerIds: readonly string[];
+  /** Those who are out or have left, joined into one text so that rows can be memoised. */
+  greyedIds: string;
+  nameOf: (playerId: string) => string;
+  onPress?: (roundIndex: number, seat: number) => void;
+}
+
+export const RoundRow = memo(function RoundRow({
+  round,
+  playerIds,
+  greyedIds,
+  nameOf,
+  onPress,
+}: Props) {
+  const number = round.index + 1;
+  const greyed = greyedIds.split(',');
+  return (
+    <View style={styles.row}>
+      <View style={styles.margin}>
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.1}>
+          {round.edited ? `${number}\n✎` : number}
+        </Text>
+      </View>
+      {playerIds.map((id, seat) => {
+        const score = round.scores[id];
+        const kind = KIND_NAMES[round.kinds[id] ?? 'count'];
+        const cell = {
+          'aria-label': `Round ${number}${round.edited ? ', edited' : ''}, ${nameOf(id)}: ${score ?? 'did not play'} ${kind}`,
+          testID: `cell-${round.index}-${seat}`,
+          style: [styles.cell, greyed.includes(id) && styles.greyed, score === 0 && styles.won],
+        };
+        const tone = score === 0 ? 'brass' : 'text';
+        const figure = (
+          <Text
+            variant="figure"
+            tone={greyed.includes(id) ? 'muted' : tone}
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
+            {score ?? '–'}
+            {kind && score !== 0 ? (
+              <Text variant="caption" tone="muted" maxFontSizeMultiplier={1}>
+                {kind[0]?.toUpperCase()}
+              </Text>
+            ) : null}
+          </Text>
+        );
+        return onPress ? (
+          <Touchable key={id} {...cell} onPress={() => onPress(round.index, seat)}>
+            {figure}
+          </Touchable>
+        ) : (
+          <View key={id} accessible role="group" {...cell}>
+            {figure}
+          </View>
+        );
+      })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: theme.colors.rule },
+  margin: {
+    width: MARGIN,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRightWidth: 1,
+    borderRightColor: theme.colors.edge,
+  },
+  cell: { flex: 1, minHeight: theme.size.target, justifyContent: 'center' },
+  greyed: { backgroundColor: theme.colors.sunken },
+  won: { backgroundColor: theme.colors.brassTint },
+}));

@@ -1,0 +1,83 @@
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { GameLog } from '../../../domain/game/log';
+import { replay } from '../../../domain/game/replay';
+import { dropsLeft } from '../../../domain/game/rules';
+import { isAtRisk, type Seat } from '../../../domain/game/table';
+import { isPool } from '../../../domain/records/rules';
+import { settlePoints } from '../../../domain/settlement/points';
+import { plural } from '../../../domain/words';
+import { useNameOf } from '../../../state/players';
+import { useMoney } from '../../../state/settings';
+import { FeltPanel } from '../../../ui/FeltPanel';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { netTone, type Tone } from '../../../ui/tone';
+import { MARGIN } from './RoundRow';
+
+export function Totals({ log, isNarrow }: { log: GameLog; isNarrow: boolean }) {
+  const { game } = log;
+  const nameOf = useNameOf();
+  const money = useMoney();
+  const running = isPool(game.type) ? undefined : settlePoints(log);
+
+  function noteOn(seat: Seat, place: number): [string, Tone] {
+    const net = running?.pot ? running.lines[place]?.net : undefined;
+    const left = seat.status === 'left' ? 'Left' : '';
+    if (net !== undefined) return [`${money.net(net)} ${left}`.trim(), netTone(net)];
+    if (seat.status === 'out') return ['Out', 'loss'];
+    if (running || left) return [left, 'muted'];
+    if (isAtRisk(game, seat)) return ['At risk', 'caution'];
+    return [plural(dropsLeft(game.rules, seat.total), 'drop'), 'muted'];
+  }
+
+  return (
+    <FeltPanel style={styles.panel}>
+      {replay(log).table.seats.map((seat, place) => {
+        const [note, tone] = noteOn(seat, place);
+        return (
+          <Stack
+            key={seat.playerId}
+            fill
+            gap="none"
+            accessible
+            role="group"
+            aria-label={`${nameOf(seat.playerId)}: total ${seat.total}. ${note}`}
+          >
+            <Text
+              variant={isNarrow || seat.total > 999 ? 'figure' : 'figureLarge'}
+              tone={seat.status === 'in' ? 'text' : 'muted'}
+              align="center"
+              maxFontSizeMultiplier={1.1}
+              testID={`total-${place}`}
+            >
+              {seat.total}
+            </Text>
+            <Text
+              variant="caption"
+              tone={tone}
+              align="center"
+              maxFontSizeMultiplier={1.1}
+              style={isNarrow && styles.small}
+              testID={`status-${place}`}
+            >
+              {note}
+            </Text>
+          </Stack>
+        );
+      })}
+    </FeltPanel>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  panel: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingVertical: theme.space.sm,
+    paddingLeft: MARGIN,
+    paddingRight: 0,
+    borderRadius: 0,
+  },
+  small: { fontSize: 11, lineHeight: 13 },
+}));

@@ -1,0 +1,75 @@
+import { POINTS_METHODS } from '../../domain/game/describeRules';
+import { paise } from '../../domain/money/paise';
+import type { Outcome } from '../../domain/settlement/payout';
+import { useNameOf } from '../../state/players';
+import { useMoney } from '../../state/settings';
+import { FeltPanel } from '../../ui/FeltPanel';
+import { Paper } from '../../ui/Paper';
+import { PlayerChip } from '../../ui/PlayerChip';
+import { Row } from '../../ui/Row';
+import { Inline, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { netTone } from '../../ui/tone';
+
+const METHOD_NAMES: Record<Outcome['method'], string> = {
+  winner: 'One winner',
+  equal: 'Split equally',
+  drops: 'Split by drops',
+  manual: 'Split as agreed',
+  perRound: POINTS_METHODS.perRound.name,
+  lowestTotal: POINTS_METHODS.lowestTotal.name,
+};
+
+export function PotPanel({ outcome, headline }: { outcome: Outcome; headline?: string }) {
+  const money = useMoney();
+  const { pot, welfareAmount, method } = outcome;
+  const figures = [
+    ['Pot', pot, 'pot'],
+    ['Welfare', welfareAmount, 'welfare-amount'],
+    ['Payout', paise(pot - welfareAmount), 'payout'],
+  ] as const;
+  return (
+    <FeltPanel>
+      {headline && (
+        <Text variant="title" tone="brass">
+          {headline}
+        </Text>
+      )}
+      <Inline wrap justify="space-between">
+        {figures.map(([label, amount, testID]) => (
+          <Stack key={label} gap="none">
+            <Text variant="overline" tone="muted">
+              {label}
+            </Text>
+            <Text variant="figureLarge" testID={testID}>
+              {money.format(amount)}
+            </Text>
+          </Stack>
+        ))}
+      </Inline>
+      <Text variant="caption" tone="muted">
+        {METHOD_NAMES[method]}
+      </Text>
+    </FeltPanel>
+  );
+}
+
+export function SettlementLines({ outcome }: { outcome: Outcome }) {
+  const money = useMoney();
+  const nameOf = useNameOf();
+  return (
+    <Paper>
+      {outcome.lines.map(({ playerId: id, invested, payout, net }, seat) => (
+        <Row
+          key={id}
+          title={nameOf(id)}
+          subtitle={`Invested ${money.format(invested)}${payout > 0 ? ` · Payout ${money.format(payout)}` : ''}`}
+          leading={<PlayerChip player={{ id, name: nameOf(id) }} />}
+          value={money.net(net)}
+          valueTone={netTone(net)}
+          valueTestID={`net-${seat}`}
+        />
+      ))}
+    </Paper>
+  );
+}

@@ -1,0 +1,23 @@
+import { shareCsv, shareText } from '../../actions/share';
+import type { Rows, Voice } from '../../domain/reports/sharedFile';
+import { useNameOf } from '../../state/players';
+import { useMoney } from '../../state/settings';
+import { showToast } from '../../ui/toast';
+
+type Report<T> = (voice: Voice) => T | Promise<T>;
+
+/** Writes a report and hands it to the share sheet, saying so if it was copied or failed. */
+export function useShare() {
+  const voice = { nameOf: useNameOf(), currency: useMoney().currency };
+  const attempt = (share: () => Promise<void>) =>
+    share().catch(() => showToast('That could not be shared. Try again.'));
+  return {
+    text: (report: Report<string>) =>
+      attempt(async () => {
+        if ((await shareText(await report(voice))) === 'copied')
+          showToast('Copied, ready to paste');
+      }),
+    csv: (name: string, report: Report<Rows>) =>
+      attempt(async () => shareCsv(name, await report(voice))),
+  };
+}

@@ -1,0 +1,59 @@
+import { useLayoutEffect, useRef } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { displayFace } from './font';
+
+interface Props extends Pick<
+  TextInputProps,
+  'value' | 'placeholder' | 'onChangeText' | 'onSubmitEditing' | 'onKeyPress' | 'testID'
+> {
+  label: string;
+  hasCursor: boolean;
+  isWrong: boolean;
+  onSelect: () => void;
+}
+
+/** A score that the app's own keypad or a hardware keyboard fills. No system keyboard opens. */
+export function ScoreInput({ label, hasCursor, isWrong, onSelect, ...props }: Props) {
+  const input = useRef<TextInput>(null);
+  useLayoutEffect(() => {
+    if (hasCursor) input.current?.focus();
+  }, [hasCursor]);
+  return (
+    <TextInput
+      {...props}
+      ref={input}
+      aria-label={label}
+      inputMode="none"
+      showSoftInputOnFocus={false}
+      autoComplete="off"
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      maxFontSizeMultiplier={1.2}
+      onFocus={onSelect}
+      onPointerDown={onSelect}
+      onPressIn={onSelect}
+      style={[styles.input, hasCursor && styles.cursor, isWrong && styles.wrong]}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  input: {
+    ...displayFace,
+    width: 52,
+    height: theme.size.target,
+    padding: 0,
+    fontSize: 22,
+    textAlign: 'center',
+    color: theme.colors.text,
+    backgroundColor: theme.colors.surface,
+    borderWidth: 1,
+    borderColor: theme.colors.edge,
+    borderRadius: theme.radius.control,
+    _web: { outline: 'none' },
+  },
+  cursor: { borderWidth: 3, borderColor: theme.colors.primary },
+  wrong: { color: theme.colors.loss, borderColor: theme.colors.loss },
+}));
