@@ -19,6 +19,7 @@ import { netTone } from '../../ui/tone';
 import type { ScreenProps } from '../routes';
 import { Missing } from '../shared/GameGate';
 import { GameRow } from '../shared/GameRow';
+import { PictureRow } from '../shared/PictureRow';
 import { useShare } from '../shared/useShare';
 import { dayText } from '../shared/whenText';
 
@@ -89,6 +90,9 @@ export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
           ))}
         </Paper>
       </Section>
+      <Paper>
+        <PictureRow title="Card night" subtitle={dateText(began)} nets={nets} />
+      </Paper>
     </Screen>
   );
 }

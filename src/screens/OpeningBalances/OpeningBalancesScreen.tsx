@@ -9,7 +9,7 @@ import { activePlayers } from '../../domain/people';
 import { accept } from '../../domain/result';
 import { usePlayers } from '../../state/players';
 import { useMoney } from '../../state/settings';
-import { useCashInHand } from '../../state/settleUp';
+import { useFund } from '../../state/ledger';
 import { useAction, useFormId } from '../../state/useAction';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -39,7 +39,7 @@ export function OpeningBalancesScreen({ navigation }: ScreenProps<'OpeningBalanc
   const [tried, setTried] = useState(false);
   const save = useAction(recordToday);
   const add = useAction(findOrAddPlayer);
-  const cashNow = useCashInHand() ?? ZERO;
+  const cashNow = useFund()?.cash ?? ZERO;
   const money = useMoney();
   const describe = useRefusalText();
 

@@ -19,7 +19,7 @@ import { isPool } from '../../domain/records/rules';
 import { standingsText } from '../../domain/reports/games';
 import { poolPot } from '../../domain/settlement/pool';
 import { GAME_TYPE_NAMES, listOf } from '../../domain/words';
-import { useKeepAwake } from '../../state/feel';
+import { useKeepAwake } from '../../state/device';
 import { useDraft } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { useMoney } from '../../state/settings';

@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import type { Backup } from '../../domain/backup/format';
 import { useBackupJob, useHasSafetyCopy } from '../../state/backup';
+import { useKeepAwake } from '../../state/device';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Notice } from '../../ui/Notice';
@@ -21,6 +22,7 @@ import { ImportPreview } from './ImportPreview';
 export function DataSection() {
   const { job, failure, run, pickBackup, exportBackup } = useBackupJob();
   const hasSafetyCopy = useHasSafetyCopy(job !== null);
+  useKeepAwake(job !== null);
   const error = useBackupFailureText(failure);
   const [incoming, setIncoming] = useState<(Backup & { isSafetyCopy: boolean }) | null>(null);
   const [isDeleting, setDeleting] = useState(false);

@@ -4,7 +4,7 @@ import { lazy, Suspense, useState } from 'react';
 import { upiPayload } from '../../domain/ledger/settleUp';
 import type { Paise } from '../../domain/money/paise';
 import { useMoney } from '../../state/settings';
-import { copyText } from '../../state/settleUp';
+import { copyText } from '../../state/device';
 import { Button, Spinner } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';

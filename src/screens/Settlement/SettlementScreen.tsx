@@ -4,7 +4,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 
 import { startRematch } from '../../actions/startGame';
 import type { Game } from '../../domain/records/game';
-import { resultText } from '../../domain/reports/games';
+import { dateText, resultText, totalsOver } from '../../domain/reports/games';
 import { GAME_TYPE_NAMES, listOf } from '../../domain/words';
 import { useSettlement } from '../../state/history';
 import { useNameOf } from '../../state/players';
@@ -17,6 +17,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../routes';
 import { GameGate } from '../shared/GameGate';
+import { PictureRow } from '../shared/PictureRow';
 import { useRefusalText } from '../shared/refusalText';
 import { PotPanel, SettlementLines } from '../shared/SettlementSummary';
 import { useShare } from '../shared/useShare';
@@ -98,6 +99,13 @@ function Settled({ game }: { game: Game }) {
           testID="open-night"
           onPress={() => navigation.navigate('Night', { gameId })}
         />
+        {settlement && (
+          <PictureRow
+            title={GAME_TYPE_NAMES[game.type]}
+            subtitle={dateText(game.startedAt)}
+            nets={totalsOver([{ game, settlement }]).nets}
+          />
+        )}
       </Paper>
     </Screen>
   );

@@ -1,8 +1,8 @@
+import { METHOD_NAMES } from '../../domain/ledger/statement';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/records/books';
 import { Segmented } from '../../ui/Choice';
 
-const NAMES: Record<PaymentMethod, string> = { cash: 'Cash', upi: 'UPI', other: 'Other' };
-const OPTIONS = PAYMENT_METHODS.map((value) => ({ value, label: NAMES[value] }));
+const OPTIONS = PAYMENT_METHODS.map((value) => ({ value, label: METHOD_NAMES[value] }));
 
 export function MethodChoice(props: {
   value: PaymentMethod;

@@ -7,9 +7,9 @@ import { FeltPanel } from '../../ui/FeltPanel';
 import { Paper } from '../../ui/Paper';
 import { PlayerChip } from '../../ui/PlayerChip';
 import { Row } from '../../ui/Row';
-import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { netTone } from '../../ui/tone';
+import { Figures } from './Figures';
 
 const METHOD_NAMES: Record<Outcome['method'], string> = {
   winner: 'One winner',
@@ -23,11 +23,6 @@ const METHOD_NAMES: Record<Outcome['method'], string> = {
 export function PotPanel({ outcome, headline }: { outcome: Outcome; headline?: string }) {
   const money = useMoney();
   const { pot, welfareAmount, method } = outcome;
-  const figures = [
-    ['Pot', pot, 'pot'],
-    ['Welfare', welfareAmount, 'welfare-amount'],
-    ['Payout', paise(pot - welfareAmount), 'payout'],
-  ] as const;
   return (
     <FeltPanel>
       {headline && (
@@ -35,18 +30,13 @@ export function PotPanel({ outcome, headline }: { outcome: Outcome; headline?: s
           {headline}
         </Text>
       )}
-      <Inline wrap justify="space-between">
-        {figures.map(([label, amount, testID]) => (
-          <Stack key={label} gap="none">
-            <Text variant="overline" tone="muted">
-              {label}
-            </Text>
-            <Text variant="figureLarge" testID={testID}>
-              {money.format(amount)}
-            </Text>
-          </Stack>
-        ))}
-      </Inline>
+      <Figures
+        figures={[
+          ['Pot', money.format(pot), 'pot'],
+          ['Welfare', money.format(welfareAmount), 'welfare-amount'],
+          ['Payout', money.format(paise(pot - welfareAmount)), 'payout'],
+        ]}
+      />
       <Text variant="caption" tone="muted">
         {METHOD_NAMES[method]}
       </Text>

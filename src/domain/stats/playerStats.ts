@@ -1,0 +1,98 @@
+import { paise, sumPaise, type Paise } from '../money/paise';
+import type { GameResult } from '../records/game';
+import { plural } from '../words';
+
+/** One player's line of the leaderboard. */
+export interface Standing {
+  playerId: string;
+  games: number;
+  wins: number;
+  net: Paise;
+  rounds: number;
+  points: number;
+  drops: number;
+}
+
+/** How often the player ranked ahead of and behind one opponent, in the games that both played. */
+export interface Rivalry {
+  playerId: string;
+  games: number;
+  ahead: number;
+  behind: number;
+}
+
+export type Played = Pick<
+  GameResult,
+  'playedAt' | 'won' | 'net' | 'reentries' | 'reentryCost' | 'payout'
+>;
+
+const ratio = (part: number, whole: number) => (whole === 0 ? 0 : part / whole);
+
+export const winRate = ({ wins, games }: Standing) => ratio(wins, games);
+export const dropRate = ({ drops, rounds }: Standing) => ratio(drops, rounds);
+export const averageScore = ({ points, rounds }: Standing) => ratio(points, rounds);
+
+function longestRun(games: readonly Played[], won: boolean): number {
+  let [run, longest] = [0, 0];
+  for (const game of games) {
+    run = game.won === won ? run + 1 : 0;
+    longest = Math.max(longest, run);
+  }
+  return longest;
+}
+
+const TREND_POINTS = 60;
+
+/** Running net from zero, thinned evenly, with the last game always kept. */
+function trendOf(games: readonly Played[]): Paise[] {
+  const running = [paise(0)];
+  for (const { net } of games) running.push(paise((running.at(-1) ?? 0) + net));
+  const step = Math.ceil(games.length / TREND_POINTS) || 1;
+  return running.filter((_, place) => place % step === 0 || place === games.length);
+}
+
+/** From one player's games in the order of play. */
+export function formOf(games: readonly Played[]) {
+  const reentered = games.filter((game) => game.reentries > 0);
+  return {
+    bestStreak: longestRun(games, true),
+    worstStreak: longestRun(games, false),
+    trend: trendOf(games),
+    reentries: {
+      games: reentered.length,
+      cost: sumPaise(reentered.map((game) => game.reentryCost)),
+      won: sumPaise(reentered.map((game) => game.payout)),
+    },
+  };
+}
+
+const ENOUGH_GAMES = 10;
+
+/** Plain sentences, each given only where enough games stand behind it. */
+export function insightsOf(
+  name: string,
+  games: readonly Played[],
+  rivals: readonly Rivalry[],
+  nameOf: (id: string) => string,
+): string[] {
+  const insights: string[] = [];
+  if (games.length >= ENOUGH_GAMES) {
+    const wins = games.slice(-ENOUGH_GAMES).filter((game) => game.won).length;
+    insights.push(`${name} won ${wins} of the last ${ENOUGH_GAMES} games.`);
+  }
+  const [toughest] = rivals
+    .filter((rival) => rival.games >= ENOUGH_GAMES && rival.behind > rival.ahead)
+    .sort((a, b) => b.behind / b.games - a.behind / a.games);
+  if (toughest) {
+    insights.push(
+      `${nameOf(toughest.playerId)} is the toughest opponent, finishing ahead in ${toughest.behind} of ${plural(toughest.games, 'game')}.`,
+    );
+  }
+  const { reentries } = formOf(games);
+  if (reentries.games >= ENOUGH_GAMES && reentries.won !== reentries.cost) {
+    insights.push(
+      `Re-entering has ${reentries.won > reentries.cost ? 'paid off' : 'cost more than it won'} over ${reentries.games} games.`,
+    );
+  }
+  return insights;
+}

@@ -1,0 +1,36 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+export interface DatePickerProps {
+  label: string;
+  value: number;
+  onChange: (day: Date) => void;
+  look: { scheme: 'light' | 'dark'; text: string; surface: string; edge: string };
+  /** Android's picker is a dialog, and this is what opens it. */
+  renderButton: (open: () => void) => ReactElement;
+}
+
+export function DatePicker({ label, value, onChange, look, renderButton }: DatePickerProps) {
+  const [isOpen, setOpen] = useState(false);
+  const picker = (
+    <DateTimePicker
+      mode="date"
+      accessibilityLabel={label}
+      themeVariant={look.scheme}
+      value={new Date(value)}
+      onDismiss={() => setOpen(false)}
+      onValueChange={(_, day) => {
+        setOpen(false);
+        onChange(day);
+      }}
+    />
+  );
+  if (Platform.OS === 'ios') return picker;
+  return (
+    <>
+      {renderButton(() => setOpen(true))}
+      {isOpen && picker}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useUnistyles } from 'react-native-unistyles';
+
+import { dateText } from '../../domain/reports/games';
+import { DatePicker } from '../../state/device';
+import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/Stack';
+import { FieldLabel } from '../../ui/TextField';
+
+interface Props {
+  label: string;
+  value: number;
+  onChange: (time: number) => void;
+}
+
+/** Chooses a local day, and keeps the time of day. */
+export function DateField({ label, value, onChange }: Props) {
+  const { theme, rt } = useUnistyles();
+  return (
+    <Stack gap="xs" align="flex-start">
+      <FieldLabel label={label} />
+      <DatePicker
+        label={label}
+        value={value}
+        look={{ ...theme.colors, scheme: rt.themeName === 'dark' ? 'dark' : 'light' }}
+        onChange={(day) =>
+          onChange(
+            Math.max(
+              0,
+              new Date(value).setFullYear(day.getFullYear(), day.getMonth(), day.getDate()),
+            ),
+          )
+        }
+        renderButton={(open) => (
+          <Button
+            small
+            variant="secondary"
+            label={dateText(value)}
+            spokenLabel={`${label}: ${dateText(value)}`}
+            onPress={open}
+          />
+        )}
+      />
+    </Stack>
+  );
+}
