@@ -8,6 +8,7 @@ import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useShort } from '../../ui/useShort';
 import type { PadEvent } from './pad';
 
 const ROWS = [
@@ -16,10 +17,11 @@ const ROWS = [
 ] as const;
 
 export const Keypad = memo(function Keypad({ dispatch }: { dispatch: Dispatch<PadEvent> }) {
+  const isShort = useShort();
   return (
-    <FeltPanel style={styles.pad}>
+    <FeltPanel style={[styles.pad, isShort && styles.oneRow]}>
       {ROWS.map(({ digits, type, label, icon }) => (
-        <Inline key={type} gap="xs">
+        <Inline key={type} gap="xs" fill={isShort}>
           {[...digits].map((digit) => (
             <Touchable
               key={digit}
@@ -49,6 +51,7 @@ export const Keypad = memo(function Keypad({ dispatch }: { dispatch: Dispatch<Pa
 
 const styles = StyleSheet.create((theme) => ({
   pad: { gap: theme.space.xs, padding: 6 },
+  oneRow: { flexDirection: 'row' },
   key: {
     flex: 1,
     height: 48,

@@ -27,8 +27,9 @@ import { MenuButton } from '../../ui/ActionMenu';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
-import { Inline } from '../../ui/Stack';
+import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useShort } from '../../ui/useShort';
 import { useAppNavigation, type ScreenProps } from '../routes';
 import { DiscardGameDialog } from '../shared/DiscardGameDialog';
 import { GameGate } from '../shared/GameGate';
@@ -79,6 +80,7 @@ function Scoreboard({ log }: { log: GameLog }) {
   const nameOf = useNameOf();
   const money = useMoney();
   const share = useShare();
+  const isShort = useShort();
   const [open, setOpen] = useState<keyof typeof OVERLAYS | 'stake' | 'discard' | null>(null);
   const [locked, setLocked] = useState<{ roundIndex: number; seat: number } | null>(null);
   const isActive = game.state === 'active';
@@ -175,9 +177,9 @@ function Scoreboard({ log }: { log: GameLog }) {
         </>
       }
       footer={
-        <>
+        <Stack gap="sm" style={isShort && SIDE_BY_SIDE}>
           {isActive && (
-            <Inline gap="sm">
+            <Inline gap="sm" style={isShort && FILL}>
               <Text variant="label" tone="muted" style={FILL} testID="table-talk">
                 {offered.length > 0 && `${listOf(offered.map(nameOf))} can re-enter · `}
                 {tableTalk(log, nameOf)}
@@ -193,7 +195,7 @@ function Scoreboard({ log }: { log: GameLog }) {
               )}
             </Inline>
           )}
-          <Inline gap="sm">
+          <Inline gap="sm" style={isShort && FILL}>
             {isActive && (
               <Button
                 fill={!canPlay}
@@ -212,7 +214,7 @@ function Scoreboard({ log }: { log: GameLog }) {
               />
             )}
           </Inline>
-        </>
+        </Stack>
       }
     >
       <ScoreGrid log={log} onCellPress={isUnfinished(game) ? edit : undefined} />
@@ -231,3 +233,4 @@ function Scoreboard({ log }: { log: GameLog }) {
 }
 
 const FILL = { flex: 1 };
+const SIDE_BY_SIDE = { flexDirection: 'row' } as const;

@@ -49,6 +49,7 @@ export function Totals({ log, isNarrow }: { log: GameLog; isNarrow: boolean }) {
               tone={seat.status === 'in' ? 'text' : 'muted'}
               align="center"
               maxFontSizeMultiplier={1.1}
+              style={!isNarrow && seat.total <= 999 && styles.total}
               testID={`total-${place}`}
             >
               {seat.total}
@@ -79,5 +80,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingRight: 0,
     borderRadius: 0,
   },
+  // Six totals of three digits still stand apart at 360 dp.
+  total: { fontSize: 26 },
   small: { fontSize: 11, lineHeight: 13 },
 }));

@@ -1,0 +1,112 @@
+import { readFileSync } from 'node:fs';
+
+import { savePlayer } from '../src/actions/players';
+import { readBooks } from '../src/db/bulk';
+import { scorekeeper } from '../test/scorekeeper';
+import { expectAccessible } from './support/axe';
+import { at, tap } from './support/game';
+import { plantBooks } from './support/pool';
+import { expect, test } from './support/test';
+
+test.use({ timezoneId: 'Asia/Kolkata' });
+
+/** B owes ₹20 and C ₹40, and A gets ₹60 less any welfare. */
+async function settledGame(page, rules = {}, paidNow = {}) {
+  const keeper = await scorekeeper();
+  const gameId = await keeper.settled({ A: 0, B: 20, C: 40 }, rules, paidNow);
+  await keeper.run(savePlayer, { id: 'B', name: '=రమేష్, "Anna"' });
+  await plantBooks(page, await readBooks(keeper.db));
+  return gameId;
+}
+
+async function pay(page, amount) {
+  await tap(page, 'pay-player');
+  await at(page, 'amount').fill(amount);
+  await tap(page, 'save-payment');
+}
+
+async function downloaded(page, ...testIDs) {
+  const download = page.waitForEvent('download');
+  await tap(page, ...testIDs);
+  return readFileSync(await (await download).path(), 'utf8');
+}
+
+test('check 7: Partial payment', async ({ page }) => {
+  await settledGame(page);
+  await page.goto('/ledger');
+  await expect(at(page, 'entry-settlement')).toHaveCount(3);
+  await expectAccessible(page);
+  await at(page, 'account').filter({ hasText: 'owes ₹40' }).click();
+  await pay(page, '25');
+  await expect(at(page, 'player-balance')).toHaveText('owes ₹15');
+  await expect(at(page, 'entry-settlement')).toContainText('then owes ₹40');
+  await expect(at(page, 'entry-payment')).toContainText('₹25');
+  await expectAccessible(page);
+});
+
+test('check 8: Overpayment', async ({ page }) => {
+  await settledGame(page);
+  await page.goto('/players/C');
+  await pay(page, '25');
+  await pay(page, '20');
+  await expect(at(page, 'error')).toHaveText('That is more than the ₹15 that C owes.');
+  await expectAccessible(page);
+});
+
+test('check 12: Deleting a settled game', async ({ page }) => {
+  const gameId = await settledGame(
+    page,
+    { welfareMode: 'fixed', welfareValue: 20_00 },
+    { C: 'cash' },
+  );
+  await expect(at(page, 'welfare-balance')).toHaveText('₹20');
+  await page.goto(`/history/${gameId}`);
+  await tap(page, 'view-rounds');
+  await expect(at(page, 'cell-0-2')).toHaveText('40');
+  await expectAccessible(page);
+  await tap(page, 'delete-game');
+  await expect(page.getByText('₹40 from C to the cash box')).toBeVisible();
+  await tap(page, 'remove-blocker', 'confirm');
+  await expect(page.getByText('Delete this game?')).toBeVisible();
+  await tap(page, 'confirm');
+  await expect(page.getByText('No games here')).toBeVisible();
+  await tap(page, 'back');
+  for (const figure of ['to-collect', 'to-pay-out', 'welfare-balance']) {
+    await expect(at(page, figure)).toHaveText('₹0');
+  }
+});
+
+test('a winner is paid out in two parts, and 00:30 on 1 March in India stays 1 March', async ({
+  page,
+}) => {
+  await page.clock.setFixedTime('2027-03-01T00:30:00+05:30');
+  await settledGame(page);
+  await page.goto('/players/A');
+  await pay(page, '₹ 10.50');
+  await expect(at(page, 'player-balance')).toHaveText('gets ₹49.50');
+  await tap(page, 'pay-player');
+  await page.getByLabel('Date').fill('2027-02-28');
+  await tap(page, 'save-payment');
+  await expect(at(page, 'player-balance')).toHaveText('settled');
+  await page.goto('/ledger');
+  const csv = await downloaded(page, 'menu', 'export-csv');
+  expect(csv).toContain('2027-03-01,A,payment,Paid out (Cash),10.5,');
+  expect(csv).toContain('2027-02-28,A,payment,Paid out (Cash),49.5,');
+});
+
+test('History finds a name in Telugu, and its CSV keeps names as text and amounts as numbers', async ({
+  page,
+}) => {
+  await settledGame(page);
+  await page.goto('/history');
+  await at(page, 'search').fill('(');
+  await expect(page.getByText('No games here')).toBeVisible();
+  await at(page, 'search').fill('రమే');
+  await expect(at(page, 'history-game')).toHaveCount(1);
+  await expectAccessible(page);
+  const csv = await downloaded(page, 'export-games');
+  expect(csv).toMatch(/^\ufeffDate,Time,/);
+  expect(csv).toContain(`,settlement,,"'=రమేష్, ""Anna""",,perRound,20,0,-20\r\n`);
+  await tap(page, 'period-custom');
+  await expect(page.getByText('No games here')).toBeVisible();
+});

@@ -1,0 +1,75 @@
+import { openTestDatabase } from '../../../test/database';
+import { generateSeason } from '../../domain/sample/season';
+import { formOf, insightsOf } from '../../domain/stats/playerStats';
+import { replaceBooks } from '../bulk';
+import { readLeaderboard, readPlayerStats } from './stats';
+
+const books = generateSeason({ seed: 9, games: 120, players: 16, endsAt: 1e12 });
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+const lineOf = (game, id) =>
+  books.settlements.find((s) => s.gameId === game.id).lines.find((l) => l.playerId === id);
+const rankOf = (game, id) =>
+  books.results.find((r) => r.gameId === game.id && r.playerId === id).rank;
+const longest = (text, letter) =>
+  Math.max(...text.split(new RegExp(`[^${letter}]`)).map((run) => run.length));
+
+test.each([
+  {},
+  { type: 'pool101' },
+  { groupId: books.groups[1].id },
+  { from: books.games[20].startedAt, to: books.games[70].startedAt },
+])('every statistic matches a recount from rounds and settlements under %j', async (chosen) => {
+  const filter = { type: null, groupId: null, from: 0, to: 2e12, ...chosen };
+  const db = await openTestDatabase();
+  await replaceBooks(db, books);
+  const matching = books.games.filter(
+    (game) =>
+      game.startedAt >= filter.from &&
+      game.startedAt <= filter.to &&
+      game.type === (filter.type ?? game.type) &&
+      game.groupId === (filter.groupId ?? game.groupId),
+  );
+  const standings = await readLeaderboard(db, filter);
+  expect(standings).toHaveLength(new Set(matching.flatMap((game) => game.playerIds)).size);
+
+  for (const standing of standings) {
+    const id = standing.playerId;
+    const games = matching.filter((game) => game.playerIds.includes(id));
+    const rounds = books.rounds.filter(
+      (r) => id in r.scores && games.some((g) => g.id === r.gameId),
+    );
+    const results = games.map((game) => (game.winnerIds.includes(id) ? 'W' : 'L')).join('');
+    const net = sum(games.map((game) => lineOf(game, id).net));
+    expect(standing).toEqual({
+      playerId: id,
+      games: games.length,
+      wins: results.replace(/L/g, '').length,
+      net,
+      rounds: rounds.length,
+      points: sum(rounds.map((round) => round.scores[id])),
+      drops: rounds.filter((round) => ['drop', 'middle'].includes(round.kinds[id])).length,
+    });
+
+    const stats = await readPlayerStats(db, filter, id);
+    const form = formOf(stats.games);
+    const reentries = books.seatEvents.filter(
+      (e) => e.playerId === id && games.some((g) => g.id === e.gameId),
+    );
+    expect([form.bestStreak, form.worstStreak, form.trend.at(-1), form.reentries.cost]).toEqual([
+      longest(results, 'W'),
+      longest(results, 'L'),
+      net,
+      sum(reentries.map((event) => event.amount)),
+    ]);
+    for (const { playerId, ahead, behind } of stats.rivals) {
+      const gaps = games
+        .filter((g) => g.playerIds.includes(playerId))
+        .map((g) => rankOf(g, playerId) - rankOf(g, id));
+      expect([ahead, behind]).toEqual([
+        gaps.filter((gap) => gap > 0).length,
+        gaps.filter((gap) => gap < 0).length,
+      ]);
+    }
+    expect(insightsOf('X', stats.games, stats.rivals, String).length > 0).toBe(games.length >= 10);
+  }
+});
