@@ -10,14 +10,12 @@ module.exports = {
   workspaces: {
     '.': {
       entry: [
-        'index.ts',
         ...launched,
         'bench/*.ts',
         // Reached only by path: from prepare.js, esbuild and metro.config.js.
         'scripts/package.ts',
         'web/service-worker.ts',
         'src/db/browser/fileSystem.ts',
-        'src/db/unobserved.ts',
         'src/**/*.web.{ts,tsx}',
       ],
     },

@@ -20,7 +20,9 @@ test('check 10: Offline premium', async ({ page, context }) => {
 
   await context.setOffline(true);
   await page.goto('/stats');
-  await expect(at(page, 'trend-chart').locator('svg path').first()).toBeVisible();
+  await expect(
+    at(page, 'trend-chart').locator('svg path[stroke-width="2.5"]').first(),
+  ).toBeVisible();
   await expectAccessible(page);
   const download = page.waitForEvent('download');
   await tap(page, 'share-picture', 'confirm');

@@ -50,7 +50,7 @@ export async function attachBooks(db: Db): Promise<void> {
   });
 }
 
-export function attached(context: Context | null): Context {
+function attached(context: Context | null): Context {
   if (!context) throw new Error('The books are read before they are open');
   return context;
 }

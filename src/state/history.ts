@@ -4,8 +4,6 @@ import { findWhere } from '../db/read';
 import { useActionContext } from './books';
 import { defineRead, useRead } from './useRead';
 
-export type { GameFilter };
-
 const history = defineRead({ tables: ['games'], run: readHistory, keepPrevious: true });
 const night = defineRead({ tables: ['games'], run: readNight });
 const blockers = defineRead({ tables: ['payments', 'adjustments'], run: readBlockers });

@@ -7,7 +7,7 @@ import { Paper } from './Paper';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   hint?: string;
   icon: Glyph;
@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** A sheet of actions, which closes as one is chosen. */
-export function ActionMenu({
+function ActionMenu({
   title,
   items,
   visible,

@@ -11,7 +11,7 @@ const RIM_RADIUS = 17.5;
 const NOTCH_PITCH = (2 * Math.PI * RIM_RADIUS) / 8;
 const NOTCHES = [NOTCH_PITCH * 0.32, NOTCH_PITCH * 0.68];
 
-export function chipColor(playerId: string): string {
+function chipColor(playerId: string): string {
   const hash = [...playerId].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973, 0);
   return CHIP_COLORS[hash % CHIP_COLORS.length] ?? GREY;
 }

@@ -15,3 +15,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// On Android it looks for its native module as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+// jest-expo's own mock gives no network state, and a subscription that cannot be removed.
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove: () => undefined }),
+}));
