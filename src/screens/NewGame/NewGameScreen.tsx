@@ -28,6 +28,7 @@ import { useRefusalText } from '../shared/refusalText';
 import { readForm, toForm, type RulesForm } from '../shared/rulesForm';
 import { SeatOrder } from '../shared/SeatOrder';
 import { StakeFields } from '../shared/StakeFields';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { HouseRules } from './HouseRules';
 import { TypePicker } from './TypePicker';
 
@@ -62,6 +63,7 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
   const [tried, setTried] = useState(false);
   const typed = useTypedPlayer();
   const start = useAction(startGame);
+  const guard = useLeaveGuard(Object.keys(edits).length > 0 || typed.name !== '');
 
   const prefilled = prefillRules(type, {
     settings,
@@ -98,13 +100,11 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
       if (!(buyIn ?? pointValue ?? welfareValue)) setShowsRules(true);
       return;
     }
-    const seated = [...playerIds];
-    if (typed.name.trim() !== '') {
-      const lastId = await typed.submit();
-      if (!lastId) return;
-      seat(lastId);
-      if (!seated.includes(lastId)) seated.push(lastId);
-    }
+    const lastIds = await typed.finish();
+    const found = lastIds.filter((playerId) => playerId !== undefined);
+    found.forEach(seat);
+    if (found.length < lastIds.length) return;
+    const seated = [...new Set([...playerIds, ...found])];
     const setup = {
       id,
       type,
@@ -112,7 +112,9 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
       groupId: group?.id ?? null,
       ...seatingOf(seated),
     };
-    if ((await start.run(setup))?.ok) navigation.replace('Scoreboard', { gameId: id });
+    if (!(await start.run(setup))?.ok) return;
+    guard.allowLeaving();
+    navigation.replace('Scoreboard', { gameId: id });
   }
 
   return (
@@ -204,6 +206,7 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
         />
       </Paper>
       {showsRules && <HouseRules {...fields} />}
+      {guard.dialog}
     </Screen>
   );
 }

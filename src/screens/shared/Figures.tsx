@@ -14,7 +14,7 @@ export function Figures({
           <Text variant="overline" tone="muted">
             {label}
           </Text>
-          <Text variant="figureLarge" testID={testID}>
+          <Text variant={figures.length > 2 ? 'figure' : 'figureLarge'} testID={testID}>
             {value}
           </Text>
         </Stack>

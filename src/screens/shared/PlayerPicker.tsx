@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { findOrAddPlayer } from '../../actions/players';
 import { matchesSearch } from '../../domain/input/text';
@@ -17,14 +17,29 @@ const MOST_SUGGESTED = 12;
 export function useTypedPlayer() {
   const [name, setName] = useState('');
   const find = useAction(findOrAddPlayer);
-  async function submit() {
+  const saving = useRef(new Set<Promise<string | undefined>>());
+
+  async function save() {
     // Cleared at once, so that the next name can be typed while this one is saved.
     setName('');
     const player = await find.run({ name });
     if (player?.ok === false) setName((next) => next || name);
     return player?.ok ? player.value.id : undefined;
   }
-  return { name, setName, submit, failure: find.failure };
+
+  function submit() {
+    const id: Promise<string | undefined> = save().finally(() => saving.current.delete(id));
+    saving.current.add(id);
+    return id;
+  }
+
+  /** Submits what is typed, and gives the id of every name that is still on its way. */
+  function finish() {
+    if (name.trim() !== '') void submit();
+    return Promise.all(saving.current);
+  }
+
+  return { name, setName, submit, finish, failure: find.failure };
 }
 
 interface Props {

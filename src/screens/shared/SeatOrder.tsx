@@ -8,7 +8,6 @@ import { Paper } from '../../ui/Paper';
 import { PlayerChip } from '../../ui/PlayerChip';
 import { Row } from '../../ui/Row';
 import { Inline } from '../../ui/Stack';
-import { Tag } from '../../ui/Tag';
 
 interface Props {
   seating: Seating;
@@ -35,7 +34,7 @@ export function SeatOrder({ seating, onChange, onRemove }: Props) {
           title={nameOf(id)}
           aria-label={`${nameOf(id)}: ${id === firstDealerId ? 'deals first' : 'make first dealer'}`}
           leading={<PlayerChip player={{ id, name: nameOf(id) }} size={32} />}
-          trailing={id === firstDealerId && <Tag label="Deals" tone="brass" />}
+          subtitle={id === firstDealerId ? 'Deals first' : undefined}
           testID={`seat-${seat}`}
           onPress={() => onChange({ playerIds, firstDealerId: id })}
           action={

@@ -26,7 +26,7 @@ export function PotPanel({ outcome, headline }: { outcome: Outcome; headline?: s
   return (
     <FeltPanel>
       {headline && (
-        <Text variant="title" tone="brass">
+        <Text variant="heading" tone="brass">
           {headline}
         </Text>
       )}
@@ -53,7 +53,7 @@ export function SettlementLines({ outcome }: { outcome: Outcome }) {
         <Row
           key={id}
           title={nameOf(id)}
-          subtitle={`Invested ${money.format(invested)}${payout > 0 ? ` · Payout ${money.format(payout)}` : ''}`}
+          subtitle={`Invested ${money.format(invested)}${payout > 0 ? `\nPayout ${money.format(payout)}` : ''}`}
           leading={<PlayerChip player={{ id, name: nameOf(id) }} />}
           value={money.net(net)}
           valueTone={netTone(net)}
