@@ -95,6 +95,7 @@ test.each([
   ['another app’s file', () => '{"players":[]}', { code: 'notABackup' }],
   ['another app’s zip', () => zipOf({ 'photo.png': 'x' }), { code: 'notABackup' }],
   ['two backups', () => zipOf({ 'a.json': json, 'b.json': json }), { code: 'severalBackups' }],
+  ['our file with no format', () => edited((d) => delete d.format), { code: 'jsonDamaged' }],
   ['a newer format', () => edited((d) => (d.format = 2)), { code: 'newerFormat' }],
   ['a lost list', () => edited((d) => delete d.groups), { code: 'countDiffers', table: 'groups' }],
   [

@@ -15,7 +15,7 @@ import {
 } from './format';
 import { unzip } from './zip';
 
-const OursSchema = v.object({ app: v.literal(APP), format: v.number() });
+const OursSchema = v.object({ app: v.literal(APP), format: v.optional(v.unknown()) });
 
 const FileSchema = v.looseObject({
   format: v.literal(FORMAT),
@@ -75,7 +75,8 @@ export async function readBackup(
   if (!parsed.ok) return parsed;
 
   if (!v.is(OursSchema, parsed.value)) return refuse({ code: 'notABackup' });
-  if (parsed.value.format > FORMAT) return refuse({ code: 'newerFormat' });
+  const { format } = parsed.value;
+  if (typeof format === 'number' && format > FORMAT) return refuse({ code: 'newerFormat' });
   const file = v.safeParse(FileSchema, parsed.value);
   if (!file.success) return refuse({ code: 'jsonDamaged' });
 

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { idOf, type GameLog } from '../../../domain/game/log';
@@ -16,9 +16,8 @@ import { MARGIN, RoundRow } from './RoundRow';
 import { Totals } from './Totals';
 import { seatEventText } from './words';
 
-/** Ten columns of this width fit 360 dp. More scroll sideways. */
-const NARROWEST = 33;
-const ROOM_FOR_LARGE_TOTAL = 52;
+/** Six columns of this width fit 360 dp. More scroll sideways, since narrower ones cannot be read. */
+const NARROWEST = 55;
 const FROM_NEWEST = { startRenderingFromBottom: true };
 const FROM_TOP = { disabled: true };
 /** About as many rows as a small phone shows. */
@@ -35,7 +34,6 @@ export function ScoreGrid({ log, onCellPress }: Props) {
   const { steps, table } = replay(log);
   const nameOf = useNameOf();
   const money = useMoney();
-  const { width } = useWindowDimensions();
   const list = useRef<FlashListRef<Step>>(null);
   const { listRef, restoreOrder } = useReadingOrder();
   const dealerId = game.state === 'active' ? dealerOf(game, table) : null;
@@ -114,7 +112,7 @@ export function ScoreGrid({ log, onCellPress }: Props) {
             }
           />
         </View>
-        <Totals log={log} isNarrow={(width - MARGIN) / columns < ROOM_FOR_LARGE_TOTAL} />
+        <Totals log={log} />
       </View>
     </ScrollView>
   );

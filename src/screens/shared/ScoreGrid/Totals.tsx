@@ -15,10 +15,12 @@ import { Text } from '../../../ui/Text';
 import { netTone, type Tone } from '../../../ui/tone';
 import { MARGIN } from './RoundRow';
 
-export function Totals({ log, isNarrow }: { log: GameLog; isNarrow: boolean }) {
+export function Totals({ log }: { log: GameLog }) {
   const { game } = log;
   const nameOf = useNameOf();
   const money = useMoney();
+  const { seats } = replay(log).table;
+  const hasFourDigits = seats.some((seat) => seat.total > 999);
   const running = isPool(game.type) ? undefined : settlePoints(log);
 
   function noteOn(seat: Seat, place: number): [string, Tone] {
@@ -33,7 +35,7 @@ export function Totals({ log, isNarrow }: { log: GameLog; isNarrow: boolean }) {
 
   return (
     <FeltPanel style={styles.panel}>
-      {replay(log).table.seats.map((seat, place) => {
+      {seats.map((seat, place) => {
         const [note, tone] = noteOn(seat, place);
         return (
           <Stack
@@ -45,11 +47,11 @@ export function Totals({ log, isNarrow }: { log: GameLog; isNarrow: boolean }) {
             aria-label={`${nameOf(seat.playerId)}: total ${seat.total}. ${note}`}
           >
             <Text
-              variant={isNarrow || seat.total > 999 ? 'figure' : 'figureLarge'}
+              variant={hasFourDigits ? 'figure' : 'figureLarge'}
               tone={seat.status === 'in' ? 'text' : 'muted'}
               align="center"
               maxFontSizeMultiplier={1.1}
-              style={!isNarrow && seat.total <= 999 && styles.total}
+              style={!hasFourDigits && styles.total}
               testID={`total-${place}`}
             >
               {seat.total}
@@ -59,7 +61,7 @@ export function Totals({ log, isNarrow }: { log: GameLog; isNarrow: boolean }) {
               tone={tone}
               align="center"
               maxFontSizeMultiplier={1.1}
-              style={isNarrow && styles.small}
+              style={running && (note.length > 8 ? styles.longMoney : styles.money)}
               testID={`status-${place}`}
             >
               {note}
@@ -82,5 +84,6 @@ const styles = StyleSheet.create((theme) => ({
   },
   // Six totals of three digits still stand apart at 360 dp.
   total: { fontSize: 26 },
-  small: { fontSize: 11, lineHeight: 13 },
+  money: { fontSize: 12, letterSpacing: -0.3 },
+  longMoney: { fontSize: 10, letterSpacing: -0.3 },
 }));

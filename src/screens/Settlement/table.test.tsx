@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { failNextCommit } from '../../../test/database';
+import { tap, tapButton, tapId, typeInto } from '../../../test/gestures';
+import { entries } from '../../../test/play';
+import { renderApp } from '../../../test/renderApp';
+import { scorekeeper } from '../../../test/scorekeeper';
+import { addRound } from '../../actions/play';
+
+async function tapAll(testIDs) {
+  for (const testID of testIDs.split(' ')) await tapId(testID);
+}
+
+async function gameAfter(type, rules, ...rounds) {
+  const keeper = await scorekeeper();
+  const gameId = await keeper.start(type, rules);
+  for (const scores of rounds) {
+    await keeper.run(addRound, { gameId, roundId: keeper.newId(), entries: entries(scores) });
+  }
+  await renderApp(`/game/${gameId}`, keeper.db);
+  return keeper;
+}
+
+test('a tie must be chosen, and a manual split must add up', async () => {
+  const { balances } = await gameAfter(
+    'pool101',
+    { buyIn: 100_00 },
+    { A: 0, B: 9, C: 9 },
+    { A: 9, B: 0, C: 9 },
+  );
+  await tapAll('end-game confirm confirm-settlement');
+  expect(screen.getByText(/^Choose the winner/)).toBeOnTheScreen();
+  await tapId('split-manual');
+  typeInto('manual-0', '200');
+  await tapId('confirm-settlement');
+  expect(screen.getByText('₹100 of the prize is left over.')).toBeOnTheScreen();
+  typeInto('manual-1', '100');
+  await tapAll('paid-2 confirm-settlement');
+  expect(await balances()).toEqual([-100, 0, 0]);
+});
+
+test('the stake is corrected on Settlement, which names the Points method', async () => {
+  const rules = { pointValue: 5000, pointsMethod: 'lowestTotal' };
+  await gameAfter('points', rules, { A: 0, B: 40, C: 80 }, { A: 10, B: 0, C: 20 });
+  await tapAll('end-game confirm settlement-menu');
+  await tapButton('Stake and welfare');
+  typeInto('point-value', '1');
+  await tapId('save-stake');
+  expect(screen.getByText('Lowest total takes all')).toBeOnTheScreen();
+  expect(screen.getByTestId('net-0')).toHaveTextContent('+₹140');
+  await tapAll('settlement-menu reopen-game');
+  expect(await screen.findByTestId('add-round')).toBeOnTheScreen();
+});
+
+test('in Points a player sits out and another leaves, and the running money follows', async () => {
+  await gameAfter('points', { pointValue: 10_000 }, { A: 0, B: 5, C: 7 });
+  await tapAll('add-round sit-out-0 win-1 drop-2 save-round menu leave');
+  await tap(screen.getByRole('radio', { name: 'C' }));
+  await tapId('confirm');
+  expect(screen.getByTestId('status-0')).toHaveTextContent('+₹12');
+  expect(screen.getByTestId('status-2')).toHaveTextContent('−₹27 Left');
+});
+
+test('on a full disk the form keeps its scores, and saves once there is room', async () => {
+  const { db } = await gameAfter('pool101', {});
+  await tapAll('add-round win-0 drop-1 middle-2');
+  failNextCommit(db);
+  await tapId('save-round');
+  expect(screen.getByText(/out of space/)).toBeOnTheScreen();
+  await tapId('save-round');
+  expect(await screen.findByTestId('total-2')).toHaveTextContent('40');
+});
+
+test('a discarded game moves no money and leaves Home', async () => {
+  const { balances } = await gameAfter('points', { pointValue: 10_000 }, { A: 0, B: 5, C: 7 });
+  await tapAll('menu discard-game confirm');
+  expect(await screen.findByText('Discarded')).toBeOnTheScreen();
+  expect(await balances()).toEqual([0, 0, 0]);
+});
