@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { idOf, type GameLog } from '../../../domain/game/log';
 import { replay, type Step } from '../../../domain/game/replay';
 import { dealerOf } from '../../../domain/game/table';
+import { LIMITS } from '../../../domain/limits';
 import { useNameOf } from '../../../state/players';
 import { useMoney } from '../../../state/settings';
 import { PlayerChip } from '../../../ui/PlayerChip';
@@ -18,6 +19,8 @@ import { seatEventText } from './words';
 
 /** Six columns of this width fit 360 dp. More scroll sideways, since narrower ones cannot be read. */
 const NARROWEST = 55;
+/** Leaves half a column showing at the edge, so that the sideways scroll is noticed. */
+const WHEN_SCROLLING = 61;
 const FROM_NEWEST = { startRenderingFromBottom: true };
 const FROM_TOP = { disabled: true };
 /** About as many rows as a small phone shows. */
@@ -72,7 +75,10 @@ export function ScoreGrid({ log, onCellPress }: Props) {
       horizontal
       {...SCROLL_PROPS}
       style={styles.sheet}
-      contentContainerStyle={{ flex: 1, minWidth: MARGIN + columns * NARROWEST }}
+      contentContainerStyle={{
+        flex: 1,
+        minWidth: MARGIN + columns * (columns > LIMITS.table ? WHEN_SCROLLING : NARROWEST),
+      }}
     >
       <View style={styles.fill}>
         <View style={styles.names}>
