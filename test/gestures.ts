@@ -8,3 +8,8 @@ export const tapId = async (testID) => tap(await screen.findByTestId(testID));
 export const tapButton = async (name) => tap(await screen.findByRole('button', { name }));
 
 export const typeInto = (testID, text) => fireEvent.changeText(screen.getByTestId(testID), text);
+
+/** Taps each of these testIDs, which are separated by spaces, in turn. */
+export async function tapAll(testIDs) {
+  for (const testID of testIDs.split(' ')) await tapId(testID);
+}
