@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { csvDate, dateText } from '../dates';
 import type { GameLog } from '../game/log';
 import { replay } from '../game/replay';
 import { formatMoney, formatNet, toDecimalText } from '../money/format';
@@ -13,9 +14,7 @@ export interface PlayedGame {
   settlement?: Settlement;
 }
 
-export const dateText = (time: number): string => format(time, 'd MMM yyyy');
-
-export const csvDate = (time: number): string => format(time, 'yyyy-MM-dd');
+export { csvDate, dateText };
 
 /** A number whose shortest form is the exact amount, so that a spreadsheet can sum it. */
 export const rupees = (amount: Paise): number => Number(toDecimalText(amount, 2));

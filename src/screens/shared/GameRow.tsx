@@ -1,6 +1,7 @@
+import { headlineOf } from '../../domain/game/headline';
 import type { Paise } from '../../domain/money/paise';
 import type { Game } from '../../domain/records/game';
-import { GAME_TYPE_NAMES, listOf, plural } from '../../domain/words';
+import { GAME_TYPE_NAMES, plural } from '../../domain/words';
 import { useNameOf } from '../../state/players';
 import { useMoney } from '../../state/settings';
 import { GameTypeCard } from '../../ui/GameTypeCard';
@@ -17,23 +18,15 @@ interface Props {
   testID?: string;
 }
 
-const WITHOUT_WINNER: Record<Game['state'], string> = {
-  active: 'In play',
-  ended: 'Not settled yet',
-  settled: 'Settled',
-  abandoned: 'Discarded',
-};
-
 export function GameRow({ game, pot, when = 'day', ...row }: Props) {
   const nameOf = useNameOf();
   const money = useMoney();
-  const hasWinner = game.winnerIds.length > 0;
   return (
     <Row
       {...row}
       leading={<GameTypeCard type={game.type} />}
-      title={hasWinner ? `${listOf(game.winnerIds.map(nameOf))} won` : WITHOUT_WINNER[game.state]}
-      titleTone={hasWinner ? 'text' : 'muted'}
+      title={headlineOf(game, nameOf)}
+      titleTone={game.winnerIds.length > 0 ? 'text' : 'muted'}
       subtitle={[
         GAME_TYPE_NAMES[game.type],
         plural(game.playerIds.length, 'player'),
