@@ -14,7 +14,7 @@ module.exports = {
         'bench/*.ts',
         // Reached only by path: from prepare.js, esbuild and metro.config.js.
         'scripts/package.ts',
-        'web/service-worker.ts',
+        'web/*.{ts,tsx}',
         'src/db/browser/fileSystem.ts',
         'src/**/*.web.{ts,tsx}',
       ],

@@ -16,23 +16,41 @@ export async function leaveApp(page: Page): Promise<void> {
 /** The files of every folder whose name starts so, by name. */
 export async function readPool(page: Page, folder = 'expo-sqlite'): Promise<Map<string, Buffer>> {
   const files = await page.evaluate(async (prefix) => {
-    const found: [string, Uint8Array][] = [];
+    const found: [string, string][] = [];
     for await (const [name, handle] of await navigator.storage.getDirectory()) {
       if (!name.startsWith(prefix)) continue;
       for await (const [fileName, file] of handle) {
-        found.push([fileName, new Uint8Array(await (await file.getFile()).arrayBuffer())]);
+        // As base64, which crosses to the test many times faster than bytes do.
+        const reader = new FileReader();
+        reader.readAsDataURL(await file.getFile());
+        await new Promise((resolve) => reader.addEventListener('loadend', resolve));
+        if (reader.error) throw reader.error;
+        found.push([fileName, String(reader.result).split('base64,')[1] ?? '']);
       }
     }
     return found;
   }, folder);
-  return new Map(files.map(([name, bytes]) => [name, Buffer.from(bytes)]));
+  return new Map(files.map(([name, base64]) => [name, Buffer.from(base64, 'base64')]));
 }
+
+/** The name and bytes of the pool's file whose header says that it holds this file of SQLite's. */
+const holderOf = (pool: Map<string, Buffer>, file: string) =>
+  [...pool].find(([, bytes]) => bytes.subarray(0, POOL_HEADER).includes(`/${file}\0`));
+
+/** One of SQLite's files as it is on disk now, or nothing if there is no such file. */
+export const readSqliteFile = async (page: Page, file = 'books.db'): Promise<Buffer> =>
+  holderOf(await readPool(page), file)?.[1].subarray(POOL_HEADER) ?? Buffer.alloc(0);
+
+/** Runs this code in SQLite's worker before the worker's own, from the next load on. */
+export const prefixWorker = (page: Page, code: string) =>
+  page.context().route('**/worker-*.js', async (route) => {
+    const body = `${code};${await (await route.fetch()).text()}`;
+    await route.fulfill({ contentType: 'text/javascript', body });
+  });
 
 /** Rewrites the pool's file that holds the books, header included. The app must have been left. */
 export async function editBooksFile(page: Page, edit: (file: Buffer) => Buffer): Promise<void> {
-  const [name, file] = [...(await readPool(page))].find(([, bytes]) =>
-    bytes.includes('/books.db\0'),
-  )!;
+  const [name, file] = holderOf(await readPool(page), 'books.db')!;
   await page.evaluate(
     async ([fileName, base64]) => {
       const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');

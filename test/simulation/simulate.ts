@@ -1,73 +1,38 @@
-import assert from 'node:assert/strict';
+import { MONEY_STEPS } from './steps/money';
+import { PEOPLE_STEPS, savePlayer } from './steps/people';
+import { PLAY_STEPS } from './steps/play';
+import { World } from './world';
 
-import { savePlayer } from '../../src/actions/players';
-import { readBooks, replaceBooks } from '../../src/db/bulk';
-import { readAccounts } from '../../src/db/queries/ledger';
-import { readFund } from '../../src/db/queries/welfare';
-import { audit } from '../../src/domain/audit/audit';
-import { readBackup } from '../../src/domain/backup/read';
-import { writeBackup } from '../../src/domain/backup/write';
-import { cashInHand } from '../../src/domain/ledger/account';
-import { dice } from '../../src/domain/sample/dice';
-import { driverOf, failNextCommit, openTestDatabase } from '../database';
-import { valueOf } from '../play';
-import { Model } from './model';
-import { PLAYERS, STEPS } from './steps';
+const FIRST_PLAYERS = 8;
+const STEPS_BETWEEN_AUDITS = 400;
 
-const quiet = () => undefined;
+const STEPS = [...PEOPLE_STEPS, ...PLAY_STEPS, ...MONEY_STEPS].flatMap(([step, weight]) =>
+  Array(weight).fill(step),
+);
 
-async function compare(db, model) {
-  const [accounts, fund] = [await readAccounts(db), await readFund(db)];
-  const balanceOf = (id) => accounts.find(({ playerId }) => playerId === id)?.balance ?? 0;
-  assert.equal(PLAYERS.map(balanceOf).join(), PLAYERS.map(model.balance).join(), 'balances');
-  assert.equal(`${fund} ${cashInHand(fund, accounts)}`, `${model.fund()} ${model.cash()}`);
-  assert(fund >= 0, 'the fund is negative');
-}
-
-async function disturb(context, roll) {
-  const { db } = context;
-  const books = await readBooks(db);
-  assert.equal(audit(books), null);
-  if (roll.chance(50)) {
-    const file = valueOf(await writeBackup({ createdAt: 1, books }, quiet));
-    await replaceBooks(db, valueOf(await readBackup(file, quiet)).books);
-  } else {
-    context.db = await openTestDatabase(driverOf(db).sqlite.serialize());
-    await db.close();
-  }
-}
-
-/** Runs real actions beside the model. The seed replays it exactly. */
-export async function simulate(seed, steps) {
-  const roll = dice(seed);
-  // The clock jumps both ways, so nothing may depend on its order.
-  const now = () => 1e12 + roll.between(-1e9, 1e9);
-  const context = { db: await openTestDatabase(), now, newId: roll.id };
-
-  async function act(action, input, isAllowed) {
-    if (roll.chance(5)) {
-      failNextCommit(context.db);
-      await action(context, input).catch((error) => assert.equal(error.kind, 'full'));
-      driverOf(context.db).nextCommitFailure = undefined;
+/** Runs at least this many real actions beside the model, and says how many. The seed replays it. */
+export async function simulate(seed, actions, tally) {
+  const world = new World(seed, tally);
+  const { roll, model } = world;
+  await world.open();
+  try {
+    for (let step = 1; world.actionsRun < actions; step += 1) {
+      const before = world.actionsRun;
+      world.tick();
+      await (model.players.size < FIRST_PLAYERS ? savePlayer : roll.pick(STEPS))(world);
+      if (world.actionsRun > before) await world.compare();
+      if (roll.chance(1)) await world.changeZone();
+      if (step % STEPS_BETWEEN_AUDITS === 0) await world.auditAndRestore();
     }
-    const taps = roll.chance(10) ? [1, 2] : [1];
-    for (const result of await Promise.all(taps.map(() => action(context, input)))) {
-      assert.equal(result.ok, isAllowed, JSON.stringify({ input, refusal: result.refusal }));
-    }
-    return isAllowed;
+    await world.auditAndRestore();
+    return world.actionsRun;
+  } catch (error) {
+    const replay = `npm run soak -- --kills 0 --seed ${seed} --actions ${actions}`;
+    throw new Error(
+      `Seed ${seed} fails at action ${world.actionsRun}: ${error.message}\nLatest action: ${world.latest}\nReplay it with: ${replay}`,
+      { cause: error },
+    );
+  } finally {
+    await world.close();
   }
-
-  const world = { roll, act, model: new Model(), game: null };
-  for (const id of PLAYERS) await act(savePlayer, { id, name: id }, true);
-  for (let step = 1; step <= steps; step += 1) {
-    try {
-      await roll.pick(STEPS)(world);
-      if (step % 100 === 0) await disturb(context, roll);
-      await compare(context.db, world.model);
-    } catch (error) {
-      throw new Error(`Seed ${seed} fails at step ${step}: ${error.message}`, { cause: error });
-    }
-  }
-  await context.db.close();
-  return world.model;
 }

@@ -1,9 +1,25 @@
 import { simulate } from './simulate';
+import { Tally } from './tally';
+import { ACTIONS } from './world';
 
-test.each([1, 2, 3, 4])(
-  'balances, the fund and cash in hand match an independent count after any actions (seed %i)',
-  async (seed) => {
-    const model = await simulate(seed, 600);
-    expect(model.idsOf('game').length).toBeGreaterThan(10);
-  },
-);
+test('the books match an independent model through every action, split and mishap', async () => {
+  const tally = new Tally();
+  for (const seed of [1, 2, 3]) await simulate(seed, 2000, tally);
+
+  const neverDone = Object.keys(ACTIONS).filter((name) => !tally.actions[name]?.accepted);
+  expect(neverDone).toEqual([]);
+  expect(Object.keys(tally.events)).toEqual(
+    expect.arrayContaining([
+      ...['reentry', 'join', 'leave', 'rollBack', 'keepLater', 'keptAsEnded'],
+      ...['winner', 'equal', 'drops', 'manual', 'perRound', 'lowestTotal'],
+      ...[
+        'doubleSubmit',
+        'failedCommit',
+        'restart',
+        'clockChange',
+        'zoneChange',
+        'backupRoundTrip',
+      ],
+    ]),
+  );
+});

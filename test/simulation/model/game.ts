@@ -1,0 +1,151 @@
+// A game is its `starters` and its `moves`: rounds as `{ id, marks }`, and seat moves as
+// `{ id, kind, playerId }`. A mark is a counted score, or 'drop', 'middle' or 'full'.
+
+export const isPool = ({ type }) => type.startsWith('pool');
+export const maySitOut = ({ type, rules }) =>
+  type === 'points' && rules.pointsMethod === 'perRound';
+export const mostSeats = ({ largeTable }) => (largeTable ? 10 : 6);
+export const roundsOf = ({ moves }) => moves.filter((move) => move.marks);
+
+export const pointsOf = (rules, mark) =>
+  ({ drop: rules.dropPenalty, middle: rules.middleDropPenalty, full: rules.maxCount })[mark] ??
+  mark;
+
+export const areSoundRules = ({ type, rules }) =>
+  rules.dropPenalty <= rules.middleDropPenalty &&
+  rules.middleDropPenalty <= rules.maxCount &&
+  !(rules.welfareMode === 'percent' && rules.welfareValue > 20_00) &&
+  !(isPool({ type }) && rules.dropPenalty >= rules.limit) &&
+  !(isPool({ type }) && rules.reentryAllowed && rules.maxReentries === 0);
+
+export const areSoundStarters = (rules, starters, dealer) =>
+  starters.length >= 2 && starters.length <= mostSeats(rules) && starters.includes(dealer);
+
+/** A game's table. Each move is played if the rules allow it, and says whether they did. */
+export class Table {
+  rounds = 0;
+  seats = new Map();
+  lastDealer;
+  entryScore;
+
+  constructor(game) {
+    this.game = game;
+    for (const id of game.starters) this.seats.set(id, { status: 'in', total: 0, reentries: 0 });
+  }
+
+  /** In seat order. */
+  withStatus = (...statuses) =>
+    this.game.order.filter((id) => statuses.includes(this.seats.get(id)?.status));
+  stillIn = () => this.withStatus('in');
+  totalOf = (id) => this.seats.get(id).total;
+  isOver = () =>
+    this.game.type === 'single' ? this.rounds > 0 : isPool(this.game) && this.stillIn().length < 2;
+  takesRound = () => this.stillIn().length >= 2 && !this.isOver();
+
+  nextDealer(among = this.stillIn()) {
+    const { order, firstDealer } = this.game;
+    const from = this.lastDealer ? order.indexOf(this.lastDealer) + 1 : order.indexOf(firstDealer);
+    return [...order, ...order].slice(from).find((id) => among.includes(id));
+  }
+
+  play = (move) => (move.marks ? this.round(move.marks) : this[move.kind](move.playerId));
+
+  round(marks) {
+    const { rules } = this.game;
+    const [playing, stillIn] = [Object.keys(marks), this.stillIn()];
+    const points = playing.map((id) => pointsOf(rules, marks[id]));
+    const isLegal =
+      this.takesRound() &&
+      playing.every((id) => stillIn.includes(id)) &&
+      playing.length >= (maySitOut(this.game) ? 2 : stillIn.length) &&
+      points.filter((score) => score === 0).length === 1 &&
+      Math.max(...points) <= rules.maxCount;
+    if (!isLegal) return false;
+
+    this.lastDealer = this.nextDealer();
+    this.rounds += 1;
+    this.entryScore = undefined;
+    playing.forEach((id, place) => {
+      const seat = this.seats.get(id);
+      seat.total += points[place];
+      if (!isPool(this.game) || seat.total < rules.limit) return;
+      Object.assign(seat, { status: 'out', outAfter: this.rounds });
+    });
+    return true;
+  }
+
+  enterPool(id, reentries) {
+    const { limit, dropPenalty, reentryScore } = this.game.rules;
+    const highest = Math.max(...this.stillIn().map(this.totalOf));
+    const score = this.entryScore ?? highest + (reentryScore === 'highest' ? 0 : 1);
+    if (this.stillIn().length < 2 || score + dropPenalty >= limit) return false;
+    this.entryScore = score;
+    this.seats.set(id, { status: 'in', total: score, reentries });
+    return true;
+  }
+
+  reentry(id) {
+    const { reentryAllowed, maxReentries, reentryWindow } = this.game.rules;
+    const seat = this.seats.get(id);
+    return (
+      reentryAllowed &&
+      seat?.status === 'out' &&
+      seat.reentries < maxReentries &&
+      (reentryWindow === 'anyTime' || seat.outAfter === this.rounds) &&
+      this.enterPool(id, seat.reentries + 1)
+    );
+  }
+
+  join(id) {
+    const seat = this.seats.get(id);
+    const held = [...this.seats.values()].filter(({ status }) => status !== 'left');
+    if (held.length >= mostSeats(this.game.rules)) return false;
+    if (isPool(this.game)) return !seat && this.enterPool(id, 0);
+    if (!maySitOut(this.game) || seat?.status === 'in') return false;
+    this.seats.set(id, { total: 0, reentries: 0, ...seat, status: 'in' });
+    return true;
+  }
+
+  leave(id) {
+    const seat = this.seats.get(id);
+    if (!seat || seat.status === 'left' || !(isPool(this.game) || maySitOut(this.game)))
+      return false;
+    if (seat.status === 'in' && this.stillIn().length < 2) return false;
+    seat.status = 'left';
+    return true;
+  }
+}
+
+/** The table after these moves, or nothing if one of them could not have happened. */
+export function tableOf(game, moves = game.moves) {
+  const table = new Table(game);
+  return moves.every(table.play) ? table : undefined;
+}
+
+/** Gives the game these moves, seats whoever they bring in, and lets the normal rule end it or not. */
+export function setMoves(game, moves) {
+  const present = [...game.starters, ...moves.flatMap(({ playerId }) => playerId ?? [])];
+  game.order = [...new Set([...game.order, ...present])].filter((id) => present.includes(id));
+  game.moves = moves;
+  game.state = tableOf(game).isOver() ? 'ended' : 'active';
+}
+
+/** What stands of `moves` when the later ones are kept. `ask` fills in a round that no longer can. */
+export function keepLater(game, moves, ask) {
+  const table = new Table(game);
+  const kept = [];
+  for (const move of moves) {
+    if (!move.marks) {
+      if (table.play(move)) kept.push(move);
+      continue;
+    }
+    if (!table.takesRound()) break;
+    const stillIn = table.stillIn();
+    let marks = Object.fromEntries(
+      Object.entries(move.marks).filter(([id]) => stillIn.includes(id)),
+    );
+    if (!table.round(marks)) table.round((marks = ask(table)));
+    kept.push({ ...move, marks });
+  }
+  return kept;
+}

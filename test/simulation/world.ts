@@ -1,0 +1,173 @@
+import assert from 'node:assert/strict';
+import { runInThisContext } from 'node:vm';
+
+import * as adjustments from '../../src/actions/adjustments';
+import * as deleteGame from '../../src/actions/deleteGame';
+import * as groups from '../../src/actions/groups';
+import * as payments from '../../src/actions/payments';
+import * as play from '../../src/actions/play';
+import * as players from '../../src/actions/players';
+import * as settings from '../../src/actions/settings';
+import * as settleGame from '../../src/actions/settleGame';
+import * as startGame from '../../src/actions/startGame';
+import * as welfare from '../../src/actions/welfare';
+import { readBooks, replaceBooks } from '../../src/db/bulk';
+import { readGameLog } from '../../src/db/queries/games';
+import { findWhere } from '../../src/db/read';
+import { readBackup } from '../../src/domain/backup/read';
+import { writeBackup } from '../../src/domain/backup/write';
+import { eventsOf, idOf } from '../../src/domain/game/log';
+import { dice } from '../../src/domain/sample/dice';
+import { driverOf, failNextCommit, openTestDatabase } from '../database';
+import { valueOf } from '../play';
+import { compareBooks, compareDay, compareGame, compareMoney } from './compare';
+import { Model } from './model/books';
+
+const { checkCanPlay, ...playerActions } = players;
+const { draftRemoval, ...playActions } = play;
+
+/** Every action that needs no device. */
+export const ACTIONS = {
+  ...{ ...adjustments, ...deleteGame, ...groups, ...payments, ...playActions },
+  ...{ ...playerActions, ...settings, ...settleGame, ...startGame, ...welfare },
+};
+
+/** Both ends of the date line, half and quarter hours, and a summer time that skips midnight. */
+const ZONES = [
+  ...['Asia/Kolkata', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'],
+  ...['America/New_York', 'America/Havana'],
+];
+/** Summer time begins in those last two on this day. */
+const MIDDLE_OF_TIME = Date.UTC(2027, 2, 14);
+const [MINUTE, DAY] = [60_000, 86_400_000];
+
+/** Jest gives tests a copy of `process.env`, and only the real one moves the time zone. */
+const environment = runInThisContext('process.env');
+
+const quiet = () => undefined;
+
+/** The app and the model side by side, and all that can befall the app. Steps are given one. */
+export class World {
+  model = new Model();
+  time = MIDDLE_OF_TIME;
+  actionsRun = 0;
+  latest = '';
+  touchedGames = new Set();
+  commits = 0;
+  ownZone = environment.TZ;
+
+  constructor(seed, tally) {
+    this.roll = dice(seed);
+    // The app has dice of its own, so that a fault in it cannot change the steps that follow.
+    this.context = { now: () => this.time, newId: dice(~seed).id };
+    this.tally = tally;
+    this.note = tally.note;
+  }
+
+  async open(file) {
+    this.context.db = await openTestDatabase(file);
+    this.context.db.onCommit(() => (this.commits += 1));
+  }
+
+  async close() {
+    if (this.ownZone === undefined) delete environment.TZ;
+    else environment.TZ = this.ownZone;
+    await this.context.db.close();
+  }
+
+  /** The file as it is, with no warning to the app. */
+  async restart() {
+    const { db } = this.context;
+    await this.open(driverOf(db).sqlite.serialize());
+    await db.close();
+    this.note('restart');
+  }
+
+  /** Whether `work` reached its commit, which then failed. */
+  async onFullDisk(work) {
+    const { db } = this.context;
+    failNextCommit(db);
+    const failure = await work().then(quiet, (error) => error);
+    const isReached = driverOf(db).nextCommitFailure === undefined;
+    driverOf(db).nextCommitFailure = undefined;
+    assert.equal(failure?.kind ?? failure, isReached ? 'full' : undefined, 'a failed commit');
+    if (isReached) this.note('failedCommit');
+    return isReached;
+  }
+
+  /** Checks the app's answer against `isAllowed`. Gives that answer if the action was done. */
+  act = async (name, input, isAllowed) => {
+    const { roll, context, tally } = this;
+    const submit = () => ACTIONS[name](context, input);
+    this.actionsRun += 1;
+    this.latest = `${name} ${JSON.stringify(input)}`;
+    if (input.gameId) this.touchedGames.add(input.gameId);
+    if (roll.chance(5) && (await this.onFullDisk(submit)) && roll.chance(50)) {
+      assert(isAllowed, 'it tried to commit what the model refuses');
+      return tally.count(name, 'givenUp');
+    }
+
+    const [commitsBefore, taps] = [this.commits, roll.chance(10) ? [submit, submit] : [submit]];
+    const answers = await Promise.all(taps.map((tap) => tap()));
+    assert(this.commits - commitsBefore <= taps.length, 'it took more than one commit');
+    if (taps.length > 1) this.note('doubleSubmit');
+    if (roll.between(1, 200) === 1) {
+      // As when the app dies before it can say that it saved, and the form is sent again.
+      await this.restart();
+      answers.push(await submit());
+    }
+    for (const { ok, refusal } of answers) {
+      assert.equal(ok, isAllowed, ok ? 'it was accepted' : `refused: ${JSON.stringify(refusal)}`);
+    }
+    tally.count(name, isAllowed ? 'accepted' : 'refused');
+    return isAllowed ? answers[0] : undefined;
+  };
+
+  // The app makes up the ids of these, and later steps need them.
+
+  paymentOf = async (gameId, playerId) => {
+    const paidNow = await findWhere(this.context.db, 'payments', { gameId });
+    return paidNow.find(({ fromId, toId }) => (fromId ?? toId) === playerId).id;
+  };
+
+  withStoredIds = async (gameId, moves) => {
+    const ids = eventsOf(await readGameLog(this.context.db, gameId)).map(idOf);
+    return moves.map((move, place) => ({ ...move, id: ids[place] }));
+  };
+
+  /** The clock also jumps both ways, so nothing may depend on its order. */
+  tick() {
+    const { roll } = this;
+    if (roll.chance(98)) return void (this.time += roll.between(0, 5 * MINUTE));
+    this.time = MIDDLE_OF_TIME + roll.between(-2 * DAY, 2 * DAY);
+    this.note('clockChange');
+  }
+
+  async compare() {
+    const { db } = this.context;
+    await compareMoney(db, this.model);
+    for (const gameId of this.touchedGames) await compareGame(db, this.model, gameId);
+    this.touchedGames.clear();
+  }
+
+  async changeZone() {
+    const zone = (environment.TZ = this.roll.pick(ZONES));
+    this.note('zoneChange');
+    await compareDay(this.context.db, this.model, this.time, zone);
+  }
+
+  async auditAndRestore() {
+    const { db } = this.context;
+    const books = await readBooks(db);
+    compareBooks(books, this.model);
+    this.note('audit');
+    if (this.roll.chance(50)) return;
+    const file = valueOf(await writeBackup({ createdAt: this.time, books }, quiet));
+    const restored = valueOf(await readBackup(file, quiet)).books;
+    await this.onFullDisk(() => replaceBooks(db, { ...restored, games: [], ledgerEntries: [] }));
+    await this.compare();
+    await replaceBooks(db, restored);
+    await this.compare();
+    this.note('backupRoundTrip');
+  }
+}

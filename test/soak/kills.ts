@@ -1,0 +1,172 @@
+import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+
+import { expect } from '@playwright/test';
+
+import { at } from '../../e2e/support/game';
+import { leaveApp, plantBooks, prefixWorker, readSqliteFile } from '../../e2e/support/pool';
+import { readBooks } from '../../src/db/bulk';
+import { readAccounts } from '../../src/db/queries/ledger';
+import { readFund } from '../../src/db/queries/welfare';
+import { audit } from '../../src/domain/audit/audit';
+import { dice } from '../../src/domain/sample/dice';
+import { driverOf, openTestDatabase } from '../database';
+import { stockedBooks, STOCKED_AT } from './stock';
+import { WRITES } from './writes';
+
+/** A commit is over in a few milliseconds. On a slow disk more of the kills land inside one. */
+const SLOW_DISK = `{
+  const { write } = FileSystemSyncAccessHandle.prototype;
+  FileSystemSyncAccessHandle.prototype.write = function (bytes, options) {
+    const until = performance.now() + bytes.byteLength / 2000;
+    while (performance.now() < until);
+    return write.call(this, bytes, options);
+  };
+}`;
+
+const SIGN_WITHIN_MS = 60_000;
+
+/** Reads the browser's file with another SQLite, and checks its pages, records and kept totals. */
+async function auditedBooks(page) {
+  const db = await openTestDatabase(await readSqliteFile(page));
+  try {
+    assert.equal(driverOf(db).sqlite.pragma('integrity_check', { simple: true }), 'ok');
+    const books = await readBooks(db);
+    assert.equal(audit(books), null);
+    const sum = (list) => list.reduce((total, { amount }) => total + amount, 0);
+    assert.equal(await readFund(db), sum(books.welfareEntries));
+    for (const { playerId, balance } of await readAccounts(db)) {
+      assert.equal(balance, sum(books.ledgerEntries.filter((e) => e.playerId === playerId)));
+    }
+    return books;
+  } finally {
+    await db.close();
+  }
+}
+
+/** Every record as text, less what two runs of one write cannot share: its new ids and its time. */
+function comparable(books, before) {
+  const known = new Set(Object.values(before).flatMap((records) => records.map(({ id }) => id)));
+  const mask = (key, value) => {
+    if (key === 'id' || key === 'sourceId') return known.has(value) ? value : 'new';
+    return /^date$|At$/.test(key) && value > STOCKED_AT ? 'now' : value;
+  };
+  return Object.entries(books)
+    .flatMap(([table, records]) => records.map((record) => table + JSON.stringify(record, mask)))
+    .sort();
+}
+
+/** Runs in the page. It reports the tap, and the sign as soon as that is in the document. */
+function report({ testID, text, isGone = false }) {
+  addEventListener('pointerup', () => console.log('tapped'), { capture: true });
+  new MutationObserver((_, observer) => {
+    const places = document.querySelectorAll(testID ? `[data-testid="${testID}"]` : 'body');
+    const isShown = [...places].some(({ textContent }) =>
+      testID && text ? textContent === text : textContent.includes(text ?? ''),
+    );
+    if (isShown === isGone) return;
+    observer.disconnect();
+    console.log('acknowledged');
+  }).observe(document.body, { subtree: true, childList: true, characterData: true });
+}
+
+/** Kills the browser `delay` ms after the tap, or at the sign if that is sooner. Gives the sign's time. */
+async function tapAndKill(device, page, { button, sign }, delay) {
+  const heard = (word) =>
+    new Promise((resolve) =>
+      page.on('console', (message) => message.text() === word && resolve(performance.now())),
+    );
+  const [tapped, acknowledged] = [heard('tapped'), heard('acknowledged')];
+  await at(page, button).hover();
+  await page.evaluate(report, sign);
+  await page.mouse.down();
+  // The browser may be gone before it answers.
+  page.mouse.up().catch(() => undefined);
+
+  const tappedAt = await tapped;
+  let took;
+  const signed = acknowledged.then((time) => (took = time - tappedAt));
+  await Promise.race([signed, sleep(delay ?? SIGN_WITHIN_MS, undefined, { ref: false })]);
+  await device.kill();
+  assert(delay !== undefined || took !== undefined, 'the write was never acknowledged');
+  return took;
+}
+
+/** Starts the browser and lets the app recover. A journal that is not empty is an open transaction. */
+async function reopen(device) {
+  const page = await device.launch('about:blank');
+  await leaveApp(page);
+  const wasInTransaction = (await readSqliteFile(page, 'books.db-journal')).length > 0;
+  await page.goto('/');
+  await at(page, 'to-collect').waitFor();
+  return { page, wasInTransaction, books: await auditedBooks(page) };
+}
+
+/** The next write in turn, or an import, which restocks, when the books offer it no target. */
+async function prepare(kind, scene) {
+  const write = await WRITES[kind](scene);
+  if (!write) return prepare('import', scene);
+  let before = scene.books;
+  if (write.isReady) {
+    // The file can be read in the middle of one of the draft's own writes.
+    await expect(async () =>
+      assert(write.isReady((before = await auditedBooks(scene.page)))),
+    ).toPass({ timeout: SIGN_WITHIN_MS });
+  }
+  return { ...write, kind, before };
+}
+
+/**
+ * Kills a real browser in the middle of writes. After each kill the file must hold exactly the books
+ * before the write or exactly those after it, and the latter if the screen had acknowledged it.
+ */
+export async function killRepeatedly(device, { seed, kills, onKill = () => undefined }) {
+  const roll = dice(seed);
+  const kinds = Object.keys(WRITES);
+  const tally = {};
+  const signTimes = new Map();
+  let page = await device.launch();
+  await plantBooks(page, await stockedBooks(roll));
+  await at(page, 'to-collect').waitFor();
+  let books = await auditedBooks(page);
+
+  for (let kill = 0; kill < kills; kill += 1) {
+    const isSlow = roll.chance(70);
+    if (isSlow) await prefixWorker(page, SLOW_DISK);
+    const write = await prepare(kinds[kill % kinds.length], { page, books, roll });
+    // The first of a kind runs to its sign, which measures the span that later kills are spread over.
+    const timing = `${write.kind} ${isSlow}`;
+    const [span, fraction] = [signTimes.get(timing), roll.between(0, 1100) / 1000];
+    const delay = roll.chance(15) || !span ? undefined : span * fraction;
+    const took = await tapAndKill(device, page, write, delay);
+    if (took) signTimes.set(timing, took);
+
+    try {
+      const reopened = await reopen(device);
+      ({ page, books } = reopened);
+      const isDone = !isDeepStrictEqual(books, write.before);
+      assert(isDone || !took, 'an acknowledged write was lost');
+      if (isDone) {
+        assert.deepEqual(comparable(books, write.before), comparable(write.after, write.before));
+        await write.checkDone?.(page);
+      }
+      const unacknowledged = isDone
+        ? 'kept'
+        : reopened.wasInTransaction
+          ? 'rolledBack'
+          : 'notBegun';
+      tally[write.kind] ??= { notBegun: 0, rolledBack: 0, kept: 0, acknowledged: 0 };
+      tally[write.kind][took ? 'acknowledged' : unacknowledged] += 1;
+    } catch (error) {
+      const when = delay === undefined ? 'at its sign' : `${Math.round(delay)} ms after its tap`;
+      const replay = `npm run soak -- --actions 0 --seed ${seed} --kills ${kill + 1}`;
+      throw new Error(
+        `Seed ${seed} fails at kill ${kill + 1} (${write.kind}, ${when}). Run it again with: ${replay}\n${error.message}`,
+        { cause: error },
+      );
+    }
+    onKill(kill + 1);
+  }
+  return tally;
+}

@@ -1,0 +1,127 @@
+import assert from 'node:assert/strict';
+
+import { at, tap, typeScores } from '../../e2e/support/game';
+import { readPool } from '../../e2e/support/pool';
+import { deleteGame } from '../../src/actions/deleteGame';
+import { recordPayment } from '../../src/actions/payments';
+import { addRound } from '../../src/actions/play';
+import { settleGame } from '../../src/actions/settleGame';
+import { readBackup } from '../../src/domain/backup/read';
+import { writeBackup } from '../../src/domain/backup/write';
+import { LEADER_TAKES_ALL } from '../../src/domain/settlement/outcome';
+import { entries, valueOf } from '../play';
+import { booksAfter, stockedBooks } from './stock';
+
+// Each write takes the real screens up to its last tap, or gives nothing if the books offer it no
+// target. It names that `button`, the `sign` that tells a scorekeeper it is done, and the books `after`.
+
+const quiet = () => undefined;
+const sumOf = (records, figure) => records.reduce((sum, record) => sum + figure(record), 0);
+
+const afterAction = ({ books, roll }, action, input) =>
+  booksAfter(books, (run) => run(action, input), { newId: roll.id, now: Date.now });
+
+async function round(scene) {
+  const { page, books, roll } = scene;
+  const game = books.games.find(({ state }) => state === 'active');
+  if (!game) return undefined;
+  const scores = [0, roll.between(10, 79), roll.between(10, 79)];
+  const played = books.rounds.filter(({ gameId }) => gameId === game.id);
+  const total = scores[1] + sumOf(played, (earlier) => earlier.scores[game.playerIds[1]]);
+
+  await page.goto(`/game/${game.id}`);
+  await tap(page, 'add-round');
+  await typeScores(page, scores);
+  const typed = entries(Object.fromEntries(game.playerIds.map((id, seat) => [id, scores[seat]])));
+  return {
+    button: 'save-round',
+    sign: { testID: 'total-1', text: String(total) },
+    after: await afterAction(scene, addRound, {
+      gameId: game.id,
+      roundId: roll.id(),
+      entries: typed,
+    }),
+    /** A round that was not saved is still in the form, to its last digit. */
+    isReady: ({ drafts }) =>
+      game.playerIds.every((id, seat) => (drafts[0]?.entries[id]?.score ?? 0) === scores[seat]),
+  };
+}
+
+async function settlement(scene) {
+  const { page, books, roll } = scene;
+  const game = books.games.find(({ state }) => state === 'ended');
+  if (!game) return undefined;
+  await page.goto(`/game/${game.id}/settlement`);
+  const isPaidNow = roll.chance(50);
+  if (isPaidNow) await tap(page, 'paid-2');
+  return {
+    button: 'confirm-settlement',
+    sign: { testID: 'share-result' },
+    after: await afterAction(scene, settleGame, {
+      gameId: game.id,
+      settlementId: roll.id(),
+      split: LEADER_TAKES_ALL,
+      paidNow: isPaidNow ? { [game.playerIds[2]]: 'cash' } : {},
+    }),
+  };
+}
+
+async function payment(scene) {
+  const { page, books, roll } = scene;
+  const owed = ({ id }) =>
+    sumOf(books.ledgerEntries, ({ playerId, amount }) => (playerId === id ? amount : 0));
+  // From those who sit out the stocked games, whose deletion a payment would block.
+  const player = books.players.slice(3).find((candidate) => owed(candidate) !== 0);
+  if (!player) return undefined;
+  const amount = roll.between(1, Math.ceil(Math.abs(owed(player)) / 4));
+  const [fromId, toId] = owed(player) > 0 ? [player.id, null] : [null, player.id];
+
+  await page.goto(`/players/${player.id}`);
+  await tap(page, 'pay-player');
+  await at(page, 'amount').fill((amount / 100).toFixed(2));
+  const paid = { id: roll.id(), fromId, toId, amount, method: 'cash', date: Date.now(), note: '' };
+  return {
+    button: 'save-payment',
+    sign: { testID: 'save-payment', isGone: true },
+    after: await afterAction(scene, recordPayment, paid),
+  };
+}
+
+async function deletion(scene) {
+  const { page, books } = scene;
+  const paidFor = new Set(books.payments.flatMap(({ againstGameIds }) => againstGameIds));
+  const game = books.games.findLast(({ id, state }) => state === 'settled' && !paidFor.has(id));
+  const after = game && (await afterAction(scene, deleteGame, { gameId: game.id }).catch(quiet));
+  if (!after) return undefined;
+  await page.goto(`/history/${game.id}`);
+  await tap(page, 'delete-game');
+  return { button: 'confirm', sign: { testID: 'confirm', isGone: true }, after };
+}
+
+/** Picks a backup file on Settings, which leaves its confirmation open. */
+export async function chooseBackup(page, books) {
+  const buffer = Buffer.from(valueOf(await writeBackup({ createdAt: 1, books }, quiet)));
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'backup-import');
+  await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
+}
+
+async function restore({ page, books, roll }) {
+  const after = await stockedBooks(roll);
+  await page.goto('/settings');
+  await chooseBackup(page, after);
+  return {
+    button: 'confirm',
+    sign: { text: 'Backup restored' },
+    after,
+    /** The books that an import replaced are its safety copy. */
+    async checkDone(reopened) {
+      const copies = await readPool(reopened, 'safety-copies');
+      const latest = Math.max(...[...copies.keys()].map(Number).filter(Number.isInteger));
+      const copy = valueOf(await readBackup(new Uint8Array(copies.get(String(latest))), quiet));
+      assert.deepEqual(copy.books, books, 'the safety copy is not the books that were replaced');
+    },
+  };
+}
+
+export const WRITES = { round, settlement, payment, deletion, import: restore };
