@@ -1,47 +1,89 @@
 import { useState } from 'react';
 
+import type { Db } from '../db/database';
 import { readAccounts } from '../db/queries/ledger';
-import { readStatement, readWelfareEntries, readWelfareMonths } from '../db/queries/statement';
+import {
+  countOpenEntries,
+  readSource,
+  readStanding,
+  readStatement,
+  readWelfareLines,
+  readWelfareMonths,
+} from '../db/queries/statement';
 import { readFund } from '../db/queries/welfare';
 import { cashInHand } from '../domain/ledger/account';
 import { useActionContext } from './books';
 import { defineRead, useRead } from './useRead';
 
 const FIRST_PAGE = 30;
+/** A shared statement has every open entry, and at least this many. */
+const FEWEST_SHARED = 15;
 
 /** Doubling keeps the work of scrolling through a whole list in proportion to its length. */
-export function usePaging() {
-  const [limit, setLimit] = useState(FIRST_PAGE);
+export function usePaging(first = FIRST_PAGE) {
+  const [limit, setLimit] = useState(first);
   return { limit, loadMore: (loaded = 0) => loaded >= limit && setLimit(limit * 2) };
 }
 
-const fund = defineRead({
+async function readPosition(db: Db) {
+  const [fund, accounts] = await Promise.all([readFund(db), readAccounts(db)]);
+  return { fund, accounts, cash: cashInHand(fund, accounts) };
+}
+
+const position = defineRead({
   tables: ['ledgerEntries', 'welfareEntries'],
-  async run(db) {
-    const [balance, accounts] = await Promise.all([readFund(db), readAccounts(db)]);
-    return { balance, cash: cashInHand(balance, accounts) };
-  },
+  run: (db) => db.snapshot(() => readPosition(db)),
 });
-const statement = defineRead({ tables: ['ledgerEntries'], run: readStatement, keepPrevious: true });
-const welfareEntries = defineRead({
-  tables: ['welfareEntries'],
-  run: readWelfareEntries,
+
+const ledger = defineRead({
+  tables: ['ledgerEntries'],
   keepPrevious: true,
+  run: (db, playerId: string | null, limit: number) =>
+    db.snapshot(async () => {
+      const [accounts, lines] = await Promise.all([
+        readAccounts(db),
+        readStatement(db, playerId, limit),
+      ]);
+      return { accounts, lines };
+    }),
 });
+
+const welfare = defineRead({
+  tables: ['ledgerEntries', 'welfareEntries'],
+  keepPrevious: true,
+  run: (db, limit: number) =>
+    db.snapshot(async () => {
+      const [figures, lines] = await Promise.all([readPosition(db), readWelfareLines(db, limit)]);
+      return { ...figures, lines };
+    }),
+});
+
+const source = defineRead({ tables: [], run: readSource, keepPrevious: true });
+const standing = defineRead({ tables: ['results'], run: readStanding });
 const welfareMonths = defineRead({ tables: ['welfareEntries'], run: readWelfareMonths });
 
-export const useFund = () => useRead(fund);
-export const useStatement = (playerId: string | null, limit: number) =>
-  useRead(statement, playerId, limit);
-export const useWelfareEntries = (limit: number) => useRead(welfareEntries, limit);
+/** The fund, every account, and the cash in hand that they imply. */
+export const usePosition = () => useRead(position);
+/** Every account, and a page of one player's entries or, with null, of everyone's. */
+export const useLedger = (playerId: string | null, limit: number) =>
+  useRead(ledger, playerId, limit);
+export const useWelfare = (limit: number) => useRead(welfare, limit);
 export const useWelfareMonths = () => useRead(welfareMonths);
+/** Null for a player with no settled game. */
+export const useStanding = (playerId: string) => useRead(standing, playerId);
+/** A payment or an adjustment never changes, so it is read once. */
+export const useSource = (kind: 'payment' | 'adjustment', id: string, limit: number) =>
+  useRead(source, kind, id, limit);
 
-/** Reads that run only when something is shared: whole lists, the earliest first. */
+/** Reads that run only when something is shared. Each gives the earliest line first. */
 export function useBooksExport() {
   const { db } = useActionContext();
   return {
-    statement: async (playerId: string | null) =>
-      (await readStatement(db, playerId, null)).reverse(),
-    welfare: async () => (await readWelfareEntries(db, null)).reverse(),
+    ledger: async (playerId: string | null) => (await readStatement(db, playerId)).reverse(),
+    async recentStatement(playerId: string) {
+      const limit = Math.max(FEWEST_SHARED, await countOpenEntries(db, playerId));
+      return (await readStatement(db, playerId, limit)).reverse();
+    },
+    welfare: async () => (await readWelfareLines(db)).reverse(),
   };
 }

@@ -1,57 +1,92 @@
-import * as Q from '@nozbe/watermelondb/QueryDescription';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import type { StatementLine, WelfareMonth } from '../../domain/ledger/statement';
-import { paise } from '../../domain/money/paise';
+import type { StatementLine, WelfareLine, WelfareMonth } from '../../domain/ledger/statement';
+import { paise, type Paise } from '../../domain/money/paise';
+import type { Standing } from '../../domain/stats/playerStats';
 import type { Db } from '../database';
-import { findByIds, queryRecords, selectRows } from '../read';
-import { readBalance } from './ledger';
+import { findRecord, selectNumber, selectRecords, selectRows } from '../read';
 
-const latest = (limit: number | null) => [
-  Q.sortBy('seq', Q.desc),
-  ...(limit ? [Q.take(limit)] : []),
-];
-
-const byId = <T extends { id: string }>(records: T[]) =>
-  new Map(records.map((record) => [record.id, record]));
+/** How SQLite spells "no limit". */
+const ALL = -1;
 
 /** A player's entries, or with null everyone's, the latest recorded first. */
-export const readStatement = (
-  db: Db,
-  playerId: string | null,
-  limit: number | null,
-): Promise<StatementLine[]> =>
-  db.snapshot(async () => {
-    const ofPlayer = playerId ? [Q.where('playerId', playerId)] : [];
-    const entries = await queryRecords(db, 'ledgerEntries', ...ofPlayer, ...latest(limit));
-    const sourceIds = entries.map((entry) => entry.sourceId);
-    const [games, payments, adjustments, current] = await Promise.all([
-      findByIds(
-        db,
-        'games',
-        entries.flatMap((entry) => entry.gameId ?? []),
-      ).then(byId),
-      findByIds(db, 'payments', sourceIds).then(byId),
-      findByIds(db, 'adjustments', sourceIds).then(byId),
-      playerId ? readBalance(db, playerId) : null,
-    ]);
-    let running = current;
-    return entries.map((entry) => {
-      const balance = running;
-      running = running === null ? null : paise(running - entry.amount);
-      return {
-        entry,
-        balance,
-        gameType: games.get(entry.gameId ?? '')?.type,
-        payment: payments.get(entry.sourceId),
-        adjustment: adjustments.get(entry.sourceId),
-      };
-    });
-  });
+export async function readStatement(db: Db, playerId: string | null, limit = ALL) {
+  const lines = await selectRows<StatementLine>(
+    db,
+    `select e.id, e.seq, e.playerId, e.kind, e.sourceId, e.gameId, e.amount, e.date, e.note,
+       balances.balance, games.type as gameType, p.method,
+       case when e.kind = 'settlement' then 'game' when e.kind = 'payment' then 'payment'
+         when a.playerId = e.playerId then a.kind else 'bearing' end as event,
+       coalesce(nullif(p.fromId, e.playerId), nullif(p.toId, e.playerId),
+         nullif(a.playerId, e.playerId), nullif(a.bearerId, e.playerId)) as otherId
+     from ledgerEntries e
+     left join balances on balances.playerId = e.playerId
+     left join games on games.id = e.gameId
+     left join payments p on e.kind = 'payment' and p.id = e.sourceId
+     left join adjustments a on e.kind = 'adjustment' and a.id = e.sourceId
+     ${playerId === null ? '' : 'where e.playerId = ?'} order by e.seq desc limit ?`,
+    playerId === null ? [limit] : [playerId, limit],
+  );
+  // Every line arrives with today's balance, which is wound back by the lines above it.
+  const before = new Map<string, Paise>();
+  for (const line of lines) {
+    line.balance = before.get(line.playerId) ?? line.balance;
+    before.set(line.playerId, paise(line.balance - line.amount));
+  }
+  return lines;
+}
 
-export const readWelfareEntries = (db: Db, limit: number | null) =>
-  queryRecords(db, 'welfareEntries', ...latest(limit));
+/** How many of a player's entries were recorded since their balance was last zero. */
+export const countOpenEntries = (db: Db, playerId: string) =>
+  selectNumber(
+    db,
+    `select count(*) from ledgerEntries
+     where playerId = ? and seq >= (select openSeq from balances where playerId = ?)`,
+    [playerId, playerId],
+  );
+
+/** One player's line of the leaderboard. Their ledger is the index to their games. */
+export async function readStanding(db: Db, playerId: string): Promise<Standing | null> {
+  const [standing] = await selectRows<Standing>(
+    db,
+    `select e.playerId, count(*) as games, sum(won) as wins, sum(net) as net,
+       sum(roundsPlayed) as rounds, sum(pointsScored) as points, sum(drops) as drops
+     from ledgerEntries e cross join results r on r.gameId = e.gameId and r.playerId = e.playerId
+     where e.playerId = ? and e.kind = 'settlement' group by e.playerId`,
+    [playerId],
+  );
+  return standing ?? null;
+}
+
+/** A payment or an adjustment, with the latest of the games that it counts against. */
+export async function readSource(
+  db: Db,
+  kind: 'payment' | 'adjustment',
+  id: string,
+  limit: number,
+) {
+  const record = await findRecord(db, `${kind}s`, id);
+  if (!record) return null;
+  const games = await selectRecords(
+    db,
+    'games',
+    `select * from games where id in (select value from json_each(?))
+     order by startedAt desc limit ?`,
+    [JSON.stringify(record.againstGameIds), limit],
+  );
+  return { record, games };
+}
+
+/** The fund's entries, the latest recorded first. */
+export const readWelfareLines = (db: Db, limit = ALL) =>
+  selectRows<WelfareLine>(
+    db,
+    `select e.id, e.seq, e.kind, e.gameId, e.adjustmentId, e.amount, e.reason, e.date,
+       games.type as gameType
+     from welfareEntries e left join games on games.id = e.gameId order by e.seq desc limit ?`,
+    [limit],
+  );
 
 /** Totals by local month, the latest first. SQLite in a browser does not know the time zone. */
 export async function readWelfareMonths(db: Db): Promise<WelfareMonth[]> {

@@ -1,35 +1,42 @@
 import type { Paise } from '../money/paise';
-import type { Adjustment, LedgerEntry, Payment, WelfareEntry } from '../records/books';
+import type { LedgerEntry, PaymentMethod, WelfareEntry } from '../records/books';
 import type { GameType } from '../records/rules';
 import { GAME_TYPE_NAMES } from '../words';
 
-/** A ledger entry with whichever record posted it. */
-export interface StatementLine {
-  entry: LedgerEntry;
-  /** The player's balance after it. Null in a list of everyone's entries. */
-  balance: Paise | null;
-  gameType?: GameType;
-  payment?: Payment;
-  adjustment?: Adjustment;
+/** A ledger entry, with what a reader needs from the record that posted it. */
+export interface StatementLine extends LedgerEntry {
+  /** The player's balance after it. */
+  balance: Paise;
+  /** `bearing` is the other side of a write-off. */
+  event: 'game' | 'payment' | 'opening' | 'writeOff' | 'bearing';
+  gameType: GameType | null;
+  method: PaymentMethod | null;
+  /** The other side of a payment or a write-off. Null is the cash box or the fund. */
+  otherId: string | null;
+}
+
+export interface WelfareLine extends WelfareEntry {
+  gameType: GameType | null;
 }
 
 export const METHOD_NAMES = { cash: 'Cash', upi: 'UPI', other: 'Other' } as const;
 
-export function lineText(
-  { entry, gameType, payment, adjustment }: StatementLine,
-  nameOf: (id: string) => string,
-): string {
-  if (payment) {
-    const { fromId, toId, method } = payment;
-    const paid = toId ? `Paid ${nameOf(toId)}` : 'Paid in';
-    const received = fromId ? `Got from ${nameOf(fromId)}` : 'Paid out';
-    return `${fromId === entry.playerId ? paid : received} (${METHOD_NAMES[method]})`;
+/** What happened, from the side of the line's player. */
+export function lineText(line: StatementLine, nameOf: (id: string) => string): string {
+  const other = line.otherId && nameOf(line.otherId);
+  switch (line.event) {
+    case 'game':
+      return line.gameType ? GAME_TYPE_NAMES[line.gameType] : 'Game';
+    case 'payment':
+      if (line.amount < 0) return other ? `Paid ${other}` : 'Paid in';
+      return other ? `Got from ${other}` : 'Paid out';
+    case 'opening':
+      return 'Opening balance';
+    case 'writeOff':
+      return line.amount < 0 ? 'Dues written off' : 'Winnings given up';
+    case 'bearing':
+      return line.amount > 0 ? `Took on ${other}’s dues` : `Given ${other}’s winnings`;
   }
-  if (!adjustment) return gameType ? GAME_TYPE_NAMES[gameType] : 'Game';
-  if (adjustment.kind === 'opening') return 'Opening balance';
-  return adjustment.playerId === entry.playerId
-    ? 'Written off'
-    : `Bore ${nameOf(adjustment.playerId)}’s write-off`;
 }
 
 export const WELFARE_KIND_NAMES: Record<WelfareEntry['kind'], string> = {
@@ -38,6 +45,10 @@ export const WELFARE_KIND_NAMES: Record<WelfareEntry['kind'], string> = {
   withdrawal: 'Withdrawal',
   writeOff: 'Write-off',
 };
+
+/** The reason that was typed, or the game that a collection came from. */
+export const welfareLineText = ({ gameType, reason }: WelfareLine): string =>
+  gameType ? GAME_TYPE_NAMES[gameType] : reason;
 
 export interface WelfareMonth {
   /** When the month's first entry is dated. */

@@ -14,6 +14,7 @@ import { PlayerChip } from '../../ui/PlayerChip';
 import { Sheet } from '../../ui/Sheet';
 import { Inline, Stack } from '../../ui/Stack';
 import { FieldLabel, TextField } from '../../ui/TextField';
+import { ButtonRow } from '../shared/ButtonRow';
 import { NameEntry } from '../shared/NameEntry';
 import { useRefusalText } from '../shared/refusalText';
 
@@ -24,7 +25,6 @@ function DeleteGroup({ group, onDeleted }: { group: Group; onDeleted: () => void
   return (
     <>
       <Button
-        fill
         variant="danger"
         icon={Trash}
         label="Delete"
@@ -92,10 +92,10 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
       footer={
         <>
           <Notice message={describe(isNameAtFault ? null : save.failure)} />
-          <Inline>
+          <ButtonRow>
             {group && <DeleteGroup group={group} onDeleted={onClose} />}
-            <Button fill label="Save group" busy={save.busy} testID="save-group" onPress={submit} />
-          </Inline>
+            <Button label="Save group" busy={save.busy} testID="save-group" onPress={submit} />
+          </ButtonRow>
         </>
       }
     >

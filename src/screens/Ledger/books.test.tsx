@@ -26,6 +26,7 @@ test('a direct payment is recorded from the Ledger, and removed again', async ()
   await tapId('save-payment');
   expect(await balances()).toEqual([-10, 20, 0]);
   await tap((await screen.findAllByTestId('entry-payment'))[0]);
+  await tapId('remove-entry');
   await tapId('confirm');
   expect(await balances()).toEqual([-50, 20, 40]);
 });

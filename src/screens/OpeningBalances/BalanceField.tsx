@@ -1,55 +1,89 @@
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { Paise } from '../../domain/money/paise';
+import type { Player } from '../../domain/records/people';
 import { useMoney } from '../../state/settings';
 import { Segmented } from '../../ui/Choice';
+import { Notice } from '../../ui/Notice';
+import { PlayerChip } from '../../ui/PlayerChip';
+import { RuledBox } from '../../ui/Row';
 import { Inline, Stack } from '../../ui/Stack';
-import { FieldLabel, TextField } from '../../ui/TextField';
+import { Text } from '../../ui/Text';
+import { AmountField } from '../shared/AmountField';
 
 export interface TypedBalance {
   side: 'owes' | 'gets';
   text: string;
 }
 
-export const BLANK: TypedBalance = { side: 'owes', text: '' };
-
 const SIDES = [
   { value: 'owes', label: 'Owes' },
   { value: 'gets', label: 'Gets' },
 ] as const;
 
+/** Room for six digits and paise, at the usual text size. */
+const LEAST_AMOUNT_WIDTH = 128;
+
 interface Props {
-  name: string;
+  player: Player;
   place: number;
-  value: TypedBalance;
-  error?: string;
-  onChange: (value: TypedBalance) => void;
+  /** What the ledger already has for them. */
+  balance: Paise;
+  /** Undefined until the row is touched, so that a long list stays quiet. */
+  value: TypedBalance | undefined;
+  error: string | undefined;
+  onChange: (playerId: string, value: TypedBalance) => void;
 }
 
-export function BalanceField({ name, place, value, error, onChange }: Props) {
+/** Memoised, since a keystroke would otherwise draw a field for every player. */
+export const BalanceField = memo(function BalanceField(props: Props) {
+  const { player, place, balance, value, error, onChange } = props;
+  const money = useMoney();
+  const { fontScale } = useWindowDimensions();
+  const change = (part: Partial<TypedBalance>) =>
+    onChange(player.id, { side: 'owes', text: '', ...value, ...part });
   return (
-    <Stack gap="xs">
-      <FieldLabel label={name} />
-      <Inline gap="sm" align="flex-start">
-        <Stack fill>
-          <Segmented
-            label={`Whether ${name} owes or gets`}
-            options={SIDES}
-            value={value.side}
-            testIDPrefix={`opening-${place}`}
-            onChange={(side) => onChange({ ...value, side })}
-          />
+    <RuledBox>
+      <Inline>
+        <PlayerChip player={player} size={28} />
+        <Stack fill gap="none">
+          <Text variant="strong">{player.name}</Text>
+          {balance !== 0 && (
+            <Text variant="caption" tone="muted">
+              Already {money.balance(balance)}. This is added to it.
+            </Text>
+          )}
         </Stack>
-        <TextField
-          fill
+      </Inline>
+      <Inline wrap>
+        <View style={styles.sides}>
+          <Segmented
+            label={`Whether ${player.name} owes or gets`}
+            options={SIDES}
+            value={value?.side ?? null}
+            testIDPrefix={`opening-${place}`}
+            onChange={(side) => change({ side })}
+          />
+        </View>
+        <AmountField
           hideLabel
-          label={`${name}’s opening balance`}
-          prefix={useMoney().currency}
-          inputMode="decimal"
+          label={`${player.name}’s opening balance`}
+          aria-invalid={error !== undefined}
           placeholder="0"
+          style={styles.amount(LEAST_AMOUNT_WIDTH * fontScale)}
           testID={`opening-amount-${place}`}
-          value={value.text}
-          error={error}
-          onChangeText={(text) => onChange({ ...value, text })}
+          value={value?.text ?? ''}
+          onChangeText={(text) => change({ text })}
         />
       </Inline>
-    </Stack>
+      <Notice bare message={error} />
+    </RuledBox>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  sides: { flexGrow: 1, maxWidth: '100%' },
+  amount: (flexBasis: number) => ({ flexBasis, flexGrow: 3, flexShrink: 1 }),
+});

@@ -1,73 +1,61 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Eraser from 'lucide-react-native/icons/eraser';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
-import { ZERO } from '../../domain/money/paise';
-import { reminderText, statementText } from '../../domain/reports/books';
-import { plural } from '../../domain/words';
-import { useBooksExport } from '../../state/ledger';
-import { useAccountsByPlayer } from '../../state/people';
+import { ledgerRows, reminderText, statementText } from '../../domain/reports/books';
+import { now } from '../../state/device';
+import { useBooksExport, useLedger, usePaging } from '../../state/ledger';
 import { usePlayer } from '../../state/players';
-import { useMoney, useSettings } from '../../state/settings';
-import { EVERY_GAME, useLeaderboard } from '../../state/stats';
+import { useSettings } from '../../state/settings';
 import { Button } from '../../ui/Button';
-import { FeltPanel } from '../../ui/FeltPanel';
+import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
+import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/Section';
-import { Inline } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import type { ScreenProps } from '../routes';
-import { Figures } from '../shared/Figures';
+import { ButtonRow } from '../shared/ButtonRow';
 import { Missing } from '../shared/GameGate';
 import { PlayerSheet } from '../shared/PlayerSheet';
-import { StatementList } from '../shared/StatementList';
+import { StatementRow, useLineOpener } from '../shared/StatementRow';
 import { useShare } from '../shared/useShare';
+import { PlayerPanel } from './PlayerPanel';
 import { WriteOffSheet } from './WriteOffSheet';
-
-function Record({ playerId }: { playerId: string }) {
-  const money = useMoney();
-  const standings = useLeaderboard(EVERY_GAME);
-  const { games = 0, wins = 0, net = ZERO } = standings?.find((s) => s.playerId === playerId) ?? {};
-  return (
-    <Text tone="muted">
-      {standings
-        ? `${plural(games, 'game')} · ${plural(wins, 'win')} · net ${money.net(net)}`
-        : ' '}
-    </Text>
-  );
-}
 
 export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDetail'>) {
   const { playerId } = route.params;
   const player = usePlayer(playerId);
-  const accounts = useAccountsByPlayer();
+  const { limit, loadMore } = usePaging();
+  const ledger = useLedger(playerId, limit);
   const { cashBoxUpiId } = useSettings();
   const [open, setOpen] = useState<'edit' | 'writeOff' | null>(null);
-  const money = useMoney();
+  const opener = useLineOpener();
   const share = useShare();
   const books = useBooksExport();
+  const account = ledger?.accounts.find((other) => other.playerId === playerId);
   if (!player) return <Missing title="Player" what="player" />;
-  if (!accounts) return <Screen title={player.name} />;
+  if (!ledger || !account) return <Screen title={player.name} scroll={false} />;
 
-  const account = accounts.get(playerId);
-  const balance = account?.balance ?? ZERO;
+  const { lines } = ledger;
+  const { balance } = account;
+  const exportCsv = () =>
+    share.csv('rummy-statement', async (voice) => ledgerRows(await books.ledger(playerId), voice));
+
   const header = (
     <>
-      <FeltPanel>
-        <Figures figures={[['Balance', money.balance(balance), 'player-balance']]} />
-        <Record playerId={playerId} />
-      </FeltPanel>
-      {account && balance !== 0 && (
-        <Inline wrap gap="sm">
+      <PlayerPanel player={player} account={account} />
+      {balance !== 0 && (
+        <ButtonRow>
           {balance > 0 && (
             <Button
               small
               variant="secondary"
               icon={Bell}
               label="Remind"
+              testID="remind"
               onPress={() => share.text((voice) => reminderText(account, cashBoxUpiId, voice))}
             />
           )}
@@ -79,9 +67,23 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
             testID="write-off"
             onPress={() => setOpen('writeOff')}
           />
-        </Inline>
+        </ButtonRow>
       )}
-      <SectionTitle title="Statement" />
+      {lines.length > 0 && (
+        <SectionTitle
+          title="Statement"
+          action={
+            <Button
+              small
+              variant="quiet"
+              label="Export"
+              spokenLabel="Export as CSV"
+              testID="export-csv"
+              onPress={exportCsv}
+            />
+          }
+        />
+      )}
     </>
   );
 
@@ -95,15 +97,18 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
           <IconButton
             icon={Share2}
             label="Share the statement"
+            disabled={lines.length === 0}
+            testID="share-statement"
             onPress={() =>
               share.text(async (voice) =>
-                statementText(playerId, await books.statement(playerId), voice),
+                statementText(playerId, await books.recentStatement(playerId), now(), voice),
               )
             }
           />
           <IconButton
             icon={Pencil}
-            label="Edit, archive or restore"
+            label={player.archived ? 'Edit or restore' : 'Edit or archive'}
+            testID="edit-player"
             onPress={() => setOpen('edit')}
           />
         </>
@@ -118,11 +123,23 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
         )
       }
     >
-      <StatementList playerId={playerId} header={header} />
+      <List
+        data={lines}
+        keyOf={(line) => line.id}
+        header={header}
+        renderRow={(line) => <StatementRow line={line} onPress={opener.open} />}
+        empty={
+          <EmptyState
+            icon={NotebookPen}
+            title="No entries yet"
+            message="Settle a game with them, and it is listed here with their payments."
+          />
+        }
+        onEndReached={() => loadMore(lines.length)}
+      />
+      {opener.sheet}
       {open === 'edit' && <PlayerSheet player={player} onClose={() => setOpen(null)} />}
-      {open === 'writeOff' && account && (
-        <WriteOffSheet account={account} onClose={() => setOpen(null)} />
-      )}
+      {open === 'writeOff' && <WriteOffSheet account={account} onClose={() => setOpen(null)} />}
     </Screen>
   );
 }

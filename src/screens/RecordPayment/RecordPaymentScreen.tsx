@@ -1,27 +1,30 @@
-import { useState } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 
 import { recordPayment } from '../../actions/payments';
 import type { Account } from '../../domain/ledger/account';
-import { toDecimalText } from '../../domain/money/format';
-import { paise, ZERO } from '../../domain/money/paise';
+import { magnitude, paise, ZERO, type Paise } from '../../domain/money/paise';
 import type { PaymentMethod } from '../../domain/records/books';
+import { listOf } from '../../domain/words';
 import { now } from '../../state/device';
 import { useAccountsByPlayer } from '../../state/people';
 import { usePlayers } from '../../state/players';
-import { useMoney } from '../../state/settings';
-import { useAction, useFormId } from '../../state/useAction';
+import { useMoney, type Money } from '../../state/settings';
+import { useAction, useFormId, type Failure } from '../../state/useAction';
 import { Button } from '../../ui/Button';
-import { Chips, Segmented } from '../../ui/Choice';
+import { Segmented } from '../../ui/Choice';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { showToast } from '../../ui/toast';
 import { useAppNavigation, type ScreenProps } from '../routes';
+import { AmountField, amountText } from '../shared/AmountField';
 import { DateField } from '../shared/DateField';
 import { MethodChoice } from '../shared/MethodChoice';
 import { useRefusalText } from '../shared/refusalText';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { PartyChoice, type Party } from './PartyChoice';
+
+const TITLE = 'Record payment';
 
 const DIRECTIONS = [
   { value: 'in', label: 'Paid in' },
@@ -29,96 +32,104 @@ const DIRECTIONS = [
   { value: 'direct', label: 'Direct' },
 ] as const;
 
-export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
-  const accounts = useAccountsByPlayer();
-  if (!accounts) return <Screen title="Record payment" />;
-  return <PaymentForm accounts={accounts} playerId={route.params?.playerId ?? null} />;
+type Direction = (typeof DIRECTIONS)[number]['value'];
+
+const isAboutAmount = ({ code }: Failure) => code === 'overpayment' || code === 'amountNotPositive';
+
+/** The player that was picked, or the only one there is. */
+const chosenOf = (parties: Party[], playerId: string | undefined) =>
+  parties.length === 1 ? parties[0] : parties.find(({ player }) => player.id === playerId);
+
+/** "After this, Ravi owes ₹15 and Asha is settled." */
+function outcome(sides: Party[], amount: Paise, money: Money): string {
+  const results = sides.map(({ player, balance }) => {
+    const left = paise(balance - Math.sign(balance) * amount);
+    return `${player.name} ${left === 0 ? 'is settled' : money.balance(left)}`;
+  });
+  return `After this, ${listOf(results)}.`;
 }
 
-function PaymentForm({
-  accounts,
-  playerId,
-}: {
-  accounts: Map<string, Account>;
-  playerId: string | null;
-}) {
+export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
+  const accounts = useAccountsByPlayer();
+  if (!accounts) return <Screen title={TITLE} />;
+  return <PaymentForm accounts={accounts} playerId={route.params?.playerId} />;
+}
+
+function PaymentForm(props: { accounts: Map<string, Account>; playerId: string | undefined }) {
   const navigation = useAppNavigation();
-  const players = usePlayers();
   const money = useMoney();
   const describe = useRefusalText();
-  const balanceOf = (id: string | null) => accounts.get(id ?? '')?.balance ?? ZERO;
-  const isOwed = balanceOf(playerId) < 0;
+  const parties = usePlayers().map((player) => ({
+    player,
+    balance: props.accounts.get(player.id)?.balance ?? ZERO,
+  }));
+  const payers = parties.filter(({ balance }) => balance > 0);
+  const payees = parties.filter(({ balance }) => balance < 0);
 
   const [id] = useFormId();
-  const [direction, setDirection] = useState<'in' | 'out' | 'direct'>(isOwed ? 'out' : 'in');
-  const [payerId, setPayerId] = useState(balanceOf(playerId) > 0 ? playerId : null);
-  const [payeeId, setPayeeId] = useState(isOwed ? playerId : null);
+  const [direction, setDirection] = useState<Direction>(() => {
+    const isOwed = payees.some(({ player }) => player.id === props.playerId);
+    return isOwed || (payers.length === 0 && payees.length > 0) ? 'out' : 'in';
+  });
+  const [payerId, setPayerId] = useState(props.playerId);
+  const [payeeId, setPayeeId] = useState(props.playerId);
   /** Null stands for the full amount, whoever is chosen. */
   const [text, setText] = useState<string | null>(null);
   const [method, setMethod] = useState<PaymentMethod>('cash');
   const [date, setDate] = useState(now);
   const [note, setNote] = useState('');
   const [tried, setTried] = useState(false);
+  const amountField = useRef<ComponentRef<typeof TextField>>(null);
+  const noteField = useRef<ComponentRef<typeof TextField>>(null);
   const record = useAction(recordPayment);
   const guard = useLeaveGuard(Boolean(text) || note !== '');
 
-  const fromId = direction === 'out' ? null : payerId;
-  const toId = direction === 'in' ? null : payeeId;
-  const isChosen =
-    (direction === 'out' || fromId !== null) && (direction === 'in' || toId !== null);
-  const full = isChosen
-    ? paise(Math.min(fromId ? balanceOf(fromId) : Infinity, toId ? -balanceOf(toId) : Infinity))
-    : ZERO;
+  const payer = direction === 'out' ? undefined : chosenOf(payers, payerId);
+  const payee = direction === 'in' ? undefined : chosenOf(payees, payeeId);
+  const missing =
+    (direction !== 'out' && !payer && 'Choose who pays.') ||
+    (direction !== 'in' && !payee && 'Choose who is paid.');
+  const sides = [payer, payee].filter((side) => side !== undefined);
+  const full = missing ? ZERO : paise(Math.min(...sides.map((side) => magnitude(side.balance))));
   const amount = text === null ? ({ ok: true, value: full } as const) : money.parse(text);
-  const code = record.failure?.code;
-  const amountFailure = amount.ok
-    ? (code === 'overpayment' || code === 'amountNotPositive') && record.failure
-    : tried && amount.refusal;
+  const fits = amount.ok && amount.value > 0 && amount.value <= full;
+
+  const { failure } = record;
+  const amountFailure = failure && isAboutAmount(failure) ? failure : null;
+  const noteFailure = failure?.code === 'noteTooLong' ? failure : null;
+  const otherFailure = amountFailure || noteFailure ? null : failure;
+
+  /** A refusal is about what was submitted, so any change withdraws it. */
+  const edit =
+    <T,>(set: (value: T) => void) =>
+    (value: T) => {
+      set(value);
+      setTried(false);
+      record.clearFailure();
+    };
 
   async function submit() {
     setTried(true);
-    if (!isChosen || !amount.ok) return;
-    if (!(await record.run({ id, fromId, toId, amount: amount.value, method, date, note }))?.ok)
-      return;
-    guard.allowLeaving();
-    showToast(`Recorded ${money.format(amount.value)}`);
-    navigation.goBack();
+    if (missing) return;
+    // Focus brings a field's error into view.
+    if (!amount.ok) return amountField.current?.focus();
+    const [fromId, toId] = [payer?.player.id ?? null, payee?.player.id ?? null];
+    const saved = await record.run({ id, fromId, toId, amount: amount.value, method, date, note });
+    if (saved?.ok) {
+      guard.allowLeaving();
+      showToast(`Recorded ${money.format(amount.value)}`);
+      navigation.goBack();
+    } else if (saved && isAboutAmount(saved.refusal)) amountField.current?.focus();
+    else if (saved?.refusal.code === 'noteTooLong') noteField.current?.focus();
   }
 
-  function party(
-    label: string,
-    sign: number,
-    value: string | null,
-    onChange: (id: string) => void,
-  ) {
-    const options = players
-      .filter((player) => balanceOf(player.id) * sign > 0)
-      .map((player) => ({
-        value: player.id,
-        label: `${player.name} ${money.balance(balanceOf(player.id))}`,
-      }));
-    if (options.length === 0)
-      return (
-        <Text tone="muted">{sign > 0 ? 'Nobody owes anything.' : 'Nobody is owed anything.'}</Text>
-      );
-    return <Chips showLabel label={label} options={options} value={value} onChange={onChange} />;
-  }
-
-  const otherFailure = amountFailure || code === 'noteTooLong' ? null : record.failure;
   return (
     <Screen
-      title="Record payment"
+      title={TITLE}
       footer={
         <>
-          <Notice
-            message={tried && !isChosen ? 'Choose who pays or is paid.' : describe(otherFailure)}
-          />
-          <Button
-            label="Record payment"
-            busy={record.busy}
-            testID="save-payment"
-            onPress={submit}
-          />
+          <Notice message={tried && missing ? missing : describe(otherFailure)} />
+          <Button label={TITLE} busy={record.busy} testID="save-payment" onPress={submit} />
         </>
       }
     >
@@ -126,34 +137,52 @@ function PaymentForm({
         label="Direction"
         options={DIRECTIONS}
         value={direction}
-        onChange={setDirection}
+        onChange={edit(setDirection)}
         testIDPrefix="direction"
       />
-      {direction !== 'out' && party('From', 1, payerId, setPayerId)}
-      {direction !== 'in' && party('To', -1, payeeId, setPayeeId)}
-      <TextField
+      {direction !== 'out' && (
+        <PartyChoice
+          label={direction === 'in' ? 'Who pays the cash box' : 'Who pays'}
+          parties={payers}
+          nobody="Nobody owes anything."
+          chosen={payer}
+          onChoose={edit(setPayerId)}
+        />
+      )}
+      {direction !== 'in' && (
+        <PartyChoice
+          label={direction === 'out' ? 'Who the cash box pays' : 'Who is paid'}
+          parties={payees}
+          nobody="Nobody is owed anything."
+          chosen={payee}
+          onChoose={edit(setPayeeId)}
+        />
+      )}
+      <AmountField
+        ref={amountField}
         label="Amount"
-        prefix={money.currency}
-        inputMode="decimal"
-        selectTextOnFocus
         testID="amount"
-        value={text ?? (full > 0 ? toDecimalText(full, 2) : '')}
-        error={describe(amountFailure || null)}
+        value={text ?? (full > 0 ? amountText(full) : '')}
+        hint={fits ? outcome(sides, amount.value, money) : undefined}
+        error={describe(tried && !amount.ok ? amount.refusal : amountFailure)}
         action={
-          full > 0 && <Button small variant="quiet" label="In full" onPress={() => setText(null)} />
+          full > 0 &&
+          text !== null && (
+            <Button small variant="quiet" label="In full" onPress={() => edit(setText)(null)} />
+          )
         }
-        onChangeText={(typed) => {
-          setText(typed);
-          record.clearFailure();
-        }}
+        onChangeText={edit(setText)}
+        onSubmitEditing={submit}
       />
       <MethodChoice value={method} onChange={setMethod} />
       <DateField label="Date" value={date} onChange={setDate} />
       <TextField
+        ref={noteField}
         label="Note (optional)"
+        testID="note"
         value={note}
-        onChangeText={setNote}
-        error={code === 'noteTooLong' ? describe(record.failure) : null}
+        onChangeText={edit(setNote)}
+        error={describe(noteFailure)}
       />
       {guard.dialog}
     </Screen>

@@ -1,62 +1,186 @@
+import Check from 'lucide-react-native/icons/check';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
+import type { Account } from '../../domain/ledger/account';
+import { sumPaise } from '../../domain/money/paise';
+import type { PaymentMethod } from '../../domain/records/books';
+import { settleUpText } from '../../domain/reports/books';
+import { plural } from '../../domain/words';
+import { now } from '../../state/device';
 import { useAccountsByPlayer } from '../../state/people';
 import { usePlayers } from '../../state/players';
+import { useMoney, useSettings } from '../../state/settings';
 import { Chip, Segmented } from '../../ui/Choice';
+import { EmptyState } from '../../ui/EmptyState';
+import { FeltPanel } from '../../ui/FeltPanel';
+import { IconButton } from '../../ui/IconButton';
+import { List } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Inline } from '../../ui/Stack';
+import { showToast } from '../../ui/toast';
 import type { ScreenProps } from '../routes';
-import { TransferList } from './TransferList';
+import { Figures } from '../shared/Figures';
+import { useRefusalText } from '../shared/refusalText';
+import { useShare } from '../shared/useShare';
+import { TransferRow } from './TransferRow';
+import { isRupees, UpiSheet } from './UpiSheet';
+import { usePlan, type Planned } from './usePlan';
+
+const TITLE = 'Settle up';
 
 const SCOPES = [
   { value: 'everyone', label: 'Everyone' },
   { value: 'present', label: 'Players present' },
 ] as const;
 
+interface Table {
+  scope: (typeof SCOPES)[number]['value'];
+  presentIds: string[];
+}
+
+const accountsAt = ({ scope, presentIds }: Table, accounts: Map<string, Account>) =>
+  [...accounts.values()].filter(
+    ({ playerId }) => scope === 'everyone' || presentIds.includes(playerId),
+  );
+
 export function SettleUpScreen({ route }: ScreenProps<'SettleUp'>) {
-  const given = route.params?.playerIds?.split(',');
   const accounts = useAccountsByPlayer();
+  if (!accounts) return <Screen title={TITLE} />;
+  return <SettleUp accounts={accounts} givenIds={route.params?.playerIds?.split(',')} />;
+}
+
+function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; givenIds?: string[] }) {
+  const [table, setTable] = useState<Table>({
+    scope: givenIds ? 'present' : 'everyone',
+    presentIds: givenIds ?? [],
+  });
+  const { transfers, mark, replan, failure } = usePlan(accountsAt(table, accounts));
+  const [scanning, setScanning] = useState<Planned | null>(null);
   const players = usePlayers();
-  const [scope, setScope] = useState<'everyone' | 'present'>(given ? 'present' : 'everyone');
-  const [present, setPresent] = useState(given ?? []);
+  const { cashBoxUpiId } = useSettings();
+  const money = useMoney();
+  const describe = useRefusalText();
+  const share = useShare();
 
-  const isIncluded = (playerId: string) => scope === 'everyone' || present.includes(playerId);
-  const toggle = (id: string) =>
-    setPresent(present.includes(id) ? present.filter((other) => other !== id) : [...present, id]);
-  const choices = players.filter(({ id }) => present.includes(id) || accounts?.get(id)?.balance);
+  const { scope, presentIds } = table;
+  const choices = players.filter(({ id }) => presentIds.includes(id) || accounts.get(id)?.balance);
+  const unpaid = transfers.filter(({ method }) => method === null);
+  const upiIdOf = (party: string | null) =>
+    party === null ? cashBoxUpiId : (players.find(({ id }) => id === party)?.upiId ?? null);
 
-  return (
-    <Screen title="Settle up">
+  function seat(next: Table) {
+    if (next.scope === scope && next.presentIds === presentIds) return;
+    setTable(next);
+    replan(accountsAt(next, accounts));
+  }
+
+  function toggle(playerId: string) {
+    const others = presentIds.filter((id) => id !== playerId);
+    seat({ scope, presentIds: presentIds.includes(playerId) ? others : [...others, playerId] });
+  }
+
+  async function record(transfer: Planned, method: PaymentMethod | null) {
+    const isDone = await mark(transfer, method);
+    setScanning(null);
+    if (isDone) showToast(`${method ? 'Recorded' : 'Took back'} ${money.format(transfer.amount)}`);
+  }
+
+  const header = (
+    <>
       <Segmented
         label="Who settles"
         options={SCOPES}
         value={scope}
-        onChange={setScope}
+        onChange={(chosen) => seat({ scope: chosen, presentIds })}
         testIDPrefix="settle"
       />
-      {scope === 'present' && (
-        <Inline wrap gap="sm" role="group" aria-label="Players present">
+      {scope === 'present' && choices.length > 0 && (
+        <Inline wrap role="group" aria-label="Players present">
           {choices.map(({ id, name }) => (
             <Chip
               key={id}
               role="checkbox"
               label={name}
-              selected={present.includes(id)}
+              selected={presentIds.includes(id)}
               onPress={() => toggle(id)}
             />
           ))}
         </Inline>
       )}
-      {accounts && (
-        <TransferList
-          // Choosing other players makes a new plan. Recording a transfer does not.
-          key={scope === 'present' ? present.join() : scope}
-          accounts={[...accounts.values()].filter(({ playerId }) => isIncluded(playerId))}
-          emptyMessage={
-            scope === 'present'
-              ? 'Choose the players who are here and have a balance.'
-              : 'Nobody owes or gets anything.'
-          }
+      {transfers.length > 0 && (
+        <FeltPanel>
+          <Figures
+            figures={[
+              [
+                unpaid.length > 0 ? `${plural(unpaid.length, 'transfer')} to go` : 'All square',
+                money.format(sumPaise(unpaid.map(({ amount }) => amount))),
+                'left-to-move',
+              ],
+            ]}
+          />
+        </FeltPanel>
+      )}
+    </>
+  );
+
+  const empty =
+    scope === 'present' && presentIds.length === 0 && choices.length > 0 ? (
+      <EmptyState
+        icon={Users}
+        title="Who is here?"
+        message="Choose them above. The cash box stands in for the others."
+      />
+    ) : (
+      <EmptyState
+        icon={Check}
+        title="All square"
+        message={`Nobody ${scope === 'present' ? 'here ' : ''}owes or gets anything.`}
+      />
+    );
+
+  return (
+    <Screen
+      title={TITLE}
+      scroll={false}
+      actions={
+        <IconButton
+          icon={Share2}
+          label="Share the list"
+          disabled={unpaid.length === 0}
+          testID="share-transfers"
+          onPress={() => share.text((voice) => settleUpText(unpaid, upiIdOf, now(), voice))}
+        />
+      }
+      footer={failure && <Notice message={describe(failure)} />}
+    >
+      <List
+        data={transfers}
+        keyOf={(transfer) => transfer.id}
+        header={header}
+        empty={empty}
+        renderRow={(transfer, place) => (
+          <TransferRow
+            transfer={transfer}
+            place={place}
+            onPaid={() => record(transfer, 'cash')}
+            onUndo={() => record(transfer, null)}
+            onUpi={
+              isRupees(money.currency) || upiIdOf(transfer.toId)
+                ? () => setScanning(transfer)
+                : undefined
+            }
+          />
+        )}
+      />
+      {scanning && (
+        <UpiSheet
+          transfer={scanning}
+          upiId={upiIdOf(scanning.toId)}
+          onPaid={() => record(scanning, 'upi')}
+          onClose={() => setScanning(null)}
         />
       )}
     </Screen>

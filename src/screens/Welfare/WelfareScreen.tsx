@@ -1,50 +1,87 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Eraser from 'lucide-react-native/icons/eraser';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
-import { WELFARE_KIND_NAMES } from '../../domain/ledger/statement';
-import { isManual } from '../../domain/ledger/welfare';
+import { outstanding, type Account } from '../../domain/ledger/account';
+import {
+  WELFARE_KIND_NAMES,
+  welfareLineText,
+  type WelfareLine,
+} from '../../domain/ledger/statement';
 import { magnitude } from '../../domain/money/paise';
-import type { WelfareEntry } from '../../domain/records/books';
 import { welfareRows, welfareText } from '../../domain/reports/books';
-import { useBooksExport, useFund, usePaging, useWelfareEntries } from '../../state/ledger';
-import { useMoney } from '../../state/settings';
+import { now } from '../../state/device';
+import { useBooksExport, usePaging, useWelfare } from '../../state/ledger';
+import { useMoney, type Money } from '../../state/settings';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FeltPanel } from '../../ui/FeltPanel';
+import { GameTypeCard } from '../../ui/GameTypeCard';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/Section';
-import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { netTone } from '../../ui/tone';
 import type { ScreenProps } from '../routes';
+import { ButtonRow } from '../shared/ButtonRow';
+import { EntryMark } from '../shared/EntryMark';
 import { Figures } from '../shared/Figures';
-import { RemoveDialog, type Removal } from '../shared/RemoveDialog';
 import { useShare } from '../shared/useShare';
 import { dayText } from '../shared/whenText';
-import { MonthsSheet, MovementSheet } from './WelfareSheets';
+import { MonthsSheet, MovementSheet, WelfareLineSheet } from './WelfareSheets';
+
+const ICONS = {
+  collection: HandHeart,
+  deposit: ArrowDownLeft,
+  withdrawal: ArrowUpRight,
+  writeOff: Eraser,
+};
+
+/** Why the cash differs from the fund, in figures that can be checked against the Ledger. */
+function cashWorking(accounts: Account[], money: Money): string {
+  const { toCollect, toPayOut } = outstanding(accounts);
+  const parts = [
+    'Cash in hand is the fund',
+    toCollect > 0 && `less ${money.format(toCollect)} to collect`,
+    toPayOut > 0 && `plus ${money.format(toPayOut)} to pay out`,
+  ].filter(Boolean);
+  return parts.length > 1 ? `${parts.join(', ')}.` : 'No dues are open, so all of it is in hand.';
+}
 
 export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
-  const fund = useFund();
   const { limit, loadMore } = usePaging();
-  const entries = useWelfareEntries(limit);
-  const [open, setOpen] = useState<'deposit' | 'withdrawal' | 'months' | null>(null);
-  const [removal, setRemoval] = useState<Removal | null>(null);
+  const welfare = useWelfare(limit);
+  const [open, setOpen] = useState<'deposit' | 'withdrawal' | 'months' | WelfareLine | null>(null);
   const money = useMoney();
   const share = useShare();
   const books = useBooksExport();
-  if (!fund || !entries) return <Screen title="Welfare" />;
+  if (!welfare) return <Screen title="Welfare" scroll={false} />;
 
-  function openEntry(entry: WelfareEntry) {
-    const { gameId, adjustmentId } = entry;
-    const words = `${entry.reason}, ${money.net(entry.amount)}`;
-    if (isManual(entry)) setRemoval({ kind: 'entry', id: entry.id, words });
-    else if (adjustmentId) setRemoval({ kind: 'adjustment', id: adjustmentId, words });
-    else if (gameId) navigation.navigate('GameDetail', { gameId });
+  const { fund, cash, accounts, lines } = welfare;
+  const isEmpty = lines.length === 0;
+  const close = () => setOpen(null);
+
+  function renderRow(line: WelfareLine) {
+    const { kind, gameId, gameType, amount } = line;
+    return (
+      <Row
+        leading={
+          gameType ? <GameTypeCard type={gameType} size={30} /> : <EntryMark icon={ICONS[kind]} />
+        }
+        title={welfareLineText(line)}
+        subtitle={`${WELFARE_KIND_NAMES[kind]} · ${dayText(line.date)}`}
+        value={money.net(amount)}
+        valueTone={netTone(amount)}
+        testID={`welfare-${kind}`}
+        onPress={() => (gameId ? navigation.navigate('GameDetail', { gameId }) : setOpen(line))}
+      />
+    );
   }
 
   const header = (
@@ -52,17 +89,22 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
       <FeltPanel>
         <Figures
           figures={[
-            ['In the fund', money.format(fund.balance), 'fund'],
-            ['Cash in hand', money.format(fund.cash), 'cash-in-hand'],
+            ['In the fund', money.format(fund), 'fund'],
+            ['Cash in hand', money.format(cash), 'cash-in-hand'],
           ]}
         />
-        <Text variant="caption" tone="muted">
-          {fund.cash < 0
-            ? `You have advanced ${money.format(magnitude(fund.cash))} of your own.`
-            : 'Cash in hand is the fund, less dues to collect, plus winnings not yet paid out.'}
-        </Text>
+        {cash < 0 && (
+          <Text variant="label" tone="caution">
+            You have advanced {money.format(magnitude(cash))} of your own.
+          </Text>
+        )}
+        {(!isEmpty || cash !== 0) && (
+          <Text variant="caption" tone="muted">
+            {cashWorking(accounts, money)}
+          </Text>
+        )}
       </FeltPanel>
-      {entries.length > 0 && (
+      {!isEmpty && (
         <SectionTitle
           title="Entries"
           action={
@@ -82,11 +124,17 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
           <IconButton
             icon={Share2}
             label="Share the statement"
-            onPress={() => share.text(async (voice) => welfareText(await books.welfare(), voice))}
+            disabled={isEmpty}
+            testID="share-statement"
+            onPress={() =>
+              share.text(async (voice) => welfareText(await books.welfare(), cash, now(), voice))
+            }
           />
           <IconButton
             icon={FileSpreadsheet}
             label="Export as CSV"
+            disabled={isEmpty}
+            testID="export-csv"
             onPress={() =>
               share.csv('rummy-welfare', async () => welfareRows(await books.welfare()))
             }
@@ -94,21 +142,25 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
         </>
       }
       footer={
-        <Inline gap="sm">
+        <ButtonRow>
           <Button
-            fill
-            variant="secondary"
+            variant={fund > 0 ? 'secondary' : 'primary'}
             label="Deposit"
             testID="deposit"
             onPress={() => setOpen('deposit')}
           />
-          <Button fill label="Withdraw" testID="withdraw" onPress={() => setOpen('withdrawal')} />
-        </Inline>
+          <Button
+            variant={fund > 0 ? 'primary' : 'secondary'}
+            label="Withdraw"
+            testID="withdraw"
+            onPress={() => setOpen('withdrawal')}
+          />
+        </ButtonRow>
       }
     >
       <List
-        data={entries}
-        keyOf={(entry) => entry.id}
+        data={lines}
+        keyOf={(line) => line.id}
         header={header}
         empty={
           <EmptyState
@@ -117,23 +169,16 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
             message="Choose welfare when you start a game, or make a deposit."
           />
         }
-        onEndReached={() => loadMore(entries.length)}
-        renderRow={(entry) => (
-          <Row
-            title={entry.reason || WELFARE_KIND_NAMES[entry.kind]}
-            subtitle={[dayText(entry.date), entry.reason && WELFARE_KIND_NAMES[entry.kind]]
-              .filter(Boolean)
-              .join(' · ')}
-            value={money.net(entry.amount)}
-            valueTone={netTone(entry.amount)}
-            testID={`welfare-${entry.kind}`}
-            onPress={() => openEntry(entry)}
-          />
-        )}
+        onEndReached={() => loadMore(lines.length)}
+        renderRow={renderRow}
       />
-      {open === 'months' && <MonthsSheet onClose={() => setOpen(null)} />}
-      {open && open !== 'months' && <MovementSheet kind={open} onClose={() => setOpen(null)} />}
-      {removal && <RemoveDialog removal={removal} onClose={() => setRemoval(null)} />}
+      {open === 'months' && <MonthsSheet onClose={close} />}
+      {(open === 'deposit' || open === 'withdrawal') && (
+        <MovementSheet kind={open} fund={fund} onClose={close} />
+      )}
+      {open !== null && typeof open === 'object' && (
+        <WelfareLineSheet line={open} onClose={close} />
+      )}
     </Screen>
   );
 }

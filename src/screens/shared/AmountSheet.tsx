@@ -1,59 +1,104 @@
 import { useState, type ReactNode } from 'react';
 
+import type { Context } from '../../actions/context';
 import type { Paise } from '../../domain/money/paise';
+import type { Result } from '../../domain/result';
 import { useMoney } from '../../state/settings';
-import type { Failure } from '../../state/useAction';
+import { useAction, useFormId, type Failure } from '../../state/useAction';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
+import { showToast } from '../../ui/toast';
+import { AmountField, amountText } from './AmountField';
 import { useRefusalText } from './refusalText';
 
+interface Movement {
+  id: string;
+  amount: Paise;
+  reason: string;
+  date: number;
+}
+
 interface Props {
+  /** Names the deed, on the sheet and on its button. */
   title: string;
-  initial?: string;
-  failure: Failure | null;
-  onSave: (amount: Paise, reason: string) => Promise<{ ok: boolean } | undefined>;
+  subtitle: string;
+  /** What the toast says before the amount, such as "Withdrew". */
+  done: string;
+  reasonExample: string;
+  initial?: Paise;
+  save: (context: Context, movement: Movement) => Promise<Result<void>>;
   onClose: () => void;
   children?: ReactNode;
 }
 
-/** Asks for an amount and its reason. */
-export function AmountSheet({ title, initial = '', failure, onSave, onClose, children }: Props) {
-  const [text, setText] = useState(initial);
+function fieldAtFault({ code }: Failure) {
+  if (code === 'reasonBlank' || code === 'noteTooLong') return 'reason';
+  return code === 'storage' || code === 'notFound' ? 'neither' : 'amount';
+}
+
+/** Asks for an amount and its reason, and records them as of now. */
+export function AmountSheet(props: Props) {
+  const { title, subtitle, done, reasonExample, initial, save, onClose, children } = props;
+  const initialText = initial ? amountText(initial) : '';
+  const [id] = useFormId();
+  const [text, setText] = useState(initialText);
   const [reason, setReason] = useState('');
-  const [unreadable, setUnreadable] = useState<Failure | null>(null);
   const money = useMoney();
   const describe = useRefusalText();
-  const isAboutReason = failure?.code === 'reasonBlank' || failure?.code === 'noteTooLong';
+  const { run, busy, failure, clearFailure } = useAction(
+    async (context, typed: { text: string; reason: string }): Promise<Result<Paise>> => {
+      const amount = money.parse(typed.text);
+      if (!amount.ok) return amount;
+      const movement = { id, amount: amount.value, reason: typed.reason, date: context.now() };
+      const saved = await save(context, movement);
+      return saved.ok ? amount : saved;
+    },
+  );
+  const errorOf = (field: ReturnType<typeof fieldAtFault>) =>
+    describe(failure && fieldAtFault(failure) === field ? failure : null);
+  const edit = (set: (typed: string) => void) => (typed: string) => {
+    set(typed);
+    clearFailure();
+  };
 
   async function submit() {
-    const amount = money.parse(text);
-    setUnreadable(amount.ok ? null : amount.refusal);
-    if (amount.ok && (await onSave(amount.value, reason))?.ok) onClose();
+    const saved = await run({ text, reason });
+    if (!saved?.ok) return;
+    onClose();
+    showToast(`${done} ${money.format(saved.value)}`);
   }
 
   return (
     <Sheet
       title={title}
-      dirty={text !== initial || reason !== ''}
+      subtitle={subtitle}
+      dirty={text !== initialText || reason !== ''}
       onClose={onClose}
-      footer={<Button label="Save" testID="confirm" onPress={submit} />}
+      footer={
+        <>
+          <Notice message={errorOf('neither')} />
+          <Button label={title} busy={busy} testID="confirm" onPress={submit} />
+        </>
+      }
     >
-      <TextField
+      <AmountField
         label="Amount"
-        prefix={money.currency}
-        inputMode="decimal"
         testID="amount"
         value={text}
-        onChangeText={setText}
-        error={describe(unreadable ?? (isAboutReason ? null : failure))}
+        onChangeText={edit(setText)}
+        error={errorOf('amount')}
       />
       <TextField
         label="Reason"
+        placeholder={reasonExample}
+        enterKeyHint="done"
         testID="reason"
         value={reason}
-        onChangeText={setReason}
-        error={isAboutReason ? describe(failure) : null}
+        onChangeText={edit(setReason)}
+        onSubmitEditing={submit}
+        error={errorOf('reason')}
       />
       {children}
     </Sheet>

@@ -39,7 +39,12 @@ export function useTypedPlayer() {
     return Promise.all(saving.current);
   }
 
-  return { name, setName, submit, finish, failure: find.failure };
+  function type(text: string) {
+    setName(text);
+    find.clearFailure();
+  }
+
+  return { name, setName: type, submit, finish, failure: find.failure };
 }
 
 interface Props {

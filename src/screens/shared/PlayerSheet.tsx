@@ -8,10 +8,11 @@ import { useAction } from '../../state/useAction';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
-import { Inline } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { showToast } from '../../ui/toast';
+import { ButtonRow } from './ButtonRow';
 import { useRefusalText } from './refusalText';
+import { UpiIdField } from './UpiIdField';
 
 /** Edits a player's name and UPI id, and archives or restores them. Shown while it is rendered. */
 export function PlayerSheet({ player, onClose }: { player: Player; onClose: () => void }) {
@@ -60,17 +61,17 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
               isNameAtFault || isUpiAtFault ? null : (save.failure ?? shelve.failure),
             )}
           />
-          <Inline>
+          <ButtonRow>
             <Button
-              fill
               variant="secondary"
               label={player.archived ? 'Restore' : 'Archive'}
               icon={player.archived ? ArchiveRestore : Archive}
+              busy={shelve.busy}
               testID={player.archived ? 'restore-player' : 'archive-player'}
               onPress={archiveOrRestore}
             />
-            <Button fill label="Save" busy={save.busy} testID="save-player" onPress={submit} />
-          </Inline>
+            <Button label="Save" busy={save.busy} testID="save-player" onPress={submit} />
+          </ButtonRow>
         </>
       }
     >
@@ -83,15 +84,12 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
         error={isNameAtFault ? describe(save.failure) : null}
         testID="edit-player-name"
       />
-      <TextField
+      <UpiIdField
         label="UPI id (optional)"
-        placeholder="name@bank"
         hint="Settle up shows it, with a QR code, when this player is to be paid."
         value={upiId}
         onChangeText={edit(setUpiId)}
         onSubmitEditing={submit}
-        inputMode="email"
-        autoCapitalize="none"
         error={isUpiAtFault ? describe(save.failure) : null}
         testID="edit-player-upi"
       />

@@ -19,7 +19,14 @@ function removeRecord(context: Context, { kind, id }: Removal) {
     : removeWelfareEntry(context, { entryId: id });
 }
 
-export function RemoveDialog({ removal, onClose }: { removal: Removal; onClose: () => void }) {
+interface Props {
+  removal: Removal;
+  onClose: () => void;
+  /** Called in place of `onClose` once the record is gone. */
+  onRemoved?: () => void;
+}
+
+export function RemoveDialog({ removal, onClose, onRemoved = onClose }: Props) {
   const remove = useAction(removeRecord);
   return (
     <ConfirmDialog
@@ -27,8 +34,9 @@ export function RemoveDialog({ removal, onClose }: { removal: Removal; onClose: 
       title={`Remove this ${removal.kind}?`}
       message={`${removal.words}. Every balance that it changed goes back.`}
       confirmLabel="Remove"
+      busy={remove.busy}
       error={useRefusalText()(remove.failure)}
-      onConfirm={async () => (await remove.run(removal))?.ok && onClose()}
+      onConfirm={async () => (await remove.run(removal))?.ok && onRemoved()}
       onCancel={onClose}
     />
   );
