@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { csvDate, dateText, monthDayText } from '../dates';
 import type { Account } from '../ledger/account';
 import { partyName, partyTitle, whoPaysWhom } from '../ledger/party';
 import type { Transfer } from '../ledger/settleUp';
@@ -14,7 +15,7 @@ import {
 import { formatBalance, formatMoney, formatNet } from '../money/format';
 import { magnitude, paise, sumPaise, ZERO, type Paise } from '../money/paise';
 import { plural } from '../words';
-import { csvDate, dateText, rupees } from './games';
+import { rupees } from './games';
 import type { Rows, Voice } from './sharedFile';
 
 // The texts use WhatsApp's *bold*, but never round what was typed, which may hold a star of its own.
@@ -163,7 +164,7 @@ export function welfareText(
         games.length > 0 && `• From ${plural(games.length, 'game')}: ${net(sumOf(games))}`,
         ...others.map(({ kind, date, reason, amount }) => {
           const why = kind === 'writeOff' ? `Write-off (${reason})` : reason;
-          return `• ${format(date, 'd MMM')}, ${why}: ${net(amount)}`;
+          return `• ${monthDayText(date)}, ${why}: ${net(amount)}`;
         }),
       ];
     }),

@@ -1,7 +1,7 @@
+import { dateText } from '../../domain/dates';
 import type { Account } from '../../domain/ledger/account';
 import { ZERO } from '../../domain/money/paise';
 import type { Player } from '../../domain/records/people';
-import { dateText } from '../../domain/reports/games';
 import { useStanding } from '../../state/ledger';
 import { useMoney } from '../../state/settings';
 import { FeltPanel } from '../../ui/FeltPanel';

@@ -71,6 +71,15 @@ test('a player who owes shows it, can be edited, and cannot be archived', async 
   );
 });
 
+test('a player in an unfinished game cannot be archived', async () => {
+  const { db, start } = await scorekeeper();
+  await start('pool101');
+  await renderApp('/players/A', db);
+  await tapButton('Edit or archive');
+  await tapButton('Archive');
+  expect(await screen.findByTestId('error')).toHaveTextContent(/A is in an unfinished game/);
+});
+
 test('an archived player whose name was taken is restored under another', async () => {
   const { db } = await renderApp('/players', (await scorekeeper('A')).db);
   await tapButton('Edit A');

@@ -94,5 +94,9 @@ const styles = StyleSheet.create((theme) => ({
   },
   amount: { flexGrow: 1, maxWidth: '100%' },
   buttons: { maxWidth: '100%', flexWrap: 'wrap' },
-  status: (width: number, isPaid: boolean) => ({ width, maxWidth: '100%', alignItems: isPaid ? 'center' : 'stretch' }),
+  status: (width: number, isPaid: boolean) => ({
+    width,
+    maxWidth: '100%',
+    alignItems: isPaid ? 'center' : 'stretch',
+  }),
 }));

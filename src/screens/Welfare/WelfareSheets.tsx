@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 
 import { moveFund } from '../../actions/welfare';
+import { dateText } from '../../domain/dates';
 import { WELFARE_KIND_NAMES, type WelfareLine } from '../../domain/ledger/statement';
 import { magnitude, paise, type Paise } from '../../domain/money/paise';
-import { dateText } from '../../domain/reports/games';
 import { usePaging, useWelfareMonths } from '../../state/ledger';
 import { useMoney } from '../../state/settings';
 import { Button } from '../../ui/Button';

@@ -1,6 +1,6 @@
 import { useUnistyles } from 'react-native-unistyles';
 
-import { dateText } from '../../domain/reports/games';
+import { dateText } from '../../domain/dates';
 import { DatePicker } from '../../state/device';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Stack';

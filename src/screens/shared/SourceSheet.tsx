@@ -1,8 +1,8 @@
+import { dateText } from '../../domain/dates';
 import { partyName, partyTitle } from '../../domain/ledger/party';
 import { METHOD_NAMES } from '../../domain/ledger/statement';
 import { magnitude } from '../../domain/money/paise';
 import type { Adjustment, Payment } from '../../domain/records/books';
-import { dateText } from '../../domain/reports/games';
 import { plural } from '../../domain/words';
 import { usePaging, useSource } from '../../state/ledger';
 import { useNameOf } from '../../state/players';

@@ -1,0 +1,63 @@
+import { driverOf, openTestDatabase } from '../../../test/database';
+import { scorekeeper } from '../../../test/scorekeeper';
+import { recordOpeningBalances, writeOff } from '../../actions/adjustments';
+import { recordPayment } from '../../actions/payments';
+import { lineText } from '../../domain/ledger/statement';
+import { generateSeason } from '../../domain/sample/season';
+import { replaceBooks } from '../bulk';
+import { readStanding, readStatement, readWelfareLines } from './statement';
+import { readLeaderboard } from './stats';
+
+test('each side of each record has its own words and running balance', async () => {
+  const { db, run, settled } = await scorekeeper();
+  const when = { date: 5, reason: 'Why', note: '', method: 'cash' };
+  const balances = [{ playerId: 'B', amount: 5_00 }];
+  await run(recordOpeningBalances, { ...when, id: 'o', balances, fund: 0 });
+  await settled({ A: 0, B: 20, C: 40 });
+  await run(recordPayment, { ...when, id: 'p', fromId: 'B', toId: 'A', amount: 10_00 });
+  await run(recordPayment, { ...when, id: 'q', fromId: null, toId: 'A', amount: 1_00 });
+  await run(writeOff, { ...when, id: 'w', playerId: 'B', bearerId: 'C', amount: 3_00 });
+  await run(writeOff, { ...when, id: 'x', playerId: 'A', bearerId: 'B', amount: 2_00 });
+
+  const read = async (playerId, limit) =>
+    (await readStatement(db, playerId, limit))
+      .reverse()
+      .map((line) => `${line.playerId}: ${lineText(line, String)}, ${line.balance / 100}`);
+  expect(await read(null, undefined)).toEqual([
+    'B: Opening balance, 5',
+    'A: Points, -60',
+    'B: Points, 25',
+    'C: Points, 40',
+    'B: Paid A, 15',
+    'A: Got from B, -50',
+    'A: Paid out, -49',
+    'B: Dues written off, 12',
+    'C: Took on B’s dues, 43',
+    'A: Winnings given up, -47',
+    'B: Given A’s winnings, 10',
+  ]);
+  expect(await read('B', 2)).toEqual(['B: Dues written off, 12', 'B: Given A’s winnings, 10']);
+});
+
+test('a player’s standing is their line of the leaderboard', async () => {
+  const db = await openTestDatabase();
+  await replaceBooks(db, generateSeason({ seed: 1, games: 30, players: 8, endsAt: 1e12 }));
+  const leaderboard = await readLeaderboard(db, { type: null, groupId: null, from: 0, to: 2e12 });
+  const standings = await Promise.all(leaderboard.map((row) => readStanding(db, row.playerId)));
+  expect(leaderboard).toMatchObject(standings);
+  expect(await readStanding(db, 'nobody')).toBeNull();
+});
+
+test.each([
+  ['everyone’s entries', (db) => readStatement(db, null, 30), ['SCAN e USING INDEX ledgerBySeq']],
+  ['a player’s entries', (db) => readStatement(db, 'a', 30), []],
+  ['the fund’s entries', (db) => readWelfareLines(db, 30), ['SCAN e USING INDEX welfareBySeq']],
+])('a page of %s is read in index order, and so stops at its limit', async (_, read, walks) => {
+  const db = await openTestDatabase();
+  const all = jest.spyOn(driverOf(db), 'all');
+  await read(db);
+  const [sql, params] = all.mock.lastCall;
+  const plan = driverOf(db).sqlite.prepare(`explain query plan ${sql}`).all(params);
+  const steps = plan.map(({ detail }) => detail);
+  expect(steps.filter((step) => /SCAN|TEMP|AUTOMATIC/.test(step))).toEqual(walks);
+});
