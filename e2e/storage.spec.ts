@@ -1,13 +1,27 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
 
+import { readBackup } from '../src/domain/backup/read';
 import { emptyBooks } from '../src/domain/records/tables';
+import { generateSeason } from '../src/domain/sample/season';
+import { valueOf } from '../test/play';
 import { stored } from '../test/storedRecords';
 import { expectAccessible } from './support/axe';
-import { editBooksFile, leaveApp, plantBooks, POOL_HEADER, readPool } from './support/pool';
+import { auditedBooks, chooseBackup } from './support/books';
+import { at, expectSeats, newGame, playRounds, tap, typeScores } from './support/game';
+import {
+  editBooksFile,
+  leaveApp,
+  plantBooks,
+  POOL_HEADER,
+  prefixWorker,
+  readPool,
+} from './support/pool';
 import { expect, test } from './support/test';
+
+const SEASON = generateSeason({ seed: 3, games: 12, players: 5, endsAt: 1e12 });
 
 async function plantGame(page: Page) {
   await plantBooks(page, {
@@ -61,6 +75,45 @@ test.describe('a full quota', () => {
     await device.kill();
     page = await device.launch('/players');
     await expect(page.getByTestId('player-row')).toHaveCount(3);
+  });
+
+  test('in mid-game keeps the scores in the form, and the round is saved once', async ({
+    device,
+    baseURL,
+  }) => {
+    let page = await device.launch();
+    await newGame(page);
+    await playRounds(page, [0, 12, 13], [21, 0, 23]);
+    // A new page has a new worker, with no space reserved.
+    await page.reload();
+    await expectSeats(page, 'total', [21, 12, 36]);
+    const saved = await auditedBooks(page);
+    const setQuota = await quotaOf(page, baseURL!);
+    await setQuota(1);
+
+    await tap(page, 'add-round');
+    await typeScores(page, [31, 32, 0]);
+    for (const attempt of ['first', 'second']) {
+      await tap(page, 'save-round');
+      await expect(at(page, 'error'), attempt).toContainText(
+        'Not saved: this device is out of space',
+      );
+    }
+    for (const [seat, score] of ['31', '32', '0'].entries()) {
+      await expect(at(page, `score-${seat}`)).toHaveValue(score);
+    }
+    await expectAccessible(page);
+    expect(await auditedBooks(page)).toEqual(saved);
+
+    await setQuota();
+    await tap(page, 'save-round');
+    await expect(at(page, 'save-round')).toBeHidden();
+    await expectSeats(page, 'total', [52, 44, 36]);
+    await device.kill();
+    page = await device.launch();
+    await tap(page, 'resume-game');
+    await expectSeats(page, 'total', [52, 44, 36]);
+    expect((await auditedBooks(page)).rounds).toHaveLength(3);
   });
 
   for (const [when, quota] of [
@@ -129,6 +182,86 @@ for (const [damage, edit] of Object.entries({
     await expect(page.getByTestId('welcome')).toBeVisible();
     expect(await readPool(page, 'damaged-')).toEqual(damaged);
   });
+}
+
+test('damaged books are restored from a backup, and the damaged file outlasts that', async ({
+  device,
+}) => {
+  let page = await device.launch();
+  await plantBooks(page, SEASON);
+  const toCollect = await at(page, 'to-collect').innerText();
+  await leaveApp(page);
+  await editBooksFile(page, (file) => file.fill(7, POOL_HEADER + 100));
+  const damaged = await readPool(page);
+
+  await page.goto('/');
+  await press(page, 'Restore a backup');
+  await tap(page, 'confirm');
+  await chooseBackup(page, SEASON);
+  await tap(page, 'confirm');
+  await expect(page.getByText('Backup restored')).toBeVisible();
+  await device.kill();
+
+  page = await device.launch();
+  await expect(at(page, 'to-collect')).toHaveText(toCollect);
+  expect(await auditedBooks(page)).toEqual(SEASON);
+  expect(await readPool(page, 'damaged-')).toEqual(damaged);
+});
+
+test.describe('a screen that crashes', () => {
+  test.beforeEach(async ({ page }) => {
+    await plantBooks(page, SEASON);
+    await at(page, 'to-collect').waitFor();
+    // A screen whose code does not arrive throws as it renders.
+    await page.route('**/laterScreens-*.js', (route) => route.abort());
+    await page.goto('/players');
+    await expect(at(page, 'crash')).toContainText('still there');
+  });
+
+  test('offers a backup of all the books, and the way Home', async ({ page }) => {
+    await expectAccessible(page);
+
+    const download = page.waitForEvent('download');
+    await press(page, 'Export a backup');
+    const file = new Uint8Array(readFileSync(await (await download).path()));
+    expect(valueOf(await readBackup(file, () => undefined)).books).toEqual(SEASON);
+
+    await press(page, 'Go to Home');
+    await expect(at(page, 'to-collect')).toBeVisible();
+  });
+
+  test('shows itself on Try again, once the cause is gone', async ({ page }) => {
+    await page.unrouteAll();
+    await press(page, 'Try again');
+    await expect(at(page, 'player-row')).toHaveCount(5);
+  });
+});
+
+for (const [part, address] of Object.entries({
+  worker: '**/worker-*.js',
+  WebAssembly: '**/*.wasm',
+})) {
+  for (const [how, answer] of Object.entries({
+    'cannot be fetched': (route) => route.abort(),
+    "is answered with a host's page": (route) =>
+      route.fulfill({ contentType: 'text/html', body: '<p>' }),
+  })) {
+    test(`when SQLite's ${part} ${how} the app says so, and Try again works`, async ({
+      page,
+      context,
+    }) => {
+      await plantGame(page);
+      await context.route(address, answer);
+      await page.goto('/');
+      await expectProblem(page, 'failed', 'check the connection');
+      await press(page, 'Try again');
+      await expect(at(page, 'error')).toContainText('same result');
+
+      await context.unroute(address);
+      await press(page, 'Try again');
+      await expectGameKept(page);
+    });
+  }
 }
 
 test('damage that only a screen meets gets the same offer', async ({ page }) => {
@@ -212,12 +345,11 @@ test.describe('with no usable storage the app says so and offers no game', () =>
     await expectProblem(page, 'unavailable', 'Allow site data');
   });
 
-  test("when the worker is refused the browser's files", async ({ page, context }) => {
-    await context.route('**/worker-*.js', async (route) => {
-      const refuse = `navigator.storage.getDirectory = async () => { throw new DOMException('', 'SecurityError'); };`;
-      const body = refuse + (await (await route.fetch()).text());
-      await route.fulfill({ contentType: 'text/javascript', body });
-    });
+  test("when the worker is refused the browser's files", async ({ page }) => {
+    await prefixWorker(
+      page,
+      `navigator.storage.getDirectory = async () => { throw new DOMException('', 'SecurityError'); }`,
+    );
     await page.goto('/new');
     await expectProblem(page, 'unavailable', 'Allow site data');
   });

@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import { holdTabLock } from './browser/tabLock';
+import { guardingLoad } from './browser/worker';
 import type { Db } from './database';
 import { openExpoDriver } from './expoDriver';
 import { BOOKS, fileOf, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
@@ -12,9 +13,11 @@ const PRAGMAS =
 /** Where expo-sqlite keeps every database, in files with random names. */
 const POOL_FOLDER = 'expo-sqlite';
 
+const openDriver = (name: string) => guardingLoad(() => openExpoDriver(fileOf(name)));
+
 export async function openBooks({ name = BOOKS, onBlocked }: OpenOptions): Promise<Db> {
   await holdTabLock(onBlocked);
-  const db = await openOnce(name, () => openExpoDriver(fileOf(name)), PRAGMAS);
+  const db = await openOnce(name, () => openDriver(name), PRAGMAS);
   // Asks the browser not to evict the books when space runs low. It may refuse.
   navigator.storage.persist().catch(() => undefined);
   return db;
@@ -23,7 +26,7 @@ export async function openBooks({ name = BOOKS, onBlocked }: OpenOptions): Promi
 export const deleteBooks = (name: string): Promise<void> =>
   whileClosed(name, async () => {
     // The worker can reach the files only while it has a database open.
-    const driver = await openExpoDriver(fileOf(name));
+    const driver = await openDriver(name);
     await deleteDatabaseAsync(`${fileOf(name)}-journal`);
     await deleteDatabaseAsync(fileOf(name));
     await driver.close();

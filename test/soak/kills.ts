@@ -4,14 +4,10 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { expect } from '@playwright/test';
 
+import { auditedBooks } from '../../e2e/support/books';
 import { at } from '../../e2e/support/game';
 import { leaveApp, plantBooks, prefixWorker, readSqliteFile } from '../../e2e/support/pool';
-import { readBooks } from '../../src/db/bulk';
-import { readAccounts } from '../../src/db/queries/ledger';
-import { readFund } from '../../src/db/queries/welfare';
-import { audit } from '../../src/domain/audit/audit';
 import { dice } from '../../src/domain/sample/dice';
-import { driverOf, openTestDatabase } from '../database';
 import { stockedBooks, STOCKED_AT } from './stock';
 import { WRITES } from './writes';
 
@@ -26,24 +22,6 @@ const SLOW_DISK = `{
 }`;
 
 const SIGN_WITHIN_MS = 60_000;
-
-/** Reads the browser's file with another SQLite, and checks its pages, records and kept totals. */
-async function auditedBooks(page) {
-  const db = await openTestDatabase(await readSqliteFile(page));
-  try {
-    assert.equal(driverOf(db).sqlite.pragma('integrity_check', { simple: true }), 'ok');
-    const books = await readBooks(db);
-    assert.equal(audit(books), null);
-    const sum = (list) => list.reduce((total, { amount }) => total + amount, 0);
-    assert.equal(await readFund(db), sum(books.welfareEntries));
-    for (const { playerId, balance } of await readAccounts(db)) {
-      assert.equal(balance, sum(books.ledgerEntries.filter((e) => e.playerId === playerId)));
-    }
-    return books;
-  } finally {
-    await db.close();
-  }
-}
 
 /** Every record as text, less what two runs of one write cannot share: its new ids and its time. */
 function comparable(books, before) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { chooseBackup } from '../../e2e/support/books';
 import { at, tap, typeScores } from '../../e2e/support/game';
 import { readPool } from '../../e2e/support/pool';
 import { deleteGame } from '../../src/actions/deleteGame';
@@ -7,7 +8,6 @@ import { recordPayment } from '../../src/actions/payments';
 import { addRound } from '../../src/actions/play';
 import { settleGame } from '../../src/actions/settleGame';
 import { readBackup } from '../../src/domain/backup/read';
-import { writeBackup } from '../../src/domain/backup/write';
 import { LEADER_TAKES_ALL } from '../../src/domain/settlement/outcome';
 import { entries, valueOf } from '../play';
 import { booksAfter, stockedBooks } from './stock';
@@ -96,14 +96,6 @@ async function deletion(scene) {
   await page.goto(`/history/${game.id}`);
   await tap(page, 'delete-game');
   return { button: 'confirm', sign: { testID: 'confirm', isGone: true }, after };
-}
-
-/** Picks a backup file on Settings, which leaves its confirmation open. */
-export async function chooseBackup(page, books) {
-  const buffer = Buffer.from(valueOf(await writeBackup({ createdAt: 1, books }, quiet)));
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'backup-import');
-  await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
 }
 
 async function restore({ page, books, roll }) {

@@ -17,7 +17,10 @@ import { NewBooksDialog } from './NewBooksDialog';
 const UNEXPLAINED = {
   icon: HardDrive,
   title: 'The books could not be opened',
-  message: 'Nothing has been changed. Try again, and restart the app if this comes back.',
+  message: Platform.select({
+    web: 'Nothing has been changed. Part of the app may not have loaded, so check the connection and try again. If this comes back, reload the page.',
+    default: 'Nothing has been changed. Try again, and restart the app if this comes back.',
+  }),
 };
 
 const PROBLEMS: Record<StorageProblem, { icon: Glyph; title: string; message: string }> = {

@@ -1,0 +1,11 @@
+import { killRepeatedly } from '../test/soak/kills';
+import { WRITES } from '../test/soak/writes';
+import { expect, test } from './support/test';
+
+test('every kind of write outlasts a kill at the moment that it is acknowledged', async ({
+  device,
+}) => {
+  const kinds = Object.keys(WRITES);
+  const tally = await killRepeatedly(device, { seed: 1, kills: kinds.length });
+  expect(kinds.filter((kind) => tally[kind]?.acknowledged === 1)).toEqual(kinds);
+});
