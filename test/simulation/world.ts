@@ -17,6 +17,7 @@ import { findWhere } from '../../src/db/read';
 import { readBackup } from '../../src/domain/backup/read';
 import { writeBackup } from '../../src/domain/backup/write';
 import { eventsOf, idOf } from '../../src/domain/game/log';
+import { emptyBooks } from '../../src/domain/records/tables';
 import { dice } from '../../src/domain/sample/dice';
 import { driverOf, failNextCommit, openTestDatabase } from '../database';
 import { valueOf } from '../play';
@@ -164,10 +165,16 @@ export class World {
     if (this.roll.chance(50)) return;
     const file = valueOf(await writeBackup({ createdAt: this.time, books }, quiet));
     const restored = valueOf(await readBackup(file, quiet)).books;
-    await this.onFullDisk(() => replaceBooks(db, { ...restored, games: [], ledgerEntries: [] }));
-    await this.compare();
+    const deleteAll = () => replaceBooks(db, emptyBooks());
+    await this.onFullDisk(deleteAll);
+    await compareMoney(db, this.model);
+    // Read first, so that the app has a game in memory to forget.
+    const gameId = books.games.at(-1)?.id ?? 'none';
+    await compareGame(db, this.model, gameId);
+    await deleteAll();
+    await compareGame(db, new Model(), gameId);
     await replaceBooks(db, restored);
-    await this.compare();
+    await compareMoney(db, this.model);
     this.note('backupRoundTrip');
   }
 }
