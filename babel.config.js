@@ -1,10 +1,14 @@
 /** @param {import('@babel/core').ConfigAPI} api */
 module.exports = (api) => {
   const isTest = api.env('test');
+  // A browser has web/styles.ts in unistyles' place, which needs no rewriting.
+  const isBrowser = api.caller(
+    (caller) => caller && 'platform' in caller && caller.platform === 'web',
+  );
   return {
     presets: ['babel-preset-expo'],
     plugins: [
-      ['react-native-unistyles/plugin', { root: 'src' }],
+      ...(isBrowser ? [] : [['react-native-unistyles/plugin', { root: 'src' }]]),
       ...(isTest ? ['@babel/plugin-transform-dynamic-import'] : []),
     ],
   };

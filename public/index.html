@@ -43,6 +43,24 @@
       #root {
         display: flex;
       }
+      /* The states of ui/Touchable, kept in CSS so that a press or a focus renders nothing. */
+      [data-touchable] {
+        cursor: pointer;
+        touch-action: manipulation;
+        user-select: none;
+        -webkit-user-select: none;
+      }
+      [data-touchable][aria-disabled='true'] {
+        pointer-events: none;
+      }
+      [data-touchable]:active {
+        background-image: linear-gradient(var(--pressed), var(--pressed));
+      }
+      [data-touchable]:focus-visible {
+        outline: 2px solid var(--text);
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px var(--surface);
+      }
     </style>
     <script>
       // The database opens too late for the first paint, so the app leaves a copy of the choice here.

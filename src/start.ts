@@ -4,7 +4,6 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { followTheme } from './followTheme';
 import { fetchDisplayFont } from './platform/font';
-import { keepStyleClasses } from './platform/styleClasses';
 import { keepOnDevice } from './platform/offline';
 import { openAndAttachBooks } from './state/opening';
 import { watchPremium } from './state/premiumWatch';
@@ -14,5 +13,4 @@ void openAndAttachBooks();
 followTheme();
 watchPremium();
 fetchDisplayFont();
-keepStyleClasses();
 keepOnDevice();

@@ -124,7 +124,9 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: theme.space.sm,
     fontSize: 16,
     color: theme.colors.text,
-    _web: { outline: 'none', width: '100%' },
+    width: '100%',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   figure: { ...displayFace, fontSize: 20, fontVariant: ['tabular-nums'] },
 }));

@@ -1,69 +1,60 @@
 import type { ReactNode } from 'react';
-import {
-  Platform,
-  Pressable,
-  View,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, Pressable, View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface Props extends ViewProps {
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
+  disabled?: boolean;
   children?: ReactNode;
 }
 
-const IS_WEB = Platform.OS === 'web';
-
-/** The base of everything that is tapped: it darkens when pressed and shows the keyboard's focus. */
-export function Touchable({ role = 'button', onPress, style, children, ...props }: Props) {
-  // A browser presses only buttons with Space, though people expect it of every control.
-  const keys = IS_WEB &&
-    role !== 'button' && {
-      onKeyDown: (event: { key: string; preventDefault: () => void }) => {
-        if (event.key !== ' ' || props.disabled) return;
-        event.preventDefault();
-        onPress();
-      },
-    };
+function PhoneTouchable({ role = 'button', onPress, style, children, ...props }: Props) {
   return (
-    <Pressable
-      {...props}
-      {...keys}
-      role={role}
-      onPress={() => onPress()}
-      style={[styles.base, style]}
-    >
-      {IS_WEB
-        ? children
-        : ({ pressed }) => (
-            <>
-              {children}
-              {pressed && <View style={styles.shade} />}
-            </>
-          )}
+    <Pressable {...props} role={role} onPress={() => onPress()} style={[styles.base, style]}>
+      {({ pressed }) => (
+        <>
+          {children}
+          {pressed && <View style={styles.shade} />}
+        </>
+      )}
     </Pressable>
   );
 }
 
+/** index.html draws the pressed and focused states of whatever carries this. */
+const MARK = { touchable: '' };
+
+/** A browser already knows how a button is pressed. Pressable would render again for each state. */
+function BrowserTouchable({ role = 'button', onPress, disabled, style, ...props }: Props) {
+  function press(event: Pick<Event, 'preventDefault' | 'stopPropagation'>) {
+    event.preventDefault();
+    event.stopPropagation();
+    if (!disabled) onPress();
+  }
+  const inBrowser = {
+    dataSet: MARK,
+    onClick: press,
+    ...(role !== 'button' && {
+      onKeyDown: (event: KeyboardEvent) => [' ', 'Enter'].includes(event.key) && press(event),
+    }),
+  };
+  return (
+    <View
+      tabIndex={disabled ? -1 : 0}
+      {...props}
+      {...inBrowser}
+      role={role}
+      aria-disabled={disabled || undefined}
+      style={[styles.base, style]}
+    />
+  );
+}
+
+/** The base of everything that is tapped: it darkens when pressed and shows the keyboard's focus. */
+export const Touchable = Platform.OS === 'web' ? BrowserTouchable : PhoneTouchable;
+
 const styles = StyleSheet.create((theme) => ({
-  base: {
-    overflow: 'hidden',
-    // In CSS, because a style that came and went with each press would restyle the whole page.
-    _web: {
-      userSelect: 'none',
-      _active: {
-        backgroundImage: `linear-gradient(${theme.colors.pressed}, ${theme.colors.pressed})`,
-      },
-      '_focus-visible': {
-        outline: `2px solid ${theme.colors.text}`,
-        outlineOffset: -2,
-        boxShadow: `inset 0 0 0 4px ${theme.colors.surface}`,
-      },
-    },
-  },
+  base: { overflow: 'hidden' },
   shade: {
     position: 'absolute',
     inset: 0,

@@ -1,2 +1,0 @@
-/** A phone has no style sheet to rewrite. */
-export function keepStyleClasses(): void {}
