@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { useToneColor, type Tone } from './tone';
@@ -13,10 +14,10 @@ interface Props {
 }
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ icon: Drawing, tone = 'text', size = 20 }: Props) {
+export const Icon = memo(function Icon({ icon: Drawing, tone = 'text', size = 20 }: Props) {
   const { theme } = useUnistyles();
   const color = theme.colors[useToneColor(tone)];
   return <Drawing aria-hidden color={color} size={size} style={RIGID} />;
-}
+});
 
 const RIGID = { flexShrink: 0 };

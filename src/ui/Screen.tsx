@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { use, type ReactNode, type Ref } from 'react';
+import { memo, use, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -34,6 +34,36 @@ interface Props {
   testID?: string;
 }
 
+// The header's parts are memoised, since a screen renders far more often than they change.
+const BackButton = memo(function BackButton({ onPress }: { onPress: () => void }) {
+  return <IconButton icon={ArrowLeft} label="Back" testID="back" onPress={onPress} />;
+});
+
+const Titles = memo(function Titles({
+  title,
+  subtitle,
+  isAlone,
+}: Pick<Props, 'title' | 'subtitle'> & { isAlone: boolean }) {
+  return (
+    <View style={[styles.titles, isAlone && styles.titlesAlone]}>
+      <Text
+        role="heading"
+        aria-level={1}
+        variant={subtitle ? 'heading' : 'title'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+});
+
 export function Screen({
   title,
   subtitle,
@@ -51,11 +81,7 @@ export function Screen({
   const navigation = use(NavigationContext);
   const insets = useSafeAreaInsets();
   const column = styles.column(wide ? size.wideColumn : size.column);
-  const start =
-    leading ??
-    (navigation && (
-      <IconButton icon={ArrowLeft} label="Back" testID="back" onPress={navigation.goBack} />
-    ));
+  const start = leading ?? (navigation && <BackButton onPress={navigation.goBack} />);
 
   return (
     <KeyboardSafe>
@@ -74,22 +100,7 @@ export function Screen({
       >
         <View style={[column, styles.header]}>
           {start}
-          <View style={[styles.titles, !start && styles.titlesAlone]}>
-            <Text
-              role="heading"
-              aria-level={1}
-              variant={subtitle ? 'heading' : 'title'}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <Titles title={title} subtitle={subtitle} isAlone={!start} />
           {actions}
         </View>
         <View style={styles.fill}>

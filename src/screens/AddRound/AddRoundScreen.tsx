@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { addRound, saveDraft } from '../../actions/play';
 import type { GameLog } from '../../domain/game/log';
 import { replay } from '../../domain/game/replay';
@@ -11,6 +9,7 @@ import { Screen } from '../../ui/Screen';
 import type { ScreenProps } from '../routes';
 import { GameGate } from '../shared/GameGate';
 import { useRefusalText } from '../shared/refusalText';
+import { AsOpened } from './AsOpened';
 import { RoundForm } from './RoundForm';
 import { useReturnFromSave } from './useReturnFromSave';
 
@@ -19,15 +18,19 @@ export function AddRoundScreen({ route }: ScreenProps<'AddRound'>) {
   return (
     <GameGate title="Add round" gameId={route.params.gameId}>
       {(log) =>
-        draft === undefined ? <Screen title="Add round" /> : <AddRound log={log} draft={draft} />
+        draft === undefined ? (
+          <Screen title="Add round" />
+        ) : (
+          <AsOpened>
+            <AddRound log={log} draft={draft} />
+          </AsOpened>
+        )
       }
     </GameGate>
   );
 }
 
-function AddRound(opened: { log: GameLog; draft: Draft | null }) {
-  // Held as it was on opening, so that the form does not change under its own save.
-  const [{ log, draft }] = useState(opened);
+function AddRound({ log, draft }: { log: GameLog; draft: Draft | null }) {
   const [freshId] = useFormId();
   const context = useActionContext();
   const add = useAction(addRound);

@@ -17,6 +17,7 @@ import { Text } from '../../ui/Text';
 import type { Routes, ScreenProps } from '../routes';
 import { GameGate, Missing } from '../shared/GameGate';
 import { useRefusalText } from '../shared/refusalText';
+import { AsOpened } from './AsOpened';
 import { Effects } from './Effects';
 import { RoundForm } from './RoundForm';
 import { useReturnFromSave } from './useReturnFromSave';
@@ -24,18 +25,16 @@ import { useReturnFromSave } from './useReturnFromSave';
 export function EditRoundScreen({ route }: ScreenProps<'EditRound'>) {
   return (
     <GameGate title="Edit round" gameId={route.params.gameId}>
-      {(log) => <EditRound opened={log} {...route.params} />}
+      {(log) => (
+        <AsOpened>
+          <EditRound log={log} {...route.params} />
+        </AsOpened>
+      )}
     </GameGate>
   );
 }
 
-function EditRound({
-  opened,
-  gameId,
-  roundIndex,
-  seat,
-}: Routes['EditRound'] & { opened: GameLog }) {
-  const [log] = useState(opened);
+function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { log: GameLog }) {
   const { game } = log;
   const step = roundStep(log, roundIndex);
   const [entries, setEntries] = useState(step ? entriesOf(game, step.before, step.round) : {});

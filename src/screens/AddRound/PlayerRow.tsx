@@ -99,25 +99,17 @@ export const PlayerRow = memo(function PlayerRow({
       ) : (
         <View style={styles.who}>{who}</View>
       )}
-      {QUICK.map(({ kind, label, spoken }) => {
-        const isChosen = entry?.kind === kind;
-        const chosenTone = kind === 'win' ? 'onBrass' : 'onPrimary';
-        return (
-          <Touchable
-            key={kind}
-            aria-label={`${name}: ${spoken}${isChosen ? ', chosen' : ''}`}
-            // A keyboard has W, D, M and F, so Tab goes from score to score.
-            tabIndex={-1}
-            testID={`${kind}-${place}`}
-            style={[styles.quick, isChosen && (kind === 'win' ? styles.winner : styles.chosen)]}
-            onPress={() => dispatch({ type: 'quick', playerId, kind })}
-          >
-            <Text variant="label" tone={isChosen ? chosenTone : 'text'} maxFontSizeMultiplier={1.1}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {QUICK.map((quick) => (
+        <QuickButton
+          key={quick.kind}
+          quick={quick}
+          playerId={playerId}
+          place={place}
+          name={name}
+          isChosen={entry?.kind === quick.kind}
+          dispatch={dispatch}
+        />
+      ))}
       <ScoreInput
         label={`${name}’s score`}
         testID={`score-${place}`}
@@ -135,6 +127,38 @@ export const PlayerRow = memo(function PlayerRow({
         }}
       />
     </View>
+  );
+});
+
+interface QuickProps extends Pick<Props, 'name' | 'dispatch'> {
+  quick: (typeof QUICK)[number];
+  playerId: string;
+  place: number;
+  isChosen: boolean;
+}
+
+const QuickButton = memo(function QuickButton({
+  quick: { kind, label, spoken },
+  playerId,
+  place,
+  name,
+  isChosen,
+  dispatch,
+}: QuickProps) {
+  const chosenTone = kind === 'win' ? 'onBrass' : 'onPrimary';
+  return (
+    <Touchable
+      aria-label={`${name}: ${spoken}${isChosen ? ', chosen' : ''}`}
+      // A keyboard has W, D, M and F, so Tab goes from score to score.
+      tabIndex={-1}
+      testID={`${kind}-${place}`}
+      style={[styles.quick, isChosen && (kind === 'win' ? styles.winner : styles.chosen)]}
+      onPress={() => dispatch({ type: 'quick', playerId, kind })}
+    >
+      <Text variant="label" tone={isChosen ? chosenTone : 'text'} maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+    </Touchable>
   );
 });
 

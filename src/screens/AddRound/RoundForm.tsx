@@ -1,4 +1,6 @@
-import { useCallback, useEffect, useReducer, useRef, type ReactNode } from 'react';
+import { atom, useAtomValue, useStore, type Atom } from 'jotai';
+import { useState, type Dispatch, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { idsIn, seatsIn, type Table } from '../../domain/game/table';
 import type { Entries, Game, Round } from '../../domain/records/game';
@@ -7,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Keypad } from './Keypad';
-import { openPad, press } from './pad';
+import { openPad, press, type Pad, type PadEvent } from './pad';
 import { PlayerRow } from './PlayerRow';
 
 interface Props {
@@ -26,33 +28,31 @@ interface Props {
 
 export function RoundForm({
   title,
-  game,
-  table,
   initial,
-  saved,
   cursorId,
   error,
   children,
-  ...handlers
+  onChange,
+  onSave,
+  ...round
 }: Props) {
-  const nameOf = useNameOf();
-  const [pad, dispatch] = useReducer(press, null, () =>
-    openPad(idsIn(table), game.rules.maxCount, initial, cursorId),
+  const store = useStore();
+  // In an atom, so that a key press renders the rows that it changes and nothing round them.
+  const [padAtom] = useState(() =>
+    atom(openPad(idsIn(round.table), round.game.rules.maxCount, initial, cursorId)),
   );
-  const { entries } = pad;
-
-  // Read through a ref, so that a key press renders only the rows that it changes.
-  const latest = useRef({ pad, ...handlers });
-  useEffect(() => {
-    const changed = latest.current.pad.entries !== entries;
-    latest.current = { pad, ...handlers };
-    if (changed) handlers.onChange(entries);
+  const dispatch = useLatestCallback((event: PadEvent) => {
+    const before = store.get(padAtom);
+    const after = press(before, event);
+    store.set(padAtom, after);
+    if (after.entries !== before.entries) onChange(after.entries);
   });
-  const onEnter = useCallback(() => {
-    const { pad: now, onSave } = latest.current;
-    if (now.playerIds.every((id) => now.entries[id])) onSave(now.entries);
+  const save = () => onSave(store.get(padAtom).entries);
+  const onEnter = useLatestCallback(() => {
+    const { playerIds, entries } = store.get(padAtom);
+    if (playerIds.every((id) => entries[id])) save();
     else dispatch({ type: 'next' });
-  }, []);
+  });
 
   return (
     <Screen
@@ -63,24 +63,34 @@ export function RoundForm({
         <>
           <Notice message={error} />
           <Keypad dispatch={dispatch} />
-          <Button label="Save round" testID="save-round" onPress={() => handlers.onSave(entries)} />
+          <Button label="Save round" testID="save-round" onPress={save} />
         </>
       }
     >
-      {seatsIn(table).map((seat) => (
-        <PlayerRow
-          key={seat.playerId}
-          game={game}
-          seat={seat}
-          name={nameOf(seat.playerId)}
-          entry={entries[seat.playerId]}
-          was={saved?.scores[seat.playerId]}
-          typed={pad.cursor === seat.playerId ? pad.typed : null}
-          dispatch={dispatch}
-          onEnter={onEnter}
-        />
-      ))}
+      <Rows {...round} padAtom={padAtom} dispatch={dispatch} onEnter={onEnter} />
       {children}
     </Screen>
   );
+}
+
+interface RowsProps extends Pick<Props, 'game' | 'table' | 'saved'> {
+  padAtom: Atom<Pad>;
+  dispatch: Dispatch<PadEvent>;
+  onEnter: () => void;
+}
+
+function Rows({ table, saved, padAtom, ...row }: RowsProps) {
+  const nameOf = useNameOf();
+  const { entries, cursor, typed } = useAtomValue(padAtom);
+  return seatsIn(table).map((seat) => (
+    <PlayerRow
+      key={seat.playerId}
+      {...row}
+      seat={seat}
+      name={nameOf(seat.playerId)}
+      entry={entries[seat.playerId]}
+      was={saved?.scores[seat.playerId]}
+      typed={cursor === seat.playerId ? typed : null}
+    />
+  ));
 }

@@ -10,7 +10,7 @@ import { KIND_NAMES } from './words';
 /** The width of the column of round numbers. */
 export const MARGIN = 26;
 
-interface Props {
+export interface RoundRowProps {
   round: Round;
   playerIds: readonly string[];
   /** Those who are out or have left, joined into one text so that rows can be memoised. */
@@ -19,22 +19,44 @@ interface Props {
   onPress?: (roundIndex: number, seat: number) => void;
 }
 
+function Margin({ mark }: { mark: string | number }) {
+  return (
+    <View style={styles.margin}>
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.1}>
+        {mark}
+      </Text>
+    </View>
+  );
+}
+
+/** The ruled line on which the next round will be written. */
+export function BlankRow({ roundIndex }: { roundIndex: number }) {
+  return (
+    <View aria-hidden={roundIndex > 0} style={styles.row}>
+      <Margin mark={roundIndex + 1} />
+      <View style={styles.cell}>
+        {roundIndex === 0 && (
+          <Text variant="caption" tone="muted" align="center">
+            Deal the cards, then add the first round.
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
 export const RoundRow = memo(function RoundRow({
   round,
   playerIds,
   greyedIds,
   nameOf,
   onPress,
-}: Props) {
+}: RoundRowProps) {
   const number = round.index + 1;
   const greyed = greyedIds.split(',');
   return (
     <View style={styles.row}>
-      <View style={styles.margin}>
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.1}>
-          {round.edited ? `${number}\n✎` : number}
-        </Text>
-      </View>
+      <Margin mark={round.edited ? `${number}\n✎` : number} />
       {playerIds.map((id, seat) => {
         const score = round.scores[id];
         const kind = KIND_NAMES[round.kinds[id] ?? 'count'];

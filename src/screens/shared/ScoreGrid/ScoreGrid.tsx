@@ -1,33 +1,26 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useMemo } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { idOf, type GameLog } from '../../../domain/game/log';
-import { replay, type Step } from '../../../domain/game/replay';
+import type { GameLog } from '../../../domain/game/log';
+import { replay } from '../../../domain/game/replay';
+import { checkRoundCanStart } from '../../../domain/game/round';
 import { dealerOf } from '../../../domain/game/table';
 import { LIMITS } from '../../../domain/limits';
-import { useNameOf } from '../../../state/players';
-import { useMoney } from '../../../state/settings';
-import { PlayerChip } from '../../../ui/PlayerChip';
 import { SCROLL_PROPS } from '../../../ui/scrolling';
-import { Text } from '../../../ui/Text';
-import { placeInOrder, useReadingOrder } from '../../../ui/useReadingOrder';
-import { MARGIN, RoundRow } from './RoundRow';
+import { Names } from './Names';
+import { MARGIN } from './RoundRow';
+import { Rounds } from './Rounds';
 import { Totals } from './Totals';
-import { seatEventText } from './words';
 
-/** Six columns of this width fit 360 dp. More scroll sideways, since narrower ones cannot be read. */
-const NARROWEST = 55;
+/** Six columns of this width fit 320 dp. More scroll sideways, since narrower ones cannot be read. */
+const NARROWEST = 49;
 /** Leaves half a column showing at the edge, so that the sideways scroll is noticed. */
 const WHEN_SCROLLING = 61;
-const FROM_NEWEST = { startRenderingFromBottom: true };
-const FROM_TOP = { disabled: true };
-/** About as many rows as a small phone shows. */
-const SCREENFUL = 12;
 
 interface Props {
   log: GameLog;
+  /** Must keep its identity, or every row renders again. */
   onCellPress?: (roundIndex: number, seat: number) => void;
 }
 
@@ -35,91 +28,34 @@ interface Props {
 export function ScoreGrid({ log, onCellPress }: Props) {
   const { game } = log;
   const { steps, table } = replay(log);
-  const nameOf = useNameOf();
-  const money = useMoney();
-  const list = useRef<FlashListRef<Step>>(null);
-  const { listRef, restoreOrder } = useReadingOrder();
-  const dealerId = game.state === 'active' ? dealerOf(game, table) : null;
+  const isActive = game.state === 'active';
   const greyedIds = table.seats
     .flatMap((seat) => (seat.status === 'in' ? [] : seat.playerId))
     .join();
-  const columns = table.seats.length;
+  // Each commit brings a new array, even of the same players.
+  const seating = game.playerIds.join();
+  const playerIds = useMemo(() => seating.split(','), [seating]);
+  const minWidth =
+    MARGIN + playerIds.length * (playerIds.length > LIMITS.table ? WHEN_SCROLLING : NARROWEST);
+  const fits = useWindowDimensions().width >= minWidth && playerIds.length <= LIMITS.table;
 
-  useEffect(() => {
-    void list.current?.scrollToEnd({ animated: false });
-  }, [steps.length]);
-
-  function renderStep(step: Step) {
-    if (step.kind === 'round') {
-      return (
-        <RoundRow
-          round={step.round}
-          playerIds={game.playerIds}
-          greyedIds={greyedIds}
-          nameOf={nameOf}
-          onPress={onCellPress}
-        />
-      );
-    }
-    const event = step.seatEvent;
-    return (
-      <Text variant="label" tone="primary" align="center" style={styles.event}>
-        {seatEventText(event, nameOf(event.playerId))}
-        {event.amount > 0 && `, for ${money.format(event.amount)}`}
-      </Text>
-    );
-  }
-
+  const grid = (
+    <View style={styles.sheet}>
+      <Names seats={table.seats} dealerId={isActive ? dealerOf(game, table) : null} />
+      <Rounds
+        steps={steps}
+        isOpen={isActive && !checkRoundCanStart(game, table)}
+        playerIds={playerIds}
+        greyedIds={greyedIds}
+        onPress={onCellPress}
+      />
+      <Totals log={log} />
+    </View>
+  );
+  if (fits) return grid;
   return (
-    <ScrollView
-      horizontal
-      {...SCROLL_PROPS}
-      style={styles.sheet}
-      contentContainerStyle={{
-        flex: 1,
-        minWidth: MARGIN + columns * (columns > LIMITS.table ? WHEN_SCROLLING : NARROWEST),
-      }}
-    >
-      <View style={styles.fill}>
-        <View style={styles.names}>
-          {table.seats.map(({ playerId: id, status }) => (
-            <View key={id} style={[styles.name, id === dealerId && styles.dealer]}>
-              <PlayerChip player={{ id, name: nameOf(id) }} size={28} faded={status !== 'in'} />
-              <Text
-                variant="caption"
-                tone={status === 'in' ? 'text' : 'muted'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {nameOf(id)}
-              </Text>
-            </View>
-          ))}
-        </View>
-        <View ref={listRef} style={styles.fill}>
-          <FlashList
-            {...SCROLL_PROPS}
-            ref={list}
-            data={steps}
-            keyExtractor={idOf}
-            getItemType={(step) => step.kind}
-            renderItem={({ item, index }) => (
-              <View {...placeInOrder(index)}>{renderStep(item)}</View>
-            )}
-            onCommitLayoutEffect={restoreOrder}
-            maintainVisibleContentPosition={steps.length > SCREENFUL * 2 ? FROM_NEWEST : FROM_TOP}
-            onLoad={() => void list.current?.scrollToEnd({ animated: false })}
-            ListEmptyComponent={
-              <Text tone="muted" align="center" style={styles.empty}>
-                {game.state === 'active'
-                  ? 'Deal the cards, then add the first round.'
-                  : 'No rounds were played.'}
-              </Text>
-            }
-          />
-        </View>
-        <Totals log={log} />
-      </View>
+    <ScrollView horizontal {...SCROLL_PROPS} contentContainerStyle={{ flex: 1, minWidth }}>
+      {grid}
     </ScrollView>
   );
 }
@@ -131,22 +67,4 @@ const styles = StyleSheet.create((theme) => ({
     borderTopWidth: 1,
     borderTopColor: theme.colors.rule,
   },
-  fill: { flex: 1 },
-  names: {
-    flexDirection: 'row',
-    paddingLeft: MARGIN,
-    borderBottomWidth: 1,
-    borderBottomColor: theme.colors.edge,
-  },
-  name: {
-    flex: 1,
-    alignItems: 'center',
-    paddingTop: 6,
-    paddingHorizontal: 2,
-    borderBottomWidth: 3,
-    borderBottomColor: 'transparent',
-  },
-  dealer: { borderBottomColor: theme.colors.brass },
-  event: { padding: theme.space.sm, backgroundColor: theme.colors.primaryTint },
-  empty: { padding: theme.space.xl },
 }));
