@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { savePlayer } from '../src/actions/players';
 import { readBooks } from '../src/db/bulk';
+import { generateSeason } from '../src/domain/sample/season';
 import { scorekeeper } from '../test/scorekeeper';
 import { expectAccessible } from './support/axe';
 import { at, tap } from './support/game';
@@ -93,3 +94,54 @@ test('a winner is paid out in two parts, and 00:30 on 1 March in India stays 1 M
   expect(csv).toContain('2027-03-01,A,Payment,Paid out,Cash,10.5,-49.5,');
   expect(csv).toContain('2027-02-28,A,Payment,Paid out,Cash,49.5,0,');
 });
+
+test('a direct payment is recorded and removed by keyboard alone', async ({ page }) => {
+  /** Tabs forward to an element, and presses a key on it. */
+  async function reach(target, key) {
+    await expect(target).toBeVisible();
+    const isFocused = () => target.evaluate((element) => element === document.activeElement);
+    for (let tabs = 0; tabs < 30 && !(await isFocused()); tabs += 1) {
+      await page.keyboard.press('Tab');
+    }
+    await expect(target).toBeFocused();
+    await page.keyboard.press(key);
+  }
+  await settledGame(page);
+  await page.goto('/ledger');
+  await reach(at(page, 'record-payment'), 'Enter');
+  await reach(at(page, 'direction-direct'), 'Space');
+  await reach(page.getByRole('radio', { name: 'C owes ₹40' }), 'Space');
+  await reach(at(page, 'amount'), 'Enter');
+  await expect(at(page, 'ledger-collect')).toHaveText('₹20');
+  await reach(at(page, 'entry-payment').first(), 'Enter');
+  await reach(at(page, 'remove-entry'), 'Enter');
+  await reach(at(page, 'confirm'), 'Enter');
+  await expect(at(page, 'ledger-collect')).toHaveText('₹60');
+});
+
+/** Each screen's address, then what is tapped on it. Axe looks after every step. */
+const TOUR = [
+  ['/ledger', 'entry-payment', 'remove-entry'],
+  ['/ledger/payment', 'direction-direct'],
+  ['/ledger/settle-up?playerIds=', 'settle-everyone', 'mark-paid-0', 'upi-1'],
+  ['/ledger/opening'],
+  ['/welfare', 'withdraw'],
+  ['/players', 'player-row', 'write-off'],
+  ['/groups', 'group-row'],
+];
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`axe finds nothing in the books or their sheets, ${colorScheme}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await plantBooks(page, generateSeason({ seed: 1, games: 60, players: 8, endsAt: Date.now() }));
+    for (const [address, ...steps] of TOUR) {
+      await page.goto(address);
+      await expect(at(page, steps[0] ?? 'save-balances').first()).toBeVisible();
+      await expectAccessible(page);
+      for (const step of steps) {
+        await at(page, step).first().click();
+        await expectAccessible(page);
+      }
+    }
+  });
+}

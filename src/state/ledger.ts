@@ -5,10 +5,10 @@ import { readAccounts } from '../db/queries/ledger';
 import {
   countOpenEntries,
   readSource,
-  readStanding,
   readStatement,
   readWelfareLines,
   readWelfareMonths,
+  readWinnings,
 } from '../db/queries/statement';
 import { readFund } from '../db/queries/welfare';
 import { cashInHand } from '../domain/ledger/account';
@@ -59,7 +59,7 @@ const welfare = defineRead({
 });
 
 const source = defineRead({ tables: [], run: readSource, keepPrevious: true });
-const standing = defineRead({ tables: ['results'], run: readStanding });
+const winnings = defineRead({ tables: ['results'], run: readWinnings });
 const welfareMonths = defineRead({ tables: ['welfareEntries'], run: readWelfareMonths });
 
 /** The fund, every account, and the cash in hand that they imply. */
@@ -69,8 +69,7 @@ export const useLedger = (playerId: string | null, limit: number) =>
   useRead(ledger, playerId, limit);
 export const useWelfare = (limit: number) => useRead(welfare, limit);
 export const useWelfareMonths = () => useRead(welfareMonths);
-/** Null for a player with no settled game. */
-export const useStanding = (playerId: string) => useRead(standing, playerId);
+export const useWinnings = (playerId: string) => useRead(winnings, playerId);
 /** A payment or an adjustment never changes, so it is read once. */
 export const useSource = (kind: 'payment' | 'adjustment', id: string, limit: number) =>
   useRead(source, kind, id, limit);

@@ -5,7 +5,7 @@ import { recordPayment } from '../../actions/payments';
 import { lineText } from '../../domain/ledger/statement';
 import { generateSeason } from '../../domain/sample/season';
 import { replaceBooks } from '../bulk';
-import { readStanding, readStatement, readWelfareLines } from './statement';
+import { readStatement, readWelfareLines, readWinnings } from './statement';
 import { readLeaderboard } from './stats';
 
 test('each side of each record has its own words and running balance', async () => {
@@ -39,13 +39,13 @@ test('each side of each record has its own words and running balance', async () 
   expect(await read('B', 2)).toEqual(['B: Dues written off, 12', 'B: Given A’s winnings, 10']);
 });
 
-test('a player’s standing is their line of the leaderboard', async () => {
+test('a player’s winnings agree with the leaderboard', async () => {
   const db = await openTestDatabase();
   await replaceBooks(db, generateSeason({ seed: 1, games: 30, players: 8, endsAt: 1e12 }));
   const leaderboard = await readLeaderboard(db, { type: null, groupId: null, from: 0, to: 2e12 });
-  const standings = await Promise.all(leaderboard.map((row) => readStanding(db, row.playerId)));
-  expect(leaderboard).toMatchObject(standings);
-  expect(await readStanding(db, 'nobody')).toBeNull();
+  const winnings = await Promise.all(leaderboard.map((row) => readWinnings(db, row.playerId)));
+  expect(leaderboard).toMatchObject(winnings);
+  expect(await readWinnings(db, 'nobody')).toEqual({ wins: 0, net: 0 });
 });
 
 test.each([

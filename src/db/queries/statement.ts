@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { StatementLine, WelfareLine, WelfareMonth } from '../../domain/ledger/statement';
-import { paise, type Paise } from '../../domain/money/paise';
+import { paise, ZERO, type Paise } from '../../domain/money/paise';
 import type { Standing } from '../../domain/stats/playerStats';
 import type { Db } from '../database';
 import { findRecord, selectNumber, selectRecords, selectRows } from '../read';
@@ -46,17 +46,16 @@ export const countOpenEntries = (db: Db, playerId: string) =>
     [playerId, playerId],
   );
 
-/** One player's line of the leaderboard. Their ledger is the index to their games. */
-export async function readStanding(db: Db, playerId: string): Promise<Standing | null> {
-  const [standing] = await selectRows<Standing>(
+/** A player's wins and net over every settled game. Their ledger is the index to their games. */
+export async function readWinnings(db: Db, playerId: string) {
+  const [winnings] = await selectRows<Pick<Standing, 'wins' | 'net'>>(
     db,
-    `select e.playerId, count(*) as games, sum(won) as wins, sum(net) as net,
-       sum(roundsPlayed) as rounds, sum(pointsScored) as points, sum(drops) as drops
+    `select sum(won) as wins, sum(net) as net
      from ledgerEntries e cross join results r on r.gameId = e.gameId and r.playerId = e.playerId
      where e.playerId = ? and e.kind = 'settlement' group by e.playerId`,
     [playerId],
   );
-  return standing ?? null;
+  return winnings ?? { wins: 0, net: ZERO };
 }
 
 /** A payment or an adjustment, with the latest of the games that it counts against. */

@@ -8,7 +8,6 @@ import { useMoney } from '../../state/settings';
 import { Segmented } from '../../ui/Choice';
 import { Notice } from '../../ui/Notice';
 import { PlayerChip } from '../../ui/PlayerChip';
-import { RuledBox } from '../../ui/Row';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { AmountField } from '../shared/AmountField';
@@ -45,9 +44,9 @@ export const BalanceField = memo(function BalanceField(props: Props) {
   const change = (part: Partial<TypedBalance>) =>
     onChange(player.id, { side: 'owes', text: '', ...value, ...part });
   return (
-    <RuledBox>
+    <View style={styles.row}>
       <Inline>
-        <PlayerChip player={player} size={28} />
+        <PlayerChip player={player} size={24} />
         <Stack fill gap="none">
           <Text variant="strong">{player.name}</Text>
           {balance !== 0 && (
@@ -79,11 +78,18 @@ export const BalanceField = memo(function BalanceField(props: Props) {
         />
       </Inline>
       <Notice bare message={error} />
-    </RuledBox>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.rule,
+  },
   sides: { flexGrow: 1, maxWidth: '100%' },
   amount: (flexBasis: number) => ({ flexBasis, flexGrow: 3, flexShrink: 1 }),
-});
+}));

@@ -30,6 +30,8 @@ import { BalanceField, type TypedBalance } from './BalanceField';
 
 const HEADER = { title: 'Opening balances', subtitle: 'Move over from paper' };
 const USUAL_REASON = 'Brought over from paper';
+/** The footer is pinned above the keyboard, and must leave room for the field being typed in. */
+const FOOTER_SCALE = 1.4;
 
 const recordToday = (
   context: Context,
@@ -119,8 +121,10 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
         <>
           <Notice message={problem()} />
           <Inline wrap justify="space-between">
-            <Text tone="muted">{cash < 0 ? 'You will have advanced' : 'Cash in hand will be'}</Text>
-            <Text variant="figure" testID="implied-cash">
+            <Text variant="label" tone="muted" maxFontSizeMultiplier={FOOTER_SCALE}>
+              {cash < 0 ? 'You will have advanced' : 'Cash in hand will be'}
+            </Text>
+            <Text variant="figure" maxFontSizeMultiplier={FOOTER_SCALE} testID="implied-cash">
               {money.format(magnitude(cash))}
             </Text>
           </Inline>

@@ -46,7 +46,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
 
   const header = (
     <>
-      <PlayerPanel player={player} account={account} />
+      <PlayerPanel account={account} />
       {balance !== 0 && (
         <ButtonRow>
           {balance > 0 && (

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { useRef, useState, type ComponentRef } from 'react';
 
 import { recordPayment } from '../../actions/payments';
@@ -12,6 +13,7 @@ import { useMoney, type Money } from '../../state/settings';
 import { useAction, useFormId, type Failure } from '../../state/useAction';
 import { Button } from '../../ui/Button';
 import { Segmented } from '../../ui/Choice';
+import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
@@ -52,6 +54,17 @@ function outcome(sides: Party[], amount: Paise, money: Money): string {
 export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
   const accounts = useAccountsByPlayer();
   if (!accounts) return <Screen title={TITLE} />;
+  if ([...accounts.values()].every(({ balance }) => balance === 0)) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          icon={Check}
+          title="All square"
+          message="A payment goes against a balance, and nobody has one."
+        />
+      </Screen>
+    );
+  }
   return <PaymentForm accounts={accounts} playerId={route.params?.playerId} />;
 }
 

@@ -84,7 +84,8 @@ function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; give
 
   async function record(transfer: Planned, method: PaymentMethod | null) {
     const isDone = await mark(transfer, method);
-    setScanning(null);
+    // A slow write must not close a sheet that was opened since, for another transfer.
+    setScanning((shown) => (shown?.id === transfer.id ? null : shown));
     if (isDone) showToast(`${method ? 'Recorded' : 'Took back'} ${money.format(transfer.amount)}`);
   }
 

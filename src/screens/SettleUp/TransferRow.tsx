@@ -46,57 +46,56 @@ export function TransferRow({ transfer, place, onPaid, onUndo, onUpi }: Props) {
       };
   return (
     <View style={styles.row} testID={`transfer-${place}`}>
-      {fromId ? (
-        <PlayerChip player={{ id: fromId, name: nameOf(fromId) }} faded={isPaid} />
-      ) : (
-        <EntryMark icon={Vault} size={36} />
-      )}
-      <Stack fill gap="none">
-        <Text variant="strong" tone={tone}>
-          {who}
-        </Text>
-        <Inline wrap gap="xs" justify="flex-end">
-          <Text variant="figure" tone={tone} style={styles.amount}>
-            {amount}
+      <Inline>
+        {fromId ? (
+          <PlayerChip player={{ id: fromId, name: nameOf(fromId) }} size={26} faded={isPaid} />
+        ) : (
+          <EntryMark icon={Vault} size={26} />
+        )}
+        <Stack fill>
+          <Text variant="strong" tone={tone}>
+            {who}
           </Text>
-          <Inline gap="xs" style={styles.buttons}>
-            {second && <IconButton tone="primary" {...second} />}
-            <View style={styles.status(STATUS_WIDTH * fontScale, isPaid)}>
-              {isPaid ? (
-                <Tag tone="gain" icon={Check} label={method === 'upi' ? 'Paid by UPI' : 'Paid'} />
-              ) : (
-                <Button
-                  small
-                  variant="secondary"
-                  label="Mark paid"
-                  spokenLabel={`Mark paid: ${who} ${amount}`}
-                  testID={`mark-paid-${place}`}
-                  onPress={onPaid}
-                />
-              )}
-            </View>
-          </Inline>
+        </Stack>
+      </Inline>
+      <Inline wrap gap="xs" justify="flex-end">
+        <Text variant="figure" tone={tone} style={styles.amount}>
+          {amount}
+        </Text>
+        <Inline gap="xs" style={styles.buttons}>
+          {second && <IconButton tone="primary" {...second} />}
+          <View style={styles.status(STATUS_WIDTH * fontScale, isPaid)}>
+            {isPaid ? (
+              <Tag tone="gain" icon={Check} label={method === 'upi' ? 'Paid by UPI' : 'Paid'} />
+            ) : (
+              <Button
+                small
+                variant="secondary"
+                label="Mark paid"
+                spokenLabel={`Mark paid: ${who} ${amount}`}
+                testID={`mark-paid-${place}`}
+                onPress={onPaid}
+              />
+            )}
+          </View>
         </Inline>
-      </Stack>
+      </Inline>
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.space.md,
     paddingHorizontal: 14,
-    paddingVertical: 10,
+    paddingTop: theme.space.md,
+    paddingBottom: theme.space.sm,
     borderTopWidth: 1,
     borderTopColor: theme.colors.rule,
   },
   amount: { flexGrow: 1, maxWidth: '100%' },
   buttons: { maxWidth: '100%', flexWrap: 'wrap' },
-  status: (width: number, isPaid: boolean) => ({
-    width,
-    maxWidth: '100%',
+  status: (minWidth: number, isPaid: boolean) => ({
+    minWidth,
     alignItems: isPaid ? 'center' : 'stretch',
   }),
 }));
