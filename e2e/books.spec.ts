@@ -119,27 +119,27 @@ test('a direct payment is recorded and removed by keyboard alone', async ({ page
   await expect(at(page, 'ledger-collect')).toHaveText('₹60');
 });
 
-/** Each screen's address, then what is tapped on it. Axe looks after every step. */
+/** Each screen's address and what shows once it is filled, then the taps between axe's looks. */
 const TOUR = [
-  ['/ledger', 'entry-payment', 'remove-entry'],
-  ['/ledger/payment', 'direction-direct'],
-  ['/ledger/settle-up?playerIds=', 'settle-everyone', 'mark-paid-0', 'upi-1'],
-  ['/ledger/opening'],
-  ['/welfare', 'withdraw'],
-  ['/players', 'player-row', 'write-off'],
-  ['/groups', 'group-row'],
+  ['/ledger', 'account', 'entry-payment', 'remove-entry'],
+  ['/ledger/payment', 'amount'],
+  ['/ledger/settle-up?playerIds=', 'settle-present', 'settle-everyone mark-paid-0', 'upi-1'],
+  ['/ledger/opening', 'opening-amount-0'],
+  ['/welfare', 'fund', 'by-month', 'close-sheet withdraw confirm'],
+  ['/players', 'player-row', 'player-row', 'write-off', 'close-sheet edit-player'],
+  ['/groups', 'group-row', 'group-row'],
 ];
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds nothing in the books or their sheets, ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
     await plantBooks(page, generateSeason({ seed: 1, games: 60, players: 8, endsAt: Date.now() }));
-    for (const [address, ...steps] of TOUR) {
+    for (const [address, filled, ...steps] of TOUR) {
       await page.goto(address);
-      await expect(at(page, steps[0] ?? 'save-balances').first()).toBeVisible();
+      await expect(at(page, filled).first()).toBeVisible();
       await expectAccessible(page);
       for (const step of steps) {
-        await at(page, step).first().click();
+        for (const testID of step.split(' ')) await at(page, testID).first().click();
         await expectAccessible(page);
       }
     }

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 import { csvDate, dateText, monthDayText } from '../dates';
 import type { Account } from '../ledger/account';
-import { partyName, partyTitle, whoPaysWhom } from '../ledger/party';
+import { partyTitle, whoPaysWhom } from '../ledger/party';
 import type { Transfer } from '../ledger/settleUp';
 import {
   lineText,
@@ -57,8 +57,8 @@ function sentence(line: StatementLine, { nameOf, currency }: Voice): string {
   const sum = formatMoney(magnitude(amount), currency);
   const what = lineText(line, nameOf);
   if (method) {
-    const moved = amount < 0 ? `Paid ${sum} to` : `Got ${sum} from`;
-    return `${moved} ${partyName(otherId, nameOf)}${HOW_PAID[method]}`;
+    const [verb, way] = amount < 0 ? ['Paid', 'to'] : ['Got', 'from'];
+    return `${verb} ${sum}${otherId ? ` ${way} ${nameOf(otherId)}` : ''}${HOW_PAID[method]}`;
   }
   if (event === 'opening') return `${what}: ${formatBalance(amount, currency)}`;
   if (event !== 'game') return `${what}: ${sum}`;

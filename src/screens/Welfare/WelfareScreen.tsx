@@ -108,7 +108,13 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
         <SectionTitle
           title="Entries"
           action={
-            <Button small variant="quiet" label="By month" onPress={() => setOpen('months')} />
+            <Button
+              small
+              variant="quiet"
+              label="By month"
+              testID="by-month"
+              onPress={() => setOpen('months')}
+            />
           }
         />
       )}
