@@ -6,13 +6,26 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { stackAt } from './screens/linking';
 import { Navigator } from './screens/Navigator';
+import { SampleStrip } from './screens/Sample/SampleStrip';
 import { NewBooksDialog } from './screens/StorageProblem/NewBooksDialog';
 import { StorageProblemScreen } from './screens/StorageProblem/StorageProblemScreen';
-import { ignoreDamage, openAndAttachBooks, useBooksStatus, useDamage } from './state/opening';
+import {
+  ignoreDamage,
+  openAndAttachBooks,
+  useBooksStatus,
+  useDamage,
+  useRestart,
+} from './state/opening';
+import { useIsSample } from './state/sample';
+import { AboveEveryScreen } from './ui/Screen';
+
+const SAMPLE_STRIP = <SampleStrip />;
 
 export function App({ navigation }: { navigation?: ComponentProps<typeof Navigator> }) {
   const status = useBooksStatus();
-  const { isMet, filesSetAside } = useDamage();
+  const isDamaged = useDamage();
+  const restart = useRestart();
+  const isSample = useIsSample();
   const { rt } = useUnistyles();
   useEffect(() => {
     if (status !== 'opening') hideSplash();
@@ -22,16 +35,18 @@ export function App({ navigation }: { navigation?: ComponentProps<typeof Navigat
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style={rt.themeName === 'dark' ? 'light' : 'dark'} />
       {status === 'open' && (
-        <Navigator
-          key={filesSetAside}
-          {...navigation}
-          {...(filesSetAside > 0 && { initialState: stackAt('/settings') })}
-        />
+        <AboveEveryScreen value={isSample ? SAMPLE_STRIP : null}>
+          <Navigator
+            key={restart?.count}
+            {...navigation}
+            {...(restart && { initialState: stackAt(restart.path) })}
+          />
+        </AboveEveryScreen>
       )}
       {status !== 'open' && status !== 'opening' && (
         <StorageProblemScreen problem={status} onRetry={openAndAttachBooks} />
       )}
-      {isMet && <NewBooksDialog onClose={ignoreDamage} />}
+      {isDamaged && <NewBooksDialog onClose={ignoreDamage} />}
     </SafeAreaProvider>
   );
 }

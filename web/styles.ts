@@ -69,11 +69,14 @@ export const StyleSheet = {
   configure: (): void => setVariables(current.theme),
   create(sheet: Sheet | ((theme: Theme) => Sheet)): Sheet {
     const styles = typeof sheet === 'function' ? sheet(themeOfVariables) : sheet;
-    return Object.fromEntries(
-      Object.entries(styles).map(([name, style]) => [
-        name,
-        typeof style === 'function' ? compiledOnUse(style) : compile(style),
-      ]),
-    );
+    const compiled: Sheet = {};
+    // On first use, since a screen uses few of the styles of the parts that it imports.
+    return new Proxy(styles, {
+      get: (_, name: string) => {
+        const style = styles[name];
+        return (compiled[name] ??=
+          typeof style === 'function' ? compiledOnUse(style) : compile({ ...style }));
+      },
+    });
   },
 };

@@ -11,12 +11,15 @@ import { PaywallScreen } from './Paywall/PaywallScreen';
 import { PlayerDetailScreen } from './PlayerDetail/PlayerDetailScreen';
 import { PlayersScreen } from './Players/PlayersScreen';
 import { RecordPaymentScreen } from './RecordPayment/RecordPaymentScreen';
+import { notInSample } from './Sample/notInSample';
 import { ScoreboardScreen } from './Scoreboard/ScoreboardScreen';
 import { SettingsScreen } from './Settings/SettingsScreen';
 import { SettleUpScreen } from './SettleUp/SettleUpScreen';
 import { SettlementScreen } from './Settlement/SettlementScreen';
 import { StatsScreen } from './Stats/StatsScreen';
 import { WelfareScreen } from './Welfare/WelfareScreen';
+
+export { openSample } from '../state/openSample';
 
 /**
  * Every screen but Home, fetched as one file once Home is up. A file for each would be worse: Metro
@@ -41,5 +44,5 @@ export const LATER_SCREENS = {
   GameDetail: GameDetailScreen,
   Stats: StatsScreen,
   Paywall: PaywallScreen,
-  Settings: SettingsScreen,
+  Settings: notInSample(SettingsScreen),
 };

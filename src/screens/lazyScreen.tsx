@@ -7,8 +7,10 @@ type LaterScreens = typeof LATER_SCREENS;
 
 let loaded: LaterScreens | undefined;
 
-export async function loadLaterScreens(): Promise<void> {
-  loaded = (await import('./laterScreens')).LATER_SCREENS;
+export async function loadLaterScreens() {
+  const later = await import('./laterScreens');
+  loaded = later.LATER_SCREENS;
+  return later;
 }
 
 /** Unlike React.lazy, this draws a screen that has already arrived in the same frame as the tap. */

@@ -38,9 +38,9 @@ function follow(changes: readonly Change[]) {
 
 let detach = () => {};
 
-/** Makes an open database the one that screens read and actions write. */
-export async function attachBooks(db: Db): Promise<void> {
-  const hold = await readHeld(db);
+/** Makes an open database the one that screens read and actions write, once `alongside` is done. */
+export async function attachBooks(db: Db, ...alongside: Promise<void>[]): Promise<void> {
+  const [hold] = await Promise.all([readHeld(db), ...alongside]);
   detach();
   hold();
   store.set(contextAtom, { db, now, newId });

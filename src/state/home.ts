@@ -5,7 +5,7 @@ import { readFund } from '../db/queries/welfare';
 import { outstanding } from '../domain/ledger/account';
 import { settledTonight } from '../domain/tonight';
 import { now } from '../platform/clock';
-import { defineRead, useRead } from './useRead';
+import { defineRead, readEarly, useRead } from './useRead';
 
 const RECENT_GAMES = 5;
 
@@ -40,3 +40,5 @@ const homeRead = defineRead({
 
 /** All of Home in one read, so that it appears at once and nothing shifts under a thumb. */
 export const useHome = () => useRead(homeRead);
+
+export const readHomeEarly = (db: Db) => readEarly(db, homeRead);

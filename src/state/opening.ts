@@ -3,6 +3,7 @@ import { atom, useAtomValue } from 'jotai';
 import { openBooks, setAsideDamagedBooks } from '../db/open';
 import { toStorageError, type StorageError } from '../db/storageError';
 import { attachBooks, contextAtom, store } from './books';
+import { readHomeEarly } from './home';
 import { attachPremium } from './premium';
 
 /** `blocked` is another browser tab holding the books. Opening goes on when it lets go. */
@@ -10,10 +11,18 @@ export type StorageProblem = StorageError['kind'] | 'blocked';
 
 const problemAtom = atom<StorageProblem | null>(null);
 
-/** Whether a read or a write has just met damage, and how many files have been set aside. */
-const damageAtom = atom({ isMet: false, filesSetAside: 0 });
+/** Whether a read or a write has just met damage. */
+const damageAtom = atom(false);
 
-const setDamageMet = (isMet: boolean) => store.set(damageAtom, (damage) => ({ ...damage, isMet }));
+const setDamageMet = (isMet: boolean) => store.set(damageAtom, isMet);
+
+/** Where the screens start afresh after other books have been attached, and how often they have. */
+const restartAtom = atom<{ count: number; path: string } | null>(null);
+
+export const useRestart = () => useAtomValue(restartAtom);
+
+export const restartScreensAt = (path: string) =>
+  store.set(restartAtom, (last) => ({ count: (last?.count ?? 0) + 1, path }));
 
 const statusAtom = atom((get) => get(problemAtom) ?? (get(contextAtom) ? 'open' : 'opening'));
 
@@ -22,9 +31,8 @@ export const useBooksStatus = () => useAtomValue(statusAtom);
 export async function openAndAttachBooks(): Promise<void> {
   try {
     const db = await openBooks({ onBlocked: () => store.set(problemAtom, 'blocked') });
-    // Before the books, whose arrival paints Home: a subscriber must never glimpse the banner.
-    await attachPremium(db);
-    await attachBooks(db);
+    // The books' arrival paints Home, where a subscriber must never glimpse the banner.
+    await attachBooks(db, attachPremium(db), readHomeEarly(db));
     db.onDamage(() => setDamageMet(true));
     store.set(problemAtom, null);
   } catch (error) {
@@ -41,9 +49,7 @@ export async function beginNewBooks(): Promise<void> {
   // The screens go first, since their database is about to close.
   store.set(problemAtom, 'damaged');
   await setAsideDamagedBooks();
-  store.set(damageAtom, ({ filesSetAside }) => ({
-    isMet: false,
-    filesSetAside: filesSetAside + 1,
-  }));
+  setDamageMet(false);
+  restartScreensAt('/settings');
   await openAndAttachBooks();
 }

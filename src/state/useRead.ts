@@ -23,6 +23,19 @@ const isOnlyPlay = (changes: readonly Change[] | 'everything') =>
 
 type Loaded<Value> = { db: Db; key: string } & ({ value: Value } | { error: unknown });
 
+const readAhead = new Map<object, { db: Db; key: string; value: unknown }>();
+
+/** Runs a read before its screen mounts, so that the screen is drawn once, with its data. */
+export async function readEarly<Value>(db: Db, read: Read<[], Value>): Promise<void> {
+  const forget = () => readAhead.delete(read);
+  // If it fails, the screen's own read meets the same failure and reports it.
+  await read.run(db).then((value) => readAhead.set(read, { db, key: '[]', value }), forget);
+  const stop = db.onCommit(() => {
+    forget();
+    stop();
+  });
+}
+
 /**
  * A query's current value, undefined until it first arrives. The arguments must survive JSON.
  * A screen under another one skips the commits of a game in play, and catches up when it is shown.
@@ -34,7 +47,7 @@ export function useRead<Args extends unknown[], Value>(
   const { db } = useActionContext();
   const navigation = use(NavigationContext);
   const key = JSON.stringify(args);
-  const [loaded, setLoaded] = useState<Loaded<Value>>();
+  const [loaded, setLoaded] = useState(readAhead.get(read) as Loaded<Value> | undefined);
 
   useEffect(() => {
     let latest = 0;
@@ -47,7 +60,9 @@ export function useRead<Args extends unknown[], Value>(
         (error: unknown) => request === latest && setLoaded({ db, key, error }),
       );
     }
-    load();
+    const isHeld = readAhead.get(read)?.db === db;
+    readAhead.delete(read);
+    if (!isHeld) load();
     const stopCommits = db.onCommit((changes) => {
       if (changes !== 'everything' && !changes.some(({ table }) => read.tables.includes(table))) {
         return;

@@ -72,6 +72,7 @@ export function Button({
         variant="button"
         tone={tone}
         align="center"
+        maxFontSizeMultiplier={1.5}
         style={[styles.label, small && styles.smallLabel]}
       >
         {label}

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { memo, use, type ReactNode, type Ref } from 'react';
+import { createContext, memo, use, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -33,6 +33,9 @@ interface Props {
   children?: ReactNode;
   testID?: string;
 }
+
+/** A strip that every screen shows above its header. */
+export const AboveEveryScreen = createContext<ReactNode>(null);
 
 // The header's parts are memoised, since a screen renders far more often than they change.
 const BackButton = memo(function BackButton({ onPress }: { onPress: () => void }) {
@@ -98,6 +101,7 @@ export function Screen({
           },
         ]}
       >
+        {use(AboveEveryScreen)}
         <View style={[column, styles.header]}>
           {start}
           <Titles title={title} subtitle={subtitle} isAlone={!start} />

@@ -11,7 +11,7 @@ import { DEFAULT_SETTINGS } from '../records/settings';
 import type { Result } from '../result';
 import type { Dice } from './dice';
 
-const ROUND_MS = 3 * 60 * 1000;
+export const ROUND_MS = 3 * 60 * 1000;
 
 /** The value of a move that the sample only makes when it is legal. */
 export function legal<T>(result: Result<T>): T {
@@ -39,8 +39,8 @@ function sampleEntries(playerIds: string[], roll: Dice): Entries {
   );
 }
 
-/** Plays until the rules end the game or `rounds` have been played. It is left ended. */
-export function playSampleGame(setup: GameSetup, rounds: number, start: number, roll: Dice) {
+/** Plays until the rules end the game or `rounds` have been played. */
+export function playSampleRounds(setup: GameSetup, rounds: number, start: number, roll: Dice) {
   let log: GameLog = { game: legal(newGame(setup, start)), rounds: [], seatEvents: [] };
   while (log.game.state === 'active' && log.rounds.length < rounds) {
     const now = start + (log.rounds.length + 1) * ROUND_MS;
@@ -52,5 +52,11 @@ export function playSampleGame(setup: GameSetup, rounds: number, start: number, 
       if (reentered.ok) log = reentered.value;
     }
   }
+  return log;
+}
+
+/** As `playSampleRounds`, and the game is left ended. */
+export function playSampleGame(...play: Parameters<typeof playSampleRounds>) {
+  const log = playSampleRounds(...play);
   return legal(endGame(log, log.game.updatedAt));
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { audit } from '../audit/audit';
 import { BOOK_TABLES, SCHEMAS } from '../records/tables';
+import { sampleBooks } from './sampleBooks';
 import { generateSeason } from './season';
 
 const season = { seed: 7, games: 203, players: 40, endsAt: Date.UTC(2026, 11, 31, 14) };
@@ -21,4 +22,10 @@ test('the seed decides the season', () => {
   const small = { ...season, games: 8, players: 3 };
   expect(generateSeason(small)).toEqual(generateSeason(small));
   expect(generateSeason({ ...small, seed: 8 }).rounds).not.toEqual(generateSeason(small).rounds);
+});
+
+test('the sample passes the audit, with one game in play', () => {
+  const books = sampleBooks(season.endsAt);
+  expect(audit(books)).toBeNull();
+  expect(books.games.filter(({ state }) => state === 'active')).toHaveLength(1);
 });

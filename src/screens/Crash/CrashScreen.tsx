@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { useBackupJob } from '../../state/backup';
+import { useIsSample } from '../../state/sample';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
@@ -14,6 +15,7 @@ export function CrashScreen({ error, onRetry }: { error: Error; onRetry: () => v
   const navigation = useAppNavigation();
   const isHome = useRoute().name === 'Home';
   const { job, failure, exportBackup } = useBackupJob();
+  const isSample = useIsSample();
   const backupError = useBackupFailureText(failure);
   return (
     <Screen
@@ -23,12 +25,14 @@ export function CrashScreen({ error, onRetry }: { error: Error; onRetry: () => v
       footer={
         <>
           <Button label="Try again" onPress={onRetry} />
-          <Button
-            variant="secondary"
-            label="Export a backup"
-            busy={job !== null}
-            onPress={exportBackup}
-          />
+          {!isSample && (
+            <Button
+              variant="secondary"
+              label="Export a backup"
+              busy={job !== null}
+              onPress={exportBackup}
+            />
+          )}
           {!isHome && (
             <Button variant="secondary" label="Go to Home" onPress={() => navigation.popToTop()} />
           )}

@@ -2,6 +2,7 @@ import Upload from 'lucide-react-native/icons/upload';
 
 import { plural } from '../../domain/words';
 import { useBackupStanding } from '../../state/backupReminder';
+import { useIsSample } from '../../state/sample';
 import { Paper } from '../../ui/Paper';
 import { Row } from '../../ui/Row';
 import { useAppNavigation } from '../routes';
@@ -9,7 +10,8 @@ import { useAppNavigation } from '../routes';
 export function BackupReminder() {
   const navigation = useAppNavigation();
   const games = useBackupStanding()?.unsavedGames;
-  if (!games) return null;
+  const isSample = useIsSample();
+  if (!games || isSample) return null;
   return (
     <Paper>
       <Row

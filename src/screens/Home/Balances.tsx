@@ -64,13 +64,21 @@ export function BalancesOnFelt(balances: Balances) {
   );
 }
 
+/** The longest amount that fits three to a line of a small phone at full size. */
+const THREE_ABREAST = 7;
+
 export function BalancesOnPaper(balances: Balances) {
+  const money = useMoney();
+  const isLong = Object.values(balances).some(
+    (amount) => money.format(amount).length > THREE_ABREAST,
+  );
+  const variant = isLong ? 'figureSmall' : 'figure';
   return (
     <Paper>
       <Inline wrap gap="none">
-        <Figure of="toCollect" balances={balances} variant="figure" />
-        <Figure of="toPayOut" balances={balances} variant="figure" />
-        <Figure of="fund" balances={balances} variant="figure" />
+        <Figure of="toCollect" balances={balances} variant={variant} />
+        <Figure of="toPayOut" balances={balances} variant={variant} />
+        <Figure of="fund" balances={balances} variant={variant} />
       </Inline>
     </Paper>
   );

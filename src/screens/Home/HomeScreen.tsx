@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useHome, type Home } from '../../state/home';
+import { useIsSample } from '../../state/sample';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
@@ -12,6 +13,7 @@ import { Inline, Stack } from '../../ui/Stack';
 import { useWide } from '../../ui/useWide';
 import { loadLaterScreens } from '../lazyScreen';
 import { useAppNavigation } from '../routes';
+import { LeaveSampleButton } from '../Sample/SampleStrip';
 import { HouseBanner } from '../shared/HouseBanner';
 import { BackupReminder } from './BackupReminder';
 import { BalancesOnFelt, BalancesOnPaper } from './Balances';
@@ -26,6 +28,7 @@ const ROOM_FOR_BANNER = 700;
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const home = useHome();
+  const isSample = useIsSample();
   const { height, fontScale } = useWindowDimensions();
   const pinsBanner = height / fontScale >= ROOM_FOR_BANNER;
   const isUp = home !== undefined;
@@ -50,14 +53,18 @@ export function HomeScreen() {
       footer={
         home && (
           <>
-            <Button
-              label="New game"
-              icon={Plus}
-              variant={home.unfinished.length > 0 ? 'secondary' : 'primary'}
-              testID="new-game"
-              style={styles.newGame}
-              onPress={() => navigation.navigate('NewGame')}
-            />
+            {isSample ? (
+              <LeaveSampleButton style={styles.newGame} />
+            ) : (
+              <Button
+                label="New game"
+                icon={Plus}
+                variant={home.unfinished.length > 0 ? 'secondary' : 'primary'}
+                testID="new-game"
+                style={styles.newGame}
+                onPress={() => navigation.navigate('NewGame')}
+              />
+            )}
             {pinsBanner && <HouseBanner />}
           </>
         )

@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Scale from 'lucide-react-native/icons/scale';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { GameLog } from '../../domain/game/log';
@@ -72,7 +72,8 @@ function Standing({ game, seat, across }: { game: Game; seat: Seat; across: numb
 export function LatestGame({ log }: { log: GameLog }) {
   const { game } = log;
   const seats = standingsOf(log);
-  const across = seats.length === 2 || seats.length === 4 ? 2 : 3;
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
+  const across = hasLargeText || seats.length === 2 || seats.length === 4 ? 2 : 3;
   return (
     <FeltPanel>
       <Inline gap="md">

@@ -1,4 +1,5 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -8,7 +9,10 @@ import { usePlayers } from '../../state/players';
 import { Button } from '../../ui/Button';
 import { FeltPanel } from '../../ui/FeltPanel';
 import { GameTypeCard } from '../../ui/GameTypeCard';
+import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { showToast } from '../../ui/toast';
+import { loadLaterScreens } from '../lazyScreen';
 import { useAppNavigation } from '../routes';
 
 const HAND: GameType[] = ['pool51', 'pool201', 'pool101', 'points', 'single'];
@@ -17,6 +21,18 @@ const HAND: GameType[] = ['pool51', 'pool201', 'pool101', 'points', 'single'];
 export function Welcome() {
   const navigation = useAppNavigation();
   const canPlay = activePlayers(usePlayers()).length >= 2;
+  const [isDealing, setDealing] = useState(false);
+
+  async function showSample() {
+    setDealing(true);
+    try {
+      await (await loadLaterScreens()).openSample();
+    } catch {
+      setDealing(false);
+      showToast('The sample could not be opened. Try again.');
+    }
+  }
+
   return (
     <FeltPanel testID="welcome" style={styles.panel}>
       <View style={styles.hand}>
@@ -31,14 +47,25 @@ export function Welcome() {
           ? 'The table is ready for your first game.'
           : 'Add players to start your first game.'}
       </Text>
-      <Button
-        small
-        label="Add players"
-        icon={UserPlus}
-        variant={canPlay ? 'secondary' : 'brass'}
-        testID="add-players"
-        onPress={() => navigation.navigate('Players')}
-      />
+      <Inline wrap justify="center">
+        <Button
+          small
+          label="Add players"
+          icon={UserPlus}
+          variant={canPlay ? 'secondary' : 'brass'}
+          testID="add-players"
+          onPress={() => navigation.navigate('Players')}
+        />
+        <Button
+          small
+          variant="quiet"
+          label="See a sample"
+          spokenLabel="See a sample season"
+          busy={isDealing}
+          testID="open-sample"
+          onPress={showSample}
+        />
+      </Inline>
     </FeltPanel>
   );
 }

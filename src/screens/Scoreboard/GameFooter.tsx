@@ -7,7 +7,6 @@ import type { GameLog } from '../../domain/game/log';
 import { replay } from '../../domain/game/replay';
 import { checkRoundCanStart } from '../../domain/game/round';
 import { isPool } from '../../domain/records/rules';
-import { listOf } from '../../domain/words';
 import { useDraft } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { Button } from '../../ui/Button';
@@ -37,7 +36,6 @@ export function GameFooter({ log, onOpen }: Props) {
     );
   }
 
-  const offered = whoMayReenter(log);
   const line = [styles.line, isShort && styles.fill];
   return (
     <View style={[styles.lines, isShort && styles.line]}>
@@ -46,14 +44,13 @@ export function GameFooter({ log, onOpen }: Props) {
           variant="label"
           tone="muted"
           style={styles.fill}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.2}
           testID="table-talk"
         >
-          {offered.length > 0 && `${listOf(offered.map(nameOf))} can re-enter · `}
           {tableTalk(log, nameOf)}
         </Text>
         {isPool(game.type) && game.rules.reentryAllowed && (
-          <ReentryButton isOffered={offered.length > 0} onOpen={onOpen} />
+          <ReentryButton isOffered={whoMayReenter(log).length > 0} onOpen={onOpen} />
         )}
       </View>
       <View style={line}>

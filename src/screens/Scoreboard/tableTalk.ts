@@ -13,10 +13,12 @@ export function tableTalk(log: GameLog, nameOf: (playerId: string) => string): s
   const mustPlay = table.seats.filter((seat) => isAtRisk(game, seat));
   const entry = entryScore(game, table);
   const hasReentry = isPool(game.type) && game.rules.reentryAllowed && table.roundsPlayed > 0;
+  const offered = listOf(whoMayReenter(log).map(nameOf));
+  const open = offered ? `${offered} can re-enter` : 'Re-entry open';
   return [
     dealerId && `${nameOf(dealerId)} deals`,
     mustPlay.length > 0 && `${listOf(mustPlay.map((seat) => nameOf(seat.playerId)))} must play`,
-    hasReentry && (entry.ok ? `Re-entry open at ${entry.value}` : 'Re-entry closed'),
+    hasReentry && (entry.ok ? `${open} at ${entry.value}` : 'Re-entry closed'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -6,38 +6,63 @@ import type { Seat } from '../../../domain/game/table';
 import { useNameOf } from '../../../state/players';
 import { PlayerChip } from '../../../ui/PlayerChip';
 import { Text } from '../../../ui/Text';
+import { useShort } from '../../../ui/useShort';
 import { MARGIN } from './RoundRow';
 
-const Name = memo(function Name({
-  id,
-  isIn,
-  deals,
-}: {
+/** About as many letters as a column shows. */
+const LETTERS_SHOWN = 6;
+
+interface NameProps {
   id: string;
+  name: string;
+  /** Gives the rest of the name a second line. */
+  looksLikeAnother: boolean;
   isIn: boolean;
   deals: boolean;
-}) {
-  const name = useNameOf()(id);
+}
+
+const Name = memo(function Name({ id, name, looksLikeAnother, isIn, deals }: NameProps) {
+  const isShort = useShort();
+  const lines = looksLikeAnother ? name.split(/ (.*)/, 2) : [name];
   return (
-    <View style={[styles.name, deals && styles.dealer]}>
-      <PlayerChip player={{ id, name }} size={28} faded={!isIn} />
-      <Text
-        variant="caption"
-        tone={isIn ? 'text' : 'muted'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-      >
-        {name}
-      </Text>
+    <View
+      accessible
+      role="group"
+      aria-label={deals ? `${name}, dealer` : name}
+      style={[styles.name, deals && styles.dealer]}
+    >
+      {!isShort && <PlayerChip player={{ id, name }} size={28} faded={!isIn} />}
+      {lines.map((line, place) => (
+        <Text
+          key={place}
+          variant="caption"
+          tone={isIn ? 'text' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {line}
+        </Text>
+      ))}
     </View>
   );
 });
 
 export function Names({ seats, dealerId }: { seats: readonly Seat[]; dealerId: string | null }) {
+  const nameOf = useNameOf();
+  const startOf = (playerId: string) => nameOf(playerId).slice(0, LETTERS_SHOWN);
   return (
     <View style={styles.names}>
-      {seats.map(({ playerId, status }) => (
-        <Name key={playerId} id={playerId} isIn={status === 'in'} deals={playerId === dealerId} />
+      {seats.map(({ playerId: id, status }) => (
+        <Name
+          key={id}
+          id={id}
+          name={nameOf(id)}
+          looksLikeAnother={seats.some(
+            ({ playerId }) => playerId !== id && startOf(playerId) === startOf(id),
+          )}
+          isIn={status === 'in'}
+          deals={id === dealerId}
+        />
       ))}
     </View>
   );

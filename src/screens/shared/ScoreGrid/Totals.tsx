@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { GameLog } from '../../../domain/game/log';
@@ -15,12 +16,19 @@ import { Text } from '../../../ui/Text';
 import { netTone, type Tone } from '../../../ui/tone';
 import { MARGIN } from './RoundRow';
 
+/** A large digit, with its share of the gap between two totals. */
+const DIGIT_WIDTH = 18;
+const MOST_SCALE = 1.1;
+
 export function Totals({ log }: { log: GameLog }) {
   const { game } = log;
   const nameOf = useNameOf();
   const money = useMoney();
   const { seats } = replay(log).table;
-  const hasFourDigits = seats.some((seat) => seat.total > 999);
+  const { width, fontScale } = useWindowDimensions();
+  const digits = Math.max(...seats.map((seat) => String(seat.total).length));
+  const column = (width - MARGIN) / seats.length;
+  const isCrowded = digits * DIGIT_WIDTH * Math.min(fontScale, MOST_SCALE) > column;
   const running = isPool(game.type) ? undefined : settlePoints(log);
 
   function noteOn(seat: Seat, place: number): [string, Tone] {
@@ -47,11 +55,11 @@ export function Totals({ log }: { log: GameLog }) {
             aria-label={`${nameOf(seat.playerId)}: total ${seat.total}. ${note}`}
           >
             <Text
-              variant={hasFourDigits ? 'figure' : 'figureLarge'}
+              variant={isCrowded ? 'figure' : 'figureLarge'}
               tone={seat.status === 'in' ? 'text' : 'muted'}
               align="center"
-              maxFontSizeMultiplier={1.1}
-              style={!hasFourDigits && styles.total}
+              maxFontSizeMultiplier={MOST_SCALE}
+              style={!isCrowded && styles.total}
               testID={`total-${place}`}
             >
               {seat.total}
@@ -60,7 +68,7 @@ export function Totals({ log }: { log: GameLog }) {
               variant="caption"
               tone={tone}
               align="center"
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={MOST_SCALE}
               style={running && (note.length > 8 ? styles.longMoney : styles.money)}
               testID={`status-${place}`}
             >
