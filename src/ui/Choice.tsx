@@ -152,7 +152,7 @@ export function Chip({
     >
       {leading}
       {icon && <Icon icon={icon} tone={tone} size={16} />}
-      <Text variant="label" tone={tone} style={styles.shrink}>
+      <Text variant="label" tone={tone} style={styles.chipLabel}>
         {label}
       </Text>
       {isTickBox && (
@@ -203,6 +203,7 @@ const styles = StyleSheet.create((theme) => ({
   ticked: { backgroundColor: theme.colors.primaryTint, borderColor: theme.colors.primary },
   disabled: { opacity: 0.45 },
   shrink: { flexShrink: 1 },
+  chipLabel: { flexShrink: 1, minWidth: 0 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm },
   strip: { flexGrow: 0, marginHorizontal: -theme.space.lg },
 }));

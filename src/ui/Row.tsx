@@ -112,11 +112,14 @@ export function RuledBox({ children }: { children: ReactNode }) {
   return <View style={[styles.ruled, styles.box]}>{children}</View>;
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, rt) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: theme.space.md,
+    // A figure drops under the words before it crushes them.
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: theme.space.md,
     minHeight: 56,
     paddingHorizontal: 14,
     paddingVertical: 10,
@@ -126,6 +129,6 @@ const styles = StyleSheet.create((theme) => ({
   withAction: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
   besideAction: { flex: 1, paddingRight: theme.space.sm },
   disabled: { opacity: 0.5 },
-  words: { flex: 1, gap: 1 },
-  figure: { maxWidth: '55%' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 * Math.min(rt.fontScale, 1.6), gap: 1 },
+  figure: { maxWidth: '100%', marginLeft: 'auto' },
 }));

@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Scale from 'lucide-react-native/icons/scale';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { GameLog } from '../../domain/game/log';
@@ -55,7 +55,11 @@ function Standing({ game, seat, across }: { game: Game; seat: Seat; across: numb
         {nameOf(seat.playerId)}
       </Text>
       <Inline wrap gap="xs" align="baseline">
-        <Text variant="figureLarge" tone={seat.status === 'in' ? 'text' : 'muted'}>
+        <Text
+          variant="figureLarge"
+          maxFontSizeMultiplier={1.3}
+          tone={seat.status === 'in' ? 'text' : 'muted'}
+        >
           {seat.total}
         </Text>
         {mark && (
@@ -72,8 +76,7 @@ function Standing({ game, seat, across }: { game: Game; seat: Seat; across: numb
 export function LatestGame({ log }: { log: GameLog }) {
   const { game } = log;
   const seats = standingsOf(log);
-  const hasLargeText = useWindowDimensions().fontScale > 1.2;
-  const across = hasLargeText || seats.length === 2 || seats.length === 4 ? 2 : 3;
+  const across = seats.length === 2 || seats.length === 4 ? 2 : 3;
   return (
     <FeltPanel>
       <Inline gap="md">

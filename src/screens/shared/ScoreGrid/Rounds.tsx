@@ -98,7 +98,7 @@ const Lines = memo(function Lines({ steps, isOpen, playerIds, greyedIds, onPress
   }, [lines.length]);
 
   return (
-    <View ref={listRef} style={styles.fill}>
+    <View ref={listRef} style={styles.fill} onLayout={() => isLoaded.current && showNewest(false)}>
       <FlashList
         {...SCROLL_PROPS}
         ref={list}
