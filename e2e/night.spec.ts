@@ -42,3 +42,28 @@ test('a night of three games ends with every balance at zero', async ({ page }) 
   await expect(at(page, 'to-pay-out')).toHaveText('₹0');
   await expect(at(page, 'welfare-balance')).toHaveText('₹40');
 });
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`axe finds nothing on New Game and Settlement in ${colorScheme}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await newGame(page, { welfarePercent: '5' });
+    await playRounds(page, [0, 2, 3]);
+    await tap(page, 'end-game', 'confirm', 'paid-all');
+    await expectAccessible(page);
+    await tap(page, 'split-manual');
+    await expectAccessible(page);
+    await tap(page, 'settlement-menu');
+    await page.getByRole('button', { name: 'Stake and welfare' }).click();
+    await expectAccessible(page);
+    await tap(page, 'close-sheet', 'split-equal', 'confirm-settlement');
+    await expect(at(page, 'rematch')).toBeVisible();
+    await expectAccessible(page);
+
+    // The field at fault is brought into view from the top of the form.
+    await tap(page, 'done', 'new-game', 'same-as-last', 'house-rules');
+    await at(page, 'rule-limit').fill('');
+    await tap(page, 'house-rules', 'type-pool101', 'start-game');
+    await expect(at(page, 'rule-limit')).toBeInViewport();
+    await expectAccessible(page);
+  });
+}

@@ -1,8 +1,8 @@
 import { openTestDatabase } from '../../../test/database';
 import { generateSeason } from '../../domain/sample/season';
-import { formOf, insightsOf } from '../../domain/stats/playerStats';
+import { formOf, insightsOf, trendOf } from '../../domain/stats/playerStats';
 import { replaceBooks } from '../bulk';
-import { readLeaderboard, readPlayerStats } from './stats';
+import { readLeaderboard, readPlayerGames, readRivals } from './stats';
 
 const books = generateSeason({ seed: 9, games: 120, players: 16, endsAt: 1e12 });
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
@@ -50,18 +50,24 @@ test.each([
       drops: rounds.filter((round) => ['drop', 'middle'].includes(round.kinds[id])).length,
     });
 
-    const stats = await readPlayerStats(db, filter, id);
-    const form = formOf(stats.games);
+    const played = await readPlayerGames(db, filter, id);
+    const rivals = await readRivals(db, filter, id);
+    const form = formOf(played);
     const reentries = books.seatEvents.filter(
       (e) => e.playerId === id && games.some((g) => g.id === e.gameId),
     );
-    expect([form.bestStreak, form.worstStreak, form.trend.at(-1), form.reentries.cost]).toEqual([
+    expect([
+      form.bestStreak,
+      form.worstStreak,
+      trendOf(played).points.at(-1),
+      form.reentries.cost,
+    ]).toEqual([
       longest(results, 'W'),
       longest(results, 'L'),
       net,
       sum(reentries.map((event) => event.amount)),
     ]);
-    for (const { playerId, ahead, behind } of stats.rivals) {
+    for (const { playerId, ahead, behind } of rivals) {
       const gaps = games
         .filter((g) => g.playerIds.includes(playerId))
         .map((g) => rankOf(g, playerId) - rankOf(g, id));
@@ -70,6 +76,6 @@ test.each([
         gaps.filter((gap) => gap < 0).length,
       ]);
     }
-    expect(insightsOf('X', stats.games, stats.rivals, String).length > 0).toBe(games.length >= 10);
+    expect(insightsOf('X', played, rivals, String).length > 0).toBe(games.length >= 10);
   }
 });

@@ -1,3 +1,4 @@
+import type { Paise } from '../../domain/money/paise';
 import type { GameType } from '../../domain/records/rules';
 import type { Played, Rivalry, Standing } from '../../domain/stats/playerStats';
 import type { Db } from '../database';
@@ -31,22 +32,37 @@ export const readLeaderboard = (db: Db, filter: StatsFilter) =>
     paramsOf(filter),
   );
 
-export async function readPlayerStats(db: Db, filter: StatsFilter, playerId: string) {
-  const params = [playerId, ...paramsOf(filter)];
-  const [games, rivals] = await Promise.all([
-    selectRows<Played>(
-      db,
-      `select playedAt, won, net, reentries, reentryCost, payout from results r
-       where playerId = ? and ${MATCHES} order by playedAt`,
-      params,
-    ),
-    selectRows<Rivalry>(
-      db,
-      `select other.playerId, count(*) as games, sum(r.rank < other.rank) as ahead, sum(r.rank > other.rank) as behind
-       from results r cross join results other on other.gameId = r.gameId and other.playerId != r.playerId
-       where r.playerId = ? and ${MATCHES} group by other.playerId order by games desc`,
-      params,
-    ),
-  ]);
-  return { playerId, games: games.map((game) => ({ ...game, won: Boolean(game.won) })), rivals };
+type PlayedRow = [number, 0 | 1, Paise, number, Paise, Paise];
+
+/** In the order of play. They come as one value, which crosses from SQLite's thread far sooner than rows. */
+export async function readPlayerGames(
+  db: Db,
+  filter: StatsFilter,
+  playerId: string,
+): Promise<Played[]> {
+  const [row] = await selectRows<{ games: string }>(
+    db,
+    `select json_group_array(json_array(playedAt, won, net, reentries, reentryCost, payout)) as games
+     from (select * from results r where playerId = ? and ${MATCHES} order by playedAt)`,
+    [playerId, ...paramsOf(filter)],
+  );
+  return (JSON.parse(row?.games ?? '[]') as PlayedRow[]).map(
+    ([playedAt, won, net, reentries, reentryCost, payout]) => ({
+      playedAt,
+      won: won === 1,
+      net,
+      reentries,
+      reentryCost,
+      payout,
+    }),
+  );
 }
+
+export const readRivals = (db: Db, filter: StatsFilter, playerId: string) =>
+  selectRows<Rivalry>(
+    db,
+    `select other.playerId, count(*) as games, sum(r.rank < other.rank) as ahead, sum(r.rank > other.rank) as behind
+     from results r cross join results other on other.gameId = r.gameId and other.playerId != r.playerId
+     where r.playerId = ? and ${MATCHES} group by other.playerId order by games desc`,
+    [playerId, ...paramsOf(filter)],
+  );

@@ -1,151 +1,139 @@
-import { format } from 'date-fns/format';
-
-import { csvDate, dateText } from '../dates';
+import { fullDateText, timeText } from '../dates';
+import { headlineOf } from '../game/headline';
 import type { GameLog } from '../game/log';
 import { replay } from '../game/replay';
+import { dropsLeft, isFriendly } from '../game/rules';
+import type { Seat } from '../game/table';
 import { formatMoney, formatNet, toDecimalText } from '../money/format';
-import { paise, sumPaise, type Paise } from '../money/paise';
-import type { Game, Settlement } from '../records/game';
-import { GAME_TYPE_NAMES, listOf, plural } from '../words';
-import type { Rows, Voice } from './sharedFile';
-
-export interface PlayedGame {
-  game: Game;
-  settlement?: Settlement;
-}
-
-export { csvDate, dateText };
+import { ZERO, type Paise } from '../money/paise';
+import type { Settlement } from '../records/game';
+import { isPool } from '../records/rules';
+import { SETTLEMENT_METHOD_NAMES } from '../settlement/methodNames';
+import { settlePoints } from '../settlement/points';
+import { poolPot } from '../settlement/pool';
+import { movesMoney, totalsOver, type PlayedGame } from '../stats/totals';
+import { GAME_TYPE_NAMES, plural } from '../words';
+import type { Voice } from './sharedFile';
 
 /** A number whose shortest form is the exact amount, so that a spreadsheet can sum it. */
 export const rupees = (amount: Paise): number => Number(toDecimalText(amount, 2));
 
-export function standingsText(log: GameLog, { nameOf }: Voice): string {
-  const lines = [...replay(log).table.seats]
-    .sort((a, b) => Number(b.status === 'in') - Number(a.status === 'in') || a.total - b.total)
-    .map(
-      ({ playerId, total, status }) =>
-        `${nameOf(playerId)}: ${total}${status === 'in' ? '' : ` (${status})`}`,
-    );
-  return [
-    `*${GAME_TYPE_NAMES[log.game.type]}* after ${plural(log.rounds.length, 'round')}`,
-    ...lines,
-  ].join('\n');
-}
+type Part = string | false;
 
-const settlementsOf = (games: readonly PlayedGame[]) =>
-  games.flatMap(({ settlement }) => settlement ?? []);
+const line = (...parts: Part[]) => parts.filter(Boolean).join(' · ');
 
-/** Each player's net over these games, the highest first, and the welfare collected. */
-export function totalsOver(games: readonly PlayedGame[]) {
-  const nets = new Map<string, Paise>();
-  for (const { playerId, net } of settlementsOf(games).flatMap(({ lines }) => lines)) {
-    nets.set(playerId, paise((nets.get(playerId) ?? 0) + net));
+/** A chat shows `*these*` in bold. Names stay outside the stars, which one of their own could end. */
+const message = (...paragraphs: Part[][]) =>
+  paragraphs
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+
+const isGone = (seat: Seat) => Number(seat.status !== 'in');
+
+function poolStandings(log: GameLog, { nameOf }: Voice): string[] {
+  const isOn = log.game.state === 'active';
+  function note({ status, total }: Seat) {
+    if (status !== 'in') return ` (${status})`;
+    const drops = dropsLeft(log.game.rules, total);
+    return isOn ? ` (${drops === 0 ? 'must play' : `${plural(drops, 'drop')} left`})` : '';
   }
-  return {
-    nets: [...nets].map(([playerId, net]) => ({ playerId, net })).sort((a, b) => b.net - a.net),
-    welfare: sumPaise(settlementsOf(games).map(({ welfareAmount }) => welfareAmount)),
-  };
+  return [...replay(log).table.seats]
+    .sort((a, b) => isGone(a) - isGone(b) || (b.exit ?? 0) - (a.exit ?? 0) || a.total - b.total)
+    .map((seat) => `${nameOf(seat.playerId)}: ${seat.total}${note(seat)}`);
 }
 
-function totalsLines(games: readonly PlayedGame[], { nameOf, currency }: Voice): string[] {
-  const { nets, welfare } = totalsOver(games);
+const hasStake = ({ game }: GameLog) => !isFriendly(game) && game.state !== 'abandoned';
+
+function pointsStandings(log: GameLog, { nameOf, currency }: Voice): string[] {
+  const lines = hasStake(log) ? settlePoints(log).lines : [];
+  return replay(log)
+    .table.seats.map((seat, place) => ({ ...seat, net: lines[place]?.net ?? ZERO }))
+    .sort((a, b) => b.net - a.net || a.total - b.total)
+    .map(({ playerId, total, net, status }) => {
+      const note = line(hasStake(log) && formatNet(net, currency), status !== 'in' && status);
+      return `${nameOf(playerId)}: ${total}${note && ` (${note})`}`;
+    });
+}
+
+const standingLines = (log: GameLog, voice: Voice) =>
+  isPool(log.game.type) ? poolStandings(log, voice) : pointsStandings(log, voice);
+
+export function standingsText(log: GameLog, voice: Voice): string {
+  const { game, rounds } = log;
+  const played = rounds.length === 0 ? 'no rounds yet' : `after ${plural(rounds.length, 'round')}`;
+  const pool = line(
+    `Out at ${game.rules.limit}`,
+    hasStake(log) && `pot ${formatMoney(poolPot(log), voice.currency)}`,
+  );
+  return message(
+    [line(`*${GAME_TYPE_NAMES[game.type]}*`, played), isPool(game.type) && pool],
+    standingLines(log, voice),
+  );
+}
+
+/** The nets, or the scores of a game in which no money moved. */
+export function resultText(log: GameLog, settlement: Settlement | undefined, voice: Voice): string {
+  const { game, rounds } = log;
+  const { nameOf, currency } = voice;
+  const heading = [
+    line(`*${GAME_TYPE_NAMES[game.type]}*`, fullDateText(game.startedAt)),
+    line(headlineOf(game, nameOf), plural(rounds.length, 'round')),
+  ];
+  if (!settlement?.pot) return message(heading, standingLines(log, voice));
+
+  const { pot, welfareAmount, method } = settlement;
+  return message(
+    heading,
+    totalsOver([{ game, settlement }]).tallies.map(
+      ({ playerId, net }) => `${nameOf(playerId)}: ${formatNet(net, currency)}`,
+    ),
+    [
+      line(
+        `Pot ${formatMoney(pot, currency)}`,
+        welfareAmount > 0 && `welfare ${formatMoney(welfareAmount, currency)}`,
+      ),
+      method !== 'winner' && game.type !== 'single' && SETTLEMENT_METHOD_NAMES[method],
+    ],
+  );
+}
+
+function totalsParagraphs(title: string, games: readonly PlayedGame[], voice: Voice): Part[][] {
+  const { tallies, welfare } = totalsOver(games);
+  const isForMoney = movesMoney(tallies);
+  const summary = line(
+    plural(games.length, 'game'),
+    welfare > 0 && `welfare ${formatMoney(welfare, voice.currency)}`,
+  );
   return [
-    ...nets.map(({ playerId, net }) => `${nameOf(playerId)}: ${formatNet(net, currency)}`),
-    ...(welfare > 0 ? [`Welfare: ${formatMoney(welfare, currency)}`] : []),
+    [title, summary],
+    tallies.map(({ playerId, net, wins }) => {
+      const won = plural(wins, 'win');
+      const figure = isForMoney
+        ? `${formatNet(net, voice.currency)}${wins ? ` (${won})` : ''}`
+        : won;
+      return `${voice.nameOf(playerId)}: ${figure}`;
+    }),
   ];
 }
 
-function headline({ game, settlement }: PlayedGame, { nameOf, currency }: Voice): string {
-  if (!settlement) return game.state === 'abandoned' ? 'Discarded' : 'Not settled yet';
-  const pot = settlement.pot > 0 ? `, pot ${formatMoney(settlement.pot, currency)}` : '';
-  return `${listOf(game.winnerIds.map(nameOf))} won${pot}`;
+function gameLine({ game, settlement }: PlayedGame, { nameOf, currency }: Voice): string {
+  const pot = settlement?.pot ? `, pot ${formatMoney(settlement.pot, currency)}` : '';
+  return `• ${timeText(game.startedAt)}, ${GAME_TYPE_NAMES[game.type]}: ${headlineOf(game, nameOf)}${pot}`;
 }
 
-export const resultText = (played: PlayedGame, voice: Voice): string =>
-  [
-    `*${GAME_TYPE_NAMES[played.game.type]}*, ${dateText(played.game.startedAt)}`,
-    headline(played, voice),
-    '',
-    ...totalsLines([played], voice),
-  ].join('\n');
+export const nightText = (began: number, games: readonly PlayedGame[], voice: Voice): string =>
+  message(...totalsParagraphs(line('*Card night*', fullDateText(began)), games, voice), [
+    '*Games*',
+    ...games.map((played) => gameLine(played, voice)),
+  ]);
 
-/** A night or a date range: the nets first, then each game. */
-export const gamesText = (title: string, games: readonly PlayedGame[], voice: Voice): string =>
-  [
-    `*${title}*, ${plural(games.length, 'game')}`,
-    ...totalsLines(games, voice),
-    '',
-    ...games.map(
-      (played) =>
-        `• ${format(played.game.startedAt, 'd MMM')}, ${GAME_TYPE_NAMES[played.game.type]}: ${headline(played, voice)}`,
-    ),
-  ].join('\n');
-
-const HEADER = [
-  'Date',
-  'Time',
-  'Game',
-  'Type',
-  'State',
-  'Row',
-  'Round',
-  'Player',
-  'Score',
-  'Kind',
-  'Invested',
-  'Payout',
-  'Net',
-];
-
-function gameRows({ settlement, ...log }: GameLog & PlayedGame, { nameOf }: Voice): Rows {
-  const { game, rounds, seatEvents } = log;
-  const rows: Rows = [
-    ...rounds.flatMap(({ index, scores, kinds }) =>
-      Object.entries(scores).map(([id, score]) => [
-        'round',
-        index + 1,
-        nameOf(id),
-        score,
-        kinds[id] ?? null,
-        null,
-        null,
-        null,
-      ]),
-    ),
-    ...seatEvents.map((e) => [
-      e.kind,
-      e.roundIndex,
-      nameOf(e.playerId),
-      null,
-      `at ${e.newScore}`,
-      null,
-      null,
-      null,
-    ]),
-    ...(settlement?.lines ?? []).map((l) => [
-      'settlement',
-      null,
-      nameOf(l.playerId),
-      null,
-      settlement?.method ?? null,
-      ...[l.invested, l.payout, l.net].map(rupees),
-    ]),
-  ];
-  if (settlement?.welfareAmount) {
-    const welfare = rupees(settlement.welfareAmount);
-    rows.push(['welfare', null, null, null, null, 0, welfare, welfare]);
+/** The totals, then the games under their days. They come in the order of play. */
+export function rangeText(range: string, games: readonly PlayedGame[], voice: Voice): string {
+  const days = new Map<string, string[]>();
+  for (const played of games) {
+    const day = `*${fullDateText(played.game.startedAt)}*`;
+    days.set(day, [...(days.get(day) ?? [day]), gameLine(played, voice)]);
   }
-  const shared = [
-    csvDate(game.startedAt),
-    format(game.startedAt, 'HH:mm'),
-    game.id,
-    GAME_TYPE_NAMES[game.type],
-    game.state,
-  ];
-  return rows.map((row) => [...shared, ...row]);
+  return message(...totalsParagraphs(line('*Rummy*', range), games, voice), ...days.values());
 }
-
-export const gamesRows = (games: readonly (GameLog & PlayedGame)[], voice: Voice): Rows => [
-  HEADER,
-  ...games.flatMap((game) => gameRows(game, voice)),
-];

@@ -1,13 +1,11 @@
-import { paise, sumPaise, type Paise } from '../money/paise';
+import { paise, sumPaise, ZERO } from '../money/paise';
 import type { GameResult } from '../records/game';
 import { plural } from '../words';
+import { byNet, type Tally } from './totals';
 
 /** One player's line of the leaderboard. */
-export interface Standing {
-  playerId: string;
+export interface Standing extends Tally {
   games: number;
-  wins: number;
-  net: Paise;
   rounds: number;
   points: number;
   drops: number;
@@ -32,6 +30,22 @@ export const winRate = ({ wins, games }: Standing) => ratio(wins, games);
 export const dropRate = ({ drops, rounds }: Standing) => ratio(drops, rounds);
 export const averageScore = ({ points, rounds }: Standing) => ratio(points, rounds);
 
+/** Higher is better. */
+const MERITS = {
+  net: ({ net }: Standing) => net,
+  games: ({ games }: Standing) => games,
+  wins: ({ wins }: Standing) => wins,
+  winRate,
+  // A late joiner who never played a round has no average, which is not the best one.
+  average: (standing: Standing) => (standing.rounds > 0 ? -averageScore(standing) : -Infinity),
+};
+
+export type Order = keyof typeof MERITS;
+
+/** The best first. Net, and then wins, settle a tie. */
+export const ranked = (standings: readonly Standing[], order: Order): Standing[] =>
+  [...standings].sort((a, b) => MERITS[order](b) - MERITS[order](a) || byNet(a, b));
+
 function longestRun(games: readonly Played[], won: boolean): number {
   let [run, longest] = [0, 0];
   for (const game of games) {
@@ -43,12 +57,18 @@ function longestRun(games: readonly Played[], won: boolean): number {
 
 const TREND_POINTS = 60;
 
-/** Running net from zero, thinned evenly, with the last game always kept. */
-function trendOf(games: readonly Played[]): Paise[] {
-  const running = [paise(0)];
-  for (const { net } of games) running.push(paise((running.at(-1) ?? 0) + net));
-  const step = Math.ceil(games.length / TREND_POINTS) || 1;
-  return running.filter((_, place) => place % step === 0 || place === games.length);
+/** The running net from zero, thinned evenly with the last game always kept, and its two extremes. */
+export function trendOf(games: readonly Played[]) {
+  const step = Math.ceil(games.length / TREND_POINTS);
+  const points = [ZERO];
+  let [running, lowest, highest] = [ZERO, ZERO, ZERO];
+  for (const [place, { net }] of games.entries()) {
+    running = paise(running + net);
+    if (running < lowest) lowest = running;
+    if (running > highest) highest = running;
+    if ((games.length - 1 - place) % step === 0) points.push(running);
+  }
+  return { points, lowest, highest };
 }
 
 /** From one player's games in the order of play. */
@@ -57,7 +77,6 @@ export function formOf(games: readonly Played[]) {
   return {
     bestStreak: longestRun(games, true),
     worstStreak: longestRun(games, false),
-    trend: trendOf(games),
     reentries: {
       games: reentered.length,
       cost: sumPaise(reentered.map((game) => game.reentryCost)),

@@ -2,7 +2,11 @@ import { useState } from 'react';
 
 import { deleteGame } from '../../actions/deleteGame';
 import type { GameLog } from '../../domain/game/log';
+import { partyName } from '../../domain/ledger/party';
+import { METHOD_NAMES } from '../../domain/ledger/statement';
 import { magnitude } from '../../domain/money/paise';
+import type { Settlement } from '../../domain/records/game';
+import { plural } from '../../domain/words';
 import { useBlockers } from '../../state/history';
 import { useNameOf } from '../../state/players';
 import { useMoney } from '../../state/settings';
@@ -19,32 +23,80 @@ import { useRefusalText } from '../shared/refusalText';
 import { RemoveDialog, type Removal } from '../shared/RemoveDialog';
 import { dayText } from '../shared/whenText';
 
-export function DeleteDialog({ log, onClose }: { log: GameLog; onClose: () => void }) {
+interface Props {
+  log: GameLog;
+  settlement: Settlement | undefined;
+  onClose: () => void;
+}
+
+type Blockers = NonNullable<ReturnType<typeof useBlockers>>;
+
+function detailOf(kind: string, date: number, againstGameIds: string[]): string {
+  const others = againstGameIds.length - 1;
+  return `${dayText(date)} · ${kind}${others > 0 ? ` · also for ${plural(others, 'other game')}` : ''}`;
+}
+
+/** What counts against the game, each with its own Remove. */
+function BlockerSheet({ blockers, onClose }: { blockers: Blockers; onClose: () => void }) {
+  const [removal, setRemoval] = useState<Removal | null>(null);
+  const nameOf = useNameOf();
+  const money = useMoney();
+  const describe = useRefusalText();
+  const items = [
+    ...blockers.payments.map(({ id, fromId, toId, amount, method, date, againstGameIds }) => ({
+      kind: 'payment' as const,
+      id,
+      words: `${money.format(amount)} from ${partyName(fromId, nameOf)} to ${partyName(toId, nameOf)}`,
+      detail: detailOf(METHOD_NAMES[method], date, againstGameIds),
+    })),
+    ...blockers.adjustments.map(({ id, playerId, amount, date, againstGameIds }) => ({
+      kind: 'adjustment' as const,
+      id,
+      words: `${money.format(magnitude(amount))} written off for ${nameOf(playerId)}`,
+      detail: detailOf('Write-off', date, againstGameIds),
+    })),
+  ];
+
+  if (removal) return <RemoveDialog removal={removal} onClose={() => setRemoval(null)} />;
+  return (
+    <Sheet title="It cannot be deleted yet" onClose={onClose}>
+      <Notice message={describe({ code: 'gameHasPayments', paymentIds: [], adjustmentIds: [] })} />
+      <Paper>
+        {items.map(({ detail, ...item }) => (
+          <Row
+            key={item.id}
+            title={item.words}
+            subtitle={detail}
+            action={
+              <Button
+                small
+                variant="quiet"
+                label="Remove"
+                spokenLabel={`Remove ${item.words}`}
+                testID="remove-blocker"
+                onPress={() => setRemoval(item)}
+              />
+            }
+          />
+        ))}
+      </Paper>
+    </Sheet>
+  );
+}
+
+export function DeleteDialog({ log, settlement, onClose }: Props) {
   const gameId = log.game.id;
   const navigation = useAppNavigation();
   const blockers = useBlockers(gameId);
   const [keptId] = useFormId();
   const [keeps, setKeeps] = useState(false);
-  const [removal, setRemoval] = useState<Removal | null>(null);
   const remove = useAction(deleteGame);
-  const nameOf = useNameOf();
   const money = useMoney();
   const describe = useRefusalText();
   if (!blockers) return null;
-
-  const party = (id: string | null) => (id ? nameOf(id) : 'the cash box');
-  const removals: Removal[] = [
-    ...blockers.payments.map(({ id, fromId, toId, amount, date }) => ({
-      kind: 'payment' as const,
-      id,
-      words: `${money.format(amount)} from ${party(fromId)} to ${party(toId)} (${dayText(date)})`,
-    })),
-    ...blockers.adjustments.map(({ id, playerId, amount, date }) => ({
-      kind: 'adjustment' as const,
-      id,
-      words: `${money.format(magnitude(amount))} written off for ${nameOf(playerId)} (${dayText(date)})`,
-    })),
-  ];
+  if (blockers.payments.length + blockers.adjustments.length > 0) {
+    return <BlockerSheet blockers={blockers} onClose={onClose} />;
+  }
 
   async function confirm() {
     if (!(await remove.run({ gameId, keepAsId: keeps ? keptId : undefined }))?.ok) return;
@@ -52,40 +104,19 @@ export function DeleteDialog({ log, onClose }: { log: GameLog; onClose: () => vo
     else navigation.goBack();
   }
 
-  if (removal) return <RemoveDialog removal={removal} onClose={() => setRemoval(null)} />;
-  if (removals.length > 0) {
-    return (
-      <Sheet title="It cannot be deleted yet" onClose={onClose}>
-        <Notice
-          message={describe({ code: 'gameHasPayments', paymentIds: [], adjustmentIds: [] })}
-        />
-        <Paper>
-          {removals.map((item) => (
-            <Row
-              key={item.id}
-              title={item.words}
-              action={
-                <Button
-                  small
-                  variant="quiet"
-                  label="Remove"
-                  spokenLabel={`Remove ${item.words}`}
-                  testID="remove-blocker"
-                  onPress={() => setRemoval(item)}
-                />
-              }
-            />
-          ))}
-        </Paper>
-      </Sheet>
-    );
-  }
+  const consequences = [
+    settlement?.pot ? 'What it won and lost leaves the ledger.' : 'No balance changes.',
+    settlement?.welfareAmount &&
+      `${money.format(settlement.welfareAmount)} leaves the welfare fund.`,
+    'This cannot be undone.',
+  ];
   return (
     <ConfirmDialog
       destructive
       title="Delete this game?"
-      message="Whatever it put in the ledger and the welfare fund is reversed."
-      confirmLabel="Delete"
+      message={consequences.filter(Boolean).join(' ')}
+      confirmLabel="Delete game"
+      busy={remove.busy}
       error={describe(remove.failure)}
       onConfirm={confirm}
       onCancel={onClose}

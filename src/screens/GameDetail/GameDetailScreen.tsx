@@ -1,26 +1,24 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { describeRules } from '../../domain/game/describeRules';
+import { csvDate, dateText, timeText } from '../../domain/dates';
 import type { GameLog } from '../../domain/game/log';
-import { csvDate, dateText, gamesRows, resultText } from '../../domain/reports/games';
-import { GAME_TYPE_NAMES, listOf } from '../../domain/words';
+import { GAME_TYPE_NAMES } from '../../domain/words';
 import { useSettlement } from '../../state/history';
-import { useNameOf } from '../../state/players';
 import { Segmented } from '../../ui/Choice';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import type { ScreenProps } from '../routes';
 import { GameGate } from '../shared/GameGate';
+import { ResultLinks, ShareResult } from '../shared/GameResult';
 import { ScoreGrid } from '../shared/ScoreGrid/ScoreGrid';
 import { PotPanel, SettlementLines } from '../shared/SettlementSummary';
-import { useShare } from '../shared/useShare';
+import { useShareGames } from '../shared/useShareGames';
 import { DeleteDialog } from './DeleteDialog';
+import { GameFacts } from './GameFacts';
 
 const VIEWS = [
   { value: 'result', label: 'Result' },
@@ -41,13 +39,12 @@ function GameDetail({ log }: { log: GameLog }) {
   const isSettled = game.state === 'settled';
   const [view, setView] = useState<'result' | 'rounds'>(isSettled ? 'result' : 'rounds');
   const [isDeleting, setDeleting] = useState(false);
-  const nameOf = useNameOf();
-  const share = useShare();
+  const share = useShareGames();
   return (
     <Screen
       bleed
       title={GAME_TYPE_NAMES[game.type]}
-      subtitle={`${dateText(game.startedAt)}${game.state === 'abandoned' ? ' · Discarded' : ''}`}
+      subtitle={`${dateText(game.startedAt)} · ${game.state === 'abandoned' ? 'Discarded' : timeText(game.startedAt)}`}
       scroll={view === 'result'}
       footer={
         isSettled && (
@@ -62,19 +59,12 @@ function GameDetail({ log }: { log: GameLog }) {
       }
       actions={
         <>
-          <IconButton
-            icon={Share2}
-            label="Share the result"
-            onPress={() => share.text((voice) => resultText({ game, settlement }, voice))}
-          />
+          <ShareResult log={log} settlement={settlement} />
           <IconButton
             icon={FileSpreadsheet}
             label="Export as CSV"
-            onPress={() =>
-              share.csv(`rummy-game-${csvDate(game.startedAt)}`, (voice) =>
-                gamesRows([{ ...log, settlement }], voice),
-              )
-            }
+            testID="export-game"
+            onPress={() => share.csv(`rummy-game-${csvDate(game.startedAt)}`, [game.id])}
           />
           <IconButton
             icon={Trash}
@@ -88,14 +78,15 @@ function GameDetail({ log }: { log: GameLog }) {
       {view === 'rounds' && <ScoreGrid log={log} />}
       {view === 'result' && settlement && (
         <Stack gap="lg" style={styles.result}>
-          <PotPanel outcome={settlement} headline={`${listOf(game.winnerIds.map(nameOf))} won`} />
-          <SettlementLines outcome={settlement} />
-          <Text variant="caption" tone="muted">
-            {describeRules(game.type, game.rules)}
-          </Text>
+          <PotPanel game={game} {...settlement} />
+          <SettlementLines log={log} lines={settlement.lines} />
+          <GameFacts game={game} />
+          <ResultLinks log={log} settlement={settlement} nightTitle="Card night" />
         </Stack>
       )}
-      {isDeleting && <DeleteDialog log={log} onClose={() => setDeleting(false)} />}
+      {isDeleting && (
+        <DeleteDialog log={log} settlement={settlement} onClose={() => setDeleting(false)} />
+      )}
     </Screen>
   );
 }

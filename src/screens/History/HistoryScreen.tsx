@@ -1,137 +1,109 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Search from 'lucide-react-native/icons/search';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
+import Spade from 'lucide-react-native/icons/spade';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState } from 'react';
 
+import { csvDate } from '../../domain/dates';
 import { matchesSearch } from '../../domain/input/text';
-import { nightsOf } from '../../domain/night';
-import { gamesRows, gamesText, type PlayedGame } from '../../domain/reports/games';
-import { useHistory, useHistoryExport } from '../../state/history';
-import { usePaging } from '../../state/ledger';
+import { now } from '../../state/device';
+import { useHistory } from '../../state/history';
 import { usePlayers } from '../../state/players';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
-import { SectionTitle } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
-import type { ScreenProps } from '../routes';
 import { useGameFilters } from '../shared/GameFilters';
-import { GameRow } from '../shared/GameRow';
-import { useShare } from '../shared/useShare';
-import { dayText } from '../shared/whenText';
+import { NoGames } from '../shared/NoGames';
+import { useShareGames } from '../shared/useShareGames';
+import { HistoryLine, linesOf, type Line } from './HistoryLine';
 
-type Item = PlayedGame & { isHeading?: boolean };
+const keyOf = ({ entry, isHeading }: Line) => `${entry.game.id}${isHeading ? ' night' : ''}`;
+const isHeading = (line: Line) => line.isHeading;
+const renderLine = (line: Line) => <HistoryLine {...line} />;
 
-/** The latest night first, each headed by the game that began it. */
-const byNight = (games: PlayedGame[]): Item[] =>
-  nightsOf(games.map((played) => ({ ...played.game, played })))
-    .reverse()
-    .flatMap((night) => {
-      const played = night.map((game) => game.played);
-      return [
-        ...played.slice(0, 1).map((first) => ({ ...first, isHeading: true })),
-        ...played.reverse(),
-      ];
-    });
-
-export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
+export function HistoryScreen() {
   const players = usePlayers();
   const [search, setSearch] = useState('');
   const filters = useGameFilters();
-  const playerIds =
-    search.trim() === ''
-      ? null
-      : players.filter(({ name }) => matchesSearch(name, search)).map(({ id }) => id);
-  const filter = { ...filters.filter, playerIds };
-  const { limit, loadMore } = usePaging();
-  const games = useHistory(filter, limit);
-  const all = useHistoryExport(filter);
-  const share = useShare();
+  const found =
+    search.trim() === '' ? null : players.filter(({ name }) => matchesSearch(name, search));
+  const filter = { ...filters.filter, playerIds: found && found.map(({ id }) => id) };
+  const { entries, loadMore } = useHistory(filter);
+  const lines = useMemo(() => linesOf(entries ?? []), [entries]);
+  const share = useShareGames();
+  const isEmpty = entries?.length === 0;
 
-  function renderRow({ game, settlement, isHeading }: Item) {
-    const gameId = game.id;
-    if (!isHeading) {
-      return (
-        <GameRow
-          game={game}
-          pot={settlement?.pot}
-          when="time"
-          testID="history-game"
-          onPress={() => navigation.navigate('GameDetail', { gameId })}
-        />
-      );
-    }
-    const day = dayText(game.startedAt);
-    return (
-      <SectionTitle
-        title={day}
-        action={
-          <Button
-            small
-            variant="quiet"
-            label="Totals"
-            spokenLabel={`Totals for ${day}`}
-            onPress={() => navigation.navigate('Night', { gameId })}
-          />
-        }
-      />
-    );
+  function shareText() {
+    const company = found ? [`with ${found.map(({ name }) => name).join(' or ')}`] : [];
+    void share.text([...filters.words, ...company].join(' · '), filter);
+  }
+
+  function clear() {
+    setSearch('');
+    filters.clear();
   }
 
   return (
     <Screen
       title="History"
       scroll={false}
+      footer={share.progress}
       actions={
         <>
           <IconButton
             icon={Share2}
             label="Share these games"
-            onPress={() =>
-              share.text(async (voice) => gamesText(filters.title, await all.games(), voice))
-            }
+            testID="share-games"
+            disabled={isEmpty}
+            onPress={shareText}
           />
           <IconButton
             icon={FileSpreadsheet}
             label="Export these games as CSV"
             testID="export-games"
-            onPress={() =>
-              share.csv('rummy-games', async (voice) => gamesRows(await all.gamesWithPlay(), voice))
-            }
+            disabled={isEmpty}
+            onPress={() => share.csv(`rummy-games-${csvDate(now())}`, filter)}
           />
         </>
       }
     >
       <List
-        data={byNight(games ?? [])}
-        keyOf={({ game, isHeading }) => `${game.id}${isHeading ? ' night' : ''}`}
-        isHeading={(item) => item.isHeading === true}
-        renderRow={renderRow}
-        onEndReached={() => loadMore(games?.length)}
+        data={lines}
+        keyOf={keyOf}
+        isHeading={isHeading}
+        renderRow={renderLine}
+        onEndReached={loadMore}
         header={
-          <>
+          <Stack gap="sm">
             <TextField
               hideLabel
               icon={Search}
               label="Search by player"
               placeholder="Search by player"
+              enterKeyHint="search"
               testID="search"
               value={search}
               onChangeText={setSearch}
+              action={
+                search !== '' && (
+                  <IconButton icon={X} label="Clear the search" onPress={() => setSearch('')} />
+                )
+              }
             />
             {filters.controls}
-          </>
+          </Stack>
         }
         empty={
-          games && (
-            <EmptyState
-              icon={Search}
-              title="No games here"
-              message="Settle a game, or widen the search and filters."
+          isEmpty ? (
+            <NoGames
+              icon={found ? Search : Spade}
+              message="Each game is kept here once it is settled or discarded."
+              onClear={found || filters.isSet ? clear : undefined}
             />
-          )
+          ) : null
         }
       />
     </Screen>

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native-unistyles';
+
 import { isPool } from '../../domain/records/rules';
 import { ToggleRow } from '../../ui/ChoiceRow';
 import { Paper } from '../../ui/Paper';
@@ -5,12 +7,13 @@ import { Inline } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { useRefusalText } from '../shared/refusalText';
 import type { RulesErrors, RulesFormProps } from '../shared/rulesForm';
+import { textWidth } from '../shared/textWidth';
 
 export function HouseRules({ type, form, errors, onChange }: RulesFormProps) {
   const describe = useRefusalText();
   const number = (field: keyof RulesErrors, label: string) => (
     <TextField
-      fill
+      style={errors[field] ? styles.atFault : styles.number}
       label={label}
       inputMode="numeric"
       testID={`rule-${field}`}
@@ -21,13 +24,13 @@ export function HouseRules({ type, form, errors, onChange }: RulesFormProps) {
   );
   return (
     <>
-      <Inline align="flex-start">
+      <Inline wrap align="flex-end">
         {number('dropPenalty', 'Drop')}
         {number('middleDropPenalty', 'Middle drop')}
         {number('maxCount', 'Full count')}
       </Inline>
       {isPool(type) && (
-        <Inline align="flex-start">
+        <Inline wrap align="flex-end">
           {number('limit', 'Out at')}
           {form.reentryAllowed && number('maxReentries', 'Re-entries each')}
         </Inline>
@@ -43,12 +46,12 @@ export function HouseRules({ type, form, errors, onChange }: RulesFormProps) {
         {isPool(type) && (
           <ToggleRow
             title="Enter at highest + 1"
-            subtitle="Otherwise at the highest total"
+            subtitle="For a re-entry or a late joiner. Otherwise at the highest total."
             checked={form.reentryScore === 'highestPlusOne'}
             onChange={(on) => onChange({ reentryScore: on ? 'highestPlusOne' : 'highest' })}
           />
         )}
-        {form.reentryAllowed && (
+        {isPool(type) && form.reentryAllowed && (
           <ToggleRow
             title="Re-enter only before the next round"
             checked={form.reentryWindow === 'beforeNextRound'}
@@ -66,3 +69,9 @@ export function HouseRules({ type, form, errors, onChange }: RulesFormProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  number: { flexGrow: 1, flexBasis: textWidth(84) },
+  // A line of its own leaves room for the error under it.
+  atFault: { flexBasis: '100%' },
+});

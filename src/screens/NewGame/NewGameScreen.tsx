@@ -1,5 +1,7 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { useState, type SetStateAction } from 'react';
 
 import { startGame } from '../../actions/startGame';
 import { describeRules, POINTS_METHODS } from '../../domain/game/describeRules';
@@ -17,11 +19,14 @@ import { useAction, useFormId } from '../../state/useAction';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Choice';
 import { RadioRow } from '../../ui/ChoiceRow';
+import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { Paper } from '../../ui/Paper';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { useAppNavigation, type ScreenProps } from '../routes';
 import { PlayerPicker, useTypedPlayer } from '../shared/PlayerPicker';
 import { useRefusalText } from '../shared/refusalText';
@@ -31,6 +36,7 @@ import { StakeFields } from '../shared/StakeFields';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { HouseRules } from './HouseRules';
 import { TypePicker } from './TypePicker';
+import { useReveal } from './useReveal';
 
 export function NewGameScreen({ route }: ScreenProps<'NewGame'>) {
   const groups = useGroups();
@@ -53,17 +59,22 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
   const activeIds = activePlayers(usePlayers()).map((player) => player.id);
   const whoCanPlay = (ids: string[] = []) => ids.filter((id) => activeIds.includes(id));
 
+  const [lastGame] = lastGames;
   const [id] = useFormId();
-  const [type, setType] = useState<GameType>(lastGames[0]?.type ?? 'pool101');
+  const [type, setType] = useState<GameType>(lastGame?.type ?? 'pool101');
   const [group, setGroup] = useState(groups.find((candidate) => candidate.id === firstGroupId));
-  const [playerIds, setPlayerIds] = useState(whoCanPlay(group?.playerIds));
+  const [firstIds] = useState(whoCanPlay(group?.playerIds));
+  const [playerIds, setPlayerIds] = useState(firstIds);
   const [dealerId, setDealerId] = useState('');
   const [edits, setEdits] = useState<Partial<Record<GameType, Partial<RulesForm>>>>({});
   const [showsRules, setShowsRules] = useState(false);
   const [tried, setTried] = useState(false);
   const typed = useTypedPlayer();
   const start = useAction(startGame);
-  const guard = useLeaveGuard(Object.keys(edits).length > 0 || typed.name !== '');
+  const guard = useLeaveGuard(
+    Object.keys(edits).length > 0 || typed.name !== '' || playerIds.join() !== firstIds.join(),
+  );
+  const { scrollRef, formProps, partProps, reveal } = useReveal<'players' | 'stake' | 'rules'>();
 
   const prefilled = prefillRules(type, {
     settings,
@@ -82,28 +93,38 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
   });
   const isOverfull = playerIds.length > tableSize(form);
 
-  function seat(playerId: string) {
-    setPlayerIds((ids) => [...new Set([...ids, playerId])]);
+  function reseat(ids: SetStateAction<string[]>) {
+    setPlayerIds(ids);
     start.clearFailure();
+  }
+  const seat = (playerId: string) => reseat((ids) => [...new Set([...ids, playerId])]);
+
+  function repeat(game: Game) {
+    setGroup(groups.find((candidate) => candidate.id === game.groupId));
+    reseat(whoCanPlay(game.playerIds));
+  }
+
+  function openRules() {
+    setShowsRules(true);
+    reveal('rules');
   }
 
   function chooseGroup(groupId: string) {
     const chosen = groups.find((candidate) => candidate.id === groupId);
     setGroup(chosen);
-    if (chosen) setPlayerIds(whoCanPlay(chosen.playerIds));
+    if (chosen) reseat(whoCanPlay(chosen.playerIds));
   }
 
   async function submit() {
     setTried(true);
     if (!rules.ok) {
       const { buyIn, pointValue, welfareValue } = rules.refusal;
-      if (!(buyIn ?? pointValue ?? welfareValue)) setShowsRules(true);
-      return;
+      return (buyIn ?? pointValue ?? welfareValue) ? reveal('stake') : openRules();
     }
     const lastIds = await typed.finish();
     const found = lastIds.filter((playerId) => playerId !== undefined);
     found.forEach(seat);
-    if (found.length < lastIds.length) return;
+    if (found.length < lastIds.length) return reveal('players');
     const seated = [...new Set([...playerIds, ...found])];
     const setup = {
       id,
@@ -120,6 +141,7 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
   return (
     <Screen
       title="New game"
+      scrollRef={scrollRef}
       footer={
         <>
           <Notice message={describe(start.failure)} />
@@ -130,82 +152,96 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
         </>
       }
     >
-      <TypePicker value={type} onChange={setType} />
-      <Section
-        title="Players"
-        note={playerIds.length > 0 ? 'In seat order. Tap the first dealer.' : undefined}
-        action={
-          playerIds.length === 0 &&
-          lastGames[0] && (
-            <Button
-              small
-              variant="quiet"
-              label="Same as last game"
-              onPress={() => setPlayerIds(whoCanPlay(lastGames[0]?.playerIds))}
+      <Stack gap="lg" {...formProps}>
+        <TypePicker value={type} onChange={setType} />
+        <Stack {...partProps('players')}>
+          <Section
+            title="Players"
+            action={
+              playerIds.length === 0 &&
+              lastGame && (
+                <Button
+                  small
+                  variant="quiet"
+                  label="Same as last game"
+                  testID="same-as-last"
+                  onPress={() => repeat(lastGame)}
+                />
+              )
+            }
+          >
+            {groups.length > 0 && (
+              <Chips
+                scroll
+                label="Group"
+                options={[
+                  { value: '', label: 'No group' },
+                  ...groups.map((g) => ({ value: g.id, label: g.name })),
+                ]}
+                value={group?.id ?? ''}
+                onChange={chooseGroup}
+              />
+            )}
+            {playerIds.length > 0 && (
+              <SeatOrder
+                seating={seatingOf(playerIds)}
+                onRemove={(playerId) => reseat(playerIds.filter((other) => other !== playerId))}
+                onChange={(seating) => {
+                  setPlayerIds(seating.playerIds);
+                  if (seating.playerIds === playerIds) setDealerId(seating.firstDealerId);
+                }}
+              />
+            )}
+            {playerIds.length > 1 && (
+              <Text variant="caption" tone="muted">
+                In seat order. Tap a player to have them deal first.
+              </Text>
+            )}
+            <PlayerPicker
+              typed={typed}
+              seatedIds={playerIds}
+              error={
+                isOverfull
+                  ? `This table seats ${tableSize(form)}. Remove a player${form.largeTable ? '' : ', or choose a large table in House rules'}.`
+                  : undefined
+              }
+              onPick={seat}
             />
-          )
-        }
-      >
-        {groups.length > 0 && (
-          <Chips
-            scroll
-            label="Group"
-            options={[
-              { value: '', label: 'No group' },
-              ...groups.map((g) => ({ value: g.id, label: g.name })),
-            ]}
-            value={group?.id ?? ''}
-            onChange={chooseGroup}
-          />
+          </Section>
+        </Stack>
+        <Stack gap="lg" {...partProps('stake')}>
+          <StakeFields key={type} {...fields} />
+        </Stack>
+        {type === 'points' && (
+          <Paper role="radiogroup" aria-label="How Points is paid">
+            {(['perRound', 'lowestTotal'] as const).map((pointsMethod) => (
+              <RadioRow
+                key={pointsMethod}
+                title={POINTS_METHODS[pointsMethod].name}
+                subtitle={POINTS_METHODS[pointsMethod].how}
+                testID={`points-${pointsMethod}`}
+                checked={form.pointsMethod === pointsMethod}
+                onChange={() => onChange({ pointsMethod })}
+              />
+            ))}
+          </Paper>
         )}
-        {playerIds.length > 0 && (
-          <SeatOrder
-            seating={seatingOf(playerIds)}
-            onRemove={(playerId) => setPlayerIds(playerIds.filter((other) => other !== playerId))}
-            onChange={(seating) => {
-              setPlayerIds(seating.playerIds);
-              if (seating.playerIds === playerIds) setDealerId(seating.firstDealerId);
-            }}
-          />
-        )}
-        <PlayerPicker
-          typed={typed}
-          seatedIds={playerIds}
-          error={
-            isOverfull
-              ? `This table seats ${tableSize(form)}. Remove a player${form.largeTable ? '' : ', or choose a large table in House rules'}.`
-              : undefined
-          }
-          onPick={seat}
-        />
-      </Section>
-      <StakeFields {...fields} />
-      {type === 'points' && (
-        <Paper role="radiogroup" aria-label="How Points is paid">
-          {(['perRound', 'lowestTotal'] as const).map((pointsMethod) => (
-            <RadioRow
-              key={pointsMethod}
-              title={POINTS_METHODS[pointsMethod].name}
-              subtitle={POINTS_METHODS[pointsMethod].how}
-              testID={`points-${pointsMethod}`}
-              checked={form.pointsMethod === pointsMethod}
-              onChange={() => onChange({ pointsMethod })}
+        <Stack gap="lg" {...partProps('rules')}>
+          {' '}
+          <Paper>
+            <Row
+              trailing={<Icon icon={showsRules ? ChevronUp : ChevronDown} tone="muted" size={18} />}
+              icon={SlidersHorizontal}
+              title="House rules"
+              subtitle={rules.ok ? describeRules(type, rules.value) : undefined}
+              aria-expanded={showsRules}
+              testID="house-rules"
+              onPress={() => (showsRules ? setShowsRules(false) : openRules())}
             />
-          ))}
-        </Paper>
-      )}
-      <Paper>
-        <Row
-          chevron
-          icon={SlidersHorizontal}
-          title="House rules"
-          subtitle={rules.ok ? describeRules(type, rules.value) : undefined}
-          aria-expanded={showsRules}
-          testID="house-rules"
-          onPress={() => setShowsRules(!showsRules)}
-        />
-      </Paper>
-      {showsRules && <HouseRules {...fields} />}
+          </Paper>
+          {showsRules && <HouseRules {...fields} />}
+        </Stack>
+      </Stack>
       {guard.dialog}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { GAME_TYPES, type GameType } from '../../domain/records/rules';
@@ -6,8 +7,9 @@ import { FeltPanel } from '../../ui/FeltPanel';
 import { GameTypeCard } from '../../ui/GameTypeCard';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { textWidth } from '../shared/textWidth';
 
-export function TypePicker({
+export const TypePicker = memo(function TypePicker({
   value,
   onChange,
 }: {
@@ -34,12 +36,14 @@ export function TypePicker({
       ))}
     </FeltPanel>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
-  hand: { flexDirection: 'row', gap: 0, padding: theme.space.sm },
+  hand: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: theme.space.sm },
   choice: {
-    flex: 1,
+    flexGrow: 1,
+    // With large text the cards take a second row, and their names stay whole.
+    flexBasis: textWidth(54),
     alignItems: 'center',
     gap: theme.space.xs,
     paddingVertical: theme.space.sm,

@@ -1,78 +1,101 @@
 import Share2 from 'lucide-react-native/icons/share-2';
+import { useEffect, useRef } from 'react';
 
+import { fullDateText } from '../../domain/dates';
 import { isUnfinished } from '../../domain/game/revise';
-import { dateText, gamesText, totalsOver } from '../../domain/reports/games';
+import { nightText } from '../../domain/reports/games';
+import { totalsOver, type PlayedGame } from '../../domain/stats/totals';
+import { settledTonight } from '../../domain/tonight';
 import { plural } from '../../domain/words';
+import { now } from '../../state/device';
 import { useNight } from '../../state/history';
-import { useNameOf } from '../../state/players';
 import { useMoney } from '../../state/settings';
 import { Button } from '../../ui/Button';
 import { FeltPanel } from '../../ui/FeltPanel';
 import { IconButton } from '../../ui/IconButton';
-import { Paper } from '../../ui/Paper';
-import { PlayerChip } from '../../ui/PlayerChip';
+import { Notice } from '../../ui/Notice';
+import { Paper, Rule } from '../../ui/Paper';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { Inline, Stack } from '../../ui/Stack';
+import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { netTone } from '../../ui/tone';
-import type { ScreenProps } from '../routes';
+import { useAppNavigation, type ScreenProps } from '../routes';
 import { Missing } from '../shared/GameGate';
 import { GameRow } from '../shared/GameRow';
 import { PictureRow } from '../shared/PictureRow';
+import { Tallies } from '../shared/Tallies';
 import { useShare } from '../shared/useShare';
-import { dayText } from '../shared/whenText';
 
 export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
-  const games = useNight(route.params.gameId);
-  const nameOf = useNameOf();
+  const { gameId } = route.params;
+  const games = useNight(gameId);
+
+  // The night is found by one of its games. If that one is deleted, another takes its place.
+  const others = useRef<string[]>([]);
+  useEffect(() => {
+    if (!games) return;
+    const next = games.length === 0 && others.current.shift();
+    if (next) navigation.setParams({ gameId: next });
+    else others.current = games.map(({ game }) => game.id).filter((id) => id !== gameId);
+  }, [gameId, games, navigation]);
+
+  if (!games) return <Screen title="Card night" />;
+  if (!games[0]) return <Missing title="Card night" what="night" />;
+  return <Night games={games} began={games[0].game.startedAt} />;
+}
+
+function Night({ games, began }: { games: PlayedGame[]; began: number }) {
+  const navigation = useAppNavigation();
   const money = useMoney();
   const share = useShare();
-  if (!games) return <Screen title="Tonight" />;
-  if (!games[0]) return <Missing title="Tonight" what="night" />;
-
-  const began = games[0].game.startedAt;
-  const { nets, welfare } = totalsOver(games);
-  const playerIds = [...new Set(games.flatMap(({ game }) => game.playerIds))].join();
+  const { tallies, welfare } = totalsOver(games);
+  const hasTotals = tallies.length > 0;
+  const records = games.map(({ game }) => game);
+  const unsettled = records.filter(isUnfinished).length;
+  const subtitle = `${fullDateText(began)} · ${plural(games.length, 'game')}`;
+  const playerIds = tallies.map(({ playerId }) => playerId).join();
   return (
     <Screen
-      title={dayText(began) === 'Today' ? 'Tonight' : 'Card night'}
-      subtitle={`${dateText(began)} · ${plural(games.length, 'game')}`}
+      title={settledTonight(records, now()) ? 'Tonight' : 'Card night'}
+      subtitle={subtitle}
       actions={
         <IconButton
           icon={Share2}
           label="Share the night"
           testID="share-night"
-          onPress={() => share.text((voice) => gamesText(dateText(began), games, voice))}
+          onPress={() => share.text((voice) => nightText(began, games, voice))}
         />
       }
       footer={
-        <Button
-          label="Settle up"
-          testID="settle-night"
-          onPress={() => navigation.navigate('SettleUp', { playerIds })}
-        />
+        hasTotals && (
+          <Button
+            label="Settle up"
+            testID="settle-night"
+            onPress={() => navigation.navigate('SettleUp', { playerIds })}
+          />
+        )
       }
     >
-      <FeltPanel>
-        {nets.map(({ playerId: id, net }) => (
-          <Inline key={id} testID="night-net">
-            <PlayerChip player={{ id, name: nameOf(id) }} size={32} />
-            <Stack fill>
-              <Text variant="strong">{nameOf(id)}</Text>
-            </Stack>
-            <Text variant="figure" tone={netTone(net)}>
-              {money.net(net)}
+      {hasTotals ? (
+        <FeltPanel>
+          <Tallies tallies={tallies} testID="night-net" />
+          <Rule />
+          <Inline wrap justify="space-between">
+            <Text tone="muted">Welfare collected</Text>
+            <Text variant="figure" testID="night-welfare">
+              {money.format(welfare)}
             </Text>
           </Inline>
-        ))}
-        <Inline justify="space-between">
-          <Text tone="muted">Welfare collected</Text>
-          <Text variant="figure" testID="night-welfare">
-            {money.format(welfare)}
-          </Text>
-        </Inline>
-      </FeltPanel>
+        </FeltPanel>
+      ) : (
+        <Notice kind="info" message="No game of this night is settled, so it has no totals." />
+      )}
+      {hasTotals && unsettled > 0 && (
+        <Notice
+          kind="caution"
+          message={`The totals leave out ${plural(unsettled, 'game')} not yet settled.`}
+        />
+      )}
       <Section title="Games">
         <Paper>
           {games.map(({ game, settlement }) => (
@@ -81,6 +104,7 @@ export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
               game={game}
               pot={settlement?.pot}
               when="time"
+              testID="night-game"
               onPress={() =>
                 navigation.navigate(isUnfinished(game) ? 'Scoreboard' : 'GameDetail', {
                   gameId: game.id,
@@ -90,9 +114,11 @@ export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
           ))}
         </Paper>
       </Section>
-      <Paper>
-        <PictureRow title="Card night" subtitle={dateText(began)} nets={nets} />
-      </Paper>
+      {hasTotals && (
+        <Paper>
+          <PictureRow title="Card night" subtitle={subtitle} tallies={tallies} welfare={welfare} />
+        </Paper>
+      )}
     </Screen>
   );
 }

@@ -1,27 +1,32 @@
-import Moon from 'lucide-react-native/icons/moon';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Share2 from 'lucide-react-native/icons/share-2';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
-import { startRematch } from '../../actions/startGame';
-import type { Game } from '../../domain/records/game';
-import { dateText, resultText, totalsOver } from '../../domain/reports/games';
-import { GAME_TYPE_NAMES, listOf } from '../../domain/words';
+import { reopenGame } from '../../actions/play';
+import { settleGame } from '../../actions/settleGame';
+import type { GameLog } from '../../domain/game/log';
+import { paise } from '../../domain/money/paise';
+import { isPool } from '../../domain/records/rules';
+import { offeredSplits, outcomeOf } from '../../domain/settlement/outcome';
+import { poolPot, poolPrize } from '../../domain/settlement/pool';
+import { GAME_TYPE_NAMES, plural } from '../../domain/words';
 import { useSettlement } from '../../state/history';
-import { useNameOf } from '../../state/players';
 import { useAction, useFormId } from '../../state/useAction';
 import { Button } from '../../ui/Button';
-import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
-import { Paper } from '../../ui/Paper';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../routes';
+import { DiscardGameDialog } from '../shared/DiscardGameDialog';
 import { GameGate } from '../shared/GameGate';
-import { PictureRow } from '../shared/PictureRow';
+import { ResultLinks, ShareResult } from '../shared/GameResult';
 import { useRefusalText } from '../shared/refusalText';
 import { PotPanel, SettlementLines } from '../shared/SettlementSummary';
-import { useShare } from '../shared/useShare';
-import { Unsettled } from './Unsettled';
+import { StakeSheet } from '../shared/StakeSheet';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { PaidNow, type Paid } from './PaidNow';
+import { Rematch } from './Rematch';
+import { SettlementMenu } from './SettlementMenu';
+import { SplitChoice } from './SplitChoice';
+import { useSplitForm } from './useSplitForm';
 
 export function SettlementScreen({ route }: ScreenProps<'Settlement'>) {
   const describe = useRefusalText();
@@ -29,11 +34,10 @@ export function SettlementScreen({ route }: ScreenProps<'Settlement'>) {
     <GameGate title="Settlement" gameId={route.params.gameId}>
       {(log) => {
         const { state } = log.game;
-        if (state === 'ended') return <Unsettled log={log} />;
-        if (state === 'settled') return <Settled game={log.game} />;
+        if (state === 'ended' || state === 'settled') return <Settlement log={log} />;
         return (
           <Screen title="Settlement">
-            <Notice message={describe({ code: 'wrongState', state })} />
+            <Notice kind="info" message={describe({ code: 'wrongState', state })} />
           </Screen>
         );
       }}
@@ -41,72 +45,99 @@ export function SettlementScreen({ route }: ScreenProps<'Settlement'>) {
   );
 }
 
-function Settled({ game }: { game: Game }) {
-  const gameId = game.id;
-  const navigation = useAppNavigation();
-  const settlement = useSettlement(gameId);
-  const [rematchId] = useFormId();
-  const rematch = useAction(startRematch);
-  const nameOf = useNameOf();
-  const share = useShare();
+/** The pot and the prize are known even while the split is not. */
+const unsplit = (log: GameLog) => ({
+  pot: poolPot(log),
+  welfareAmount: paise(poolPot(log) - poolPrize(log)),
+  method: 'winner' as const,
+});
 
-  async function playAgain() {
-    if (!(await rematch.run({ gameId, rematchId }))?.ok) return;
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Home' }, { name: 'Scoreboard', params: { gameId: rematchId } }],
-    });
+/** One screen before and after Confirm, so that the figures stay where they are. */
+function Settlement({ log }: { log: GameLog }) {
+  const { game } = log;
+  const gameId = game.id;
+  const isSettled = game.state === 'settled';
+  const navigation = useAppNavigation();
+  const describe = useRefusalText();
+  const body = useRef<ScrollView>(null);
+  const [settlementId] = useFormId();
+  const [isPreviewed] = useState(!isSettled);
+  const [paid, setPaid] = useState<Paid>({});
+  const [wasRefused, setRefused] = useState(false);
+  const [open, setOpen] = useState<'stake' | 'discard' | null>(null);
+  const form = useSplitForm(log);
+  const settle = useAction(settleGame);
+  const reopen = useAction(reopenGame);
+  const guard = useLeaveGuard(!isSettled && form.isTyped && open !== 'discard');
+
+  const settlement = useSettlement(gameId);
+  const preview = outcomeOf(log, form.split);
+  const outcome = settlement ?? (isPreviewed && preview.ok ? preview.value : undefined);
+  const figures = outcome ?? (isPreviewed ? unsplit(log) : undefined);
+  const obstacle = form.isReadable
+    ? describe(preview.ok ? null : preview.refusal)
+    : 'Correct the marked amount.';
+
+  async function confirm() {
+    if (obstacle) return setRefused(true);
+    const settled = await settle.run({ gameId, settlementId, split: form.split, paidNow: paid });
+    if (settled?.ok) body.current?.scrollTo({ y: 0, animated: false });
   }
 
-  // Rematch is above Done, so a double tap on Confirm cannot start a game.
+  async function backToGame() {
+    if (!(await reopen.run({ gameId }))?.ok) return;
+    guard.allowLeaving();
+    navigation.popTo('Scoreboard', { gameId });
+  }
+
   return (
     <Screen
-      title="Settled"
-      subtitle={GAME_TYPE_NAMES[game.type]}
+      title={isSettled ? 'Settled' : 'Settlement'}
+      subtitle={`${GAME_TYPE_NAMES[game.type]} · ${plural(log.rounds.length, 'round')}`}
+      scrollRef={body}
       actions={
-        settlement && (
-          <IconButton
-            icon={Share2}
-            label="Share the result"
-            testID="share-result"
-            onPress={() => share.text((voice) => resultText({ game, settlement }, voice))}
-          />
+        isSettled ? (
+          <ShareResult log={log} settlement={settlement} />
+        ) : (
+          <SettlementMenu onReopen={backToGame} onOpen={setOpen} />
         )
       }
       footer={
-        <>
-          <Notice message={useRefusalText()(rematch.failure)} />
-          <Button label="Rematch" icon={Repeat} testID="rematch" onPress={playAgain} />
-          <Button
-            variant="quiet"
-            label="Done"
-            testID="done"
-            onPress={() => navigation.popToTop()}
-          />
-        </>
+        isSettled ? (
+          <Rematch gameId={gameId} />
+        ) : (
+          <>
+            <Notice
+              kind={obstacle && !wasRefused ? 'info' : 'error'}
+              message={obstacle ?? describe(settle.failure ?? reopen.failure)}
+            />
+            <Button
+              label="Confirm settlement"
+              busy={settle.busy}
+              testID="confirm-settlement"
+              onPress={confirm}
+            />
+          </>
+        )
       }
     >
-      {settlement && (
-        <PotPanel outcome={settlement} headline={`${listOf(game.winnerIds.map(nameOf))} won`} />
-      )}
-      {settlement && <SettlementLines outcome={settlement} />}
-      <Paper>
-        <Row
-          chevron
-          icon={Moon}
-          title="Tonight"
-          subtitle="The night’s totals, and Settle up"
-          testID="open-night"
-          onPress={() => navigation.navigate('Night', { gameId })}
+      {figures && (
+        <PotPanel
+          game={game}
+          pot={figures.pot}
+          welfareAmount={figures.welfareAmount}
+          method={figures.method}
         />
-        {settlement && (
-          <PictureRow
-            title={GAME_TYPE_NAMES[game.type]}
-            subtitle={dateText(game.startedAt)}
-            nets={totalsOver([{ game, settlement }]).nets}
-          />
-        )}
-      </Paper>
+      )}
+      {!isSettled && isPool(game.type) && offeredSplits(log).length > 1 && (
+        <SplitChoice log={log} form={form} outcome={outcome} />
+      )}
+      {outcome && <SettlementLines log={log} lines={outcome.lines} />}
+      {outcome && !isSettled && <PaidNow lines={outcome.lines} paid={paid} onChange={setPaid} />}
+      {isSettled && <ResultLinks log={log} settlement={settlement} nightTitle="Tonight" />}
+      {open === 'stake' && <StakeSheet game={game} onClose={() => setOpen(null)} />}
+      {open === 'discard' && <DiscardGameDialog gameId={gameId} onClose={() => setOpen(null)} />}
+      {guard.dialog}
     </Screen>
   );
 }

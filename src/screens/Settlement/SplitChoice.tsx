@@ -1,13 +1,14 @@
-import { useState } from 'react';
-
 import type { GameLog } from '../../domain/game/log';
 import { replay } from '../../domain/game/replay';
 import { seatsIn } from '../../domain/game/table';
-import type { Paise } from '../../domain/money/paise';
+import { toDecimalText } from '../../domain/money/format';
+import { sumPaise } from '../../domain/money/paise';
 import { offeredSplits } from '../../domain/settlement/outcome';
-import { poolLeader, poolPrize, type Split } from '../../domain/settlement/pool';
+import type { Outcome } from '../../domain/settlement/payout';
+import { poolPrize } from '../../domain/settlement/pool';
 import { useNameOf } from '../../state/players';
 import { useMoney } from '../../state/settings';
+import { Button } from '../../ui/Button';
 import { Segmented } from '../../ui/Choice';
 import { RadioRow } from '../../ui/ChoiceRow';
 import { Paper } from '../../ui/Paper';
@@ -16,47 +17,90 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useRefusalText } from '../shared/refusalText';
 import { splitWorking } from './splitWorking';
+import type { SplitForm } from './useSplitForm';
 
 const LABELS = { winner: 'Winner', equal: 'Equal', drops: 'Drops', manual: 'Manual' };
 
-export function useSplitForm(log: GameLog) {
-  const money = useMoney();
-  const [chosen, setMethod] = useState<Split['method']>('winner');
-  const [chosenId, setWinnerId] = useState<string | null>(null);
-  const [texts, setTexts] = useState<Record<string, string>>({});
-  // A corrected stake can take away the split that was chosen.
-  const method = offeredSplits(log).includes(chosen) ? chosen : 'winner';
-  const winnerId = chosenId ?? poolLeader(log);
-
-  const parsed = Object.entries(texts).flatMap(([id, text]) =>
-    text.trim() === '' ? [] : [[id, money.parse(text)] as const],
-  );
-  const amounts: Record<string, Paise> = Object.fromEntries(
-    parsed.flatMap(([id, r]) => (r.ok ? [[id, r.value]] : [])),
-  );
-  const errors = Object.fromEntries(parsed.flatMap(([id, r]) => (r.ok ? [] : [[id, r.refusal]])));
-  const splits = { winner: { winnerId }, manual: { amounts }, equal: {}, drops: {} };
-  const split = { method, ...splits[method] } as Split;
-  const isReadable = method !== 'manual' || Object.keys(errors).length === 0;
-  return { split, isReadable, winnerId, texts, errors, setMethod, setWinnerId, setTexts };
+interface Props {
+  log: GameLog;
+  form: SplitForm;
 }
 
-export function SplitChoice({
-  log,
-  form,
-}: {
-  log: GameLog;
-  form: ReturnType<typeof useSplitForm>;
-}) {
+const stillIn = (log: GameLog) =>
+  seatsIn(replay(log).table).map((seat) => ({
+    ...seat,
+    place: log.game.playerIds.indexOf(seat.playerId),
+  }));
+
+function WinnerChoice({ log, form }: Props) {
+  const nameOf = useNameOf();
+  return (
+    <Paper role="radiogroup" aria-label="Winner">
+      {stillIn(log).map(({ playerId, total, place }) => (
+        <RadioRow
+          key={playerId}
+          title={nameOf(playerId)}
+          value={String(total)}
+          valueTone="muted"
+          aria-label={`${nameOf(playerId)}, total ${total}`}
+          testID={`winner-${place}`}
+          checked={playerId === form.winnerId}
+          onChange={() => form.setWinnerId(playerId)}
+        />
+      ))}
+    </Paper>
+  );
+}
+
+function ManualAmounts({ log, form }: Props) {
   const nameOf = useNameOf();
   const money = useMoney();
   const describe = useRefusalText();
+  const left = poolPrize(log) - sumPaise(Object.values(form.amounts));
+  return stillIn(log).map(({ playerId, place }) => (
+    <TextField
+      key={playerId}
+      label={nameOf(playerId)}
+      prefix={money.currency}
+      inputMode="decimal"
+      placeholder="0"
+      testID={`manual-${place}`}
+      value={form.texts[playerId] ?? ''}
+      error={describe(form.errors[playerId])}
+      onChangeText={(text) => form.type(playerId, text)}
+      action={
+        left > 0 && (
+          <Button
+            small
+            variant="quiet"
+            label="The rest"
+            spokenLabel={`The rest to ${nameOf(playerId)}`}
+            testID={`rest-${place}`}
+            onPress={() =>
+              form.type(playerId, toDecimalText((form.amounts[playerId] ?? 0) + left, 2))
+            }
+          />
+        )
+      }
+    />
+  ));
+}
+
+export function SplitChoice({ log, form, outcome }: Props & { outcome: Outcome | undefined }) {
+  const nameOf = useNameOf();
+  const money = useMoney();
   const { method } = form.split;
-  const seats = seatsIn(replay(log).table);
   const offered = offeredSplits(log);
-  const seatOf = (playerId: string) => log.game.playerIds.indexOf(playerId);
+  const prize = poolPrize(log);
   return (
-    <Section title={`How is the ${money.format(poolPrize(log))} prize paid?`}>
+    <Section
+      title={prize > 0 ? `How is the ${money.format(prize)} prize paid?` : 'Who won?'}
+      hint={
+        prize > 0 && !offered.includes('drops')
+          ? 'There is no split by drops: it would leave less than one buy-in to share.'
+          : undefined
+      }
+    >
       <Segmented
         label="Prize split"
         options={offered.map((value) => ({ value, label: LABELS[value] }))}
@@ -64,41 +108,12 @@ export function SplitChoice({
         onChange={form.setMethod}
         testIDPrefix="split"
       />
-      {method === 'winner' && (
-        <Paper role="radiogroup" aria-label="Winner">
-          {seats.map(({ playerId, total }) => (
-            <RadioRow
-              key={playerId}
-              title={nameOf(playerId)}
-              subtitle={`Total ${total}`}
-              testID={`winner-${seatOf(playerId)}`}
-              checked={playerId === form.winnerId}
-              onChange={() => form.setWinnerId(playerId)}
-            />
-          ))}
+      {method === 'winner' && <WinnerChoice log={log} form={form} />}
+      {method === 'manual' && <ManualAmounts log={log} form={form} />}
+      {(method === 'equal' || method === 'drops') && outcome && (
+        <Paper padded>
+          <Text testID="split-working">{splitWorking(log, outcome, money, nameOf)}</Text>
         </Paper>
-      )}
-      {(method === 'equal' || method === 'drops') && (
-        <Text testID="split-working">{splitWorking(log, method, money, nameOf)}</Text>
-      )}
-      {method === 'manual' &&
-        seats.map(({ playerId }) => (
-          <TextField
-            key={playerId}
-            label={nameOf(playerId)}
-            prefix={money.currency}
-            inputMode="decimal"
-            placeholder="0"
-            testID={`manual-${seatOf(playerId)}`}
-            value={form.texts[playerId] ?? ''}
-            error={describe(form.errors[playerId])}
-            onChangeText={(text) => form.setTexts({ ...form.texts, [playerId]: text })}
-          />
-        ))}
-      {!offered.includes('drops') && (
-        <Text variant="caption" tone="muted">
-          A split by drops would leave less than one buy-in to share.
-        </Text>
       )}
     </Section>
   );

@@ -1,34 +1,40 @@
 import type { GameLog } from '../../domain/game/log';
-import { replay } from '../../domain/game/replay';
-import { seatsIn } from '../../domain/game/table';
-import { fractionOf, paise, type Paise } from '../../domain/money/paise';
+import { fractionOf, paise, ZERO } from '../../domain/money/paise';
+import type { Outcome } from '../../domain/settlement/payout';
 import { dropsWorking, poolPrize } from '../../domain/settlement/pool';
-import { plural } from '../../domain/words';
+import { listOf, plural } from '../../domain/words';
 import type { Money } from '../../state/settings';
 
 /** The arithmetic of an equal split or one by drops, in words that the table can check. */
 export function splitWorking(
   log: GameLog,
-  method: 'equal' | 'drops',
-  money: Money,
+  { method, lines }: Outcome,
+  money: Pick<Money, 'format'>,
   nameOf: (id: string) => string,
 ): string {
-  const count = seatsIn(replay(log).table).length;
-  function shared(amount: Paise) {
-    const each = fractionOf(amount, 1, count);
-    const odd = paise(amount - each * count);
-    const taker = log.game.rules.welfareValue > 0 ? 'welfare' : 'the lowest total';
-    return `${money.format(amount)} ÷ ${count} = ${money.format(each)} each.${odd > 0 ? ` The odd ${money.format(odd)} goes to ${taker}.` : ''}`;
-  }
-  if (method === 'equal') return `The prize is ${shared(poolPrize(log))}`;
-
   const { players, rest } = dropsWorking(log);
-  const lines = players.map(
-    ({ playerId, drops, extraDrops, forDrops }) =>
-      `${nameOf(playerId)} has ${plural(drops, 'drop')} left` +
-      (extraDrops > 0
-        ? `: ${extraDrops} extra × ${money.format(log.game.rules.buyIn)} = ${money.format(forDrops)}.`
-        : '.'),
+  const isByDrops = method === 'drops';
+  const hasPrize = poolPrize(log) > 0;
+  const dropLines = players.map(({ playerId, drops, extraDrops, forDrops }) => {
+    const sum = `: ${extraDrops} extra × ${money.format(log.game.rules.buyIn)} = ${money.format(forDrops)}`;
+    return `${nameOf(playerId)} has ${plural(drops, 'drop')} left${forDrops > 0 ? sum : ''}.`;
+  });
+
+  const amount = isByDrops ? rest : poolPrize(log);
+  const each = fractionOf(amount, 1, players.length);
+  const odd = paise(amount - each * players.length);
+  const taker = players.find(
+    ({ playerId, forDrops }) =>
+      (lines.find((line) => line.playerId === playerId)?.payout ?? ZERO) >
+      each + (isByDrops ? forDrops : 0),
   );
-  return [...lines, `The rest is ${shared(rest)}`].join('\n');
+  const oddTo = taker ? `${nameOf(taker.playerId)}, who has the lowest total` : 'welfare';
+
+  return [
+    ...(isByDrops ? dropLines : []),
+    hasPrize
+      ? `The ${isByDrops ? 'rest' : 'prize'} is ${money.format(amount)} ÷ ${players.length} = ${money.format(each)} each.`
+      : `${listOf(players.map(({ playerId }) => nameOf(playerId)))} share the win.`,
+    ...(odd > 0 ? [`The odd ${money.format(odd)} goes to ${oddTo}.`] : []),
+  ].join('\n');
 }

@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { failNextCommit } from '../../../test/database';
-import { tap, tapButton, tapId, typeInto } from '../../../test/gestures';
+import { tap, tapAll, tapButton, tapId, typeInto } from '../../../test/gestures';
 import { entries } from '../../../test/play';
 import { renderApp } from '../../../test/renderApp';
 import { scorekeeper } from '../../../test/scorekeeper';
 import { addRound } from '../../actions/play';
-
-async function tapAll(testIDs) {
-  for (const testID of testIDs.split(' ')) await tapId(testID);
-}
+import { readBooks } from '../../db/bulk';
 
 async function gameAfter(type, rules, ...rounds) {
   const keeper = await scorekeeper();
@@ -37,6 +34,38 @@ test('a tie must be chosen, and a manual split must add up', async () => {
   typeInto('manual-1', '100');
   await tapAll('paid-2 confirm-settlement');
   expect(await balances()).toEqual([-100, 0, 0]);
+});
+
+test('the rest fills a manual split, and an amount that cannot be read holds it up', async () => {
+  const { balances } = await gameAfter('pool101', { buyIn: 100_00 }, { A: 0, B: 9, C: 9 });
+  await tapAll('end-game confirm split-manual');
+  expect(screen.getByTestId('pot')).toHaveTextContent('₹300');
+  typeInto('manual-0', '120.50');
+  typeInto('manual-2', '1e3');
+  await tapAll('rest-1 confirm-settlement');
+  expect(screen.getByTestId('manual-1')).toHaveDisplayValue('179.5');
+  expect(screen.getByText('Correct the marked amount.')).toBeOnTheScreen();
+  await tapAll('back cancel');
+  typeInto('manual-2', '');
+  await tapId('confirm-settlement');
+  expect(await balances()).toEqual([-20.5, -79.5, 100]);
+  expect(screen.getByText('A and B won')).toBeOnTheScreen();
+});
+
+test('each player who pays now has their own method, and a failed save keeps them', async () => {
+  const { db, balances } = await gameAfter('points', { pointValue: 10_000 }, { A: 0, B: 5, C: 7 });
+  await tapAll('end-game confirm paid-1 method-1-upi paid-all method-2-other');
+  failNextCommit(db);
+  await tapId('confirm-settlement');
+  expect(screen.getByText(/out of space/)).toBeOnTheScreen();
+  await tapId('confirm-settlement');
+  const { payments } = await readBooks(db);
+  expect(payments.map((p) => `${p.fromId ?? p.toId} ${p.method}`).sort()).toEqual([
+    'A upi',
+    'B upi',
+    'C other',
+  ]);
+  expect(await balances()).toEqual([0, 0, 0]);
 });
 
 test('the stake is corrected on Settlement, which names the Points method', async () => {

@@ -1,137 +1,109 @@
-import Lock from 'lucide-react-native/icons/lock';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
-import { averageScore, winRate, type Standing } from '../../domain/stats/playerStats';
-import { plural } from '../../domain/words';
+import { ranked, type Order } from '../../domain/stats/playerStats';
 import { useGroups } from '../../state/people';
-import { useNameOf } from '../../state/players';
 import { usePremium } from '../../state/premium';
-import { useMoney } from '../../state/settings';
 import { useLeaderboard } from '../../state/stats';
-import { Chips } from '../../ui/Choice';
-import { EmptyState } from '../../ui/EmptyState';
 import { Paper } from '../../ui/Paper';
-import { PlayerChip } from '../../ui/PlayerChip';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { Stack } from '../../ui/Stack';
-import { netTone } from '../../ui/tone';
 import type { ScreenProps } from '../routes';
 import { useGameFilters } from '../shared/GameFilters';
+import { NoGames } from '../shared/NoGames';
 import { PictureRow } from '../shared/PictureRow';
-import { PlayerInsights } from './PlayerInsights';
+import { ORDERS } from './figures';
+import { Leaderboard } from './Leaderboard';
+import { LeaderPanel } from './LeaderPanel';
+import { Locked } from './Locked';
+import { PickButton } from './PickButton';
+import { StandingSheet } from './StandingSheet';
 
-/** The highest figure comes first. */
-const ORDERS = {
-  Net: (standing: Standing) => standing.net,
-  Wins: (standing: Standing) => standing.wins,
-  'Win %': winRate,
-  Games: (standing: Standing) => standing.games,
-  'Average score': (standing: Standing) => -averageScore(standing),
-};
-type Order = keyof typeof ORDERS;
-const ORDER_OPTIONS = (Object.keys(ORDERS) as Order[]).map((value) => ({ value, label: value }));
-
-const LOCKED = [
-  ['Trends', 'Each player’s winnings over time'],
-  ['Head to head', 'Who finishes ahead of whom'],
-  ['Streaks, drops and re-entries', 'Best runs, drop rate, and whether re-entering pays'],
-] as const;
+const ALL_GROUPS = { value: 'all', label: 'All groups' };
 
 export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
   const filters = useGameFilters();
   const groups = useGroups() ?? [];
-  const [groupId, setGroupId] = useState('');
-  const [order, setOrder] = useState<Order>('Net');
-  const [chosenId, setChosenId] = useState('');
-  const filter = { ...filters.filter, groupId: groupId || null };
+  const [groupId, setGroupId] = useState(ALL_GROUPS.value);
+  const [order, setOrder] = useState<Order>('net');
+  const [openId, setOpenId] = useState<string | null>(null);
+  const group = groups.find(({ id }) => id === groupId);
+  const filter = { ...filters.filter, groupId: group?.id ?? null };
   const standings = useLeaderboard(filter);
   const isPremium = usePremium();
-  const nameOf = useNameOf();
-  const money = useMoney();
-  const sortedBy = (by: Order) =>
-    [...(standings ?? [])].sort((a, b) => ORDERS[by](b) - ORDERS[by](a));
-  const sorted = sortedBy(order);
-  const chosen = sorted.find(({ playerId }) => playerId === chosenId) ?? sorted[0];
+
+  const sorted = useMemo(() => ranked(standings ?? [], order), [standings, order]);
+  const [leader] = sorted;
+  const opened = sorted.find(({ playerId }) => playerId === openId);
+  const subtitle = [...filters.words, ...(group ? [group.name] : [])].join(' · ');
+
+  const unlock = useCallback(() => {
+    setOpenId(null);
+    navigation.navigate('Paywall');
+  }, [navigation]);
+
+  function clear() {
+    filters.clear();
+    setGroupId(ALL_GROUPS.value);
+  }
 
   return (
-    <Screen title="Stats">
-      <Stack gap="sm">
-        {filters.controls}
-        {groups.length > 0 && (
-          <Chips
-            scroll
+    <Screen
+      title="Stats"
+      actions={
+        groups.length > 0 && (
+          <PickButton
             label="Group"
-            options={[
-              { value: '', label: 'All groups' },
-              ...groups.map((g) => ({ value: g.id, label: g.name })),
-            ]}
+            options={[ALL_GROUPS, ...groups.map(({ id, name }) => ({ value: id, label: name }))]}
             value={groupId}
+            testID="group"
             onChange={setGroupId}
           />
-        )}
-      </Stack>
+        )
+      }
+    >
+      {filters.controls}
       {standings?.length === 0 && (
-        <EmptyState
+        <NoGames
           icon={Trophy}
-          title="No settled games here"
-          message="Settle a game, or widen the filters."
+          message="Settle a game, and everyone’s wins and winnings appear here."
+          onClear={filters.isSet || group ? clear : undefined}
         />
       )}
-      {chosen && (
-        <Section title="Leaderboard">
-          <Chips scroll label="Sort by" options={ORDER_OPTIONS} value={order} onChange={setOrder} />
+      {leader && <LeaderPanel leader={leader} order={order} filter={filter} />}
+      {leader && (
+        <Section
+          title="Leaderboard"
+          hint={isPremium ? 'Tap a player for their trend, streaks and head to head.' : undefined}
+          action={
+            <PickButton
+              label="Sort by"
+              options={ORDERS}
+              value={order}
+              testID="sort"
+              onChange={setOrder}
+            />
+          }
+        >
           <Paper>
-            {sorted.map((s) => (
-              <Row
-                key={s.playerId}
-                leading={<PlayerChip player={{ id: s.playerId, name: nameOf(s.playerId) }} />}
-                title={nameOf(s.playerId)}
-                subtitle={`${plural(s.wins, 'win')} in ${plural(s.games, 'game')} · ${Math.round(winRate(s) * 100)}%`}
-                value={money.net(s.net)}
-                valueTone={netTone(s.net)}
-                valueCaption={`${averageScore(s).toFixed(1)} a round`}
-                testID="standing"
-              />
-            ))}
+            <Leaderboard standings={sorted} order={order} onOpen={setOpenId} />
             <PictureRow
               title="The season’s table"
-              subtitle={filters.title}
-              nets={sortedBy('Net')}
+              subtitle={subtitle}
+              tallies={order === 'net' ? sorted : ranked(sorted, 'net')}
             />
           </Paper>
         </Section>
       )}
-      {isPremium && chosen && (
-        <Section title="Player by player">
-          <Chips
-            scroll
-            label="Player"
-            options={sorted.map((s) => ({ value: s.playerId, label: nameOf(s.playerId) }))}
-            value={chosen.playerId}
-            onChange={setChosenId}
-          />
-          <PlayerInsights standing={chosen} filter={filter} />
-        </Section>
-      )}
-      {!isPremium && (
-        <Section title="With Premium">
-          <Paper>
-            {LOCKED.map(([title, subtitle]) => (
-              <Row
-                key={title}
-                chevron
-                icon={Lock}
-                title={title}
-                subtitle={subtitle}
-                testID="locked"
-                onPress={() => navigation.navigate('Paywall')}
-              />
-            ))}
-          </Paper>
-        </Section>
+      {standings && !isPremium && <Locked onPress={unlock} />}
+      {opened && (
+        <StandingSheet
+          standing={opened}
+          filter={filter}
+          subtitle={subtitle}
+          onUnlock={unlock}
+          onClose={() => setOpenId(null)}
+        />
       )}
     </Screen>
   );

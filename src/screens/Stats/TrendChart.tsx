@@ -1,47 +1,57 @@
+import { PixelRatio } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { useUnistyles } from 'react-native-unistyles';
 
-const AXIS_WIDTH = 52;
-const HEIGHT = 160;
-const SECTIONS = 4;
+import type { Paise } from '../../domain/money/paise';
+import { ticksFor } from '../../domain/stats/ticks';
+import { useMoney } from '../../state/settings';
 
-/** The smallest of 1, 2 or 5 times a power of ten that is at least this large. */
-function roundStep(least: number): number {
-  const power = 10 ** Math.floor(Math.log10(least));
-  return power * ([1, 2, 5].find((factor) => factor * power >= least) ?? 10);
+const LABEL_SIZE = 12;
+const LETTER_WIDTH = 7;
+/** What the chart draws above and below its plot. */
+const MARGINS = 30;
+const INSET = 3;
+
+interface Props {
+  nets: readonly Paise[];
+  width: number;
+  height: number;
 }
 
-export function TrendChart({ rupees, width }: { rupees: number[]; width: number }) {
-  const { colors } = useUnistyles().theme;
-  const [lowest, highest] = [Math.min(...rupees), Math.max(...rupees)];
-  const step = roundStep(Math.max(1, (highest - lowest) / SECTIONS));
-  const floor = Math.floor(lowest / step) * step;
-  const sections = Math.max(1, Math.ceil((highest - floor) / step));
-  const plotWidth = width - AXIS_WIDTH - 8;
+export function TrendChart({ nets, width, height }: Props) {
+  const { theme } = useUnistyles();
+  const { brass, feltRule, mutedOnFelt } = theme.colors;
+  const ticks = ticksFor(nets);
+  const labels = ticks.map(useMoney().format);
+  const floor = ticks[0] ?? 0;
+  const axisWidth = LETTER_WIDTH * Math.max(...labels.map((label) => label.length)) + 8;
+  const plotWidth = width - axisWidth;
   return (
     // Drawn from the floor up, because the chart's own negative axis overlaps its labels.
     <LineChart
-      data={rupees.map((value) => ({ value: value - floor }))}
-      yAxisLabelTexts={Array.from({ length: sections + 1 }, (_, place) =>
-        String(floor + place * step),
-      )}
-      maxValue={sections * step}
-      noOfSections={sections}
+      data={nets.map((net) => ({ value: net - floor }))}
+      maxValue={(ticks.at(-1) ?? 0) - floor}
+      noOfSections={ticks.length - 1}
       width={plotWidth}
-      height={HEIGHT}
-      spacing={(plotWidth - 4) / Math.max(1, rupees.length - 1)}
-      initialSpacing={2}
+      height={height - MARGINS}
+      spacing={(plotWidth - 2 * INSET) / Math.max(1, nets.length - 1)}
+      initialSpacing={INSET}
       endSpacing={0}
       disableScroll
       hideDataPoints
       thickness={2.5}
-      color={colors.primary}
+      color={brass}
       rulesType="solid"
-      rulesColor={colors.rule}
-      xAxisColor={colors.rule}
+      rulesColor={feltRule}
+      xAxisColor={feltRule}
+      showReferenceLine1
+      referenceLine1Position={-floor}
+      referenceLine1Config={{ color: mutedOnFelt, type: 'solid', width: plotWidth }}
       yAxisThickness={0}
-      yAxisLabelWidth={AXIS_WIDTH}
-      yAxisTextStyle={{ color: colors.muted, fontSize: 12 }}
+      yAxisLabelTexts={labels}
+      yAxisLabelWidth={axisWidth}
+      // The axis has no room to grow with the system's text size, and the chart is also in words.
+      yAxisTextStyle={{ color: mutedOnFelt, fontSize: LABEL_SIZE / PixelRatio.getFontScale() }}
     />
   );
 }

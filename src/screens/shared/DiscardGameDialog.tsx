@@ -13,6 +13,7 @@ export function DiscardGameDialog({ gameId, onClose }: { gameId: string; onClose
       title="Discard this game?"
       message="No money moves, and it cannot be resumed. Its rounds stay in History."
       confirmLabel="Discard"
+      busy={discard.busy}
       error={useRefusalText()(discard.failure)}
       onCancel={onClose}
       onConfirm={async () => (await discard.run({ gameId }))?.ok && navigation.popToTop()}

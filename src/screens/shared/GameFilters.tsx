@@ -1,8 +1,7 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
-import { PERIODS, rangeOf, type Period } from '../../domain/periods';
+import { allTime, PERIODS, periodText, rangeOf, type Period } from '../../domain/periods';
 import { GAME_TYPES, type GameType } from '../../domain/records/rules';
-import { dateText } from '../../domain/reports/games';
 import { GAME_TYPE_NAMES } from '../../domain/words';
 import { now } from '../../state/device';
 import { Chips } from '../../ui/Choice';
@@ -14,49 +13,58 @@ const TYPES = [
   ...GAME_TYPES.map((value) => ({ value, label: GAME_TYPE_NAMES[value] })),
 ];
 
+interface ChoiceProps<T> {
+  value: T;
+  onChange: (value: T) => void;
+}
+
+const PeriodChoice = memo(function PeriodChoice({ value, onChange }: ChoiceProps<Period>) {
+  const [first, last] = value.days;
+  const setDays = (...days: Period['days']) => onChange({ ...value, days });
+  return (
+    <>
+      <Chips
+        scroll
+        label="Period"
+        options={PERIODS}
+        value={value.preset}
+        testIDPrefix="period"
+        onChange={(preset) => onChange({ ...value, preset })}
+      />
+      {value.preset === 'custom' && (
+        <Inline wrap align="flex-start">
+          <DateField label="From" value={first} onChange={(day) => setDays(day, last)} />
+          <DateField label="To" value={last} onChange={(day) => setDays(first, day)} />
+        </Inline>
+      )}
+    </>
+  );
+});
+
+const TypeChoice = memo(function TypeChoice(props: ChoiceProps<GameType | 'all'>) {
+  return <Chips {...props} scroll label="Game type" options={TYPES} testIDPrefix="filter" />;
+});
+
+const everyDay = () => allTime(now());
+
 /** The period and game type that History and Stats both filter by. */
 export function useGameFilters() {
-  const [today] = useState(now);
-  const [period, setPeriod] = useState<Period>({ preset: 'all', days: [today, today] });
+  const [period, setPeriod] = useState(everyDay);
   const [type, setType] = useState<GameType | 'all'>('all');
-  const range = rangeOf(period, today);
-  const [first, last] = period.days;
+  const range = rangeOf(period, now());
   return {
     filter: { ...range, type: type === 'all' ? null : type },
-    title:
-      period.preset === 'all' ? 'All time' : `${dateText(range.from)} to ${dateText(range.to)}`,
+    isSet: period.preset !== 'all' || type !== 'all',
+    /** What is chosen, in words that hold on any later day. */
+    words: [periodText(period, now()), ...(type === 'all' ? [] : [GAME_TYPE_NAMES[type]])],
+    clear() {
+      setPeriod(everyDay);
+      setType('all');
+    },
     controls: (
       <Stack gap="sm">
-        <Chips
-          scroll
-          label="Period"
-          options={PERIODS}
-          value={period.preset}
-          testIDPrefix="period"
-          onChange={(preset) => setPeriod({ ...period, preset })}
-        />
-        {period.preset === 'custom' && (
-          <Inline wrap>
-            <DateField
-              label="From"
-              value={first}
-              onChange={(day) => setPeriod({ ...period, days: [day, last] })}
-            />
-            <DateField
-              label="To"
-              value={last}
-              onChange={(day) => setPeriod({ ...period, days: [first, day] })}
-            />
-          </Inline>
-        )}
-        <Chips
-          scroll
-          label="Game type"
-          options={TYPES}
-          value={type}
-          testIDPrefix="filter"
-          onChange={setType}
-        />
+        <PeriodChoice value={period} onChange={setPeriod} />
+        <TypeChoice value={type} onChange={setType} />
       </Stack>
     ),
   };

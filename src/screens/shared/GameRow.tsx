@@ -5,7 +5,7 @@ import { GAME_TYPE_NAMES, plural } from '../../domain/words';
 import { useNameOf } from '../../state/players';
 import { useMoney } from '../../state/settings';
 import { GameTypeCard } from '../../ui/GameTypeCard';
-import { Row } from '../../ui/Row';
+import { FigureRow } from './FigureRow';
 import { dayText, timeText } from './whenText';
 
 interface Props {
@@ -22,19 +22,18 @@ export function GameRow({ game, pot, when = 'day', ...row }: Props) {
   const nameOf = useNameOf();
   const money = useMoney();
   return (
-    <Row
+    <FigureRow
       {...row}
       leading={<GameTypeCard type={game.type} />}
       title={headlineOf(game, nameOf)}
       titleTone={game.winnerIds.length > 0 ? 'text' : 'muted'}
-      subtitle={[
+      details={[
         GAME_TYPE_NAMES[game.type],
         plural(game.playerIds.length, 'player'),
         (when === 'day' ? dayText : timeText)(game.startedAt),
-      ].join(' · ')}
-      value={pot ? money.format(pot) : undefined}
-      valueCaption="pot"
-      chevron={!pot}
+      ]}
+      figure={pot ? money.format(pot) : undefined}
+      unit="pot"
     />
   );
 }

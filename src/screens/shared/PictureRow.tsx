@@ -1,67 +1,90 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
-import { useRef, useState } from 'react';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useRef, useState, type Ref } from 'react';
 import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import type { Paise } from '../../domain/money/paise';
+import type { GameType } from '../../domain/records/rules';
+import type { Tally } from '../../domain/stats/totals';
 import { sharePicture } from '../../state/device';
-import { useNameOf } from '../../state/players';
 import { usePremium } from '../../state/premium';
 import { useMoney } from '../../state/settings';
 import { Button } from '../../ui/Button';
 import { FeltPanel } from '../../ui/FeltPanel';
-import { Notice } from '../../ui/Notice';
+import { GameTypeCard } from '../../ui/GameTypeCard';
+import { Rule } from '../../ui/Paper';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { netTone } from '../../ui/tone';
+import { showToast } from '../../ui/toast';
 import { useAppNavigation } from '../routes';
+import { Tallies } from './Tallies';
 
 interface Props {
   title: string;
   subtitle: string;
-  /** The highest first. */
-  nets: readonly { playerId: string; net: Paise }[];
+  /** Drawn as its card, on the picture of one game. */
+  type?: GameType;
+  /** The best first. */
+  tallies: readonly Tally[];
+  welfare?: Paise;
 }
 
-function PictureSheet({ title, subtitle, nets, onClose }: Props & { onClose: () => void }) {
-  const card = useRef<View>(null);
-  const [hasFailed, setFailed] = useState(false);
-  const nameOf = useNameOf();
+function Picture({ title, subtitle, type, tallies, welfare, ref }: Props & { ref: Ref<View> }) {
   const money = useMoney();
-  const share = () =>
-    card.current && sharePicture(card.current).then(onClose, () => setFailed(true));
+  return (
+    <View ref={ref} collapsable={false} style={styles.frame} testID="picture">
+      <FeltPanel style={styles.card}>
+        <Inline gap="md">
+          <Stack fill gap="none">
+            <Text variant="title" tone="brass">
+              {title}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          </Stack>
+          {type && <GameTypeCard type={type} />}
+        </Inline>
+        <Rule />
+        <Tallies tallies={tallies} />
+        <Rule />
+        <Inline wrap justify="space-between">
+          <Text variant="caption" tone="muted">
+            Rummy Score Ledger
+          </Text>
+          {welfare ? <Text variant="caption">Welfare {money.format(welfare)}</Text> : null}
+        </Inline>
+      </FeltPanel>
+    </View>
+  );
+}
+
+function PictureSheet({ onClose, ...picture }: Props & { onClose: () => void }) {
+  const card = useRef<View>(null);
+  const [isDrawing, setDrawing] = useState(false);
+
+  function share() {
+    if (!card.current) return;
+    setDrawing(true);
+    sharePicture(card.current).then(onClose, () => {
+      onClose();
+      showToast('The picture could not be shared. Try again.');
+    });
+  }
+
   return (
     <Sheet
       title="Share as a picture"
       onClose={onClose}
-      footer={<Button label="Share" testID="confirm" onPress={share} />}
+      footer={
+        <Button label="Share" icon={Share2} busy={isDrawing} testID="confirm" onPress={share} />
+      }
     >
-      <View ref={card} collapsable={false}>
-        <FeltPanel>
-          <Stack gap="none">
-            <Text variant="title" tone="brass">
-              {title}
-            </Text>
-            <Text tone="muted">{subtitle}</Text>
-          </Stack>
-          {nets.map(({ playerId, net }) => (
-            <Inline key={playerId}>
-              <Stack fill>
-                <Text variant="heading">{nameOf(playerId)}</Text>
-              </Stack>
-              <Text variant="figure" tone={netTone(net)}>
-                {money.net(net)}
-              </Text>
-            </Inline>
-          ))}
-          <Text variant="overline" tone="muted">
-            Rummy Score Ledger
-          </Text>
-        </FeltPanel>
-      </View>
-      <Notice message={hasFailed ? 'The picture could not be shared. Try again.' : null} />
+      <Picture {...picture} ref={card} />
     </Sheet>
   );
 }
@@ -84,3 +107,9 @@ export function PictureRow(props: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  // Square and opaque, because a chat fills a picture's clear corners with black or white.
+  frame: { padding: theme.space.sm, backgroundColor: theme.colors.feltDeep },
+  card: { borderWidth: 1, borderColor: theme.colors.brass, borderRadius: theme.radius.control },
+}));

@@ -1,33 +1,43 @@
-import { POINTS_METHODS } from '../../domain/game/describeRules';
+import { memo } from 'react';
+
+import { headlineOf } from '../../domain/game/headline';
+import type { GameLog } from '../../domain/game/log';
+import { replay } from '../../domain/game/replay';
+import { isFriendly } from '../../domain/game/rules';
 import { paise } from '../../domain/money/paise';
+import type { Game, SettlementLine } from '../../domain/records/game';
+import { isPool } from '../../domain/records/rules';
+import { SETTLEMENT_METHOD_NAMES } from '../../domain/settlement/methodNames';
 import type { Outcome } from '../../domain/settlement/payout';
 import { useNameOf } from '../../state/players';
 import { useMoney } from '../../state/settings';
 import { FeltPanel } from '../../ui/FeltPanel';
 import { Paper } from '../../ui/Paper';
 import { PlayerChip } from '../../ui/PlayerChip';
-import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { netTone } from '../../ui/tone';
+import { FigureRow } from './FigureRow';
 import { Figures } from './Figures';
 
-const METHOD_NAMES: Record<Outcome['method'], string> = {
-  winner: 'One winner',
-  equal: 'Split equally',
-  drops: 'Split by drops',
-  manual: 'Split as agreed',
-  perRound: POINTS_METHODS.perRound.name,
-  lowestTotal: POINTS_METHODS.lowestTotal.name,
-};
+interface PotProps extends Omit<Outcome, 'lines'> {
+  game: Game;
+}
 
-export function PotPanel({ outcome, headline }: { outcome: Outcome; headline?: string }) {
+export const PotPanel = memo(function PotPanel({ game, pot, welfareAmount, method }: PotProps) {
   const money = useMoney();
-  const { pot, welfareAmount, method } = outcome;
+  const nameOf = useNameOf();
+  const isSettled = game.state === 'settled';
+  // An unsettled pool shows its method as the choice under this panel.
+  const namesMethod = game.type === 'points' || (isSettled && isPool(game.type));
+  const note = [
+    namesMethod && SETTLEMENT_METHOD_NAMES[method],
+    isFriendly(game) && 'A friendly game: no money moves',
+  ].filter(Boolean);
   return (
     <FeltPanel>
-      {headline && (
-        <Text variant="heading" tone="brass">
-          {headline}
+      {isSettled && (
+        <Text variant={game.winnerIds.length > 2 ? 'heading' : 'title'} tone="brass">
+          {headlineOf(game, nameOf)}
         </Text>
       )}
       <Figures
@@ -37,28 +47,49 @@ export function PotPanel({ outcome, headline }: { outcome: Outcome; headline?: s
           ['Payout', money.format(paise(pot - welfareAmount)), 'payout'],
         ]}
       />
-      <Text variant="caption" tone="muted">
-        {METHOD_NAMES[method]}
-      </Text>
+      {note.length > 0 && (
+        <Text variant="caption" tone="muted">
+          {note.join(' · ')}
+        </Text>
+      )}
     </FeltPanel>
   );
+});
+
+interface LineProps extends SettlementLine {
+  seat: number;
+  total: number;
 }
 
-export function SettlementLines({ outcome }: { outcome: Outcome }) {
+const Line = memo(function Line({ playerId: id, invested, payout, net, seat, total }: LineProps) {
   const money = useMoney();
-  const nameOf = useNameOf();
+  const name = useNameOf()(id);
+  const working = [
+    `Total ${total}`,
+    invested > 0 && `Invested ${money.format(invested)}`,
+    payout > 0 && `Payout ${money.format(payout)}`,
+  ];
+  return (
+    <FigureRow
+      title={name}
+      details={working}
+      leading={<PlayerChip player={{ id, name }} />}
+      figure={money.net(net)}
+      figureTone={netTone(net)}
+      figureTestID={`net-${seat}`}
+    />
+  );
+});
+
+/** In seat order while the figures can still change, and the best first once they are settled. */
+export function SettlementLines({ log, lines }: { log: GameLog; lines: Outcome['lines'] }) {
+  const { seats } = replay(log).table;
+  const rows = lines.map((line, seat) => ({ ...line, seat, total: seats[seat]?.total ?? 0 }));
+  if (log.game.state === 'settled') rows.sort((a, b) => b.net - a.net || a.total - b.total);
   return (
     <Paper>
-      {outcome.lines.map(({ playerId: id, invested, payout, net }, seat) => (
-        <Row
-          key={id}
-          title={nameOf(id)}
-          subtitle={`Invested ${money.format(invested)}${payout > 0 ? `\nPayout ${money.format(payout)}` : ''}`}
-          leading={<PlayerChip player={{ id, name: nameOf(id) }} />}
-          value={money.net(net)}
-          valueTone={netTone(net)}
-          valueTestID={`net-${seat}`}
-        />
+      {rows.map((row) => (
+        <Line key={row.playerId} {...row} />
       ))}
     </Paper>
   );

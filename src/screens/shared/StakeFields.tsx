@@ -1,9 +1,13 @@
-import { isPool } from '../../domain/records/rules';
+import { useState } from 'react';
+
+import { isPool, type Rules } from '../../domain/records/rules';
 import { useMoney } from '../../state/settings';
 import { Segmented } from '../../ui/Choice';
 import { TextField } from '../../ui/TextField';
 import { useRefusalText } from './refusalText';
 import type { RulesFormProps } from './rulesForm';
+
+type WelfareMode = Rules['welfareMode'];
 
 const WELFARE_MODES = [
   { value: 'none', label: 'None' },
@@ -16,6 +20,15 @@ export function StakeFields({ type, form, errors, onChange }: RulesFormProps) {
   const describe = useRefusalText();
   const field = isPool(type) ? 'buyIn' : 'pointValue';
   const isPercent = form.welfareMode === 'percent';
+  // 50 rupees is not 50 percent, so each mode keeps what was typed for it.
+  const [setAside, setSetAside] = useState<Partial<Record<WelfareMode, string>>>({});
+
+  function chooseWelfare(welfareMode: WelfareMode) {
+    const texts = { ...setAside, [form.welfareMode]: form.welfareValue };
+    setSetAside(texts);
+    onChange({ welfareMode, welfareValue: texts[welfareMode] ?? '' });
+  }
+
   return (
     <>
       <TextField
@@ -39,7 +52,7 @@ export function StakeFields({ type, form, errors, onChange }: RulesFormProps) {
         options={WELFARE_MODES}
         value={form.welfareMode}
         testIDPrefix="welfare-mode"
-        onChange={(welfareMode) => onChange({ welfareMode })}
+        onChange={chooseWelfare}
       />
       {form.welfareMode !== 'none' && (
         <TextField

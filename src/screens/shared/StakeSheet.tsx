@@ -8,20 +8,20 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { useRefusalText } from './refusalText';
-import { readForm, toForm, type RulesErrors, type RulesForm } from './rulesForm';
+import { readForm, toForm, type RulesForm } from './rulesForm';
 import { StakeFields } from './StakeFields';
 
 export function StakeSheet({ game, onClose }: { game: Game; onClose: () => void }) {
   const [edits, setEdits] = useState<Partial<RulesForm>>({});
-  const [errors, setErrors] = useState<RulesErrors>({});
+  const [tried, setTried] = useState(false);
   const save = useAction(correctStake);
   const money = useMoney();
   const describe = useRefusalText();
   const form = { ...toForm(game.rules), ...edits };
+  const rules = readForm(game.type, form, money);
 
   async function submit() {
-    const rules = readForm(game.type, form, money);
-    setErrors(rules.ok ? {} : rules.refusal);
+    setTried(true);
     if (rules.ok && (await save.run({ gameId: game.id, ...rules.value }))?.ok) onClose();
   }
 
@@ -31,15 +31,19 @@ export function StakeSheet({ game, onClose }: { game: Game; onClose: () => void 
       subtitle="A change applies to the whole game"
       dirty={Object.keys(edits).length > 0}
       onClose={onClose}
-      footer={<Button label="Save" busy={save.busy} testID="save-stake" onPress={submit} />}
+      footer={
+        <>
+          <Notice message={describe(save.failure)} />
+          <Button label="Save" busy={save.busy} testID="save-stake" onPress={submit} />
+        </>
+      }
     >
       <StakeFields
         type={game.type}
         form={form}
-        errors={errors}
+        errors={tried && !rules.ok ? rules.refusal : {}}
         onChange={(edit) => setEdits({ ...edits, ...edit })}
       />
-      <Notice message={describe(save.failure)} />
     </Sheet>
   );
 }

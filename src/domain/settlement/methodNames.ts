@@ -1,0 +1,11 @@
+import { POINTS_METHODS } from '../game/describeRules';
+import type { Settlement } from '../records/game';
+
+export const SETTLEMENT_METHOD_NAMES: Record<Settlement['method'], string> = {
+  winner: 'One winner',
+  equal: 'Split equally',
+  drops: 'Split by drops',
+  manual: 'Split as agreed',
+  perRound: POINTS_METHODS.perRound.name,
+  lowestTotal: POINTS_METHODS.lowestTotal.name,
+};

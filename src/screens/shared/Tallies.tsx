@@ -1,0 +1,25 @@
+import { movesMoney, type Tally } from '../../domain/stats/totals';
+import { plural } from '../../domain/words';
+import { useNameOf } from '../../state/players';
+import { useMoney } from '../../state/settings';
+import { PlayerChip } from '../../ui/PlayerChip';
+import { netTone } from '../../ui/tone';
+import { FigureRow } from './FigureRow';
+
+/** A line for each player, for a felt panel: their net, or their wins where no money moved. */
+export function Tallies({ tallies, testID }: { tallies: readonly Tally[]; testID?: string }) {
+  const nameOf = useNameOf();
+  const money = useMoney();
+  const isForMoney = movesMoney(tallies);
+  return tallies.map(({ playerId: id, net, wins }) => (
+    <FigureRow
+      key={id}
+      bare
+      leading={<PlayerChip player={{ id, name: nameOf(id) }} size={28} />}
+      title={nameOf(id)}
+      figure={isForMoney ? money.net(net) : plural(wins, 'win')}
+      figureTone={netTone(isForMoney ? net : wins)}
+      testID={testID}
+    />
+  ));
+}
