@@ -12,16 +12,17 @@ export interface DatePickerProps {
 }
 
 export function DatePicker({ label, value, onChange, look, renderButton }: DatePickerProps) {
-  const [isOpen, setOpen] = useState(false);
+  // Kept as it was opened: given new props, Android's dialog drops the day that has been tapped.
+  const [dialog, setDialog] = useState<ReactElement | null>(null);
   const picker = (
     <DateTimePicker
       mode="date"
       accessibilityLabel={label}
       themeVariant={look.scheme}
       value={new Date(value)}
-      onDismiss={() => setOpen(false)}
+      onDismiss={() => setDialog(null)}
       onValueChange={(_, day) => {
-        setOpen(false);
+        setDialog(null);
         onChange(day);
       }}
     />
@@ -29,8 +30,8 @@ export function DatePicker({ label, value, onChange, look, renderButton }: DateP
   if (Platform.OS === 'ios') return picker;
   return (
     <>
-      {renderButton(() => setOpen(true))}
-      {isOpen && picker}
+      {renderButton(() => setDialog(picker))}
+      {dialog}
     </>
   );
 }

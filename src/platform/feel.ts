@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 
 // A device may lack or refuse either of these, and the game goes on without.
 const ignore = () => undefined;
@@ -8,7 +9,14 @@ export const lightTap = (): void => void impactAsync(ImpactFeedbackStyle.Light).
 
 /** Keeps the screen on until the returned function is called. */
 export function keepAwake(tag: string): () => void {
-  const awake = activateKeepAwakeAsync(tag);
-  awake.catch(ignore);
-  return () => void awake.then(() => deactivateKeepAwake(tag)).catch(ignore);
+  const ask = () => activateKeepAwakeAsync(tag).catch(ignore);
+  let asked = ask();
+  // A browser drops its wake lock whenever the page is hidden, and does not take it again.
+  const returns = AppState.addEventListener('change', (state) => {
+    if (state === 'active') asked = asked.then(ask);
+  });
+  return () => {
+    returns.remove();
+    asked.then(() => deactivateKeepAwake(tag)).catch(ignore);
+  };
 }

@@ -1,12 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { writeFile } from './writeFile';
+
 function folder(): Directory {
   const directory = new Directory(Paths.document, 'safety-copies');
   directory.create({ idempotent: true });
   return directory;
 }
 
-/** Each copy is named by a number, and a later one has a higher number. */
+/** Each copy is named by the time at which it was made. */
 export const listCopies = async (): Promise<number[]> =>
   folder()
     .list()
@@ -16,8 +18,7 @@ export const listCopies = async (): Promise<number[]> =>
 export async function writeCopy(id: number, bytes: Uint8Array): Promise<void> {
   // It takes its name only once it is whole.
   const file = new File(folder(), 'unfinished');
-  file.create({ overwrite: true });
-  file.write(bytes);
+  writeFile(file, bytes);
   file.rename(String(id));
 }
 

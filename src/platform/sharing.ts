@@ -3,6 +3,11 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { SharedFile } from '../domain/reports/sharedFile';
+import { now } from './clock';
+import { writeFile } from './writeFile';
+
+/** The app that a file went to may read it long after the share sheet has closed. */
+const KEPT_FOR_MS = 24 * 60 * 60 * 1000;
 
 const folder = () => new Directory(Paths.cache, 'shared');
 
@@ -11,12 +16,24 @@ export async function shareText(message: string): Promise<'shared' | 'copied'> {
   return 'shared';
 }
 
-/** React Native's Share drops files on Android. */
+function removeOldFiles() {
+  for (const file of folder().exists ? folder().list() : []) {
+    if (file instanceof File && now() - (file.modificationTime ?? 0) > KEPT_FOR_MS) file.delete();
+  }
+}
+
+let open: { name: string; closed: Promise<void> } | undefined;
+
+/** React Native's Share drops files on Android. Resolves when the share sheet closes. */
 export async function shareFile({ name, mimeType, data }: SharedFile): Promise<void> {
+  // Android refuses a second share, and a second tap must not rewrite the file under the first.
+  if (open?.name === name) return open.closed;
+  removeOldFiles();
   const file = new File(folder(), name);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(data);
-  await shareAsync(file.uri, { mimeType });
+  writeFile(file, data);
+  const closed = shareAsync(file.uri, { mimeType }).finally(() => (open = undefined));
+  open = { name, closed };
+  return closed;
 }
 
 export async function clearSharedFiles(): Promise<void> {

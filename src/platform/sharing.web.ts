@@ -5,15 +5,15 @@ import type { SharedFile } from '../domain/reports/sharedFile';
 const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
 
 export async function shareText(message: string): Promise<'shared' | 'copied'> {
-  if (!navigator.share) {
-    await navigator.clipboard.writeText(message);
-    return 'copied';
-  }
-  await Share.share({ message }).catch((error: Error) => {
+  const isShared = await Share.share({ message }).then(
+    () => true,
     // Closing the share sheet is not a failure.
-    if (error.name !== 'AbortError') throw error;
-  });
-  return 'shared';
+    (error: Error) => error.name === 'AbortError',
+  );
+  if (isShared) return 'shared';
+  // There is no share sheet, or the browser will not open it so long after the tap.
+  await navigator.clipboard.writeText(message);
+  return 'copied';
 }
 
 export async function shareFile({ name, mimeType, data }: SharedFile): Promise<void> {

@@ -15,5 +15,9 @@ export function useKeepAwake(isNeeded: boolean): void {
   useEffect(() => (isNeeded ? keepAwake(tag) : undefined), [isNeeded, tag]);
 }
 
-export const sharePicture = async (view: View) =>
-  shareFile({ name: 'rummy.png', mimeType: 'image/png', data: await capture(view) });
+/** Close the view's sheet in `onCaptured`: iOS would draw it over the share sheet. */
+export async function sharePicture(view: View, onCaptured?: () => void): Promise<void> {
+  const data = await capture(view);
+  onCaptured?.();
+  await shareFile({ name: 'rummy.png', mimeType: 'image/png', data });
+}

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { shareCsv, shareText } from '../../actions/share';
 import type { Rows, Voice } from '../../domain/reports/sharedFile';
 import { useNameOf } from '../../state/players';
@@ -9,8 +11,13 @@ type Report<T> = (voice: Voice) => T | Promise<T>;
 /** Writes a report and hands it to the share sheet, saying so if it was copied or failed. */
 export function useShare() {
   const voice = { nameOf: useNameOf(), currency: useMoney().currency };
-  const attempt = (share: () => Promise<void>) =>
-    share().catch(() => showToast('That could not be shared. Try again.'));
+  const isSharing = useRef(false);
+  async function attempt(share: () => Promise<void>) {
+    if (isSharing.current) return;
+    isSharing.current = true;
+    await share().catch(() => showToast('That could not be shared. Try again.'));
+    isSharing.current = false;
+  }
   return {
     text: (report: Report<string>) =>
       attempt(async () => {
