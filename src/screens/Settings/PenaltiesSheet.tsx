@@ -10,7 +10,6 @@ import { useAction, type Failure } from '../../state/useAction';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
-import { Inline } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { useRefusalText } from '../shared/refusalText';
 
@@ -46,6 +45,9 @@ export function PenaltiesSheet({ type, saved, onClose }: Props) {
   const [fault, setFault] = useState<{ field?: Field; failure: Failure }>();
   const { run, busy } = useAction(setDefaultPenalties);
   const message = useRefusalText()(fault?.failure);
+  const standard = DEFAULT_SETTINGS.penalties[type];
+  const differsFrom = (penalties: Penalties) =>
+    FIELDS.some(([field]) => typed[field] !== String(penalties[field]));
 
   function change(fields: Partial<typeof typed>) {
     setTyped({ ...typed, ...fields });
@@ -68,20 +70,12 @@ export function PenaltiesSheet({ type, saved, onClose }: Props) {
   return (
     <Sheet
       title={`${GAME_TYPE_NAMES[type]} penalties`}
-      dirty={FIELDS.some(([field]) => typed[field] !== String(saved[field]))}
+      dirty={differsFrom(saved)}
       onClose={onClose}
       footer={
         <>
           <Notice message={fault?.field ? null : message} />
-          <Inline>
-            <Button
-              fill
-              variant="secondary"
-              label="Use standard"
-              onPress={() => change(asTyped(DEFAULT_SETTINGS.penalties[type]))}
-            />
-            <Button fill label="Save" busy={busy} testID="save-penalties" onPress={submit} />
-          </Inline>
+          <Button label="Save" busy={busy} testID="save-penalties" onPress={submit} />
         </>
       }
     >
@@ -98,6 +92,13 @@ export function PenaltiesSheet({ type, saved, onClose }: Props) {
           testID={`default-${field}`}
         />
       ))}
+      <Button
+        small
+        disabled={!differsFrom(standard)}
+        variant="quiet"
+        label="Use the standard penalties"
+        onPress={() => change(asTyped(standard))}
+      />
     </Sheet>
   );
 }

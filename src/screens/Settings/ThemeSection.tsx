@@ -1,11 +1,12 @@
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
+import { useWindowDimensions } from 'react-native';
 
 import { setTheme } from '../../actions/settings';
 import { useSettings } from '../../state/settings';
 import { useAction } from '../../state/useAction';
-import { Segmented } from '../../ui/Choice';
+import { Chips, Segmented } from '../../ui/Choice';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { useRefusalText } from '../shared/refusalText';
@@ -16,13 +17,18 @@ const THEMES = [
   { value: 'dark', label: 'Dark', icon: Moon },
 ] as const;
 
+/** With less, as when text is enlarged, the three choices wrap. */
+const ROOM_FOR_SEGMENTS = 300;
+
 export function ThemeSection() {
   const settings = useSettings();
   const { run, failure } = useAction(setTheme);
   const describe = useRefusalText();
+  const { width, fontScale } = useWindowDimensions();
+  const Choice = width / fontScale < ROOM_FOR_SEGMENTS ? Chips : Segmented;
   return (
     <Section title="Theme">
-      <Segmented
+      <Choice
         label="Theme"
         options={THEMES}
         value={settings.theme}
