@@ -1,75 +1,121 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
-import { readBooks, replaceBooks } from '../db/bulk';
+import { readAhead, readBooks, replaceBooks, type Outgoing } from '../db/bulk';
 import { deleteDamagedBooks } from '../db/open';
 import { findRecord } from '../db/read';
-import { checkBooks } from '../domain/backup/checkBooks';
-import { partOf, type Backup, type BackupRefusal, type Progress } from '../domain/backup/format';
+import { auditBooks, recordChecker } from '../domain/backup/checkBooks';
+import {
+  partOf,
+  sideBySide,
+  type Backup,
+  type BackupRefusal,
+  type Progress,
+} from '../domain/backup/format';
 import { readBackup } from '../domain/backup/read';
 import { writeBackup } from '../domain/backup/write';
 import { put, type Change } from '../domain/records/changes';
-import { emptyBooks } from '../domain/records/tables';
+import { emptyBooks, type Books } from '../domain/records/tables';
 import { accept, refuse, type Result } from '../domain/result';
+import { clearPickedFiles } from '../platform/pickFile';
 import { listCopies, readCopy, removeCopiesExcept, writeCopy } from '../platform/safetyCopies';
 import { clearSharedFiles, shareFile } from '../platform/sharing';
 import type { Context } from './context';
 
 type Job<T = void> = Promise<Result<T, BackupRefusal>>;
 
+interface Made {
+  data: Uint8Array;
+  createdAt: number;
+  settledGames: number;
+}
+
 async function markOf({ db }: Context, at: number, settledGames: number): Promise<Change> {
   const stored = await findRecord(db, 'backupMarks', 'backup');
   return put('backupMarks', { id: 'backup', at, settledGames }, stored);
 }
 
-export async function exportBackup(context: Context, progress: Progress): Job {
-  const { db } = context;
-  const createdAt = context.now();
-  const books = await readBooks(db, partOf(progress, 0, 0.3));
-  const refusal = await checkBooks(books, partOf(progress, 0.3, 0.5));
-  if (refusal) return refuse(refusal);
-  const file = await writeBackup({ createdAt, books }, partOf(progress, 0.5, 1));
-  if (!file.ok) return file;
-
-  const name = `rummy-backup-${format(createdAt, 'yyyy-MM-dd-HHmm')}.zip`;
-  await shareFile({ name, mimeType: 'application/zip', data: file.value });
-  await db.write(async (commit) =>
-    commit([await markOf(context, createdAt, books.settlements.length)]),
+/** Makes every check that an import does, so that the app never writes what it would refuse. */
+export async function makeBackup({ db, now }: Context, progress: Progress): Job<Made> {
+  const createdAt = now();
+  const checkRecords = recordChecker();
+  const books = await readBooks(db, (fraction, soFar) =>
+    checkRecords(soFar) ? undefined : progress(fraction * 0.45),
   );
+  const refusal = checkRecords(books) ?? (await auditBooks(books, partOf(progress, 0.45, 0.7)));
+  if (refusal) return refuse(refusal);
+  const file = await writeBackup({ createdAt, books }, partOf(progress, 0.7, 1));
+  if (!file.ok) return file;
+  return accept({ data: file.value, createdAt, settledGames: books.settlements.length });
+}
+
+/** No platform says whether the share sheet was used or closed, so either counts as a backup. */
+export async function shareBackup(context: Context, { data, createdAt, settledGames }: Made): Job {
+  const name = `rummy-backup-${lightFormat(createdAt, 'yyyy-MM-dd-HHmm')}.zip`;
+  await shareFile({ name, mimeType: 'application/zip', data });
+  // The backup is made even if this fails, as on a full disk. Home then goes on reminding.
+  context.db
+    .write(async (commit) => commit([await markOf(context, createdAt, settledGames)]))
+    .catch(() => undefined);
   return accept(undefined);
 }
 
-export { readBackup };
+/** A backup that has passed every check, and waits for the scorekeeper's word. */
+export interface Incoming extends Backup {
+  isSafetyCopy: boolean;
+  outgoing: Promise<Outgoing | undefined>;
+}
 
-/** The books as they were before the latest import or restore. */
-export const readSafetyCopy = async (progress: Progress): Job<Backup> =>
-  readBackup(await readCopy(Math.max(...(await listCopies()))), progress);
-
-/** Keeps the books as a safety copy, and only then replaces them, in one transaction. */
-export async function importBackup(
-  context: Context,
-  backup: Backup & { isSafetyCopy: boolean },
+/** Checks a chosen file, or the safety copy that was made at a given time. */
+export async function checkBackup(
+  { db }: Context,
+  source: Uint8Array | number,
   progress: Progress,
-): Job {
-  const { db, now } = context;
-  const books = await readBooks(db, partOf(progress, 0, 0.1));
-  const copy = await writeBackup({ createdAt: now(), books }, partOf(progress, 0.1, 0.4));
-  if (!copy.ok) return refuse({ code: 'safetyCopyFailed' });
+): Job<Incoming> {
+  const isSafetyCopy = typeof source === 'number';
+  const file = isSafetyCopy ? await readCopy(source) : source;
+  // If this fails the import reads again, and says why.
+  const outgoing = readAhead(db).catch(() => undefined);
+  const backup = await readBackup(file, progress);
+  return backup.ok ? accept({ ...backup.value, isSafetyCopy, outgoing }) : backup;
+}
+
+/** Replaces the books in one transaction, which commits only once their safety copy is written. */
+export async function importBackup(context: Context, backup: Incoming, progress: Progress): Job {
+  const createdAt = context.now();
   const earlier = await listCopies();
-  const copyId = Math.max(0, ...earlier) + 1;
+  let copyId = createdAt;
+  while (earlier.includes(copyId)) copyId += 1;
   // A safety copy never left this device, so its games count as not backed up.
   const backedUp = backup.isSafetyCopy ? 0 : backup.books.settlements.length;
   const alongside = [await markOf(context, backup.createdAt, backedUp)];
+  const progressOf = sideBySide(progress, { copying: 0.4, replacing: 0.6 });
+
+  let hasCopyFailed = false;
+  async function keep(parseOld: (progress: Progress) => Promise<Books>) {
+    try {
+      const books = await parseOld(partOf(progressOf('copying'), 0, 0.3));
+      const copy = await writeBackup({ createdAt, books }, partOf(progressOf('copying'), 0.3, 1));
+      if (!copy.ok) throw new Error(copy.refusal.code);
+      await writeCopy(copyId, copy.value);
+    } catch (error) {
+      hasCopyFailed = true;
+      throw error;
+    }
+  }
 
   let kept = earlier;
   try {
-    const isSafe = await writeCopy(copyId, copy.value).then(
-      () => true,
-      () => false,
-    );
-    if (!isSafe) return refuse({ code: 'safetyCopyFailed' });
-    await replaceBooks(db, backup.books, { onProgress: partOf(progress, 0.4, 1), alongside });
+    await replaceBooks(context.db, backup.books, {
+      onProgress: progressOf('replacing'),
+      alongside,
+      keep,
+      ahead: await backup.outgoing,
+    });
     kept = [copyId];
     return accept(undefined);
+  } catch (error) {
+    if (hasCopyFailed) return refuse({ code: 'safetyCopyFailed' });
+    throw error;
   } finally {
     // A copy too many does no harm, and must not make a finished import look failed.
     await removeCopiesExcept(kept).catch(() => undefined);
@@ -77,11 +123,14 @@ export async function importBackup(
 }
 
 /** Empties the books and removes every other copy on the device. The entitlement stays. */
-export async function deleteAllData(context: Context): Job {
+export async function deleteAllData(context: Context, progress: Progress): Job {
   const alongside = [await markOf(context, context.now(), 0)];
-  await replaceBooks(context.db, emptyBooks(), { alongside });
-  await removeCopiesExcept([]);
-  await clearSharedFiles();
-  await deleteDamagedBooks();
+  await replaceBooks(context.db, emptyBooks(), { alongside, onProgress: progress });
+  await Promise.all([
+    removeCopiesExcept([]),
+    clearSharedFiles(),
+    clearPickedFiles(),
+    deleteDamagedBooks(),
+  ]);
   return accept(undefined);
 }

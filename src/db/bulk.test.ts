@@ -4,7 +4,7 @@ import { driverOf, failNextCommit, openTestDatabase, openTestDriver } from '../.
 import { oneOfEach, save, stored, temporaryFile } from '../../test/storedRecords';
 import { create, remove } from '../domain/records/changes';
 import { emptyBooks } from '../domain/records/tables';
-import { readBooks, replaceBooks } from './bulk';
+import { readAhead, readBooks, replaceBooks } from './bulk';
 import { openDatabase } from './database';
 import { readGameLog } from './queries/games';
 import { readFund } from './queries/welfare';
@@ -76,6 +76,45 @@ test.each([
   expect(await readFund(db)).toBe(500);
   await save(db, remove('welfareEntries', 'x'));
   expect(await readFund(db)).toBe(0);
+});
+
+test('rows that were deleted leave no gap in what is read', async () => {
+  const db = await openTestDatabase();
+  await replaceBooks(db, manyPages());
+  driverOf(db).sqlite.exec('delete from rounds where rowid between 2 and 4001');
+  const [first, ...rest] = manyPages().rounds;
+  expect((await readBooks(db)).rounds).toEqual([first, ...rest.slice(4000)]);
+});
+
+test.each([
+  ['nothing', async () => undefined],
+  ['a commit', (db) => save(db, remove('welfareEntries', 'x'))],
+  ['a replacement', (db) => replaceBooks(db, emptyBooks())],
+])(
+  'the books that are kept are those that were replaced, with %s after reading ahead',
+  async (_, meanwhile) => {
+    const db = await openTestDatabase();
+    await replaceBooks(db, manyPages());
+    const ahead = await readAhead(db);
+    await meanwhile(db);
+    const replaced = await readBooks(db);
+    let kept;
+    const keep = async (parseOld) => void (kept = await parseOld(() => undefined));
+    await replaceBooks(db, oneOfEach(), { ahead, keep });
+    expect(kept).toEqual(replaced);
+    expect(await readBooks(db)).toEqual(oneOfEach());
+  },
+);
+
+test.each([
+  ['at once', async () => undefined],
+  ['after all is inserted', () => new Promise((resolve) => setTimeout(resolve))],
+])('nothing is replaced if keeping the old books fails %s', async (_, wait) => {
+  const db = await openTestDatabase();
+  await replaceBooks(db, oneOfEach());
+  const keep = () => wait().then(() => Promise.reject(new Error('no space')));
+  await expect(replaceBooks(db, manyPages(), { keep })).rejects.toMatchObject({ kind: 'full' });
+  expect(await readBooks(db)).toEqual(oneOfEach());
 });
 
 test('replaced records leave no trace in the file or its write-ahead log', async () => {

@@ -1,123 +1,159 @@
 import encodeValue from '@nozbe/watermelondb/adapters/sqlite/encodeValue';
 
+import { partOf, type Progress } from '../domain/backup/format';
 import type { Change } from '../domain/records/changes';
 import {
   BOOK_TABLES,
+  countRecords,
   emptyBooks,
   type Books,
   type BookTable,
-  type RecordOf,
 } from '../domain/records/tables';
 import { batchScript } from './adapter';
-import { COLUMNS_OF, parseStored, toRow, type Column } from './columns';
+import { eachPage, type Page, type Reader } from './bulkPages';
+import { COLUMNS_OF, parseStored, toStored } from './columns';
 import type { Driver } from './connection';
 import type { Db } from './database';
 import { CREATE_INDEXES, DROP_INDEXES } from './indexes';
 import { toOperation, validated } from './models';
-import { selectNumber, selectRows } from './read';
 import { CREATE_TOTALS, DROP_TOTALS } from './totals';
 
-/** Told how much of a long job is done, from 0 to 1. */
-type OnProgress = (fraction: number) => void;
-
-/** Rows in one trip to SQLite's thread. The screen gets its turn while each trip is under way. */
-const PAGE = 2000;
-
-function asJson({ name, type }: Column): string {
-  if (type === 'json') return `json("${name}")`;
-  return type === 'boolean' ? `json(iif("${name}", 'true', 'false'))` : `"${name}"`;
+function addPage(books: Books, { table, json }: Page) {
+  (books[table] as unknown[]).push(...(parseStored(json) as unknown[]));
 }
 
-/** A page crosses to JavaScript as one text, which is far quicker than value by value. */
-async function readPage(db: Db, table: BookTable, after: number) {
-  const fields = COLUMNS_OF[table].map((column) => `'${column.name}', ${asJson(column)}`);
-  const [page] = await selectRows<{ records: string; last: number | null }>(
-    db,
-    `select json_group_array(json_object(${fields.join()})) as records, max(position) as last
-     from (select rowid as position, * from "${table}" where rowid > ? order by rowid limit ${PAGE})`,
-    [after],
-  );
-  if (!page?.last) return undefined;
-  return { records: parseStored(page.records) as unknown[], last: page.last };
-}
-
-/** Every book table as it stood at one moment. Commits wait for it; other reads go on. */
-export const readBooks = (db: Db, onProgress?: OnProgress): Promise<Books> =>
+/**
+ * Every book table as it stood at one moment. Commits wait for it; other reads go on. `onPage` sees
+ * the books as far as they are read, and works while SQLite's thread makes the next pages.
+ */
+export const readBooks = (
+  db: Db,
+  onPage?: (fraction: number, soFar: Books) => unknown,
+): Promise<Books> =>
   db.snapshot(async () => {
-    const counts = BOOK_TABLES.map((table) => `(select count(*) from "${table}")`);
-    const total = await selectNumber(db, `select ${counts.join(' + ')}`);
     const books = emptyBooks();
-    let done = 0;
-    for (const table of BOOK_TABLES) {
-      let page = await readPage(db, table, 0);
-      while (page) {
-        (books[table] as unknown[]).push(...page.records);
-        done += page.records.length;
-        onProgress?.(done / total);
-        page = await readPage(db, table, page.last);
-      }
-    }
-    if (total === 0) onProgress?.(1);
+    await eachPage(db.connection, (page, fraction) => {
+      addPage(books, page);
+      return onPage?.(fraction, books);
+    });
     return books;
   });
 
+/** The books as unparsed text, and how many rows had been changed on `db` when it was read. */
+export interface Outgoing {
+  db: Db;
+  changes: unknown;
+  pages: Page[];
+}
+
+const countChanges = async (reader: Reader) =>
+  (await reader.all('select total_changes() as changes', []))[0]?.changes;
+
+async function readOutgoing(db: Db, reader: Reader): Promise<Outgoing> {
+  const pages: Page[] = [];
+  await eachPage(reader, (page) => pages.push(page));
+  return { db, changes: await countChanges(reader), pages };
+}
+
+/** Reads what a replacement will keep, while SQLite's thread has nothing else to do. */
+export const readAhead = (db: Db): Promise<Outgoing> =>
+  db.snapshot(() => readOutgoing(db, db.connection));
+
+async function parsePages(pages: Page[], progress: Progress): Promise<Books> {
+  const books = emptyBooks();
+  for (const [place, page] of pages.entries()) {
+    addPage(books, page);
+    await progress(place / pages.length);
+  }
+  return books;
+}
+
+const ROWS_PER_INSERT = 2500;
+
 /** Literals in one statement measured up to twice as quick as a JSON parameter for `json_each`. */
-function insertScript<T extends BookTable>(table: T, records: readonly RecordOf<T>[]): string {
-  const names = COLUMNS_OF[table].map(({ name }) => `"${name}"`);
-  const rows = records.map((record) => Object.values(toRow(table, record)).map(encodeValue).join());
+function insertScript(table: BookTable, records: readonly Record<string, unknown>[]): string {
+  const columns = COLUMNS_OF[table];
+  const rows = records.map((record) =>
+    columns.map(({ name, type }) => encodeValue(toStored(type, record[name]))).join(),
+  );
+  const names = columns.map(({ name }) => `"${name}"`);
   return `insert into "${table}" (${names.join()}) values (${rows.join('),(')})`;
 }
 
-async function insertBooks(driver: Driver, books: Books, onProgress: OnProgress) {
-  const total = BOOK_TABLES.reduce((sum, table) => sum + books[table].length, 0);
+async function insertBooks(driver: Driver, books: Books, progress: Progress) {
+  const total = countRecords(books);
   let done = 0;
   let inserting = Promise.resolve();
   for (const table of BOOK_TABLES) {
-    for (let from = 0; from < books[table].length; from += PAGE) {
-      const records = books[table].slice(from, from + PAGE);
+    for (let from = 0; from < books[table].length; from += ROWS_PER_INSERT) {
+      const records = books[table].slice(from, from + ROWS_PER_INSERT);
       // Each page is encoded while SQLite's thread inserts the one before.
       const script = insertScript(table, records);
       await inserting;
       inserting = driver.exec(script);
-      onProgress(done / total);
+      void progress(done / total);
       done += records.length;
     }
   }
   await inserting;
 }
 
-/** The share of a replacement's time that goes into inserting. The rest builds the indexes. */
-const INSERTING = 0.7;
+const DELETE_BOOKS = BOOK_TABLES.map((table) => `delete from "${table}";`).join('');
 
-/** Random ids touch every page of a table's index, which the usual 2 MB cannot hold. */
-const LARGE_CACHE = 'pragma cache_size = -32000;';
+/** Every page is written twice, emptied and filled, unless the cache holds it until the commit. */
+const LARGE_CACHE = 'pragma cache_size = -64000;';
 /** On a phone the old records would linger in the write-ahead log. */
-const TIDY_UP = 'pragma cache_size = -2000; pragma wal_checkpoint(truncate)';
+const TIDY_UP = 'pragma cache_size = -2000; pragma shrink_memory; pragma wal_checkpoint(truncate)';
+
+interface Replacing {
+  onProgress?: Progress;
+  /** Changes to the device's tables, which otherwise stay as they are. */
+  alongside?: Change[];
+  /**
+   * Keeps the books that are going, while SQLite's thread replaces them. Nothing is committed until
+   * it resolves, or at all if it rejects.
+   */
+  keep?: (parseOld: (progress: Progress) => Promise<Books>) => Promise<void>;
+  /** From `readAhead`. The books are read again if anything has been written since. */
+  ahead?: Outgoing;
+}
 
 /**
- * Replaces every book table in one transaction, with books that are already validated. The device's
- * tables stay, but for the changes `alongside`. It joins the writer queue itself, so it must not be
- * called inside `db.write`.
+ * Replaces every book table in one transaction, with books that are already validated. It joins the
+ * writer queue itself, so it must not be called inside `db.write`.
  */
 export async function replaceBooks(
   db: Db,
   books: Books,
-  { onProgress, alongside = [] }: { onProgress?: OnProgress; alongside?: Change[] } = {},
+  { onProgress = () => undefined, alongside = [], keep, ahead }: Replacing = {},
 ): Promise<void> {
   const operations = alongside.map((change) => toOperation(validated(change)));
 
-  const replace = async (driver: Driver) => {
+  async function swap(driver: Driver) {
     // Building indexes and totals once at the end is quicker than keeping them row by row.
-    const deletes = BOOK_TABLES.map((table) => `delete from "${table}";`);
-    await driver.exec(LARGE_CACHE + DROP_TOTALS + DROP_INDEXES + deletes.join(''));
-    await insertBooks(driver, books, (fraction) => onProgress?.(fraction * INSERTING));
-    await driver.exec(CREATE_INDEXES + CREATE_TOTALS + batchScript(operations));
-  };
+    await driver.exec(LARGE_CACHE + DROP_TOTALS + DROP_INDEXES + DELETE_BOOKS);
+    await insertBooks(driver, books, partOf(onProgress, 0.05, 0.7));
+    await driver.exec(CREATE_INDEXES);
+    void onProgress(0.8);
+    await driver.exec(CREATE_TOTALS + batchScript(operations));
+    void onProgress(0.9);
+  }
+
+  async function replace(driver: Driver) {
+    if (!keep) return swap(driver);
+    const isCurrent = ahead?.db === db && ahead.changes === (await countChanges(driver));
+    const { pages } = isCurrent ? ahead : await readOutgoing(db, driver);
+    const jobs = [swap(driver), keep((progress) => parsePages(pages, progress))];
+    // Both must end before either fails, or a statement could follow the rollback.
+    await Promise.allSettled(jobs);
+    await Promise.all(jobs);
+  }
+
   try {
     await db.rewrite(() => db.connection.transaction(replace));
   } finally {
     // Whether this succeeds has no bearing on which books the file holds.
     await db.connection.exec(TIDY_UP).catch(() => undefined);
   }
-  onProgress?.(1);
+  void onProgress(1);
 }

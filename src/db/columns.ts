@@ -149,13 +149,16 @@ export const COLUMNS_OF = Object.fromEntries(
   ]),
 ) as Record<Table, Column[]>;
 
+export function toStored(type: Column['type'], value: unknown): SqlValue {
+  if (value === null) return null;
+  if (type === 'json') return JSON.stringify(value);
+  return type === 'boolean' ? Number(value) : (value as SqlValue);
+}
+
 export function toRow<T extends Table>(table: T, record: RecordOf<T>): Row {
   const row: Row = {};
   for (const { name, type } of COLUMNS_OF[table]) {
-    const value = (record as Record<string, unknown>)[name];
-    if (value === null) row[name] = null;
-    else if (type === 'json') row[name] = JSON.stringify(value);
-    else row[name] = type === 'boolean' ? Number(value) : (value as SqlValue);
+    row[name] = toStored(type, (record as Record<string, unknown>)[name]);
   }
   return row;
 }

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { atom, useAtomValue } from 'jotai';
+import { useEffect, useState } from 'react';
 
 import type * as Backups from '../actions/backup';
 import type { Context } from '../actions/context';
@@ -7,77 +8,114 @@ import { MAX_BYTES, type BackupRefusal, type Progress } from '../domain/backup/f
 import { refuse, type Result } from '../domain/result';
 import { pickFile } from '../platform/pickFile';
 import { listCopies } from '../platform/safetyCopies';
-import { useActionContext } from './books';
+import { giveTurn, TURN_EVERY_MS } from '../platform/turn';
+import { store, useActionContext } from './books';
 import type { StorageFailure } from './useAction';
 
 export type BackupFailure = BackupRefusal | StorageFailure;
 
-type Work<T> = (
-  backups: typeof Backups,
-  context: Context,
-  progress: Progress,
-) => Promise<Result<T, BackupRefusal>>;
+export type Incoming = Backups.Incoming;
 
-const TURN_EVERY_MS = 80;
+/** Show no dialog while `sharing`: iOS would draw it over the share sheet. */
+export type BackupJob = 'exporting' | 'checking' | 'importing' | 'deleting' | 'sharing';
 
-/** Shows progress and gives the screen a turn now and then. A timer, since a microtask gives none. */
-function pacer(show: (fraction: number) => void): Progress {
+// Held outside the screen, since a browser's Back can close that while a job goes on.
+const jobAtom = atom<BackupJob | null>(null);
+const fractionAtom = atom(0);
+const failureAtom = atom<BackupFailure | null>(null);
+
+const SHOW_EVERY_MS = 120;
+
+export const useBackupProgress = () => useAtomValue(fractionAtom);
+
+/** Begins a stage of the job. Its progress moves the bar, and gives the screen a turn now and then. */
+function begin(job: BackupJob): Progress {
+  store.set(jobAtom, job);
+  store.set(fractionAtom, 0);
   let lastTurn = performance.now();
+  let lastShown = lastTurn;
   return (fraction) => {
-    if (performance.now() - lastTurn < TURN_EVERY_MS) return undefined;
-    lastTurn = performance.now();
-    show(fraction);
-    return new Promise((resolve) => setTimeout(resolve));
+    const time = performance.now();
+    if (time - lastShown >= SHOW_EVERY_MS) {
+      lastShown = time;
+      store.set(fractionAtom, (shown) => Math.max(shown, Math.floor(fraction * 100) / 100));
+    }
+    if (time - lastTurn < TURN_EVERY_MS) return undefined;
+    lastTurn = time;
+    return giveTurn();
   };
 }
 
 const failureOf = (error: unknown): BackupFailure =>
   error instanceof StorageError ? { code: 'storage', kind: error.kind } : { code: 'fileFailed' };
 
-/** Runs one long job at a time, loading the code for it on demand. */
-export function useBackupJob() {
-  const context = useActionContext();
-  const isRunning = useRef(false);
-  const [job, setJob] = useState<{ label: string; fraction: number } | null>(null);
-  const [failure, setFailure] = useState<BackupFailure | null>(null);
+const loadBackups = (): Promise<typeof Backups> => import('../actions/backup');
 
-  async function run<T>(label: string, work: Work<T>) {
-    if (isRunning.current) return undefined;
-    isRunning.current = true;
-    setFailure(null);
-    setJob({ label, fraction: 0 });
-    const progress = pacer((fraction) => setJob({ label, fraction }));
-    const result = await import('../actions/backup')
-      .then((backups) => work(backups, context, progress))
-      .catch((error: unknown) => refuse(failureOf(error)));
-    isRunning.current = false;
-    setJob(null);
-    if (!result.ok) setFailure(result.refusal);
-    return result;
-  }
+const clearFailure = () => store.set(failureAtom, null);
 
-  async function pickBackup() {
-    const file = await pickFile(MAX_BYTES).catch(() => 'fileFailed' as const);
-    if (typeof file === 'string') setFailure({ code: file });
-    if (!file || typeof file === 'string') return undefined;
-    return run('Checking the backup', (backups, _, progress) => backups.readBackup(file, progress));
-  }
-
-  const exportBackup = () =>
-    run('Making the backup', (backups, _, progress) => backups.exportBackup(context, progress));
-
-  return { job, failure, run, pickBackup, exportBackup };
+/** Runs one job at a time. Gives undefined if another is running. */
+async function run<T>(
+  job: BackupJob,
+  work: (progress: Progress) => Promise<Result<T, BackupRefusal>>,
+) {
+  if (store.get(jobAtom)) return undefined;
+  clearFailure();
+  const result = await work(begin(job)).catch((error: unknown) => refuse(failureOf(error)));
+  store.set(jobAtom, null);
+  if (!result.ok) store.set(failureAtom, result.refusal);
+  return result;
 }
 
-/** Looks again each time that a job ends. */
-export function useHasSafetyCopy(isBusy: boolean): boolean {
-  const [has, setHas] = useState(false);
-  useEffect(() => {
-    if (isBusy) return;
-    listCopies().then(
-      (ids) => setHas(ids.length > 0),
-      () => setHas(false),
+const jobsOn = (context: Context) => ({
+  exportBackup: () =>
+    run('exporting', async (progress) => {
+      const backups = await loadBackups();
+      const made = await backups.makeBackup(context, progress);
+      if (!made.ok) return made;
+      begin('sharing');
+      return backups.shareBackup(context, made.value);
+    }),
+  async pickBackup() {
+    // Not part of the job, since an older browser never tells of a picker that was closed.
+    const file = await pickFile(MAX_BYTES).catch(() => 'fileFailed' as const);
+    if (!file) return undefined;
+    return run('checking', async (progress) =>
+      typeof file === 'string'
+        ? refuse({ code: file })
+        : (await loadBackups()).checkBackup(context, file, progress),
     );
-  }, [isBusy]);
-  return has;
+  },
+  openSafetyCopy: (id: number) =>
+    run('checking', async (progress) => (await loadBackups()).checkBackup(context, id, progress)),
+  importBackup: (backup: Incoming) =>
+    run('importing', async (progress) =>
+      (await loadBackups()).importBackup(context, backup, progress),
+    ),
+  deleteAllData: () =>
+    run('deleting', async (progress) => (await loadBackups()).deleteAllData(context, progress)),
+});
+
+/** The long jobs on the whole of the books. Their code is loaded when one begins. */
+export function useBackupJob() {
+  useEffect(() => clearFailure, []);
+  return {
+    ...jobsOn(useActionContext()),
+    job: useAtomValue(jobAtom),
+    failure: useAtomValue(failureAtom),
+    clearFailure,
+  };
+}
+
+/** When each safety copy was made, latest first. An import that was cut short leaves a second. */
+export function useSafetyCopies(): number[] {
+  const isIdle = useAtomValue(jobAtom) === null;
+  const [times, setTimes] = useState<number[]>([]);
+  useEffect(() => {
+    if (!isIdle) return;
+    listCopies().then(
+      (ids) => setTimes(ids.sort((a, b) => b - a)),
+      () => setTimes([]),
+    );
+  }, [isIdle]);
+  return times;
 }

@@ -12,7 +12,11 @@ const standing = defineRead({
       selectNumber(db, 'select min(createdAt) from players'),
     ]);
     const last = mark ?? { at: firstUse, settledGames: 0 };
-    return { settledGames, unsavedGames: gamesToRemindOf(last, settledGames, now()) };
+    return {
+      // Deleting everything and restoring a safety copy leave a mark of no games.
+      backedUpAt: last.settledGames > 0 ? last.at : null,
+      unsavedGames: gamesToRemindOf(last, settledGames, now()),
+    };
   },
 });
 

@@ -9,15 +9,15 @@ import type { Cause, Problem } from './problem';
 interface Pass {
   table: BookTable;
   check: (record: never) => Cause | null;
+  /** Roughly how long a record takes, where looking up an id takes 1. */
+  cost: number;
 }
 
 const pass = <T extends BookTable>(
   table: T,
   check: (record: RecordOf<T>) => Cause | null,
-): Pass => ({
-  table,
-  check,
-});
+  cost = 1,
+): Pass => ({ table, check, cost });
 
 function unique<T>(keyOf: (record: T) => string | number | null, cause: Cause) {
   const seen = new Set<string | number>();
@@ -71,8 +71,8 @@ function passesOver(books: Books): Pass[] {
     ...(['rounds', 'seatEvents', 'settlements', 'results'] as const).map((table) =>
       pass(table, ({ gameId }) => lookup.missing('games', [gameId])),
     ),
-    pass('games', (game) => checkGame(game, lookup)),
-    pass('payments', (payment) => checkPayment(payment, lookup)),
+    pass('games', (game) => checkGame(game, lookup), 300),
+    pass('payments', (payment) => checkPayment(payment, lookup), 20),
     pass('adjustments', (adjustment) => checkAdjustment(adjustment, lookup)),
     pass('ledgerEntries', ({ kind, sourceId }) =>
       sourceIds[kind].has(sourceId) ? null : { code: 'orphan' },
@@ -84,19 +84,19 @@ function passesOver(books: Books): Pass[] {
   ];
 }
 
-const RECORDS_PER_STEP = 200;
+const COST_PER_STEP = 5000;
 
 /** The audit in short steps, each yielding the fraction done, so that a screen can stay alive. */
 export function* auditSteps(books: Books): Generator<number, Problem | null> {
   const passes = passesOver(books);
-  const total = passes.reduce((sum, { table }) => sum + books[table].length, 0);
+  const total = passes.reduce((sum, { table, cost }) => sum + books[table].length * cost, 0);
   let done = 0;
-  for (const { table, check } of passes) {
+  for (const { table, check, cost } of passes) {
     for (const record of books[table]) {
       const cause = check(record as never);
       if (cause) return { table, id: record.id, cause };
-      done += 1;
-      if (done % RECORDS_PER_STEP === 0) yield done / total;
+      done += cost;
+      if (done % COST_PER_STEP < cost) yield done / total;
     }
   }
   return null;

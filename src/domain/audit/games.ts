@@ -58,7 +58,7 @@ function checkSettlement(log: GameLog, settlement: Settlement, lookup: Lookup): 
   const postings = settlementPostings(settlement);
   const posted =
     areExpected(lookup.results(game.id), results) &&
-    areExpected(lookup.ledgerFrom(`settlement ${settlement.id}`), postings.ledger) &&
+    areExpected(lookup.ledgerFrom('settlement', settlement.id), postings.ledger) &&
     areExpected(lookup.collections(game.id), postings.welfare);
   return posted ? null : { code: 'entriesDiffer' };
 }

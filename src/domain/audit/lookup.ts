@@ -1,3 +1,4 @@
+import type { LedgerEntry } from '../records/books';
 import type { Books } from '../records/tables';
 import type { Cause } from './problem';
 
@@ -15,6 +16,7 @@ function groupBy<T>(records: readonly T[], keyOf: (record: T) => string | null) 
 export function indexBooks(books: Books) {
   const byGame = <T extends { gameId: string | null }>(records: T[]) =>
     groupBy(records, (record) => record.gameId);
+  const bySource = groupBy(books.ledgerEntries, (entry) => entry.sourceId);
   const ids = {
     players: new Set(books.players.map((player) => player.id)),
     games: new Set(books.games.map((game) => game.id)),
@@ -24,7 +26,8 @@ export function indexBooks(books: Books) {
     seatEvents: byGame(books.seatEvents),
     settlements: byGame(books.settlements),
     results: byGame(books.results),
-    ledgerFrom: groupBy(books.ledgerEntries, (entry) => `${entry.kind} ${entry.sourceId}`),
+    ledgerFrom: (kind: LedgerEntry['kind'], sourceId: string) =>
+      bySource(sourceId).filter((entry) => entry.kind === kind),
     collections: byGame(books.welfareEntries),
     writeOffs: groupBy(books.welfareEntries, (entry) => entry.adjustmentId),
     missing(table: keyof typeof ids, named: readonly (string | null)[]): Cause | null {
@@ -41,10 +44,15 @@ export function areExpected<T extends object>(
   stored: readonly T[],
   expected: readonly Partial<T>[],
 ) {
-  const matches = (record: T, fields: Partial<T>) =>
-    (Object.keys(fields) as (keyof T)[]).every((key) => record[key] === fields[key]);
+  function matches(record: T | undefined, fields: Partial<T>) {
+    for (const key in fields) if (record?.[key] !== fields[key]) return false;
+    return true;
+  }
   return (
     stored.length === expected.length &&
-    expected.every((fields) => stored.some((record) => matches(record, fields)))
+    expected.every(
+      (fields, place) =>
+        matches(stored[place], fields) || stored.some((record) => matches(record, fields)),
+    )
   );
 }

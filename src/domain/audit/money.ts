@@ -25,7 +25,7 @@ export function checkPayment(payment: Payment, lookup: Lookup): Cause | null {
   if (fromId === toId || (gameId !== null && !clearsItsGame(payment, gameId, lookup))) {
     return { code: 'figuresDiffer' };
   }
-  const posted = areExpected(lookup.ledgerFrom(`payment ${id}`), paymentPostings(payment).ledger);
+  const posted = areExpected(lookup.ledgerFrom('payment', id), paymentPostings(payment).ledger);
   return posted ? null : { code: 'entriesDiffer' };
 }
 
@@ -40,7 +40,7 @@ export function checkAdjustment(adjustment: Adjustment, lookup: Lookup): Cause |
   }
   const { ledger, welfare } = adjustmentPostings(adjustment);
   const posted =
-    areExpected(lookup.ledgerFrom(`adjustment ${id}`), ledger) &&
+    areExpected(lookup.ledgerFrom('adjustment', id), ledger) &&
     areExpected(lookup.writeOffs(id), welfare);
   return posted ? null : { code: 'entriesDiffer' };
 }

@@ -1,7 +1,29 @@
+import * as v from 'valibot';
+
 import { auditSteps } from '../audit/audit';
 import type { Problem } from '../audit/problem';
-import type { Books, BookTable, RecordOf } from '../records/tables';
+import { BOOK_TABLES, SCHEMAS, type Books, type BookTable, type RecordOf } from '../records/tables';
+import { accept, refuse, type Result } from '../result';
 import type { BackupRefusal, Progress } from './format';
+
+const LONGEST_MESSAGE = 120;
+
+/** Both parts can quote the file, so both are cut short. */
+export const faultOf = (issue: v.BaseIssue<unknown>) => ({
+  field: (v.getDotPath(issue) ?? '').slice(0, LONGEST_MESSAGE),
+  message: issue.message.slice(0, LONGEST_MESSAGE),
+});
+
+/** `place` is the record's place in its table, from 0. */
+export function parseRecord(
+  table: BookTable,
+  place: number,
+  record: unknown,
+): Result<RecordOf<BookTable>, BackupRefusal> {
+  const parsed = v.safeParse(SCHEMAS[table], record, { abortEarly: true });
+  if (parsed.success) return accept(parsed.output);
+  return refuse({ code: 'badRecord', table, place, ...faultOf(parsed.issues[0]) });
+}
 
 function hintFor(books: Books, { table, id }: Problem): string | number | null {
   const records: RecordOf<BookTable>[] = books[table];
@@ -12,11 +34,25 @@ function hintFor(books: Books, { table, id }: Problem): string | number | null {
   return 'date' in record ? record.date : null;
 }
 
-/** The audit that export and import share, so that the app never writes what it would refuse. */
-export async function checkBooks(books: Books, progress: Progress): Promise<BackupRefusal | null> {
+export async function auditBooks(books: Books, progress: Progress): Promise<BackupRefusal | null> {
   const steps = auditSteps(books);
   let step = steps.next();
   for (; !step.done; step = steps.next()) await progress(step.value);
   const problem = step.value;
   return problem && { code: 'failsAudit', problem, hint: hintFor(books, problem) };
+}
+
+/** Checks books as they are read: each call takes the records that have arrived since the last. */
+export function recordChecker() {
+  const checked = new Map<BookTable, number>();
+  return (books: Books): BackupRefusal | null => {
+    for (const table of BOOK_TABLES) {
+      for (let place = checked.get(table) ?? 0; place < books[table].length; place += 1) {
+        const parsed = parseRecord(table, place, books[table][place]);
+        if (!parsed.ok) return parsed.refusal;
+      }
+      checked.set(table, books[table].length);
+    }
+    return null;
+  };
 }

@@ -4,8 +4,8 @@ import type { Books, BookTable } from '../records/tables';
 export const APP = 'rummy-score-ledger';
 export const FORMAT = 1;
 
-/** Bounds a file and what it inflates to. 20,000 games of twelve rounds take about 170 MB. */
-export const MAX_BYTES = 256 * 1024 * 1024;
+/** Bounds a file and what it inflates to. 20,000 games of twelve rounds take 82 MB. */
+export const MAX_BYTES = 128 * 1024 * 1024;
 
 export interface Backup {
   createdAt: number;
@@ -14,7 +14,8 @@ export interface Backup {
 
 export type BackupRefusal =
   | { code: 'tooLarge' | 'zipDamaged' | 'jsonDamaged' | 'notABackup' | 'severalBackups' }
-  | { code: 'newerFormat' | 'fileFailed' | 'safetyCopyFailed' }
+  | { code: 'notUtf8' | 'newerFormat' | 'fileFailed' | 'safetyCopyFailed' }
+  | { code: 'badLayout'; field: string }
   | { code: 'countDiffers'; table: BookTable }
   | { code: 'badRecord'; table: BookTable; place: number; field: string; message: string }
   /** `hint` is a name or a time by which a person can find the record. */
@@ -27,3 +28,13 @@ export const partOf =
   (progress: Progress, from: number, to: number): Progress =>
   (fraction) =>
     progress(from + (to - from) * fraction);
+
+/** One progress for each of several jobs that run at once, given each one's share of the whole. */
+export function sideBySide<Job extends string>(progress: Progress, shares: Record<Job, number>) {
+  const done = new Map<Job, number>();
+  return (job: Job): Progress =>
+    (fraction) => {
+      done.set(job, fraction * shares[job]);
+      return progress([...done.values()].reduce((sum, part) => sum + part));
+    };
+}

@@ -36,6 +36,19 @@ function edited(edit) {
   return JSON.stringify(data);
 }
 
+/** A way to read or set one value of the file, by its table, its row and its field. */
+function cell(data, table, row, field) {
+  const { fields, rows } = data.pages.find((page) => page.table === table);
+  const place = fields.indexOf(field);
+  return { value: rows[row][place], set: (value) => (rows[row][place] = value) };
+}
+
+const changed = (table, row, field, change) =>
+  edited((data) => {
+    const { value, set } = cell(data, table, row, field);
+    set(change(value, data));
+  });
+
 test('export then import gives back the same data, through real databases', async () => {
   const pause = () => Promise.resolve();
   await fc.assert(
@@ -54,6 +67,20 @@ test('export then import gives back the same data, through real databases', asyn
 
 test.each([
   ['the bare JSON', () => json],
+  ['its own layout with CRLF', () => `\ufeff${json.replace(/\n/g, '\r\n')}`],
+  ['its own layout with CR', () => json.replace(/\n/g, '\r')],
+  ['its own layout with blank lines', () => `\n${json.replace(/\n/g, '\n\n')}`],
+  ['pages in another order', () => edited((d) => d.pages.reverse())],
+  [
+    'fields in another order',
+    () =>
+      edited((d) =>
+        d.pages.forEach(({ fields, rows }) => [fields, ...rows].forEach((list) => list.reverse())),
+      ),
+  ],
+  ['the zip inside another', () => zipOf({ 'a.zip': file, '__MACOSX/._a.zip': 'x' })],
+  ['renamed to no extension', () => zipOf({ 'dues/backup': json, 'dues/Thumbs.db': 'x' })],
+  ['zipped beside other files', () => zipOf({ 'a.json': json, 'notes.txt': 'x' })],
   [
     'a byte-order mark and CRLF',
     () => `\ufeff${JSON.stringify(JSON.parse(json), null, 2).replace(/\n/g, '\r\n')}`,
@@ -88,24 +115,66 @@ async function withFlippedDigit() {
   return stored;
 }
 
+/** Inflates past the limit, though its directory says `statedSize` if that is given. */
+let bomb;
+async function inflating(statedSize?: number) {
+  bomb ??= await zipOf({ 'a.json': new Uint8Array(MAX_BYTES + 1) });
+  const copy = Buffer.from(bomb);
+  if (statedSize) copy.writeUInt32LE(statedSize, copy.lastIndexOf('PK\x01\x02') + 24);
+  return copy;
+}
+
 test.each([
   ['a truncated zip', () => file.slice(0, -40), { code: 'zipDamaged' }],
   ['a failing CRC', withFlippedDigit, { code: 'zipDamaged' }],
   ['truncated JSON', () => json.slice(0, -40), { code: 'jsonDamaged' }],
+  ['JSON that lost its last line', () => json.slice(0, -3), { code: 'jsonDamaged' }],
+  ['two backups in one file', () => json + json, { code: 'jsonDamaged' }],
+  ['UTF-16', () => Buffer.from(`\ufeff${json}`, 'utf16le'), { code: 'notUtf8' }],
+  [
+    'a Windows code page',
+    () => Buffer.from(json.replace('Ravi', 'Raví'), 'latin1'),
+    { code: 'notUtf8' },
+  ],
+  ['an empty file', () => '', { code: 'notABackup' }],
+  ['a photo', () => [0xff, 0xd8, 0xff, 0xe0], { code: 'notABackup' }],
   ['another app’s file', () => '{"players":[]}', { code: 'notABackup' }],
   ['another app’s zip', () => zipOf({ 'photo.png': 'x' }), { code: 'notABackup' }],
   ['two backups', () => zipOf({ 'a.json': json, 'b.json': json }), { code: 'severalBackups' }],
-  ['our file with no format', () => edited((d) => delete d.format), { code: 'jsonDamaged' }],
+  [
+    'our file with no format',
+    () => edited((d) => delete d.format),
+    { code: 'badLayout', field: 'format' },
+  ],
   ['a newer format', () => edited((d) => (d.format = 2)), { code: 'newerFormat' }],
-  ['a lost list', () => edited((d) => delete d.groups), { code: 'countDiffers', table: 'groups' }],
+  [
+    'a lost page',
+    () => edited((d) => (d.pages = d.pages.filter(({ table }) => table !== 'groups'))),
+    { code: 'countDiffers', table: 'groups' },
+  ],
   [
     'an amount as text',
-    () => edited((d) => (d.ledgerEntries[2].amount = '40')),
+    () => changed('ledgerEntries', 2, 'amount', String),
     { code: 'badRecord', table: 'ledgerEntries', place: 2, field: 'amount' },
   ],
   [
+    'an id that every object has',
+    () => changed('players', 1, 'id', () => 'toString'),
+    { code: 'badRecord', table: 'players', place: 1, field: 'id' },
+  ],
+  [
+    'a score with no seat',
+    () => changed('rounds', 0, 'scores', (scores) => [...scores, 20]),
+    { problem: { id: books.games[0].id, cause: { code: 'illegalMove' } } },
+  ],
+  [
+    'a round of no game',
+    () => changed('rounds', 0, 'gameId', () => 'gone'),
+    { problem: { id: books.rounds[0].id, cause: { code: 'missingReference', id: 'gone' } } },
+  ],
+  [
     'a changed amount',
-    () => edited((d) => (d.ledgerEntries[0].amount += 1)),
+    () => changed('ledgerEntries', 0, 'amount', (amount) => amount + 1),
     {
       problem: { id: books.games[0].id, cause: { code: 'entriesDiffer' } },
       hint: books.games[0].startedAt,
@@ -113,14 +182,11 @@ test.each([
   ],
   [
     'a duplicate id',
-    () => edited((d) => (d.rounds[1].id = d.rounds[0].id)),
+    () => changed('rounds', 1, 'id', () => books.rounds[0].id),
     { problem: { cause: { code: 'duplicateId' } } },
   ],
-  [
-    'a zip that inflates past the limit',
-    () => zipOf({ 'a.json': json, padding: new Uint8Array(MAX_BYTES) }),
-    { code: 'tooLarge' },
-  ],
+  ['a zip that inflates past the limit', () => inflating(), { code: 'tooLarge' }],
+  ['one that lies about its size', () => inflating(100), { code: 'tooLarge' }],
 ])('%s is refused', async (_, variant, refusal) => {
   expect(await read(await variant())).toMatchObject({ ok: false, refusal });
 });
@@ -137,7 +203,7 @@ test('a mangled file gives the same books or a refusal, and a mangled value neve
     ),
     { seed: 6, numRuns: 150 },
   );
-  const values = [...json.matchAll(/(?<=:)(-?\d+|"[^"\\]*"|null|true|false)/g)];
+  const values = [...json.matchAll(/(?<=[:,[])(-?\d+|"[^"\\]*"|null|true|false)/g)];
   const odd = fc.constantFrom(
     '0',
     '-1',
@@ -156,6 +222,21 @@ test('a mangled file gives the same books or a refusal, and a mangled value neve
     }),
     { seed: 7, numRuns: 400 },
   );
+});
+
+test('writing and reading pause for the screen all the way through', async () => {
+  const large = { createdAt: 5, books: season(2, 300) };
+  async function widestGap(job) {
+    const seen = [0];
+    const value = valueOf(await job(async (fraction) => void seen.push(fraction)));
+    const gaps = [...seen.slice(1), 1].map((fraction, step) => fraction - seen[step]);
+    expect(Math.min(...gaps)).toBeGreaterThanOrEqual(-1e-9);
+    return { value, gap: Math.max(...gaps) };
+  }
+  const written = await widestGap((progress) => writeBackup(large, progress));
+  const reread = await widestGap((progress) => readBackup(written.value, progress));
+  expect(reread.value).toEqual(large);
+  expect(Math.max(written.gap, reread.gap)).toBeLessThan(0.2);
 });
 
 test('the kept backup of format 1 opens whole', async () => {

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import { TimeSchema } from '../records/fields';
-import { BOOK_TABLES, emptyBooks, SCHEMAS, type Books } from '../records/tables';
+import { BOOK_TABLES, emptyBooks, type Books } from '../records/tables';
 import { accept, refuse, type Result } from '../result';
-import { checkBooks } from './checkBooks';
+import { auditBooks, faultOf, parseRecord } from './checkBooks';
 import {
   APP,
   FORMAT,
@@ -13,51 +13,50 @@ import {
   type BackupRefusal,
   type Progress,
 } from './format';
-import { unzip } from './zip';
+import { parseJson } from './json';
+import { PageSchema, recordsOf, seatsOf } from './pages';
+import { isZip, unzip } from './zip';
 
 const OursSchema = v.object({ app: v.literal(APP), format: v.optional(v.unknown()) });
 
-const FileSchema = v.looseObject({
+const FileSchema = v.object({
   format: v.literal(FORMAT),
   createdAt: TimeSchema,
   counts: v.record(v.string(), v.number()),
+  pages: v.array(PageSchema),
 });
 
-const RECORDS_PER_STEP = 500;
-const LONGEST_MESSAGE = 120;
+/** The backup's own zip may have been zipped again. */
+const ZIP_DEPTH = 2;
 
-function parseJson(bytes: Uint8Array): Result<unknown, BackupRefusal> {
-  try {
-    // The decoder drops a byte-order mark, and throws on bytes that are not UTF-8.
-    return accept(JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)));
-  } catch {
-    return refuse({ code: 'jsonDamaged' });
+async function unwrap(file: Uint8Array, progress: Progress) {
+  let content: Result<Uint8Array, BackupRefusal> = accept(file);
+  for (let depth = 0; depth < ZIP_DEPTH && content.ok && isZip(content.value); depth += 1) {
+    content = await unzip(content.value, progress);
   }
+  return content;
 }
 
 async function parseBooks(
-  file: v.InferOutput<typeof FileSchema>,
+  { counts, pages }: v.InferOutput<typeof FileSchema>,
   progress: Progress,
 ): Promise<Result<Books, BackupRefusal>> {
   const books = emptyBooks();
-  for (const [done, table] of BOOK_TABLES.entries()) {
-    const records = file[table];
-    if (!Array.isArray(records) || records.length !== file.counts[table]) {
-      return refuse({ code: 'countDiffers', table });
-    }
-    for (const [place, record] of records.entries()) {
-      const parsed = v.safeParse(SCHEMAS[table], record, { abortEarly: true });
-      if (!parsed.success) {
-        const [issue] = parsed.issues;
-        const field = (v.getDotPath(issue) ?? '').slice(0, LONGEST_MESSAGE);
-        const message = issue.message.slice(0, LONGEST_MESSAGE);
-        return refuse({ code: 'badRecord', table, place, field, message });
+  let done = 0;
+  // Games come before their rounds in this order, whatever the order of the pages.
+  for (const table of BOOK_TABLES) {
+    const records: unknown[] = books[table];
+    const seats = seatsOf(books.games);
+    for (const page of pages.filter((candidate) => candidate.table === table)) {
+      for (const record of recordsOf(page, seats)) {
+        const parsed = parseRecord(table, records.length, record);
+        if (!parsed.ok) return parsed;
+        records.push(parsed.value);
       }
-      (books[table] as unknown[]).push(parsed.output);
-      if (place % RECORDS_PER_STEP === 0) {
-        await progress((done + place / records.length) / BOOK_TABLES.length);
-      }
+      done += 1;
+      await progress(done / pages.length);
     }
+    if (records.length !== counts[table]) return refuse({ code: 'countDiffers', table });
   }
   return accept(books);
 }
@@ -68,21 +67,20 @@ export async function readBackup(
   progress: Progress,
 ): Promise<Result<Backup, BackupRefusal>> {
   if (bytes.length > MAX_BYTES) return refuse({ code: 'tooLarge' });
-  const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b;
-  const json = isZip ? await unzip(bytes, partOf(progress, 0, 0.3)) : accept(bytes);
+  const json = await unwrap(bytes, partOf(progress, 0, 0.2));
   if (!json.ok) return json;
-  const parsed = parseJson(json.value);
+  const parsed = await parseJson(json.value, partOf(progress, 0.2, 0.3));
   if (!parsed.ok) return parsed;
 
   if (!v.is(OursSchema, parsed.value)) return refuse({ code: 'notABackup' });
   const { format } = parsed.value;
   if (typeof format === 'number' && format > FORMAT) return refuse({ code: 'newerFormat' });
-  const file = v.safeParse(FileSchema, parsed.value);
-  if (!file.success) return refuse({ code: 'jsonDamaged' });
+  const file = v.safeParse(FileSchema, parsed.value, { abortEarly: true });
+  if (!file.success) return refuse({ code: 'badLayout', field: faultOf(file.issues[0]).field });
 
   const books = await parseBooks(file.output, partOf(progress, 0.3, 0.6));
   if (!books.ok) return books;
-  const refusal = await checkBooks(books.value, partOf(progress, 0.6, 1));
+  const refusal = await auditBooks(books.value, partOf(progress, 0.6, 1));
   return refusal
     ? refuse(refusal)
     : accept({ createdAt: file.output.createdAt, books: books.value });

@@ -1,4 +1,4 @@
-import { BOOK_TABLES } from '../records/tables';
+import { BOOK_TABLES, countRecords } from '../records/tables';
 import { accept, refuse, type Result } from '../result';
 import {
   APP,
@@ -9,37 +9,38 @@ import {
   type BackupRefusal,
   type Progress,
 } from './format';
+import { CLOSING } from './json';
+import { seatsOf, toPage } from './pages';
 import { concat, zip } from './zip';
 
-const RECORDS_PER_STEP = 1000;
+const RECORDS_PER_PAGE = 1000;
 
-/** Built a slice at a time: one call to `stringify` would freeze a phone for seconds. */
+/** A page to a line, so that neither writing nor reading is one long call that freezes the screen. */
 async function toJson({ createdAt, books }: Backup, progress: Progress): Promise<Uint8Array> {
   const encoder = new TextEncoder();
-  const chunks: Uint8Array[] = [];
-  const write = (text: string) => chunks.push(encoder.encode(text));
   const counts = Object.fromEntries(BOOK_TABLES.map((table) => [table, books[table].length]));
+  const head = JSON.stringify({ app: APP, format: FORMAT, createdAt, counts, pages: [] });
+  const chunks = [encoder.encode(head.slice(0, -CLOSING.length))];
 
-  write(JSON.stringify({ app: APP, format: FORMAT, createdAt, counts }).slice(0, -1));
-  for (const [place, table] of BOOK_TABLES.entries()) {
-    const records = books[table];
-    write(`,\n"${table}":[`);
-    for (let from = 0; from < records.length; from += RECORDS_PER_STEP) {
-      const slice = JSON.stringify(records.slice(from, from + RECORDS_PER_STEP)).slice(1, -1);
-      write(from === 0 ? slice : `,${slice}`);
-      await progress((place + from / records.length) / BOOK_TABLES.length);
+  const seats = seatsOf(books.games);
+  const total = countRecords(books);
+  let done = 0;
+  for (const table of BOOK_TABLES) {
+    for (let from = 0; from < books[table].length; from += RECORDS_PER_PAGE) {
+      const page = toPage(table, books[table].slice(from, from + RECORDS_PER_PAGE), seats);
+      chunks.push(encoder.encode(`${done === 0 ? '' : ','}\n${JSON.stringify(page)}`));
+      done += page.rows.length;
+      await progress(done / total);
     }
-    write(']');
   }
-  write('}\n');
-  return concat(chunks);
+  return concat([...chunks, encoder.encode(`\n${CLOSING}\n`)]);
 }
 
 export async function writeBackup(
   backup: Backup,
   progress: Progress,
 ): Promise<Result<Uint8Array, BackupRefusal>> {
-  const json = await toJson(backup, partOf(progress, 0, 0.2));
-  const file = json.length <= MAX_BYTES && (await zip(json, partOf(progress, 0.2, 1)));
+  const json = await toJson(backup, partOf(progress, 0, 0.3));
+  const file = json.length <= MAX_BYTES && (await zip(json, partOf(progress, 0.3, 1)));
   return file ? accept(file) : refuse({ code: 'tooLarge' });
 }

@@ -1,14 +1,18 @@
 import JSZip from 'jszip';
 
 import { accept, refuse, type Result } from '../result';
-import { MAX_BYTES, type BackupRefusal, type Progress } from './format';
+import { crc32 } from './crc32';
+import { MAX_BYTES, partOf, type BackupRefusal, type Progress } from './format';
 
 const ENTRY = 'rummy-backup.json';
-const MAX_ENTRIES = 100;
 
 type Stream = JSZip.JSZipStreamHelper<Uint8Array>;
-/** JSZip documents `internalStream`, but its types leave it out. */
-type Entry = JSZip.JSZipObject & { internalStream: (type: 'uint8array') => Stream };
+type Entry = JSZip.JSZipObject & {
+  /** JSZip documents this, but its types leave it out. */
+  internalStream: (type: 'uint8array') => Stream;
+  /** Private to JSZip: what the zip's directory says of the entry, unless that is empty. */
+  _data: { uncompressedSize?: number; crc32?: number };
+};
 
 export function concat(chunks: readonly Uint8Array[]): Uint8Array {
   const whole = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
@@ -46,6 +50,8 @@ const collect = (stream: Stream, limit: number, progress: Progress) =>
 export async function zip(json: Uint8Array, progress: Progress): Promise<Uint8Array | null> {
   const stream = new JSZip().file(ENTRY, json).generateInternalStream({
     type: 'uint8array',
+    // Otherwise nothing comes out, and so nothing can pause it, until all is compressed.
+    streamFiles: true,
     compression: 'DEFLATE',
     // Higher levels take several times as long on a phone.
     compressionOptions: { level: 1 },
@@ -53,30 +59,38 @@ export async function zip(json: Uint8Array, progress: Progress): Promise<Uint8Ar
   return collect(stream, MAX_BYTES, progress);
 }
 
-const isMacMetadata = (path: string) => /(^|\/)(__MACOSX\/|\._)/.test(path);
+/** What macOS and Windows add to a folder that they zip. */
+const METADATA = /(^|[/\\])(__MACOSX[/\\]|\._|(\.DS_Store|desktop\.ini|Thumbs\.db)$)/i;
 
-/** The backup's JSON, wherever in the zip it is and whatever it was renamed to. */
+export const isZip = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b;
+
+/** JSZip's own CRC check inflates everything again, with no limit and no pause for the screen. */
+async function extract(
+  entry: Entry,
+  progress: Progress,
+): Promise<Result<Uint8Array, BackupRefusal>> {
+  const { uncompressedSize = 0, crc32: expected = 0 } = entry._data;
+  // The stated size can lie, so the bytes are counted too.
+  const content =
+    uncompressedSize <= MAX_BYTES &&
+    (await collect(entry.internalStream('uint8array'), MAX_BYTES, partOf(progress, 0, 0.8)));
+  if (!content) return refuse({ code: 'tooLarge' });
+  const isWhole = (await crc32(content, partOf(progress, 0.8, 1))) === expected;
+  return isWhole ? accept(content) : refuse({ code: 'zipDamaged' });
+}
+
+/** The zip's one JSON file, in whatever folder, or else its only file. No other is inflated. */
 export async function unzip(
   bytes: Uint8Array,
   progress: Progress,
 ): Promise<Result<Uint8Array, BackupRefusal>> {
   try {
     const entries = Object.values((await JSZip.loadAsync(bytes)).files) as Entry[];
-    const jsons = entries.filter(({ name }) => /\.json$/i.test(name) && !isMacMetadata(name));
-    if (jsons.length === 0 || entries.length > MAX_ENTRIES) return refuse({ code: 'notABackup' });
+    const files = entries.filter(({ dir, name }) => !dir && !METADATA.test(name));
+    const jsons = files.filter(({ name }) => /\.json$/i.test(name));
     if (jsons.length > 1) return refuse({ code: 'severalBackups' });
-
-    // JSZip's CRC check inflates every entry without limit, so all are measured first.
-    let json: Uint8Array = new Uint8Array();
-    let room = MAX_BYTES;
-    for (const entry of entries.filter(({ dir }) => !dir)) {
-      const inflated = await collect(entry.internalStream('uint8array'), room, progress);
-      if (!inflated) return refuse({ code: 'tooLarge' });
-      room -= inflated.length;
-      if (entry === jsons[0]) json = inflated;
-    }
-    await JSZip.loadAsync(bytes, { checkCRC32: true });
-    return accept(json);
+    const entry = files.length === 1 ? files[0] : jsons[0];
+    return entry ? await extract(entry, progress) : refuse({ code: 'notABackup' });
   } catch {
     return refuse({ code: 'zipDamaged' });
   }

@@ -3,20 +3,29 @@ import * as v from 'valibot';
 import { LIMITS } from '../limits';
 import { PaiseSchema } from '../money/paise';
 
-export const wholeNumber = (min: number, max: number = Number.MAX_SAFE_INTEGER) =>
-  v.pipe(v.number(), v.safeInteger(), v.minValue(min), v.maxValue(max));
+// A large backup holds millions of numbers and ids, so each is one check and not a pipe of four.
+
+export const wholeNumber = (min: number, max?: number) =>
+  v.custom<number>(
+    (value) =>
+      Number.isSafeInteger(value) && Number(value) >= min && Number(value) <= (max ?? Infinity),
+    `It must be a whole number from ${min}${max === undefined ? '' : ` to ${max}`}`,
+  );
 
 /** Ids are also keys of plain objects, so none may name a member that every object has. */
-export const IdSchema = v.pipe(
-  v.string(),
-  v.regex(/^[\w.-]{1,80}$/),
-  v.check((id) => !(id in Object.prototype) && id !== 'prototype', 'This id is reserved'),
+const RESERVED_IDS = [...Object.getOwnPropertyNames(Object.prototype), 'prototype'];
+const ID = new RegExp(`^(?!(?:${RESERVED_IDS.join('|')})$)[\\w.-]{1,80}$`);
+
+export const IdSchema = v.custom<string>(
+  (id) => typeof id === 'string' && ID.test(id),
+  'An id must be 1 to 80 letters, digits, dots or dashes, and not a reserved word',
 );
 
 /** Milliseconds since 1970, up to the end of the year 9999. */
 export const TimeSchema = wholeNumber(0, 253_402_300_799_999);
 
-const characters = (text: string) => [...text].length;
+const fitsIn = (characters: number) => (text: string) =>
+  text.length <= characters || [...text].length <= characters;
 
 /** SQLite ends text at a NUL, and stores something else for half of a surrogate pair. */
 export const TextSchema = v.pipe(
@@ -27,12 +36,12 @@ export const TextSchema = v.pipe(
 export const NameSchema = v.pipe(
   TextSchema,
   v.check((name) => name.trim() === name && name !== '', 'A name must be trimmed and not empty'),
-  v.check((name) => characters(name) <= LIMITS.nameLength, 'This name is too long'),
+  v.check(fitsIn(LIMITS.nameLength), 'This name is too long'),
 );
 
 export const NoteSchema = v.pipe(
   TextSchema,
-  v.check((note) => characters(note) <= LIMITS.noteLength, 'This note is too long'),
+  v.check(fitsIn(LIMITS.noteLength), 'This note is too long'),
 );
 
 export const UpiIdSchema = v.pipe(v.string(), v.regex(/^[\w.-]{2,64}@[a-z][a-z\d.-]{1,34}$/i));

@@ -47,3 +47,6 @@ export type Books = { [T in BookTable]: RecordOf<T>[] };
 
 export const emptyBooks = (): Books =>
   Object.fromEntries(BOOK_TABLES.map((table) => [table, []])) as unknown as Books;
+
+export const countRecords = (books: Books): number =>
+  BOOK_TABLES.reduce((sum, table) => sum + books[table].length, 0);

@@ -4,118 +4,125 @@ import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 
-import type { Backup } from '../../domain/backup/format';
-import { useBackupJob, useHasSafetyCopy } from '../../state/backup';
-import { useKeepAwake } from '../../state/device';
+import { useBackupJob, useSafetyCopies, type Incoming } from '../../state/backup';
+import { useBackupStanding } from '../../state/backupReminder';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Notice } from '../../ui/Notice';
 import { Paper } from '../../ui/Paper';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import { Sheet } from '../../ui/Sheet';
-import { showToast } from '../../ui/toast';
-import { useBackupFailureText } from '../shared/backupText';
+import { hideToast, showToast } from '../../ui/toast';
+import { momentText, useBackupFailureText } from '../shared/backupText';
 import { ImportPreview } from './ImportPreview';
+import { ProgressDialog } from './ProgressDialog';
 
 export function DataSection() {
-  const { job, failure, run, pickBackup, exportBackup } = useBackupJob();
-  const hasSafetyCopy = useHasSafetyCopy(job !== null);
-  useKeepAwake(job !== null);
+  const { job, failure, ...jobs } = useBackupJob();
   const error = useBackupFailureText(failure);
-  const [incoming, setIncoming] = useState<(Backup & { isSafetyCopy: boolean }) | null>(null);
-  const [isDeleting, setDeleting] = useState(false);
+  const safetyCopies = useSafetyCopies();
+  const backedUpAt = useBackupStanding()?.backedUpAt;
+  const [incoming, setIncoming] = useState<Incoming | null>(null);
+  const [deletion, setDeletion] = useState<{ isBackedUp: boolean } | null>(null);
 
-  async function pick() {
-    const backup = await pickBackup();
-    if (backup?.ok) setIncoming({ ...backup.value, isSafetyCopy: false });
+  async function preview(checking: ReturnType<typeof jobs.pickBackup>) {
+    hideToast();
+    const backup = await checking;
+    if (backup?.ok) setIncoming(backup.value);
   }
 
-  async function openSafetyCopy() {
-    const copy = await run('Checking the safety copy', (backups, _, progress) =>
-      backups.readSafetyCopy(progress),
-    );
-    if (copy?.ok) setIncoming({ ...copy.value, isSafetyCopy: true });
-  }
-
-  async function replace() {
-    if (!incoming) return;
+  async function replace(backup: Incoming) {
     setIncoming(null);
-    const done = await run('Restoring', (backups, context, progress) =>
-      backups.importBackup(context, incoming, progress),
-    );
-    if (done?.ok) showToast('Backup restored');
+    const done = await jobs.importBackup(backup);
+    if (done?.ok) showToast(backup.isSafetyCopy ? 'Safety copy restored' : 'Backup restored');
+  }
+
+  function askToDelete() {
+    jobs.clearFailure();
+    setDeletion({ isBackedUp: false });
+  }
+
+  async function backUpFirst() {
+    if ((await jobs.exportBackup())?.ok) setDeletion({ isBackedUp: true });
   }
 
   async function deleteAll() {
-    setDeleting(false);
-    const done = await run('Deleting', (backups, context) => backups.deleteAllData(context));
-    if (done?.ok) showToast('All data deleted');
+    setDeletion(null);
+    if ((await jobs.deleteAllData())?.ok) showToast('All data deleted');
   }
 
   return (
-    <Section title="Your data">
-      <Notice message={isDeleting ? undefined : error} />
+    <Section
+      title="Your data"
+      hint="Your books are on this device alone. Keep a backup somewhere else."
+    >
+      <Notice message={deletion ? undefined : error} />
       <Paper>
         <Row
           icon={Upload}
           title="Export a backup"
-          subtitle="Keep it somewhere other than this device"
+          subtitle={
+            backedUpAt ? `Last made ${momentText(backedUpAt)}` : 'Everything, in one zip file'
+          }
           testID="backup-export"
-          onPress={exportBackup}
+          onPress={jobs.exportBackup}
         />
         <Row
           icon={Download}
           title="Import a backup"
           subtitle="Replaces everything here"
           testID="backup-import"
-          onPress={pick}
+          onPress={() => preview(jobs.pickBackup())}
         />
-        {hasSafetyCopy && (
+        {safetyCopies.map((madeAt) => (
           <Row
+            key={madeAt}
             icon={RotateCcw}
             title="Restore the safety copy"
-            subtitle="Your data as it was before the last import"
+            subtitle={`Your data as of ${momentText(madeAt)}`}
             testID="restore-safety-copy"
-            onPress={openSafetyCopy}
+            onPress={() => preview(jobs.openSafetyCopy(madeAt))}
           />
-        )}
+        ))}
         <Row
           icon={Trash}
           title="Delete all data"
           titleTone="loss"
           testID="delete-all"
-          onPress={() => setDeleting(true)}
+          onPress={askToDelete}
         />
       </Paper>
       {incoming && (
-        <ImportPreview backup={incoming} onConfirm={replace} onCancel={() => setIncoming(null)} />
+        <ImportPreview
+          backup={incoming}
+          hasSafetyCopy={safetyCopies.length > 0}
+          onConfirm={() => replace(incoming)}
+          onCancel={() => setIncoming(null)}
+        />
       )}
-      {isDeleting && !job && (
+      {deletion && !job && (
         <ConfirmDialog
           destructive
           title="Delete all data?"
-          message="Every player, game, payment and safety copy on this device goes for good. A subscription stays."
+          message="Every player, game, payment, setting and safety copy on this device goes for good. A subscription stays."
           confirmLabel="Delete all"
           error={error}
           onConfirm={deleteAll}
-          onCancel={() => setDeleting(false)}
+          onCancel={() => setDeletion(null)}
         >
+          {deletion.isBackedUp && !error && (
+            <Notice kind="info" message="Check that the backup was saved before you delete." />
+          )}
           <Button
             variant="secondary"
             icon={Upload}
-            label="Export a backup first"
-            onPress={exportBackup}
+            label={deletion.isBackedUp ? 'Export it again' : 'Export a backup first'}
+            testID="backup-first"
+            onPress={backUpFirst}
           />
         </ConfirmDialog>
       )}
-      {job && (
-        // It cannot be closed, so nothing is written between the safety copy and the replacement.
-        <Sheet title={job.label} subtitle="Keep the app open" onClose={() => undefined}>
-          <ProgressBar label={job.label} value={job.fraction} testID="backup-progress" />
-        </Sheet>
-      )}
+      {job && job !== 'sharing' && <ProgressDialog job={job} />}
     </Section>
   );
 }

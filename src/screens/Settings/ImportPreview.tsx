@@ -1,32 +1,58 @@
-import type { Backup } from '../../domain/backup/format';
-import { useBackupStanding } from '../../state/backupReminder';
-import { usePlayers } from '../../state/players';
+import { plural } from '../../domain/words';
+import type { Incoming } from '../../state/backup';
+import { useHoldings } from '../../state/importPreview';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { Notice } from '../../ui/Notice';
 import { Paper } from '../../ui/Paper';
 import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
 import { momentText } from '../shared/backupText';
 
+const COUNTED = [
+  ['players', 'Players'],
+  ['games', 'Games'],
+  ['payments', 'Payments'],
+] as const;
+
 interface Props {
-  backup: Backup;
+  backup: Incoming;
+  hasSafetyCopy: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function ImportPreview({ backup: { createdAt, books }, ...answers }: Props) {
-  const players = usePlayers().length;
-  const settledGames = useBackupStanding()?.settledGames ?? '…';
+export function ImportPreview({ backup, hasSafetyCopy, ...answers }: Props) {
+  const here = useHoldings(backup.createdAt);
+  if (!here) return null;
+  const source = backup.isSafetyCopy ? 'safety copy' : 'backup';
   return (
     <ConfirmDialog
       destructive
-      title="Replace everything?"
-      message={`Your games, books and settings go back to ${momentText(createdAt)}. What is here now is kept as a safety copy.`}
+      title="Replace all data?"
+      message={`Everything goes back to the ${source} of ${momentText(backup.createdAt)}.`}
       confirmLabel="Replace"
       {...answers}
     >
       <Paper>
-        <Row title="Players" value={`${players} → ${books.players.length}`} />
-        <Row title="Settled games" value={`${settledGames} → ${books.settlements.length}`} />
+        {COUNTED.map(([table, title]) => (
+          <Row
+            key={table}
+            title={title}
+            value={`${here[table]} → ${backup.books[table].length}`}
+            valueTone={backup.books[table].length < here[table] ? 'loss' : undefined}
+            valueTestID={`preview-${table}`}
+          />
+        ))}
       </Paper>
+      {here.newerGames > 0 && (
+        <Notice
+          kind="caution"
+          message={`This removes ${plural(here.newerGames, 'game')} played since then.`}
+        />
+      )}
+      <Text variant="caption" tone="muted">
+        What is here now is kept as a safety copy{hasSafetyCopy && ', in place of the last one'}.
+      </Text>
     </ConfirmDialog>
   );
 }

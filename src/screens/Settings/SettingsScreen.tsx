@@ -10,10 +10,10 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings">
       <ThemeSection />
+      <DataSection />
       <MoneySection />
       <PenaltiesSection />
       <PremiumSection />
-      <DataSection />
       <Text variant="caption" tone="muted" align="center">
         Rummy Score Ledger needs no account and no network.
       </Text>

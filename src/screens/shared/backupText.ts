@@ -1,7 +1,6 @@
-import { format } from 'date-fns/format';
-
 import type { Cause } from '../../domain/audit/problem';
 import { MAX_BYTES, type BackupRefusal } from '../../domain/backup/format';
+import { dateText, timeText } from '../../domain/dates';
 import type { BookTable } from '../../domain/records/tables';
 import type { BackupFailure } from '../../state/backup';
 import { useRefusalText } from './refusalText';
@@ -51,7 +50,8 @@ function causeText(cause: Cause): string {
   }
 }
 
-export const momentText = (time: number): string => format(time, 'd MMM yyyy, h:mm aaa');
+export const momentText = (time: number): string =>
+  `${dateText(time)}, ${timeText(time).replace(' ', '\u00a0')}`;
 
 function refusalText(refusal: BackupRefusal): string {
   switch (refusal.code) {
@@ -60,9 +60,11 @@ function refusalText(refusal: BackupRefusal): string {
     case 'zipDamaged':
       return 'This zip is damaged or incomplete. Copy or download it again.';
     case 'jsonDamaged':
-      return 'This file is not a backup, or it is damaged: its JSON cannot be read.';
+      return 'This file is damaged or incomplete. Copy or download it again.';
+    case 'notUtf8':
+      return 'This file’s text is not UTF-8. Choose the zip that the app made, or save it as UTF-8.';
     case 'notABackup':
-      return 'This is not a Rummy Score Ledger backup.';
+      return 'This is not a Rummy Score Ledger backup. Look for a zip named rummy-backup.';
     case 'severalBackups':
       return 'This zip holds several JSON files. Unzip it and choose one.';
     case 'newerFormat':
@@ -71,8 +73,10 @@ function refusalText(refusal: BackupRefusal): string {
       return 'A file could not be read, written or removed. Check the free space and try again.';
     case 'safetyCopyFailed':
       return 'A safety copy could not be kept, so nothing was replaced. Free some space.';
+    case 'badLayout':
+      return `This backup’s “${refusal.field}” is missing or wrong. Try another backup.`;
     case 'countDiffers':
-      return `The list “${refusal.table}” is missing, or has lost or gained records.`;
+      return `The list “${refusal.table}” has lost or gained records. Try another backup.`;
     case 'badRecord':
       return `In ${RECORDS[refusal.table]} ${refusal.place + 1}, “${refusal.field}” is wrong. ${refusal.message}.`;
     case 'failsAudit': {
