@@ -26,6 +26,9 @@ const themeOfVariables: Theme = {
   ) as Theme['colors'],
 };
 
+/** A browser enlarges text by zooming the whole page. */
+const RUNTIME = { fontScale: 1 };
+
 const compile = (style: ViewStyle) => WebStyleSheet.create({ style }).style;
 
 function compiledOnUse(styleFor: (...args: Argument[]) => ViewStyle) {
@@ -67,8 +70,8 @@ export const UnistylesRuntime = {
 
 export const StyleSheet = {
   configure: (): void => setVariables(current.theme),
-  create(sheet: Sheet | ((theme: Theme) => Sheet)): Sheet {
-    const styles = typeof sheet === 'function' ? sheet(themeOfVariables) : sheet;
+  create(sheet: Sheet | ((theme: Theme, runtime: typeof RUNTIME) => Sheet)): Sheet {
+    const styles = typeof sheet === 'function' ? sheet(themeOfVariables, RUNTIME) : sheet;
     const compiled: Sheet = {};
     // On first use, since a screen uses few of the styles of the parts that it imports.
     return new Proxy(styles, {
