@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import type { OnProgress } from '../actions/exportGames';
+import { ledgerCsv } from '../actions/exportLedger';
 import type { Db } from '../db/database';
 import { readAccounts } from '../db/queries/ledger';
 import {
@@ -12,6 +14,8 @@ import {
 } from '../db/queries/statement';
 import { readFund } from '../db/queries/welfare';
 import { cashInHand } from '../domain/ledger/account';
+import type { Voice } from '../domain/reports/sharedFile';
+import { shareFile } from '../platform/sharing';
 import { useActionContext } from './books';
 import { defineRead, useRead } from './useRead';
 
@@ -78,7 +82,11 @@ export const useSource = (kind: 'payment' | 'adjustment', id: string, limit: num
 export function useBooksExport() {
   const { db } = useActionContext();
   return {
-    ledger: async (playerId: string | null) => (await readStatement(db, playerId)).reverse(),
+    async shareLedgerCsv(playerId: string | null, nameOf: Voice['nameOf'], onProgress: OnProgress) {
+      const name = playerId === null ? 'rummy-ledger.csv' : 'rummy-statement.csv';
+      const data = await ledgerCsv(db, playerId, nameOf, onProgress);
+      await shareFile({ name, mimeType: 'text/csv', data });
+    },
     async recentStatement(playerId: string) {
       const limit = Math.max(FEWEST_SHARED, await countOpenEntries(db, playerId));
       return (await readStatement(db, playerId, limit)).reverse();

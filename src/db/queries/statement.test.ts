@@ -5,7 +5,7 @@ import { recordPayment } from '../../actions/payments';
 import { lineText } from '../../domain/ledger/statement';
 import { generateSeason } from '../../domain/sample/season';
 import { replaceBooks } from '../bulk';
-import { readStatement, readWelfareLines, readWinnings } from './statement';
+import { readLinesAfter, readStatement, readWelfareLines, readWinnings } from './statement';
 import { readLeaderboard } from './stats';
 
 test('each side of each record has its own words and running balance', async () => {
@@ -23,7 +23,7 @@ test('each side of each record has its own words and running balance', async () 
     (await readStatement(db, playerId, limit))
       .reverse()
       .map((line) => `${line.playerId}: ${lineText(line, String)}, ${line.balance / 100}`);
-  expect(await read(null, undefined)).toEqual([
+  expect(await read(null, 20)).toEqual([
     'B: Opening balance, 5',
     'A: Points, -60',
     'B: Points, 25',
@@ -51,6 +51,8 @@ test('a player’s winnings agree with the leaderboard', async () => {
 test.each([
   ['everyone’s entries', (db) => readStatement(db, null, 30), ['SCAN e USING INDEX ledgerBySeq']],
   ['a player’s entries', (db) => readStatement(db, 'a', 30), []],
+  ['a player’s export', (db) => readLinesAfter(db, 'a', 9, 30), []],
+  ['everyone’s export', (db) => readLinesAfter(db, null, 9, 30), []],
   ['the fund’s entries', (db) => readWelfareLines(db, 30), ['SCAN e USING INDEX welfareBySeq']],
 ])('a page of %s is read in index order, and so stops at its limit', async (_, read, walks) => {
   const db = await openTestDatabase();

@@ -10,23 +10,36 @@ import { findRecord, selectNumber, selectRecords, selectRows } from '../read';
 /** How SQLite spells "no limit". */
 const ALL = -1;
 
+const LINES = `
+  select e.id, e.seq, e.playerId, e.kind, e.sourceId, e.gameId, e.amount, e.date, e.note,
+    balances.balance, games.type as gameType, p.method,
+    case when e.kind = 'settlement' then 'game' when e.kind = 'payment' then 'payment'
+      when a.playerId = e.playerId then a.kind else 'bearing' end as event,
+    coalesce(nullif(p.fromId, e.playerId), nullif(p.toId, e.playerId),
+      nullif(a.playerId, e.playerId), nullif(a.bearerId, e.playerId)) as otherId
+  from ledgerEntries e
+  left join balances on balances.playerId = e.playerId
+  left join games on games.id = e.gameId
+  left join payments p on e.kind = 'payment' and p.id = e.sourceId
+  left join adjustments a on e.kind = 'adjustment' and a.id = e.sourceId`;
+
+/** Takes the player's id as a parameter either way, and leaves SQLite free to use their index. */
+const ofPlayer = (playerId: string | null) => (playerId === null ? '? is null' : 'e.playerId = ?');
+
+/** A slice of a player's entries, or with null of everyone's, in the order of recording. */
+export const readLinesAfter = (db: Db, playerId: string | null, seq: number, limit: number) =>
+  selectRows<Omit<StatementLine, 'balance'>>(
+    db,
+    `${LINES} where ${ofPlayer(playerId)} and e.seq > ? order by e.seq limit ?`,
+    [playerId, seq, limit],
+  );
+
 /** A player's entries, or with null everyone's, the latest recorded first. */
-export async function readStatement(db: Db, playerId: string | null, limit = ALL) {
+export async function readStatement(db: Db, playerId: string | null, limit: number) {
   const lines = await selectRows<StatementLine>(
     db,
-    `select e.id, e.seq, e.playerId, e.kind, e.sourceId, e.gameId, e.amount, e.date, e.note,
-       balances.balance, games.type as gameType, p.method,
-       case when e.kind = 'settlement' then 'game' when e.kind = 'payment' then 'payment'
-         when a.playerId = e.playerId then a.kind else 'bearing' end as event,
-       coalesce(nullif(p.fromId, e.playerId), nullif(p.toId, e.playerId),
-         nullif(a.playerId, e.playerId), nullif(a.bearerId, e.playerId)) as otherId
-     from ledgerEntries e
-     left join balances on balances.playerId = e.playerId
-     left join games on games.id = e.gameId
-     left join payments p on e.kind = 'payment' and p.id = e.sourceId
-     left join adjustments a on e.kind = 'adjustment' and a.id = e.sourceId
-     ${playerId === null ? '' : 'where e.playerId = ?'} order by e.seq desc limit ?`,
-    playerId === null ? [limit] : [playerId, limit],
+    `${LINES} where ${ofPlayer(playerId)} order by e.seq desc limit ?`,
+    [playerId, limit],
   );
   // Every line arrives with today's balance, which is wound back by the lines above it.
   const before = new Map<string, Paise>();

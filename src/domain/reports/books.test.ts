@@ -1,13 +1,13 @@
 import {
   duesText,
-  ledgerRows,
+  ledgerRow,
   reminderText,
   settleUpText,
   statementText,
   welfareRows,
   welfareText,
 } from './books';
-import { toCsv } from './csv';
+import { csvLines, toCsv } from './csv';
 
 const NAMES = { r: 'రమేష్', a: 'Rao, "Anna"', s: '=SUM(A1)' };
 const voice = { nameOf: (id) => NAMES[id], currency: '₹' };
@@ -102,9 +102,9 @@ test('the welfare statement has six months, with each month’s games as one lin
 });
 
 test('in a CSV amounts stay numbers, and no text can start a formula', () => {
-  const ledger = toCsv(ledgerRows([{ ...LINES[2], playerId: 's' }], voice));
-  expect(ledger.split('\r\n')[1]).toBe(
-    `2027-03-02,"'=SUM(A1)",Payment,"Paid Rao, ""Anna""",UPI,-100,115.75,"Half;=1+1",`,
+  const ledger = csvLines([ledgerRow({ ...LINES[2], playerId: 's' }, voice.nameOf)]);
+  expect(ledger).toBe(
+    `2027-03-02,"'=SUM(A1)",Payment,"Paid Rao, ""Anna""",UPI,-100,115.75,"Half;=1+1",\r\n`,
   );
   const fund = [fundLine(TODAY, 'collection', 70), fundLine(TODAY, 'withdrawal', -10, '-tea')];
   expect(toCsv(welfareRows(fund))).toBe(

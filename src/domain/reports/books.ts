@@ -173,29 +173,28 @@ export function welfareText(
 
 const KIND_NAMES = { settlement: 'Game', payment: 'Payment', adjustment: 'Adjustment' } as const;
 
-export const ledgerRows = (lines: readonly StatementLine[], { nameOf }: Voice): Rows => [
-  [
-    'Date',
-    'Player',
-    'Kind',
-    'Details',
-    'Paid by',
-    'Amount (+ owes more)',
-    'Balance (+ owes)',
-    'Note',
-    'Game',
-  ],
-  ...lines.map((line) => [
-    csvDate(line.date),
-    nameOf(line.playerId),
-    KIND_NAMES[line.kind],
-    lineText(line, nameOf),
-    line.method && METHOD_NAMES[line.method],
-    rupees(line.amount),
-    rupees(line.balance),
-    line.note,
-    line.gameId,
-  ]),
+export const LEDGER_HEADER = [
+  'Date',
+  'Player',
+  'Kind',
+  'Details',
+  'Paid by',
+  'Amount (+ owes more)',
+  'Balance (+ owes)',
+  'Note',
+  'Game',
+];
+
+export const ledgerRow = (line: StatementLine, nameOf: Voice['nameOf']): Rows[number] => [
+  csvDate(line.date),
+  nameOf(line.playerId),
+  KIND_NAMES[line.kind],
+  lineText(line, nameOf),
+  line.method && METHOD_NAMES[line.method],
+  rupees(line.amount),
+  rupees(line.balance),
+  line.note,
+  line.gameId,
 ];
 
 /** `lines` are all that the fund has, the earliest first. */

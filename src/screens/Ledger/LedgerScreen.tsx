@@ -8,9 +8,9 @@ import { outstanding, type Account } from '../../domain/ledger/account';
 import type { StatementLine } from '../../domain/ledger/statement';
 import { ZERO } from '../../domain/money/paise';
 import type { Player } from '../../domain/records/people';
-import { duesText, ledgerRows } from '../../domain/reports/books';
+import { duesText } from '../../domain/reports/books';
 import { now } from '../../state/device';
-import { useBooksExport, useLedger, usePaging } from '../../state/ledger';
+import { useLedger, usePaging } from '../../state/ledger';
 import { usePlayers } from '../../state/players';
 import { useMoney, useSettings } from '../../state/settings';
 import { MenuButton } from '../../ui/ActionMenu';
@@ -28,6 +28,7 @@ import { ButtonRow } from '../shared/ButtonRow';
 import { EntryMark } from '../shared/EntryMark';
 import { Figures } from '../shared/Figures';
 import { StatementRow, useLineOpener } from '../shared/StatementRow';
+import { useLedgerCsv } from '../shared/useLedgerCsv';
 import { useShare } from '../shared/useShare';
 import { AccountRow, type PlayerAccount } from './AccountRow';
 
@@ -71,7 +72,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
   const opener = useLineOpener();
   const money = useMoney();
   const share = useShare();
-  const books = useBooksExport();
+  const csv = useLedgerCsv(null);
   if (!ledger) return <Screen title="Ledger" scroll={false} />;
 
   const { accounts, lines } = ledger;
@@ -137,17 +138,15 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
                 hint: 'Every entry, for a spreadsheet',
                 icon: FileSpreadsheet,
                 testID: 'export-csv',
-                onPress: () =>
-                  share.csv('rummy-ledger', async (voice) =>
-                    ledgerRows(await books.ledger(null), voice),
-                  ),
+                onPress: csv.share,
               },
             ]}
           />
         </>
       }
       footer={
-        lines.length === 0 ? (
+        csv.progress ||
+        (lines.length === 0 ? (
           <Button icon={NotebookPen} label="Enter opening balances" onPress={openPaperBooks} />
         ) : (
           <ButtonRow>
@@ -164,7 +163,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
               onPress={() => navigation.navigate('SettleUp')}
             />
           </ButtonRow>
-        )
+        ))
       }
     >
       <List

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Paise } from '../../domain/money/paise';
@@ -11,6 +11,7 @@ import { PlayerChip } from '../../ui/PlayerChip';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { AmountField } from '../shared/AmountField';
+import { textWidth } from '../shared/textWidth';
 
 export interface TypedBalance {
   side: 'owes' | 'gets';
@@ -40,7 +41,6 @@ interface Props {
 export const BalanceField = memo(function BalanceField(props: Props) {
   const { player, place, balance, value, error, onChange } = props;
   const money = useMoney();
-  const { fontScale } = useWindowDimensions();
   const change = (part: Partial<TypedBalance>) =>
     onChange(player.id, { side: 'owes', text: '', ...value, ...part });
   return (
@@ -71,7 +71,7 @@ export const BalanceField = memo(function BalanceField(props: Props) {
           label={`${player.name}’s opening balance`}
           aria-invalid={error !== undefined}
           placeholder="0"
-          style={styles.amount(LEAST_AMOUNT_WIDTH * fontScale)}
+          style={styles.amount}
           testID={`opening-amount-${place}`}
           value={value?.text ?? ''}
           onChangeText={(text) => change({ text })}
@@ -91,5 +91,5 @@ const styles = StyleSheet.create((theme) => ({
     borderTopColor: theme.colors.rule,
   },
   sides: { flexGrow: 1, maxWidth: '100%' },
-  amount: (flexBasis: number) => ({ flexBasis, flexGrow: 3, flexShrink: 1 }),
+  amount: { flexBasis: textWidth(LEAST_AMOUNT_WIDTH), flexGrow: 3, flexShrink: 1 },
 }));

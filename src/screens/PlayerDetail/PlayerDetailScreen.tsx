@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
-import { ledgerRows, reminderText, statementText } from '../../domain/reports/books';
+import { reminderText, statementText } from '../../domain/reports/books';
 import { now } from '../../state/device';
 import { useBooksExport, useLedger, usePaging } from '../../state/ledger';
 import { usePlayer } from '../../state/players';
@@ -21,6 +21,7 @@ import { ButtonRow } from '../shared/ButtonRow';
 import { Missing } from '../shared/GameGate';
 import { PlayerSheet } from '../shared/PlayerSheet';
 import { StatementRow, useLineOpener } from '../shared/StatementRow';
+import { useLedgerCsv } from '../shared/useLedgerCsv';
 import { useShare } from '../shared/useShare';
 import { PlayerPanel } from './PlayerPanel';
 import { WriteOffSheet } from './WriteOffSheet';
@@ -35,14 +36,13 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
   const opener = useLineOpener();
   const share = useShare();
   const books = useBooksExport();
+  const csv = useLedgerCsv(playerId);
   const account = ledger?.accounts.find((other) => other.playerId === playerId);
   if (!player) return <Missing title="Player" what="player" />;
   if (!ledger || !account) return <Screen title={player.name} scroll={false} />;
 
   const { lines } = ledger;
   const { balance } = account;
-  const exportCsv = () =>
-    share.csv('rummy-statement', async (voice) => ledgerRows(await books.ledger(playerId), voice));
 
   const header = (
     <>
@@ -79,7 +79,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
               label="Export"
               spokenLabel="Export as CSV"
               testID="export-csv"
-              onPress={exportCsv}
+              onPress={csv.share}
             />
           }
         />
@@ -114,13 +114,14 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
         </>
       }
       footer={
-        balance !== 0 && (
+        csv.progress ||
+        (balance !== 0 && (
           <Button
             label="Record payment"
             testID="pay-player"
             onPress={() => navigation.navigate('RecordPayment', { playerId })}
           />
-        )
+        ))
       }
     >
       <List

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Vault from 'lucide-react-native/icons/vault';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { whoPaysWhom } from '../../domain/ledger/party';
@@ -15,6 +15,7 @@ import { Inline, Stack } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { EntryMark } from '../shared/EntryMark';
+import { textWidth } from '../shared/textWidth';
 import type { Planned } from './usePlan';
 
 /** The same before and after, so that the second tap of a double one cannot land on Undo. */
@@ -35,7 +36,6 @@ export function TransferRow({ transfer, place, onPaid, onUndo, onUpi }: Props) {
   const amount = useMoney().format(transfer.amount);
   const isPaid = method !== null;
   const tone = isPaid ? 'muted' : 'text';
-  const { fontScale } = useWindowDimensions();
   const second = isPaid
     ? { icon: Undo2, label: `Undo: ${who} ${amount}`, testID: `undo-${place}`, onPress: onUndo }
     : onUpi && {
@@ -64,7 +64,7 @@ export function TransferRow({ transfer, place, onPaid, onUndo, onUpi }: Props) {
         </Text>
         <Inline gap="xs" style={styles.buttons}>
           {second && <IconButton tone="primary" {...second} />}
-          <View style={styles.status(STATUS_WIDTH * fontScale, isPaid)}>
+          <View style={styles.status(isPaid)}>
             {isPaid ? (
               <Tag tone="gain" icon={Check} label={method === 'upi' ? 'Paid by UPI' : 'Paid'} />
             ) : (
@@ -94,8 +94,8 @@ const styles = StyleSheet.create((theme) => ({
   },
   amount: { flexGrow: 1, maxWidth: '100%' },
   buttons: { maxWidth: '100%', flexWrap: 'wrap' },
-  status: (minWidth: number, isPaid: boolean) => ({
-    minWidth,
+  status: (isPaid: boolean) => ({
+    minWidth: textWidth(STATUS_WIDTH),
     alignItems: isPaid ? 'center' : 'stretch',
   }),
 }));
