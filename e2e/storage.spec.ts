@@ -116,6 +116,27 @@ test.describe('a full quota', () => {
     expect((await auditedBooks(page)).rounds).toHaveLength(3);
   });
 
+  test('halfway through a commit leaves the books as they were', async ({ device, baseURL }) => {
+    // Enough for the journal and the safety copy, and not for the file to grow.
+    const ROOM = 1_500_000;
+    const larger = generateSeason({ seed: 4, games: 400, players: 5, endsAt: 1e12 });
+    let page = await device.launch();
+    await plantBooks(page, SEASON);
+    await tap(page, 'open-settings');
+    const { usage } = await page.evaluate(() => navigator.storage.estimate());
+    await (
+      await quotaOf(page, baseURL!)
+    )(usage! + ROOM);
+    await chooseBackup(page, larger);
+    await tap(page, 'confirm');
+    await expect(at(page, 'error')).toContainText('out of space');
+    await device.kill();
+
+    page = await device.launch();
+    await at(page, 'to-collect').waitFor();
+    expect(await auditedBooks(page)).toEqual(SEASON);
+  });
+
   for (const [when, quota] of [
     ['with no room at all', 1],
     ['with room for only some files', 12_000],

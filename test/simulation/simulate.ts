@@ -10,7 +10,7 @@ const STEPS = [...PEOPLE_STEPS, ...PLAY_STEPS, ...MONEY_STEPS].flatMap(([step, w
   Array(weight).fill(step),
 );
 
-/** Runs at least this many real actions beside the model, and says how many. The seed replays it. */
+/** Runs at least this many real actions beside the model. The seed replays it. */
 export async function simulate(seed, actions, tally) {
   const world = new World(seed, tally);
   const { roll, model } = world;
@@ -24,10 +24,9 @@ export async function simulate(seed, actions, tally) {
       if (roll.chance(1)) await world.changeZone();
       if (step % STEPS_BETWEEN_AUDITS === 0) await world.auditAndRestore();
     }
-    await world.auditAndRestore();
-    return world.actionsRun;
+    return { books: await world.auditAndRestore(), actionsRun: world.actionsRun };
   } catch (error) {
-    const replay = `npm run soak -- --kills 0 --seed ${seed} --actions ${actions}`;
+    const replay = `npm run soak -- --seed ${seed} --actions ${actions}`;
     throw new Error(
       `Seed ${seed} fails at action ${world.actionsRun}: ${error.message}\nLatest action: ${world.latest}\nReplay it with: ${replay}`,
       { cause: error },

@@ -162,7 +162,12 @@ export class World {
     const books = await readBooks(db);
     compareBooks(books, this.model);
     this.note('audit');
-    if (this.roll.chance(50)) return;
+    if (this.roll.chance(50)) await this.roundTrip(books);
+    return books;
+  }
+
+  async roundTrip(books) {
+    const { db } = this.context;
     const file = valueOf(await writeBackup({ createdAt: this.time, books }, quiet));
     const restored = valueOf(await readBackup(file, quiet)).books;
     const deleteAll = () => replaceBooks(db, emptyBooks());

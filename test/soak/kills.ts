@@ -138,7 +138,7 @@ export async function killRepeatedly(device, { seed, kills, onKill = () => undef
       tally[write.kind][took ? 'acknowledged' : unacknowledged] += 1;
     } catch (error) {
       const when = delay === undefined ? 'at its sign' : `${Math.round(delay)} ms after its tap`;
-      const replay = `npm run soak -- --actions 0 --seed ${seed} --kills ${kill + 1}`;
+      const replay = `npm run soak -- --seed ${seed} --kills ${kill + 1}`;
       throw new Error(
         `Seed ${seed} fails at kill ${kill + 1} (${write.kind}, ${when}). Run it again with: ${replay}\n${error.message}`,
         { cause: error },

@@ -5,36 +5,58 @@ import { Device } from '../../e2e/support/device';
 import { ensureBrowser } from '../../scripts/browser';
 import { main } from '../../scripts/tools';
 import { buildWebIfChanged } from '../../scripts/web-build';
+import { fuzzBackups } from '../fuzz/backups';
 import { simulate } from '../simulation/simulate';
 import { Tally } from '../simulation/tally';
 import { killRepeatedly } from './kills';
 
+const IN_FULL = { actions: 1_000_000, backups: 50_000, kills: 200 };
+
 /** Each seed begins with empty books, so that audits and restarts stay quick. */
 const ACTIONS_A_SEED = 2000;
+const BACKUPS_A_SEED = 500;
+const SEEDS_A_LINE = 25;
 
+/** Naming any count leaves out the parts that are not named. */
 function readOptions() {
-  const defaults = { actions: 1_000_000, kills: 200, seed: Date.now() % 1e9 };
-  const options = Object.fromEntries(
-    Object.keys(defaults).map((name) => [name, { type: 'string' }]),
-  );
+  const names = ['seed', ...Object.keys(IN_FULL)];
+  const options = Object.fromEntries(names.map((name) => [name, { type: 'string' }]));
   const given = Object.entries(parseArgs({ options }).values).map(([name, text]) => {
     if (!/^\d{1,9}$/.test(text)) throw new Error(`--${name} takes a whole number, not "${text}".`);
     return [name, Number(text)];
   });
-  return { ...defaults, ...Object.fromEntries(given) };
+  const { seed = Date.now() % 1e9, ...counts } = Object.fromEntries(given);
+  return { seed, ...(Object.keys(counts).length > 0 ? counts : IN_FULL) };
 }
 
 const seconds = (since) => `${Math.round((Date.now() - since) / 1000)} s`;
 
-async function soakActions({ seed, actions }) {
-  const [started, tally] = [Date.now(), new Tally()];
-  for (let done = 0, next = seed; done < actions; next += 1) {
-    done += await simulate(next, Math.min(ACTIONS_A_SEED, actions - done), tally);
-    if ((next - seed) % 25 === 24 || done >= actions) {
-      console.log(`${done} actions, seeds ${seed} to ${next}, ${seconds(started)}`);
+/** Gives `run` one seed after another, and how much is left to do, until it has done `count`. */
+async function overSeeds(what, first, count, run) {
+  const started = Date.now();
+  for (let done = 0, seed = first; done < count; seed += 1) {
+    done += await run(seed, count - done);
+    if ((seed - first + 1) % SEEDS_A_LINE === 0 || done >= count) {
+      console.log(`${done} ${what}, seeds ${first} to ${seed}, ${seconds(started)}`);
     }
   }
+}
+
+async function soakActions({ seed: first, actions }) {
+  const tally = new Tally();
+  await overSeeds('actions', first, actions, async (seed, left) => {
+    const { actionsRun } = await simulate(seed, Math.min(ACTIONS_A_SEED, left), tally);
+    return actionsRun;
+  });
   console.table(tally.actions);
+  console.table(tally.events);
+}
+
+async function soakBackups({ seed: first, backups }) {
+  const tally = new Tally();
+  await overSeeds('backups', first, backups, (seed, left) =>
+    fuzzBackups(seed, Math.min(BACKUPS_A_SEED, left), tally),
+  );
   console.table(tally.events);
 }
 
@@ -64,8 +86,9 @@ async function soakKills({ seed, kills }) {
 
 main(async () => {
   const options = readOptions();
-  console.log(`Seed ${options.seed}: ${options.actions} actions, then ${options.kills} kills`);
+  console.log(`Seed ${options.seed}`);
   if (options.actions > 0) await soakActions(options);
+  if (options.backups > 0) await soakBackups(options);
   if (options.kills > 0) await soakKills(options);
-  console.log('Nothing was lost, and nothing was half written.');
+  console.log('No fault was found.');
 });

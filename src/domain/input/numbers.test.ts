@@ -82,16 +82,72 @@ test('whatever the app shows or prefills reads back as the same amount', () => {
   );
 });
 
-test('any text gives a bounded whole amount or a refusal', () => {
-  const pieces = fc.constantFrom(...'0019,,.. -e₹/२', 'Rs', '/-', '\u200b', '\ud83d');
-  const text = fc.oneof(fc.string({ unit: pieces, maxLength: 14 }), fc.string({ unit: 'binary' }));
+const DIGITS = [
+  '0123456789',
+  '०१२३४५६७८९',
+  '౦౧౨౩౪౫౬౭౮౯',
+  '௦௧௨௩௪௫௬௭௮௯',
+  '٠١٢٣٤٥٦٧٨٩',
+  '０１２３４５６７８９',
+];
+
+test('an amount reads exactly in any script, grouping and way of writing rupees', () => {
+  const writing = fc.record({
+    value: fc.oneof(fc.nat(1_00_00_000_00), fc.nat(2000_00)),
+    locale: fc.constantFrom('en-IN', 'en-US'),
+    separator: fc.constantFrom(',', ' ', '\u00a0', ''),
+    minimumFractionDigits: fc.constantFrom(0, 2),
+    digits: fc.constantFrom(...DIGITS),
+    before: fc.constantFrom('', ' ', '₹', '₹ ', 'Rs', 'Rs.', 'rs. ', 'INR ', 'రూ.', '\u200e'),
+    after: fc.constantFrom('', ' ', '/-', ' /=', ' rupees', 'rs', '₹', '\n'),
+  });
   fc.assert(
-    fc.property(text, (typed) => {
-      const { ok, value, refusal } = parseAmount(typed);
-      return ok
-        ? Number.isInteger(value) && value >= 0 && value <= 1_00_00_000_00
-        : refusal.code.startsWith('number');
+    fc.property(writing, ({ value, locale, separator, digits, before, after, ...precision }) => {
+      const number = (value / 100)
+        .toLocaleString(locale, precision)
+        .replaceAll(',', separator)
+        .replace(/\d/g, (digit) => digits[digit]);
+      expect(parseAmount(before + number + after)).toEqual({ ok: true, value });
     }),
-    { seed: 2, numRuns: 20_000, examples: [['1,'.repeat(500_000)]] },
+    { seed: 3, numRuns: 3000 },
+  );
+});
+
+const PIECES = [
+  ...'000119,,.. -−+e%₹$/२౫²',
+  'Rs',
+  'rs.',
+  '/-',
+  '000',
+  '\u200b',
+  '\ud83d',
+  '\0',
+  '\n',
+];
+const anyText = fc.oneof(
+  { weight: 5, arbitrary: fc.string({ unit: fc.constantFrom(...PIECES), maxLength: 9 }) },
+  fc.string({ unit: 'binary' }),
+);
+const HUGE = ['1,', ' ', '9', 'Rs.', '0 '].map((piece) => [`${piece.repeat(500_000)}x`]);
+
+const significant = (text) => text.replace(/\D/g, '').replace(/^0+|0+$/g, '');
+
+test.each([
+  ['an amount', parseAmount, 1_00_00_000_00],
+  ['an amount in another currency', (typed) => parseAmount(typed, '$('), 1_00_00_000_00],
+  ['a point value', parsePointValue, 10_000_0000],
+  ['a percent', parseWelfarePercent, 20_00],
+  ['a score', (typed) => parseWholeNumber(typed, 999), 999],
+])('any text as %s gives a refusal, or a bounded number with the digits typed', (_, parse, max) => {
+  fc.assert(
+    fc.property(anyText, (typed) => {
+      const { ok, value, refusal } = parse(typed);
+      if (!ok) return refusal.code.startsWith('number');
+      const inAscii = typed.replaceAll('२', '2').replaceAll('౫', '5');
+      const isSigned = /[-−]/.test(typed.replace(/\/\u200b*-/, ''));
+      const isBounded = Number.isInteger(value) && value >= 0 && value <= max;
+      return isBounded && !isSigned && significant(String(value)) === significant(inAscii);
+    }),
+    { seed: 2, numRuns: 20_000, examples: HUGE },
   );
 });

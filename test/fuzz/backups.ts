@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+
+import JSZip from 'jszip';
+
+import { readBooks, replaceBooks } from '../../src/db/bulk';
+import { readAccounts } from '../../src/db/queries/ledger';
+import { readFund } from '../../src/db/queries/welfare';
+import { audit } from '../../src/domain/audit/audit';
+import { readBackup } from '../../src/domain/backup/read';
+import { writeBackup } from '../../src/domain/backup/write';
+import { cashInHand } from '../../src/domain/ledger/account';
+import { dice } from '../../src/domain/sample/dice';
+import { openTestDatabase } from '../database';
+import { valueOf } from '../play';
+import { simulate } from '../simulation/simulate';
+import { Tally } from '../simulation/tally';
+import { mangleBytes, mangleJson } from './mangle';
+
+/** Enough for the books to hold most kinds of record, and few enough to read in milliseconds. */
+const ACTIONS_IN_BOOKS = 250;
+
+const quiet = () => undefined;
+const encode = (text) => new Uint8Array(Buffer.from(text));
+
+/** Whatever the reader accepts, the database takes whole and the app can add up and export again. */
+async function checkUsable(db, books) {
+  await replaceBooks(db, books);
+  const stored = await readBooks(db);
+  assert.equal(JSON.stringify(stored), JSON.stringify(books), 'it was stored as something else');
+  assert.equal(audit(stored), null);
+  cashInHand(await readFund(db), await readAccounts(db));
+}
+
+/** Reads spoilt copies of a simulated backup, and notes each answer in the tally. */
+export async function fuzzBackups(seed, files, tally) {
+  const roll = dice(seed);
+  const { books } = await simulate(seed, ACTIONS_IN_BOOKS, new Tally());
+  const zip = valueOf(await writeBackup({ createdAt: 1, books }, quiet));
+  const json = await (await JSZip.loadAsync(zip)).file(/\.json$/)[0].async('string');
+  const db = await openTestDatabase();
+
+  for (let file = 1; file <= files; file += 1) {
+    try {
+      const isZip = roll.chance(25);
+      const bytes =
+        isZip || roll.chance(5)
+          ? mangleBytes(roll, isZip ? zip : encode(json))
+          : encode(mangleJson(roll, json));
+      const { ok, value, refusal } = await readBackup(bytes, quiet);
+      tally.note(ok ? 'accepted' : refusal.code);
+      // A zip has a checksum, so it can give nothing but the books that went in.
+      if (ok && isZip) assert.equal(JSON.stringify(value.books), JSON.stringify(books));
+      if (ok) await checkUsable(db, value.books);
+    } catch (error) {
+      const replay = `npm run soak -- --seed ${seed} --backups ${file}`;
+      throw new Error(
+        `Seed ${seed} fails at backup ${file}: ${error.message}\nReplay it with: ${replay}`,
+        { cause: error },
+      );
+    }
+  }
+  await db.close();
+  return files;
+}

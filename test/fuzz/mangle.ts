@@ -1,0 +1,73 @@
+// Ways to spoil a backup, as a failing disk, a text editor or another program might.
+
+const ODD_VALUES = [
+  ...[0, -1, 1, 0.5, 999, 1000, 1e9, 1e9 + 1, 2 ** 53 - 1, -(2 ** 53 - 1), 2 ** 53, 1e308],
+  ...['', ' ', '40', '__proto__', 'constructor', "'); --", '\0', '\ud83d', 'x'.repeat(5000)],
+  ...[null, true, false, [], [[]], {}, { length: 1e9 }, JSON.parse('{"__proto__":{"a":1}}')],
+];
+
+/** Every object or list below `value`, with each of its keys. */
+const placesIn = (value) =>
+  typeof value === 'object' && value !== null
+    ? Object.keys(value).flatMap((key) => [[value, key], ...placesIn(value[key])])
+    : [];
+
+const copyOf = (value) => JSON.parse(JSON.stringify(value));
+
+/** Mostly in ways that a record's schema allows, so that the audit behind it is reached. */
+function mangleRecord(roll, record, records) {
+  const [holder, key] = roll.pick(placesIn(record));
+  const value = holder[key];
+  const cousins = placesIn(roll.pick(records)).filter(([, other]) => other === key);
+  const way = roll.between(1, 10);
+  if (way <= 4 && cousins.length > 0) holder[key] = copyOf(roll.pick(cousins)[0][key]);
+  else if (way <= 7 && typeof value === 'number') {
+    holder[key] = roll.pick([value + 1, value - 1, -value, 0, value * 1000, 2 ** 53 - 1]);
+  } else if (way === 8) {
+    if (Array.isArray(holder)) holder.splice(Number(key), 1);
+    else delete holder[key];
+  } else if (way === 9 && Array.isArray(value))
+    holder[key] = [...value, ...value].slice(1).reverse();
+  else holder[key] = copyOf(roll.pick(ODD_VALUES));
+}
+
+function mangleTable(roll, file) {
+  const table = roll.pick(Object.keys(file.counts).filter((name) => file[name].length > 0));
+  const records = file[table];
+  const place = roll.between(0, records.length - 1);
+  const way = roll.between(1, 20);
+  if (way === 1) records.splice(place, 1);
+  else if (way === 2) records.push({ ...records[place], id: roll.id() });
+  else if (way === 3) records.reverse();
+  else if (way === 4) records.length = place;
+  else mangleRecord(roll, records[place], records);
+  file.counts[table] = records.length;
+}
+
+/** The text of a backup with up to three things wrong in what it says. */
+export function mangleJson(roll, json) {
+  const file = JSON.parse(json);
+  for (let faults = roll.pick([1, 1, 2, 3]); faults > 0; faults -= 1) mangleTable(roll, file);
+  if (roll.chance(3)) file[roll.pick(Object.keys(file))] = roll.pick(ODD_VALUES);
+  const text = JSON.stringify(file);
+  const nested = '['.repeat(50_000) + ']'.repeat(50_000);
+  return roll.chance(1) ? text.replace(/:(null|true|false)/, `:${nested}`) : text;
+}
+
+/** A zip's headers are at its two ends, so that is where most of the damage is done. */
+export function mangleBytes(roll, bytes) {
+  const near = roll.between(0, 120);
+  const from = roll.pick([near, bytes.length - 1 - near, roll.between(0, bytes.length - 1)]);
+  const length = roll.pick([1, 2, 4, 512]);
+  const noise = Array.from({ length }, () => roll.between(0, 255));
+  const [head, tail] = [bytes.subarray(0, from), bytes.subarray(from + length)];
+  const pieces = roll.pick([
+    [head, noise, tail],
+    [head, Array(length).fill(roll.pick([0, 255])), tail],
+    [head, noise, bytes.subarray(from)],
+    [head, tail],
+    [head],
+    [bytes, head],
+  ]);
+  return new Uint8Array(Buffer.concat(pieces.map((piece) => Buffer.from(piece))));
+}
