@@ -37,6 +37,8 @@ export async function fuzzBackups(seed, files, tally) {
   const { books } = await simulate(seed, ACTIONS_IN_BOOKS, new Tally());
   const zip = valueOf(await writeBackup({ createdAt: 1, books }, quiet));
   const json = await (await JSZip.loadAsync(zip)).file(/\.json$/)[0].async('string');
+  // In this one a flipped bit can leave JSON that reads well.
+  const uncompressed = await new JSZip().file('a.json', json).generateAsync({ type: 'uint8array' });
   const db = await openTestDatabase();
 
   for (let file = 1; file <= files; file += 1) {
@@ -44,12 +46,13 @@ export async function fuzzBackups(seed, files, tally) {
       const isZip = roll.chance(25);
       const bytes =
         isZip || roll.chance(5)
-          ? mangleBytes(roll, isZip ? zip : encode(json))
+          ? mangleBytes(roll, isZip ? roll.pick([zip, uncompressed]) : encode(json))
           : encode(mangleJson(roll, json));
       const { ok, value, refusal } = await readBackup(bytes, quiet);
       tally.note(ok ? 'accepted' : refusal.code);
       // A zip has a checksum, so it can give nothing but the books that went in.
-      if (ok && isZip) assert.equal(JSON.stringify(value.books), JSON.stringify(books));
+      if (ok && isZip)
+        assert.equal(JSON.stringify(value.books), JSON.stringify(books), 'the books changed');
       if (ok) await checkUsable(db, value.books);
     } catch (error) {
       const replay = `npm run soak -- --seed ${seed} --backups ${file}`;

@@ -40,6 +40,7 @@ function mangleTable(roll, file) {
   else if (way === 2) records.push({ ...records[place], id: roll.id() });
   else if (way === 3) records.reverse();
   else if (way === 4) records.length = place;
+  else if (way === 5 && 'amount' in records[place]) records[place].amount = 2 ** 53 - 1;
   else mangleRecord(roll, records[place], records);
   file.counts[table] = records.length;
 }
@@ -54,14 +55,18 @@ export function mangleJson(roll, json) {
   return roll.chance(1) ? text.replace(/:(null|true|false)/, `:${nested}`) : text;
 }
 
-/** A zip's headers are at its two ends, so that is where most of the damage is done. */
+/** A zip's headers are at its two ends, so half of the damage is done there. */
 export function mangleBytes(roll, bytes) {
   const near = roll.between(0, 120);
-  const from = roll.pick([near, bytes.length - 1 - near, roll.between(0, bytes.length - 1)]);
+  const from = roll.chance(50)
+    ? roll.pick([near, bytes.length - 1 - near])
+    : roll.between(0, bytes.length - 1);
   const length = roll.pick([1, 2, 4, 512]);
   const noise = Array.from({ length }, () => roll.between(0, 255));
   const [head, tail] = [bytes.subarray(0, from), bytes.subarray(from + length)];
   const pieces = roll.pick([
+    [head, [bytes[from] ^ 1], bytes.subarray(from + 1)],
+    [head, [bytes[from] ^ 2], bytes.subarray(from + 1)],
     [head, noise, tail],
     [head, Array(length).fill(roll.pick([0, 255])), tail],
     [head, noise, bytes.subarray(from)],

@@ -21,7 +21,7 @@ const SLOW_DISK = `{
   };
 }`;
 
-const SIGN_WITHIN_MS = 60_000;
+const PATIENCE_MS = 60_000;
 
 /** Every record as text, less what two runs of one write cannot share: its new ids and its time. */
 function comparable(books, before) {
@@ -65,7 +65,7 @@ async function tapAndKill(device, page, { button, sign }, delay) {
   const tappedAt = await tapped;
   let took;
   const signed = acknowledged.then((time) => (took = time - tappedAt));
-  await Promise.race([signed, sleep(delay ?? SIGN_WITHIN_MS, undefined, { ref: false })]);
+  await Promise.race([signed, sleep(delay ?? PATIENCE_MS, undefined, { ref: false })]);
   await device.kill();
   assert(delay !== undefined || took !== undefined, 'the write was never acknowledged');
   return took;
@@ -77,7 +77,9 @@ async function reopen(device) {
   await leaveApp(page);
   const wasInTransaction = (await readSqliteFile(page, 'books.db-journal')).length > 0;
   await page.goto('/');
-  await at(page, 'to-collect').waitFor();
+  await expect(at(page, 'to-collect'), 'the books did not open').toBeVisible({
+    timeout: PATIENCE_MS,
+  });
   return { page, wasInTransaction, books: await auditedBooks(page) };
 }
 
@@ -90,7 +92,7 @@ async function prepare(kind, scene) {
     // The file can be read in the middle of one of the draft's own writes.
     await expect(async () =>
       assert(write.isReady((before = await auditedBooks(scene.page)))),
-    ).toPass({ timeout: SIGN_WITHIN_MS });
+    ).toPass({ timeout: PATIENCE_MS });
   }
   return { ...write, kind, before };
 }
