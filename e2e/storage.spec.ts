@@ -116,7 +116,7 @@ test.describe('a full quota', () => {
     expect((await auditedBooks(page)).rounds).toHaveLength(3);
   });
 
-  test('halfway through a commit leaves the books as they were', async ({ device, baseURL }) => {
+  test('halfway through an import leaves the books as they were', async ({ device, baseURL }) => {
     // Enough for the journal and the safety copy, and not for the file to grow.
     const ROOM = 1_500_000;
     const larger = generateSeason({ seed: 4, games: 400, players: 5, endsAt: 1e12 });

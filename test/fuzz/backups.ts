@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 
 import JSZip from 'jszip';
 
@@ -26,7 +27,7 @@ const encode = (text) => new Uint8Array(Buffer.from(text));
 async function checkUsable(db, books) {
   await replaceBooks(db, books);
   const stored = await readBooks(db);
-  assert.equal(JSON.stringify(stored), JSON.stringify(books), 'it was stored as something else');
+  assert(isDeepStrictEqual(stored, books), 'it was stored as something else');
   assert.equal(audit(stored), null);
   cashInHand(await readFund(db), await readAccounts(db));
 }
@@ -51,8 +52,7 @@ export async function fuzzBackups(seed, files, tally) {
       const { ok, value, refusal } = await readBackup(bytes, quiet);
       tally.note(ok ? 'accepted' : refusal.code);
       // A zip has a checksum, so it can give nothing but the books that went in.
-      if (ok && isZip)
-        assert.equal(JSON.stringify(value.books), JSON.stringify(books), 'the books changed');
+      if (ok && isZip) assert(isDeepStrictEqual(value.books, books), 'the books changed');
       if (ok) await checkUsable(db, value.books);
     } catch (error) {
       const replay = `npm run soak -- --seed ${seed} --backups ${file}`;

@@ -15,10 +15,10 @@ const placesIn = (value) =>
 const copyOf = (value) => JSON.parse(JSON.stringify(value));
 
 /** Mostly in ways that a record's schema allows, so that the audit behind it is reached. */
-function mangleRecord(roll, record, records) {
-  const [holder, key] = roll.pick(placesIn(record));
+function mangleRow(roll, row, rows) {
+  const [holder, key] = roll.pick(placesIn(row));
   const value = holder[key];
-  const cousins = placesIn(roll.pick(records)).filter(([, other]) => other === key);
+  const cousins = placesIn(roll.pick(rows)).filter(([, other]) => other === key);
   const way = roll.between(1, 10);
   if (way <= 4 && cousins.length > 0) holder[key] = copyOf(roll.pick(cousins)[0][key]);
   else if (way <= 7 && typeof value === 'number') {
@@ -31,28 +31,35 @@ function mangleRecord(roll, record, records) {
   else holder[key] = copyOf(roll.pick(ODD_VALUES));
 }
 
-function mangleTable(roll, file) {
-  const table = roll.pick(Object.keys(file.counts).filter((name) => file[name].length > 0));
-  const records = file[table];
-  const place = roll.between(0, records.length - 1);
+function manglePage(roll, { pages, counts }) {
+  const { table, fields, rows } = roll.pick(pages.filter((page) => page.rows.length > 0));
+  const place = roll.between(0, rows.length - 1);
   const way = roll.between(1, 20);
-  if (way === 1) records.splice(place, 1);
-  else if (way === 2) records.push({ ...records[place], id: roll.id() });
-  else if (way === 3) records.reverse();
-  else if (way === 4) records.length = place;
-  else if (way === 5 && 'amount' in records[place]) records[place].amount = 2 ** 53 - 1;
-  else mangleRecord(roll, records[place], records);
-  file.counts[table] = records.length;
+  if (way === 1) rows.splice(place, 1);
+  else if (way === 2) rows.push(rows[place].with(fields.indexOf('id'), roll.id()));
+  else if (way === 3) rows.reverse();
+  else if (way === 4) rows.length = place;
+  else if (way === 5 && fields.includes('amount'))
+    rows[place][fields.indexOf('amount')] = 2 ** 53 - 1;
+  else mangleRow(roll, rows[place], rows);
+  // These books are small enough for one page to a table.
+  counts[table] = rows.length;
 }
 
-/** The text of a backup with up to three things wrong in what it says. */
+/** The text of a backup with up to three things wrong in what it says, and now and then its frame. */
 export function mangleJson(roll, json) {
   const file = JSON.parse(json);
-  for (let faults = roll.pick([1, 1, 2, 3]); faults > 0; faults -= 1) mangleTable(roll, file);
-  if (roll.chance(3)) file[roll.pick(Object.keys(file))] = roll.pick(ODD_VALUES);
+  for (let faults = roll.pick([1, 1, 2, 3]); faults > 0; faults -= 1) manglePage(roll, file);
+  if (roll.chance(10)) {
+    const page = roll.pick(file.pages);
+    const holder = roll.pick([file, file.counts, file.pages, page, page.fields, page.fields]);
+    holder[roll.pick(Object.keys(holder))] = roll.pick([...ODD_VALUES, ...page.fields]);
+  }
+  // The reader has one path for a page to a line, as the app writes it, and one for other layouts.
   const text = JSON.stringify(file);
+  const laidOut = roll.chance(50) ? text : text.replace(/\{"table":|\]\}$/g, '\n$&') + '\n';
   const nested = '['.repeat(50_000) + ']'.repeat(50_000);
-  return roll.chance(1) ? text.replace(/:(null|true|false)/, `:${nested}`) : text;
+  return roll.chance(1) ? laidOut.replace(/,(null|true|false)/, `,${nested}`) : laidOut;
 }
 
 /** A zip's headers are at its two ends, so half of the damage is done there. */

@@ -111,7 +111,11 @@ export function compareBooks(books, model) {
 export async function compareDay(db, model, time, timeZone) {
   const dateOf = new Intl.DateTimeFormat('en', { timeZone }).format;
   const day = rangeOf({ preset: 'custom', days: [time, time] }, time);
-  const listed = await readHistory(db, { playerIds: null, type: null, ...day });
+  const listed = await readHistory(
+    db,
+    { playerIds: null, type: null, ...day },
+    model.games.size + 1,
+  );
   const finished = model.gamesIn('settled', 'abandoned');
   same(
     `the games of ${dateOf(time)} in ${timeZone}`,
