@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 
 import { deleteGroup, saveGroup } from '../../actions/groups';
 import { findOrAddPlayer } from '../../actions/players';
@@ -52,6 +52,7 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
   const [name, setName] = useState(saved.name);
   const [playerIds, setPlayerIds] = useState(saved.playerIds);
   const [newcomer, setNewcomer] = useState('');
+  const nameField = useRef<ComponentRef<typeof TextField>>(null);
   const choices = usePlayers().filter(
     ({ id, archived }) => !archived || saved.playerIds.includes(id),
   );
@@ -81,7 +82,10 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
       if (!addedId) return;
       members.push(addedId);
     }
-    if ((await save.run({ id: group?.id ?? newId, name, playerIds: members }))?.ok) onClose();
+    const result = await save.run({ id: group?.id ?? newId, name, playerIds: members });
+    if (result?.ok) onClose();
+    // A long list of players may have scrolled the name's error out of view.
+    else if (result?.refusal.code.startsWith('name')) nameField.current?.focus();
   }
 
   return (
@@ -100,6 +104,7 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
       }
     >
       <TextField
+        ref={nameField}
         label="Group name"
         placeholder="Friday table"
         autoCapitalize="words"

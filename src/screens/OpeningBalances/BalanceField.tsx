@@ -8,6 +8,7 @@ import { useMoney } from '../../state/settings';
 import { Segmented } from '../../ui/Choice';
 import { Notice } from '../../ui/Notice';
 import { PlayerChip } from '../../ui/PlayerChip';
+import { RuledBox } from '../../ui/Row';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { AmountField } from '../shared/AmountField';
@@ -44,52 +45,47 @@ export const BalanceField = memo(function BalanceField(props: Props) {
   const change = (part: Partial<TypedBalance>) =>
     onChange(player.id, { side: 'owes', text: '', ...value, ...part });
   return (
-    <View style={styles.row}>
-      <Inline>
-        <PlayerChip player={player} size={24} />
-        <Stack fill gap="none">
-          <Text variant="strong">{player.name}</Text>
-          {balance !== 0 && (
-            <Text variant="caption" tone="muted">
-              Already {money.balance(balance)}. This is added to it.
-            </Text>
-          )}
-        </Stack>
-      </Inline>
-      <Inline wrap>
-        <View style={styles.sides}>
-          <Segmented
-            label={`Whether ${player.name} owes or gets`}
-            options={SIDES}
-            value={value?.side ?? null}
-            testIDPrefix={`opening-${place}`}
-            onChange={(side) => change({ side })}
+    <RuledBox>
+      <Stack gap="xs">
+        <Inline>
+          <PlayerChip player={player} size={24} />
+          <Stack fill gap="none">
+            <Text variant="strong">{player.name}</Text>
+            {balance !== 0 && (
+              <Text variant="caption" tone="muted">
+                Already {money.balance(balance)}. This is added to it.
+              </Text>
+            )}
+          </Stack>
+        </Inline>
+        <Inline wrap>
+          <View style={styles.sides}>
+            <Segmented
+              label={`Whether ${player.name} owes or gets`}
+              options={SIDES}
+              value={value?.side ?? null}
+              testIDPrefix={`opening-${place}`}
+              onChange={(side) => change({ side })}
+            />
+          </View>
+          <AmountField
+            hideLabel
+            label={`${player.name}’s opening balance`}
+            aria-invalid={error !== undefined}
+            placeholder="0"
+            style={styles.amount}
+            testID={`opening-amount-${place}`}
+            value={value?.text ?? ''}
+            onChangeText={(text) => change({ text })}
           />
-        </View>
-        <AmountField
-          hideLabel
-          label={`${player.name}’s opening balance`}
-          aria-invalid={error !== undefined}
-          placeholder="0"
-          style={styles.amount}
-          testID={`opening-amount-${place}`}
-          value={value?.text ?? ''}
-          onChangeText={(text) => change({ text })}
-        />
-      </Inline>
-      <Notice bare message={error} />
-    </View>
+        </Inline>
+        <Notice bare message={error} />
+      </Stack>
+    </RuledBox>
   );
 });
 
-const styles = StyleSheet.create((theme) => ({
-  row: {
-    gap: 6,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: theme.colors.rule,
-  },
+const styles = StyleSheet.create({
   sides: { flexGrow: 1, maxWidth: '100%' },
   amount: { flexBasis: textWidth(LEAST_AMOUNT_WIDTH), flexGrow: 3, flexShrink: 1 },
-}));
+});

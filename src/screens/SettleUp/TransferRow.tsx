@@ -11,6 +11,7 @@ import { useMoney } from '../../state/settings';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { PlayerChip } from '../../ui/PlayerChip';
+import { RuledBox } from '../../ui/Row';
 import { Inline, Stack } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
@@ -45,57 +46,52 @@ export function TransferRow({ transfer, place, onPaid, onUndo, onUpi }: Props) {
         onPress: onUpi,
       };
   return (
-    <View style={styles.row} testID={`transfer-${place}`}>
-      <Inline>
-        {fromId ? (
-          <PlayerChip player={{ id: fromId, name: nameOf(fromId) }} size={26} faded={isPaid} />
-        ) : (
-          <EntryMark icon={Vault} size={26} />
-        )}
-        <Stack fill>
-          <Text variant="strong" tone={tone}>
-            {who}
-          </Text>
-        </Stack>
-      </Inline>
-      <Inline wrap gap="xs" justify="flex-end">
-        <Text variant="figure" tone={tone} style={styles.amount}>
-          {amount}
-        </Text>
-        <Inline gap="xs" style={styles.buttons}>
-          {second && <IconButton tone="primary" {...second} />}
-          <View style={styles.status(isPaid)}>
-            {isPaid ? (
-              <Tag tone="gain" icon={Check} label={method === 'upi' ? 'Paid by UPI' : 'Paid'} />
-            ) : (
-              <Button
-                small
-                variant="secondary"
-                label="Mark paid"
-                spokenLabel={`Mark paid: ${who} ${amount}`}
-                testID={`mark-paid-${place}`}
-                onPress={onPaid}
-              />
-            )}
-          </View>
+    <RuledBox>
+      <Stack gap="none" testID={`transfer-${place}`}>
+        <Inline>
+          {fromId ? (
+            <PlayerChip player={{ id: fromId, name: nameOf(fromId) }} size={26} faded={isPaid} />
+          ) : (
+            <EntryMark icon={Vault} size={26} />
+          )}
+          <Stack fill>
+            <Text variant="strong" tone={tone}>
+              {who}
+            </Text>
+          </Stack>
         </Inline>
-      </Inline>
-    </View>
+        <Inline wrap gap="xs" justify="flex-end">
+          <Text variant="figure" tone={tone} style={styles.amount}>
+            {amount}
+          </Text>
+          <Inline gap="xs" style={styles.buttons}>
+            {second && <IconButton tone="primary" {...second} />}
+            <View style={styles.status(isPaid)}>
+              {isPaid ? (
+                <Tag tone="gain" icon={Check} label={method === 'upi' ? 'Paid by UPI' : 'Paid'} />
+              ) : (
+                <Button
+                  small
+                  variant="secondary"
+                  label="Mark paid"
+                  spokenLabel={`Mark paid: ${who} ${amount}`}
+                  testID={`mark-paid-${place}`}
+                  onPress={onPaid}
+                />
+              )}
+            </View>
+          </Inline>
+        </Inline>
+      </Stack>
+    </RuledBox>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  row: {
-    paddingHorizontal: 14,
-    paddingTop: theme.space.md,
-    paddingBottom: theme.space.sm,
-    borderTopWidth: 1,
-    borderTopColor: theme.colors.rule,
-  },
+const styles = StyleSheet.create({
   amount: { flexGrow: 1, maxWidth: '100%' },
   buttons: { maxWidth: '100%', flexWrap: 'wrap' },
   status: (isPaid: boolean) => ({
     minWidth: textWidth(STATUS_WIDTH),
     alignItems: isPaid ? 'center' : 'stretch',
   }),
-}));
+});

@@ -40,7 +40,8 @@ async function saveUpiId(
 
 function PayeeCode({ transfer, upiId }: { transfer: Transfer; upiId: string }) {
   const [copied, setCopied] = useState(false);
-  const size = Math.min(CODE_SIZE, useWindowDimensions().width - 2 * space.lg);
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(CODE_SIZE, width - 2 * space.lg, height / 2);
   const payee = partyTitle(transfer.toId, useNameOf());
   return (
     <Stack align="center" gap="sm">

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 
 import type { Context } from '../../actions/context';
 import type { Paise } from '../../domain/money/paise';
@@ -45,6 +45,8 @@ export function AmountSheet(props: Props) {
   const [id] = useFormId();
   const [text, setText] = useState(initialText);
   const [reason, setReason] = useState('');
+  const amountField = useRef<ComponentRef<typeof TextField>>(null);
+  const reasonField = useRef<ComponentRef<typeof TextField>>(null);
   const money = useMoney();
   const describe = useRefusalText();
   const { run, busy, failure, clearFailure } = useAction(
@@ -65,9 +67,14 @@ export function AmountSheet(props: Props) {
 
   async function submit() {
     const saved = await run({ text, reason });
-    if (!saved?.ok) return;
-    onClose();
-    showToast(`${done} ${money.format(saved.value)}`);
+    if (saved?.ok) {
+      onClose();
+      showToast(`${done} ${money.format(saved.value)}`);
+    } else if (saved) {
+      // Focus brings a field's error into view.
+      const fields = { amount: amountField, reason: reasonField, neither: null };
+      fields[fieldAtFault(saved.refusal)]?.current?.focus();
+    }
   }
 
   return (
@@ -84,6 +91,7 @@ export function AmountSheet(props: Props) {
       }
     >
       <AmountField
+        ref={amountField}
         label="Amount"
         testID="amount"
         value={text}
@@ -91,6 +99,7 @@ export function AmountSheet(props: Props) {
         error={errorOf('amount')}
       />
       <TextField
+        ref={reasonField}
         label="Reason"
         placeholder={reasonExample}
         enterKeyHint="done"
