@@ -9,7 +9,7 @@ import type { PlayedGame } from '../domain/stats/totals';
 export type OnProgress = (fraction: number) => void;
 
 /** The screen has its turn while SQLite reads, so each slice must be a few frames' work at most. */
-const LOGS_A_SLICE = 20;
+const LOGS_A_SLICE = 10;
 const GAMES_A_SLICE = 200;
 
 async function inSlices<T>(

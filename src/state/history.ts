@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { gamesCsv, playedGames, type OnProgress } from '../actions/exportGames';
 import type { Db } from '../db/database';
@@ -19,7 +19,7 @@ import { shareFile } from '../platform/sharing';
 import { useActionContext } from './books';
 import { defineRead, useRead } from './useRead';
 
-export type { GameFilter, HistoryEntry, OnProgress };
+export type { GameFilter, HistoryEntry };
 
 const PAGE = 30;
 
@@ -72,9 +72,10 @@ export function useHistory(filter: GameFilter) {
     following.current = followHistory(db, JSON.parse(key) as GameFilter, setListing);
     return following.current.stop;
   }, [db, key]);
+  const loadMore = useCallback(() => following.current?.loadMore(), []);
 
   if (listing && 'error' in listing) throw listing.error;
-  return { entries: listing?.entries, loadMore: () => following.current?.loadMore() };
+  return { entries: listing?.entries, loadMore };
 }
 
 const night = defineRead({ tables: ['games'], run: readNight });

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Spade from 'lucide-react-native/icons/spade';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { csvDate } from '../../domain/dates';
 import { matchesSearch } from '../../domain/input/text';
@@ -11,18 +11,13 @@ import { now } from '../../state/device';
 import { useHistory } from '../../state/history';
 import { usePlayers } from '../../state/players';
 import { IconButton } from '../../ui/IconButton';
-import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { useGameFilters } from '../shared/GameFilters';
 import { NoGames } from '../shared/NoGames';
 import { useShareGames } from '../shared/useShareGames';
-import { HistoryLine, linesOf, type Line } from './HistoryLine';
-
-const keyOf = ({ entry, isHeading }: Line) => `${entry.game.id}${isHeading ? ' night' : ''}`;
-const isHeading = (line: Line) => line.isHeading;
-const renderLine = (line: Line) => <HistoryLine {...line} />;
+import { GameList } from './GameList';
 
 export function HistoryScreen() {
   const players = usePlayers();
@@ -32,7 +27,6 @@ export function HistoryScreen() {
     search.trim() === '' ? null : players.filter(({ name }) => matchesSearch(name, search));
   const filter = { ...filters.filter, playerIds: found && found.map(({ id }) => id) };
   const { entries, loadMore } = useHistory(filter);
-  const lines = useMemo(() => linesOf(entries ?? []), [entries]);
   const share = useShareGames();
   const isEmpty = entries?.length === 0;
 
@@ -70,42 +64,39 @@ export function HistoryScreen() {
         </>
       }
     >
-      <List
-        data={lines}
-        keyOf={keyOf}
-        isHeading={isHeading}
-        renderRow={renderLine}
-        onEndReached={loadMore}
-        header={
-          <Stack gap="sm">
-            <TextField
-              hideLabel
-              icon={Search}
-              label="Search by player"
-              placeholder="Search by player"
-              enterKeyHint="search"
-              testID="search"
-              value={search}
-              onChangeText={setSearch}
-              action={
-                search !== '' && (
-                  <IconButton icon={X} label="Clear the search" onPress={() => setSearch('')} />
-                )
-              }
-            />
-            {filters.controls}
-          </Stack>
-        }
-        empty={
-          isEmpty ? (
+      {entries && (
+        <GameList
+          entries={entries}
+          onEndReached={loadMore}
+          header={
+            <Stack gap="sm">
+              <TextField
+                hideLabel
+                icon={Search}
+                label="Search by player"
+                placeholder="Search by player"
+                enterKeyHint="search"
+                testID="search"
+                value={search}
+                onChangeText={setSearch}
+                action={
+                  search !== '' && (
+                    <IconButton icon={X} label="Clear the search" onPress={() => setSearch('')} />
+                  )
+                }
+              />
+              {filters.controls}
+            </Stack>
+          }
+          empty={
             <NoGames
               icon={found ? Search : Spade}
               message="Each game is kept here once it is settled or discarded."
               onClear={found || filters.isSet ? clear : undefined}
             />
-          ) : null
-        }
-      />
+          }
+        />
+      )}
     </Screen>
   );
 }

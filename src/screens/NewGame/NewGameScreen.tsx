@@ -227,7 +227,6 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
           </Paper>
         )}
         <Stack gap="lg" {...partProps('rules')}>
-          {' '}
           <Paper>
             <Row
               trailing={<Icon icon={showsRules ? ChevronUp : ChevronDown} tone="muted" size={18} />}

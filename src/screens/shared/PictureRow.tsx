@@ -70,7 +70,8 @@ function PictureSheet({ onClose, ...picture }: Props & { onClose: () => void }) 
   function share() {
     if (!card.current) return;
     setDrawing(true);
-    sharePicture(card.current).then(onClose, () => {
+    // On iOS a sheet that stayed open would cover the system's own.
+    sharePicture(card.current, onClose).catch(() => {
       onClose();
       showToast('The picture could not be shared. Try again.');
     });
