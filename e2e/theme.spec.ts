@@ -1,33 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { expectAccessible } from './support/axe';
+import { plantTour, TOUR, visit } from './support/tour';
 import { expect, test } from './support/test';
 
 const PAPER = { light: 'rgb(245, 239, 226)', dark: 'rgb(14, 22, 19)' };
 const INK = { light: 'rgb(27, 38, 32)', dark: 'rgb(241, 236, 223)' };
-
-const ADDRESSES = [
-  '/',
-  '/new',
-  '/game/none',
-  '/game/none/round',
-  '/game/none/round/0',
-  '/game/none/settlement',
-  '/night/none',
-  '/players',
-  '/players/none',
-  '/groups',
-  '/ledger',
-  '/ledger/payment',
-  '/ledger/settle-up',
-  '/ledger/opening',
-  '/welfare',
-  '/history',
-  '/history/none',
-  '/stats',
-  '/premium',
-  '/settings',
-];
 
 async function expectTheme(page: Page, theme: 'light' | 'dark') {
   await expect(page.getByRole('main')).toHaveCSS('background-color', PAPER[theme]);
@@ -37,7 +15,9 @@ async function expectTheme(page: Page, theme: 'light' | 'dark') {
 
 test('check 11: Theme', async ({ device }) => {
   test.slow();
-  let page = await device.launch('/settings');
+  let page = await device.launch();
+  await plantTour(page);
+  await page.getByTestId('open-settings').click();
   await page.getByTestId('theme-light').click();
   await expectTheme(page, 'light');
   await page.getByTestId('theme-dark').click();
@@ -51,9 +31,9 @@ test('check 11: Theme', async ({ device }) => {
 
   await device.kill();
   page = await device.launch();
-  for (const address of ADDRESSES) {
-    await test.step(address, async () => {
-      await page.goto(address);
+  for (const stop of TOUR) {
+    await test.step(stop.address, async () => {
+      await visit(page, stop);
       await expectTheme(page, 'dark');
       await expectAccessible(page);
     });

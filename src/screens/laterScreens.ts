@@ -23,7 +23,8 @@ export { openSample } from '../state/openSample';
 
 /**
  * Every screen but Home, fetched as one file once Home is up. A file for each would be worse: Metro
- * moves whatever two files share into the bundle that Home waits for.
+ * moves whatever two files share into the bundle that Home waits for. That goes for the chart and the QR code too,
+ * which share their drawing and animation libraries with the lists. Nothing runs until it is used.
  */
 export const LATER_SCREENS = {
   NewGame: NewGameScreen,

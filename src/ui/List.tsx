@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Paper } from './Paper';
-import { SCROLL_PROPS } from './scrolling';
+import { DRAW_DISTANCE, SCROLL_PROPS } from './scrolling';
 import { space } from './theme';
 import { placeInOrder, useReadingOrder } from './useReadingOrder';
 
@@ -37,6 +37,7 @@ export function List<T>({
     <View ref={listRef} style={styles.list}>
       <FlashList
         {...SCROLL_PROPS}
+        drawDistance={DRAW_DISTANCE}
         {...props}
         data={data}
         keyExtractor={keyOf}

@@ -5,3 +5,6 @@ export const SCROLL_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   ...(Platform.OS === 'web' && { tabIndex: 0 as const }),
 } as const;
+
+/** How far past its edges a FlashList draws. This is its default on phones; a browser's is double. */
+export const DRAW_DISTANCE = 250;

@@ -1,12 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { tapId, typeInto } from '../../../test/gestures';
+import { tapAll, tapId, typeInto } from '../../../test/gestures';
 import { renderApp } from '../../../test/renderApp';
-
-async function tapAll(testIDs) {
-  for (const testID of testIDs.split(' ')) await tapId(testID);
-}
 
 test('a pool is started, scored, corrected, re-entered, settled and shared', async () => {
   const shared = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });

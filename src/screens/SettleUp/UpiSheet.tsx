@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import QrCode from 'react-native-qrcode-svg';
 
 import type { Context } from '../../actions/context';
 import { savePlayer } from '../../actions/players';
@@ -13,15 +14,13 @@ import { copyText } from '../../state/device';
 import { useNameOf } from '../../state/players';
 import { useMoney } from '../../state/settings';
 import { useAction } from '../../state/useAction';
-import { Button, Spinner } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useRefusalText } from '../shared/refusalText';
 import { UpiIdField } from '../shared/UpiIdField';
-
-const QrCode = lazy(() => import('react-native-qrcode-svg'));
 
 const CODE_SIZE = 232;
 
@@ -53,9 +52,7 @@ function PayeeCode({ transfer, upiId }: { transfer: Transfer; upiId: string }) {
           style={{ width: size, height: size }}
           testID="upi-code"
         >
-          <Suspense fallback={<Spinner />}>
-            <QrCode value={upiPayload(upiId, payee, transfer.amount)} size={size} quietZone={20} />
-          </Suspense>
+          <QrCode value={upiPayload(upiId, payee, transfer.amount)} size={size} quietZone={20} />
         </Stack>
       )}
       <Stack gap="none" style={{ alignSelf: 'stretch' }}>

@@ -1,4 +1,4 @@
-import { lazy, memo, Suspense, useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -9,12 +9,11 @@ import { plural } from '../../domain/words';
 import { useMoney } from '../../state/settings';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-
-const TrendChart = lazy(async () => ({ default: (await import('./TrendChart')).TrendChart }));
+import { TrendChart } from './TrendChart';
 
 const HEIGHT = 150;
 
-/** A player's running net, for a felt panel. It keeps its room while the games and the chart load. */
+/** A player's running net, for a felt panel. It keeps its room while the games load. */
 export const Trend = memo(function Trend({ games = [] }: { games?: readonly Played[] }) {
   const money = useMoney();
   const [width, setWidth] = useState(0);
@@ -24,11 +23,7 @@ export const Trend = memo(function Trend({ games = [] }: { games?: readonly Play
   return (
     <View accessible role="img" aria-label={first ? inWords : 'Running net'} testID="trend-chart">
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {first && width > 0 && (
-          <Suspense>
-            <TrendChart nets={trend.points} width={width} height={HEIGHT} />
-          </Suspense>
-        )}
+        {first && width > 0 && <TrendChart nets={trend.points} width={width} height={HEIGHT} />}
       </View>
       <Inline wrap justify="space-between">
         <Text variant="caption" tone="muted">

@@ -7,7 +7,7 @@ import type { Step } from '../../../domain/game/replay';
 import type { Round, SeatEvent } from '../../../domain/records/game';
 import { useNameOf } from '../../../state/players';
 import { useMoney } from '../../../state/settings';
-import { SCROLL_PROPS } from '../../../ui/scrolling';
+import { DRAW_DISTANCE, SCROLL_PROPS } from '../../../ui/scrolling';
 import { Text } from '../../../ui/Text';
 import { useAfterPaint } from '../../../ui/useAfterPaint';
 import { placeInOrder, useReadingOrder } from '../../../ui/useReadingOrder';
@@ -101,6 +101,7 @@ const Lines = memo(function Lines({ steps, isOpen, playerIds, greyedIds, onPress
     <View ref={listRef} style={styles.fill} onLayout={() => isLoaded.current && showNewest(false)}>
       <FlashList
         {...SCROLL_PROPS}
+        drawDistance={DRAW_DISTANCE}
         ref={list}
         data={lines}
         keyExtractor={keyOf}
