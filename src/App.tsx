@@ -34,7 +34,8 @@ export function App({ navigation }: { navigation?: ComponentProps<typeof Navigat
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style={rt.themeName === 'dark' ? 'light' : 'dark'} />
-      {status === 'open' && (
+      {/* It is set up while the books open, and holds its screens back until they have. */}
+      {(status === 'open' || status === 'opening') && (
         <AboveEveryScreen value={isSample ? SAMPLE_STRIP : null}>
           <Navigator
             key={restart?.count}

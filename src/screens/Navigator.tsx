@@ -9,6 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { useBooksStatus } from '../state/opening';
 import { CrashBoundary } from './Crash/CrashBoundary';
 import { HomeScreen } from './Home/HomeScreen';
 import { lazyScreen } from './lazyScreen';
@@ -30,9 +31,11 @@ const SCREENS = ROUTE_NAMES.map((name) => (
 const SCREEN_OPTIONS = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => 'Rummy Score Ledger' };
 
-const guarded = ({ children }: { children: ReactElement }) => (
-  <CrashBoundary>{children}</CrashBoundary>
-);
+function Guarded({ children }: { children: ReactElement }) {
+  return useBooksStatus() === 'open' && <CrashBoundary>{children}</CrashBoundary>;
+}
+
+const guarded = ({ children }: { children: ReactElement }) => <Guarded>{children}</Guarded>;
 
 interface Props {
   initialState?: InitialState;
