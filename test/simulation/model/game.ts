@@ -22,7 +22,7 @@ export const areSoundStarters = (rules, starters, dealer) =>
   starters.length >= 2 && starters.length <= mostSeats(rules) && starters.includes(dealer);
 
 /** A game's table. Each move is played if the rules allow it, and says whether they did. */
-export class Table {
+class Table {
   rounds = 0;
   seats = new Map();
   lastDealer;
