@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { readAhead, readBooks, replaceBooks, type Outgoing } from '../db/bulk';
 import { deleteDamagedBooks } from '../db/open';
 import { findRecord } from '../db/read';
-import { auditBooks, recordChecker } from '../domain/backup/checkBooks';
+import { auditBooks } from '../domain/backup/checkBooks';
 import {
   partOf,
   sideBySide,
@@ -34,16 +34,13 @@ async function markOf({ db }: Context, at: number, settledGames: number): Promis
   return put('backupMarks', { id: 'backup', at, settledGames }, stored);
 }
 
-/** Makes every check that an import does, so that the app never writes what it would refuse. */
+/** Each record passed its schema when stored, so books that pass the audit will import. */
 export async function makeBackup({ db, now }: Context, progress: Progress): Job<Made> {
   const createdAt = now();
-  const checkRecords = recordChecker();
-  const books = await readBooks(db, (fraction, soFar) =>
-    checkRecords(soFar) ? undefined : progress(fraction * 0.45),
-  );
-  const refusal = checkRecords(books) ?? (await auditBooks(books, partOf(progress, 0.45, 0.7)));
+  const books = await readBooks(db, partOf(progress, 0, 0.35));
+  const refusal = await auditBooks(books, partOf(progress, 0.35, 0.6));
   if (refusal) return refuse(refusal);
-  const file = await writeBackup({ createdAt, books }, partOf(progress, 0.7, 1));
+  const file = await writeBackup({ createdAt, books }, partOf(progress, 0.6, 1));
   if (!file.ok) return file;
   return accept({ data: file.value, createdAt, settledGames: books.settlements.length });
 }

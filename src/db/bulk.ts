@@ -22,19 +22,13 @@ function addPage(books: Books, { table, json }: Page) {
   (books[table] as unknown[]).push(...(parseStored(json) as unknown[]));
 }
 
-/**
- * Every book table as it stood at one moment. Commits wait for it; other reads go on. `onPage` sees
- * the books as far as they are read, and works while SQLite's thread makes the next pages.
- */
-export const readBooks = (
-  db: Db,
-  onPage?: (fraction: number, soFar: Books) => unknown,
-): Promise<Books> =>
+/** Every book table as it stood at one moment. Commits wait for it; other reads go on. */
+export const readBooks = (db: Db, onProgress?: Progress): Promise<Books> =>
   db.snapshot(async () => {
     const books = emptyBooks();
     await eachPage(db.connection, (page, fraction) => {
       addPage(books, page);
-      return onPage?.(fraction, books);
+      return onProgress?.(fraction);
     });
     return books;
   });

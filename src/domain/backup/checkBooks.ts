@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { auditSteps } from '../audit/audit';
 import type { Problem } from '../audit/problem';
-import { BOOK_TABLES, SCHEMAS, type Books, type BookTable, type RecordOf } from '../records/tables';
+import { SCHEMAS, type Books, type BookTable, type RecordOf } from '../records/tables';
 import { accept, refuse, type Result } from '../result';
 import type { BackupRefusal, Progress } from './format';
 
@@ -40,19 +40,4 @@ export async function auditBooks(books: Books, progress: Progress): Promise<Back
   for (; !step.done; step = steps.next()) await progress(step.value);
   const problem = step.value;
   return problem && { code: 'failsAudit', problem, hint: hintFor(books, problem) };
-}
-
-/** Checks books as they are read: each call takes the records that have arrived since the last. */
-export function recordChecker() {
-  const checked = new Map<BookTable, number>();
-  return (books: Books): BackupRefusal | null => {
-    for (const table of BOOK_TABLES) {
-      for (let place = checked.get(table) ?? 0; place < books[table].length; place += 1) {
-        const parsed = parseRecord(table, place, books[table][place]);
-        if (!parsed.ok) return parsed.refusal;
-      }
-      checked.set(table, books[table].length);
-    }
-    return null;
-  };
 }

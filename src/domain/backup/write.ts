@@ -1,3 +1,4 @@
+import { concat } from '../bytes';
 import { BOOK_TABLES, countRecords } from '../records/tables';
 import { accept, refuse, type Result } from '../result';
 import {
@@ -11,7 +12,7 @@ import {
 } from './format';
 import { CLOSING } from './json';
 import { seatsOf, toPage } from './pages';
-import { concat, zip } from './zip';
+import { zip } from './zip';
 
 const RECORDS_PER_PAGE = 1000;
 

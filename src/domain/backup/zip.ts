@@ -1,5 +1,6 @@
 import JSZip from 'jszip';
 
+import { concat } from '../bytes';
 import { accept, refuse, type Result } from '../result';
 import { crc32 } from './crc32';
 import { MAX_BYTES, partOf, type BackupRefusal, type Progress } from './format';
@@ -13,16 +14,6 @@ type Entry = JSZip.JSZipObject & {
   /** Private to JSZip: what the zip's directory says of the entry, unless that is empty. */
   _data: { uncompressedSize?: number; crc32?: number };
 };
-
-export function concat(chunks: readonly Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return whole;
-}
 
 /** Collects a stream, pausing for `progress`. Gives null as soon as it passes `limit` bytes. */
 const collect = (stream: Stream, limit: number, progress: Progress) =>
