@@ -4,7 +4,7 @@ import { savePlayer } from '../src/actions/players';
 import { readBooks } from '../src/db/bulk';
 import { generateSeason } from '../src/domain/sample/season';
 import { scorekeeper } from '../test/scorekeeper';
-import { expectAccessible } from './support/axe';
+import { expectAccessibleOnceOpen } from './support/dialog';
 import { at, tap } from './support/game';
 import { plantBooks } from './support/pool';
 import { expect, test } from './support/test';
@@ -21,7 +21,7 @@ test('History finds a name in Telugu, and its CSV keeps names as text and amount
   await page.goto('/history');
   await at(page, 'search').fill('%_(');
   await expect(page.getByText('No games here')).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessibleOnceOpen(page);
   await at(page, 'search').fill('రమే');
   await expect(at(page, 'history-game')).toHaveCount(1);
 
@@ -70,16 +70,16 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await plantBooks(page, await readBooks(keeper.db));
     await page.goto('/history');
     for (const [taps, shown] of [
-      [['period-custom'], 'search'],
-      [['period-all'], 'history-game'],
-      [['history-game'], 'net-0'],
-      [['delete-game'], 'remove-blocker'],
-      [['remove-blocker', 'confirm'], 'cancel'],
-      [['cancel', 'open-night'], 'night-welfare'],
+      [['period-custom'], page.getByLabel('From')],
+      [['period-all'], at(page, 'history-game')],
+      [['history-game'], at(page, 'net-0')],
+      [['delete-game'], at(page, 'remove-blocker')],
+      [['remove-blocker', 'confirm'], page.getByRole('dialog', { name: 'Delete this game?' })],
+      [['cancel', 'open-night'], at(page, 'night-welfare')],
     ]) {
       await tap(page, ...taps);
-      await expect(at(page, shown)).toBeVisible();
-      await expectAccessible(page);
+      await expect(shown).toBeVisible();
+      await expectAccessibleOnceOpen(page);
     }
   });
 }

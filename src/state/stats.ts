@@ -8,13 +8,6 @@ import { defineRead, useRead } from './useRead';
 
 export type { StatsFilter };
 
-export const EVERY_GAME: StatsFilter = {
-  type: null,
-  groupId: null,
-  from: 0,
-  to: Number.MAX_SAFE_INTEGER,
-};
-
 const leaderboard = defineRead({ tables: ['results'], run: readLeaderboard, keepPrevious: true });
 const playerGames = defineRead({
   tables: ['results'],

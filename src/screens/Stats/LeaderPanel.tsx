@@ -6,6 +6,7 @@ import { usePlayerGames, type StatsFilter } from '../../state/stats';
 import { FeltPanel } from '../../ui/FeltPanel';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useCramped } from '../shared/useCramped';
 import { figuresOf, ORDERS } from './figures';
 import { Trend } from './Trend';
 
@@ -20,6 +21,7 @@ export function LeaderPanel({ leader, order, filter }: Props) {
   const isPremium = usePremium();
   const games = usePlayerGames(filter, isPremium ? leader.playerId : null);
   const nameOf = useNameOf();
+  const isCramped = useCramped();
   const figures = figuresOf(leader, useMoney());
   return (
     <FeltPanel testID="leader">
@@ -31,7 +33,7 @@ export function LeaderPanel({ leader, order, filter }: Props) {
           <Text variant="title" tone="brass" style={SHRINK}>
             {nameOf(leader.playerId)}
           </Text>
-          <Text variant="figureLarge">{figures[order].figure}</Text>
+          <Text variant={isCramped ? 'figure' : 'figureLarge'}>{figures[order].figure}</Text>
         </Inline>
       </Stack>
       {isPremium && <Trend games={games} />}
@@ -39,4 +41,4 @@ export function LeaderPanel({ leader, order, filter }: Props) {
   );
 }
 
-const SHRINK = { flexShrink: 1 };
+const SHRINK = { flexShrink: 1, minWidth: 0 };

@@ -10,6 +10,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { netTone } from '../../ui/tone';
 import { Figures } from '../shared/Figures';
+import { useCramped } from '../shared/useCramped';
 import { figuresOf } from './figures';
 import { Insights } from './Insights';
 import { Locked } from './Locked';
@@ -29,6 +30,7 @@ export function StandingSheet({ standing, filter, subtitle, onUnlock, onClose }:
   const games = usePlayerGames(filter, isPremium ? standing.playerId : null);
   const figures = figuresOf(standing, useMoney());
   const nameOf = useNameOf();
+  const isCramped = useCramped();
   return (
     <Sheet title={nameOf(standing.playerId)} subtitle={subtitle} onClose={onClose}>
       <FeltPanel>
@@ -36,7 +38,7 @@ export function StandingSheet({ standing, filter, subtitle, onUnlock, onClose }:
           <Text variant="overline" tone="muted">
             Net winnings
           </Text>
-          <Text variant="figureLarge" tone={netTone(standing.net)}>
+          <Text variant={isCramped ? 'figure' : 'figureLarge'} tone={netTone(standing.net)}>
             {figures.net.figure}
           </Text>
         </Stack>

@@ -6,6 +6,7 @@ import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/tone';
 import { Touchable } from '../../ui/Touchable';
 import { textWidth } from './textWidth';
+import { useCramped } from './useCramped';
 
 /** A title this short is never wrapped. */
 const SHORT_TITLE = 12;
@@ -33,9 +34,10 @@ interface Props {
  * crush the title goes under it.
  */
 export function FigureRow({ title, figure, unit, details, bare, onPress, testID, ...rest }: Props) {
+  const isCramped = useCramped();
   const content = (
     <>
-      {rest.leading}
+      {!isCramped && rest.leading}
       <View style={styles.words}>
         <Text
           variant="strong"
@@ -88,6 +90,7 @@ const styles = StyleSheet.create((theme) => ({
   title: (isLong: boolean) => ({
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 0,
     flexBasis: isLong ? textWidth(116) : 'auto',
   }),
   details: { width: '100%' },

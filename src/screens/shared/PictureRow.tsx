@@ -22,6 +22,7 @@ import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { useAppNavigation } from '../routes';
 import { Tallies } from './Tallies';
+import { useCramped } from './useCramped';
 
 interface Props {
   title: string;
@@ -35,6 +36,7 @@ interface Props {
 
 function Picture({ title, subtitle, type, tallies, welfare, ref }: Props & { ref: Ref<View> }) {
   const money = useMoney();
+  const isCramped = useCramped();
   return (
     <View ref={ref} collapsable={false} style={styles.frame} testID="picture">
       <FeltPanel style={styles.card}>
@@ -47,7 +49,7 @@ function Picture({ title, subtitle, type, tallies, welfare, ref }: Props & { ref
               {subtitle}
             </Text>
           </Stack>
-          {type && <GameTypeCard type={type} />}
+          {type && !isCramped && <GameTypeCard type={type} />}
         </Inline>
         <Rule />
         <Tallies tallies={tallies} />
