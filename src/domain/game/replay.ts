@@ -72,7 +72,7 @@ export function tryReplay(log: GameLog): Result<Replay, IllegalMove> {
       const seatEventId = event.kind === 'seat' ? event.seatEvent.id : null;
       return refuse({ roundIndex: table.roundsPlayed, seatEventId, cause: played.refusal });
     }
-    steps.push({ ...event, before: table, after: played.value });
+    steps.push({ before: table, after: played.value, ...event });
     table = played.value;
   }
   const replayed = { steps, table };

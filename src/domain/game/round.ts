@@ -30,7 +30,8 @@ function checkOneWinner({ scores }: Scores): RoundRefusal | null {
 }
 
 function checkScores(rules: Rules, { scores, kinds }: Scores): RoundRefusal | null {
-  for (const playerId of Object.keys({ ...scores, ...kinds })) {
+  const unscored = Object.keys(kinds).filter((playerId) => !(playerId in scores));
+  for (const playerId of [...Object.keys(scores), ...unscored]) {
     const score = scores[playerId];
     const kind = kinds[playerId];
     if (score === undefined || kind === undefined) return { code: 'scoreKindMismatch', playerId };
@@ -109,9 +110,10 @@ export function playRound(game: Game, table: Table, round: Scores): Result<Table
     const score = round.scores[seat.playerId];
     if (!score) return seat;
     const total = seat.total + score;
-    return goesOut(game, total)
-      ? { ...seat, total, status: 'out', exit: roundsPlayed }
-      : { ...seat, total };
+    if (goesOut(game, total)) return { ...seat, total, status: 'out', exit: roundsPlayed };
+    // An audit comes here for every score in the books, and a spread takes several times as long.
+    const { playerId, status, reentries, exit } = seat;
+    return { playerId, status, total, reentries, exit };
   });
   return accept({ seats, roundsPlayed, lastDealerId: dealerOf(game, table), entryScore: null });
 }

@@ -34,7 +34,7 @@ type Side = [playerId: string | null, amount: Paise];
 const entriesFor = (
   sides: Side[],
   shared: Omit<LedgerEntry, 'id' | 'seq' | 'playerId' | 'amount'>,
-) => sides.flatMap(([playerId, amount]) => (playerId ? [{ ...shared, playerId, amount }] : []));
+) => sides.flatMap(([playerId, amount]) => (playerId ? [{ playerId, amount, ...shared }] : []));
 
 export function settlementPostings(settlement: Settlement): Postings {
   const { id, gameId, lines, welfareAmount: amount, settledAt: date } = settlement;
