@@ -8,6 +8,7 @@ import {
   readBlockers,
   readOpenEntries,
 } from './queries/ledger';
+import { readWinnings } from './queries/statement';
 import { nextWelfareSeq, readFund } from './queries/welfare';
 import { findByIds, findWhere } from './read';
 
@@ -34,6 +35,7 @@ test.each<[string, (db) => Promise<unknown>]>([
   ['the last game of a type', (db) => readLastGame(db, 'points')],
   ['games by id', (db) => findByIds(db, 'games', ['g'])],
   ['a balance', (db) => readBalance(db, 'a')],
+  ["a player's winnings", (db) => readWinnings(db, 'a')],
   ['open entries', (db) => readOpenEntries(db, 'a')],
   ['the next ledger number', nextLedgerSeq],
   ['the next welfare number', nextWelfareSeq],

@@ -7,6 +7,9 @@ const INDEXES = {
   seatEventsByGame: 'seatEvents (gameId, "order")',
   settlementsByGame: 'settlements (gameId)',
   resultsByGame: 'results (gameId)',
+  // Holds all that the leaderboard adds up, already grouped.
+  resultsByPlayer:
+    'results (playerId, playedAt, type, won, net, roundsPlayed, pointsScored, drops)',
   ledgerBySeq: 'ledgerEntries (seq)',
   ledgerByPlayer: 'ledgerEntries (playerId, seq, amount)',
   ledgerBySource: 'ledgerEntries (sourceId)',

@@ -5,7 +5,7 @@ import { COLUMNS_OF, TABLES } from './columns';
 
 /** Raise the version, and add its migration, with any change to columns, indexes or totals. */
 export const SCHEMA = appSchema({
-  version: 1,
+  version: 2,
   tables: TABLES.map((name) =>
     tableSchema({
       name,
@@ -17,4 +17,4 @@ export const SCHEMA = appSchema({
   ),
 });
 
-export const MIGRATIONS = schemaMigrations({ migrations: [] });
+export const MIGRATIONS = schemaMigrations({ migrations: [{ toVersion: 2, steps: [] }] });

@@ -59,13 +59,11 @@ export const countOpenEntries = (db: Db, playerId: string) =>
     [playerId, playerId],
   );
 
-/** A player's wins and net over every settled game. Their ledger is the index to their games. */
+/** A player's wins and net over every settled game. */
 export async function readWinnings(db: Db, playerId: string) {
   const [winnings] = await selectRows<Pick<Standing, 'wins' | 'net'>>(
     db,
-    `select sum(won) as wins, sum(net) as net
-     from ledgerEntries e cross join results r on r.gameId = e.gameId and r.playerId = e.playerId
-     where e.playerId = ? and e.kind = 'settlement' group by e.playerId`,
+    'select sum(won) as wins, sum(net) as net from results where playerId = ? group by playerId',
     [playerId],
   );
   return winnings ?? { wins: 0, net: ZERO };
