@@ -4,7 +4,7 @@ import { savePlayer } from '../src/actions/players';
 import { readBooks } from '../src/db/bulk';
 import { generateSeason } from '../src/domain/sample/season';
 import { scorekeeper } from '../test/scorekeeper';
-import { expectAccessibleOnceOpen } from './support/dialog';
+import { expectAccessible } from './support/axe';
 import { at, tap } from './support/game';
 import { plantBooks } from './support/pool';
 import { expect, test } from './support/test';
@@ -21,7 +21,7 @@ test('History finds a name in Telugu, and its CSV keeps names as text and amount
   await page.goto('/history');
   await at(page, 'search').fill('%_(');
   await expect(page.getByText('No games here')).toBeVisible();
-  await expectAccessibleOnceOpen(page);
+  await expectAccessible(page);
   await at(page, 'search').fill('రమే');
   await expect(at(page, 'history-game')).toHaveCount(1);
 
@@ -79,7 +79,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     ]) {
       await tap(page, ...taps);
       await expect(shown).toBeVisible();
-      await expectAccessibleOnceOpen(page);
+      await expectAccessible(page);
     }
   });
 }

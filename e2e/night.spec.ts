@@ -1,4 +1,4 @@
-import { expectAccessibleOnceOpen } from './support/dialog';
+import { expectAccessible } from './support/axe';
 import { at, expectSeats, newGame, playRounds, seat, tap } from './support/game';
 import { expect, test } from './support/test';
 
@@ -33,7 +33,7 @@ test('a night of three games ends with every balance at zero', async ({ page }) 
   await tap(page, 'confirm-settlement', 'open-night');
   await expect(at(page, 'night-net')).toHaveText([/B\+₹314.75/, /A−₹62.50/, /D−₹120/, /C−₹172.25/]);
   await expect(at(page, 'night-welfare')).toHaveText('₹40');
-  await expectAccessibleOnceOpen(page);
+  await expectAccessible(page);
 
   await tap(page, 'settle-night', 'mark-paid-0', 'mark-paid-1', 'mark-paid-2', 'mark-paid-3');
   await expect(at(page, 'left-to-move')).toHaveText('₹0');
@@ -49,21 +49,21 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await newGame(page, { welfarePercent: '5' });
     await playRounds(page, [0, 2, 3]);
     await tap(page, 'end-game', 'confirm', 'paid-all');
-    await expectAccessibleOnceOpen(page);
+    await expectAccessible(page);
     await tap(page, 'split-manual');
-    await expectAccessibleOnceOpen(page);
+    await expectAccessible(page);
     await tap(page, 'settlement-menu');
     await page.getByRole('button', { name: 'Stake and welfare' }).click();
-    await expectAccessibleOnceOpen(page);
+    await expectAccessible(page);
     await tap(page, 'close-sheet', 'split-equal', 'confirm-settlement');
     await expect(at(page, 'rematch')).toBeVisible();
-    await expectAccessibleOnceOpen(page);
+    await expectAccessible(page);
 
     // The field at fault is brought into view from the top of the form.
     await tap(page, 'done', 'new-game', 'same-as-last', 'house-rules');
     await at(page, 'rule-limit').fill('');
     await tap(page, 'house-rules', 'type-pool101', 'start-game');
     await expect(at(page, 'rule-limit')).toBeInViewport();
-    await expectAccessibleOnceOpen(page);
+    await expectAccessible(page);
   });
 }

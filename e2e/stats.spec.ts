@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { generateSeason } from '../src/domain/sample/season';
-import { expectAccessibleOnceOpen } from './support/dialog';
+import { expectAccessible } from './support/axe';
 import { at, tap } from './support/game';
 import { plantBooks } from './support/pool';
 import { buyPremium } from './support/premium';
@@ -24,7 +24,7 @@ test.describe(() => {
     await expect(
       at(page, 'trend-chart').locator('svg path[stroke-width="2.5"]').first(),
     ).toBeVisible();
-    await expectAccessibleOnceOpen(page);
+    await expectAccessible(page);
     const download = page.waitForEvent('download');
     await tap(page, 'share-picture', 'confirm');
     expect(readFileSync(await (await download).path(), 'latin1')).toMatch(/^\x89PNG/);
@@ -38,7 +38,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.goto('/stats');
     await tap(page, 'show-all');
     await expect(at(page, 'standing')).toHaveCount(16);
-    await expectAccessibleOnceOpen(page);
+    await expectAccessible(page);
     await buyPremium(page);
     await page.goto('/stats');
     for (const [opener, shown] of [
@@ -48,7 +48,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     ]) {
       await at(page, opener).first().press('Enter');
       await expect(at(page, shown).first()).toBeVisible();
-      await expectAccessibleOnceOpen(page);
+      await expectAccessible(page);
       await page.keyboard.press('Escape');
       await expect(at(page, 'close-sheet')).toHaveCount(0);
     }

@@ -14,5 +14,3 @@ export const Pattern = 'pattern';
 export const Polygon = 'polygon';
 export const Polyline = 'polyline';
 export const Rect = 'rect';
-
-export default Svg;

@@ -5,7 +5,8 @@ import { openTestDriver } from '../../test/database';
 import { save, stored, temporaryFile } from '../../test/storedRecords';
 import { create } from '../domain/records/changes';
 import { openExpoDriver } from './expoDriver';
-import { deleteBooks, deleteDamagedBooks, openBooks, setAsideDamagedBooks } from './open';
+import { deleteDamagedBooks, openBooks, setAsideDamagedBooks } from './open';
+import { whileClosed } from './openOnce';
 import { readPlayers } from './queries/people';
 import { selectRows } from './read';
 
@@ -31,14 +32,14 @@ jest.mock('expo-file-system', () => {
 });
 
 const folder = () => dirname(mockFile());
-const open = (name?: string) => openBooks({ name, onBlocked: () => {} });
+const open = () => openBooks({ onBlocked: () => {} });
 
 beforeEach(() => {
   jest
     .mocked(openExpoDriver)
     .mockImplementation(async (file) => openTestDriver(join(folder(), file)));
 });
-afterEach(() => deleteBooks('books'));
+afterEach(() => whileClosed(async () => {}));
 
 test('a phone syncs a write-ahead log at every commit', async () => {
   expect(
@@ -52,15 +53,6 @@ test('a database has one connection until it is closed', async () => {
   await save(first, create('players', stored('players')));
   void first.close();
   expect(await readPlayers(await open())).toHaveLength(1);
-});
-
-test('a second database lives and goes without touching the books', async () => {
-  const books = await open();
-  await save(books, create('players', stored('players', { id: 'real' })));
-  await save(await open('sample'), create('players', stored('players', { id: 'sample' })));
-  await deleteBooks('sample');
-  expect(readdirSync(folder()).filter((name) => !name.startsWith('books.db'))).toEqual([]);
-  expect(await readPlayers(books)).toMatchObject([{ id: 'real' }]);
 });
 
 test('a damaged file is kept, and a new one started only when asked', async () => {
@@ -79,6 +71,6 @@ test('a damaged file is kept, and a new one started only when asked', async () =
 });
 
 test('a file that cannot be opened is reported', async () => {
-  mkdirSync(join(folder(), 'folder.db'));
-  await expect(open('folder')).rejects.toMatchObject({ kind: 'unavailable' });
+  mkdirSync(mockFile());
+  await expect(open()).rejects.toMatchObject({ kind: 'unavailable' });
 });

@@ -3,34 +3,28 @@ import { defaultDatabaseDirectory } from 'expo-sqlite';
 
 import type { Db } from './database';
 import { openExpoDriver } from './expoDriver';
-import { BOOKS, fileOf, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
+import { BOOKS_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
 
 const PRAGMAS =
   'pragma journal_mode = wal; pragma synchronous = full; pragma checkpoint_fullfsync = on';
 
-/** Opening a database that is already open gives the same `Db`. */
-export const openBooks = ({ name = BOOKS }: OpenOptions): Promise<Db> =>
-  openOnce(name, () => openExpoDriver(fileOf(name)), PRAGMAS);
+/** Opening books that are already open gives the same `Db`. */
+export const openBooks: (options: OpenOptions) => Promise<Db> = () =>
+  openOnce(() => openExpoDriver(BOOKS_FILE), PRAGMAS);
 
 const folder = () => new Directory(`file://${defaultDatabaseDirectory}`);
 
-/** A database and the files that SQLite keeps beside it. */
-const filesOf = (name: string): File[] =>
+/** The database and the files that SQLite keeps beside it. */
+const storedFiles = (): File[] =>
   ['', '-wal', '-shm', '-journal']
-    .map((suffix) => new File(folder(), fileOf(name) + suffix))
+    .map((suffix) => new File(folder(), BOOKS_FILE + suffix))
     .filter((file) => file.exists);
 
-/** Closes the database first if it is open. */
-export const deleteBooks = (name: string): Promise<void> =>
-  whileClosed(name, async () => {
-    for (const file of filesOf(name)) file.delete();
-  });
-
-/** Closes every database and keeps the damaged one under another name. `openBooks` then starts anew. */
+/** Closes the damaged database and keeps it under another name. `openBooks` then starts anew. */
 export const setAsideDamagedBooks = (): Promise<void> =>
-  whileClosed(undefined, async () => {
+  whileClosed(async () => {
     const prefix = `${SET_ASIDE}${Date.now()}-`;
-    for (const file of filesOf(BOOKS)) file.rename(prefix + file.name);
+    for (const file of storedFiles()) file.rename(prefix + file.name);
   });
 
 /** For "Delete all data": a damaged file still holds names and amounts. */

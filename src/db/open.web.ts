@@ -1,10 +1,8 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
-
 import { holdTabLock } from './browser/tabLock';
 import { guardingLoad } from './browser/worker';
 import type { Db } from './database';
 import { openExpoDriver } from './expoDriver';
-import { BOOKS, fileOf, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
+import { BOOKS_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
 
 // In WAL mode a full quota can report failure for a write that did commit.
 const PRAGMAS =
@@ -13,24 +11,15 @@ const PRAGMAS =
 /** Where expo-sqlite keeps every database, in files with random names. */
 const POOL_FOLDER = 'expo-sqlite';
 
-const openDriver = (name: string) => guardingLoad(() => openExpoDriver(fileOf(name)));
+const openDriver = () => guardingLoad(() => openExpoDriver(BOOKS_FILE));
 
-export async function openBooks({ name = BOOKS, onBlocked }: OpenOptions): Promise<Db> {
+export async function openBooks({ onBlocked }: OpenOptions): Promise<Db> {
   await holdTabLock(onBlocked);
-  const db = await openOnce(name, () => openDriver(name), PRAGMAS);
+  const db = await openOnce(openDriver, PRAGMAS);
   // Asks the browser not to evict the books when space runs low. It may refuse.
   navigator.storage.persist().catch(() => undefined);
   return db;
 }
-
-export const deleteBooks = (name: string): Promise<void> =>
-  whileClosed(name, async () => {
-    // The worker can reach the files only while it has a database open.
-    const driver = await openDriver(name);
-    await deleteDatabaseAsync(`${fileOf(name)}-journal`);
-    await deleteDatabaseAsync(fileOf(name));
-    await driver.close();
-  });
 
 interface StoredFile {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
@@ -46,7 +35,7 @@ async function entriesOf(folder: FileSystemDirectoryHandle) {
 
 /** The whole pool moves, since a damaged file may no longer say which database it holds. */
 export const setAsideDamagedBooks = (): Promise<void> =>
-  whileClosed(undefined, async () => {
+  whileClosed(async () => {
     const root = await navigator.storage.getDirectory();
     const pool = await root.getDirectoryHandle(POOL_FOLDER);
     const kept = await root.getDirectoryHandle(`${SET_ASIDE}${Date.now()}`, { create: true });

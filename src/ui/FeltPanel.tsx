@@ -1,6 +1,6 @@
 import { memo, useId } from 'react';
 import { View, type ViewProps } from 'react-native';
-import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import { Svg, Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { SUIT_PATHS } from './suits';

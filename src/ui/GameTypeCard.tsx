@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Svg, Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { GameType } from '../domain/records/rules';
