@@ -18,16 +18,17 @@ import { emptyBooks, type Books } from '../domain/records/tables';
 import { accept, refuse, type Result } from '../domain/result';
 import { clearPickedFiles } from '../platform/pickFile';
 import { listCopies, readCopy, removeCopiesExcept, writeCopy } from '../platform/safetyCopies';
-import { clearSharedFiles, shareFile } from '../platform/sharing';
+import { clearSharedFiles, shareFile, SHARING_ALWAYS_SAVES } from '../platform/sharing';
 import type { Context } from './context';
 
 type Job<T = void> = Promise<Result<T, BackupRefusal>>;
 
-interface Made {
-  data: Uint8Array;
+export interface Exported {
   createdAt: number;
   settledGames: number;
 }
+
+type Made = Exported & { data: Uint8Array };
 
 async function markOf({ db }: Context, at: number, settledGames: number): Promise<Change> {
   const stored = await findRecord(db, 'backupMarks', 'backup');
@@ -45,15 +46,23 @@ export async function makeBackup({ db, now }: Context, progress: Progress): Job<
   return accept({ data: file.value, createdAt, settledGames: books.settlements.length });
 }
 
-/** No platform says whether the share sheet was used or closed, so either counts as a backup. */
-export async function shareBackup(context: Context, { data, createdAt, settledGames }: Made): Job {
-  const name = `rummy-backup-${lightFormat(createdAt, 'yyyy-MM-dd-HHmm')}.zip`;
-  await shareFile({ name, mimeType: 'application/zip', data });
-  // The backup is made even if this fails, as on a full disk. Home then goes on reminding.
+/** The backup stands even if this fails, as on a full disk. Home then goes on reminding. */
+export function markAsSaved(context: Context, { createdAt, settledGames }: Exported): void {
   context.db
     .write(async (commit) => commit([await markOf(context, createdAt, settledGames)]))
     .catch(() => undefined);
-  return accept(undefined);
+}
+
+/** Gives the backup back where only the scorekeeper can tell whether it was saved. */
+export async function shareBackup(
+  context: Context,
+  { data, ...exported }: Made,
+): Job<Exported | null> {
+  const name = `rummy-backup-${lightFormat(exported.createdAt, 'yyyy-MM-dd-HHmm')}.zip`;
+  await shareFile({ name, mimeType: 'application/zip', data });
+  if (!SHARING_ALWAYS_SAVES) return accept(exported);
+  markAsSaved(context, exported);
+  return accept(null);
 }
 
 /** A backup that has passed every check, and waits for the scorekeeper's word. */

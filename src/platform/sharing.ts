@@ -9,6 +9,9 @@ import { writeFile } from './writeFile';
 /** The app that a file went to may read it long after the share sheet has closed. */
 const KEPT_FOR_MS = 24 * 60 * 60 * 1000;
 
+/** Neither system says whether its share sheet was used or closed. */
+export const SHARING_ALWAYS_SAVES: boolean = false;
+
 const folder = () => new Directory(Paths.cache, 'shared');
 
 export async function shareText(message: string): Promise<'shared' | 'copied'> {

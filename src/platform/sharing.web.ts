@@ -4,6 +4,8 @@ import type { SharedFile } from '../domain/reports/sharedFile';
 
 const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
 
+export const SHARING_ALWAYS_SAVES = true;
+
 export async function shareText(message: string): Promise<'shared' | 'copied'> {
   const isShared = await Share.share({ message }).then(
     () => true,

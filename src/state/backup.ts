@@ -15,6 +15,7 @@ import type { StorageFailure } from './useAction';
 export type BackupFailure = BackupRefusal | StorageFailure;
 
 export type Incoming = Backups.Incoming;
+export type Exported = Backups.Exported;
 
 /** Show no dialog while `sharing`: iOS would draw it over the share sheet. */
 export type BackupJob = 'exporting' | 'checking' | 'importing' | 'deleting' | 'sharing';
@@ -75,6 +76,7 @@ const jobsOn = (context: Context) => ({
       begin('sharing');
       return backups.shareBackup(context, made.value);
     }),
+  markAsSaved: async (backup: Exported) => (await loadBackups()).markAsSaved(context, backup),
   async pickBackup() {
     // Not part of the job, since an older browser never tells of a picker that was closed.
     const file = await pickFile(MAX_BYTES).catch(() => 'fileFailed' as const);

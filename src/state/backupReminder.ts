@@ -5,6 +5,7 @@ import { defineRead, useRead } from './useRead';
 
 const standing = defineRead({
   tables: ['settlements', 'backupMarks'],
+  followsClock: true,
   async run(db) {
     const [mark, settledGames, firstUse] = await Promise.all([
       findRecord(db, 'backupMarks', 'backup'),

@@ -35,6 +35,7 @@ export type Home = Awaited<ReturnType<typeof readHome>>;
 
 const homeRead = defineRead({
   tables: ['games', 'rounds', 'seatEvents', 'ledgerEntries', 'welfareEntries'],
+  followsClock: true,
   run: readHome,
 });
 

@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { Db } from '../db/database';
 import type { Change } from '../domain/records/changes';
@@ -12,6 +13,8 @@ interface Read<Args extends unknown[], Value> {
   run: (db: Db, ...args: Args) => Promise<Value>;
   /** Shows the last value while one for new arguments loads, as a filter or a longer page wants. */
   keepPrevious?: boolean;
+  /** Depends on the time, so it is read again when the app returns from the background. */
+  followsClock?: boolean;
 }
 
 export const defineRead = <Args extends unknown[], Value>(read: Read<Args, Value>) => read;
@@ -71,7 +74,11 @@ export function useRead<Args extends unknown[], Value>(
       else load();
     });
     const stopFocus = navigation?.addListener('focus', () => isStale && load());
+    const waking = read.followsClock
+      ? AppState.addEventListener('change', (state) => state === 'active' && load())
+      : undefined;
     return () => {
+      waking?.remove();
       latest += 1;
       stopCommits();
       stopFocus?.();

@@ -41,7 +41,11 @@ export function ConfirmDialog({
   if (!visible) return null;
   return (
     <Overlay centred label={title} maxWidth={400} onClose={onCancel}>
-      <ScrollView {...(children ? SCROLL_PROPS : null)} style={styles.scroll}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        {...(children ? SCROLL_PROPS : null)}
+        style={styles.scroll}
+      >
         <Stack style={styles.body}>
           <Text role="heading" aria-level={2} variant="title">
             {title}

@@ -1,11 +1,12 @@
 import { atom, useAtom } from 'jotai';
 import { useEffect, useId, type ReactNode } from 'react';
-import { Modal, Platform, View } from 'react-native';
+import { Keyboard, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { KeyboardSafe } from './KeyboardSafe';
+import { SecondTapShield } from './SecondTapShield';
 import { ToastHost } from './ToastHost';
 import { OnFelt } from './tone';
 
@@ -37,6 +38,10 @@ function useIsCovered(): boolean {
 export function Overlay({ label, onClose, centred, maxWidth, children, testID }: Props) {
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
+  useEffect(() => {
+    // KeyboardSafe hears only of a keyboard that opens later, and would sit behind this one.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
   const content = (
     <View style={styles.scrim} onAccessibilityEscape={onClose}>
       <View
@@ -67,6 +72,7 @@ export function Overlay({ label, onClose, centred, maxWidth, children, testID }:
           )}
         </View>
       </KeyboardSafe>
+      <SecondTapShield />
     </View>
   );
 
@@ -80,7 +86,6 @@ export function Overlay({ label, onClose, centred, maxWidth, children, testID }:
       aria-label={label}
       // A browser would leave it readable, with no role. A phone hides it by itself.
       aria-hidden={Platform.OS === 'web' && isCovered}
-
       onRequestClose={onClose}
     >
       {content}

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './IconButton';
 import { KeyboardSafe } from './KeyboardSafe';
 import { ScrollBody } from './ScrollBody';
+import { SecondTapShield } from './SecondTapShield';
 import { Text } from './Text';
 import { size } from './theme';
 import { ToastHost } from './ToastHost';
@@ -118,6 +119,7 @@ export function Screen({
           <ToastHost muted={noToasts} />
         </View>
         {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+        <SecondTapShield />
       </View>
     </KeyboardSafe>
   );

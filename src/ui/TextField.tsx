@@ -1,5 +1,12 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { displayFace } from './font';
@@ -25,6 +32,9 @@ interface Props extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+/** Android's selectTextOnFocus selects again when the field is first resized, mid-typing. */
+const SELECTS_BY_ITSELF = Platform.OS !== 'android';
+
 /** With `inputMode` set to `decimal` or `numeric`, what is typed shows as a figure. */
 export function TextField({
   label,
@@ -39,10 +49,13 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  ref,
   ...input
 }: Props) {
   const { theme } = useUnistyles();
   const [focused, setFocused] = useState(false);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current as TextInput, []);
   const isFigure = input.inputMode === 'decimal' || input.inputMode === 'numeric';
   const restingEdge = focused ? 'primary' : 'edge';
   const affix = (text: string | undefined, asFigure = false) =>
@@ -61,16 +74,19 @@ export function TextField({
         {icon && <Icon icon={icon} tone="muted" />}
         {affix(prefix, isFigure)}
         <TextInput
+          ref={field}
           aria-label={label}
           aria-invalid={!!error}
           autoComplete="off"
           autoCorrect={false}
-          selectTextOnFocus={isFigure}
+          selectTextOnFocus={isFigure && SELECTS_BY_ITSELF}
           placeholderTextColor={theme.colors.muted}
           cursorColor={theme.colors.primary}
           {...input}
           onFocus={(event) => {
             setFocused(true);
+            if (isFigure && !SELECTS_BY_ITSELF)
+              field.current?.setSelection(0, input.value?.length ?? 0);
             onFocus?.(event);
           }}
           onBlur={(event) => {

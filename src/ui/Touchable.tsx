@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
-import { Platform, Pressable, View, type ViewProps } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  View,
+  type GestureResponderEvent,
+  type ViewProps,
+} from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+
+import { noteTap } from './SecondTapShield';
 
 interface Props extends ViewProps {
   onPress: () => void;
@@ -9,8 +17,12 @@ interface Props extends ViewProps {
 }
 
 function PhoneTouchable({ role = 'button', onPress, style, children, ...props }: Props) {
+  function press(event?: GestureResponderEvent) {
+    noteTap(event?.nativeEvent);
+    return onPress();
+  }
   return (
-    <Pressable {...props} role={role} onPress={() => onPress()} style={[styles.base, style]}>
+    <Pressable {...props} role={role} onPress={press} style={[styles.base, style]}>
       {({ pressed }) => (
         <>
           {children}
@@ -26,9 +38,10 @@ const MARK = { touchable: '' };
 
 /** A browser already knows how a button is pressed. Pressable would render again for each state. */
 function BrowserTouchable({ role = 'button', onPress, disabled, style, ...props }: Props) {
-  function press(event: Pick<Event, 'preventDefault' | 'stopPropagation'>) {
+  function press(event: MouseEvent | KeyboardEvent) {
     event.preventDefault();
     event.stopPropagation();
+    noteTap('pageX' in event ? event : undefined);
     if (!disabled) onPress();
   }
   const inBrowser = {

@@ -17,6 +17,7 @@ import { Text } from '../../ui/Text';
 import type { Routes, ScreenProps } from '../routes';
 import { GameGate, Missing } from '../shared/GameGate';
 import { useRefusalText } from '../shared/refusalText';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { AsOpened } from './AsOpened';
 import { Effects } from './Effects';
 import { RoundForm } from './RoundForm';
@@ -37,7 +38,9 @@ export function EditRoundScreen({ route }: ScreenProps<'EditRound'>) {
 function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { log: GameLog }) {
   const { game } = log;
   const step = roundStep(log, roundIndex);
-  const [entries, setEntries] = useState(step ? entriesOf(game, step.before, step.round) : {});
+  const asSaved = step ? entriesOf(game, step.before, step.round) : {};
+  const [entries, setEntries] = useState(asSaved);
+  const guard = useLeaveGuard(JSON.stringify(entries) !== JSON.stringify(asSaved));
   const [resolution, setResolution] = useState<Resolution>();
   const correct = useAction(saveCorrection);
   const returnFromSave = useReturnFromSave();
@@ -49,7 +52,9 @@ function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { lo
 
   async function save(typed: Entries) {
     const result = await correct.run({ gameId, roundIndex, entries: typed, resolution });
-    if (result?.ok) returnFromSave(result.value);
+    if (!result?.ok) return;
+    guard.allowLeaving();
+    returnFromSave(result.value);
   }
 
   function resolve(chosen: Resolution) {
@@ -78,7 +83,9 @@ function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { lo
             answers: { ...resolution.answers, [needed.roundIndex]: answer },
           })
         }
-      />
+      >
+        {guard.dialog}
+      </RoundForm>
     );
   }
 
@@ -131,6 +138,7 @@ function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { lo
           <Effects before={log} after={preview.value} />
         </ConfirmDialog>
       )}
+      {guard.dialog}
     </RoundForm>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { activePlayers } from '../../domain/people';
 import type { GameType } from '../../domain/records/rules';
 import { usePlayers } from '../../state/players';
+import { useIsSample } from '../../state/sample';
 import { Button } from '../../ui/Button';
 import { FeltPanel } from '../../ui/FeltPanel';
 import { GameTypeCard } from '../../ui/GameTypeCard';
@@ -21,6 +22,7 @@ const HAND: GameType[] = ['pool51', 'pool201', 'pool101', 'points', 'single'];
 export function Welcome() {
   const navigation = useAppNavigation();
   const canPlay = activePlayers(usePlayers()).length >= 2;
+  const isSample = useIsSample();
   const [isDealing, setDealing] = useState(false);
 
   async function showSample() {
@@ -56,15 +58,17 @@ export function Welcome() {
           testID="add-players"
           onPress={() => navigation.navigate('Players')}
         />
-        <Button
-          small
-          variant="quiet"
-          label="See a sample"
-          spokenLabel="See a sample season"
-          busy={isDealing}
-          testID="open-sample"
-          onPress={showSample}
-        />
+        {!isSample && (
+          <Button
+            small
+            variant="quiet"
+            label="See a sample"
+            spokenLabel="See a sample season"
+            busy={isDealing}
+            testID="open-sample"
+            onPress={showSample}
+          />
+        )}
       </Inline>
     </FeltPanel>
   );

@@ -108,6 +108,10 @@ export function SeatsSheet({ log: { game }, onClose }: Props) {
     <Sheet
       title="Seats and dealer"
       subtitle="Tap who deals the first round"
+      dirty={
+        seating.firstDealerId !== game.firstDealerId ||
+        seating.playerIds.join() !== game.playerIds.join()
+      }
       onClose={onClose}
       footer={<Button label="Save" testID="confirm" onPress={save} />}
     >

@@ -24,7 +24,7 @@ test('a pool is started, scored, corrected, re-entered, settled and shared', asy
 
   await tapAll('add-round full-0 win-1 full-2 save-round confirm-settlement share-result');
   expect(shared.mock.calls[0][0].message).toContain(
-    'Ravi won, pot ₹400\n\nRavi: +₹280\nMeena: −₹100\nAsha: −₹200\nWelfare: ₹20',
+    'Ravi won · 3 rounds\n\nRavi: +₹280\nMeena: −₹100\nAsha: −₹200\n\nPot ₹400 · welfare ₹20',
   );
   await tapAll('open-night');
   expect(await screen.findByTestId('night-welfare')).toHaveTextContent('₹20');

@@ -94,8 +94,18 @@ test('an export is shared once, holds all the books, and is remembered', async (
     'application/zip',
   ]);
   expect(await booksIn(bytes)).toEqual(mine);
+  await press('confirm');
   await told(/^Last made/);
   expect(screen.queryByTestId('error')).toBeNull();
+});
+
+test('a share sheet that was only closed does not count as a backup', async () => {
+  const db = await openSettings();
+  await press('backup-export');
+  await takeShared();
+  await told('Did you save the backup?');
+  await press('cancel');
+  expect(await db.write(() => findRecord(db, 'backupMarks', 'backup'))).toBeUndefined();
 });
 
 test.each([

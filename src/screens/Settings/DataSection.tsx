@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 
-import { useBackupJob, useSafetyCopies, type Incoming } from '../../state/backup';
+import { useBackupJob, useSafetyCopies, type Exported, type Incoming } from '../../state/backup';
 import { useBackupStanding } from '../../state/backupReminder';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
@@ -23,7 +23,13 @@ export function DataSection() {
   const safetyCopies = useSafetyCopies();
   const backedUpAt = useBackupStanding()?.backedUpAt;
   const [incoming, setIncoming] = useState<Incoming | null>(null);
+  const [unconfirmed, setUnconfirmed] = useState<Exported | null>(null);
   const [deletion, setDeletion] = useState<{ isBackedUp: boolean } | null>(null);
+
+  async function backUp() {
+    const shared = await jobs.exportBackup();
+    if (shared?.ok) setUnconfirmed(shared.value);
+  }
 
   async function preview(checking: ReturnType<typeof jobs.pickBackup>) {
     hideToast();
@@ -65,7 +71,7 @@ export function DataSection() {
             backedUpAt ? `Last made ${momentText(backedUpAt)}` : 'Everything, in one zip file'
           }
           testID="backup-export"
-          onPress={jobs.exportBackup}
+          onPress={backUp}
         />
         <Row
           icon={Download}
@@ -92,6 +98,19 @@ export function DataSection() {
           onPress={askToDelete}
         />
       </Paper>
+      {unconfirmed && (
+        <ConfirmDialog
+          title="Did you save the backup?"
+          message="It counts once it is in a chat, a drive or a folder."
+          confirmLabel="It is saved"
+          cancelLabel="Not yet"
+          onConfirm={() => {
+            setUnconfirmed(null);
+            void jobs.markAsSaved(unconfirmed);
+          }}
+          onCancel={() => setUnconfirmed(null)}
+        />
+      )}
       {incoming && (
         <ImportPreview
           backup={incoming}

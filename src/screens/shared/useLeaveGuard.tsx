@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { DiscardDialog } from '../../ui/ConfirmDialog';
@@ -12,7 +17,8 @@ export function useLeaveGuard(dirty: boolean) {
   const allowed = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(dirty, ({ data }) => {
+  // A form that lies under another screen must not hold up that screen's way Home.
+  usePreventRemove(useIsFocused() && dirty, ({ data }) => {
     if (allowed.current) navigation.dispatch(data.action);
     else setHeld(data.action);
   });
