@@ -3,13 +3,16 @@ import { dice } from './dice';
 import { playSampleRounds, ROUND_MS, sampleRules } from './sampleGame';
 import { generateSeason } from './season';
 
-const SEED = 11;
+/** With this one, each player's chip has a colour of its own. */
+const SEASON_SEED = 16;
+const GAME_SEED = 12;
 const ROUNDS_IN_PLAY = 5;
 
 /** What a newcomer looks around in: a month of one group's games, and one still in play. */
 export function sampleBooks(now: number): Books {
-  const books = generateSeason({ seed: SEED, games: 45, players: 6, endsAt: now });
-  const roll = dice(SEED + 1);
+  const evening = new Date(now).setHours(18, 30, 0, 0);
+  const books = generateSeason({ seed: SEASON_SEED, games: 45, players: 6, endsAt: evening });
+  const roll = dice(GAME_SEED);
   const playerIds = books.players.slice(0, 5).map(({ id }) => id);
   const setup = {
     id: roll.id(),

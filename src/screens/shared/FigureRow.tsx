@@ -10,6 +10,14 @@ import { useCramped } from './useCramped';
 
 /** A title this short is never wrapped. */
 const SHORT_TITLE = 12;
+const LETTER_WIDTH = 9.7;
+
+/** The least room that a title takes, so that it wraps between words and not inside one. */
+function roomFor(title: string) {
+  if (title.length <= SHORT_TITLE) return 'auto';
+  const letters = Math.max(SHORT_TITLE, ...title.split(' ').map((word) => word.length));
+  return textWidth(letters * LETTER_WIDTH);
+}
 
 interface Props {
   /** A PlayerChip or a GameTypeCard. */
@@ -39,11 +47,7 @@ export function FigureRow({ title, figure, unit, details, bare, onPress, testID,
     <>
       {!isCramped && rest.leading}
       <View style={styles.words}>
-        <Text
-          variant="strong"
-          tone={rest.titleTone}
-          style={styles.title(title.length > SHORT_TITLE)}
-        >
+        <Text variant="strong" tone={rest.titleTone} style={styles.title(roomFor(title))}>
           {title}
         </Text>
         {figure !== undefined && (
@@ -87,11 +91,11 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'baseline',
     columnGap: theme.space.sm,
   },
-  title: (isLong: boolean) => ({
+  title: (flexBasis: number | 'auto') => ({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: 0,
-    flexBasis: isLong ? textWidth(116) : 'auto',
+    flexBasis,
   }),
   details: { width: '100%' },
 }));
