@@ -4,25 +4,19 @@ import { auditSteps } from '../audit/audit';
 import type { Problem } from '../audit/problem';
 import { SCHEMAS, type Books, type BookTable, type RecordOf } from '../records/tables';
 import { accept, refuse, type Result } from '../result';
+import { badRecord } from './fault';
 import type { BackupRefusal, Progress } from './format';
 
-const LONGEST_MESSAGE = 120;
-
-/** Both parts can quote the file, so both are cut short. */
-export const faultOf = (issue: v.BaseIssue<unknown>) => ({
-  field: (v.getDotPath(issue) ?? '').slice(0, LONGEST_MESSAGE),
-  message: issue.message.slice(0, LONGEST_MESSAGE),
-});
-
-/** `place` is the record's place in its table, from 0. */
+/** Checks the record that comes next in its table of `books`. */
 export function parseRecord(
+  books: Books,
   table: BookTable,
-  place: number,
-  record: unknown,
+  record: Record<string, unknown>,
 ): Result<RecordOf<BookTable>, BackupRefusal> {
   const parsed = v.safeParse(SCHEMAS[table], record, { abortEarly: true });
-  if (parsed.success) return accept(parsed.output);
-  return refuse({ code: 'badRecord', table, place, ...faultOf(parsed.issues[0]) });
+  return parsed.success
+    ? accept(parsed.output)
+    : refuse(badRecord(books, table, record, parsed.issues[0]));
 }
 
 function hintFor(books: Books, { table, id }: Problem): string | number | null {

@@ -17,7 +17,15 @@ export type BackupRefusal =
   | { code: 'notUtf8' | 'newerFormat' | 'fileFailed' | 'safetyCopyFailed' }
   | { code: 'badLayout'; field: string }
   | { code: 'countDiffers'; table: BookTable }
-  | { code: 'badRecord'; table: BookTable; place: number; field: string; message: string }
+  /** `playedAt` is the start of the record's game. With it, a round's `place` is in that game. */
+  | {
+      code: 'badRecord';
+      table: BookTable;
+      place: number;
+      playedAt?: number;
+      field: string;
+      message: string;
+    }
   /** `hint` is a name or a time by which a person can find the record. */
   | { code: 'failsAudit'; problem: Problem; hint: string | number | null };
 

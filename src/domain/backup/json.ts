@@ -9,7 +9,8 @@ const LINE_FEED = 0x0a;
 const SNIFFED_BYTES = 1024;
 
 /** Drops a byte-order mark, and throws on bytes that are not UTF-8. */
-const decode = (bytes: Uint8Array) => new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+const decode = (bytes: Uint8Array, options?: { stream: boolean }) =>
+  new TextDecoder('utf-8', { fatal: true }).decode(bytes, options);
 
 /** Parses the app's own layout a page at a time. Gives undefined, or throws, for any other. */
 async function parseByLine(bytes: Uint8Array, progress: Progress): Promise<object | undefined> {
@@ -44,7 +45,8 @@ export async function parseJson(
   const byLine = await parseByLine(bytes, progress).catch(() => undefined);
   let text: string | undefined;
   try {
-    return accept(byLine ?? JSON.parse((text = decode(bytes))));
+    // As a stream, so that a file cut in the middle of a letter counts as incomplete.
+    return accept(byLine ?? JSON.parse((text = decode(bytes, { stream: true }))));
   } catch {
     return refuse({ code: text === undefined ? 'notUtf8' : 'jsonDamaged' });
   }

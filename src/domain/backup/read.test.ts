@@ -79,6 +79,7 @@ test.each([
       ),
   ],
   ['the zip inside another', () => zipOf({ 'a.zip': file, '__MACOSX/._a.zip': 'x' })],
+  ['the zip in a folder with a note', () => zipOf({ 'b/a.zip': file, 'b/notes.txt': 'x' })],
   ['renamed to no extension', () => zipOf({ 'dues/backup': json, 'dues/Thumbs.db': 'x' })],
   ['zipped beside other files', () => zipOf({ 'a.json': json, 'notes.txt': 'x' })],
   [
@@ -129,6 +130,11 @@ test.each([
   ['a failing CRC', withFlippedDigit, { code: 'zipDamaged' }],
   ['truncated JSON', () => json.slice(0, -40), { code: 'jsonDamaged' }],
   ['JSON that lost its last line', () => json.slice(0, -3), { code: 'jsonDamaged' }],
+  [
+    'JSON cut inside a letter',
+    () => Buffer.from(json.slice(0, json.indexOf('మ'))).subarray(0, -1),
+    { code: 'jsonDamaged' },
+  ],
   ['two backups in one file', () => json + json, { code: 'jsonDamaged' }],
   ['UTF-16', () => Buffer.from(`\ufeff${json}`, 'utf16le'), { code: 'notUtf8' }],
   [
@@ -145,6 +151,12 @@ test.each([
     'our file with no format',
     () => edited((d) => delete d.format),
     { code: 'badLayout', field: 'format' },
+  ],
+  ['two zips', () => zipOf({ 'a.zip': file, 'b.zip': file }), { code: 'severalBackups' }],
+  [
+    'an unknown game type',
+    () => changed('games', 0, 'type', () => 'deals'),
+    { field: 'type', message: 'It cannot be "deals"' },
   ],
   ['a newer format', () => edited((d) => (d.format = 2)), { code: 'newerFormat' }],
   [
@@ -189,6 +201,14 @@ test.each([
   ['one that lies about its size', () => inflating(100), { code: 'tooLarge' }],
 ])('%s is refused', async (_, variant, refusal) => {
   expect(await read(await variant())).toMatchObject({ ok: false, refusal });
+});
+
+test('a bad score is placed by its game, round and player', async () => {
+  const row = books.rounds.findLastIndex(({ index }) => index === 0);
+  const game = books.games.find(({ id }) => id === books.rounds[row].gameId);
+  const { name } = books.players.find(({ id }) => id === game.playerIds[0]);
+  const { refusal } = await read(changed('rounds', row, 'scores', () => [-1]));
+  expect(refusal).toMatchObject({ place: 0, playedAt: game.startedAt, field: `scores › ${name}` });
 });
 
 test('a mangled file gives the same books or a refusal, and a mangled value never crashes', async () => {

@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import { TimeSchema } from '../records/fields';
 import { BOOK_TABLES, emptyBooks, type Books } from '../records/tables';
 import { accept, refuse, type Result } from '../result';
-import { auditBooks, faultOf, parseRecord } from './checkBooks';
+import { auditBooks, parseRecord } from './checkBooks';
+import { fieldOf } from './fault';
 import {
   APP,
   FORMAT,
@@ -49,7 +50,7 @@ async function parseBooks(
     const seats = seatsOf(books.games);
     for (const page of pages.filter((candidate) => candidate.table === table)) {
       for (const record of recordsOf(page, seats)) {
-        const parsed = parseRecord(table, records.length, record);
+        const parsed = parseRecord(books, table, record);
         if (!parsed.ok) return parsed;
         records.push(parsed.value);
       }
@@ -76,7 +77,7 @@ export async function readBackup(
   const { format } = parsed.value;
   if (typeof format === 'number' && format > FORMAT) return refuse({ code: 'newerFormat' });
   const file = v.safeParse(FileSchema, parsed.value, { abortEarly: true });
-  if (!file.success) return refuse({ code: 'badLayout', field: faultOf(file.issues[0]).field });
+  if (!file.success) return refuse({ code: 'badLayout', field: fieldOf(file.issues[0]) });
 
   const books = await parseBooks(file.output, partOf(progress, 0.3, 0.6));
   if (!books.ok) return books;

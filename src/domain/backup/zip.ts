@@ -70,7 +70,7 @@ async function extract(
   return isWhole ? accept(content) : refuse({ code: 'zipDamaged' });
 }
 
-/** The zip's one JSON file, in whatever folder, or else its only file. No other is inflated. */
+/** The zip's one JSON file, else its one zip, else its only file. No other is inflated. */
 export async function unzip(
   bytes: Uint8Array,
   progress: Progress,
@@ -79,8 +79,9 @@ export async function unzip(
     const entries = Object.values((await JSZip.loadAsync(bytes)).files) as Entry[];
     const files = entries.filter(({ dir, name }) => !dir && !METADATA.test(name));
     const jsons = files.filter(({ name }) => /\.json$/i.test(name));
-    if (jsons.length > 1) return refuse({ code: 'severalBackups' });
-    const entry = files.length === 1 ? files[0] : jsons[0];
+    const backups = jsons.length > 0 ? jsons : files.filter(({ name }) => /\.zip$/i.test(name));
+    if (backups.length > 1) return refuse({ code: 'severalBackups' });
+    const entry = files.length === 1 ? files[0] : backups[0];
     return entry ? await extract(entry, progress) : refuse({ code: 'notABackup' });
   } catch {
     return refuse({ code: 'zipDamaged' });

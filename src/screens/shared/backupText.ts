@@ -66,7 +66,7 @@ function refusalText(refusal: BackupRefusal): string {
     case 'notABackup':
       return 'This is not a Rummy Score Ledger backup. Look for a zip named rummy-backup.';
     case 'severalBackups':
-      return 'This zip holds several JSON files. Unzip it and choose one.';
+      return 'This zip holds several files that could be the backup. Unzip it and choose one.';
     case 'newerFormat':
       return 'A newer version of the app made this backup. Update the app first.';
     case 'fileFailed':
@@ -77,8 +77,11 @@ function refusalText(refusal: BackupRefusal): string {
       return `This backup’s “${refusal.field}” is missing or wrong. Try another backup.`;
     case 'countDiffers':
       return `The list “${refusal.table}” has lost or gained records. Try another backup.`;
-    case 'badRecord':
-      return `In ${RECORDS[refusal.table]} ${refusal.place + 1}, “${refusal.field}” is wrong. ${refusal.message}.`;
+    case 'badRecord': {
+      const { table, place, playedAt, field, message } = refusal;
+      const game = playedAt === undefined ? '' : ` (the game of ${momentText(playedAt)})`;
+      return `In ${RECORDS[table]} ${place + 1}${game}, “${field}” is wrong. ${message}.`;
+    }
     case 'failsAudit': {
       const { problem, hint } = refusal;
       const which = typeof hint === 'number' ? `of ${momentText(hint)}` : (hint ?? 'record');
