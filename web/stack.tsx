@@ -19,21 +19,30 @@ const SHOWN: CSSProperties = {
   display: 'flex',
   flexDirection: 'column',
   contain: 'strict',
+  outline: 'none',
 };
 // Keeps the layout and the scroll position, and takes the content from Tab and screen readers.
 const COVERED: CSSProperties = { ...SHOWN, contentVisibility: 'hidden' };
 
+// Moving the focus forces a layout, which a tap should not pay for.
+let isOnKeyboard = false;
+window.addEventListener('keydown', () => (isOnKeyboard = true), true);
+window.addEventListener('pointerdown', () => (isOnKeyboard = false), true);
+
 function Scene({ isShown, children }: { isShown: boolean; children: ReactNode }) {
+  const scene = useRef<HTMLDivElement>(null);
   const lastButton = useRef<HTMLElement>(null);
   useEffect(() => {
+    if (!isShown) return;
     // The keyboard goes on from the button that led away. A field would raise a phone's keyboard.
-    if (isShown) lastButton.current?.focus({ preventScroll: true });
+    lastButton.current?.focus({ preventScroll: true });
+    if (isOnKeyboard && !scene.current?.contains(document.activeElement)) scene.current?.focus();
   }, [isShown]);
   function remember({ target }: FocusEvent<HTMLElement>) {
     lastButton.current = target.matches('button:focus-visible') ? target : null;
   }
   return (
-    <div style={isShown ? SHOWN : COVERED} onFocus={remember}>
+    <div ref={scene} tabIndex={-1} style={isShown ? SHOWN : COVERED} onFocus={remember}>
       {children}
     </div>
   );

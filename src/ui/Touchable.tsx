@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { moveAmongRadios } from './radioKeys';
 import { noteTap } from './SecondTapShield';
 
 interface Props extends ViewProps {
@@ -44,12 +45,14 @@ function BrowserTouchable({ role = 'button', onPress, disabled, style, ...props 
     noteTap('pageX' in event ? event : undefined);
     if (!disabled) onPress();
   }
+  function onKeyDown(event: KeyboardEvent) {
+    if ([' ', 'Enter'].includes(event.key)) press(event);
+    else if (role === 'radio') moveAmongRadios(event);
+  }
   const inBrowser = {
     dataSet: MARK,
     onClick: press,
-    ...(role !== 'button' && {
-      onKeyDown: (event: KeyboardEvent) => [' ', 'Enter'].includes(event.key) && press(event),
-    }),
+    ...(role !== 'button' && { onKeyDown }),
   };
   return (
     <View
