@@ -11,6 +11,7 @@ test('the banner leads to the Paywall, and a subscriber never glimpses it again'
   await page.goto('/');
   await banner(page).click();
   await expect(page.getByText('Simulated purchase. Nothing is charged.')).toBeInViewport();
+  await expect(page.getByText(/Subscriptions in your phone’s app store/)).toBeVisible();
   await buyPremium(page);
   await page.getByTestId('paywall-done').click();
   await expect(page.getByTestId('new-game')).toBeVisible();

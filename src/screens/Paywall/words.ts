@@ -6,7 +6,10 @@ import type { Standing } from '../../domain/premium/grace';
 export const STORE =
   Platform.OS === 'ios'
     ? { name: 'the App Store', manageUrl: 'https://apps.apple.com/account/subscriptions' }
-    : { name: 'Google Play', manageUrl: 'https://play.google.com/store/account/subscriptions' };
+    : {
+        name: Platform.OS === 'web' ? 'your phone’s app store' : 'Google Play',
+        manageUrl: 'https://play.google.com/store/account/subscriptions',
+      };
 
 export const PERIOD_NAMES = { year: 'Yearly', month: 'Monthly' };
 
