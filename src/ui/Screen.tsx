@@ -119,7 +119,8 @@ export function Screen({
           <ToastHost muted={noToasts} />
         </View>
         {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
-        <SecondTapShield />
+        {/* A new title brings new buttons, as when Confirm settlement gives way to Done. */}
+        <SecondTapShield key={title} />
       </View>
     </KeyboardSafe>
   );
