@@ -10,11 +10,13 @@ import { useMemo, type ReactElement, type Ref } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { useBooksStatus } from '../state/opening';
+import { DirtySheetGuard } from '../ui/Sheet';
 import { CrashBoundary } from './Crash/CrashBoundary';
 import { HomeScreen } from './Home/HomeScreen';
 import { lazyScreen } from './lazyScreen';
 import { linking, ROUTE_NAMES } from './linking';
 import type { Routes } from './routes';
+import { LeaveGuard } from './shared/useLeaveGuard';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -30,6 +32,7 @@ const SCREENS = ROUTE_NAMES.map((name) => (
 
 const SCREEN_OPTIONS = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => 'Rummy Score Ledger' };
+const LEAVE_GUARD = <LeaveGuard />;
 
 function Guarded({ children }: { children: ReactElement }) {
   return useBooksStatus() === 'open' && <CrashBoundary>{children}</CrashBoundary>;
@@ -57,13 +60,15 @@ export function Navigator(props: Props) {
       theme={navigationTheme}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Stack.Navigator
-        initialRouteName="Home"
-        screenOptions={SCREEN_OPTIONS}
-        screenLayout={guarded}
-      >
-        {SCREENS}
-      </Stack.Navigator>
+      <DirtySheetGuard value={LEAVE_GUARD}>
+        <Stack.Navigator
+          initialRouteName="Home"
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={guarded}
+        >
+          {SCREENS}
+        </Stack.Navigator>
+      </DirtySheetGuard>
     </NavigationContainer>
   );
 }

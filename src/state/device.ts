@@ -7,6 +7,7 @@ import { shareFile } from '../platform/sharing';
 
 export { copyText } from '../platform/clipboard';
 export { now } from '../platform/clock';
+export { askBeforeClosing } from '../platform/closing';
 export { DatePicker } from '../platform/DatePicker';
 export { lightTap } from '../platform/feel';
 

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -23,6 +23,9 @@ interface Props {
   children: ReactNode;
   testID?: string;
 }
+
+/** Rendered in each dirty sheet, to ask before the screen beneath it is left. */
+export const DirtySheetGuard = createContext<ReactNode>(null);
 
 export function Sheet({ visible = true, ...props }: Props) {
   return visible ? <OpenSheet {...props} /> : null;
@@ -51,6 +54,7 @@ function OpenSheet({ title, subtitle, onClose, dirty, footer, children, testID }
       </ScrollBody>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       <DiscardDialog visible={asking} onConfirm={onClose} onCancel={() => setAsking(false)} />
+      {dirty && use(DirtySheetGuard)}
     </Overlay>
   );
 }

@@ -4,13 +4,17 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { askBeforeClosing } from '../../state/device';
 import { DiscardDialog } from '../../ui/ConfirmDialog';
 
+/** A screen and its sheet may both be guarded, and one question does for both. */
+const questioned = new WeakSet<NavigationAction>();
+
 /**
- * Asks before any kind of Back drops a half-filled form. Render `dialog` in the screen, and call
- * `allowLeaving` after a save, before navigating.
+ * Asks before any kind of Back, or a reload, drops a half-filled form. Render `dialog` in the
+ * screen, and call `allowLeaving` after a save, before navigating.
  */
 export function useLeaveGuard(dirty: boolean) {
   const navigation = useNavigation();
@@ -18,9 +22,12 @@ export function useLeaveGuard(dirty: boolean) {
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
   // A form that lies under another screen must not hold up that screen's way Home.
-  usePreventRemove(useIsFocused() && dirty, ({ data }) => {
+  const isGuarded = useIsFocused() && dirty;
+  useEffect(() => (isGuarded ? askBeforeClosing() : undefined), [isGuarded]);
+  usePreventRemove(isGuarded, ({ data }) => {
     if (allowed.current) navigation.dispatch(data.action);
-    else setHeld(data.action);
+    else if (!questioned.has(data.action)) setHeld(data.action);
+    questioned.add(data.action);
   });
 
   return {
@@ -37,4 +44,9 @@ export function useLeaveGuard(dirty: boolean) {
       />
     ),
   };
+}
+
+/** Guards its screen for as long as it is rendered. */
+export function LeaveGuard() {
+  return useLeaveGuard(true).dialog;
 }
