@@ -15,3 +15,8 @@ test.each(['/nowhere', '/game', '/players/%E0%A4%A'])('the address %s opens Home
   const { routeName } = await renderApp(path);
   expect(routeName()).toBe('Home');
 });
+
+test('an address from the sample, once that is gone, says why it leads nowhere', async () => {
+  await renderApp('/history/gone');
+  expect(await screen.findByText(/the sample season, which is not kept/)).toBeOnTheScreen();
+});

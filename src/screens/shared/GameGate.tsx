@@ -12,7 +12,7 @@ export function Missing({ title, what }: { title: string; what: string }) {
       <EmptyState
         icon={SearchX}
         title={`This ${what} is not here`}
-        message="It may have been deleted."
+        message="It may have been deleted, or been part of the sample season, which is not kept."
       />
     </Screen>
   );
