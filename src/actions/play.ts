@@ -46,6 +46,10 @@ const dropDraft: Alongside = async (db, { game }) => accept(await draftRemoval(d
 const dropDraftIfFinished: Alongside = async (db, before, after) =>
   isUnfinished(after.game) ? accept([]) : dropDraft(db, before, after);
 
+/** A draft is of the next round, so it cannot stay when another round becomes the next. */
+const dropDraftIfRewound: Alongside = async (db, before, after) =>
+  after.rounds.length < before.rounds.length ? dropDraft(db, before, after) : accept([]);
+
 const checkNewcomers: Alongside = async (db, before, after) => {
   const newcomers = after.game.playerIds.filter((id) => !before.game.playerIds.includes(id));
   const refusal = newcomers.length > 0 ? await checkCanPlay(db, newcomers) : null;
@@ -66,10 +70,10 @@ const correctGroupStake: Alongside = async (db, before, { game }) => {
 };
 
 export const addRound = gameAction(play.addRound, dropDraft);
-export const correctRound = gameAction(correction.correctRound);
+export const correctRound = gameAction(correction.correctRound, dropDraftIfRewound);
 /** A re-entry, a join or a leave. */
 export const addSeatEvent = gameAction(play.addSeatEvent, checkNewcomers);
-export const undo = gameAction(play.undo);
+export const undo = gameAction(play.undo, dropDraftIfRewound);
 export const arrangeTable = gameAction(lifecycle.arrangeTable, checkNewcomers);
 export const correctStake = gameAction<Stake>(lifecycle.correctStake, correctGroupStake);
 export const endGame = gameAction(

@@ -1,12 +1,13 @@
 import { LIMITS } from '../limits';
 import { ZERO } from '../money/paise';
 import type { Entries, Round, SeatEvent } from '../records/game';
+import type { Refusal } from '../refusal';
 import { accept, refuse, type Result } from '../result';
 import { arrangeTable } from './lifecycle';
 import { eventsOf, idOf, withEvents, type GameLog } from './log';
 import { replay, tryReplay } from './replay';
 import { afterPlay, isUnfinished, wrongState } from './revise';
-import { readEntries } from './round';
+import { checkRoundCanStart, readEntries } from './round';
 import type { SeatMove } from './seating';
 
 export interface NewRound {
@@ -14,11 +15,19 @@ export interface NewRound {
   entries: Entries;
 }
 
+/** Why this game can have no further round, whatever its scores. */
+export function checkNextRound(log: GameLog): Refusal | null {
+  const { game, rounds } = log;
+  if (game.state !== 'active') return { code: 'wrongState', state: game.state };
+  if (rounds.length >= LIMITS.roundsInGame) return { code: 'gameTooLong' };
+  return checkRoundCanStart(game, replay(log).table);
+}
+
 export function addRound(log: GameLog, input: NewRound, now: number): Result<GameLog> {
   const { game, rounds } = log;
   if (rounds.some((round) => round.id === input.roundId)) return accept(log);
-  if (game.state !== 'active') return wrongState(game);
-  if (rounds.length >= LIMITS.roundsInGame) return refuse({ code: 'gameTooLong' });
+  const refusal = checkNextRound(log);
+  if (refusal) return refuse(refusal);
 
   const scores = readEntries(game, replay(log).table, input.entries);
   if (!scores.ok) return scores;

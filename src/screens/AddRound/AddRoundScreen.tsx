@@ -1,10 +1,12 @@
 import { addRound, saveDraft } from '../../actions/play';
 import type { GameLog } from '../../domain/game/log';
+import { checkNextRound } from '../../domain/game/play';
 import { replay } from '../../domain/game/replay';
 import type { Draft, Entries } from '../../domain/records/game';
 import { useActionContext } from '../../state/books';
 import { useDraft } from '../../state/game';
 import { useAction, useFormId } from '../../state/useAction';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import type { ScreenProps } from '../routes';
 import { GameGate } from '../shared/GameGate';
@@ -35,7 +37,16 @@ function AddRound({ log, draft }: { log: GameLog; draft: Draft | null }) {
   const context = useActionContext();
   const add = useAction(addRound);
   const returnFromSave = useReturnFromSave();
+  const describe = useRefusalText();
   const round = { gameId: log.game.id, roundId: draft?.roundId ?? freshId };
+  const obstacle = checkNextRound(log);
+  if (obstacle) {
+    return (
+      <Screen title="Add round">
+        <Notice kind="info" message={describe(obstacle)} />
+      </Screen>
+    );
+  }
 
   function keepDraft(entries: Entries) {
     add.clearFailure();
@@ -54,7 +65,7 @@ function AddRound({ log, draft }: { log: GameLog; draft: Draft | null }) {
       game={log.game}
       table={replay(log).table}
       initial={draft?.entries ?? {}}
-      error={useRefusalText()(add.failure)}
+      error={describe(add.failure)}
       onChange={keepDraft}
       onSave={save}
     />

@@ -2,9 +2,11 @@ import { useState } from 'react';
 
 import { endGame, reopenGame, undo } from '../../actions/play';
 import { eventsOf, idOf, type GameLog } from '../../domain/game/log';
+import { useDraft } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { useAction } from '../../state/useAction';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { Notice } from '../../ui/Notice';
 import { useAppNavigation } from '../routes';
 import { useRefusalText } from '../shared/refusalText';
 import { seatEventText } from '../shared/ScoreGrid/words';
@@ -47,6 +49,7 @@ export function EndDialog({ log, onClose }: Props) {
 export function UndoDialog({ log, onClose }: Props) {
   const [event] = useState(eventsOf(log).at(-1));
   const takeBack = useAction(undo);
+  const draft = useDraft(log.game.id);
   const nameOf = useNameOf();
   const describe = useRefusalText();
   if (!event) return null;
@@ -66,7 +69,14 @@ export function UndoDialog({ log, onClose }: Props) {
         (await takeBack.run({ gameId: log.game.id, eventId: idOf(event) }))?.ok && onClose()
       }
       onCancel={onClose}
-    />
+    >
+      {draft && event.kind === 'round' && (
+        <Notice
+          kind="caution"
+          message={`The half-typed round ${log.rounds.length + 1} goes too.`}
+        />
+      )}
+    </ConfirmDialog>
   );
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { addSeatEvent } from '../../actions/play';
 import type { GameLog } from '../../domain/game/log';
 import { replay } from '../../domain/game/replay';
+import { isFriendly } from '../../domain/game/rules';
 import { reentryScore } from '../../domain/game/seating';
 import { paise } from '../../domain/money/paise';
 import { investedInPool } from '../../domain/settlement/pool';
@@ -58,7 +59,11 @@ export function ReentrySheet({ log, onClose }: { log: GameLog; onClose: () => vo
                 <RadioRow
                   key={seat.playerId}
                   title={`${nameOf(seat.playerId)} rejoins at ${score.value}`}
-                  subtitle={`Adds ${money.format(game.rules.buyIn)}, making ${money.format(paise(investedInPool(game.rules, seat) + game.rules.buyIn))} invested`}
+                  subtitle={
+                    isFriendly(game)
+                      ? undefined
+                      : `Adds ${money.format(game.rules.buyIn)}, making ${money.format(paise(investedInPool(game.rules, seat) + game.rules.buyIn))} invested`
+                  }
                   testID={`reentry-${place}`}
                   checked={seat.playerId === playerId}
                   onChange={() => setPlayerId(seat.playerId)}

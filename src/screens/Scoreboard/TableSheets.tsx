@@ -40,11 +40,17 @@ export function JoinSheet({ log, onClose }: Props) {
     isPool(game.type) &&
     `Starts at ${log.rounds.length > 0 ? score.value : 0} and pays ${money.format(game.rules.buyIn)}`;
   return (
-    <Sheet title="Add a player" subtitle={terms || undefined} onClose={onClose}>
+    <Sheet
+      title="Add a player"
+      subtitle={terms || undefined}
+      dirty={typed.name.trim() !== ''}
+      onClose={onClose}
+    >
       {score.ok || log.rounds.length === 0 ? (
         <PlayerPicker
           typed={typed}
-          seatedIds={heldIds(log)}
+          // Whoever has left a pool cannot come back.
+          seatedIds={isPool(game.type) ? game.playerIds : heldIds(log)}
           error={describe(join.failure)}
           onPick={async (playerId) =>
             (await join.run({ gameId: game.id, eventId, kind: 'join', playerId }))?.ok && onClose()

@@ -1,5 +1,6 @@
 import type { GameLog } from '../../domain/game/log';
 import { replay } from '../../domain/game/replay';
+import { checkRoundCanStart } from '../../domain/game/round';
 import { entryScore, reentryScore } from '../../domain/game/seating';
 import { dealerOf, isAtRisk } from '../../domain/game/table';
 import { isPool } from '../../domain/records/rules';
@@ -9,7 +10,7 @@ import { listOf } from '../../domain/words';
 export function tableTalk(log: GameLog, nameOf: (playerId: string) => string): string {
   const { game } = log;
   const { table } = replay(log);
-  const dealerId = dealerOf(game, table);
+  const dealerId = !checkRoundCanStart(game, table) && dealerOf(game, table);
   const mustPlay = table.seats.filter((seat) => isAtRisk(game, seat));
   const entry = entryScore(game, table);
   const hasReentry = isPool(game.type) && game.rules.reentryAllowed && table.roundsPlayed > 0;

@@ -126,7 +126,9 @@ export function tableOf(game, moves = game.moves) {
 export function setMoves(game, moves) {
   const present = [...game.starters, ...moves.flatMap(({ playerId }) => playerId ?? [])];
   game.order = [...new Set([...game.order, ...present])].filter((id) => present.includes(id));
+  const played = roundsOf(game).length;
   game.moves = moves;
+  if (roundsOf(game).length !== played) game.draft = undefined;
   game.state = tableOf(game).isOver() ? 'ended' : 'active';
 }
 

@@ -67,7 +67,6 @@ async function addRound({ roll, act }, game) {
   const input = { roundId: round.id, entries: entriesOf(roll, table, round.marks) };
   if (!(await act('addRound', input, game.state === 'active' && table.play(round)))) return;
   setMoves(game, [...game.moves, round]);
-  game.draft = undefined;
 }
 
 async function saveDraft({ roll, act }, game) {
