@@ -5,8 +5,7 @@ import { stampedSeatEvents } from '../game/revise';
 import { checkRules } from '../game/rules';
 import { settlementPostings } from '../ledger/postings';
 import type { Game, Settlement } from '../records/game';
-import { LEADER_TAKES_ALL, outcomeOf } from '../settlement/outcome';
-import type { Split } from '../settlement/pool';
+import { outcomeOf, splitOf } from '../settlement/outcome';
 import { resultsOf } from '../settlement/results';
 import { areExpected, type Lookup } from './lookup';
 import type { Cause } from './problem';
@@ -30,14 +29,6 @@ function checkPlay(log: GameLog): Cause | null {
   if (!replayed.ok) return { code: 'illegalMove', move: replayed.refusal };
   const stamped = stampedSeatEvents(log).every((event, index) => event === seatEvents[index]);
   return stamped ? null : { code: 'figuresDiffer' };
-}
-
-function splitOf(game: Game, { method, lines }: Settlement): Split {
-  if (method === 'winner') return { method, winnerId: game.winnerIds[0] ?? null };
-  if (method === 'manual') {
-    return { method, amounts: Object.fromEntries(lines.map((l) => [l.playerId, l.payout])) };
-  }
-  return method === 'equal' || method === 'drops' ? { method } : LEADER_TAKES_ALL;
 }
 
 function checkSettlement(log: GameLog, settlement: Settlement, lookup: Lookup): Cause | null {

@@ -44,7 +44,9 @@ C: −₹100
 
 Pot ₹150 · welfare ₹15
 Each round’s winner collects`);
-  expect(resultText(friendly, friendly.settlement, voice)).toMatch(/\n\nB: 10\nA: 40\nC: 100$/);
+  expect(resultText(friendly, friendly.settlement, voice)).toMatch(
+    /\n\nB: 10 .+\nA: 40 .+\nC: 100 .+$/,
+  );
 });
 
 test('a discarded game claims no money', () => {
@@ -75,4 +77,23 @@ C: 0 wins
 
 *Sat, 6 Mar 2027*
 • 12:05 am, Points: B won`);
+});
+
+test('a friendly result is in the order of rank, not of totals', () => {
+  const log = play(sitDown('points', 'ABC'), { A: 0, B: 30, C: 'sitOut' }, { A: 30, B: 0, C: 5 });
+  const won = settled(log, 0, ['B']);
+  expect(resultText(won, won.settlement, voice)).toContain(
+    'B: 30 (5 points up)\nA: 30 (even)\nC: 5 (5 points down)',
+  );
+
+  const tie = withTotals('pool101', { A: 9, B: 9 });
+  const chosen = valueOf(outcomeOf(tie, { method: 'winner', winnerId: 'B' }));
+  const game = { ...tie.game, state: 'settled', winnerIds: ['B'] };
+  expect(resultText({ ...tie, game }, chosen, voice)).toContain('B: 9\nA: 9');
+});
+
+test('shared totals say what they leave out', () => {
+  expect(nightText(0, [forMoney, points({})], voice)).toContain(
+    '2 games · welfare ₹15\nThe totals leave out 1 game not yet settled.\n',
+  );
 });

@@ -2,6 +2,7 @@ import { fullDateText, timeText } from '../dates';
 import { headlineOf } from '../game/headline';
 import type { GameLog } from '../game/log';
 import { replay } from '../game/replay';
+import { isUnfinished } from '../game/revise';
 import { dropsLeft, isFriendly } from '../game/rules';
 import type { Seat } from '../game/table';
 import { formatMoney, formatNet, toDecimalText } from '../money/format';
@@ -11,6 +12,7 @@ import { isPool } from '../records/rules';
 import { SETTLEMENT_METHOD_NAMES } from '../settlement/methodNames';
 import { settlePoints } from '../settlement/points';
 import { poolPot } from '../settlement/pool';
+import { byRankIn, friendlyMargins } from '../settlement/ranking';
 import { movesMoney, totalsOver, type PlayedGame } from '../stats/totals';
 import { GAME_TYPE_NAMES, plural } from '../words';
 import type { Voice } from './sharedFile';
@@ -18,7 +20,7 @@ import type { Voice } from './sharedFile';
 /** A number whose shortest form is the exact amount, so that a spreadsheet can sum it. */
 export const rupees = (amount: Paise): number => Number(toDecimalText(amount, 2));
 
-type Part = string | false;
+type Part = string | false | undefined;
 
 const line = (...parts: Part[]) => parts.filter(Boolean).join(' · ');
 
@@ -31,7 +33,7 @@ const message = (...paragraphs: Part[][]) =>
 
 const isGone = (seat: Seat) => Number(seat.status !== 'in');
 
-function poolStandings(log: GameLog, { nameOf }: Voice): string[] {
+function poolStandings(log: GameLog, { nameOf }: Voice, settlement?: Settlement): string[] {
   const isOn = log.game.state === 'active';
   function note({ status, total }: Seat) {
     if (status !== 'in') return ` (${status})`;
@@ -40,24 +42,32 @@ function poolStandings(log: GameLog, { nameOf }: Voice): string[] {
   }
   return [...replay(log).table.seats]
     .sort((a, b) => isGone(a) - isGone(b) || (b.exit ?? 0) - (a.exit ?? 0) || a.total - b.total)
+    .sort(byRankIn(log, settlement))
     .map((seat) => `${nameOf(seat.playerId)}: ${seat.total}${note(seat)}`);
 }
 
 const hasStake = ({ game }: GameLog) => !isFriendly(game) && game.state !== 'abandoned';
 
-function pointsStandings(log: GameLog, { nameOf, currency }: Voice): string[] {
+function pointsStandings(
+  log: GameLog,
+  { nameOf, currency }: Voice,
+  settlement?: Settlement,
+): string[] {
   const lines = hasStake(log) ? settlePoints(log).lines : [];
+  const margins = settlement ? friendlyMargins(log) : [];
   return replay(log)
-    .table.seats.map((seat, place) => ({ ...seat, net: lines[place]?.net ?? ZERO }))
+    .table.seats.map((seat, place) => ({ ...seat, place, net: lines[place]?.net ?? ZERO }))
     .sort((a, b) => b.net - a.net || a.total - b.total)
-    .map(({ playerId, total, net, status }) => {
-      const note = line(hasStake(log) && formatNet(net, currency), status !== 'in' && status);
+    .sort(byRankIn(log, settlement))
+    .map(({ playerId, place, total, net, status }) => {
+      const gain = hasStake(log) ? formatNet(net, currency) : margins[place];
+      const note = line(gain, status !== 'in' && status);
       return `${nameOf(playerId)}: ${total}${note && ` (${note})`}`;
     });
 }
 
-const standingLines = (log: GameLog, voice: Voice) =>
-  isPool(log.game.type) ? poolStandings(log, voice) : pointsStandings(log, voice);
+const standingLines = (log: GameLog, voice: Voice, settlement?: Settlement) =>
+  (isPool(log.game.type) ? poolStandings : pointsStandings)(log, voice, settlement);
 
 export function standingsText(log: GameLog, voice: Voice): string {
   const { game, rounds } = log;
@@ -80,7 +90,7 @@ export function resultText(log: GameLog, settlement: Settlement | undefined, voi
     line(`*${GAME_TYPE_NAMES[game.type]}*`, fullDateText(game.startedAt)),
     line(headlineOf(game, nameOf), plural(rounds.length, 'round')),
   ];
-  if (!settlement?.pot) return message(heading, standingLines(log, voice));
+  if (!settlement?.pot) return message(heading, standingLines(log, voice, settlement));
 
   const { pot, welfareAmount, method } = settlement;
   return message(
@@ -98,6 +108,12 @@ export function resultText(log: GameLog, settlement: Settlement | undefined, voi
   );
 }
 
+/** What totals over these games leave out, if anything. */
+export function leftOutText(games: readonly PlayedGame[]): string | undefined {
+  const count = games.filter(({ game }) => isUnfinished(game)).length;
+  return count > 0 ? `The totals leave out ${plural(count, 'game')} not yet settled.` : undefined;
+}
+
 function totalsParagraphs(title: string, games: readonly PlayedGame[], voice: Voice): Part[][] {
   const { tallies, welfare } = totalsOver(games);
   const isForMoney = movesMoney(tallies);
@@ -106,7 +122,7 @@ function totalsParagraphs(title: string, games: readonly PlayedGame[], voice: Vo
     welfare > 0 && `welfare ${formatMoney(welfare, voice.currency)}`,
   );
   return [
-    [title, summary],
+    [title, summary, leftOutText(games)],
     tallies.map(({ playerId, net, wins }) => {
       const won = plural(wins, 'win');
       const figure = isForMoney

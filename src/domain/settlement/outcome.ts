@@ -3,6 +3,7 @@ import { replay } from '../game/replay';
 import { isFriendly } from '../game/rules';
 import { seatsIn } from '../game/table';
 import { paise, RUPEE_A_POINT } from '../money/paise';
+import type { Game } from '../records/game';
 import { isPool } from '../records/rules';
 import { accept, refuse, type Result } from '../result';
 import type { Outcome } from './payout';
@@ -32,4 +33,13 @@ export function outcomeOf(log: GameLog, split: Split): Result<Outcome> {
   if (!isPool(log.game.type)) return accept(settlePoints(log));
   if (!offeredSplits(log).includes(split.method)) return refuse({ code: 'splitNotOffered' });
   return settlePool(log, split);
+}
+
+/** The split by which a settled game was paid. */
+export function splitOf(game: Game, { method, lines }: Outcome): Split {
+  if (method === 'winner') return { method, winnerId: game.winnerIds[0] ?? null };
+  if (method === 'manual') {
+    return { method, amounts: Object.fromEntries(lines.map((l) => [l.playerId, l.payout])) };
+  }
+  return method === 'equal' || method === 'drops' ? { method } : LEADER_TAKES_ALL;
 }

@@ -79,7 +79,7 @@ function GameDetail({ log }: { log: GameLog }) {
       {view === 'result' && settlement && (
         <Stack gap="lg" style={styles.result}>
           <PotPanel game={game} {...settlement} />
-          <SettlementLines log={log} lines={settlement.lines} />
+          <SettlementLines log={log} outcome={settlement} />
           <GameFacts game={game} />
           <ResultLinks log={log} settlement={settlement} nightTitle="Card night" />
         </Stack>

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { fullDateText } from '../../domain/dates';
 import { isUnfinished } from '../../domain/game/revise';
-import { nightText } from '../../domain/reports/games';
+import { leftOutText, nightText } from '../../domain/reports/games';
 import { totalsOver, type PlayedGame } from '../../domain/stats/totals';
 import { settledTonight } from '../../domain/tonight';
 import { plural } from '../../domain/words';
@@ -51,7 +51,6 @@ function Night({ games, began }: { games: PlayedGame[]; began: number }) {
   const { tallies, welfare } = totalsOver(games);
   const hasTotals = tallies.length > 0;
   const records = games.map(({ game }) => game);
-  const unsettled = records.filter(isUnfinished).length;
   const subtitle = `${fullDateText(began)} · ${plural(games.length, 'game')}`;
   const playerIds = tallies.map(({ playerId }) => playerId).join();
   return (
@@ -90,12 +89,7 @@ function Night({ games, began }: { games: PlayedGame[]; began: number }) {
       ) : (
         <Notice kind="info" message="No game of this night is settled, so it has no totals." />
       )}
-      {hasTotals && unsettled > 0 && (
-        <Notice
-          kind="caution"
-          message={`The totals leave out ${plural(unsettled, 'game')} not yet settled.`}
-        />
-      )}
+      {hasTotals && <Notice kind="caution" message={leftOutText(games)} />}
       <Section title="Games">
         <Paper>
           {games.map(({ game, settlement }) => (

@@ -68,7 +68,8 @@ function Settlement({ log }: { log: GameLog }) {
   const form = useSplitForm(log);
   const settle = useAction(settleGame);
   const reopen = useAction(reopenGame);
-  const guard = useLeaveGuard(!isSettled && form.isTyped && open !== 'discard');
+  const isFilled = form.isTyped || Object.keys(paid).length > 0;
+  const guard = useLeaveGuard(!isSettled && isFilled && open !== 'discard');
 
   const settlement = useSettlement(gameId);
   const preview = outcomeOf(log, form.split);
@@ -104,7 +105,7 @@ function Settlement({ log }: { log: GameLog }) {
       }
       footer={
         isSettled ? (
-          <Rematch gameId={gameId} />
+          <Rematch log={log} />
         ) : (
           <>
             <Notice
@@ -132,7 +133,7 @@ function Settlement({ log }: { log: GameLog }) {
       {!isSettled && isPool(game.type) && offeredSplits(log).length > 1 && (
         <SplitChoice log={log} form={form} outcome={outcome} />
       )}
-      {outcome && <SettlementLines log={log} lines={outcome.lines} />}
+      {outcome && <SettlementLines log={log} outcome={outcome} />}
       {outcome && !isSettled && <PaidNow lines={outcome.lines} paid={paid} onChange={setPaid} />}
       {isSettled && <ResultLinks log={log} settlement={settlement} nightTitle="Tonight" />}
       {open === 'stake' && <StakeSheet game={game} onClose={() => setOpen(null)} />}

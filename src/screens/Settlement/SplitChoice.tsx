@@ -21,6 +21,11 @@ import type { SplitForm } from './useSplitForm';
 
 const LABELS = { winner: 'Winner', equal: 'Equal', drops: 'Drops', manual: 'Manual' };
 
+const WITHOUT_PRIZE = [
+  { value: 'winner', label: 'One winner' },
+  { value: 'equal', label: 'A shared win' },
+] as const;
+
 interface Props {
   log: GameLog;
   form: SplitForm;
@@ -102,8 +107,10 @@ export function SplitChoice({ log, form, outcome }: Props & { outcome: Outcome |
       }
     >
       <Segmented
-        label="Prize split"
-        options={offered.map((value) => ({ value, label: LABELS[value] }))}
+        label={prize > 0 ? 'Prize split' : 'Who won'}
+        options={
+          prize > 0 ? offered.map((value) => ({ value, label: LABELS[value] })) : WITHOUT_PRIZE
+        }
         value={method}
         onChange={form.setMethod}
         testIDPrefix="split"

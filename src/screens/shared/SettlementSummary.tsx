@@ -9,6 +9,7 @@ import type { Game, SettlementLine } from '../../domain/records/game';
 import { isPool } from '../../domain/records/rules';
 import { SETTLEMENT_METHOD_NAMES } from '../../domain/settlement/methodNames';
 import type { Outcome } from '../../domain/settlement/payout';
+import { byRankIn, friendlyMargins } from '../../domain/settlement/ranking';
 import { useNameOf } from '../../state/players';
 import { useMoney } from '../../state/settings';
 import { FeltPanel } from '../../ui/FeltPanel';
@@ -59,13 +60,23 @@ export const PotPanel = memo(function PotPanel({ game, pot, welfareAmount, metho
 interface LineProps extends SettlementLine {
   seat: number;
   total: number;
+  margin?: string;
 }
 
-const Line = memo(function Line({ playerId: id, invested, payout, net, seat, total }: LineProps) {
+const Line = memo(function Line({
+  playerId: id,
+  invested,
+  payout,
+  net,
+  seat,
+  total,
+  margin,
+}: LineProps) {
   const money = useMoney();
   const name = useNameOf()(id);
   const working = [
     `Total ${total}`,
+    margin !== undefined && margin,
     invested > 0 && `Invested ${money.format(invested)}`,
     payout > 0 && `Payout ${money.format(payout)}`,
   ];
@@ -82,10 +93,19 @@ const Line = memo(function Line({ playerId: id, invested, payout, net, seat, tot
 });
 
 /** In seat order while the figures can still change, and the best first once they are settled. */
-export function SettlementLines({ log, lines }: { log: GameLog; lines: Outcome['lines'] }) {
+export function SettlementLines({ log, outcome }: { log: GameLog; outcome: Outcome }) {
   const { seats } = replay(log).table;
-  const rows = lines.map((line, seat) => ({ ...line, seat, total: seats[seat]?.total ?? 0 }));
-  if (log.game.state === 'settled') rows.sort((a, b) => b.net - a.net || a.total - b.total);
+  const margins = friendlyMargins(log);
+  const rows = outcome.lines.map((line, seat) => ({
+    ...line,
+    seat,
+    total: seats[seat]?.total ?? 0,
+    margin: margins[seat],
+  }));
+  if (log.game.state === 'settled') {
+    const byRank = byRankIn(log, outcome);
+    rows.sort((a, b) => b.net - a.net || byRank(a, b) || a.total - b.total);
+  }
   return (
     <Paper>
       {rows.map((row) => (
