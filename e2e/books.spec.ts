@@ -86,6 +86,8 @@ test('a winner is paid out in two parts, and 00:30 on 1 March in India stays 1 M
   await pay(page, '₹ 10.50');
   await expect(at(page, 'player-balance')).toHaveText('gets ₹49.50');
   await tap(page, 'pay-player');
+  await page.getByLabel('Date').fill('2027-03-02');
+  await expect(at(page, 'error')).toHaveText('A payment cannot be dated after today.');
   await page.getByLabel('Date').fill('2027-02-28');
   await tap(page, 'save-payment');
   await expect(at(page, 'player-balance')).toHaveText('settled');

@@ -48,8 +48,12 @@ export const findOrAddPlayer: Action<{ name: string }, Player> = ({ db, now, new
   db.write(async (commit) => {
     const name = parseName(input.name);
     if (!name.ok) return name;
-    const existing = findByName(activePlayers(await readPlayers(db)), name.value);
+    const players = await readPlayers(db);
+    const existing = findByName(activePlayers(players), name.value);
     if (existing) return accept(existing);
+    // It is most likely the same person, whose history a second record would split.
+    const archived = findByName(players, name.value);
+    if (archived) return refuse({ code: 'nameArchived', name: archived.name });
     const player = newPlayer(newId(), name.value, now());
     await commit([create('players', player)]);
     return accept(player);

@@ -48,7 +48,7 @@ type GameRefusal =
   | { code: 'splitDoesNotAddUp'; left: Paise };
 
 type BooksRefusal =
-  | { code: 'amountNotPositive' | 'samePartyTwice' | 'entryNotManual' }
+  | { code: 'amountNotPositive' | 'samePartyTwice' | 'entryNotManual' | 'dateInFuture' }
   /** `outstanding` is what could move in that direction, so zero if the balance runs the other way. */
   | { code: 'overpayment'; playerId: string; side: 'owes' | 'gets'; outstanding: Paise }
   | { code: 'writeOffTooLarge'; playerId: string; outstanding: Paise }
@@ -58,7 +58,7 @@ type BooksRefusal =
 type PeopleRefusal =
   | { code: 'nameBlank' | 'nameTooLong' | 'noteTooLong' | 'reasonBlank' }
   | { code: 'upiIdUnreadable' | 'currencyUnreadable' | 'groupSize' }
-  | { code: 'nameTaken'; name: string }
+  | { code: 'nameTaken' | 'nameArchived'; name: string }
   | { code: 'playerArchived' | 'playerInGame'; playerId: string }
   | { code: 'balanceOpen'; playerId: string; balance: Paise };
 

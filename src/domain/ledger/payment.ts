@@ -1,3 +1,5 @@
+import { endOfDay } from 'date-fns/endOfDay';
+
 import { parseNote } from '../input/text';
 import { paise, type Paise } from '../money/paise';
 import type { Payment } from '../records/books';
@@ -22,6 +24,9 @@ function checkSide(
   return amount > outstanding ? refusal : null;
 }
 
+export const checkPaymentDate = (date: number, now: number): Refusal | null =>
+  date > endOfDay(now).getTime() ? { code: 'dateInFuture' } : null;
+
 export function recordPayment(
   input: NewPayment,
   open: { from: OpenEntries; to: OpenEntries },
@@ -32,7 +37,8 @@ export function recordPayment(
   const refusal =
     checkPositive(amount) ??
     checkSide(fromId, 'owes', open.from, amount) ??
-    checkSide(toId, 'gets', open.to, amount);
+    checkSide(toId, 'gets', open.to, amount) ??
+    checkPaymentDate(date, pen.now);
   if (refusal) return refuse(refusal);
   const note = parseNote(input.note);
   if (!note.ok) return note;

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Platform, Share, TextInput } from 'react-native';
 
 import { failNextCommit } from '../../../test/database';
 import { tap, tapAll, tapButton, tapId, typeInto } from '../../../test/gestures';
@@ -159,4 +159,32 @@ test('closing a half-filled sheet asks first, and a double tap deposits once', a
   fireEvent.press(screen.getByTestId('confirm'));
   await tap(screen.getByTestId('confirm'));
   expect(await readFund(db)).toBe(15_00);
+});
+
+test('a payment dated after today is refused', async () => {
+  const { balances } = await open('/players/B');
+  await tapId('pay-player');
+  if (Platform.OS === 'android') await tapButton(/^Date/);
+  const picker = screen.UNSAFE_getByType('DateTimePicker');
+  const midnight = new Date().setHours(24, 0, 0, 0);
+  expect(picker.props.maximumDate).toEqual(new Date(midnight - 1));
+  fireEvent(picker, 'valueChange', {}, new Date(midnight));
+  expectError('A payment cannot be dated after today.');
+  await tapId('save-payment');
+  expectError('A payment cannot be dated after today.');
+  expect(await balances()).toEqual([-50, 20, 40]);
+});
+
+test('an amount is selected on focus, on Android without the prop that selects it again', async () => {
+  await open('/players/B');
+  await tapId('pay-player');
+  const field = screen.getByTestId('amount');
+  const setSelection = jest.fn();
+  screen
+    .UNSAFE_getAllByType(TextInput)
+    .forEach(({ instance }) => Object.assign(instance, { setSelection }));
+  fireEvent(field, 'focus');
+  const isAndroid = Platform.OS === 'android';
+  expect(field).toHaveProp('selectTextOnFocus', !isAndroid);
+  expect(setSelection.mock.calls).toEqual(isAndroid ? [[0, 2]] : []);
 });

@@ -4,6 +4,7 @@ import { tapAll, tapButton, tapId, typeInto } from '../../../test/gestures';
 import { renderApp } from '../../../test/renderApp';
 import { scorekeeper } from '../../../test/scorekeeper';
 import { saveGroup } from '../../actions/groups';
+import { archivePlayer } from '../../actions/players';
 import { readUnfinishedGames } from '../../db/queries/games';
 
 async function afterAGroupGame() {
@@ -39,4 +40,21 @@ test('a percent never turns into rupees, and a hidden rule at fault is shown', a
   await tapAll('house-rules start-game');
   expect(screen.getByText('A middle drop cannot cost less than a drop.')).toBeOnTheScreen();
   expect(await started()).toBeUndefined();
+});
+
+test('an archived player’s name makes no second person', async () => {
+  const keeper = await scorekeeper();
+  await keeper.run(archivePlayer, { playerId: 'C' });
+  await renderApp('/new', keeper.db);
+  typeInto('player-name', 'c');
+  await tapId('add-player');
+  expect(screen.getByTestId('error')).toHaveTextContent(/^C is archived. Restore them/);
+  expect(screen.queryByTestId('seat-0')).toBeNull();
+});
+
+test('a seventh player gets one error', async () => {
+  await renderApp('/new', (await scorekeeper('ABCDEFG')).db);
+  for (const name of 'ABCDEFG') await tapButton(name);
+  await tapId('start-game');
+  expect(screen.getByTestId('error')).toHaveTextContent(/^This table seats 6/);
 });

@@ -91,7 +91,10 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
     playerIds: ids,
     firstDealerId: ids.includes(dealerId) ? dealerId : (ids[0] ?? ''),
   });
-  const isOverfull = playerIds.length > tableSize(form);
+  const overfull =
+    playerIds.length > tableSize(form)
+      ? `This table seats ${tableSize(form)}. Remove a player${form.largeTable ? '' : ', or choose a large table in House rules'}.`
+      : undefined;
 
   function reseat(ids: SetStateAction<string[]>) {
     setPlayerIds(ids);
@@ -144,7 +147,7 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
       scrollRef={scrollRef}
       footer={
         <>
-          <Notice message={describe(start.failure)} />
+          <Notice message={start.failure && (overfull ?? describe(start.failure))} />
           {tried && !rules.ok && (
             <Notice testID="check-fields" message="Correct the marked field to start." />
           )}
@@ -200,11 +203,7 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
             <PlayerPicker
               typed={typed}
               seatedIds={playerIds}
-              error={
-                isOverfull
-                  ? `This table seats ${tableSize(form)}. Remove a player${form.largeTable ? '' : ', or choose a large table in House rules'}.`
-                  : undefined
-              }
+              error={start.failure ? undefined : overfull}
               onPick={seat}
             />
           </Section>

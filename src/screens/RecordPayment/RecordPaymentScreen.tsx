@@ -1,8 +1,10 @@
+import { endOfDay } from 'date-fns/endOfDay';
 import Check from 'lucide-react-native/icons/check';
 import { useRef, useState, type ComponentRef } from 'react';
 
 import { recordPayment } from '../../actions/payments';
 import type { Account } from '../../domain/ledger/account';
+import { checkPaymentDate } from '../../domain/ledger/payment';
 import { magnitude, paise, ZERO, type Paise } from '../../domain/money/paise';
 import type { PaymentMethod } from '../../domain/records/books';
 import { listOf } from '../../domain/words';
@@ -111,6 +113,8 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
   const amountFailure = failure && isAboutAmount(failure) ? failure : null;
   const noteFailure = failure?.code === 'noteTooLong' ? failure : null;
   const otherFailure = amountFailure || noteFailure ? null : failure;
+  // Once Save is refused the footer says it, since the date may be out of view.
+  const dateFailure = otherFailure ? null : checkPaymentDate(date, now());
 
   /** A refusal is about what was submitted, so any change withdraws it. */
   const edit =
@@ -188,7 +192,13 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
         onSubmitEditing={submit}
       />
       <MethodChoice value={method} onChange={setMethod} />
-      <DateField label="Date" value={date} onChange={setDate} />
+      <DateField
+        label="Date"
+        value={date}
+        latest={endOfDay(now()).getTime()}
+        error={describe(dateFailure)}
+        onChange={edit(setDate)}
+      />
       <TextField
         ref={noteField}
         label="Note (optional)"

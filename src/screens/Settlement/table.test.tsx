@@ -1,22 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { failNextCommit } from '../../../test/database';
+import { gameAfter } from '../../../test/gameAfter';
 import { tap, tapAll, tapButton, tapId, typeInto } from '../../../test/gestures';
-import { entries } from '../../../test/play';
-import { renderApp } from '../../../test/renderApp';
-import { scorekeeper } from '../../../test/scorekeeper';
-import { addRound } from '../../actions/play';
 import { readBooks } from '../../db/bulk';
-
-async function gameAfter(type, rules, ...rounds) {
-  const keeper = await scorekeeper();
-  const gameId = await keeper.start(type, rules);
-  for (const scores of rounds) {
-    await keeper.run(addRound, { gameId, roundId: keeper.newId(), entries: entries(scores) });
-  }
-  await renderApp(`/game/${gameId}`, keeper.db);
-  return keeper;
-}
 
 test('a tie must be chosen, and a manual split must add up', async () => {
   const { balances } = await gameAfter(
@@ -26,7 +13,7 @@ test('a tie must be chosen, and a manual split must add up', async () => {
     { A: 9, B: 0, C: 9 },
   );
   await tapAll('end-game confirm confirm-settlement');
-  expect(screen.getByText(/^Choose the winner/)).toBeOnTheScreen();
+  expect(screen.getByText('The lowest total is a tie. Choose the winner.')).toBeOnTheScreen();
   await tapId('split-manual');
   typeInto('manual-0', '200');
   await tapId('confirm-settlement');
@@ -105,4 +92,65 @@ test('a discarded game moves no money and leaves Home', async () => {
   await tapAll('menu discard-game confirm');
   expect(await screen.findByText('Discarded')).toBeOnTheScreen();
   expect(await balances()).toEqual([0, 0, 0]);
+});
+
+test('Back asks before it drops the ticks of Paid now', async () => {
+  await gameAfter('points', { pointValue: 10_000 }, { A: 0, B: 5, C: 7 });
+  await tapAll('end-game confirm paid-1 back cancel');
+  expect(screen.getByTestId('paid-1')).toBeChecked();
+});
+
+test('a dirty sheet holds its screen, with one question even if both are dirty', async () => {
+  const { navigation, routeName } = await gameAfter(
+    'points',
+    { pointValue: 10_000 },
+    { A: 0, B: 5, C: 7 },
+  );
+  async function leaveFromSheet() {
+    await tapId('settlement-menu');
+    await tapButton('Stake and welfare');
+    typeInto('point-value', '3');
+    await act(async () => navigation.goBack());
+  }
+  await tapAll('end-game confirm');
+  await leaveFromSheet();
+  await tapId('cancel');
+  expect(screen.getByTestId('point-value')).toHaveDisplayValue('3');
+  await tapAll('close-sheet confirm paid-1');
+  await leaveFromSheet();
+  expect(screen.getAllByText('Discard changes?', { includeHiddenElements: true })).toHaveLength(1);
+  await tapId('confirm');
+  expect(routeName()).toBe('Scoreboard');
+});
+
+const seatsInOrder = () => screen.getAllByTestId(/^net-/).map(({ props }) => props.testID);
+
+test('a friendly Points game lists its winner first, and says by how much', async () => {
+  await gameAfter('points', {}, { A: 0, B: 30, C: 'sitOut' }, { A: 30, B: 0, C: 5 });
+  await tapAll('end-game confirm confirm-settlement');
+  expect(seatsInOrder()).toEqual(['net-1', 'net-0', 'net-2']);
+  expect(screen.getByText(/5\spoints\sup/)).toBeOnTheScreen();
+});
+
+test('a friendly pool speaks of no money, and lists the winner of a tie first', async () => {
+  await gameAfter('pool101', { buyIn: 0 }, { A: 0, B: 9, C: 80 }, { A: 9, B: 0, C: 80 });
+  await tapId('reentry');
+  expect(screen.getByTestId('reentry-2')).toHaveTextContent('C rejoins at 9');
+  await tapAll('close-sheet end-game confirm');
+  expect(screen.getByLabelText('Who won')).toHaveTextContent('One winnerA shared win');
+  await tapAll('winner-1 confirm-settlement');
+  expect(seatsInOrder()).toEqual(['net-1', 'net-0', 'net-2']);
+});
+
+test('with one player left at the table, New game takes the place of Rematch', async () => {
+  const { routeName } = await gameAfter('pool101', {}, { A: 0, B: 5, C: 7 });
+  for (const name of 'BC') {
+    await tapAll('menu leave');
+    await tap(screen.getByRole('radio', { name }));
+    await tapId('confirm');
+  }
+  await tapId('confirm-settlement');
+  expect(screen.queryByTestId('rematch')).toBeNull();
+  await tapButton('New game');
+  expect(routeName()).toBe('NewGame');
 });

@@ -50,6 +50,8 @@ const WORDING: Wording = {
   nameBlank: 'Enter a name.',
   nameTooLong: `A name can have ${LIMITS.nameLength} characters at most.`,
   nameTaken: ({ name }) => `The name ${name} is taken. Add an initial or a nickname.`,
+  nameArchived: ({ name }) =>
+    `${name} is archived. Restore them in Players, or add an initial if this is someone else.`,
   noteTooLong: `Keep this to ${LIMITS.noteLength} characters.`,
   reasonBlank: 'Give a reason.',
   upiIdUnreadable: 'A UPI id looks like name@bank.',
@@ -99,7 +101,7 @@ const WORDING: Wording = {
   correctionConflict: ({ conflict: { roundIndex, seatEventId, cause } }, w) =>
     `${seatEventId ? `After round ${roundIndex}` : `Round ${roundIndex + 1}`}: ${describe(cause, w)}`,
   roundNeedsScores: (f, w) => `Round ${f.roundIndex + 1}: ${describe(f.cause, w)}`,
-  winnerNotChosen: 'Choose the winner from the players who are still in.',
+  winnerNotChosen: 'The lowest total is a tie. Choose the winner.',
   splitNotOffered: 'The prize cannot be split that way in this game.',
   splitDoesNotAddUp: ({ left }, { money }) =>
     left > 0
@@ -107,6 +109,7 @@ const WORDING: Wording = {
       : `That is ${money.format(magnitude(left))} more than the prize.`,
 
   amountNotPositive: 'Enter an amount above zero.',
+  dateInFuture: 'A payment cannot be dated after today.',
   samePartyTwice: 'Choose two different people.',
   overpayment: ({ playerId, side, outstanding }, { nameOf, money }) =>
     outstanding === 0

@@ -52,7 +52,9 @@ async function pay(world) {
   const amount = near(roll, Math.abs(most));
   const against = [fromId, toId].flatMap((side) => model.openGames(side));
   const input = { id, fromId, toId, amount, method: 'cash', date: anyDate(roll), note: "it's ?" };
-  if (!(await act('recordPayment', input, fromId !== toId && amount > 0 && amount <= most))) return;
+  const isPast = input.date < new Date(world.time).setHours(24, 0, 0, 0);
+  const may = fromId !== toId && amount > 0 && amount <= most && isPast;
+  if (!(await act('recordPayment', input, may))) return;
   const owes = { ...(fromId && { [fromId]: -amount }), ...(toId && { [toId]: amount }) };
   const cash = (toId ? 0 : amount) - (fromId ? 0 : amount);
   model.add(id, { kind: 'payment', owes, against, cash });

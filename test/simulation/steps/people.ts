@@ -25,7 +25,8 @@ async function findOrAddPlayer({ roll, act, model }) {
   const name = roll.pick(NAMES);
   const holder = holderOf(name, model.activePlayers());
   if (!holder && model.players.size >= MOST_PLAYERS) return;
-  const done = await act('findOrAddPlayer', { name }, isFreeName('', name, []));
+  const may = isFreeName('', name, holder ? [] : [...model.players.values()]);
+  const done = await act('findOrAddPlayer', { name }, may);
   if (!done || holder) return;
   model.players.set(done.value.id, { id: done.value.id, name: tidied(name), archived: false });
 }
