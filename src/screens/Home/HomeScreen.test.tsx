@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { entries } from '../../../test/play';
 import { renderApp } from '../../../test/renderApp';
@@ -69,4 +70,17 @@ test('five recent games are listed, and Tonight opens the latest', async () => {
   expect(await screen.findAllByTestId('recent-game')).toHaveLength(5);
   await act(async () => fireEvent.press(screen.getByTestId('open-tonight')));
   expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Night', params: { gameId } });
+});
+
+test('Tonight is gone when the app wakes days later', async () => {
+  const keeper = await scorekeeper();
+  await keeper.settled({ A: 0, B: 5, C: 5 });
+  const now = jest.spyOn(clock, 'now').mockReturnValue(2_000_000);
+  const listen = jest.mocked(AppState.addEventListener).mockClear();
+  await renderApp('/', keeper.db);
+  await screen.findByTestId('open-tonight');
+
+  now.mockReturnValue(3 * 86_400_000);
+  await act(async () => listen.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(screen.queryByTestId('open-tonight')).toBeNull();
 });

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { failNextCommit } from '../../../test/database';
-import { tapButton, typeInto } from '../../../test/gestures';
+import { tapAll, tapButton, typeInto } from '../../../test/gestures';
 import { renderApp } from '../../../test/renderApp';
 import { scorekeeper } from '../../../test/scorekeeper';
 import { readPlayers } from '../../db/queries/people';
@@ -103,4 +104,23 @@ test('a long list can be searched', async () => {
   typeInto('search-players', 'h');
   expect(screen.getByRole('button', { name: 'Edit H' })).toBeOnTheScreen();
   expect(screen.getAllByTestId('player-row')).toHaveLength(1);
+});
+
+test('a sheet puts away the keyboard that it would open behind', async () => {
+  await renderApp('/players', (await scorekeeper()).db);
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await tapButton('Edit A');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('a name left typed beneath a game does not hold up its rematch', async () => {
+  const { routeName } = await renderApp('/players', (await scorekeeper()).db);
+  typeInto('new-player-name', 'Ra');
+  for (const name of ['Start a game', 'A', 'B']) await tapButton(name);
+  await tapAll(
+    'type-single start-game add-round win-0 drop-1 save-round confirm-settlement rematch',
+  );
+  expect(screen.queryByText('Discard changes?', { includeHiddenElements: true })).toBeNull();
+  await tapAll('back');
+  expect(routeName()).toBe('Home');
 });

@@ -1,16 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { openTestDriver } from '../../../test/database';
 import { tapAll } from '../../../test/gestures';
 import { renderApp } from '../../../test/renderApp';
-import { readBooks } from '../../db/bulk';
+import { readBooks, replaceBooks } from '../../db/bulk';
 import { openExpoDriver } from '../../db/expoDriver';
 import { emptyBooks } from '../../domain/records/tables';
+import { contextAtom, store } from '../../state/books';
 
 jest.mock('../../db/expoDriver', () => ({ openExpoDriver: jest.fn() }));
+jest.mocked(openExpoDriver).mockImplementation(async (file) => openTestDriver(file));
 
 test('a round played in the sample never reaches the real books', async () => {
-  jest.mocked(openExpoDriver).mockImplementation(async (file) => openTestDriver(file));
   const { db } = await renderApp();
   await tapAll('open-sample resume-game add-round');
   await tapAll('win-4 drop-1 drop-2 drop-3 save-round');
@@ -20,4 +21,13 @@ test('a round played in the sample never reaches the real books', async () => {
   expect(await screen.findByTestId('welcome')).toBeOnTheScreen();
   expect(screen.queryByTestId('leave-sample')).toBeNull();
   expect(await readBooks(db)).toEqual(emptyBooks());
+});
+
+test('an emptied sample does not offer another inside it', async () => {
+  await renderApp();
+  await tapAll('open-sample');
+  await screen.findByTestId('leave-sample');
+  await act(() => replaceBooks(store.get(contextAtom).db, emptyBooks()));
+  await screen.findByTestId('welcome');
+  expect(screen.queryByTestId('open-sample')).toBeNull();
 });
