@@ -1,3 +1,6 @@
+// Runs now, while Home is being read. It would otherwise hold up the first list that is opened.
+import '@shopify/flash-list';
+
 import { AddRoundScreen } from './AddRound/AddRoundScreen';
 import { EditRoundScreen } from './AddRound/EditRoundScreen';
 import { GameDetailScreen } from './GameDetail/GameDetailScreen';
