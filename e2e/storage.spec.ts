@@ -4,12 +4,12 @@ import { join } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 
 import { readBackup } from '../src/domain/backup/read';
-import { emptyBooks } from '../src/domain/records/tables';
+import { emptyBooks } from '../src/domain/records/collections';
 import { generateSeason } from '../src/domain/sample/season';
 import { valueOf } from '../test/play';
 import { stored } from '../test/storedRecords';
 import { expectAccessible } from './support/axe';
-import { auditedBooks, chooseBackup } from './support/books';
+import { auditedBooks, chooseBackup } from './support/book';
 import { at, expectSeats, newGame, playRounds, tap, typeScores } from './support/game';
 import {
   editBooksFile,

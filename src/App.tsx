@@ -6,17 +6,17 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { stackAt } from './screens/linking';
 import { Navigator } from './screens/Navigator';
-import { SampleStrip } from './screens/Sample/SampleStrip';
-import { NewBooksDialog } from './screens/StorageProblem/NewBooksDialog';
-import { StorageProblemScreen } from './screens/StorageProblem/StorageProblemScreen';
+import { SampleStrip } from './screens/home/Sample/SampleStrip';
+import { NewBooksDialog } from './screens/settings/StorageProblem/NewBookDialog';
+import { StorageProblemScreen } from './screens/settings/StorageProblem/StorageProblemScreen';
 import {
   ignoreDamage,
   openAndAttachBooks,
   useBooksStatus,
   useDamage,
   useRestart,
-} from './state/opening';
-import { useIsSample } from './state/sample';
+} from './state/session/opening';
+import { useIsSample } from './state/session/sample';
 import { AboveEveryScreen } from './ui/Screen';
 
 const SAMPLE_STRIP = <SampleStrip />;

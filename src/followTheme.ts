@@ -2,7 +2,7 @@ import { Appearance } from 'react-native';
 import { UnistylesRuntime } from 'react-native-unistyles';
 
 import { applyThemeChoice, lastThemeChoice, paintWindow } from './platform/appearance';
-import { contextAtom, settingsAtom, store } from './state/books';
+import { contextAtom, settingsAtom, store } from './state/session/book';
 import { themes } from './ui/theme';
 
 /** Keeps the theme in step with the setting and the system. It runs ahead of React's first frame. */

@@ -6,8 +6,8 @@ import type { Db } from '../src/db/database';
 import { loadLaterScreens } from '../src/screens/lazyScreen';
 import { stackAt } from '../src/screens/linking';
 import type { Routes } from '../src/screens/routes';
-import { attachBooks } from '../src/state/books';
-import { attachPremium } from '../src/state/premium';
+import { attachBooks } from '../src/state/session/book';
+import { attachPremium } from '../src/state/premium/entitlement';
 import { hideToast } from '../src/ui/toast';
 import { openTestDatabase } from './database';
 

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { Db } from '../src/db/database';
 import type { Change } from '../src/domain/records/changes';
 import { DEFAULT_SETTINGS } from '../src/domain/records/settings';
-import { BOOK_TABLES, type Books, type RecordOf, type Table } from '../src/domain/records/tables';
+import { BOOK_TABLES, type Books, type RecordOf, type Table } from '../src/domain/records/collections';
 
 const rules = {
   ...DEFAULT_SETTINGS.penalties.pool101,

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { replaceBooks } from '../../src/db/bulk';
-import type { Books } from '../../src/domain/records/tables';
+import type { Books } from '../../src/domain/records/collections';
 import { driverOf, openTestDatabase } from '../../test/database';
 
 /** In a browser each SQLite file sits inside a file with a random name, after a header this long. */

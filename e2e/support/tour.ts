@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { dice } from '../../src/domain/sample/dice';
-import { sampleBooks } from '../../src/domain/sample/sampleBooks';
+import { sampleBooks } from '../../src/domain/sample/sampleBook';
 import { playSampleGame } from '../../src/domain/sample/sampleGame';
 import { at } from './game';
 import { plantBooks } from './pool';

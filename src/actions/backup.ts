@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { readAhead, readBooks, replaceBooks, type Outgoing } from '../db/bulk';
 import { deleteDamagedBooks } from '../db/open';
 import { findRecord } from '../db/read';
-import { auditBooks } from '../domain/backup/checkBooks';
+import { auditBooks } from '../domain/backup/checkBook';
 import {
   partOf,
   sideBySide,
@@ -14,7 +14,7 @@ import {
 import { readBackup } from '../domain/backup/read';
 import { writeBackup } from '../domain/backup/write';
 import { put, type Change } from '../domain/records/changes';
-import { emptyBooks, type Books } from '../domain/records/tables';
+import { emptyBooks, type Books } from '../domain/records/collections';
 import { accept, refuse, type Result } from '../domain/result';
 import { clearPickedFiles } from '../platform/pickFile';
 import { listCopies, readCopy, removeCopiesExcept, writeCopy } from '../platform/safetyCopies';

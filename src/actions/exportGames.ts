@@ -1,8 +1,8 @@
 import type { Db } from '../db/database';
 import { readPlayed, readPlayedLogs } from '../db/queries/history';
 import { concat } from '../domain/bytes';
-import { GAMES_HEADER, gameRows } from '../domain/reports/gamesCsv';
-import type { Voice } from '../domain/reports/sharedFile';
+import { GAMES_HEADER, gameRows } from '../text/reports/gamesCsv';
+import type { Voice } from '../domain/sharedFile';
 import type { PlayedGame } from '../domain/stats/totals';
 
 /** Told how far a job has come, from 0 to 1. It stops the job by throwing. */
@@ -40,7 +40,7 @@ export async function gamesCsv(
   voice: Voice,
   onProgress?: OnProgress,
 ): Promise<Uint8Array> {
-  const { csvLines, toCsv } = await import('../domain/reports/csv');
+  const { csvLines, toCsv } = await import('../text/reports/csv');
   const encoder = new TextEncoder();
   async function linesOf(ids: string[]) {
     const rows = (await readPlayedLogs(db, ids)).flatMap((played) => gameRows(played, voice));

@@ -2,8 +2,8 @@ import type { Db } from '../db/database';
 import { nextLedgerSeq } from '../db/queries/ledger';
 import { readLinesAfter } from '../db/queries/statement';
 import { paise, type Paise } from '../domain/money/paise';
-import { LEDGER_HEADER, ledgerRow } from '../domain/reports/books';
-import type { Voice } from '../domain/reports/sharedFile';
+import { LEDGER_HEADER, ledgerRow } from '../text/reports/ledger';
+import type { Voice } from '../domain/sharedFile';
 import type { OnProgress } from './exportGames';
 
 /** The screen has its turn while SQLite reads, so each slice must be a few frames' work at most. */
@@ -16,7 +16,7 @@ export async function ledgerCsv(
   nameOf: Voice['nameOf'],
   onProgress: OnProgress,
 ): Promise<string> {
-  const { csvLines, toCsv } = await import('../domain/reports/csv');
+  const { csvLines, toCsv } = await import('../text/reports/csv');
   const end = await nextLedgerSeq(db);
   const balances = new Map<string, Paise>();
   const slices = [toCsv([LEDGER_HEADER])];

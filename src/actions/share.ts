@@ -1,4 +1,4 @@
-import type { Rows } from '../domain/reports/sharedFile';
+import type { Rows } from '../domain/sharedFile';
 import * as sharing from '../platform/sharing';
 
 /** Well under WhatsApp's longest message and Android's buffer for a share. */
@@ -11,6 +11,6 @@ export async function shareText(text: string) {
 }
 
 export async function shareCsv(name: string, rows: Rows): Promise<void> {
-  const { toCsv } = await import('../domain/reports/csv');
+  const { toCsv } = await import('../text/reports/csv');
   await sharing.shareFile({ name: `${name}.csv`, mimeType: 'text/csv', data: toCsv(rows) });
 }

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { driverOf, failNextCommit, openTestDatabase, openTestDriver } from '../../test/database';
 import { oneOfEach, save, stored, temporaryFile } from '../../test/storedRecords';
 import { create, remove } from '../domain/records/changes';
-import { emptyBooks } from '../domain/records/tables';
+import { emptyBooks } from '../domain/records/collections';
 import { readAhead, readBooks, replaceBooks } from './bulk';
 import { openDatabase } from './database';
 import { readGameLog } from './queries/games';

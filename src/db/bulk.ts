@@ -8,14 +8,14 @@ import {
   emptyBooks,
   type Books,
   type BookTable,
-} from '../domain/records/tables';
-import { batchScript } from './adapter';
+} from '../domain/records/collections';
+import { batchScript } from './watermelon/adapter';
 import { eachPage, type Page, type Reader } from './bulkPages';
 import { COLUMNS_OF, parseStored, toStored } from './columns';
 import type { Driver } from './connection';
 import type { Db } from './database';
 import { CREATE_INDEXES, DROP_INDEXES } from './indexes';
-import { toOperation, validated } from './models';
+import { toOperation, validated } from './watermelon/models';
 import { CREATE_TOTALS, DROP_TOTALS } from './totals';
 
 function addPage(books: Books, { table, json }: Page) {

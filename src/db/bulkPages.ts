@@ -1,4 +1,4 @@
-import { BOOK_TABLES, type BookTable } from '../domain/records/tables';
+import { BOOK_TABLES, type BookTable } from '../domain/records/collections';
 import { COLUMNS_OF, type Column } from './columns';
 import type { Driver } from './connection';
 

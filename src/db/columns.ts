@@ -1,4 +1,4 @@
-import type { RecordOf, Table } from '../domain/records/tables';
+import type { RecordOf, Table } from '../domain/records/collections';
 import type { Row, SqlValue } from './connection';
 import { StorageError } from './storageError';
 

@@ -4,9 +4,9 @@ import type { Change } from '../domain/records/changes';
 import { connect, type Connection, type Driver } from './connection';
 import { GameCache } from './gameCache';
 import { migrate } from './migrate';
-import { createWatermelon, validated, writeBatch } from './models';
+import { createWatermelon, validated, writeBatch } from './watermelon/models';
 import { createQueue, type Queue } from './queue';
-import { MIGRATIONS, SCHEMA } from './schema';
+import { MIGRATIONS, SCHEMA } from './watermelon/schema';
 import { toStorageError } from './storageError';
 
 type Commit = (changes: readonly Change[]) => Promise<void>;

@@ -16,7 +16,7 @@ import { connect } from './connection';
 import { migrate } from './migrate';
 import { readGroups } from './queries/people';
 import { readFund } from './queries/welfare';
-import { MIGRATIONS, SCHEMA } from './schema';
+import { MIGRATIONS, SCHEMA } from './watermelon/schema';
 
 const file = temporaryFile();
 

@@ -1,6 +1,6 @@
 import * as Q from '@nozbe/watermelondb/QueryDescription';
 
-import type { RecordOf, Table } from '../domain/records/tables';
+import type { RecordOf, Table } from '../domain/records/collections';
 import { toRecord } from './columns';
 import type { Row, SqlValue } from './connection';
 import type { Db } from './database';

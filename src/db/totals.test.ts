@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { failNextCommit, openTestDatabase } from '../../test/database';
 import { save, stored } from '../../test/storedRecords';
 import { put, remove } from '../domain/records/changes';
-import { emptyBooks, type Books } from '../domain/records/tables';
+import { emptyBooks, type Books } from '../domain/records/collections';
 import { readBooks, replaceBooks } from './bulk';
 import type { Db } from './database';
 import {

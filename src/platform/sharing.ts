@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { SharedFile } from '../domain/reports/sharedFile';
+import type { SharedFile } from '../domain/sharedFile';
 import { now } from './clock';
 import { writeFile } from './writeFile';
 

@@ -1,6 +1,6 @@
 import { Share } from 'react-native';
 
-import type { SharedFile } from '../domain/reports/sharedFile';
+import type { SharedFile } from '../domain/sharedFile';
 
 const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
 

@@ -9,10 +9,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { useBooksStatus } from '../state/opening';
+import { useBooksStatus } from '../state/session/opening';
 import { DirtySheetGuard } from '../ui/Sheet';
-import { CrashBoundary } from './Crash/CrashBoundary';
-import { HomeScreen } from './Home/HomeScreen';
+import { CrashBoundary } from './settings/Crash/CrashBoundary';
+import { HomeScreen } from './home/Home/HomeScreen';
 import { lazyScreen } from './lazyScreen';
 import { linking, ROUTE_NAMES } from './linking';
 import type { Routes } from './routes';

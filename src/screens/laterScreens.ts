@@ -1,28 +1,28 @@
 // Runs now, while Home is being read. It would otherwise hold up the first list that is opened.
 import '@shopify/flash-list';
 
-import { AddRoundScreen } from './AddRound/AddRoundScreen';
-import { EditRoundScreen } from './AddRound/EditRoundScreen';
-import { GameDetailScreen } from './GameDetail/GameDetailScreen';
-import { GroupsScreen } from './Groups/GroupsScreen';
-import { HistoryScreen } from './History/HistoryScreen';
-import { LedgerScreen } from './Ledger/LedgerScreen';
-import { NewGameScreen } from './NewGame/NewGameScreen';
-import { NightScreen } from './Night/NightScreen';
-import { OpeningBalancesScreen } from './OpeningBalances/OpeningBalancesScreen';
-import { PaywallScreen } from './Paywall/PaywallScreen';
-import { PlayerDetailScreen } from './PlayerDetail/PlayerDetailScreen';
-import { PlayersScreen } from './Players/PlayersScreen';
-import { RecordPaymentScreen } from './RecordPayment/RecordPaymentScreen';
-import { notInSample } from './Sample/notInSample';
-import { ScoreboardScreen } from './Scoreboard/ScoreboardScreen';
-import { SettingsScreen } from './Settings/SettingsScreen';
-import { SettleUpScreen } from './SettleUp/SettleUpScreen';
-import { SettlementScreen } from './Settlement/SettlementScreen';
-import { StatsScreen } from './Stats/StatsScreen';
-import { WelfareScreen } from './Welfare/WelfareScreen';
+import { AddRoundScreen } from './play/AddRound/AddRoundScreen';
+import { EditRoundScreen } from './play/AddRound/EditRoundScreen';
+import { GameDetailScreen } from './history/GameDetail/GameDetailScreen';
+import { GroupsScreen } from './people/Groups/GroupsScreen';
+import { HistoryScreen } from './history/History/HistoryScreen';
+import { LedgerScreen } from './money/Ledger/LedgerScreen';
+import { NewGameScreen } from './play/NewGame/NewGameScreen';
+import { NightScreen } from './history/Night/NightScreen';
+import { OpeningBalancesScreen } from './money/OpeningBalances/OpeningBalancesScreen';
+import { PaywallScreen } from './premium/PaywallScreen';
+import { PlayerDetailScreen } from './people/PlayerDetail/PlayerDetailScreen';
+import { PlayersScreen } from './people/Players/PlayersScreen';
+import { RecordPaymentScreen } from './money/RecordPayment/RecordPaymentScreen';
+import { notInSample } from './home/Sample/notInSample';
+import { ScoreboardScreen } from './play/Scoreboard/ScoreboardScreen';
+import { SettingsScreen } from './settings/Settings/SettingsScreen';
+import { SettleUpScreen } from './money/SettleUp/SettleUpScreen';
+import { SettlementScreen } from './play/Settlement/SettlementScreen';
+import { StatsScreen } from './stats/StatsScreen';
+import { WelfareScreen } from './money/Welfare/WelfareScreen';
 
-export { openSample } from '../state/openSample';
+export { openSample } from '../state/session/openSample';
 
 /**
  * Every screen but Home, fetched as one file once Home is up. A file for each would be worse: Metro

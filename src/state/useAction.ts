@@ -5,7 +5,7 @@ import { StorageError } from '../db/storageError';
 import type { Refusal } from '../domain/refusal';
 import { refuse, type Result } from '../domain/result';
 import { newId } from '../platform/ids';
-import { useActionContext } from './books';
+import { useActionContext } from './session/book';
 
 export interface StorageFailure {
   code: 'storage';

@@ -17,12 +17,12 @@ import { findWhere } from '../../src/db/read';
 import { readBackup } from '../../src/domain/backup/read';
 import { writeBackup } from '../../src/domain/backup/write';
 import { eventsOf, idOf } from '../../src/domain/game/log';
-import { emptyBooks } from '../../src/domain/records/tables';
+import { emptyBooks } from '../../src/domain/records/collections';
 import { dice } from '../../src/domain/sample/dice';
 import { driverOf, failNextCommit, openTestDatabase } from '../database';
 import { valueOf } from '../play';
 import { compareBooks, compareDay, compareGame, compareMoney } from './compare';
-import { Model } from './model/books';
+import { Model } from './model/ledger';
 
 const { checkCanPlay, ...playerActions } = players;
 const { draftRemoval, ...playActions } = play;

@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { expect } from '@playwright/test';
 
-import { auditedBooks } from '../../e2e/support/books';
+import { auditedBooks } from '../../e2e/support/book';
 import { at } from '../../e2e/support/game';
 import { leaveApp, plantBooks, prefixWorker, readSqliteFile } from '../../e2e/support/pool';
 import { dice } from '../../src/domain/sample/dice';

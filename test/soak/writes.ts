@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { chooseBackup } from '../../e2e/support/books';
+import { chooseBackup } from '../../e2e/support/book';
 import { at, tap, typeScores } from '../../e2e/support/game';
 import { readPool } from '../../e2e/support/pool';
 import { deleteGame } from '../../src/actions/deleteGame';

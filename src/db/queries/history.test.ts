@@ -1,6 +1,6 @@
 import { openTestDatabase } from '../../../test/database';
 import { sitDown } from '../../../test/play';
-import { emptyBooks } from '../../domain/records/tables';
+import { emptyBooks } from '../../domain/records/collections';
 import { replaceBooks } from '../bulk';
 import { readHistory, readHistoryIds, readNight } from './history';
 

@@ -1,6 +1,6 @@
 import type { Account } from '../../domain/ledger/account';
 import { paise, type Paise } from '../../domain/money/paise';
-import type { Adjustment, LedgerEntry, Payment } from '../../domain/records/books';
+import type { Adjustment, LedgerEntry, Payment } from '../../domain/records/ledger';
 import type { Db } from '../database';
 import { selectNumber, selectRecords, selectRows } from '../read';
 

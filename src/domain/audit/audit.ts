@@ -1,5 +1,5 @@
 import { nameKey } from '../input/text';
-import { BOOK_TABLES, type Books, type BookTable, type RecordOf } from '../records/tables';
+import { BOOK_TABLES, type Books, type BookTable, type RecordOf } from '../records/collections';
 import { checkGame } from './games';
 import { indexBooks } from './lookup';
 import { checkAdjustment, checkPayment, checkWelfareEntry } from './money';

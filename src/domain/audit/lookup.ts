@@ -1,5 +1,5 @@
-import type { LedgerEntry } from '../records/books';
-import type { Books } from '../records/tables';
+import type { LedgerEntry } from '../records/ledger';
+import type { Books } from '../records/collections';
 import type { Cause } from './problem';
 
 function groupBy<T>(records: readonly T[], keyOf: (record: T) => string | null) {

@@ -1,5 +1,5 @@
 import { adjustmentPostings, paymentPostings } from '../ledger/postings';
-import type { Adjustment, Payment, WelfareEntry } from '../records/books';
+import type { Adjustment, Payment, WelfareEntry } from '../records/ledger';
 import { clearingOf } from '../settlement/settle';
 import { areExpected, type Lookup } from './lookup';
 import type { Cause } from './problem';

@@ -1,5 +1,5 @@
 import type { IllegalMove, Refusal } from '../refusal';
-import type { BookTable } from '../records/tables';
+import type { BookTable } from '../records/collections';
 
 export type Cause =
   | { code: 'duplicateId' | 'duplicateSeq' | 'nameTaken' }

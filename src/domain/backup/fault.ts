@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { wholeNumber } from '../records/fields';
-import type { Books, BookTable } from '../records/tables';
+import type { Books, BookTable } from '../records/collections';
 import type { BackupRefusal } from './format';
 
 type Issue = v.BaseIssue<unknown>;

@@ -1,5 +1,5 @@
 import type { Problem } from '../audit/problem';
-import type { Books, BookTable } from '../records/tables';
+import type { Books, BookTable } from '../records/collections';
 
 export const APP = 'rummy-score-ledger';
 export const FORMAT = 1;

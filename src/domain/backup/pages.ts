@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { Game, Round } from '../records/game';
-import { BOOK_TABLES, SCHEMAS, type BookTable, type RecordOf } from '../records/tables';
+import { BOOK_TABLES, SCHEMAS, type BookTable, type RecordOf } from '../records/collections';
 
 /**
  * Some of a table's records, each as a list of values. Naming fields once a page, and players once

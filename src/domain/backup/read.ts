@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import { TimeSchema } from '../records/fields';
-import { BOOK_TABLES, emptyBooks, type Books } from '../records/tables';
+import { BOOK_TABLES, emptyBooks, type Books } from '../records/collections';
 import { accept, refuse, type Result } from '../result';
-import { auditBooks, parseRecord } from './checkBooks';
+import { auditBooks, parseRecord } from './checkBook';
 import { fieldOf } from './fault';
 import {
   APP,

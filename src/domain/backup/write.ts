@@ -1,5 +1,5 @@
 import { concat } from '../bytes';
-import { BOOK_TABLES, countRecords } from '../records/tables';
+import { BOOK_TABLES, countRecords } from '../records/collections';
 import { accept, refuse, type Result } from '../result';
 import {
   APP,

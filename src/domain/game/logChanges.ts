@@ -1,5 +1,5 @@
 import { create, remove, update, type Change } from '../records/changes';
-import type { RecordOf } from '../records/tables';
+import type { RecordOf } from '../records/collections';
 import type { GameLog } from './log';
 
 /** The rules never copy a record that they leave alone, so identity tells what changed. */

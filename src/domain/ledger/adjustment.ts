@@ -1,6 +1,6 @@
 import { parseReason } from '../input/text';
 import { magnitude, negate, type Paise } from '../money/paise';
-import type { Adjustment } from '../records/books';
+import type { Adjustment } from '../records/ledger';
 import { create, type Change } from '../records/changes';
 import { accept, refuse, type Result } from '../result';
 import {

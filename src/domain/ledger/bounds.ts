@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { paise, sumPaise, type Paise } from '../money/paise';
-import type { LedgerEntry } from '../records/books';
+import type { LedgerEntry } from '../records/ledger';
 import type { Refusal } from '../refusal';
 
 /** A player's entries since their balance was last zero, which therefore add up to it. */

@@ -1,4 +1,4 @@
-import type { Payment } from '../records/books';
+import type { Payment } from '../records/ledger';
 
 type NameOf = (playerId: string) => string;
 

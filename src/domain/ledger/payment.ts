@@ -2,7 +2,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 
 import { parseNote } from '../input/text';
 import { paise, type Paise } from '../money/paise';
-import type { Payment } from '../records/books';
+import type { Payment } from '../records/ledger';
 import { create, type Change } from '../records/changes';
 import type { Refusal } from '../refusal';
 import { accept, refuse, type Result } from '../result';

@@ -1,5 +1,5 @@
 import { negate, type Paise } from '../money/paise';
-import type { Adjustment, LedgerEntry, Payment, WelfareEntry } from '../records/books';
+import type { Adjustment, LedgerEntry, Payment, WelfareEntry } from '../records/ledger';
 import { create, type Change } from '../records/changes';
 import type { Settlement } from '../records/game';
 

@@ -1,5 +1,5 @@
 import { sumPaise, type Paise } from '../money/paise';
-import type { LedgerEntry, WelfareEntry } from '../records/books';
+import type { LedgerEntry, WelfareEntry } from '../records/ledger';
 import { remove, type Change } from '../records/changes';
 import { accept, refuse, type Result } from '../result';
 import { checkFund } from './bounds';

@@ -1,6 +1,6 @@
 import { toFixedAmount } from '../money/format';
 import { negate, paise, sumPaise, type Paise } from '../money/paise';
-import type { Payment } from '../records/books';
+import type { Payment } from '../records/ledger';
 import type { Account } from './account';
 import { fewestTransfers } from './fewestTransfers';
 

@@ -1,5 +1,5 @@
 import type { Paise } from '../money/paise';
-import type { LedgerEntry, PaymentMethod, WelfareEntry } from '../records/books';
+import type { LedgerEntry, PaymentMethod, WelfareEntry } from '../records/ledger';
 import type { GameType } from '../records/rules';
 import { GAME_TYPE_NAMES } from '../words';
 

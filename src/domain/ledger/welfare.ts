@@ -1,6 +1,6 @@
 import { parseReason } from '../input/text';
 import { negate, type Paise } from '../money/paise';
-import type { WelfareEntry } from '../records/books';
+import type { WelfareEntry } from '../records/ledger';
 import { create, type Change } from '../records/changes';
 import { accept, refuse, type Result } from '../result';
 import { checkFund, checkPositive, checkWithinLimit } from './bounds';

@@ -1,4 +1,4 @@
-import type { RecordOf, Table } from './tables';
+import type { RecordOf, Table } from './collections';
 
 /** One step of an action's batch. A batch names each record at most once. */
 export type Change = {

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import { audit } from '../audit/audit';
-import { BOOK_TABLES, SCHEMAS } from '../records/tables';
-import { sampleBooks } from './sampleBooks';
+import { BOOK_TABLES, SCHEMAS } from '../records/collections';
+import { sampleBooks } from './sampleBook';
 import { generateSeason } from './season';
 
 const season = { seed: 7, games: 203, players: 40, endsAt: Date.UTC(2026, 11, 31, 14) };

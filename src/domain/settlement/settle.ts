@@ -3,7 +3,7 @@ import { logChanges } from '../game/logChanges';
 import { withGame, wrongState } from '../game/revise';
 import { paymentPostings, post, settlementPostings, type Pen } from '../ledger/postings';
 import { magnitude } from '../money/paise';
-import type { Payment, PaymentMethod } from '../records/books';
+import type { Payment, PaymentMethod } from '../records/ledger';
 import { create, type Change } from '../records/changes';
 import type { Settlement, SettlementLine } from '../records/game';
 import { accept, type Result } from '../result';

@@ -2,11 +2,11 @@ import { headlineOf } from '../../domain/game/headline';
 import type { Paise } from '../../domain/money/paise';
 import type { Game } from '../../domain/records/game';
 import { GAME_TYPE_NAMES, plural } from '../../domain/words';
-import { useNameOf } from '../../state/players';
-import { useMoney } from '../../state/settings';
+import { useNameOf } from '../../state/queries/players';
+import { useMoney } from '../../state/queries/settings';
 import { GameTypeCard } from '../../ui/GameTypeCard';
-import { FigureRow } from './FigureRow';
-import { dayText, timeText } from './whenText';
+import { FigureRow } from '../../ui/FigureRow';
+import { dayText, timeText } from '../../text/whenText';
 
 interface Props {
   game: Game;

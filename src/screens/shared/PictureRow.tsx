@@ -9,8 +9,8 @@ import type { Paise } from '../../domain/money/paise';
 import type { GameType } from '../../domain/records/rules';
 import type { Tally } from '../../domain/stats/totals';
 import { sharePicture } from '../../state/device';
-import { usePremium } from '../../state/premium';
-import { useMoney } from '../../state/settings';
+import { usePremium } from '../../state/premium/entitlement';
+import { useMoney } from '../../state/queries/settings';
 import { Button } from '../../ui/Button';
 import { FeltPanel } from '../../ui/FeltPanel';
 import { GameTypeCard } from '../../ui/GameTypeCard';
@@ -22,7 +22,7 @@ import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { useAppNavigation } from '../routes';
 import { Tallies } from './Tallies';
-import { useCramped } from './useCramped';
+import { useCramped } from '../../ui/useCramped';
 
 interface Props {
   title: string;

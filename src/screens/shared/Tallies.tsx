@@ -1,10 +1,10 @@
 import { movesMoney, type Tally } from '../../domain/stats/totals';
 import { plural } from '../../domain/words';
-import { useNameOf } from '../../state/players';
-import { useMoney } from '../../state/settings';
+import { useNameOf } from '../../state/queries/players';
+import { useMoney } from '../../state/queries/settings';
 import { PlayerChip } from '../../ui/PlayerChip';
 import { netTone } from '../../ui/tone';
-import { FigureRow } from './FigureRow';
+import { FigureRow } from '../../ui/FigureRow';
 
 /** A line for each player, for a felt panel: their net, or their wins where no money moved. */
 export function Tallies({ tallies, testID }: { tallies: readonly Tally[]; testID?: string }) {

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 
 import { shareCsv, shareText } from '../../actions/share';
-import type { Rows, Voice } from '../../domain/reports/sharedFile';
-import { useNameOf } from '../../state/players';
-import { useMoney } from '../../state/settings';
+import type { Rows, Voice } from '../../domain/sharedFile';
+import { useNameOf } from '../../state/queries/players';
+import { useMoney } from '../../state/queries/settings';
 import { showToast } from '../../ui/toast';
 
 type Report<T> = (voice: Voice) => T | Promise<T>;

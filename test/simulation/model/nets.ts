@@ -1,4 +1,4 @@
-import { total } from './books';
+import { total } from './ledger';
 import { isPool, pointsOf, roundsOf, tableOf } from './game';
 
 const each = (ids, figure) => Object.fromEntries(ids.map((id) => [id, figure(id)]));

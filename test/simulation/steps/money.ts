@@ -1,4 +1,4 @@
-import { total } from '../model/books';
+import { total } from '../model/ledger';
 import { isPool, tableOf } from '../model/game';
 import { nets, prizeOf } from '../model/nets';
 import { anyPlayers } from './people';

@@ -1,4 +1,4 @@
-import { holderOf, isFreeName } from '../model/books';
+import { holderOf, isFreeName } from '../model/ledger';
 import { areSoundRules } from '../model/game';
 import { anyPenalties, TYPES, usualLimit } from './rules';
 

@@ -1,0 +1,136 @@
+import { useState } from 'react';
+
+import { deleteGame } from '../../../actions/deleteGame';
+import type { GameLog } from '../../../domain/game/log';
+import { partyName } from '../../../domain/ledger/party';
+import { METHOD_NAMES } from '../../../domain/ledger/statement';
+import { magnitude } from '../../../domain/money/paise';
+import type { Settlement } from '../../../domain/records/game';
+import { plural } from '../../../domain/words';
+import { useBlockers } from '../../../state/queries/history';
+import { useNameOf } from '../../../state/queries/players';
+import { useMoney } from '../../../state/queries/settings';
+import { useAction, useFormId } from '../../../state/useAction';
+import { Button } from '../../../ui/Button';
+import { CheckRow } from '../../../ui/ChoiceRow';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { Notice } from '../../../ui/Notice';
+import { Paper } from '../../../ui/Paper';
+import { Row } from '../../../ui/Row';
+import { Sheet } from '../../../ui/Sheet';
+import { useAppNavigation } from '../../routes';
+import { useRefusalText } from '../../shared/useRefusalText';
+import { RemoveDialog, type Removal } from '../../money/RemoveDialog';
+import { dayText } from '../../../text/whenText';
+
+interface Props {
+  log: GameLog;
+  settlement: Settlement | undefined;
+  onClose: () => void;
+}
+
+type Blockers = NonNullable<ReturnType<typeof useBlockers>>;
+
+function detailOf(kind: string, date: number, againstGameIds: string[]): string {
+  const others = againstGameIds.length - 1;
+  return `${dayText(date)} · ${kind}${others > 0 ? ` · also for ${plural(others, 'other game')}` : ''}`;
+}
+
+/** What counts against the game, each with its own Remove. */
+function BlockerSheet({ blockers, onClose }: { blockers: Blockers; onClose: () => void }) {
+  const [removal, setRemoval] = useState<Removal | null>(null);
+  const nameOf = useNameOf();
+  const money = useMoney();
+  const describe = useRefusalText();
+  const items = [
+    ...blockers.payments.map(({ id, fromId, toId, amount, method, date, againstGameIds }) => ({
+      kind: 'payment' as const,
+      id,
+      words: `${money.format(amount)} from ${partyName(fromId, nameOf)} to ${partyName(toId, nameOf)}`,
+      detail: detailOf(METHOD_NAMES[method], date, againstGameIds),
+    })),
+    ...blockers.adjustments.map(({ id, playerId, amount, date, againstGameIds }) => ({
+      kind: 'adjustment' as const,
+      id,
+      words: `${money.format(magnitude(amount))} written off for ${nameOf(playerId)}`,
+      detail: detailOf('Write-off', date, againstGameIds),
+    })),
+  ];
+
+  if (removal) return <RemoveDialog removal={removal} onClose={() => setRemoval(null)} />;
+  return (
+    <Sheet title="It cannot be deleted yet" onClose={onClose}>
+      <Notice message={describe({ code: 'gameHasPayments', paymentIds: [], adjustmentIds: [] })} />
+      <Paper>
+        {items.map(({ detail, ...item }) => (
+          <Row
+            key={item.id}
+            title={item.words}
+            subtitle={detail}
+            action={
+              <Button
+                small
+                variant="quiet"
+                label="Remove"
+                spokenLabel={`Remove ${item.words}`}
+                testID="remove-blocker"
+                onPress={() => setRemoval(item)}
+              />
+            }
+          />
+        ))}
+      </Paper>
+    </Sheet>
+  );
+}
+
+export function DeleteDialog({ log, settlement, onClose }: Props) {
+  const gameId = log.game.id;
+  const navigation = useAppNavigation();
+  const blockers = useBlockers(gameId);
+  const [keptId] = useFormId();
+  const [keeps, setKeeps] = useState(false);
+  const remove = useAction(deleteGame);
+  const money = useMoney();
+  const describe = useRefusalText();
+  if (!blockers) return null;
+  if (blockers.payments.length + blockers.adjustments.length > 0) {
+    return <BlockerSheet blockers={blockers} onClose={onClose} />;
+  }
+
+  async function confirm() {
+    if (!(await remove.run({ gameId, keepAsId: keeps ? keptId : undefined }))?.ok) return;
+    if (keeps) navigation.replace('Scoreboard', { gameId: keptId });
+    else navigation.goBack();
+  }
+
+  const consequences = [
+    settlement?.pot ? 'What it won and lost leaves the ledger.' : 'No balance changes.',
+    settlement?.welfareAmount &&
+      `${money.format(settlement.welfareAmount)} leaves the welfare fund.`,
+    'This cannot be undone.',
+  ];
+  return (
+    <ConfirmDialog
+      destructive
+      title="Delete this game?"
+      message={consequences.filter(Boolean).join(' ')}
+      confirmLabel="Delete game"
+      busy={remove.busy}
+      error={describe(remove.failure)}
+      onConfirm={confirm}
+      onCancel={onClose}
+    >
+      {log.rounds.length > 0 && (
+        <Paper>
+          <CheckRow
+            title="Keep its rounds"
+            subtitle="As a new game to correct and settle again"
+            checked={keeps}
+            onChange={setKeeps}
+          />
+        </Paper>
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,71 @@
+import { memo, useState } from 'react';
+
+import { allTime, PERIODS, periodText, rangeOf, type Period } from '../../domain/periods';
+import { GAME_TYPES, type GameType } from '../../domain/records/rules';
+import { GAME_TYPE_NAMES } from '../../domain/words';
+import { now } from '../../state/device';
+import { Chips } from '../../ui/Choice';
+import { Inline, Stack } from '../../ui/Stack';
+import { DateField } from '../shared/DateField';
+
+const TYPES = [
+  { value: 'all' as const, label: 'All types' },
+  ...GAME_TYPES.map((value) => ({ value, label: GAME_TYPE_NAMES[value] })),
+];
+
+interface ChoiceProps<T> {
+  value: T;
+  onChange: (value: T) => void;
+}
+
+const PeriodChoice = memo(function PeriodChoice({ value, onChange }: ChoiceProps<Period>) {
+  const [first, last] = value.days;
+  const setDays = (...days: Period['days']) => onChange({ ...value, days });
+  return (
+    <>
+      <Chips
+        scroll
+        label="Period"
+        options={PERIODS}
+        value={value.preset}
+        testIDPrefix="period"
+        onChange={(preset) => onChange({ ...value, preset })}
+      />
+      {value.preset === 'custom' && (
+        <Inline wrap align="flex-start">
+          <DateField label="From" value={first} onChange={(day) => setDays(day, last)} />
+          <DateField label="To" value={last} onChange={(day) => setDays(first, day)} />
+        </Inline>
+      )}
+    </>
+  );
+});
+
+const TypeChoice = memo(function TypeChoice(props: ChoiceProps<GameType | 'all'>) {
+  return <Chips {...props} scroll label="Game type" options={TYPES} testIDPrefix="filter" />;
+});
+
+const everyDay = () => allTime(now());
+
+/** The period and game type that History and Stats both filter by. */
+export function useGameFilters() {
+  const [period, setPeriod] = useState(everyDay);
+  const [type, setType] = useState<GameType | 'all'>('all');
+  const range = rangeOf(period, now());
+  return {
+    filter: { ...range, type: type === 'all' ? null : type },
+    isSet: period.preset !== 'all' || type !== 'all',
+    /** What is chosen, in words that hold on any later day. */
+    words: [periodText(period, now()), ...(type === 'all' ? [] : [GAME_TYPE_NAMES[type]])],
+    clear() {
+      setPeriod(everyDay);
+      setType('all');
+    },
+    controls: (
+      <Stack gap="sm">
+        <PeriodChoice value={period} onChange={setPeriod} />
+        <TypeChoice value={type} onChange={setType} />
+      </Stack>
+    ),
+  };
+}

@@ -1,0 +1,118 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useEffect, useRef } from 'react';
+
+import { fullDateText } from '../../../domain/dates';
+import { isUnfinished } from '../../../domain/game/revise';
+import { leftOutText, nightText } from '../../../text/reports/games';
+import { totalsOver, type PlayedGame } from '../../../domain/stats/totals';
+import { settledTonight } from '../../../domain/tonight';
+import { plural } from '../../../domain/words';
+import { now } from '../../../state/device';
+import { useNight } from '../../../state/queries/history';
+import { useMoney } from '../../../state/queries/settings';
+import { Button } from '../../../ui/Button';
+import { FeltPanel } from '../../../ui/FeltPanel';
+import { IconButton } from '../../../ui/IconButton';
+import { Notice } from '../../../ui/Notice';
+import { Paper, Rule } from '../../../ui/Paper';
+import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { Inline } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { useAppNavigation, type ScreenProps } from '../../routes';
+import { Missing } from '../../play/GameGate';
+import { GameRow } from '../../shared/GameRow';
+import { PictureRow } from '../../shared/PictureRow';
+import { Tallies } from '../../shared/Tallies';
+import { useShare } from '../../shared/useShare';
+
+export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
+  const { gameId } = route.params;
+  const games = useNight(gameId);
+
+  // The night is found by one of its games. If that one is deleted, another takes its place.
+  const others = useRef<string[]>([]);
+  useEffect(() => {
+    if (!games) return;
+    const next = games.length === 0 && others.current.shift();
+    if (next) navigation.setParams({ gameId: next });
+    else others.current = games.map(({ game }) => game.id).filter((id) => id !== gameId);
+  }, [gameId, games, navigation]);
+
+  if (!games) return <Screen title="Card night" />;
+  if (!games[0]) return <Missing title="Card night" what="night" />;
+  return <Night games={games} began={games[0].game.startedAt} />;
+}
+
+function Night({ games, began }: { games: PlayedGame[]; began: number }) {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const share = useShare();
+  const { tallies, welfare } = totalsOver(games);
+  const hasTotals = tallies.length > 0;
+  const records = games.map(({ game }) => game);
+  const subtitle = `${fullDateText(began)} · ${plural(games.length, 'game')}`;
+  const playerIds = tallies.map(({ playerId }) => playerId).join();
+  return (
+    <Screen
+      title={settledTonight(records, now()) ? 'Tonight' : 'Card night'}
+      subtitle={subtitle}
+      actions={
+        <IconButton
+          icon={Share2}
+          label="Share the night"
+          testID="share-night"
+          onPress={() => share.text((voice) => nightText(began, games, voice))}
+        />
+      }
+      footer={
+        hasTotals && (
+          <Button
+            label="Settle up"
+            testID="settle-night"
+            onPress={() => navigation.navigate('SettleUp', { playerIds })}
+          />
+        )
+      }
+    >
+      {hasTotals ? (
+        <FeltPanel>
+          <Tallies tallies={tallies} testID="night-net" />
+          <Rule />
+          <Inline wrap justify="space-between">
+            <Text tone="muted">Welfare collected</Text>
+            <Text variant="figure" testID="night-welfare">
+              {money.format(welfare)}
+            </Text>
+          </Inline>
+        </FeltPanel>
+      ) : (
+        <Notice kind="info" message="No game of this night is settled, so it has no totals." />
+      )}
+      {hasTotals && <Notice kind="caution" message={leftOutText(games)} />}
+      <Section title="Games">
+        <Paper>
+          {games.map(({ game, settlement }) => (
+            <GameRow
+              key={game.id}
+              game={game}
+              pot={settlement?.pot}
+              when="time"
+              testID="night-game"
+              onPress={() =>
+                navigation.navigate(isUnfinished(game) ? 'Scoreboard' : 'GameDetail', {
+                  gameId: game.id,
+                })
+              }
+            />
+          ))}
+        </Paper>
+      </Section>
+      {hasTotals && (
+        <Paper>
+          <PictureRow title="Card night" subtitle={subtitle} tallies={tallies} welfare={welfare} />
+        </Paper>
+      )}
+    </Screen>
+  );
+}

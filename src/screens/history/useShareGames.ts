@@ -1,0 +1,27 @@
+import { rangeText } from '../../text/reports/games';
+import { useGamesExport, type GameFilter } from '../../state/queries/history';
+import { useNameOf } from '../../state/queries/players';
+import { useMoney } from '../../state/queries/settings';
+import { useLongShare } from '../shared/useLongShare';
+import { useShare } from '../shared/useShare';
+
+/** Shares any number of games. Show `progress`: it is set during a long job. */
+export function useShareGames() {
+  const games = useGamesExport();
+  const share = useShare();
+  const voice = { nameOf: useNameOf(), currency: useMoney().currency };
+  const { run, progress } = useLongShare('Gathering the games');
+  return {
+    text: (range: string, filter: GameFilter) =>
+      run(async (onProgress) => {
+        const played = await games.played(await games.idsOf(filter), onProgress);
+        await share.text((words) => rangeText(range, played, words));
+      }),
+    csv: (name: string, chosen: GameFilter | string[]) =>
+      run(async (onProgress) => {
+        const ids = Array.isArray(chosen) ? chosen : await games.idsOf(chosen);
+        await games.shareCsv(name, ids, voice, onProgress);
+      }),
+    progress,
+  };
+}

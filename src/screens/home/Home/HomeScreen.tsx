@@ -1,0 +1,124 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useHome, type Home } from '../../../state/queries/home';
+import { useIsSample } from '../../../state/session/sample';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { Screen } from '../../../ui/Screen';
+import { Inline, Stack } from '../../../ui/Stack';
+import { useWide } from '../../../ui/useWide';
+import { loadLaterScreens } from '../../lazyScreen';
+import { useAppNavigation } from '../../routes';
+import { LeaveSampleButton } from '../Sample/SampleStrip';
+import { HouseBanner } from '../../premium/HouseBanner';
+import { BackupReminder } from './BackupReminder';
+import { BalancesOnFelt, BalancesOnPaper } from './Balances';
+import { Destinations } from './Destinations';
+import { RecentGames, TonightLink } from './RecentGames';
+import { LatestGame, OtherGames } from './UnfinishedGames';
+import { Welcome } from './Welcome';
+
+/** In a shorter window, or with large text, the banner scrolls with the rest. */
+const ROOM_FOR_BANNER = 700;
+
+export function HomeScreen() {
+  const navigation = useAppNavigation();
+  const home = useHome();
+  const isSample = useIsSample();
+  const { height, fontScale } = useWindowDimensions();
+  const pinsBanner = height / fontScale >= ROOM_FOR_BANNER;
+  const isUp = home !== undefined;
+  useEffect(() => {
+    // A screen that is opened tries again, and says so if it fails.
+    if (isUp) loadLaterScreens().catch(() => undefined);
+  }, [isUp]);
+
+  return (
+    <Screen
+      wide
+      title="Rummy Score Ledger"
+      leading={false}
+      actions={
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          testID="open-settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      footer={
+        home && (
+          <>
+            {isSample ? (
+              <LeaveSampleButton style={styles.newGame} />
+            ) : (
+              <Button
+                label="New game"
+                icon={Plus}
+                variant={home.unfinished.length > 0 ? 'secondary' : 'primary'}
+                testID="new-game"
+                style={styles.newGame}
+                onPress={() => navigation.navigate('NewGame')}
+              />
+            )}
+            {pinsBanner && <HouseBanner />}
+          </>
+        )
+      }
+    >
+      {home && <Body home={home} />}
+      {home && !pinsBanner && <HouseBanner />}
+    </Screen>
+  );
+}
+
+function Body({ home }: { home: Home }) {
+  const isWide = useWide();
+  const { unfinished, recent, balances, tonight } = home;
+  const [latest, ...others] = unfinished;
+  const hasBooks = recent.length > 0 || Object.values(balances).some((amount) => amount !== 0);
+
+  const table = (
+    <>
+      {latest && <LatestGame log={latest} />}
+      {!latest && (hasBooks ? <BalancesOnFelt {...balances} /> : <Welcome />)}
+      <OtherGames logs={others} />
+      {tonight && <TonightLink gameId={tonight.id} />}
+      {(latest || !hasBooks) && <BalancesOnPaper {...balances} />}
+    </>
+  );
+  const books = (
+    <>
+      <Destinations />
+      {recent.length > 0 && <RecentGames games={recent} />}
+      <BackupReminder />
+    </>
+  );
+
+  if (!isWide) {
+    return (
+      <>
+        {table}
+        {books}
+      </>
+    );
+  }
+  return (
+    <Inline gap="xl" align="flex-start">
+      <Stack fill gap="lg">
+        {table}
+      </Stack>
+      <Stack fill gap="lg">
+        {books}
+      </Stack>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  newGame: { width: '100%', maxWidth: 512, alignSelf: 'center' },
+});

@@ -1,0 +1,87 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { activePlayers } from '../../../domain/people';
+import type { GameType } from '../../../domain/records/rules';
+import { usePlayers } from '../../../state/queries/players';
+import { useIsSample } from '../../../state/session/sample';
+import { Button } from '../../../ui/Button';
+import { FeltPanel } from '../../../ui/FeltPanel';
+import { GameTypeCard } from '../../../ui/GameTypeCard';
+import { Inline } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { showToast } from '../../../ui/toast';
+import { loadLaterScreens } from '../../lazyScreen';
+import { useAppNavigation } from '../../routes';
+
+const HAND: GameType[] = ['pool51', 'pool201', 'pool101', 'points', 'single'];
+
+/** The table before the first game. */
+export function Welcome() {
+  const navigation = useAppNavigation();
+  const canPlay = activePlayers(usePlayers()).length >= 2;
+  const isSample = useIsSample();
+  const [isDealing, setDealing] = useState(false);
+
+  async function showSample() {
+    setDealing(true);
+    try {
+      await (await loadLaterScreens()).openSample();
+    } catch {
+      setDealing(false);
+      showToast('The sample could not be opened. Try again.');
+    }
+  }
+
+  return (
+    <FeltPanel testID="welcome" style={styles.panel}>
+      <View style={styles.hand}>
+        {HAND.map((type, index) => (
+          <View key={type} style={styles.card(index - 2)}>
+            <GameTypeCard type={type} size={50} />
+          </View>
+        ))}
+      </View>
+      <Text role="heading" aria-level={2} variant="heading" align="center" style={styles.sentence}>
+        {canPlay
+          ? 'The table is ready for your first game.'
+          : 'Add players to start your first game.'}
+      </Text>
+      <Inline wrap justify="center">
+        <Button
+          small
+          label="Add players"
+          icon={UserPlus}
+          variant={canPlay ? 'secondary' : 'brass'}
+          testID="add-players"
+          onPress={() => navigation.navigate('Players')}
+        />
+        {!isSample && (
+          <Button
+            small
+            variant="quiet"
+            label="See a sample"
+            spokenLabel="See a sample season"
+            busy={isDealing}
+            testID="open-sample"
+            onPress={showSample}
+          />
+        )}
+      </Inline>
+    </FeltPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center', paddingVertical: 20 },
+  sentence: { maxWidth: 230 },
+  hand: { flexDirection: 'row', height: 88 },
+  card: (fromMiddle: number) => ({
+    marginHorizontal: -3,
+    marginTop: fromMiddle ** 2 * 4,
+    height: 68,
+    transform: [{ rotate: `${fromMiddle * 10}deg` }],
+  }),
+});

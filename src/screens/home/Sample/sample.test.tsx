@@ -1,0 +1,33 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { openTestDriver } from '../../../../test/database';
+import { tapAll } from '../../../../test/gestures';
+import { renderApp } from '../../../../test/renderApp';
+import { readBooks, replaceBooks } from '../../../db/bulk';
+import { openExpoDriver } from '../../../db/expoDriver';
+import { emptyBooks } from '../../../domain/records/collections';
+import { contextAtom, store } from '../../../state/session/book';
+
+jest.mock('../../../db/expoDriver', () => ({ openExpoDriver: jest.fn() }));
+jest.mocked(openExpoDriver).mockImplementation(async (file) => openTestDriver(file));
+
+test('a round played in the sample never reaches the real books', async () => {
+  const { db } = await renderApp();
+  await tapAll('open-sample resume-game add-round');
+  await tapAll('win-4 drop-1 drop-2 drop-3 save-round');
+  expect(await screen.findByTestId('cell-5-1')).toHaveTextContent('25D');
+
+  await tapAll('leave-sample');
+  expect(await screen.findByTestId('welcome')).toBeOnTheScreen();
+  expect(screen.queryByTestId('leave-sample')).toBeNull();
+  expect(await readBooks(db)).toEqual(emptyBooks());
+});
+
+test('an emptied sample does not offer another inside it', async () => {
+  await renderApp();
+  await tapAll('open-sample');
+  await screen.findByTestId('leave-sample');
+  await act(() => replaceBooks(store.get(contextAtom).db, emptyBooks()));
+  await screen.findByTestId('welcome');
+  expect(screen.queryByTestId('open-sample')).toBeNull();
+});

@@ -1,0 +1,37 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import type { Account } from '../../../domain/ledger/account';
+import type { Player } from '../../../domain/records/people';
+import { plural } from '../../../domain/words';
+import { now } from '../../../state/device';
+import { useMoney } from '../../../state/queries/settings';
+import { PlayerChip } from '../../../ui/PlayerChip';
+import { Row } from '../../../ui/Row';
+import { balanceTone } from '../../../ui/tone';
+import { useAppNavigation } from '../../routes';
+
+export interface PlayerAccount extends Pick<Account, 'balance' | 'openSince'> {
+  player: Player;
+}
+
+function openFor(since: number): string {
+  const days = differenceInCalendarDays(now(), since);
+  return days > 0 ? `Open for ${plural(days, 'day')}` : 'Since today';
+}
+
+export function AccountRow({ player, balance, openSince }: PlayerAccount) {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const details = [openSince !== null && openFor(openSince), player.archived && 'Archived'];
+  return (
+    <Row
+      title={player.name}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={<PlayerChip player={player} faded={player.archived} />}
+      value={money.balance(balance)}
+      valueTone={balanceTone(balance)}
+      testID="account"
+      onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
+    />
+  );
+}

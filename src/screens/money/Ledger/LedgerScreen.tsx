@@ -1,0 +1,187 @@
+import Check from 'lucide-react-native/icons/check';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+
+import { outstanding, type Account } from '../../../domain/ledger/account';
+import type { StatementLine } from '../../../domain/ledger/statement';
+import { ZERO } from '../../../domain/money/paise';
+import type { Player } from '../../../domain/records/people';
+import { duesText } from '../../../text/reports/ledger';
+import { now } from '../../../state/device';
+import { useLedger, usePaging } from '../../../state/queries/ledger';
+import { usePlayers } from '../../../state/queries/players';
+import { useMoney, useSettings } from '../../../state/queries/settings';
+import { MenuButton } from '../../../ui/ActionMenu';
+import { Button } from '../../../ui/Button';
+import { Segmented } from '../../../ui/Choice';
+import { EmptyState } from '../../../ui/EmptyState';
+import { FeltPanel } from '../../../ui/FeltPanel';
+import { IconButton } from '../../../ui/IconButton';
+import { List } from '../../../ui/List';
+import { Row } from '../../../ui/Row';
+import { Screen } from '../../../ui/Screen';
+import { SectionTitle } from '../../../ui/Section';
+import type { ScreenProps } from '../../routes';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { EntryMark } from '../EntryMark';
+import { Figures } from '../../../ui/Figures';
+import { StatementRow, useLineOpener } from '../StatementRow';
+import { useLedgerCsv } from '../useLedgerCsv';
+import { useShare } from '../../shared/useShare';
+import { AccountRow, type PlayerAccount } from './AccountRow';
+
+const FILTERS = [
+  { value: 'open', label: 'Open' },
+  { value: 'all', label: 'All' },
+] as const;
+
+type Filter = (typeof FILTERS)[number]['value'];
+type Item = PlayerAccount | StatementLine | 'All square' | 'Entries';
+
+/** Who owes most comes first, then who gets most, then those who are settled. */
+function accountsShown(players: Player[], accounts: Account[], filter: Filter): PlayerAccount[] {
+  const byPlayer = new Map(accounts.map((account) => [account.playerId, account]));
+  const all = players
+    .map((player) => ({ balance: ZERO, openSince: null, ...byPlayer.get(player.id), player }))
+    .sort((a, b) => Math.abs(b.balance) - Math.abs(a.balance));
+  return [
+    ...all.filter(({ balance }) => balance > 0),
+    ...all.filter(({ balance }) => balance < 0),
+    ...all.filter(({ balance, player }) => balance === 0 && filter === 'all' && !player.archived),
+  ];
+}
+
+function itemsOf(accounts: PlayerAccount[], lines: StatementLine[]): Item[] {
+  if (lines.length === 0) return accounts;
+  return [...(accounts.length > 0 ? accounts : ['All square' as const]), 'Entries', ...lines];
+}
+
+function keyOf(item: Item): string {
+  if (typeof item === 'string') return item;
+  return 'player' in item ? `account ${item.player.id}` : item.id;
+}
+
+export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
+  const { limit, loadMore } = usePaging();
+  const ledger = useLedger(null, limit);
+  const players = usePlayers();
+  const { cashBoxUpiId } = useSettings();
+  const [filter, setFilter] = useState<Filter>('open');
+  const opener = useLineOpener();
+  const money = useMoney();
+  const share = useShare();
+  const csv = useLedgerCsv(null);
+  if (!ledger) return <Screen title="Ledger" scroll={false} />;
+
+  const { accounts, lines } = ledger;
+  const { toCollect, toPayOut } = outstanding(accounts);
+  const openPaperBooks = () => navigation.navigate('OpeningBalances');
+
+  function renderRow(item: Item) {
+    if (item === 'Entries') return <SectionTitle title={item} />;
+    if (item === 'All square') {
+      const mark = <EntryMark icon={Check} size={36} />;
+      return <Row leading={mark} title={item} subtitle="Nobody owes or gets anything." />;
+    }
+    if ('player' in item) return <AccountRow {...item} />;
+    return <StatementRow named line={item} onPress={opener.open} />;
+  }
+
+  const header = (
+    <>
+      <FeltPanel>
+        <Figures
+          figures={[
+            ['To collect', money.format(toCollect), 'ledger-collect'],
+            ['To pay out', money.format(toPayOut), 'ledger-pay-out'],
+          ]}
+        />
+      </FeltPanel>
+      {players.length > 0 && (
+        <Segmented
+          label="Balances shown"
+          options={FILTERS}
+          value={filter}
+          onChange={setFilter}
+          testIDPrefix="show"
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title="Ledger"
+      scroll={false}
+      actions={
+        <>
+          <IconButton
+            icon={Share2}
+            label="Share the dues"
+            disabled={toCollect + toPayOut === 0}
+            testID="share-dues"
+            onPress={() => share.text((voice) => duesText(accounts, cashBoxUpiId, now(), voice))}
+          />
+          <MenuButton
+            title="Ledger"
+            items={[
+              {
+                label: 'Opening balances',
+                hint: 'Bring dues and the fund over from paper',
+                icon: NotebookPen,
+                onPress: openPaperBooks,
+              },
+              {
+                label: 'Export as CSV',
+                hint: 'Every entry, for a spreadsheet',
+                icon: FileSpreadsheet,
+                testID: 'export-csv',
+                onPress: csv.share,
+              },
+            ]}
+          />
+        </>
+      }
+      footer={
+        csv.progress ||
+        (lines.length === 0 ? (
+          <Button icon={NotebookPen} label="Enter opening balances" onPress={openPaperBooks} />
+        ) : (
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label="Payment"
+              spokenLabel="Record payment"
+              testID="record-payment"
+              onPress={() => navigation.navigate('RecordPayment')}
+            />
+            <Button
+              label="Settle up"
+              testID="settle-up"
+              onPress={() => navigation.navigate('SettleUp')}
+            />
+          </ButtonRow>
+        ))
+      }
+    >
+      <List
+        data={itemsOf(accountsShown(players, accounts, filter), lines)}
+        keyOf={keyOf}
+        isHeading={(item) => item === 'Entries'}
+        renderRow={renderRow}
+        header={header}
+        empty={
+          <EmptyState
+            icon={NotebookPen}
+            title="Nobody owes anything"
+            message="Settle a game and its dues appear here. Dues on paper can be brought over."
+          />
+        }
+        onEndReached={() => loadMore(lines.length)}
+      />
+      {opener.sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,190 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, Share, TextInput } from 'react-native';
+
+import { failNextCommit } from '../../../../test/database';
+import { tap, tapAll, tapButton, tapId, typeInto } from '../../../../test/gestures';
+import { renderApp } from '../../../../test/renderApp';
+import { scorekeeper } from '../../../../test/scorekeeper';
+import { recordPayment } from '../../../actions/payments';
+import { readFund } from '../../../db/queries/welfare';
+
+/** A gets ₹50, B owes ₹20, C owes ₹40, and the fund has ₹10. */
+async function open(path, prepare = async (_keeper) => {}) {
+  const keeper = await scorekeeper();
+  const rules = { welfareMode: 'fixed', welfareValue: 10_00 };
+  const gameId = await keeper.settled({ A: 0, B: 20, C: 40 }, rules);
+  await prepare(keeper);
+  return { ...keeper, gameId, ...(await renderApp(path, keeper.db)) };
+}
+
+async function saveAmount(amount, reason) {
+  await screen.findByTestId('amount');
+  typeInto('amount', amount);
+  typeInto('reason', reason);
+  await tapId('confirm');
+}
+
+async function pay(amount) {
+  typeInto('amount', amount);
+  await tapId('save-payment');
+}
+
+const choose = (name) => tap(screen.getByRole('radio', { name }));
+const expectError = (text) => expect(screen.getByTestId('error')).toHaveTextContent(text);
+const payIn = (fromId, amount) => ({
+  ...{ id: `paid-${fromId}`, fromId, toId: null, amount },
+  ...{ method: 'upi', date: 5, note: '' },
+});
+
+test('a direct payment is recorded from the Ledger, and removed again', async () => {
+  const { balances } = await open('/ledger');
+  await tapAll('record-payment direction-direct save-payment');
+  expectError('Choose who pays.');
+  await choose('B owes ₹20');
+  await tapButton('Change who pays');
+  await choose('C owes ₹40');
+  expect(screen.getByText('After this, C is settled and A gets ₹10.')).toBeOnTheScreen();
+  await tapId('save-payment');
+  expect(await balances()).toEqual([-10, 20, 0]);
+  await tap((await screen.findAllByTestId('entry-payment'))[0]);
+  await tapAll('remove-entry confirm');
+  expect(await balances()).toEqual([-50, 20, 40]);
+  expect(screen.queryByTestId('entry-facts')).toBeNull();
+});
+
+test('each refusal of a payment is shown, and the form keeps what was typed', async () => {
+  const { db, balances } = await open('/ledger/payment?playerId=A');
+  await pay('50.01');
+  expectError('That is more than the ₹50 that A gets.');
+  await tapId('direction-direct');
+  expect(screen.queryByTestId('error')).toBeNull();
+  await choose('B owes ₹20');
+  await pay('21');
+  expectError('That is more than the ₹20 that B owes.');
+  await pay('0');
+  expectError('Enter an amount above zero.');
+  await pay('-5');
+  expectError('Enter it without a minus sign.');
+  typeInto('note', 'x'.repeat(201));
+  await pay('5');
+  expectError('Keep this to 200 characters.');
+  typeInto('note', 'Change from tea');
+  failNextCommit(db);
+  await tapId('save-payment');
+  expectError(/out of space/);
+  expect(await balances()).toEqual([-50, 20, 40]);
+  await tapId('save-payment');
+  expect(await balances()).toEqual([-45, 15, 40]);
+});
+
+test('a payment leads to the games that it counts against', async () => {
+  const { gameId, navigation } = await open('/players/C', async ({ settled, run }) => {
+    for (let game = 0; game < 5; game += 1) await settled({ A: 3, B: 2, C: 0 });
+    await run(recordPayment, payIn('C', 10_00));
+  });
+  expect(await screen.findByTestId('player-net')).toHaveTextContent('−₹15');
+  expect(screen.getByTestId('player-wins')).toHaveTextContent('5');
+  await tapId('entry-payment');
+  expect(await screen.findByTestId('entry-facts')).toHaveTextContent(/FromCToCash boxPaid byUPI/);
+  expect(screen.getByText('Counts against 6 games')).toBeOnTheScreen();
+  await tapButton('Show earlier games');
+  await tap(screen.getAllByTestId('against-game')[5]);
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'GameDetail', params: { gameId } });
+});
+
+test('the Ledger lists the settled only under All, and shares the open dues', async () => {
+  const shared = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await open('/ledger', ({ run }) => run(recordPayment, payIn('B', 20_00)));
+  expect(await screen.findAllByTestId('account')).toHaveLength(2);
+  await tapAll('show-all share-dues');
+  expect(screen.getAllByTestId('account')).toHaveLength(3);
+  expect(shared.mock.lastCall[0].message).toMatch(
+    /• C \*owes ₹40\*, since .*\n\n• A \*gets ₹50\*$/,
+  );
+});
+
+test('a write-off cannot pass the balance or the fund, and another player can bear it', async () => {
+  const { balances } = await open('/players/B');
+  await tapId('write-off');
+  await saveAmount('21', 'Moved away');
+  expectError('That is more than B’s balance of ₹20.');
+  await saveAmount('20', 'Moved away');
+  expectError('The welfare fund would be ₹10 short.');
+  await choose('A');
+  await tapId('confirm');
+  expect(await balances()).toEqual([-30, 0, 40]);
+  await tapAll('entry-adjustment remove-entry confirm');
+  expect(await balances()).toEqual([-50, 20, 40]);
+});
+
+test('a withdrawal needs a reason and the money, and shows as advanced while dues are unpaid', async () => {
+  const { db } = await open('/welfare');
+  await tapId('withdraw');
+  await saveAmount('4', '');
+  expectError('Give a reason.');
+  await saveAmount('10.01', 'Tea');
+  expectError('The welfare fund would be ₹0.01 short.');
+  failNextCommit(db);
+  await saveAmount('4', 'Tea');
+  expectError(/out of space/);
+  await tapId('confirm');
+  expect(await screen.findByText('You have advanced ₹4 of your own.')).toBeOnTheScreen();
+  await tapAll('welfare-withdrawal remove-entry confirm');
+  await tapButton('By month');
+  expect(await screen.findByText('In ₹10 · Out ₹0')).toBeOnTheScreen();
+});
+
+test('money that the fund has spent cannot be taken back out of it', async () => {
+  const { db, navigation } = await open('/players/A');
+  await tapId('write-off');
+  await saveAmount('5', 'A gift');
+  await act(async () => navigation.navigate('Welfare'));
+  await tapId('deposit');
+  await saveAmount('7', 'Donation');
+  await tapId('withdraw');
+  await saveAmount('20', 'Sweets');
+  await tapAll('welfare-deposit remove-entry confirm');
+  expectError('The welfare fund would be ₹5 short.');
+  await tapAll('cancel close-sheet welfare-writeOff remove-entry confirm');
+  expectError('The welfare fund would be ₹3 short.');
+  expect(await readFund(db)).toBe(2_00);
+});
+
+test('closing a half-filled sheet asks first, and a double tap deposits once', async () => {
+  const { db } = await open('/welfare');
+  await tapId('deposit');
+  typeInto('amount', '5');
+  typeInto('reason', 'Donation');
+  await tapAll('close-sheet cancel');
+  fireEvent.press(screen.getByTestId('confirm'));
+  await tap(screen.getByTestId('confirm'));
+  expect(await readFund(db)).toBe(15_00);
+});
+
+test('a payment dated after today is refused', async () => {
+  const { balances } = await open('/players/B');
+  await tapId('pay-player');
+  if (Platform.OS === 'android') await tapButton(/^Date/);
+  const picker = screen.UNSAFE_getByType('DateTimePicker');
+  const midnight = new Date().setHours(24, 0, 0, 0);
+  expect(picker.props.maximumDate).toEqual(new Date(midnight - 1));
+  fireEvent(picker, 'valueChange', {}, new Date(midnight));
+  expectError('A payment cannot be dated after today.');
+  await tapId('save-payment');
+  expectError('A payment cannot be dated after today.');
+  expect(await balances()).toEqual([-50, 20, 40]);
+});
+
+test('an amount is selected on focus, on Android without the prop that selects it again', async () => {
+  await open('/players/B');
+  await tapId('pay-player');
+  const field = screen.getByTestId('amount');
+  const setSelection = jest.fn();
+  screen
+    .UNSAFE_getAllByType(TextInput)
+    .forEach(({ instance }) => Object.assign(instance, { setSelection }));
+  fireEvent(field, 'focus');
+  const isAndroid = Platform.OS === 'android';
+  expect(field).toHaveProp('selectTextOnFocus', !isAndroid);
+  expect(setSelection.mock.calls).toEqual(isAndroid ? [[0, 2]] : []);
+});

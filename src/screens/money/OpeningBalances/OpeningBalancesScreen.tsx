@@ -1,0 +1,186 @@
+import { useCallback, useState } from 'react';
+
+import { recordOpeningBalances } from '../../../actions/adjustments';
+import type { Context } from '../../../actions/context';
+import { findOrAddPlayer } from '../../../actions/players';
+import { cashInHand, type Account } from '../../../domain/ledger/account';
+import { magnitude, negate, paise, ZERO, type Paise } from '../../../domain/money/paise';
+import { activePlayers } from '../../../domain/people';
+import { accept } from '../../../domain/result';
+import { listOf } from '../../../domain/words';
+import { usePosition } from '../../../state/queries/ledger';
+import { usePlayers } from '../../../state/queries/players';
+import { useMoney } from '../../../state/queries/settings';
+import { useAction, useFormId } from '../../../state/useAction';
+import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
+import { Paper } from '../../../ui/Paper';
+import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { Inline } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { showToast } from '../../../ui/toast';
+import { useAppNavigation } from '../../routes';
+import { AmountField } from '../AmountField';
+import { NameEntry } from '../../shared/NameEntry';
+import { useRefusalText } from '../../shared/useRefusalText';
+import { useLeaveGuard } from '../../shared/useLeaveGuard';
+import { BalanceField, type TypedBalance } from './BalanceField';
+
+const HEADER = { title: 'Opening balances', subtitle: 'Move over from paper' };
+const USUAL_REASON = 'Brought over from paper';
+/** The footer is pinned above the keyboard, and must leave room for the field being typed in. */
+const FOOTER_SCALE = 1.4;
+
+const recordToday = (
+  context: Context,
+  input: Omit<Parameters<typeof recordOpeningBalances>[1], 'date'>,
+) => recordOpeningBalances(context, { ...input, date: context.now() });
+
+export function OpeningBalancesScreen() {
+  const position = usePosition();
+  return position ? <PaperForm {...position} /> : <Screen {...HEADER} />;
+}
+
+function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Paise }) {
+  const navigation = useAppNavigation();
+  const players = activePlayers(usePlayers());
+  const [id] = useFormId();
+  const [typed, setTyped] = useState<Record<string, TypedBalance>>({});
+  const [fundText, setFundText] = useState('');
+  const [reason, setReason] = useState(USUAL_REASON);
+  const [name, setName] = useState('');
+  /** Those added here stay under the rest, where they were typed, and not in their place by name. */
+  const [addedIds, setAddedIds] = useState<string[]>([]);
+  const [tried, setTried] = useState(false);
+  const save = useAction(recordToday);
+  const add = useAction(findOrAddPlayer);
+  const money = useMoney();
+  const describe = useRefusalText();
+  const setBalance = useCallback(
+    (playerId: string, value: TypedBalance) => setTyped((all) => ({ ...all, [playerId]: value })),
+    [],
+  );
+
+  const read = (text = '') => (text.trim() === '' ? accept(ZERO) : money.parse(text));
+  const errorOf = (text?: string) => {
+    const amount = read(text);
+    return tried && !amount.ok ? describe(amount.refusal) : undefined;
+  };
+  const valueOf = (text: string) => {
+    const amount = read(text);
+    return amount.ok ? amount.value : ZERO;
+  };
+
+  const fund = valueOf(fundText);
+  const balances = Object.entries(typed).map(([playerId, { side, text }]) => ({
+    playerId,
+    amount: side === 'owes' ? valueOf(text) : negate(valueOf(text)),
+  }));
+  const asAccounts = balances.map(({ amount }) => ({ balance: amount }));
+  const cash = paise(cashNow + cashInHand(fund, asAccounts));
+  const isEmpty = fund === 0 && balances.every(({ amount }) => amount === 0);
+  const unreadable = [
+    ...players.filter((player) => !read(typed[player.id]?.text).ok).map((player) => player.name),
+    ...(read(fundText).ok ? [] : ['the fund']),
+  ];
+  const texts = [name, fundText, ...Object.values(typed).map(({ text }) => text)];
+  const guard = useLeaveGuard(texts.some((text) => text !== '') || reason !== USUAL_REASON);
+  const isAboutReason =
+    save.failure?.code === 'reasonBlank' || save.failure?.code === 'noteTooLong';
+
+  /** It is said beside the button, because the field at fault may be a long scroll away. */
+  function problem() {
+    if (tried && unreadable.length > 0) return `Correct the amount for ${listOf(unreadable)}.`;
+    if (tried && isEmpty) return 'Enter at least one amount.';
+    return isAboutReason ? 'Correct the reason, at the foot of the form.' : describe(save.failure);
+  }
+
+  async function submit() {
+    setTried(true);
+    if (unreadable.length > 0 || isEmpty) return;
+    if (!(await save.run({ id, balances, fund, reason }))?.ok) return;
+    guard.allowLeaving();
+    showToast('Opening balances saved');
+    navigation.goBack();
+  }
+
+  async function addPlayer() {
+    const added = await add.run({ name });
+    if (!added?.ok) return;
+    setAddedIds((ids) => [...ids, added.value.id]);
+    setName((now) => (now === name ? '' : now));
+  }
+
+  const rows = [...players].sort((a, b) => addedIds.indexOf(a.id) - addedIds.indexOf(b.id));
+  return (
+    <Screen
+      {...HEADER}
+      footer={
+        <>
+          <Notice message={problem()} />
+          <Inline wrap justify="space-between">
+            <Text variant="label" tone="muted" maxFontSizeMultiplier={FOOTER_SCALE}>
+              {cash < 0 ? 'You will have advanced' : 'Cash in hand will be'}
+            </Text>
+            <Text variant="figure" maxFontSizeMultiplier={FOOTER_SCALE} testID="implied-cash">
+              {money.format(magnitude(cash))}
+            </Text>
+          </Inline>
+          <Button label="Save balances" busy={save.busy} testID="save-balances" onPress={submit} />
+        </>
+      }
+    >
+      <Section
+        title="Who owes and who gets"
+        hint={rows.length === 0 ? 'Add each player in your notebook, one at a time.' : undefined}
+      >
+        {rows.length > 0 && (
+          <Paper>
+            {rows.map((player, place) => (
+              <BalanceField
+                key={player.id}
+                player={player}
+                place={place}
+                balance={accounts.find(({ playerId }) => playerId === player.id)?.balance ?? ZERO}
+                value={typed[player.id]}
+                error={errorOf(typed[player.id]?.text)}
+                onChange={setBalance}
+              />
+            ))}
+          </Paper>
+        )}
+        <NameEntry
+          value={name}
+          onChangeText={(text) => {
+            setName(text);
+            add.clearFailure();
+          }}
+          onAdd={addPlayer}
+          error={describe(add.failure)}
+        />
+      </Section>
+      <AmountField
+        label="Welfare fund on paper"
+        hint="Booked as a deposit."
+        placeholder="0"
+        testID="opening-fund"
+        value={fundText}
+        onChangeText={setFundText}
+        error={errorOf(fundText)}
+      />
+      <TextField
+        label="Reason"
+        testID="reason"
+        value={reason}
+        onChangeText={(text) => {
+          setReason(text);
+          save.clearFailure();
+        }}
+        error={isAboutReason ? describe(save.failure) : undefined}
+      />
+      {guard.dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { METHOD_NAMES } from '../../../domain/ledger/statement';
+import { PAYMENT_METHODS, type PaymentMethod } from '../../../domain/records/ledger';
+import { Segmented } from '../../../ui/Choice';
+
+const OPTIONS = PAYMENT_METHODS.map((value) => ({ value, label: METHOD_NAMES[value] }));
+
+export function MethodChoice(props: {
+  value: PaymentMethod;
+  onChange: (method: PaymentMethod) => void;
+}) {
+  return <Segmented showLabel label="Paid by" options={OPTIONS} testIDPrefix="method" {...props} />;
+}

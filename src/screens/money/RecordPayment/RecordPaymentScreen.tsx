@@ -1,0 +1,213 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import Check from 'lucide-react-native/icons/check';
+import { useRef, useState, type ComponentRef } from 'react';
+
+import { recordPayment } from '../../../actions/payments';
+import type { Account } from '../../../domain/ledger/account';
+import { checkPaymentDate } from '../../../domain/ledger/payment';
+import { magnitude, paise, ZERO, type Paise } from '../../../domain/money/paise';
+import type { PaymentMethod } from '../../../domain/records/ledger';
+import { listOf } from '../../../domain/words';
+import { now } from '../../../state/device';
+import { useAccountsByPlayer } from '../../../state/queries/groups';
+import { usePlayers } from '../../../state/queries/players';
+import { useMoney, type Money } from '../../../state/queries/settings';
+import { useAction, useFormId, type Failure } from '../../../state/useAction';
+import { Button } from '../../../ui/Button';
+import { Segmented } from '../../../ui/Choice';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Notice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { TextField } from '../../../ui/TextField';
+import { showToast } from '../../../ui/toast';
+import { useAppNavigation, type ScreenProps } from '../../routes';
+import { AmountField, amountText } from '../AmountField';
+import { DateField } from '../../shared/DateField';
+import { MethodChoice } from './MethodChoice';
+import { useRefusalText } from '../../shared/useRefusalText';
+import { useLeaveGuard } from '../../shared/useLeaveGuard';
+import { PartyChoice, type Party } from './PartyChoice';
+
+const TITLE = 'Record payment';
+
+const DIRECTIONS = [
+  { value: 'in', label: 'Paid in' },
+  { value: 'out', label: 'Paid out' },
+  { value: 'direct', label: 'Direct' },
+] as const;
+
+type Direction = (typeof DIRECTIONS)[number]['value'];
+
+const isAboutAmount = ({ code }: Failure) => code === 'overpayment' || code === 'amountNotPositive';
+
+/** The player that was picked, or the only one there is. */
+const chosenOf = (parties: Party[], playerId: string | undefined) =>
+  parties.length === 1 ? parties[0] : parties.find(({ player }) => player.id === playerId);
+
+/** "After this, Ravi owes ₹15 and Asha is settled." */
+function outcome(sides: Party[], amount: Paise, money: Money): string {
+  const results = sides.map(({ player, balance }) => {
+    const left = paise(balance - Math.sign(balance) * amount);
+    return `${player.name} ${left === 0 ? 'is settled' : money.balance(left)}`;
+  });
+  return `After this, ${listOf(results)}.`;
+}
+
+export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
+  const accounts = useAccountsByPlayer();
+  if (!accounts) return <Screen title={TITLE} />;
+  if ([...accounts.values()].every(({ balance }) => balance === 0)) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          icon={Check}
+          title="All square"
+          message="A payment goes against a balance, and nobody has one."
+        />
+      </Screen>
+    );
+  }
+  return <PaymentForm accounts={accounts} playerId={route.params?.playerId} />;
+}
+
+function PaymentForm(props: { accounts: Map<string, Account>; playerId: string | undefined }) {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const describe = useRefusalText();
+  const parties = usePlayers().map((player) => ({
+    player,
+    balance: props.accounts.get(player.id)?.balance ?? ZERO,
+  }));
+  const payers = parties.filter(({ balance }) => balance > 0);
+  const payees = parties.filter(({ balance }) => balance < 0);
+
+  const [id] = useFormId();
+  const [direction, setDirection] = useState<Direction>(() => {
+    const isOwed = payees.some(({ player }) => player.id === props.playerId);
+    return isOwed || (payers.length === 0 && payees.length > 0) ? 'out' : 'in';
+  });
+  const [payerId, setPayerId] = useState(props.playerId);
+  const [payeeId, setPayeeId] = useState(props.playerId);
+  /** Null stands for the full amount, whoever is chosen. */
+  const [text, setText] = useState<string | null>(null);
+  const [method, setMethod] = useState<PaymentMethod>('cash');
+  const [date, setDate] = useState(now);
+  const [note, setNote] = useState('');
+  const [tried, setTried] = useState(false);
+  const amountField = useRef<ComponentRef<typeof TextField>>(null);
+  const noteField = useRef<ComponentRef<typeof TextField>>(null);
+  const record = useAction(recordPayment);
+  const guard = useLeaveGuard(Boolean(text) || note !== '');
+
+  const payer = direction === 'out' ? undefined : chosenOf(payers, payerId);
+  const payee = direction === 'in' ? undefined : chosenOf(payees, payeeId);
+  const missing =
+    (direction !== 'out' && !payer && 'Choose who pays.') ||
+    (direction !== 'in' && !payee && 'Choose who is paid.');
+  const sides = [payer, payee].filter((side) => side !== undefined);
+  const full = missing ? ZERO : paise(Math.min(...sides.map((side) => magnitude(side.balance))));
+  const amount = text === null ? ({ ok: true, value: full } as const) : money.parse(text);
+  const fits = amount.ok && amount.value > 0 && amount.value <= full;
+
+  const { failure } = record;
+  const amountFailure = failure && isAboutAmount(failure) ? failure : null;
+  const noteFailure = failure?.code === 'noteTooLong' ? failure : null;
+  const otherFailure = amountFailure || noteFailure ? null : failure;
+  // Once Save is refused the footer says it, since the date may be out of view.
+  const dateFailure = otherFailure ? null : checkPaymentDate(date, now());
+
+  /** A refusal is about what was submitted, so any change withdraws it. */
+  const edit =
+    <T,>(set: (value: T) => void) =>
+    (value: T) => {
+      set(value);
+      setTried(false);
+      record.clearFailure();
+    };
+
+  async function submit() {
+    setTried(true);
+    if (missing) return;
+    // Focus brings a field's error into view.
+    if (!amount.ok) return amountField.current?.focus();
+    const [fromId, toId] = [payer?.player.id ?? null, payee?.player.id ?? null];
+    const saved = await record.run({ id, fromId, toId, amount: amount.value, method, date, note });
+    if (saved?.ok) {
+      guard.allowLeaving();
+      showToast(`Recorded ${money.format(amount.value)}`);
+      navigation.goBack();
+    } else if (saved && isAboutAmount(saved.refusal)) amountField.current?.focus();
+    else if (saved?.refusal.code === 'noteTooLong') noteField.current?.focus();
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <>
+          <Notice message={tried && missing ? missing : describe(otherFailure)} />
+          <Button label={TITLE} busy={record.busy} testID="save-payment" onPress={submit} />
+        </>
+      }
+    >
+      <Segmented
+        label="Direction"
+        options={DIRECTIONS}
+        value={direction}
+        onChange={edit(setDirection)}
+        testIDPrefix="direction"
+      />
+      {direction !== 'out' && (
+        <PartyChoice
+          label={direction === 'in' ? 'Who pays the cash box' : 'Who pays'}
+          parties={payers}
+          nobody="Nobody owes anything."
+          chosen={payer}
+          onChoose={edit(setPayerId)}
+        />
+      )}
+      {direction !== 'in' && (
+        <PartyChoice
+          label={direction === 'out' ? 'Who the cash box pays' : 'Who is paid'}
+          parties={payees}
+          nobody="Nobody is owed anything."
+          chosen={payee}
+          onChoose={edit(setPayeeId)}
+        />
+      )}
+      <AmountField
+        ref={amountField}
+        label="Amount"
+        testID="amount"
+        value={text ?? (full > 0 ? amountText(full) : '')}
+        hint={fits ? outcome(sides, amount.value, money) : undefined}
+        error={describe(tried && !amount.ok ? amount.refusal : amountFailure)}
+        action={
+          full > 0 &&
+          text !== null && (
+            <Button small variant="quiet" label="In full" onPress={() => edit(setText)(null)} />
+          )
+        }
+        onChangeText={edit(setText)}
+        onSubmitEditing={submit}
+      />
+      <MethodChoice value={method} onChange={setMethod} />
+      <DateField
+        label="Date"
+        value={date}
+        latest={endOfDay(now()).getTime()}
+        error={describe(dateFailure)}
+        onChange={edit(setDate)}
+      />
+      <TextField
+        ref={noteField}
+        label="Note (optional)"
+        testID="note"
+        value={note}
+        onChangeText={edit(setNote)}
+        error={describe(noteFailure)}
+      />
+      {guard.dialog}
+    </Screen>
+  );
+}

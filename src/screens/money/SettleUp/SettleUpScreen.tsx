@@ -1,0 +1,189 @@
+import Check from 'lucide-react-native/icons/check';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+
+import type { Account } from '../../../domain/ledger/account';
+import { sumPaise } from '../../../domain/money/paise';
+import type { PaymentMethod } from '../../../domain/records/ledger';
+import { settleUpText } from '../../../text/reports/ledger';
+import { plural } from '../../../domain/words';
+import { now } from '../../../state/device';
+import { useAccountsByPlayer } from '../../../state/queries/groups';
+import { usePlayers } from '../../../state/queries/players';
+import { useMoney, useSettings } from '../../../state/queries/settings';
+import { Chip, Segmented } from '../../../ui/Choice';
+import { EmptyState } from '../../../ui/EmptyState';
+import { FeltPanel } from '../../../ui/FeltPanel';
+import { IconButton } from '../../../ui/IconButton';
+import { List } from '../../../ui/List';
+import { Notice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { Inline } from '../../../ui/Stack';
+import { showToast } from '../../../ui/toast';
+import type { ScreenProps } from '../../routes';
+import { Figures } from '../../../ui/Figures';
+import { useRefusalText } from '../../shared/useRefusalText';
+import { useShare } from '../../shared/useShare';
+import { TransferRow } from './TransferRow';
+import { isRupees, UpiSheet } from './UpiSheet';
+import { usePlan, type Planned } from './usePlan';
+
+const TITLE = 'Settle up';
+
+const SCOPES = [
+  { value: 'everyone', label: 'Everyone' },
+  { value: 'present', label: 'Players present' },
+] as const;
+
+interface Table {
+  scope: (typeof SCOPES)[number]['value'];
+  presentIds: string[];
+}
+
+const accountsAt = ({ scope, presentIds }: Table, accounts: Map<string, Account>) =>
+  [...accounts.values()].filter(
+    ({ playerId }) => scope === 'everyone' || presentIds.includes(playerId),
+  );
+
+export function SettleUpScreen({ route }: ScreenProps<'SettleUp'>) {
+  const accounts = useAccountsByPlayer();
+  if (!accounts) return <Screen title={TITLE} />;
+  return <SettleUp accounts={accounts} givenIds={route.params?.playerIds?.split(',')} />;
+}
+
+function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; givenIds?: string[] }) {
+  const [table, setTable] = useState<Table>({
+    scope: givenIds ? 'present' : 'everyone',
+    presentIds: givenIds ?? [],
+  });
+  const { transfers, mark, replan, failure } = usePlan(accountsAt(table, accounts));
+  const [scanning, setScanning] = useState<Planned | null>(null);
+  const players = usePlayers();
+  const { cashBoxUpiId } = useSettings();
+  const money = useMoney();
+  const describe = useRefusalText();
+  const share = useShare();
+
+  const { scope, presentIds } = table;
+  const choices = players.filter(({ id }) => presentIds.includes(id) || accounts.get(id)?.balance);
+  const unpaid = transfers.filter(({ method }) => method === null);
+  const upiIdOf = (party: string | null) =>
+    party === null ? cashBoxUpiId : (players.find(({ id }) => id === party)?.upiId ?? null);
+
+  function seat(next: Table) {
+    if (next.scope === scope && next.presentIds === presentIds) return;
+    setTable(next);
+    replan(accountsAt(next, accounts));
+  }
+
+  function toggle(playerId: string) {
+    const others = presentIds.filter((id) => id !== playerId);
+    seat({ scope, presentIds: presentIds.includes(playerId) ? others : [...others, playerId] });
+  }
+
+  async function record(transfer: Planned, method: PaymentMethod | null) {
+    const isDone = await mark(transfer, method);
+    // A slow write must not close a sheet that was opened since, for another transfer.
+    setScanning((shown) => (shown?.id === transfer.id ? null : shown));
+    if (isDone) showToast(`${method ? 'Recorded' : 'Took back'} ${money.format(transfer.amount)}`);
+  }
+
+  const header = (
+    <>
+      <Segmented
+        label="Who settles"
+        options={SCOPES}
+        value={scope}
+        onChange={(chosen) => seat({ scope: chosen, presentIds })}
+        testIDPrefix="settle"
+      />
+      {scope === 'present' && choices.length > 0 && (
+        <Inline wrap role="group" aria-label="Players present">
+          {choices.map(({ id, name }) => (
+            <Chip
+              key={id}
+              role="checkbox"
+              label={name}
+              selected={presentIds.includes(id)}
+              onPress={() => toggle(id)}
+            />
+          ))}
+        </Inline>
+      )}
+      {transfers.length > 0 && (
+        <FeltPanel>
+          <Figures
+            figures={[
+              [
+                unpaid.length > 0 ? `${plural(unpaid.length, 'transfer')} to go` : 'All square',
+                money.format(sumPaise(unpaid.map(({ amount }) => amount))),
+                'left-to-move',
+              ],
+            ]}
+          />
+        </FeltPanel>
+      )}
+    </>
+  );
+
+  const empty =
+    scope === 'present' && presentIds.length === 0 && choices.length > 0 ? (
+      <EmptyState
+        icon={Users}
+        title="Who is here?"
+        message="Choose them above. The cash box stands in for the others."
+      />
+    ) : (
+      <EmptyState
+        icon={Check}
+        title="All square"
+        message={`Nobody ${scope === 'present' ? 'here ' : ''}owes or gets anything.`}
+      />
+    );
+
+  return (
+    <Screen
+      title={TITLE}
+      scroll={false}
+      actions={
+        <IconButton
+          icon={Share2}
+          label="Share the list"
+          disabled={unpaid.length === 0}
+          testID="share-transfers"
+          onPress={() => share.text((voice) => settleUpText(unpaid, upiIdOf, now(), voice))}
+        />
+      }
+      footer={failure && <Notice message={describe(failure)} />}
+    >
+      <List
+        data={transfers}
+        keyOf={(transfer) => transfer.id}
+        header={header}
+        empty={empty}
+        renderRow={(transfer, place) => (
+          <TransferRow
+            transfer={transfer}
+            place={place}
+            onPaid={() => record(transfer, 'cash')}
+            onUndo={() => record(transfer, null)}
+            onUpi={
+              isRupees(money.currency) || upiIdOf(transfer.toId)
+                ? () => setScanning(transfer)
+                : undefined
+            }
+          />
+        )}
+      />
+      {scanning && (
+        <UpiSheet
+          transfer={scanning}
+          upiId={upiIdOf(scanning.toId)}
+          onPaid={() => record(scanning, 'upi')}
+          onClose={() => setScanning(null)}
+        />
+      )}
+    </Screen>
+  );
+}

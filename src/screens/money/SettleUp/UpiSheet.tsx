@@ -1,0 +1,122 @@
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import QrCode from 'react-native-qrcode-svg';
+
+import type { Context } from '../../../actions/context';
+import { savePlayer } from '../../../actions/players';
+import { setCashBoxUpiId } from '../../../actions/settings';
+import { partyName, partyTitle, whoPaysWhom } from '../../../domain/ledger/party';
+import { upiPayload, type Transfer } from '../../../domain/ledger/settleUp';
+import { refuse } from '../../../domain/result';
+import { copyText } from '../../../state/device';
+import { useNameOf } from '../../../state/queries/players';
+import { useMoney } from '../../../state/queries/settings';
+import { useAction } from '../../../state/useAction';
+import { Button } from '../../../ui/Button';
+import { Sheet } from '../../../ui/Sheet';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { space } from '../../../ui/theme';
+import { useRefusalText } from '../../shared/useRefusalText';
+import { UpiIdField } from '../UpiIdField';
+
+const CODE_SIZE = 232;
+
+/** A UPI amount is always rupees. */
+export const isRupees = (currency: string) => /^(₹|rs\.?|inr)$/i.test(currency);
+
+async function saveUpiId(
+  context: Context,
+  { id, name, upiId }: { id: string | null; name: string; upiId: string },
+) {
+  if (upiId.trim() === '') return refuse({ code: 'upiIdUnreadable' } as const);
+  return id === null
+    ? setCashBoxUpiId(context, { upiId })
+    : savePlayer(context, { id, name, upiId });
+}
+
+function PayeeCode({ transfer, upiId }: { transfer: Transfer; upiId: string }) {
+  const [copied, setCopied] = useState(false);
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(CODE_SIZE, width - 2 * space.lg, height / 2);
+  const payee = partyTitle(transfer.toId, useNameOf());
+  return (
+    <Stack align="center" gap="sm">
+      {isRupees(useMoney().currency) && (
+        <Stack
+          role="img"
+          aria-label={`QR code to pay ${upiId}`}
+          justify="center"
+          style={{ width: size, height: size }}
+          testID="upi-code"
+        >
+          <QrCode value={upiPayload(upiId, payee, transfer.amount)} size={size} quietZone={20} />
+        </Stack>
+      )}
+      <Stack gap="none" style={{ alignSelf: 'stretch' }}>
+        <Text selectable variant="strong" align="center">
+          {upiId}
+        </Text>
+        <Button
+          small
+          variant="quiet"
+          icon={copied ? Check : Copy}
+          label={copied ? 'Copied' : 'Copy UPI id'}
+          onPress={async () => setCopied(await copyText(upiId))}
+        />
+        <Text variant="caption" tone="muted" align="center">
+          Mark it paid once the money has arrived.
+        </Text>
+      </Stack>
+    </Stack>
+  );
+}
+
+interface Props {
+  transfer: Transfer;
+  /** The payee's. Without one, the sheet asks for it. */
+  upiId: string | null;
+  onPaid: () => void;
+  onClose: () => void;
+}
+
+export function UpiSheet({ transfer, upiId, onPaid, onClose }: Props) {
+  const { toId, amount } = transfer;
+  const [typed, setTyped] = useState('');
+  const save = useAction(saveUpiId);
+  const nameOf = useNameOf();
+  const describe = useRefusalText();
+  const isTyping = upiId === null && typed.trim() !== '';
+  const submit = () => save.run({ id: toId, name: partyTitle(toId, nameOf), upiId: typed });
+  return (
+    <Sheet
+      title={`${useMoney().format(amount)} by UPI`}
+      subtitle={whoPaysWhom(transfer, nameOf)}
+      dirty={isTyping}
+      onClose={onClose}
+      footer={
+        <Button label="Mark paid by UPI" disabled={isTyping} testID="confirm" onPress={onPaid} />
+      }
+    >
+      {upiId === null ? (
+        <UpiIdField
+          label={`UPI id of ${partyName(toId, nameOf)}`}
+          hint="Save it once to get a QR code, with the amount, for every payment."
+          value={typed}
+          error={describe(save.failure)}
+          testID="payee-upi"
+          action={<Button small variant="quiet" label="Save" testID="save-upi" onPress={submit} />}
+          onChangeText={(text) => {
+            setTyped(text);
+            save.clearFailure();
+          }}
+          onSubmitEditing={submit}
+        />
+      ) : (
+        <PayeeCode transfer={transfer} upiId={upiId} />
+      )}
+    </Sheet>
+  );
+}

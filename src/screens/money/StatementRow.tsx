@@ -1,0 +1,74 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Eraser from 'lucide-react-native/icons/eraser';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState } from 'react';
+
+import { lineText, METHOD_NAMES, type StatementLine } from '../../domain/ledger/statement';
+import { magnitude, negate } from '../../domain/money/paise';
+import { useNameOf } from '../../state/queries/players';
+import { useMoney, type Money } from '../../state/queries/settings';
+import { GameTypeCard } from '../../ui/GameTypeCard';
+import { Row } from '../../ui/Row';
+import { balanceTone } from '../../ui/tone';
+import { useAppNavigation } from '../routes';
+import { EntryMark } from './EntryMark';
+import { SourceSheet, type Source } from './SourceSheet';
+import { dayText } from '../../text/whenText';
+
+/** Opens a game's line in Game Detail, and any other in `sheet`, which the screen renders. */
+export function useLineOpener() {
+  const navigation = useAppNavigation();
+  const [source, setSource] = useState<Source | null>(null);
+  return {
+    open({ kind, sourceId, gameId }: Pick<StatementLine, 'kind' | 'sourceId' | 'gameId'>) {
+      if (kind !== 'settlement') setSource({ kind, id: sourceId });
+      else if (gameId) navigation.navigate('GameDetail', { gameId });
+    },
+    sheet: source && <SourceSheet source={source} onClose={() => setSource(null)} />,
+  };
+}
+
+function markOf({ event, gameType, amount }: StatementLine) {
+  if (event === 'game' && gameType) return <GameTypeCard type={gameType} size={30} />;
+  if (event === 'payment') return <EntryMark icon={amount < 0 ? ArrowDownLeft : ArrowUpRight} />;
+  return <EntryMark icon={event === 'opening' ? NotebookPen : Eraser} />;
+}
+
+/** Only a game's net is signed. The words beside any other amount say which way it went. */
+function figureOf({ event, amount }: StatementLine, money: Money) {
+  const valueTone = balanceTone(amount);
+  if (event === 'game') return { value: money.net(negate(amount)), valueTone };
+  if (event === 'opening') return { value: money.balance(amount), valueTone };
+  return { value: money.format(magnitude(amount)) };
+}
+
+interface Props {
+  line: StatementLine;
+  /** In a list of everyone's entries, the name takes the place of the running balance. */
+  named?: boolean;
+  onPress: (line: StatementLine) => void;
+}
+
+export function StatementRow({ line, named, onPress }: Props) {
+  const nameOf = useNameOf();
+  const money = useMoney();
+  const what = lineText(line, nameOf);
+  const details = [
+    named && what,
+    line.method && METHOD_NAMES[line.method],
+    dayText(line.date),
+    line.note,
+  ];
+  return (
+    <Row
+      {...figureOf(line, money)}
+      leading={markOf(line)}
+      title={named ? nameOf(line.playerId) : what}
+      subtitle={details.filter(Boolean).join(' · ')}
+      valueCaption={named ? undefined : `then ${money.balance(line.balance)}`}
+      testID={`entry-${line.kind}`}
+      onPress={() => onPress(line)}
+    />
+  );
+}

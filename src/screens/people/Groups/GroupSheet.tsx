@@ -1,0 +1,145 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, useState, type ComponentRef } from 'react';
+
+import { deleteGroup, saveGroup } from '../../../actions/groups';
+import { findOrAddPlayer } from '../../../actions/players';
+import type { Group } from '../../../domain/records/people';
+import { usePlayers } from '../../../state/queries/players';
+import { useAction, useFormId } from '../../../state/useAction';
+import { Button } from '../../../ui/Button';
+import { Chip } from '../../../ui/Choice';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { Notice } from '../../../ui/Notice';
+import { PlayerChip } from '../../../ui/PlayerChip';
+import { Sheet } from '../../../ui/Sheet';
+import { Inline, Stack } from '../../../ui/Stack';
+import { FieldLabel, TextField } from '../../../ui/TextField';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { NameEntry } from '../../shared/NameEntry';
+import { useRefusalText } from '../../shared/useRefusalText';
+
+function DeleteGroup({ group, onDeleted }: { group: Group; onDeleted: () => void }) {
+  const [asking, setAsking] = useState(false);
+  const { run, busy, failure } = useAction(deleteGroup);
+  const describe = useRefusalText();
+  return (
+    <>
+      <Button
+        variant="danger"
+        icon={Trash}
+        label="Delete"
+        testID="delete-group"
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        destructive
+        visible={asking}
+        title={`Delete ${group.name}?`}
+        message="Its players, their games and their balances all stay."
+        confirmLabel="Delete group"
+        busy={busy}
+        error={describe(failure)}
+        onCancel={() => setAsking(false)}
+        onConfirm={async () => (await run({ groupId: group.id }))?.ok && onDeleted()}
+      />
+    </>
+  );
+}
+
+export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => void }) {
+  const saved = group ?? { name: '', playerIds: [] as string[] };
+  const [newId] = useFormId();
+  const [name, setName] = useState(saved.name);
+  const [playerIds, setPlayerIds] = useState(saved.playerIds);
+  const [newcomer, setNewcomer] = useState('');
+  const nameField = useRef<ComponentRef<typeof TextField>>(null);
+  const choices = usePlayers().filter(
+    ({ id, archived }) => !archived || saved.playerIds.includes(id),
+  );
+  const save = useAction(saveGroup);
+  const add = useAction(findOrAddPlayer);
+  const describe = useRefusalText();
+  const isNameAtFault = save.failure?.code.startsWith('name');
+
+  function choose(playerId: string, chosen: boolean) {
+    setPlayerIds((ids) => [...ids.filter((id) => id !== playerId), ...(chosen ? [playerId] : [])]);
+    save.clearFailure();
+  }
+
+  async function addNewcomer() {
+    const added = await add.run({ name: newcomer });
+    if (!added?.ok) return undefined;
+    choose(added.value.id, true);
+    setNewcomer((typed) => (typed === newcomer ? '' : typed));
+    return added.value.id;
+  }
+
+  async function submit() {
+    const members = [...playerIds];
+    // A name that was typed and not yet added is meant to be in the group.
+    if (newcomer.trim() !== '') {
+      const addedId = await addNewcomer();
+      if (!addedId) return;
+      members.push(addedId);
+    }
+    const result = await save.run({ id: group?.id ?? newId, name, playerIds: members });
+    if (result?.ok) onClose();
+    // A long list of players may have scrolled the name's error out of view.
+    else if (result?.refusal.code.startsWith('name')) nameField.current?.focus();
+  }
+
+  return (
+    <Sheet
+      title={group ? 'Edit group' : 'New group'}
+      dirty={name !== saved.name || playerIds.join() !== saved.playerIds.join() || newcomer !== ''}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice message={describe(isNameAtFault ? null : save.failure)} />
+          <ButtonRow>
+            {group && <DeleteGroup group={group} onDeleted={onClose} />}
+            <Button label="Save group" busy={save.busy} testID="save-group" onPress={submit} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <TextField
+        ref={nameField}
+        label="Group name"
+        placeholder="Friday table"
+        autoCapitalize="words"
+        value={name}
+        onChangeText={(text) => {
+          setName(text);
+          save.clearFailure();
+        }}
+        error={isNameAtFault ? describe(save.failure) : null}
+        testID="group-name"
+      />
+      <Stack gap="sm" role="group" aria-label="Players">
+        <FieldLabel label={`Players · ${playerIds.length} chosen`} />
+        <Inline wrap>
+          {choices.map((player) => (
+            <Chip
+              key={player.id}
+              role="checkbox"
+              label={player.archived ? `${player.name} (archived)` : player.name}
+              leading={<PlayerChip player={player} size={28} faded={player.archived} />}
+              selected={playerIds.includes(player.id)}
+              onPress={() => choose(player.id, !playerIds.includes(player.id))}
+            />
+          ))}
+        </Inline>
+        <NameEntry
+          value={newcomer}
+          onChangeText={(text) => {
+            setNewcomer(text);
+            add.clearFailure();
+          }}
+          onAdd={addNewcomer}
+          error={describe(add.failure)}
+        />
+      </Stack>
+    </Sheet>
+  );
+}

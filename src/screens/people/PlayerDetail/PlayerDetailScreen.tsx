@@ -1,0 +1,146 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Eraser from 'lucide-react-native/icons/eraser';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+
+import { reminderText, statementText } from '../../../text/reports/ledger';
+import { now } from '../../../state/device';
+import { useBooksExport, useLedger, usePaging } from '../../../state/queries/ledger';
+import { usePlayer } from '../../../state/queries/players';
+import { useSettings } from '../../../state/queries/settings';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { IconButton } from '../../../ui/IconButton';
+import { List } from '../../../ui/List';
+import { Screen } from '../../../ui/Screen';
+import { SectionTitle } from '../../../ui/Section';
+import type { ScreenProps } from '../../routes';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { Missing } from '../../play/GameGate';
+import { PlayerSheet } from '../PlayerSheet';
+import { StatementRow, useLineOpener } from '../../money/StatementRow';
+import { useLedgerCsv } from '../../money/useLedgerCsv';
+import { useShare } from '../../shared/useShare';
+import { PlayerPanel } from './PlayerPanel';
+import { WriteOffSheet } from './WriteOffSheet';
+
+export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDetail'>) {
+  const { playerId } = route.params;
+  const player = usePlayer(playerId);
+  const { limit, loadMore } = usePaging();
+  const ledger = useLedger(playerId, limit);
+  const { cashBoxUpiId } = useSettings();
+  const [open, setOpen] = useState<'edit' | 'writeOff' | null>(null);
+  const opener = useLineOpener();
+  const share = useShare();
+  const books = useBooksExport();
+  const csv = useLedgerCsv(playerId);
+  const account = ledger?.accounts.find((other) => other.playerId === playerId);
+  if (!player) return <Missing title="Player" what="player" />;
+  if (!ledger || !account) return <Screen title={player.name} scroll={false} />;
+
+  const { lines } = ledger;
+  const { balance } = account;
+
+  const header = (
+    <>
+      <PlayerPanel account={account} />
+      {balance !== 0 && (
+        <ButtonRow>
+          {balance > 0 && (
+            <Button
+              small
+              variant="secondary"
+              icon={Bell}
+              label="Remind"
+              testID="remind"
+              onPress={() => share.text((voice) => reminderText(account, cashBoxUpiId, voice))}
+            />
+          )}
+          <Button
+            small
+            variant="secondary"
+            icon={Eraser}
+            label="Write off"
+            testID="write-off"
+            onPress={() => setOpen('writeOff')}
+          />
+        </ButtonRow>
+      )}
+      {lines.length > 0 && (
+        <SectionTitle
+          title="Statement"
+          action={
+            <Button
+              small
+              variant="quiet"
+              label="Export"
+              spokenLabel="Export as CSV"
+              testID="export-csv"
+              onPress={csv.share}
+            />
+          }
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={player.name}
+      subtitle={player.archived ? 'Archived' : undefined}
+      scroll={false}
+      actions={
+        <>
+          <IconButton
+            icon={Share2}
+            label="Share the statement"
+            disabled={lines.length === 0}
+            testID="share-statement"
+            onPress={() =>
+              share.text(async (voice) =>
+                statementText(playerId, await books.recentStatement(playerId), now(), voice),
+              )
+            }
+          />
+          <IconButton
+            icon={Pencil}
+            label={player.archived ? 'Edit or restore' : 'Edit or archive'}
+            testID="edit-player"
+            onPress={() => setOpen('edit')}
+          />
+        </>
+      }
+      footer={
+        csv.progress ||
+        (balance !== 0 && (
+          <Button
+            label="Record payment"
+            testID="pay-player"
+            onPress={() => navigation.navigate('RecordPayment', { playerId })}
+          />
+        ))
+      }
+    >
+      <List
+        data={lines}
+        keyOf={(line) => line.id}
+        header={header}
+        renderRow={(line) => <StatementRow line={line} onPress={opener.open} />}
+        empty={
+          <EmptyState
+            icon={NotebookPen}
+            title="No entries yet"
+            message="Settle a game with them, and it is listed here with their payments."
+          />
+        }
+        onEndReached={() => loadMore(lines.length)}
+      />
+      {opener.sheet}
+      {open === 'edit' && <PlayerSheet player={player} onClose={() => setOpen(null)} />}
+      {open === 'writeOff' && <WriteOffSheet account={account} onClose={() => setOpen(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useState } from 'react';
+
+import { archivePlayer, restorePlayer, savePlayer } from '../../actions/players';
+import type { Player } from '../../domain/records/people';
+import { useAction } from '../../state/useAction';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
+import { TextField } from '../../ui/TextField';
+import { showToast } from '../../ui/toast';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { useRefusalText } from '../shared/useRefusalText';
+import { UpiIdField } from '../money/UpiIdField';
+
+/** Edits a player's name and UPI id, and archives or restores them. Shown while it is rendered. */
+export function PlayerSheet({ player, onClose }: { player: Player; onClose: () => void }) {
+  const [name, setName] = useState(player.name);
+  const [upiId, setUpiId] = useState(player.upiId ?? '');
+  const save = useAction(savePlayer);
+  const shelve = useAction(player.archived ? restorePlayer : archivePlayer);
+  const describe = useRefusalText();
+  const dirty = name !== player.name || upiId !== (player.upiId ?? '');
+
+  const code = save.failure?.code;
+  const isNameAtFault = code?.startsWith('name');
+  const isUpiAtFault = code === 'upiIdUnreadable';
+
+  async function saveEdits() {
+    shelve.clearFailure();
+    return (await save.run({ id: player.id, name, upiId }))?.ok;
+  }
+
+  async function submit() {
+    if (await saveEdits()) onClose();
+  }
+
+  // Edits go first, so that a player whose name has been taken can be renamed and restored at once.
+  async function archiveOrRestore() {
+    if (dirty && !(await saveEdits())) return;
+    if (!(await shelve.run({ playerId: player.id }))?.ok) return;
+    onClose();
+    showToast(`${name.trim()} ${player.archived ? 'restored' : 'archived'}`);
+  }
+
+  const edit = (set: (text: string) => void) => (text: string) => {
+    set(text);
+    save.clearFailure();
+  };
+
+  return (
+    <Sheet
+      title="Edit player"
+      dirty={dirty}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice
+            message={describe(
+              isNameAtFault || isUpiAtFault ? null : (save.failure ?? shelve.failure),
+            )}
+          />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={player.archived ? 'Restore' : 'Archive'}
+              icon={player.archived ? ArchiveRestore : Archive}
+              busy={shelve.busy}
+              testID={player.archived ? 'restore-player' : 'archive-player'}
+              onPress={archiveOrRestore}
+            />
+            <Button label="Save" busy={save.busy} testID="save-player" onPress={submit} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <TextField
+        label="Name"
+        value={name}
+        onChangeText={edit(setName)}
+        onSubmitEditing={submit}
+        autoCapitalize="words"
+        error={isNameAtFault ? describe(save.failure) : null}
+        testID="edit-player-name"
+      />
+      <UpiIdField
+        label="UPI id (optional)"
+        hint="Settle up shows it, with a QR code, when this player is to be paid."
+        value={upiId}
+        onChangeText={edit(setUpiId)}
+        onSubmitEditing={submit}
+        error={isUpiAtFault ? describe(save.failure) : null}
+        testID="edit-player-upi"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import type { Account } from '../../../domain/ledger/account';
+import { ZERO } from '../../../domain/money/paise';
+import type { Player } from '../../../domain/records/people';
+import { plural } from '../../../domain/words';
+import { useMoney } from '../../../state/queries/settings';
+import { IconButton } from '../../../ui/IconButton';
+import { PlayerChip } from '../../../ui/PlayerChip';
+import { Row } from '../../../ui/Row';
+import { Text } from '../../../ui/Text';
+import { balanceTone } from '../../../ui/tone';
+import { useAppNavigation } from '../../routes';
+
+interface Props {
+  player: Player;
+  account: Account | undefined;
+  onEdit: () => void;
+}
+
+export function PlayerRow({ player, account, onEdit }: Props) {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const { balance, settledGames } = account ?? { balance: ZERO, settledGames: 0 };
+  return (
+    <Row
+      leading={<PlayerChip player={player} size={40} faded={player.archived} />}
+      title={player.name}
+      subtitle={
+        <Text variant="caption" tone="muted">
+          <Text variant={balance === 0 ? 'caption' : 'label'} tone={balanceTone(balance)}>
+            {money.balance(balance)}
+          </Text>
+          {` · ${plural(settledGames, 'game')}`}
+        </Text>
+      }
+      testID="player-row"
+      onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
+      action={
+        <IconButton icon={Pencil} tone="muted" label={`Edit ${player.name}`} onPress={onEdit} />
+      }
+    />
+  );
+}

@@ -1,0 +1,188 @@
+import { memo, type Dispatch } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { goesOut, scoreOf } from '../../../domain/game/round';
+import { allowsSittingOut } from '../../../domain/game/rules';
+import type { Seat } from '../../../domain/game/table';
+import type { Entry, Game } from '../../../domain/records/game';
+import { ScoreInput } from '../../../ui/ScoreInput';
+import { Text } from '../../../ui/Text';
+import { Touchable } from '../../../ui/Touchable';
+import type { PadEvent } from './pad';
+
+const QUICK = [
+  { kind: 'win', label: 'Win', spoken: 'Winner', key: 'w' },
+  { kind: 'drop', label: 'Drop', spoken: 'Drop', key: 'd' },
+  { kind: 'middle', label: 'Mid', spoken: 'Middle drop', key: 'm' },
+  { kind: 'full', label: 'Full', spoken: 'Full count', key: 'f' },
+] as const;
+
+const KEYS: Record<string, PadEvent> = {
+  ArrowDown: { type: 'next' },
+  ArrowUp: { type: 'previous' },
+};
+
+interface Props {
+  game: Game;
+  seat: Seat;
+  name: string;
+  entry?: Entry;
+  /** The saved score, when a round is being edited. */
+  was?: number;
+  /** What has been typed here, or null while the cursor is elsewhere. */
+  typed: string | null;
+  dispatch: Dispatch<PadEvent>;
+  onEnter: () => void;
+}
+
+export const PlayerRow = memo(function PlayerRow({
+  game,
+  seat,
+  name,
+  entry,
+  was,
+  typed,
+  dispatch,
+  onEnter,
+}: Props) {
+  const { playerId } = seat;
+  const place = game.playerIds.indexOf(playerId);
+  const score = entry ? scoreOf(game.rules, entry) : null;
+  const total = seat.total + (score ?? 0);
+  const isTooHigh = (score ?? 0) > game.rules.maxCount;
+  const isOut = goesOut(game, total);
+  const shown = entry?.kind === 'sitOut' ? '–' : String(score ?? '');
+
+  function preview() {
+    if (isTooHigh) return `Most is ${game.rules.maxCount}`;
+    if (entry?.kind === 'sitOut') return 'Sits out';
+    if (was !== undefined && score !== null && score !== was)
+      return `${was} → ${score}${isOut ? ' · Out' : ''}`;
+    if (score !== null) return `${isOut ? 'Out at' : 'Total'} ${total}`;
+    return allowsSittingOut(game) ? `${total} · Sit out?` : `Total ${total}`;
+  }
+
+  function onChangeText(text: string) {
+    const quick = QUICK.find(({ key }) => key === text.slice(-1).toLowerCase());
+    dispatch(
+      quick ? { type: 'quick', playerId, kind: quick.kind } : { type: 'text', playerId, text },
+    );
+  }
+
+  const who = (
+    <>
+      <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {name}
+      </Text>
+      <Text
+        variant="caption"
+        tone={isOut || isTooHigh ? 'loss' : 'muted'}
+        maxFontSizeMultiplier={1.3}
+        testID={`preview-${place}`}
+      >
+        {preview()}
+      </Text>
+    </>
+  );
+  return (
+    <View style={[styles.row, typed !== null && styles.current]}>
+      {allowsSittingOut(game) ? (
+        <Touchable
+          aria-label={`${name} sits out`}
+          testID={`sit-out-${place}`}
+          style={styles.who}
+          onPress={() => dispatch({ type: 'quick', playerId, kind: 'sitOut' })}
+        >
+          {who}
+        </Touchable>
+      ) : (
+        <View style={styles.who}>{who}</View>
+      )}
+      {QUICK.map((quick) => (
+        <QuickButton
+          key={quick.kind}
+          quick={quick}
+          playerId={playerId}
+          place={place}
+          name={name}
+          isChosen={entry?.kind === quick.kind}
+          dispatch={dispatch}
+        />
+      ))}
+      <ScoreInput
+        label={`${name}’s score`}
+        testID={`score-${place}`}
+        hasCursor={typed !== null}
+        isWrong={isTooHigh}
+        value={typed ?? shown}
+        placeholder={shown}
+        onSelect={() => dispatch({ type: 'select', playerId })}
+        onChangeText={onChangeText}
+        onSubmitEditing={onEnter}
+        onKeyPress={({ nativeEvent: { key } }) => {
+          const event =
+            key === 'Backspace' && typed === '' ? ({ type: 'erase' } as const) : KEYS[key];
+          if (event) dispatch(event);
+        }}
+      />
+    </View>
+  );
+});
+
+interface QuickProps extends Pick<Props, 'name' | 'dispatch'> {
+  quick: (typeof QUICK)[number];
+  playerId: string;
+  place: number;
+  isChosen: boolean;
+}
+
+const QuickButton = memo(function QuickButton({
+  quick: { kind, label, spoken },
+  playerId,
+  place,
+  name,
+  isChosen,
+  dispatch,
+}: QuickProps) {
+  const chosenTone = kind === 'win' ? 'onBrass' : 'onPrimary';
+  return (
+    <Touchable
+      aria-label={`${name}: ${spoken}${isChosen ? ', chosen' : ''}`}
+      // A keyboard has W, D, M and F, so Tab goes from score to score.
+      tabIndex={-1}
+      testID={`${kind}-${place}`}
+      style={[styles.quick, isChosen && (kind === 'win' ? styles.winner : styles.chosen)]}
+      onPress={() => dispatch({ type: 'quick', playerId, kind })}
+    >
+      <Text variant="label" tone={isChosen ? chosenTone : 'text'} maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    minHeight: 54,
+    paddingLeft: theme.space.md,
+    paddingRight: theme.space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.colors.rule,
+  },
+  current: { backgroundColor: theme.colors.primaryTint },
+  who: { flex: 1, minHeight: theme.size.target, justifyContent: 'center' },
+  quick: {
+    width: theme.size.target,
+    height: theme.size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radius.control,
+    backgroundColor: theme.colors.sunken,
+  },
+  chosen: { backgroundColor: theme.colors.primary },
+  winner: { backgroundColor: theme.colors.brass },
+}));

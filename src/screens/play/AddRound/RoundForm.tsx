@@ -1,0 +1,96 @@
+import { atom, useAtomValue, useStore, type Atom } from 'jotai';
+import { useState, type Dispatch, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import { idsIn, seatsIn, type Table } from '../../../domain/game/table';
+import type { Entries, Game, Round } from '../../../domain/records/game';
+import { useNameOf } from '../../../state/queries/players';
+import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { Keypad } from './Keypad';
+import { openPad, press, type Pad, type PadEvent } from './pad';
+import { PlayerRow } from './PlayerRow';
+
+interface Props {
+  title: string;
+  game: Game;
+  /** As it stood before the round. */
+  table: Table;
+  initial: Entries;
+  saved?: Round;
+  cursorId?: string;
+  error?: string;
+  onChange: (entries: Entries) => void;
+  onSave: (entries: Entries) => void;
+  children?: ReactNode;
+}
+
+export function RoundForm({
+  title,
+  initial,
+  cursorId,
+  error,
+  children,
+  onChange,
+  onSave,
+  ...round
+}: Props) {
+  const store = useStore();
+  // In an atom, so that a key press renders the rows that it changes and nothing round them.
+  const [padAtom] = useState(() =>
+    atom(openPad(idsIn(round.table), round.game.rules.maxCount, initial, cursorId)),
+  );
+  const dispatch = useLatestCallback((event: PadEvent) => {
+    const before = store.get(padAtom);
+    const after = press(before, event);
+    store.set(padAtom, after);
+    if (after.entries !== before.entries) onChange(after.entries);
+  });
+  const save = () => onSave(store.get(padAtom).entries);
+  const onEnter = useLatestCallback(() => {
+    const { playerIds, entries } = store.get(padAtom);
+    if (playerIds.every((id) => entries[id])) save();
+    else dispatch({ type: 'next' });
+  });
+
+  return (
+    <Screen
+      bleed
+      noToasts
+      title={title}
+      footer={
+        <>
+          <Notice message={error} />
+          <Keypad dispatch={dispatch} />
+          <Button label="Save round" testID="save-round" onPress={save} />
+        </>
+      }
+    >
+      <Rows {...round} padAtom={padAtom} dispatch={dispatch} onEnter={onEnter} />
+      {children}
+    </Screen>
+  );
+}
+
+interface RowsProps extends Pick<Props, 'game' | 'table' | 'saved'> {
+  padAtom: Atom<Pad>;
+  dispatch: Dispatch<PadEvent>;
+  onEnter: () => void;
+}
+
+function Rows({ table, saved, padAtom, ...row }: RowsProps) {
+  const nameOf = useNameOf();
+  const { entries, cursor, typed } = useAtomValue(padAtom);
+  return seatsIn(table).map((seat) => (
+    <PlayerRow
+      key={seat.playerId}
+      {...row}
+      seat={seat}
+      name={nameOf(seat.playerId)}
+      entry={entries[seat.playerId]}
+      was={saved?.scores[seat.playerId]}
+      typed={cursor === seat.playerId ? typed : null}
+    />
+  ));
+}

@@ -1,0 +1,64 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Share2 from 'lucide-react-native/icons/share-2';
+
+import { fullDateText } from '../../domain/dates';
+import { headlineOf } from '../../domain/game/headline';
+import type { GameLog } from '../../domain/game/log';
+import type { Settlement } from '../../domain/records/game';
+import { resultText } from '../../text/reports/games';
+import { totalsOver } from '../../domain/stats/totals';
+import { GAME_TYPE_NAMES } from '../../domain/words';
+import { useNameOf } from '../../state/queries/players';
+import { IconButton } from '../../ui/IconButton';
+import { Paper } from '../../ui/Paper';
+import { Row } from '../../ui/Row';
+import { useAppNavigation } from '../routes';
+import { PictureRow } from '../shared/PictureRow';
+import { useShare } from '../shared/useShare';
+
+interface Props {
+  log: GameLog;
+  /** A discarded game has none, and a settled one's arrives a moment after its log. */
+  settlement: Settlement | undefined;
+}
+
+export function ShareResult({ log, settlement }: Props) {
+  const share = useShare();
+  return (
+    <IconButton
+      icon={Share2}
+      label="Share the result"
+      testID="share-result"
+      disabled={log.game.state === 'settled' && !settlement}
+      onPress={() => share.text((voice) => resultText(log, settlement, voice))}
+    />
+  );
+}
+
+/** Where a settled game leads: to its night, and to its picture. */
+export function ResultLinks({
+  log: { game },
+  settlement,
+  nightTitle,
+}: Props & { nightTitle: string }) {
+  const navigation = useAppNavigation();
+  const nameOf = useNameOf();
+  return (
+    <Paper>
+      <Row
+        chevron
+        icon={Moon}
+        title={nightTitle}
+        subtitle="The night’s totals, and Settle up"
+        testID="open-night"
+        onPress={() => navigation.navigate('Night', { gameId: game.id })}
+      />
+      <PictureRow
+        title={headlineOf(game, nameOf)}
+        subtitle={`${GAME_TYPE_NAMES[game.type]} · ${fullDateText(game.startedAt)}`}
+        type={game.type}
+        {...totalsOver([{ game, settlement }])}
+      />
+    </Paper>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+
+import { endGame, reopenGame, undo } from '../../../actions/play';
+import { eventsOf, idOf, type GameLog } from '../../../domain/game/log';
+import { useDraft } from '../../../state/queries/game';
+import { useNameOf } from '../../../state/queries/players';
+import { useAction } from '../../../state/useAction';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { Notice } from '../../../ui/Notice';
+import { useAppNavigation } from '../../routes';
+import { useRefusalText } from '../../shared/useRefusalText';
+import { seatEventText } from '../ScoreGrid/words';
+
+interface Props {
+  log: GameLog;
+  onClose: () => void;
+}
+
+export function EndDialog({ log, onClose }: Props) {
+  const gameId = log.game.id;
+  const navigation = useAppNavigation();
+  const end = useAction(endGame);
+  const isEmpty = log.rounds.length === 0;
+
+  async function confirm() {
+    if (!(await end.run({ gameId }))?.ok) return;
+    onClose();
+    if (isEmpty) navigation.popToTop();
+    else navigation.navigate('Settlement', { gameId });
+  }
+
+  return (
+    <ConfirmDialog
+      title="End this game?"
+      message={
+        isEmpty
+          ? 'It has no rounds, so it will be discarded.'
+          : 'You can reopen it until it is settled.'
+      }
+      confirmLabel="End game"
+      error={useRefusalText()(end.failure)}
+      onConfirm={confirm}
+      onCancel={onClose}
+    />
+  );
+}
+
+/** It asks, because the scores of a round that is taken back are gone. */
+export function UndoDialog({ log, onClose }: Props) {
+  const [event] = useState(eventsOf(log).at(-1));
+  const takeBack = useAction(undo);
+  const draft = useDraft(log.game.id);
+  const nameOf = useNameOf();
+  const describe = useRefusalText();
+  if (!event) return null;
+  return (
+    <ConfirmDialog
+      title={event.kind === 'round' ? `Undo round ${event.round.index + 1}?` : 'Undo this?'}
+      message={
+        event.kind === 'round'
+          ? Object.entries(event.round.scores)
+              .map(([id, score]) => `${nameOf(id)} ${score}`)
+              .join(', ')
+          : seatEventText(event.seatEvent, nameOf(event.seatEvent.playerId))
+      }
+      confirmLabel="Undo"
+      error={describe(takeBack.failure)}
+      onConfirm={async () =>
+        (await takeBack.run({ gameId: log.game.id, eventId: idOf(event) }))?.ok && onClose()
+      }
+      onCancel={onClose}
+    >
+      {draft && event.kind === 'round' && (
+        <Notice
+          kind="caution"
+          message={`The half-typed round ${log.rounds.length + 1} goes too.`}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}
+
+export function ReopenDialog({ log, onClose, onReopened }: Props & { onReopened: () => void }) {
+  const reopen = useAction(reopenGame);
+  async function confirm() {
+    if (!(await reopen.run({ gameId: log.game.id }))?.ok) return;
+    onClose();
+    onReopened();
+  }
+  return (
+    <ConfirmDialog
+      title="Reopen for corrections?"
+      message="Any round can then be edited. You see what changes before it is saved."
+      confirmLabel="Reopen"
+      error={useRefusalText()(reopen.failure)}
+      onConfirm={confirm}
+      onCancel={onClose}
+    />
+  );
+}

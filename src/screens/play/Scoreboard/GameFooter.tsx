@@ -1,0 +1,118 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { GameLog } from '../../../domain/game/log';
+import { replay } from '../../../domain/game/replay';
+import { checkRoundCanStart } from '../../../domain/game/round';
+import { isPool } from '../../../domain/records/rules';
+import { useDraft } from '../../../state/queries/game';
+import { useNameOf } from '../../../state/queries/players';
+import { Button } from '../../../ui/Button';
+import { Text } from '../../../ui/Text';
+import { useShort } from '../../../ui/useShort';
+import { useAppNavigation } from '../../routes';
+import type { OverlayName } from './overlays';
+import { tableTalk, whoMayReenter } from './tableTalk';
+
+interface Props {
+  log: GameLog;
+  onOpen: (overlay: OverlayName) => void;
+}
+
+export function GameFooter({ log, onOpen }: Props) {
+  const { game } = log;
+  const navigation = useAppNavigation();
+  const nameOf = useNameOf();
+  const isShort = useShort();
+  if (game.state === 'abandoned') return null;
+  if (game.state !== 'active') {
+    return (
+      <Button
+        label={game.state === 'ended' ? 'Settle' : 'See the result'}
+        onPress={() => navigation.navigate('Settlement', { gameId: game.id })}
+      />
+    );
+  }
+
+  const line = [styles.line, isShort && styles.fill];
+  return (
+    <View style={[styles.lines, isShort && styles.line]}>
+      <View style={line}>
+        <Text
+          variant="label"
+          tone="muted"
+          style={styles.fill}
+          maxFontSizeMultiplier={1.2}
+          testID="table-talk"
+        >
+          {tableTalk(log, nameOf)}
+        </Text>
+        {isPool(game.type) && game.rules.reentryAllowed && (
+          <ReentryButton isOffered={whoMayReenter(log).length > 0} onOpen={onOpen} />
+        )}
+      </View>
+      <View style={line}>
+        <PlayButtons
+          gameId={game.id}
+          canPlay={!checkRoundCanStart(game, replay(log).table)}
+          onOpen={onOpen}
+        />
+      </View>
+    </View>
+  );
+}
+
+const ReentryButton = memo(function ReentryButton({
+  isOffered,
+  onOpen,
+}: Pick<Props, 'onOpen'> & { isOffered: boolean }) {
+  return (
+    <Button
+      small
+      variant={isOffered ? 'brass' : 'quiet'}
+      label="Re-entry"
+      testID="reentry"
+      onPress={() => onOpen('reentry')}
+    />
+  );
+});
+
+const PlayButtons = memo(function PlayButtons({
+  gameId,
+  canPlay,
+  onOpen,
+}: Pick<Props, 'onOpen'> & { gameId: string; canPlay: boolean }) {
+  return (
+    <>
+      <Button
+        fill={!canPlay}
+        variant={canPlay ? 'secondary' : 'primary'}
+        label="End game"
+        testID="end-game"
+        onPress={() => onOpen('end-game')}
+      />
+      {canPlay && <AddRoundButton gameId={gameId} />}
+    </>
+  );
+});
+
+function AddRoundButton({ gameId }: { gameId: string }) {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      fill
+      label={useDraft(gameId) ? 'Continue round' : 'Add round'}
+      icon={Plus}
+      testID="add-round"
+      onPress={() => navigation.navigate('AddRound', { gameId })}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  lines: { gap: theme.space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+
+import type { GameLog } from '../../../domain/game/log';
+import { DiscardGameDialog } from '../DiscardGameDialog';
+import { StakeSheet } from '../StakeSheet';
+import { EndDialog, UndoDialog } from './GameDialogs';
+import { ReentrySheet } from './ReentrySheet';
+import { JoinSheet, LeaveSheet, SeatsSheet } from './TableSheets';
+
+interface Props {
+  log: GameLog;
+  onClose: () => void;
+}
+
+/** What can open over the Scoreboard, each under the handle of the button that opens it. */
+export const OVERLAYS = {
+  reentry: ReentrySheet,
+  join: JoinSheet,
+  leave: LeaveSheet,
+  seats: SeatsSheet,
+  undo: UndoDialog,
+  stake: ({ log, onClose }: Props) => <StakeSheet game={log.game} onClose={onClose} />,
+  'end-game': EndDialog,
+  'discard-game': ({ log, onClose }: Props) => (
+    <DiscardGameDialog gameId={log.game.id} onClose={onClose} />
+  ),
+} satisfies Record<string, ComponentType<Props>>;
+
+export type OverlayName = keyof typeof OVERLAYS;

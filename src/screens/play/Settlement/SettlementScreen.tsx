@@ -1,0 +1,144 @@
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { reopenGame } from '../../../actions/play';
+import { settleGame } from '../../../actions/settleGame';
+import type { GameLog } from '../../../domain/game/log';
+import { paise } from '../../../domain/money/paise';
+import { isPool } from '../../../domain/records/rules';
+import { offeredSplits, outcomeOf } from '../../../domain/settlement/outcome';
+import { poolPot, poolPrize } from '../../../domain/settlement/pool';
+import { GAME_TYPE_NAMES, plural } from '../../../domain/words';
+import { useSettlement } from '../../../state/queries/history';
+import { useAction, useFormId } from '../../../state/useAction';
+import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { useAppNavigation, type ScreenProps } from '../../routes';
+import { DiscardGameDialog } from '../DiscardGameDialog';
+import { GameGate } from '../GameGate';
+import { ResultLinks, ShareResult } from '../GameResult';
+import { useRefusalText } from '../../shared/useRefusalText';
+import { PotPanel, SettlementLines } from '../SettlementSummary';
+import { StakeSheet } from '../StakeSheet';
+import { useLeaveGuard } from '../../shared/useLeaveGuard';
+import { PaidNow, type Paid } from './PaidNow';
+import { Rematch } from './Rematch';
+import { SettlementMenu } from './SettlementMenu';
+import { SplitChoice } from './SplitChoice';
+import { useSplitForm } from './useSplitForm';
+
+export function SettlementScreen({ route }: ScreenProps<'Settlement'>) {
+  const describe = useRefusalText();
+  return (
+    <GameGate title="Settlement" gameId={route.params.gameId}>
+      {(log) => {
+        const { state } = log.game;
+        if (state === 'ended' || state === 'settled') return <Settlement log={log} />;
+        return (
+          <Screen title="Settlement">
+            <Notice kind="info" message={describe({ code: 'wrongState', state })} />
+          </Screen>
+        );
+      }}
+    </GameGate>
+  );
+}
+
+/** The pot and the prize are known even while the split is not. */
+const unsplit = (log: GameLog) => ({
+  pot: poolPot(log),
+  welfareAmount: paise(poolPot(log) - poolPrize(log)),
+  method: 'winner' as const,
+});
+
+/** One screen before and after Confirm, so that the figures stay where they are. */
+function Settlement({ log }: { log: GameLog }) {
+  const { game } = log;
+  const gameId = game.id;
+  const isSettled = game.state === 'settled';
+  const navigation = useAppNavigation();
+  const describe = useRefusalText();
+  const body = useRef<ScrollView>(null);
+  const [settlementId] = useFormId();
+  const [isPreviewed] = useState(!isSettled);
+  const [paid, setPaid] = useState<Paid>({});
+  const [wasRefused, setRefused] = useState(false);
+  const [open, setOpen] = useState<'stake' | 'discard' | null>(null);
+  const form = useSplitForm(log);
+  const settle = useAction(settleGame);
+  const reopen = useAction(reopenGame);
+  const isFilled = form.isTyped || Object.keys(paid).length > 0;
+  const guard = useLeaveGuard(!isSettled && isFilled && open !== 'discard');
+
+  const settlement = useSettlement(gameId);
+  const preview = outcomeOf(log, form.split);
+  const outcome = settlement ?? (isPreviewed && preview.ok ? preview.value : undefined);
+  const figures = outcome ?? (isPreviewed ? unsplit(log) : undefined);
+  const obstacle = form.isReadable
+    ? describe(preview.ok ? null : preview.refusal)
+    : 'Correct the marked amount.';
+
+  async function confirm() {
+    if (obstacle) return setRefused(true);
+    const settled = await settle.run({ gameId, settlementId, split: form.split, paidNow: paid });
+    if (settled?.ok) body.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  async function backToGame() {
+    if (!(await reopen.run({ gameId }))?.ok) return;
+    guard.allowLeaving();
+    navigation.popTo('Scoreboard', { gameId });
+  }
+
+  return (
+    <Screen
+      title={isSettled ? 'Settled' : 'Settlement'}
+      subtitle={`${GAME_TYPE_NAMES[game.type]} · ${plural(log.rounds.length, 'round')}`}
+      scrollRef={body}
+      actions={
+        isSettled ? (
+          <ShareResult log={log} settlement={settlement} />
+        ) : (
+          <SettlementMenu onReopen={backToGame} onOpen={setOpen} />
+        )
+      }
+      footer={
+        isSettled ? (
+          <Rematch log={log} />
+        ) : (
+          <>
+            <Notice
+              kind={obstacle && !wasRefused ? 'info' : 'error'}
+              message={obstacle ?? describe(settle.failure ?? reopen.failure)}
+            />
+            <Button
+              label="Confirm settlement"
+              busy={settle.busy}
+              testID="confirm-settlement"
+              onPress={confirm}
+            />
+          </>
+        )
+      }
+    >
+      {figures && (
+        <PotPanel
+          game={game}
+          pot={figures.pot}
+          welfareAmount={figures.welfareAmount}
+          method={figures.method}
+        />
+      )}
+      {!isSettled && isPool(game.type) && offeredSplits(log).length > 1 && (
+        <SplitChoice log={log} form={form} outcome={outcome} />
+      )}
+      {outcome && <SettlementLines log={log} outcome={outcome} />}
+      {outcome && !isSettled && <PaidNow lines={outcome.lines} paid={paid} onChange={setPaid} />}
+      {isSettled && <ResultLinks log={log} settlement={settlement} nightTitle="Tonight" />}
+      {open === 'stake' && <StakeSheet game={game} onClose={() => setOpen(null)} />}
+      {open === 'discard' && <DiscardGameDialog gameId={gameId} onClose={() => setOpen(null)} />}
+      {guard.dialog}
+    </Screen>
+  );
+}

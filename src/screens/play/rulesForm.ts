@@ -1,0 +1,87 @@
+import { checkRules } from '../../domain/game/rules';
+import { parseWelfarePercent, parseWholeNumber } from '../../domain/input/numbers';
+import { LIMITS } from '../../domain/limits';
+import { toDecimalText } from '../../domain/money/format';
+import { isPool, type GameType, type Rules } from '../../domain/records/rules';
+import type { Refusal, RulesRefusal } from '../../domain/refusal';
+import { accept, refuse, type Result } from '../../domain/result';
+import type { Money } from '../../state/queries/settings';
+
+type TypedField =
+  | 'buyIn'
+  | 'pointValue'
+  | 'welfareValue'
+  | 'limit'
+  | 'dropPenalty'
+  | 'middleDropPenalty'
+  | 'maxCount'
+  | 'maxReentries';
+
+/** The rules with their numbers as they were typed. */
+export type RulesForm = Omit<Rules, TypedField> & Record<TypedField, string>;
+export type RulesErrors = Partial<Record<TypedField, Refusal>>;
+
+export interface RulesFormProps {
+  type: GameType;
+  form: RulesForm;
+  errors: RulesErrors;
+  onChange: (edit: Partial<RulesForm>) => void;
+}
+
+const amountText = (scaled: number, decimals: number) =>
+  scaled === 0 ? '' : toDecimalText(scaled, decimals);
+
+export const toForm = (rules: Rules): RulesForm => ({
+  ...rules,
+  buyIn: amountText(rules.buyIn, 2),
+  pointValue: amountText(rules.pointValue, 4),
+  welfareValue: amountText(rules.welfareValue, 2),
+  limit: String(rules.limit),
+  dropPenalty: String(rules.dropPenalty),
+  middleDropPenalty: String(rules.middleDropPenalty),
+  maxCount: String(rules.maxCount),
+  maxReentries: String(rules.maxReentries),
+});
+
+const FIELD_AT_FAULT: Record<RulesRefusal['code'], TypedField> = {
+  dropNotPositive: 'dropPenalty',
+  middleBelowDrop: 'middleDropPenalty',
+  maxCountBelowMiddle: 'maxCount',
+  limitNotAboveDrop: 'limit',
+  welfarePercentTooHigh: 'welfareValue',
+  maxReentriesNotPositive: 'maxReentries',
+};
+
+export function readForm(
+  type: GameType,
+  form: RulesForm,
+  money: Money,
+): Result<Rules, RulesErrors> {
+  const pool = isPool(type);
+  const stake = (text: string, parse: (text: string) => Result<number>) =>
+    text.trim() === '' ? accept(0) : parse(text);
+  const welfare = { none: () => accept(0), percent: parseWelfarePercent, fixed: money.parse };
+  const parsed: Record<TypedField, Result<number>> = {
+    buyIn: pool ? stake(form.buyIn, money.parse) : accept(0),
+    pointValue: pool ? accept(0) : stake(form.pointValue, money.parsePointValue),
+    welfareValue: welfare[form.welfareMode](form.welfareValue),
+    limit: parseWholeNumber(form.limit, LIMITS.poolLimit),
+    dropPenalty: parseWholeNumber(form.dropPenalty, LIMITS.score),
+    middleDropPenalty: parseWholeNumber(form.middleDropPenalty, LIMITS.score),
+    maxCount: parseWholeNumber(form.maxCount, LIMITS.score),
+    maxReentries: form.reentryAllowed
+      ? parseWholeNumber(form.maxReentries, LIMITS.reentries)
+      : accept(1),
+  };
+  const errors: RulesErrors = {};
+  const numbers: Record<string, number> = {};
+  for (const [field, result] of Object.entries(parsed)) {
+    if (result.ok) numbers[field] = result.value;
+    else errors[field as TypedField] = result.refusal;
+  }
+  if (Object.keys(errors).length > 0) return refuse(errors);
+
+  const rules = { ...form, ...numbers } as unknown as Rules;
+  const refusal = checkRules(type, rules);
+  return refusal ? refuse({ [FIELD_AT_FAULT[refusal.code]]: refusal }) : accept(rules);
+}

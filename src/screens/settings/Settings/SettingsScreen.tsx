@@ -1,0 +1,22 @@
+import { Screen } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
+import { DataSection } from '../Backup/DataSection';
+import { MoneySection } from './MoneySection';
+import { PenaltiesSection } from './PenaltiesSection';
+import { PremiumSection } from '../../premium/PremiumSection';
+import { ThemeSection } from './ThemeSection';
+
+export function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <ThemeSection />
+      <DataSection />
+      <MoneySection />
+      <PenaltiesSection />
+      <PremiumSection />
+      <Text variant="caption" tone="muted" align="center">
+        Rummy Score Ledger needs no account and no network.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sun from 'lucide-react-native/icons/sun';
+import { useWindowDimensions } from 'react-native';
+
+import { setTheme } from '../../../actions/settings';
+import { useSettings } from '../../../state/queries/settings';
+import { useAction } from '../../../state/useAction';
+import { Chips, Segmented } from '../../../ui/Choice';
+import { Notice } from '../../../ui/Notice';
+import { Section } from '../../../ui/Section';
+import { useRefusalText } from '../../shared/useRefusalText';
+
+const THEMES = [
+  { value: 'system', label: 'System', icon: Smartphone },
+  { value: 'light', label: 'Light', icon: Sun },
+  { value: 'dark', label: 'Dark', icon: Moon },
+] as const;
+
+/** With less, as when text is enlarged, the three choices wrap. */
+const ROOM_FOR_SEGMENTS = 300;
+
+export function ThemeSection() {
+  const settings = useSettings();
+  const { run, failure } = useAction(setTheme);
+  const describe = useRefusalText();
+  const { width, fontScale } = useWindowDimensions();
+  const Choice = width / fontScale < ROOM_FOR_SEGMENTS ? Chips : Segmented;
+  return (
+    <Section title="Theme">
+      <Choice
+        label="Theme"
+        options={THEMES}
+        value={settings.theme}
+        onChange={(theme) => run({ theme })}
+        testIDPrefix="theme"
+      />
+      <Notice message={describe(failure)} />
+    </Section>
+  );
+}

@@ -1,0 +1,99 @@
+import { readdirSync, renameSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import { driverOf, openTestDatabase, openTestDriver } from '../../../../test/database';
+import { save, stored, temporaryFile } from '../../../../test/storedRecords';
+import { App } from '../../../App';
+import type { Db } from '../../../db/database';
+import { openBooks, setAsideDamagedBooks } from '../../../db/open';
+import { readGroups } from '../../../db/queries/people';
+import { create } from '../../../domain/records/changes';
+import { ignoreDamage, openAndAttachBooks } from '../../../state/session/opening';
+import { hideToast } from '../../../ui/toast';
+import { loadLaterScreens } from '../../lazyScreen';
+
+jest.mock('../../../db/open', () => ({ openBooks: jest.fn(), setAsideDamagedBooks: jest.fn() }));
+
+const file = temporaryFile();
+const files = () => readdirSync(dirname(file()));
+let db: Db;
+
+beforeEach(() => {
+  jest.mocked(openBooks).mockImplementation(async () => (db = await openTestDatabase(file())));
+  jest.mocked(setAsideDamagedBooks).mockImplementation(async () => {
+    await db?.close();
+    renameSync(file(), `${file()}.kept`);
+  });
+});
+afterEach(() =>
+  act(async () => {
+    hideToast();
+    ignoreDamage();
+  }),
+);
+
+async function launch() {
+  await Promise.all([openAndAttachBooks(), loadLaterScreens()]);
+  const navigation = createNavigationContainerRef<object>();
+  render(<App navigation={{ ref: navigation as never }} />);
+  return (name: string) =>
+    waitFor(() => expect(navigation.isReady() && navigation.getCurrentRoute()?.name).toBe(name));
+}
+
+const press = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+test('books from a newer version ask for an update, and open once they can', async () => {
+  await (await openTestDatabase(file())).close();
+  const { sqlite } = openTestDriver(file());
+  const version = sqlite.pragma('user_version', { simple: true });
+  sqlite.pragma('user_version = 99');
+  const expectRoute = await launch();
+  expect(screen.getByText('Update the app')).toBeOnTheScreen();
+  expect(screen.queryByText('Restore a backup')).toBeNull();
+
+  await press('Try again');
+  expect(await screen.findByTestId('error')).toHaveTextContent(/same result/);
+
+  sqlite.pragma(`user_version = ${version}`);
+  sqlite.close();
+  await press('Try again');
+  await expectRoute('Home');
+});
+
+test('damage met while the app is in use gets the same offer, which can wait', async () => {
+  const expectRoute = await launch();
+  await act(() => save(db, create('groups', stored('groups'))));
+  driverOf(db).sqlite.exec(`update groups set rules = '{'`);
+  const meetDamage = () => act(() => expect(readGroups(db)).rejects.toThrow());
+
+  await meetDamage();
+  await press('Not now');
+  expect(screen.queryByTestId('confirm')).toBeNull();
+  expect(files()).toEqual(['books.db']);
+
+  await meetDamage();
+  await press('Set aside');
+  await expectRoute('Settings');
+  expect(await readGroups(db)).toEqual([]);
+});
+
+test('a damaged file is set aside only after asking, and Settings opens for the backup', async () => {
+  writeFileSync(file(), 'not a database. '.repeat(500));
+  const expectRoute = await launch();
+  await press('Restore a backup');
+  await press('Not now');
+  expect(files()).toEqual(['books.db']);
+
+  jest.mocked(setAsideDamagedBooks).mockRejectedValueOnce(new Error('no space'));
+  await press('Restore a backup');
+  await press('Set aside');
+  expect(await screen.findByTestId('error')).toHaveTextContent(/could not be moved/);
+
+  await press('Set aside');
+  await expectRoute('Settings');
+  expect(files()).toEqual(['books.db', 'books.db.kept']);
+});

@@ -1,0 +1,110 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useCallback, useMemo, useState } from 'react';
+
+import { ranked, type Order } from '../../domain/stats/playerStats';
+import { useGroups } from '../../state/queries/groups';
+import { usePremium } from '../../state/premium/entitlement';
+import { useLeaderboard } from '../../state/queries/stats';
+import { Paper } from '../../ui/Paper';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import type { ScreenProps } from '../routes';
+import { useGameFilters } from '../history/GameFilters';
+import { NoGames } from '../history/NoGames';
+import { PictureRow } from '../shared/PictureRow';
+import { ORDERS } from './figures';
+import { Leaderboard } from './Leaderboard';
+import { LeaderPanel } from './LeaderPanel';
+import { Locked } from './Locked';
+import { PickButton } from './PickButton';
+import { StandingSheet } from './StandingSheet';
+
+const ALL_GROUPS = { value: 'all', label: 'All groups' };
+
+export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
+  const filters = useGameFilters();
+  const groups = useGroups() ?? [];
+  const [groupId, setGroupId] = useState(ALL_GROUPS.value);
+  const [order, setOrder] = useState<Order>('net');
+  const [openId, setOpenId] = useState<string | null>(null);
+  const group = groups.find(({ id }) => id === groupId);
+  const filter = { ...filters.filter, groupId: group?.id ?? null };
+  const standings = useLeaderboard(filter);
+  const isPremium = usePremium();
+
+  const sorted = useMemo(() => ranked(standings ?? [], order), [standings, order]);
+  const [leader] = sorted;
+  const opened = sorted.find(({ playerId }) => playerId === openId);
+  const subtitle = [...filters.words, ...(group ? [group.name] : [])].join(' · ');
+
+  const unlock = useCallback(() => {
+    setOpenId(null);
+    navigation.navigate('Paywall');
+  }, [navigation]);
+
+  function clear() {
+    filters.clear();
+    setGroupId(ALL_GROUPS.value);
+  }
+
+  return (
+    <Screen
+      title="Stats"
+      actions={
+        groups.length > 0 && (
+          <PickButton
+            label="Group"
+            options={[ALL_GROUPS, ...groups.map(({ id, name }) => ({ value: id, label: name }))]}
+            value={groupId}
+            testID="group"
+            onChange={setGroupId}
+          />
+        )
+      }
+    >
+      {filters.controls}
+      {standings?.length === 0 && (
+        <NoGames
+          icon={Trophy}
+          message="Settle a game, and everyone’s wins and winnings appear here."
+          onClear={filters.isSet || group ? clear : undefined}
+        />
+      )}
+      {leader && <LeaderPanel leader={leader} order={order} filter={filter} />}
+      {leader && (
+        <Section
+          title="Leaderboard"
+          hint={isPremium ? 'Tap a player for their trend, streaks and head to head.' : undefined}
+          action={
+            <PickButton
+              label="Sort by"
+              options={ORDERS}
+              value={order}
+              testID="sort"
+              onChange={setOrder}
+            />
+          }
+        >
+          <Paper>
+            <Leaderboard standings={sorted} order={order} onOpen={setOpenId} />
+            <PictureRow
+              title="The season’s table"
+              subtitle={subtitle}
+              tallies={order === 'net' ? sorted : ranked(sorted, 'net')}
+            />
+          </Paper>
+        </Section>
+      )}
+      {standings && !isPremium && <Locked onPress={unlock} />}
+      {opened && (
+        <StandingSheet
+          standing={opened}
+          filter={filter}
+          subtitle={subtitle}
+          onUnlock={unlock}
+          onClose={() => setOpenId(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import {
+  readLeaderboard,
+  readPlayerGames,
+  readRivals,
+  type StatsFilter,
+} from '../../db/queries/stats';
+import { defineRead, useRead } from './useRead';
+
+export type { StatsFilter };
+
+const leaderboard = defineRead({ tables: ['results'], run: readLeaderboard, keepPrevious: true });
+const playerGames = defineRead({
+  tables: ['results'],
+  run: async (db, filter: StatsFilter, playerId: string | null) =>
+    playerId === null ? undefined : readPlayerGames(db, filter, playerId),
+});
+const rivals = defineRead({ tables: ['results'], run: readRivals });
+
+export const useLeaderboard = (filter: StatsFilter) => useRead(leaderboard, filter);
+/** With no player, nothing is read. */
+export const usePlayerGames = (filter: StatsFilter, playerId: string | null) =>
+  useRead(playerGames, filter, playerId);
+export const useRivals = (filter: StatsFilter, playerId: string) =>
+  useRead(rivals, filter, playerId);

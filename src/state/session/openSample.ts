@@ -1,0 +1,14 @@
+import { replaceBooks } from '../../db/bulk';
+import { openScratch } from '../../db/scratch';
+import { sampleBooks } from '../../domain/sample/sampleBook';
+import { contextAtom, settingsAtom, store } from './book';
+import { enterSample } from './sample';
+
+/** Shows made-up books, held in memory, in place of the real ones. Those are not touched. */
+export async function openSample(): Promise<void> {
+  const real = store.get(contextAtom);
+  if (!real) return;
+  const sample = await openScratch();
+  await replaceBooks(sample, { ...sampleBooks(real.now()), settings: [store.get(settingsAtom)] });
+  await enterSample(sample, real.db);
+}

@@ -1,0 +1,55 @@
+import { atom, useAtomValue } from 'jotai';
+
+import { openBooks, setAsideDamagedBooks } from '../../db/open';
+import { toStorageError, type StorageError } from '../../db/storageError';
+import { attachBooks, contextAtom, store } from './book';
+import { readHomeEarly } from '../queries/home';
+import { attachPremium } from '../premium/entitlement';
+
+/** `blocked` is another browser tab holding the books. Opening goes on when it lets go. */
+export type StorageProblem = StorageError['kind'] | 'blocked';
+
+const problemAtom = atom<StorageProblem | null>(null);
+
+/** Whether a read or a write has just met damage. */
+const damageAtom = atom(false);
+
+const setDamageMet = (isMet: boolean) => store.set(damageAtom, isMet);
+
+/** Where the screens start afresh after other books have been attached, and how often they have. */
+const restartAtom = atom<{ count: number; path: string } | null>(null);
+
+export const useRestart = () => useAtomValue(restartAtom);
+
+export const restartScreensAt = (path: string) =>
+  store.set(restartAtom, (last) => ({ count: (last?.count ?? 0) + 1, path }));
+
+const statusAtom = atom((get) => get(problemAtom) ?? (get(contextAtom) ? 'open' : 'opening'));
+
+export const useBooksStatus = () => useAtomValue(statusAtom);
+
+export async function openAndAttachBooks(): Promise<void> {
+  try {
+    const db = await openBooks({ onBlocked: () => store.set(problemAtom, 'blocked') });
+    // The books' arrival paints Home, where a subscriber must never glimpse the banner.
+    await attachBooks(db, attachPremium(db), readHomeEarly(db));
+    db.onDamage(() => setDamageMet(true));
+    store.set(problemAtom, null);
+  } catch (error) {
+    store.set(problemAtom, toStorageError(error).kind);
+  }
+}
+
+export const useDamage = () => useAtomValue(damageAtom);
+
+export const ignoreDamage = () => setDamageMet(false);
+
+/** Keeps the damaged file and opens empty books in its place. Rejects if the file cannot be moved. */
+export async function beginNewBooks(): Promise<void> {
+  // The screens go first, since their database is about to close.
+  store.set(problemAtom, 'damaged');
+  await setAsideDamagedBooks();
+  setDamageMet(false);
+  restartScreensAt('/settings');
+  await openAndAttachBooks();
+}

@@ -1,0 +1,99 @@
+import { play, sitDown, valueOf, withTotals } from '../../../test/play';
+import { LEADER_TAKES_ALL, outcomeOf } from '../../domain/settlement/outcome';
+import { nightText, rangeText, resultText, standingsText } from './games';
+
+const voice = { nameOf: (id) => id, currency: '₹' };
+const at = (day, hour) => new Date(2027, 2, day, hour, 5).getTime();
+
+function settled(log, startedAt, winnerIds) {
+  const game = { ...log.game, state: 'settled', startedAt, winnerIds };
+  return { ...log, game, settlement: valueOf(outcomeOf(log, LEADER_TAKES_ALL)) };
+}
+
+const points = (rules) =>
+  play(sitDown('points', 'ABC', rules), { A: 40, B: 0, C: 80 }, { A: 0, B: 10, C: 20 });
+const WELFARE = { pointValue: 10_000, welfareMode: 'percent', welfareValue: 10_00 };
+const forMoney = settled(points(WELFARE), at(5, 23), ['B']);
+const friendly = settled(points({}), at(6, 0), ['B']);
+
+test('a pool’s standings give the pot, the drops left and who is out', () => {
+  const log = withTotals('pool101', { A: 110, B: 81, C: 60 }, { buyIn: 100_00 });
+  expect(standingsText(log, voice)).toBe(`*Pool 101* · after 2 rounds
+Out at 101 · pot ₹300
+
+C: 60 (2 drops left)
+B: 81 (must play)
+A: 110 (out)`);
+});
+
+test('the standings of Points give the running money', () => {
+  expect(standingsText(points({ pointValue: 10_000 }), voice)).toBe(`*Points* · after 2 rounds
+
+B: 10 (+₹110)
+A: 40 (−₹10)
+C: 100 (−₹100)`);
+});
+
+test('a result gives the nets, or the scores where no money moved', () => {
+  expect(resultText(forMoney, forMoney.settlement, voice)).toBe(`*Points* · Fri, 5 Mar 2027
+B won · 2 rounds
+
+B: +₹98
+A: −₹13
+C: −₹100
+
+Pot ₹150 · welfare ₹15
+Each round’s winner collects`);
+  expect(resultText(friendly, friendly.settlement, voice)).toMatch(
+    /\n\nB: 10 .+\nA: 40 .+\nC: 100 .+$/,
+  );
+});
+
+test('a discarded game claims no money', () => {
+  const log = { ...forMoney, game: { ...forMoney.game, state: 'abandoned', winnerIds: [] } };
+  expect(resultText(log, undefined, voice)).toMatch(/Discarded · 2 rounds\n\n[^₹]+$/);
+});
+
+test('a night gives its totals, then its games', () => {
+  expect(nightText(at(5, 23), [forMoney, friendly], voice)).toBe(`*Card night* · Fri, 5 Mar 2027
+2 games · welfare ₹15
+
+B: +₹98 (2 wins)
+A: −₹13
+C: −₹100
+
+*Games*
+• 11:05 pm, Points: B won, pot ₹150
+• 12:05 am, Points: B won`);
+});
+
+test('a range puts games under their days, and counts wins where no money moved', () => {
+  expect(rangeText('All time', [friendly], voice)).toBe(`*Rummy* · All time
+1 game
+
+B: 1 win
+A: 0 wins
+C: 0 wins
+
+*Sat, 6 Mar 2027*
+• 12:05 am, Points: B won`);
+});
+
+test('a friendly result is in the order of rank, not of totals', () => {
+  const log = play(sitDown('points', 'ABC'), { A: 0, B: 30, C: 'sitOut' }, { A: 30, B: 0, C: 5 });
+  const won = settled(log, 0, ['B']);
+  expect(resultText(won, won.settlement, voice)).toContain(
+    'B: 30 (5 points up)\nA: 30 (even)\nC: 5 (5 points down)',
+  );
+
+  const tie = withTotals('pool101', { A: 9, B: 9 });
+  const chosen = valueOf(outcomeOf(tie, { method: 'winner', winnerId: 'B' }));
+  const game = { ...tie.game, state: 'settled', winnerIds: ['B'] };
+  expect(resultText({ ...tie, game }, chosen, voice)).toContain('B: 9\nA: 9');
+});
+
+test('shared totals say what they leave out', () => {
+  expect(nightText(0, [forMoney, points({})], voice)).toContain(
+    '2 games · welfare ₹15\nThe totals leave out 1 game not yet settled.\n',
+  );
+});

@@ -1,0 +1,115 @@
+import {
+  duesText,
+  ledgerRow,
+  reminderText,
+  settleUpText,
+  statementText,
+  welfareRows,
+  welfareText,
+} from './ledger';
+import { csvLines, toCsv } from './csv';
+
+const NAMES = { r: 'రమేష్', a: 'Rao, "Anna"', s: '=SUM(A1)' };
+const voice = { nameOf: (id) => NAMES[id], currency: '₹' };
+const on = (month, day) => new Date(2027, month - 1, day, 0, 30).getTime();
+const TODAY = on(8, 9);
+
+const line = (date, amount, balance, fields) => ({
+  ...{ playerId: 'r', kind: 'payment', event: 'payment', gameId: null, gameType: null },
+  ...{ method: null, otherId: null, note: '', date, amount, balance, ...fields },
+});
+const game = { kind: 'settlement', event: 'game', gameId: 'g' };
+const LINES = [
+  line(on(3, 1), 200_00, 230_00, { ...game, gameType: 'pool101' }),
+  line(on(3, 1), -14_25, 215_75, { ...game, gameType: 'points' }),
+  line(on(3, 2), -100_00, 115_75, { method: 'upi', otherId: 'a', note: 'Half;=1+1' }),
+];
+
+const fundLine = (date, kind, amount, reason = '') => ({
+  ...{ date, kind, amount, reason, gameId: null },
+  gameType: kind === 'collection' ? 'pool51' : null,
+});
+
+test('a statement brings forward what it leaves out, and adds up day by day', () => {
+  expect(statementText('r', LINES, TODAY, voice)).toBe(`*Rummy statement*, 9 Aug 2027
+రమేష్ *owes ₹115.75*
+
+Brought forward: owes ₹30
+
+*1 Mar 2027*
+• Pool 101: lost ₹200
+• Points: won ₹14.25
+Balance: owes ₹215.75
+
+*2 Mar 2027*
+• Paid ₹100 to Rao, "Anna" by UPI (Half;=1+1)
+Balance: owes ₹115.75`);
+});
+
+test('reminders give the amount, since when, and the UPI id on a line of its own', () => {
+  const owing = { playerId: 'r', balance: 40_00, openSince: on(3, 1) };
+  expect(reminderText(owing, 'box@okbank', voice))
+    .toBe(`Hi రమేష్, a gentle reminder that *₹40* is due from our rummy games, open since 1 Mar 2027.
+
+You can pay by UPI to:
+box@okbank
+
+Thank you!`);
+  const others = [
+    { playerId: 'a', balance: -1_00_000_00, openSince: on(3, 1) },
+    { playerId: 's', balance: 0, openSince: null },
+  ];
+  expect(duesText([...others, owing], null, TODAY, voice)).toBe(`*Rummy dues*, 9 Aug 2027
+
+• రమేష్ *owes ₹40*, since 1 Mar 2027
+
+• Rao, "Anna" *gets ₹1,00,000*`);
+});
+
+test('the settle-up list gives each payee’s UPI id once', () => {
+  const transfers = [
+    { fromId: 'r', toId: 'a', amount: 40_00 },
+    { fromId: null, toId: 'a', amount: 12_50 },
+    { fromId: 's', toId: null, amount: 5_00 },
+  ];
+  const upiIdOf = (party) => (party === 'a' ? 'anna@okbank' : null);
+  expect(settleUpText(transfers, upiIdOf, TODAY, voice)).toBe(`*Settle up*, 9 Aug 2027
+• రమేష్ pays Rao, "Anna" *₹40*
+• Cash box pays Rao, "Anna" *₹12.50*
+• =SUM(A1) pays the cash box *₹5*
+
+*UPI ids*
+Rao, "Anna": anna@okbank`);
+});
+
+test('the welfare statement has six months, with each month’s games as one line', () => {
+  const lines = [
+    ...[1, 2, 3, 4, 5, 6, 7, 8, 8].map((month) => fundLine(on(month, 1), 'collection', 10_00)),
+    fundLine(on(8, 2), 'withdrawal', -15_50, 'New decks'),
+    fundLine(on(8, 3), 'writeOff', -4_50, 'Moved away'),
+  ];
+  const paragraphs = welfareText(lines, -5_00, TODAY, voice).split('\n\n');
+  expect(paragraphs).toHaveLength(8);
+  expect([...paragraphs.slice(0, 3), paragraphs[7]]).toEqual([
+    '*Welfare fund*, 9 Aug 2027\nIn the fund: *₹70*\nAdvanced by the scorekeeper: ₹5',
+    'Brought forward: ₹20',
+    '*March 2027*\n• From 1 game: +₹10',
+    `*August 2027*
+• From 2 games: +₹20
+• 2 Aug, New decks: −₹15.50
+• 3 Aug, Write-off (Moved away): −₹4.50`,
+  ]);
+});
+
+test('in a CSV amounts stay numbers, and no text can start a formula', () => {
+  const ledger = csvLines([ledgerRow({ ...LINES[2], playerId: 's' }, voice.nameOf)]);
+  expect(ledger).toBe(
+    `2027-03-02,"'=SUM(A1)",Payment,"Paid Rao, ""Anna""",UPI,-100,115.75,"Half;=1+1",\r\n`,
+  );
+  const fund = [fundLine(TODAY, 'collection', 70), fundLine(TODAY, 'withdrawal', -10, '-tea')];
+  expect(toCsv(welfareRows(fund))).toBe(
+    '\ufeffDate,Kind,Details,Amount,Fund,Game\r\n' +
+      '2027-08-09,From a game,Pool 51,0.7,0.7,\r\n' +
+      `2027-08-09,Withdrawal,"'-tea",-0.1,0.6,\r\n`,
+  );
+});
