@@ -8,6 +8,7 @@ module.exports = (api) => {
   return {
     presets: ['babel-preset-expo'],
     plugins: [
+      '@lingui/babel-plugin-lingui-macro',
       ...(isBrowser ? [] : [['react-native-unistyles/plugin', { root: 'src' }]]),
       ...(isTest ? ['@babel/plugin-transform-dynamic-import'] : []),
     ],

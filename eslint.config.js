@@ -7,12 +7,13 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 /** What each layer of src/ may import besides itself. */
 const LAYERS = {
   domain: [],
+  text: ['domain'],
   db: ['domain'],
-  platform: ['domain'],
-  ui: ['domain'],
-  actions: ['domain', 'db', 'platform'],
-  state: ['domain', 'db', 'platform', 'actions'],
-  screens: ['domain', 'state', 'actions', 'ui'],
+  platform: ['domain', 'text'],
+  ui: ['domain', 'text'],
+  actions: ['domain', 'text', 'db', 'platform'],
+  state: ['domain', 'text', 'db', 'platform', 'actions'],
+  screens: ['domain', 'text', 'state', 'actions', 'ui'],
 };
 
 const zones = [
@@ -93,7 +94,16 @@ const MISSING_IN_HERMES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'build', 'android', 'ios', '.expo', 'coverage', 'test-results']),
+  globalIgnores([
+    'dist',
+    'build',
+    'android',
+    'ios',
+    '.expo',
+    'coverage',
+    'test-results',
+    'src/text/catalogs',
+  ]),
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
@@ -144,7 +154,7 @@ module.exports = defineConfig([
   },
   banImports(['src/**/*.{ts,tsx}'], { patterns: [WATERMELON] }),
   banImports(['src/db/**/*.ts'], { patterns: [REACT] }),
-  banImports(['src/{domain,actions}/**/*.ts'], { patterns: [WATERMELON, REACT, DEVICE] }),
+  banImports(['src/{domain,text,actions}/**/*.ts'], { patterns: [WATERMELON, REACT, DEVICE] }),
   banImports(['src/screens/**/*.{ts,tsx}'], { paths: [RAW_COMPONENTS], patterns: [WATERMELON] }),
   {
     files: ['src/**/*.web.{ts,tsx}'],

@@ -3,12 +3,14 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const TOOLING = '/test/tooling/';
 
+const ENGLISH = '<rootDir>/src/text/i18n.ts';
+
 const shared = {
   roots: ['src', 'test', 'server'].map((folder) => `<rootDir>/${folder}`),
   moduleNameMapper: {
     '^expo-crypto$': '<rootDir>/test/setup/expo-crypto.ts',
     // As metro.config.js does.
-    '/__wmelonRxShim$': '<rootDir>/src/db/unobserved.ts',
+    '/__wmelonRxShim$': '<rootDir>/src/db/watermelon/unobserved.ts',
   },
 };
 
@@ -19,6 +21,7 @@ const node = {
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', TOOLING],
+  setupFiles: [ENGLISH],
   globals: { __DEV__: true },
   transform: {
     '\\.tsx?$': [
@@ -27,6 +30,7 @@ const node = {
         configFile: false,
         presets: [['@babel/preset-typescript', { allowDeclareFields: true }]],
         plugins: [
+          '@lingui/babel-plugin-lingui-macro',
           '@babel/plugin-transform-dynamic-import',
           '@babel/plugin-transform-modules-commonjs',
         ],
@@ -51,7 +55,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
-  setupFiles: ['react-native-unistyles/mocks', '<rootDir>/test/setup/phone.ts'],
+  setupFiles: [ENGLISH, 'react-native-unistyles/mocks', '<rootDir>/test/setup/phone.ts'],
   transformIgnorePatterns: transformIgnorePatterns.map((/** @type {string} */ pattern) =>
     pattern.replace('(?!(', `(?!(${SHIPPED_AS_MODULES}|`),
   ),

@@ -15,7 +15,7 @@ function substitute(name) {
   if (name === './wa-sqlite/AccessHandlePoolVFS')
     return join(__dirname, 'src/db/browser/fileSystem');
   if (name.startsWith('expo-sqlite/web/')) return name.replace('expo-sqlite', expoSqlite);
-  if (name.endsWith('/__wmelonRxShim')) return join(__dirname, 'src/db/unobserved');
+  if (name.endsWith('/__wmelonRxShim')) return join(__dirname, 'src/db/watermelon/unobserved');
   return name;
 }
 

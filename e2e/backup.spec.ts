@@ -74,10 +74,8 @@ test('a browser killed during an import reopens with all of the old books or all
   device,
 }) => {
   test.slow();
-  const books = generateSeason({ seed: 2, games: 1000, players: 40, endsAt: 1e12 });
-  const large = Buffer.from(
-    valueOf(await writeBackup({ createdAt: 1e12, books }, () => undefined)),
-  );
+  const book = generateSeason({ seed: 2, games: 1000, players: 40, endsAt: 1e12 });
+  const large = Buffer.from(valueOf(await writeBackup({ createdAt: 1e12, book }, () => undefined)));
   let page = await device.launch('/settings');
   await restore(page, KEPT);
   await choose(page, large);

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 
 import { savePlayer } from '../src/actions/players';
-import { readBooks } from '../src/db/bulk';
+import { readBook } from '../src/db/bulk';
 import { generateSeason } from '../src/domain/sample/season';
 import { scorekeeper } from '../test/scorekeeper';
 import { expectAccessible } from './support/axe';
 import { at, tap } from './support/game';
-import { plantBooks } from './support/pool';
+import { plantBook } from './support/pool';
 import { expect, test } from './support/test';
 
 test('History finds a name in Telugu, and its CSV keeps names as text and amounts as numbers', async ({
@@ -17,7 +17,7 @@ test('History finds a name in Telugu, and its CSV keeps names as text and amount
   for (const [id, name] of Object.entries({ A: 'రమేష్', B: 'Rao, "Anna"', C: '=SUM(A1)' })) {
     await keeper.run(savePlayer, { id, name });
   }
-  await plantBooks(page, await readBooks(keeper.db));
+  await plantBook(page, await readBook(keeper.db));
   await page.goto('/history');
   await at(page, 'search').fill('%_(');
   await expect(page.getByText('No games here')).toBeVisible();
@@ -38,16 +38,15 @@ test('History finds a name in Telugu, and its CSV keeps names as text and amount
 test('History scrolls to its first game, and keeps its place when one is deleted', async ({
   page,
 }) => {
-  const books = generateSeason({ seed: 2, games: 70, players: 6, endsAt: Date.now() });
+  const book = generateSeason({ seed: 2, games: 70, players: 6, endsAt: Date.now() });
   const keeper = await scorekeeper();
   await keeper.settled({ A: 0, B: 20, C: 40 });
   await keeper.settled({ A: 1, B: 0, C: 2 });
   // Two games from 1970, which nothing blocks, under the season's.
-  for (const [table, records] of Object.entries(await readBooks(keeper.db))) {
-    if (['players', 'games', 'rounds', 'settlements'].includes(table))
-      books[table].push(...records);
+  for (const [table, records] of Object.entries(await readBook(keeper.db))) {
+    if (['players', 'games', 'rounds', 'settlements'].includes(table)) book[table].push(...records);
   }
-  await plantBooks(page, books);
+  await plantBook(page, book);
   await page.goto('/history');
   const game = (winner) =>
     at(page, 'history-game').filter({ hasText: new RegExp(`Pts${winner} won`) });
@@ -67,7 +66,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     const keeper = await scorekeeper();
     await keeper.settled({ A: 0, B: 20, C: 40 }, {}, { C: 'cash' });
-    await plantBooks(page, await readBooks(keeper.db));
+    await plantBook(page, await readBook(keeper.db));
     await page.goto('/history');
     for (const [taps, shown] of [
       [['period-custom'], page.getByLabel('From')],

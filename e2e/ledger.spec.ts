@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 
 import { savePlayer } from '../src/actions/players';
-import { readBooks } from '../src/db/bulk';
+import { readBook } from '../src/db/bulk';
 import { generateSeason } from '../src/domain/sample/season';
 import { scorekeeper } from '../test/scorekeeper';
 import { expectAccessible } from './support/axe';
 import { at, tap } from './support/game';
-import { plantBooks } from './support/pool';
+import { plantBook } from './support/pool';
 import { expect, test } from './support/test';
 
 test.use({ timezoneId: 'Asia/Kolkata' });
@@ -16,7 +16,7 @@ async function settledGame(page, rules = {}, paidNow = {}) {
   const keeper = await scorekeeper();
   const gameId = await keeper.settled({ A: 0, B: 20, C: 40 }, rules, paidNow);
   await keeper.run(savePlayer, { id: 'B', name: '=రమేష్, "Anna"' });
-  await plantBooks(page, await readBooks(keeper.db));
+  await plantBook(page, await readBook(keeper.db));
   return gameId;
 }
 
@@ -135,7 +135,7 @@ const TOUR = [
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds nothing in the books or their sheets, ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
-    await plantBooks(page, generateSeason({ seed: 1, games: 60, players: 8, endsAt: Date.now() }));
+    await plantBook(page, generateSeason({ seed: 1, games: 60, players: 8, endsAt: Date.now() }));
     for (const [address, filled, ...steps] of TOUR) {
       await page.goto(address);
       await expect(at(page, filled).first()).toBeVisible();

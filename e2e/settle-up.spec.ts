@@ -1,10 +1,10 @@
 import jsQR from 'jsqr';
 
 import { savePlayer } from '../src/actions/players';
-import { readBooks } from '../src/db/bulk';
+import { readBook } from '../src/db/bulk';
 import { scorekeeper } from '../test/scorekeeper';
 import { expectAccessible } from './support/axe';
-import { plantBooks } from './support/pool';
+import { plantBook } from './support/pool';
 import { expect, test } from './support/test';
 
 test.use({ colorScheme: 'dark' });
@@ -15,7 +15,7 @@ test('the QR code holds the UPI id and amount, and nothing is paid until it is m
   const keeper = await scorekeeper();
   await keeper.settled({ A: 0, B: 20, C: 41 }, { pointValue: 5000 });
   await keeper.run(savePlayer, { id: 'A', name: 'రమేష్ & Co', upiId: 'ramesh@okbank' });
-  await plantBooks(page, await readBooks(keeper.db));
+  await plantBook(page, await readBook(keeper.db));
   await page.goto('/ledger/settle-up');
   await expect(page.getByTestId('left-to-move')).toHaveText('₹30.50');
   await expectAccessible(page);

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { generateSeason } from '../src/domain/sample/season';
 import { expectAccessible } from './support/axe';
 import { at, tap } from './support/game';
-import { plantBooks } from './support/pool';
+import { plantBook } from './support/pool';
 import { buyPremium } from './support/premium';
 import { expect, test } from './support/test';
 
@@ -12,7 +12,7 @@ test.describe(() => {
 
   test('check 10: Offline premium', async ({ page, context }) => {
     test.slow();
-    await plantBooks(page, generateSeason({ seed: 1, games: 60, players: 6, endsAt: Date.now() }));
+    await plantBook(page, generateSeason({ seed: 1, games: 60, players: 6, endsAt: Date.now() }));
     await page.goto('/stats');
     await expect(at(page, 'standing')).toHaveCount(6);
     await at(page, 'locked').first().click();
@@ -34,7 +34,7 @@ test.describe(() => {
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds nothing on Stats and its sheets in ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
-    await plantBooks(page, generateSeason({ seed: 1, games: 60, players: 16, endsAt: Date.now() }));
+    await plantBook(page, generateSeason({ seed: 1, games: 60, players: 16, endsAt: Date.now() }));
     await page.goto('/stats');
     await tap(page, 'show-all');
     await expect(at(page, 'standing')).toHaveCount(16);

@@ -4,17 +4,17 @@ import { join } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 
 import { readBackup } from '../src/domain/backup/read';
-import { emptyBooks } from '../src/domain/records/collections';
+import { emptyBook } from '../src/domain/records/collections';
 import { generateSeason } from '../src/domain/sample/season';
 import { valueOf } from '../test/play';
 import { stored } from '../test/storedRecords';
 import { expectAccessible } from './support/axe';
-import { auditedBooks, chooseBackup } from './support/book';
+import { auditedBook, chooseBackup } from './support/book';
 import { at, expectSeats, newGame, playRounds, tap, typeScores } from './support/game';
 import {
-  editBooksFile,
+  editBookFile,
   leaveApp,
-  plantBooks,
+  plantBook,
   POOL_HEADER,
   prefixWorker,
   readPool,
@@ -24,8 +24,8 @@ import { expect, test } from './support/test';
 const SEASON = generateSeason({ seed: 3, games: 12, players: 5, endsAt: 1e12 });
 
 async function plantGame(page: Page) {
-  await plantBooks(page, {
-    ...emptyBooks(),
+  await plantBook(page, {
+    ...emptyBook(),
     players: [
       stored('players', { id: 'a', name: 'Asha', archived: false }),
       stored('players', { id: 'b', archived: false }),
@@ -87,7 +87,7 @@ test.describe('a full quota', () => {
     // A new page has a new worker, with no space reserved.
     await page.reload();
     await expectSeats(page, 'total', [21, 12, 36]);
-    const saved = await auditedBooks(page);
+    const saved = await auditedBook(page);
     const setQuota = await quotaOf(page, baseURL!);
     await setQuota(1);
 
@@ -103,7 +103,7 @@ test.describe('a full quota', () => {
       await expect(at(page, `score-${seat}`)).toHaveValue(score);
     }
     await expectAccessible(page);
-    expect(await auditedBooks(page)).toEqual(saved);
+    expect(await auditedBook(page)).toEqual(saved);
 
     await setQuota();
     await tap(page, 'save-round');
@@ -113,7 +113,7 @@ test.describe('a full quota', () => {
     page = await device.launch();
     await tap(page, 'resume-game');
     await expectSeats(page, 'total', [52, 44, 36]);
-    expect((await auditedBooks(page)).rounds).toHaveLength(3);
+    expect((await auditedBook(page)).rounds).toHaveLength(3);
   });
 
   test('halfway through an import leaves the books as they were', async ({ device, baseURL }) => {
@@ -121,7 +121,7 @@ test.describe('a full quota', () => {
     const ROOM = 1_500_000;
     const larger = generateSeason({ seed: 4, games: 400, players: 5, endsAt: 1e12 });
     let page = await device.launch();
-    await plantBooks(page, SEASON);
+    await plantBook(page, SEASON);
     await tap(page, 'open-settings');
     const { usage } = await page.evaluate(() => navigator.storage.estimate());
     await (
@@ -134,7 +134,7 @@ test.describe('a full quota', () => {
 
     page = await device.launch();
     await at(page, 'to-collect').waitFor();
-    expect(await auditedBooks(page)).toEqual(SEASON);
+    expect(await auditedBook(page)).toEqual(SEASON);
   });
 
   for (const [when, quota] of [
@@ -159,7 +159,7 @@ test.describe('a full quota', () => {
 test('books from a newer version are left untouched', async ({ page }) => {
   const USER_VERSION = POOL_HEADER + 60;
   const shiftVersion = (by: number) =>
-    editBooksFile(page, (file) => {
+    editBookFile(page, (file) => {
       file.writeInt32BE(file.readInt32BE(USER_VERSION) + by, USER_VERSION);
       return file;
     });
@@ -186,7 +186,7 @@ for (const [damage, edit] of Object.entries({
     let page = await device.launch();
     await plantGame(page);
     await leaveApp(page);
-    await editBooksFile(page, edit);
+    await editBookFile(page, edit);
     const damaged = await readPool(page);
 
     await page.goto('/');
@@ -209,10 +209,10 @@ test('damaged books are restored from a backup, and the damaged file outlasts th
   device,
 }) => {
   let page = await device.launch();
-  await plantBooks(page, SEASON);
+  await plantBook(page, SEASON);
   const toCollect = await at(page, 'to-collect').innerText();
   await leaveApp(page);
-  await editBooksFile(page, (file) => file.fill(7, POOL_HEADER + 100));
+  await editBookFile(page, (file) => file.fill(7, POOL_HEADER + 100));
   const damaged = await readPool(page);
 
   await page.goto('/');
@@ -225,13 +225,13 @@ test('damaged books are restored from a backup, and the damaged file outlasts th
 
   page = await device.launch();
   await expect(at(page, 'to-collect')).toHaveText(toCollect);
-  expect(await auditedBooks(page)).toEqual(SEASON);
+  expect(await auditedBook(page)).toEqual(SEASON);
   expect(await readPool(page, 'damaged-')).toEqual(damaged);
 });
 
 test.describe('a screen that crashes', () => {
   test.beforeEach(async ({ page }) => {
-    await plantBooks(page, SEASON);
+    await plantBook(page, SEASON);
     await at(page, 'to-collect').waitFor();
     // A screen whose code does not arrive throws as it renders.
     await page.route('**/laterScreens-*.js', (route) => route.abort());
@@ -245,7 +245,7 @@ test.describe('a screen that crashes', () => {
     const download = page.waitForEvent('download');
     await press(page, 'Export a backup');
     const file = new Uint8Array(readFileSync(await (await download).path()));
-    expect(valueOf(await readBackup(file, () => undefined)).books).toEqual(SEASON);
+    expect(valueOf(await readBackup(file, () => undefined)).book).toEqual(SEASON);
 
     await press(page, 'Go to Home');
     await expect(at(page, 'to-collect')).toBeVisible();
@@ -288,7 +288,7 @@ for (const [part, address] of Object.entries({
 test('damage that only a screen meets gets the same offer', async ({ page }) => {
   await plantGame(page);
   await leaveApp(page);
-  await editBooksFile(page, (file) =>
+  await editBookFile(page, (file) =>
     Buffer.from(file.toString('latin1').replaceAll('{"dropPenalty"', '?"dropPenalty"'), 'latin1'),
   );
   await page.goto('/');

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { ensureBrowser } from './browser';
+import { checkCatalogs } from './catalogs';
 import { filesAt, freePort, main, OFFLINE, runTool } from './tools';
 import { buildWebIfChanged } from './web-build';
 
@@ -92,6 +93,7 @@ const tool = (name: string, ...args: string[]): Step => ({
 });
 
 const QUICK = [
+  { name: 'Catalogs', run: checkCatalogs },
   tool('prettier', '--check', '.'),
   tool('eslint', '--max-warnings', '0'),
   ...['.', 'server', 'tsconfig.tools.json'].map((project) => tool('tsc', '--project', project)),

@@ -15,7 +15,11 @@ export function run(program: string, args: string[], options: SpawnSyncOptions =
   if (status !== 0) throw error ?? new Error(`Failed: ${[program, ...args].join(' ')}`);
 }
 
-const PACKAGE_OF: Record<string, string> = { tsc: 'typescript', playwright: '@playwright/test' };
+const PACKAGE_OF: Record<string, string> = {
+  tsc: 'typescript',
+  playwright: '@playwright/test',
+  lingui: '@lingui/cli',
+};
 
 /** Runs an installed tool through Node itself, so that Windows needs no shell and no quoting. */
 export function runTool(tool: string, args: string[], env: Record<string, string> = {}): void {

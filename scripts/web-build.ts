@@ -5,6 +5,7 @@ import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
+import { updateCatalogs } from './catalogs';
 import { fingerprint, isStamped } from './fingerprint';
 import { filesAt, OFFLINE, ROOT, runTool } from './tools';
 
@@ -49,6 +50,7 @@ async function writeServiceWorker(id: string): Promise<void> {
 }
 
 export async function buildWeb(): Promise<void> {
+  updateCatalogs();
   const id = fingerprint(SOURCES);
   runTool('expo', ['export', '--platform', 'web'], OFFLINE);
   rmSync(join(DIST, 'metadata.json'));

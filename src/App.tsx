@@ -7,12 +7,12 @@ import { useUnistyles } from 'react-native-unistyles';
 import { stackAt } from './screens/linking';
 import { Navigator } from './screens/Navigator';
 import { SampleStrip } from './screens/home/Sample/SampleStrip';
-import { NewBooksDialog } from './screens/settings/StorageProblem/NewBookDialog';
+import { NewBookDialog } from './screens/settings/StorageProblem/NewBookDialog';
 import { StorageProblemScreen } from './screens/settings/StorageProblem/StorageProblemScreen';
 import {
   ignoreDamage,
-  openAndAttachBooks,
-  useBooksStatus,
+  openAndAttachBook,
+  useBookStatus,
   useDamage,
   useRestart,
 } from './state/session/opening';
@@ -22,7 +22,7 @@ import { AboveEveryScreen } from './ui/Screen';
 const SAMPLE_STRIP = <SampleStrip />;
 
 export function App({ navigation }: { navigation?: ComponentProps<typeof Navigator> }) {
-  const status = useBooksStatus();
+  const status = useBookStatus();
   const isDamaged = useDamage();
   const restart = useRestart();
   const isSample = useIsSample();
@@ -45,9 +45,9 @@ export function App({ navigation }: { navigation?: ComponentProps<typeof Navigat
         </AboveEveryScreen>
       )}
       {status !== 'open' && status !== 'opening' && (
-        <StorageProblemScreen problem={status} onRetry={openAndAttachBooks} />
+        <StorageProblemScreen problem={status} onRetry={openAndAttachBook} />
       )}
-      {isDamaged && <NewBooksDialog onClose={ignoreDamage} />}
+      {isDamaged && <NewBookDialog onClose={ignoreDamage} />}
     </SafeAreaProvider>
   );
 }

@@ -1,3 +1,5 @@
+import './platform/plurals';
+import './text/i18n';
 import './ui/unistyles';
 
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -5,11 +7,11 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { followTheme } from './followTheme';
 import { fetchDisplayFont } from './platform/font';
 import { keepOnDevice } from './platform/offline';
-import { openAndAttachBooks } from './state/session/opening';
+import { openAndAttachBook } from './state/session/opening';
 import { watchPremium } from './state/premium/watch';
 
 void preventAutoHideAsync();
-void openAndAttachBooks();
+void openAndAttachBook();
 followTheme();
 watchPremium();
 fetchDisplayFont();

@@ -6,7 +6,7 @@ import type { Db } from '../src/db/database';
 import { loadLaterScreens } from '../src/screens/lazyScreen';
 import { stackAt } from '../src/screens/linking';
 import type { Routes } from '../src/screens/routes';
-import { attachBooks } from '../src/state/session/book';
+import { attachBook } from '../src/state/session/book';
 import { attachPremium } from '../src/state/premium/entitlement';
 import { hideToast } from '../src/ui/toast';
 import { openTestDatabase } from './database';
@@ -17,9 +17,9 @@ afterEach(() => {
 });
 
 /** Renders the whole app on real SQLite at an address, such as `/game/g1/round`. */
-export async function renderApp(path = '/', books?: Db) {
-  const db = books ?? (await openTestDatabase());
-  await Promise.all([attachPremium(db), attachBooks(db), loadLaterScreens()]);
+export async function renderApp(path = '/', book?: Db) {
+  const db = book ?? (await openTestDatabase());
+  await Promise.all([attachPremium(db), attachBook(db), loadLaterScreens()]);
   const navigation = createNavigationContainerRef<Routes>();
   render(<App navigation={{ initialState: stackAt(path), ref: navigation }} />);
   // Lets the screens' first reads arrive.

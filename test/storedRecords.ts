@@ -5,7 +5,12 @@ import { join } from 'node:path';
 import type { Db } from '../src/db/database';
 import type { Change } from '../src/domain/records/changes';
 import { DEFAULT_SETTINGS } from '../src/domain/records/settings';
-import { BOOK_TABLES, type Books, type RecordOf, type Table } from '../src/domain/records/collections';
+import {
+  BOOK_COLLECTIONS,
+  type Book,
+  type RecordOf,
+  type Collection,
+} from '../src/domain/records/collections';
 
 const rules = {
   ...DEFAULT_SETTINGS.penalties.pool101,
@@ -23,7 +28,7 @@ const rules = {
 };
 const date = 1_700_000_000_000;
 
-const EXAMPLES: Record<Table, object> = {
+const EXAMPLES: Record<Collection, object> = {
   settings: DEFAULT_SETTINGS,
   players: { name: 'రమేష్', archived: true, upiId: null, createdAt: date },
   groups: { name: `Rao's "50%_(" ?`, playerIds: ['a', 'b'], rules: { pool101: rules } },
@@ -74,11 +79,13 @@ const EXAMPLES: Record<Table, object> = {
 };
 
 /** A record that its schema accepts, for tests of storage alone: it obeys no rule of play. */
-export const stored = <T extends Table>(table: T, fields: object = {}) =>
-  ({ id: 'x', ...EXAMPLES[table], ...fields }) as RecordOf<T>;
+export const stored = <T extends Collection>(collection: T, fields: object = {}) =>
+  ({ id: 'x', ...EXAMPLES[collection], ...fields }) as RecordOf<T>;
 
 export const oneOfEach = () =>
-  Object.fromEntries(BOOK_TABLES.map((table) => [table, [stored(table)]])) as Books;
+  Object.fromEntries(
+    BOOK_COLLECTIONS.map((collection) => [collection, [stored(collection)]]),
+  ) as Book;
 
 export const save = (db: Db, ...changes: Change[]) => db.write((commit) => commit(changes));
 

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { replaceBooks } from '../../src/db/bulk';
-import type { Books } from '../../src/domain/records/collections';
+import { replaceBook } from '../../src/db/bulk';
+import type { Book } from '../../src/domain/records/collections';
 import { driverOf, openTestDatabase } from '../../test/database';
 
 /** In a browser each SQLite file sits inside a file with a random name, after a header this long. */
@@ -49,7 +49,7 @@ export const prefixWorker = (page: Page, code: string) =>
   });
 
 /** Rewrites the pool's file that holds the books, header included. The app must have been left. */
-export async function editBooksFile(page: Page, edit: (file: Buffer) => Buffer): Promise<void> {
+export async function editBookFile(page: Page, edit: (file: Buffer) => Buffer): Promise<void> {
   const [name, file] = holderOf(await readPool(page), 'books.db')!;
   await page.evaluate(
     async ([fileName, base64]) => {
@@ -71,15 +71,15 @@ export async function editBooksFile(page: Page, edit: (file: Buffer) => Buffer):
 }
 
 /** Opens Home on these books, written straight into the browser's file. */
-export async function plantBooks(page: Page, books: Books): Promise<void> {
+export async function plantBook(page: Page, book: Book): Promise<void> {
   const db = await openTestDatabase();
-  await replaceBooks(db, books);
+  await replaceBook(db, book);
   const planted = driverOf(db).sqlite.serialize();
   await db.close();
 
   await page.goto('/');
   await expect(page.getByTestId('to-collect')).toBeVisible();
   await leaveApp(page);
-  await editBooksFile(page, (file) => Buffer.concat([file.subarray(0, POOL_HEADER), planted]));
+  await editBookFile(page, (file) => Buffer.concat([file.subarray(0, POOL_HEADER), planted]));
   await page.goto('/');
 }

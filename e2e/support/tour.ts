@@ -1,17 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
 import { dice } from '../../src/domain/sample/dice';
-import { sampleBooks } from '../../src/domain/sample/sampleBook';
+import { sampleBook } from '../../src/domain/sample/sampleBook';
 import { playSampleGame } from '../../src/domain/sample/sampleGame';
 import { at } from './game';
-import { plantBooks } from './pool';
+import { plantBook } from './pool';
 
-const BOOKS = sampleBooks(Date.now());
-const [settled, inPlay] = [BOOKS.games[0], BOOKS.games.at(-1)];
+const BOOK = sampleBook(Date.now());
+const [settled, inPlay] = [BOOK.games[0], BOOK.games.at(-1)];
 const ended = playSampleGame({ ...inPlay, id: 'ended' }, 2, inPlay.startedAt - 600_000, dice(1));
-BOOKS.games.push(ended.game);
-BOOKS.rounds.push(...ended.rounds);
-BOOKS.seatEvents.push(...ended.seatEvents);
+BOOK.games.push(ended.game);
+BOOK.rounds.push(...ended.rounds);
+BOOK.seatEvents.push(...ended.seatEvents);
 
 /** Every screen with something on it, and a handle that shows once its data has. */
 export const TOUR = Object.entries({
@@ -38,7 +38,7 @@ export const TOUR = Object.entries({
   '/settings': 'backup-export',
 }).map(([address, testID]) => ({ address, testID }));
 
-export const plantTour = (page: Page) => plantBooks(page, BOOKS);
+export const plantTour = (page: Page) => plantBook(page, BOOK);
 
 export async function visit(page: Page, { address, testID }: (typeof TOUR)[number]) {
   await page.goto(address);

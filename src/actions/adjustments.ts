@@ -8,9 +8,9 @@ import { moveFund } from '../domain/ledger/welfare';
 import type { Paise } from '../domain/money/paise';
 import { remove } from '../domain/records/changes';
 import { accept } from '../domain/result';
-import { ALREADY_DONE, NOT_FOUND, pickUpPen, transact, type Action } from './context';
+import { ALREADY_DONE, NOT_FOUND, nextStamp, transact, type Action } from './context';
 
-interface PaperBooks {
+interface PaperBalances {
   /** The form's id, from which each record's is derived. */
   id: string;
   /** Positive means that the player owes. */
@@ -21,7 +21,7 @@ interface PaperBooks {
   date: number;
 }
 
-export const recordOpeningBalances: Action<PaperBooks> = (context, input) =>
+export const recordOpeningBalances: Action<PaperBalances> = (context, input) =>
   transact(context, async () => {
     const { db } = context;
     const { id, fund, reason, date } = input;
@@ -35,11 +35,11 @@ export const recordOpeningBalances: Action<PaperBooks> = (context, input) =>
     const known = new Set((await readPlayers(db)).map((player) => player.id));
     if (!balances.every(({ playerId }) => known.has(playerId))) return NOT_FOUND;
 
-    const pen = await pickUpPen(context);
-    const opened = adjustment.openBalances({ balances, reason, date }, pen);
+    const stamp = await nextStamp(context);
+    const opened = adjustment.openBalances({ balances, reason, date }, stamp);
     if (!opened.ok || fund === 0) return opened;
     const movement = { id, kind: 'deposit', amount: fund, reason, date } as const;
-    const deposited = moveFund(movement, await readFund(db), pen);
+    const deposited = moveFund(movement, await readFund(db), stamp);
     return deposited.ok ? accept([...opened.value, ...deposited.value]) : deposited;
   });
 
@@ -49,7 +49,7 @@ export const writeOff: Action<adjustment.WriteOff> = (context, input) =>
     if (await findRecord(db, 'adjustments', input.id)) return ALREADY_DONE;
     if (input.bearerId && !(await findRecord(db, 'players', input.bearerId))) return NOT_FOUND;
     const open = await readOpenEntries(db, input.playerId);
-    return adjustment.writeOff(input, open, await readFund(db), await pickUpPen(context));
+    return adjustment.writeOff(input, open, await readFund(db), await nextStamp(context));
   });
 
 export const removeAdjustment: Action<{ adjustmentId: string }> = (context, { adjustmentId }) =>

@@ -1,7 +1,7 @@
 import type { Db } from '../db/database';
 import { nextLedgerSeq } from '../db/queries/ledger';
 import { nextWelfareSeq } from '../db/queries/welfare';
-import type { Pen } from '../domain/ledger/postings';
+import type { Stamp } from '../domain/ledger/postings';
 import type { Change } from '../domain/records/changes';
 import { accept, refuse, type Result } from '../domain/result';
 
@@ -31,7 +31,7 @@ export const ALREADY_DONE: Result<Change[]> = accept([]);
 
 export const NOT_FOUND = refuse({ code: 'notFound' });
 
-export const pickUpPen = async ({ db, now, newId }: Context): Promise<Pen> => ({
+export const nextStamp = async ({ db, now, newId }: Context): Promise<Stamp> => ({
   now: now(),
   newId,
   ledgerSeq: await nextLedgerSeq(db),

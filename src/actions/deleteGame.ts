@@ -31,8 +31,8 @@ export const deleteGame: Action<Deletion> = (context, { gameId, keepAsId }) =>
       return refuse({ code: 'gameHasPayments', ...blockers });
     }
 
-    const removals = async (table: 'settlements' | 'results') =>
-      ids(await findWhere(db, table, { gameId })).map((id) => remove(table, id));
+    const removals = async (collection: 'settlements' | 'results') =>
+      ids(await findWhere(db, collection, { gameId })).map((id) => remove(collection, id));
     const copy =
       keepAsId && log.rounds.length > 0 ? copyAsEnded(log, keepAsId, newId, now()) : null;
     const source = [

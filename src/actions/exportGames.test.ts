@@ -1,18 +1,18 @@
 import { parse } from 'papaparse';
 
 import { openTestDatabase } from '../../test/database';
-import { replaceBooks } from '../db/bulk';
+import { replaceBook } from '../db/bulk';
 import { generateSeason } from '../domain/sample/season';
 import { gamesCsv } from './exportGames';
 
-const books = generateSeason({ seed: 3, games: 45, players: 6, endsAt: 1e12 });
-const ids = books.games.map(({ id }) => id);
+const book = generateSeason({ seed: 3, games: 45, players: 6, endsAt: 1e12 });
+const ids = book.games.map(({ id }) => id);
 const voice = { nameOf: (id) => id, currency: '₹' };
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 async function database() {
   const db = await openTestDatabase();
-  await replaceBooks(db, books);
+  await replaceBook(db, book);
   return db;
 }
 
@@ -26,10 +26,10 @@ test('slices join into one table, whose scores and money match the books', async
   expect(errors).toEqual([]);
   expect([...new Set(data.map((row) => row['Game id']))]).toEqual(ids);
   const total = (column) => sum(data.map((row) => Math.round(row[column] * 100)));
-  expect(total('Score') / 100).toBe(sum(books.rounds.flatMap((r) => Object.values(r.scores))));
-  expect(total('Invested')).toBe(sum(books.settlements.map(({ pot }) => pot)));
+  expect(total('Score') / 100).toBe(sum(book.rounds.flatMap((r) => Object.values(r.scores))));
+  expect(total('Invested')).toBe(sum(book.settlements.map(({ pot }) => pot)));
   expect(total('Net')).toBe(0);
-  expect(data.filter((row) => row.Row === 'Re-entry')).toHaveLength(books.seatEvents.length);
+  expect(data.filter((row) => row.Row === 'Re-entry')).toHaveLength(book.seatEvents.length);
 });
 
 test('the job stops at the slice where it is cancelled', async () => {

@@ -2,7 +2,7 @@ import type { Db } from '../db/database';
 import { readPlayed, readPlayedLogs } from '../db/queries/history';
 import { concat } from '../domain/bytes';
 import { GAMES_HEADER, gameRows } from '../text/reports/gamesCsv';
-import type { Voice } from '../domain/sharedFile';
+import type { Voice } from '../text/voice';
 import type { PlayedGame } from '../domain/stats/totals';
 
 /** Told how far a job has come, from 0 to 1. It stops the job by throwing. */

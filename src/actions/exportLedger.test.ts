@@ -1,15 +1,15 @@
 import { parse } from 'papaparse';
 
 import { openTestDatabase } from '../../test/database';
-import { replaceBooks } from '../db/bulk';
+import { replaceBook } from '../db/bulk';
 import { readAccounts } from '../db/queries/ledger';
 import { generateSeason } from '../domain/sample/season';
 import { ledgerCsv } from './exportLedger';
 
 test('a ledger of several slices has every entry once, and ends on each playerâ€™s balance', async () => {
   const db = await openTestDatabase();
-  const books = generateSeason({ seed: 1, games: 170, players: 8, endsAt: 1e12 });
-  await replaceBooks(db, books);
+  const book = generateSeason({ seed: 1, games: 170, players: 8, endsAt: 1e12 });
+  await replaceBook(db, book);
   const progress: number[] = [];
   async function rowsOf(playerId) {
     const csv = await ledgerCsv(
@@ -22,7 +22,7 @@ test('a ledger of several slices has every entry once, and ends on each playerâ€
   }
 
   const rows = await rowsOf(null);
-  expect(rows.map((row) => row[5])).toEqual(books.ledgerEntries.map((e) => e.amount / 100));
+  expect(rows.map((row) => row[5])).toEqual(book.ledgerEntries.map((e) => e.amount / 100));
   expect(progress).toEqual([500, 1000].map((seq) => seq / (rows.length + 1)));
   for (const { playerId, balance } of await readAccounts(db)) {
     const own = await rowsOf(playerId);

@@ -3,7 +3,7 @@ import { nextLedgerSeq } from '../db/queries/ledger';
 import { readLinesAfter } from '../db/queries/statement';
 import { paise, type Paise } from '../domain/money/paise';
 import { LEDGER_HEADER, ledgerRow } from '../text/reports/ledger';
-import type { Voice } from '../domain/sharedFile';
+import type { Voice } from '../text/voice';
 import type { OnProgress } from './exportGames';
 
 /** The screen has its turn while SQLite reads, so each slice must be a few frames' work at most. */

@@ -1,5 +1,5 @@
 import { scorekeeper } from '../../test/scorekeeper';
-import { readBooks } from '../db/bulk';
+import { readBook } from '../db/bulk';
 import { readGameLog } from '../db/queries/games';
 import { readFund } from '../db/queries/welfare';
 import { findRecord, findWhere } from '../db/read';
@@ -16,7 +16,7 @@ let keeper;
 beforeEach(async () => {
   keeper = await scorekeeper();
 });
-afterEach(async () => expect(audit(await readBooks(keeper.db))).toBeNull());
+afterEach(async () => expect(audit(await readBook(keeper.db))).toBeNull());
 
 const payment = (fromId, toId, amount) => ({
   id: keeper.newId(),

@@ -4,7 +4,7 @@ import * as payment from '../domain/ledger/payment';
 import { reverse } from '../domain/ledger/reversal';
 import { ZERO } from '../domain/money/paise';
 import { remove } from '../domain/records/changes';
-import { ALREADY_DONE, pickUpPen, transact, type Action } from './context';
+import { ALREADY_DONE, nextStamp, transact, type Action } from './context';
 
 export const recordPayment: Action<payment.NewPayment> = (context, input) =>
   transact(context, async () => {
@@ -13,7 +13,7 @@ export const recordPayment: Action<payment.NewPayment> = (context, input) =>
     const openOf = async (playerId: string | null) =>
       playerId ? readOpenEntries(db, playerId) : [];
     const open = { from: await openOf(input.fromId), to: await openOf(input.toId) };
-    return payment.recordPayment(input, open, await pickUpPen(context));
+    return payment.recordPayment(input, open, await nextStamp(context));
   });
 
 export const removePayment: Action<{ paymentId: string }> = (context, { paymentId }) =>

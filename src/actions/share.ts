@@ -1,4 +1,4 @@
-import type { Rows } from '../domain/sharedFile';
+import type { Rows } from '../text/reports/csv';
 import * as sharing from '../platform/sharing';
 
 /** Well under WhatsApp's longest message and Android's buffer for a share. */

@@ -3,14 +3,14 @@ import { findRecord } from '../db/read';
 import { reverse } from '../domain/ledger/reversal';
 import * as welfare from '../domain/ledger/welfare';
 import { refuse } from '../domain/result';
-import { ALREADY_DONE, pickUpPen, transact, type Action } from './context';
+import { ALREADY_DONE, nextStamp, transact, type Action } from './context';
 
 /** A deposit or a withdrawal. */
 export const moveFund: Action<welfare.FundMovement> = (context, input) =>
   transact(context, async () => {
     const { db } = context;
     if (await findRecord(db, 'welfareEntries', input.id)) return ALREADY_DONE;
-    return welfare.moveFund(input, await readFund(db), await pickUpPen(context));
+    return welfare.moveFund(input, await readFund(db), await nextStamp(context));
   });
 
 export const removeWelfareEntry: Action<{ entryId: string }> = (context, { entryId }) =>

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { driverOf, failNextCommit, openTestDatabase, openTestDriver } from '../../test/database';
 import { oneOfEach, save, stored, temporaryFile } from '../../test/storedRecords';
 import { create, remove } from '../domain/records/changes';
-import { emptyBooks } from '../domain/records/collections';
-import { readAhead, readBooks, replaceBooks } from './bulk';
+import { emptyBook } from '../domain/records/collections';
+import { readAhead, readBook, replaceBook } from './bulk';
 import { openDatabase } from './database';
 import { readGameLog } from './queries/games';
 import { readFund } from './queries/welfare';
@@ -23,8 +23,8 @@ test('books come back as they went in, with progress that rises to 1', async () 
   const db = await openTestDatabase();
   const writing: number[] = [];
   const reading: number[] = [];
-  await replaceBooks(db, manyPages(), { onProgress: (done) => writing.push(done) });
-  expect(await readBooks(db, (done) => reading.push(done))).toEqual(manyPages());
+  await replaceBook(db, manyPages(), { onProgress: (done) => writing.push(done) });
+  expect(await readBook(db, (done) => reading.push(done))).toEqual(manyPages());
   for (const progress of [writing, reading]) {
     expect(progress.length).toBeGreaterThan(3);
     expect(progress).toEqual([...progress].sort((a, b) => a - b));
@@ -34,29 +34,29 @@ test('books come back as they went in, with progress that rises to 1', async () 
 
 test('a commit made while the books are read is not in them', async () => {
   const db = await openTestDatabase();
-  await replaceBooks(db, manyPages());
+  await replaceBook(db, manyPages());
   let saving;
-  const books = await readBooks(db, () => {
+  const book = await readBook(db, () => {
     saving ??= save(db, remove('welfareEntries', 'x'));
   });
   await saving;
-  expect(books).toEqual(manyPages());
+  expect(book).toEqual(manyPages());
   expect(await readFund(db)).toBe(0);
 });
 
 test("replacing keeps the device's records, but for those changed alongside", async () => {
   const db = await openTestDatabase();
-  await replaceBooks(db, oneOfEach());
+  await replaceBook(db, oneOfEach());
   await save(db, create('entitlements', stored('entitlements')));
   await save(db, create('backupMarks', stored('backupMarks')));
   expect(await readGameLog(db, 'x')).toBeDefined();
   const listener = jest.fn();
   db.onCommit(listener);
 
-  await replaceBooks(db, emptyBooks(), { alongside: [remove('backupMarks', 'backup')] });
+  await replaceBook(db, emptyBook(), { alongside: [remove('backupMarks', 'backup')] });
 
   expect(listener.mock.calls).toEqual([['everything']]);
-  expect(await readBooks(db)).toEqual(emptyBooks());
+  expect(await readBook(db)).toEqual(emptyBook());
   expect(await readGameLog(db, 'x')).toBeUndefined();
   expect(await findRecord(db, 'entitlements', 'entitlement')).toEqual(stored('entitlements'));
   expect(await findRecord(db, 'backupMarks', 'backup')).toBeUndefined();
@@ -65,14 +65,14 @@ test("replacing keeps the device's records, but for those changed alongside", as
 test.each([
   ['the disk fills', 'full', (db) => driverOf(db).sqlite.pragma('max_page_count = 1')],
   ['its commit fails', 'failed', (db) => failNextCommit(db, 'disk I/O error')],
-  ['an id comes twice', 'invalid', (_, books) => books.rounds.push(books.rounds[0])],
+  ['an id comes twice', 'invalid', (_, book) => book.rounds.push(book.rounds[0])],
 ])('the old books and their totals stay whole when %s', async (_, kind, spoil) => {
   const db = await openTestDatabase();
-  await replaceBooks(db, oneOfEach());
-  const books = manyPages();
-  spoil(db, books);
-  await expect(replaceBooks(db, books)).rejects.toMatchObject({ kind });
-  expect(await readBooks(db)).toEqual(oneOfEach());
+  await replaceBook(db, oneOfEach());
+  const book = manyPages();
+  spoil(db, book);
+  await expect(replaceBook(db, book)).rejects.toMatchObject({ kind });
+  expect(await readBook(db)).toEqual(oneOfEach());
   expect(await readFund(db)).toBe(500);
   await save(db, remove('welfareEntries', 'x'));
   expect(await readFund(db)).toBe(0);
@@ -80,29 +80,29 @@ test.each([
 
 test('rows that were deleted leave no gap in what is read', async () => {
   const db = await openTestDatabase();
-  await replaceBooks(db, manyPages());
+  await replaceBook(db, manyPages());
   driverOf(db).sqlite.exec('delete from rounds where rowid between 2 and 4001');
   const [first, ...rest] = manyPages().rounds;
-  expect((await readBooks(db)).rounds).toEqual([first, ...rest.slice(4000)]);
+  expect((await readBook(db)).rounds).toEqual([first, ...rest.slice(4000)]);
 });
 
 test.each([
   ['nothing', async () => undefined],
   ['a commit', (db) => save(db, remove('welfareEntries', 'x'))],
-  ['a replacement', (db) => replaceBooks(db, emptyBooks())],
+  ['a replacement', (db) => replaceBook(db, emptyBook())],
 ])(
   'the books that are kept are those that were replaced, with %s after reading ahead',
   async (_, meanwhile) => {
     const db = await openTestDatabase();
-    await replaceBooks(db, manyPages());
+    await replaceBook(db, manyPages());
     const ahead = await readAhead(db);
     await meanwhile(db);
-    const replaced = await readBooks(db);
+    const replaced = await readBook(db);
     let kept;
     const keep = async (parseOld) => void (kept = await parseOld(() => undefined));
-    await replaceBooks(db, oneOfEach(), { ahead, keep });
+    await replaceBook(db, oneOfEach(), { ahead, keep });
     expect(kept).toEqual(replaced);
-    expect(await readBooks(db)).toEqual(oneOfEach());
+    expect(await readBook(db)).toEqual(oneOfEach());
   },
 );
 
@@ -111,10 +111,10 @@ test.each([
   ['after all is inserted', () => new Promise((resolve) => setTimeout(resolve))],
 ])('nothing is replaced if keeping the old books fails %s', async (_, wait) => {
   const db = await openTestDatabase();
-  await replaceBooks(db, oneOfEach());
+  await replaceBook(db, oneOfEach());
   const keep = () => wait().then(() => Promise.reject(new Error('no space')));
-  await expect(replaceBooks(db, manyPages(), { keep })).rejects.toMatchObject({ kind: 'full' });
-  expect(await readBooks(db)).toEqual(oneOfEach());
+  await expect(replaceBook(db, manyPages(), { keep })).rejects.toMatchObject({ kind: 'full' });
+  expect(await readBook(db)).toEqual(oneOfEach());
 });
 
 test('replaced records leave no trace in the file or its write-ahead log', async () => {
@@ -123,7 +123,7 @@ test('replaced records leave no trace in the file or its write-ahead log', async
   const players = Array.from({ length: 900 }, (_, n) => stored('players', { id: `p${n}` }));
   await save(db, ...players.map((player) => create('players', player)));
   expect(onDisk().includes('రమేష్')).toBe(true);
-  await replaceBooks(db, emptyBooks());
+  await replaceBook(db, emptyBook());
   expect(onDisk().includes('రమేష్')).toBe(false);
   await db.close();
 });

@@ -3,11 +3,11 @@ import encodeValue from '@nozbe/watermelondb/adapters/sqlite/encodeValue';
 import { partOf, type Progress } from '../domain/backup/format';
 import type { Change } from '../domain/records/changes';
 import {
-  BOOK_TABLES,
+  BOOK_COLLECTIONS,
   countRecords,
-  emptyBooks,
-  type Books,
-  type BookTable,
+  emptyBook,
+  type Book,
+  type BookCollection,
 } from '../domain/records/collections';
 import { batchScript } from './watermelon/adapter';
 import { eachPage, type Page, type Reader } from './bulkPages';
@@ -18,19 +18,19 @@ import { CREATE_INDEXES, DROP_INDEXES } from './indexes';
 import { toOperation, validated } from './watermelon/models';
 import { CREATE_TOTALS, DROP_TOTALS } from './totals';
 
-function addPage(books: Books, { table, json }: Page) {
-  (books[table] as unknown[]).push(...(parseStored(json) as unknown[]));
+function addPage(book: Book, { collection, json }: Page) {
+  (book[collection] as unknown[]).push(...(parseStored(json) as unknown[]));
 }
 
 /** Every book table as it stood at one moment. Commits wait for it; other reads go on. */
-export const readBooks = (db: Db, onProgress?: Progress): Promise<Books> =>
+export const readBook = (db: Db, onProgress?: Progress): Promise<Book> =>
   db.snapshot(async () => {
-    const books = emptyBooks();
+    const book = emptyBook();
     await eachPage(db.connection, (page, fraction) => {
-      addPage(books, page);
+      addPage(book, page);
       return onProgress?.(fraction);
     });
-    return books;
+    return book;
   });
 
 /** The books as unparsed text, and how many rows had been changed on `db` when it was read. */
@@ -53,36 +53,39 @@ async function readOutgoing(db: Db, reader: Reader): Promise<Outgoing> {
 export const readAhead = (db: Db): Promise<Outgoing> =>
   db.snapshot(() => readOutgoing(db, db.connection));
 
-async function parsePages(pages: Page[], progress: Progress): Promise<Books> {
-  const books = emptyBooks();
+async function parsePages(pages: Page[], progress: Progress): Promise<Book> {
+  const book = emptyBook();
   for (const [place, page] of pages.entries()) {
-    addPage(books, page);
+    addPage(book, page);
     await progress(place / pages.length);
   }
-  return books;
+  return book;
 }
 
 const ROWS_PER_INSERT = 2500;
 
 /** Literals in one statement measured up to twice as quick as a JSON parameter for `json_each`. */
-function insertScript(table: BookTable, records: readonly Record<string, unknown>[]): string {
-  const columns = COLUMNS_OF[table];
+function insertScript(
+  collection: BookCollection,
+  records: readonly Record<string, unknown>[],
+): string {
+  const columns = COLUMNS_OF[collection];
   const rows = records.map((record) =>
     columns.map(({ name, type }) => encodeValue(toStored(type, record[name]))).join(),
   );
   const names = columns.map(({ name }) => `"${name}"`);
-  return `insert into "${table}" (${names.join()}) values (${rows.join('),(')})`;
+  return `insert into "${collection}" (${names.join()}) values (${rows.join('),(')})`;
 }
 
-async function insertBooks(driver: Driver, books: Books, progress: Progress) {
-  const total = countRecords(books);
+async function insertBook(driver: Driver, book: Book, progress: Progress) {
+  const total = countRecords(book);
   let done = 0;
   let inserting = Promise.resolve();
-  for (const table of BOOK_TABLES) {
-    for (let from = 0; from < books[table].length; from += ROWS_PER_INSERT) {
-      const records = books[table].slice(from, from + ROWS_PER_INSERT);
+  for (const collection of BOOK_COLLECTIONS) {
+    for (let from = 0; from < book[collection].length; from += ROWS_PER_INSERT) {
+      const records = book[collection].slice(from, from + ROWS_PER_INSERT);
       // Each page is encoded while SQLite's thread inserts the one before.
-      const script = insertScript(table, records);
+      const script = insertScript(collection, records);
       await inserting;
       inserting = driver.exec(script);
       void progress(done / total);
@@ -92,7 +95,7 @@ async function insertBooks(driver: Driver, books: Books, progress: Progress) {
   await inserting;
 }
 
-const DELETE_BOOKS = BOOK_TABLES.map((table) => `delete from "${table}";`).join('');
+const DELETE_BOOK = BOOK_COLLECTIONS.map((collection) => `delete from "${collection}";`).join('');
 
 /** Every page is written twice, emptied and filled, unless the cache holds it until the commit. */
 const LARGE_CACHE = 'pragma cache_size = -64000;';
@@ -107,7 +110,7 @@ interface Replacing {
    * Keeps the books that are going, while SQLite's thread replaces them. Nothing is committed until
    * it resolves, or at all if it rejects.
    */
-  keep?: (parseOld: (progress: Progress) => Promise<Books>) => Promise<void>;
+  keep?: (parseOld: (progress: Progress) => Promise<Book>) => Promise<void>;
   /** From `readAhead`. The books are read again if anything has been written since. */
   ahead?: Outgoing;
 }
@@ -116,17 +119,17 @@ interface Replacing {
  * Replaces every book table in one transaction, with books that are already validated. It joins the
  * writer queue itself, so it must not be called inside `db.write`.
  */
-export async function replaceBooks(
+export async function replaceBook(
   db: Db,
-  books: Books,
+  book: Book,
   { onProgress = () => undefined, alongside = [], keep, ahead }: Replacing = {},
 ): Promise<void> {
   const operations = alongside.map((change) => toOperation(validated(change)));
 
   async function swap(driver: Driver) {
     // Building indexes and totals once at the end is quicker than keeping them row by row.
-    await driver.exec(LARGE_CACHE + DROP_TOTALS + DROP_INDEXES + DELETE_BOOKS);
-    await insertBooks(driver, books, partOf(onProgress, 0.05, 0.7));
+    await driver.exec(LARGE_CACHE + DROP_TOTALS + DROP_INDEXES + DELETE_BOOK);
+    await insertBook(driver, book, partOf(onProgress, 0.05, 0.7));
     await driver.exec(CREATE_INDEXES);
     void onProgress(0.8);
     await driver.exec(CREATE_TOTALS + batchScript(operations));

@@ -1,10 +1,10 @@
-import { BOOK_TABLES, type BookTable } from '../domain/records/collections';
+import { BOOK_COLLECTIONS, type BookCollection } from '../domain/records/collections';
 import { COLUMNS_OF, type Column } from './columns';
 import type { Driver } from './connection';
 
 /** Records as the text of a JSON list, which crosses to JavaScript far quicker than value by value. */
 export interface Page {
-  table: BookTable;
+  collection: BookCollection;
   json: string;
 }
 
@@ -19,14 +19,14 @@ function asJson({ name, type }: Column): string {
   return type === 'boolean' ? `json(iif("${name}", 'true', 'false'))` : `"${name}"`;
 }
 
-async function readPage(reader: Reader, table: BookTable, after: number): Promise<Page> {
-  const fields = COLUMNS_OF[table].map((column) => `'${column.name}', ${asJson(column)}`);
+async function readPage(reader: Reader, collection: BookCollection, after: number): Promise<Page> {
+  const fields = COLUMNS_OF[collection].map((column) => `'${column.name}', ${asJson(column)}`);
   const [row] = await reader.all(
     `select json_group_array(json_object(${fields.join()})) as json
-     from (select * from "${table}" where rowid > ? and rowid <= ? order by rowid)`,
+     from (select * from "${collection}" where rowid > ? and rowid <= ? order by rowid)`,
     [after, after + ROWS_PER_PAGE],
   );
-  return { table, json: String(row?.json) };
+  return { collection, json: String(row?.json) };
 }
 
 /** Visits every page of the books in order, with the fraction that it completes. */
@@ -34,12 +34,14 @@ export async function eachPage(
   reader: Reader,
   visit: (page: Page, fraction: number) => unknown,
 ): Promise<void> {
-  const lastRows = BOOK_TABLES.map((table) => `(select max(rowid) from "${table}") as "${table}"`);
+  const lastRows = BOOK_COLLECTIONS.map(
+    (collection) => `(select max(rowid) from "${collection}") as "${collection}"`,
+  );
   const [last] = await reader.all(`select ${lastRows.join()}`, []);
-  const waiting = BOOK_TABLES.flatMap((table) =>
+  const waiting = BOOK_COLLECTIONS.flatMap((collection) =>
     Array.from(
-      { length: Math.ceil(Number(last?.[table]) / ROWS_PER_PAGE) },
-      (_, place) => () => readPage(reader, table, place * ROWS_PER_PAGE),
+      { length: Math.ceil(Number(last?.[collection]) / ROWS_PER_PAGE) },
+      (_, place) => () => readPage(reader, collection, place * ROWS_PER_PAGE),
     ),
   );
   const total = waiting.length;

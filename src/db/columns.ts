@@ -1,4 +1,4 @@
-import type { RecordOf, Table } from '../domain/records/collections';
+import type { RecordOf, Collection } from '../domain/records/collections';
 import type { Row, SqlValue } from './connection';
 import { StorageError } from './storageError';
 
@@ -11,7 +11,7 @@ type Stored<V> = [V] extends [string]
       : 'json';
 type KindOf<V> = null extends V ? `${Stored<NonNullable<V>>}?` : Stored<V>;
 type Columns = {
-  [T in Table]: { [F in Exclude<keyof RecordOf<T>, 'id'>]: KindOf<RecordOf<T>[F]> };
+  [T in Collection]: { [F in Exclude<keyof RecordOf<T>, 'id'>]: KindOf<RecordOf<T>[F]> };
 };
 
 /** Tables and columns are named as in the records. A line that disagrees with them won't compile. */
@@ -135,19 +135,19 @@ export interface Column {
   isOptional: boolean;
 }
 
-export const TABLES = Object.keys(COLUMNS) as Table[];
+export const COLLECTIONS = Object.keys(COLUMNS) as Collection[];
 
 /** Each table's columns, the id first. */
 export const COLUMNS_OF = Object.fromEntries(
-  TABLES.map((table) => [
-    table,
-    Object.entries({ id: 'string', ...COLUMNS[table] }).map(([name, kind]) => ({
+  COLLECTIONS.map((collection) => [
+    collection,
+    Object.entries({ id: 'string', ...COLUMNS[collection] }).map(([name, kind]) => ({
       name,
       type: kind.replace('?', ''),
       isOptional: kind.endsWith('?'),
     })),
   ]),
-) as Record<Table, Column[]>;
+) as Record<Collection, Column[]>;
 
 export function toStored(type: Column['type'], value: unknown): SqlValue {
   if (value === null) return null;
@@ -155,17 +155,17 @@ export function toStored(type: Column['type'], value: unknown): SqlValue {
   return type === 'boolean' ? Number(value) : (value as SqlValue);
 }
 
-export function toRow<T extends Table>(table: T, record: RecordOf<T>): Row {
+export function toRow<T extends Collection>(collection: T, record: RecordOf<T>): Row {
   const row: Row = {};
-  for (const { name, type } of COLUMNS_OF[table]) {
+  for (const { name, type } of COLUMNS_OF[collection]) {
     row[name] = toStored(type, (record as Record<string, unknown>)[name]);
   }
   return row;
 }
 
-export function toRecord<T extends Table>(table: T, row: Row): RecordOf<T> {
+export function toRecord<T extends Collection>(collection: T, row: Row): RecordOf<T> {
   const record: Record<string, unknown> = {};
-  for (const { name, type } of COLUMNS_OF[table]) {
+  for (const { name, type } of COLUMNS_OF[collection]) {
     const value = row[name];
     if (value === null) record[name] = null;
     else if (type === 'json') record[name] = parseStored(value as string);

@@ -1,13 +1,12 @@
-import * as Q from '@nozbe/watermelondb/QueryDescription';
 import fc from 'fast-check';
 
 import { driverOf, failNextCommit, openTestDatabase } from '../../test/database';
 import { save, stored, temporaryFile } from '../../test/storedRecords';
 import { create, remove, update } from '../domain/records/changes';
-import { TABLES } from './columns';
+import { COLLECTIONS } from './columns';
 import type { Db } from './database';
 import { readPlayers } from './queries/people';
-import { findByIds, findRecord, findWhere, queryRecords, selectNumber } from './read';
+import { findByIds, findRecord, findWhere, selectNumber, selectRecords } from './read';
 
 const file = temporaryFile();
 const player = (id: string, fields = {}) => stored('players', { id, ...fields });
@@ -18,14 +17,14 @@ beforeEach(async () => {
 });
 
 describe('a commit', () => {
-  test.each(TABLES)('gives back the record of %s after a restart', async (table) => {
-    const record = stored(table);
+  test.each(COLLECTIONS)('gives back the record of %s after a restart', async (collection) => {
+    const record = stored(collection);
     const first = await openTestDatabase(file());
-    await save(first, create(table, record));
+    await save(first, create(collection, record));
     await first.close();
 
     const second = await openTestDatabase(file());
-    expect(await findRecord(second, table, record.id)).toStrictEqual(record);
+    expect(await findRecord(second, collection, record.id)).toStrictEqual(record);
     await second.close();
   });
 
@@ -177,11 +176,13 @@ describe('the writer queue', () => {
 });
 
 describe('reads', () => {
-  test('find by fields, by clauses and by more ids than SQLite takes parameters', async () => {
+  test('find by fields, by SQL and by more ids than SQLite takes parameters', async () => {
     const [a, b] = [player('a', { archived: false }), player('b', { upiId: 'bb@upi' })];
     await save(db, create('players', a), create('players', b));
     expect(await findWhere(db, 'players', { archived: false, upiId: null })).toEqual([a]);
-    expect(await queryRecords(db, 'players', Q.sortBy('id', Q.desc), Q.take(1))).toEqual([b]);
+    expect(
+      await selectRecords(db, 'players', 'select * from players order by id desc limit ?', [1]),
+    ).toEqual([b]);
     const ids = Array.from({ length: 40_000 }, (_, n) => `p${n}`);
     expect(await findByIds(db, 'players', [...ids, 'b'])).toEqual([b]);
   });

@@ -1,22 +1,21 @@
-import type Database from '@nozbe/watermelondb/Database';
-
 import type { Change } from '../domain/records/changes';
 import { connect, type Connection, type Driver } from './connection';
 import { GameCache } from './gameCache';
 import { migrate } from './migrate';
-import { createWatermelon, validated, writeBatch } from './watermelon/models';
+import { createWatermelon, validated, writeBatch, type Watermelon } from './watermelon/models';
 import { createQueue, type Queue } from './queue';
 import { MIGRATIONS, SCHEMA } from './watermelon/schema';
 import { toStorageError } from './storageError';
 
 type Commit = (changes: readonly Change[]) => Promise<void>;
-type Committed = readonly Change[] | 'everything';
+export type Committed = readonly Change[] | 'everything';
+type CommitListener = (changes: Committed) => unknown;
 
 export interface Db {
   /** Joins the writer queue. `commit` writes one batch, all or nothing. Reads work inside. */
   write<T>(work: (commit: Commit) => Promise<T>): Promise<T>;
-  /** The listener is called once a batch is durable, and before its `commit` resolves. */
-  onCommit(listener: (changes: Committed) => void): () => void;
+  /** The listener is called once a batch is durable, and `commit` waits for it. It may only read. */
+  onCommit(listener: CommitListener): () => void;
   /** Sets the one listener that is told whenever a read or a write meets damage. */
   onDamage(listener: () => void): void;
   /** Lets the writers already in the queue finish first. */
@@ -28,9 +27,11 @@ export interface Db {
   snapshot: Queue;
   /** Joins the writer queue to change tables without models, and then notifies 'everything'. */
   rewrite(work: () => Promise<void>): Promise<void>;
-  watermelon: Database;
+  watermelon: Watermelon;
   connection: Connection;
   games: GameCache;
+  /** Set on a watched view, and told the text of each query or the collections that it stands for. */
+  onRead?: (query: string) => void;
 }
 
 /** Deleted records are overwritten, and sorting never asks for a temporary file. */
@@ -49,7 +50,7 @@ export async function openDatabase(driver: Driver, pragmas = ''): Promise<Db> {
 
   const watermelon = createWatermelon(connection);
   const games = new GameCache();
-  const listeners = new Set<(changes: Committed) => void>();
+  const listeners = new Set<CommitListener>();
   const writers = createQueue();
   const snapshot = createQueue();
   let closing: Promise<void> | undefined;
@@ -68,7 +69,7 @@ export async function openDatabase(driver: Driver, pragmas = ''): Promise<Db> {
     });
     for (const listener of [...listeners]) {
       try {
-        listener(committed);
+        await listener(committed);
       } catch (error) {
         // The batch is saved, so its commit must not report a failure.
         console.error(error);

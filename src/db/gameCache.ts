@@ -9,6 +9,13 @@ export interface CachedGame {
 
 const CAPACITY = 4;
 
+/** What a log that comes from here stands in for, since no query runs that could be watched. */
+export const LOG_COLLECTIONS = Object.values({
+  game: 'games',
+  rounds: 'rounds',
+  seatEvents: 'seatEvents',
+} satisfies Record<keyof GameLog, Change['collection']>).join();
+
 const changedId = (change: Change) => (change.op === 'remove' ? change.id : change.record.id);
 
 function withRecord<R extends { id: string }>(
@@ -28,7 +35,7 @@ function afterChange(cached: CachedGame, change: Change): CachedGame | undefined
   const own = <R extends { gameId: string }>(record: R) =>
     record.gameId === log.game.id ? record : undefined;
 
-  switch (change.table) {
+  switch (change.collection) {
     case 'games':
       if (id !== log.game.id) return cached;
       return change.op === 'remove'

@@ -42,9 +42,9 @@ test.each<[string, (db) => Promise<unknown>]>([
   ["a player's entries", (db) => findWhere(db, 'ledgerEntries', { playerId: 'a' })],
   ["a source's entries", (db) => findWhere(db, 'ledgerEntries', { sourceId: 's' })],
   ["a write-off's welfare", (db) => findWhere(db, 'welfareEntries', { adjustmentId: 'w' })],
-  ...OF_A_GAME.map((table): [string, (db) => Promise<unknown>] => [
-    `a game's ${table}`,
-    (db) => findWhere(db, table as 'rounds', { gameId: 'g' }),
+  ...OF_A_GAME.map((collection): [string, (db) => Promise<unknown>] => [
+    `a game's ${collection}`,
+    (db) => findWhere(db, collection as 'rounds', { gameId: 'g' }),
   ]),
 ])('%s: found through an index', async (_, read) => {
   expect(await passesOf(read)).toEqual([]);

@@ -11,7 +11,7 @@ import {
 import { openTestDatabase, openTestDriver } from '../../test/database';
 import { oneOfEach, temporaryFile } from '../../test/storedRecords';
 import { audit } from '../domain/audit/audit';
-import { readBooks, replaceBooks } from './bulk';
+import { readBook, replaceBook } from './bulk';
 import { connect } from './connection';
 import { migrate } from './migrate';
 import { readGroups } from './queries/people';
@@ -22,7 +22,7 @@ const file = temporaryFile();
 
 beforeEach(async () => {
   const db = await openTestDatabase(file());
-  await replaceBooks(db, oneOfEach());
+  await replaceBook(db, oneOfEach());
   await db.close();
 });
 
@@ -66,7 +66,7 @@ test('damage deeper in the file is reported by the read that meets it', async ()
   const listener = jest.fn();
   db.onDamage(listener);
   await expect(readGroups(db)).rejects.toMatchObject({ kind: 'damaged' });
-  await expect(readBooks(db)).rejects.toMatchObject({ kind: 'damaged' });
+  await expect(readBook(db)).rejects.toMatchObject({ kind: 'damaged' });
   expect(listener).toHaveBeenCalledTimes(2);
   await db.close();
 });
@@ -75,9 +75,9 @@ test('a database written by version 1 opens with its books whole', async () => {
   const fixture = join(__dirname, '../../test/fixtures/database-1.db.gz');
   writeFileSync(file(), gunzipSync(readFileSync(fixture)));
   const db = await open();
-  const books = await readBooks(db);
-  expect(books.games).toHaveLength(10);
-  expect(audit(books)).toBeNull();
+  const book = await readBook(db);
+  expect(book.games).toHaveLength(10);
+  expect(audit(book)).toBeNull();
   expect(await readFund(db)).toBe(31748);
   await db.close();
 });

@@ -23,7 +23,10 @@ function stepsFrom(version: number, schema: AppSchema, migrations: SchemaMigrati
   }
   const steps: MigrationStep[] | null | undefined =
     version === 0
-      ? Object.values(schema.tables).map((table) => ({ type: 'create_table', schema: table }))
+      ? Object.values(schema.tables).map((collection) => ({
+          type: 'create_table',
+          schema: collection,
+        }))
       : stepsForMigration({ migrations, fromVersion: version, toVersion: schema.version });
   if (!steps) throw new StorageError('failed', `No migration leads from version ${version}`);
   return steps;

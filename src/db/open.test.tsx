@@ -5,7 +5,7 @@ import { openTestDriver } from '../../test/database';
 import { save, stored, temporaryFile } from '../../test/storedRecords';
 import { create } from '../domain/records/changes';
 import { openExpoDriver } from './expoDriver';
-import { deleteDamagedBooks, openBooks, setAsideDamagedBooks } from './open';
+import { deleteDamagedBook, openBook, setAsideDamagedBook } from './open';
 import { whileClosed } from './openOnce';
 import { readPlayers } from './queries/people';
 import { selectRows } from './read';
@@ -32,7 +32,7 @@ jest.mock('expo-file-system', () => {
 });
 
 const folder = () => dirname(mockFile());
-const open = () => openBooks({ onBlocked: () => {} });
+const open = () => openBook({ onBlocked: () => {} });
 
 beforeEach(() => {
   jest
@@ -61,12 +61,12 @@ test('a damaged file is kept, and a new one started only when asked', async () =
   await expect(open()).rejects.toMatchObject({ kind: 'damaged' });
   await expect(open()).rejects.toMatchObject({ kind: 'damaged' });
 
-  await setAsideDamagedBooks();
+  await setAsideDamagedBook();
   expect(await readPlayers(await open())).toEqual([]);
   const kept = readdirSync(folder()).filter((name) => name.startsWith('damaged-'));
   expect(kept.map((name) => readFileSync(join(folder(), name), 'utf8'))).toEqual([damaged]);
 
-  await deleteDamagedBooks();
+  await deleteDamagedBook();
   expect(readdirSync(folder())).toEqual(['books.db', 'books.db-shm', 'books.db-wal']);
 });
 

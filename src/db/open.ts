@@ -3,31 +3,31 @@ import { defaultDatabaseDirectory } from 'expo-sqlite';
 
 import type { Db } from './database';
 import { openExpoDriver } from './expoDriver';
-import { BOOKS_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
+import { BOOK_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
 
 const PRAGMAS =
   'pragma journal_mode = wal; pragma synchronous = full; pragma checkpoint_fullfsync = on';
 
 /** Opening books that are already open gives the same `Db`. */
-export const openBooks: (options: OpenOptions) => Promise<Db> = () =>
-  openOnce(() => openExpoDriver(BOOKS_FILE), PRAGMAS);
+export const openBook: (options: OpenOptions) => Promise<Db> = () =>
+  openOnce(() => openExpoDriver(BOOK_FILE), PRAGMAS);
 
 const folder = () => new Directory(`file://${defaultDatabaseDirectory}`);
 
 /** The database and the files that SQLite keeps beside it. */
 const storedFiles = (): File[] =>
   ['', '-wal', '-shm', '-journal']
-    .map((suffix) => new File(folder(), BOOKS_FILE + suffix))
+    .map((suffix) => new File(folder(), BOOK_FILE + suffix))
     .filter((file) => file.exists);
 
 /** Closes the damaged database and keeps it under another name. `openBooks` then starts anew. */
-export const setAsideDamagedBooks = (): Promise<void> =>
+export const setAsideDamagedBook = (): Promise<void> =>
   whileClosed(async () => {
     const prefix = `${SET_ASIDE}${Date.now()}-`;
     for (const file of storedFiles()) file.rename(prefix + file.name);
   });
 
 /** For "Delete all data": a damaged file still holds names and amounts. */
-export async function deleteDamagedBooks(): Promise<void> {
+export async function deleteDamagedBook(): Promise<void> {
   for (const file of folder().list()) if (file.name.startsWith(SET_ASIDE)) file.delete();
 }

@@ -2,7 +2,7 @@ import { holdTabLock } from './browser/tabLock';
 import { guardingLoad } from './browser/worker';
 import type { Db } from './database';
 import { openExpoDriver } from './expoDriver';
-import { BOOKS_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
+import { BOOK_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
 
 // In WAL mode a full quota can report failure for a write that did commit.
 const PRAGMAS =
@@ -11,9 +11,9 @@ const PRAGMAS =
 /** Where expo-sqlite keeps every database, in files with random names. */
 const POOL_FOLDER = 'expo-sqlite';
 
-const openDriver = () => guardingLoad(() => openExpoDriver(BOOKS_FILE));
+const openDriver = () => guardingLoad(() => openExpoDriver(BOOK_FILE));
 
-export async function openBooks({ onBlocked }: OpenOptions): Promise<Db> {
+export async function openBook({ onBlocked }: OpenOptions): Promise<Db> {
   await holdTabLock(onBlocked);
   const db = await openOnce(openDriver, PRAGMAS);
   // Asks the browser not to evict the books when space runs low. It may refuse.
@@ -34,7 +34,7 @@ async function entriesOf(folder: FileSystemDirectoryHandle) {
 }
 
 /** The whole pool moves, since a damaged file may no longer say which database it holds. */
-export const setAsideDamagedBooks = (): Promise<void> =>
+export const setAsideDamagedBook = (): Promise<void> =>
   whileClosed(async () => {
     const root = await navigator.storage.getDirectory();
     const pool = await root.getDirectoryHandle(POOL_FOLDER);
@@ -42,7 +42,7 @@ export const setAsideDamagedBooks = (): Promise<void> =>
     for (const [name, file] of await entriesOf(pool)) await file.move(kept, name);
   });
 
-export async function deleteDamagedBooks(): Promise<void> {
+export async function deleteDamagedBook(): Promise<void> {
   const root = await navigator.storage.getDirectory();
   for (const [name] of await entriesOf(root)) {
     if (name.startsWith(SET_ASIDE)) await root.removeEntry(name, { recursive: true });

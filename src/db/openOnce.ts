@@ -8,7 +8,7 @@ export interface OpenOptions {
   onBlocked: () => void;
 }
 
-export const BOOKS_FILE = 'books.db';
+export const BOOK_FILE = 'books.db';
 
 /** Starts the name of whatever is kept of a damaged database. */
 export const SET_ASIDE = 'damaged-';

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { failNextCommit, openTestDatabase } from '../../test/database';
 import { save, stored } from '../../test/storedRecords';
 import { put, remove } from '../domain/records/changes';
-import { emptyBooks, type Books } from '../domain/records/collections';
-import { readBooks, replaceBooks } from './bulk';
+import { emptyBook, type Book } from '../domain/records/collections';
+import { readBook, replaceBook } from './bulk';
 import type { Db } from './database';
 import {
   nextLedgerSeq,
@@ -22,11 +22,11 @@ const sum = (entries) => entries.reduce((total, { amount }) => total + amount, 0
 const ids = (records) => records.map(({ id }) => id).sort();
 const after = (entries) => 1 + Math.max(0, ...entries.map(({ seq }) => seq));
 
-async function expectNaiveRecount(db: Db, books: Books) {
+async function expectNaiveRecount(db: Db, book: Book) {
   const accounts = await readAccounts(db);
   expect(accounts).toHaveLength(PLAYERS.length);
   for (const playerId of PLAYERS) {
-    const entries = books.ledgerEntries.filter((entry) => entry.playerId === playerId);
+    const entries = book.ledgerEntries.filter((entry) => entry.playerId === playerId);
     let open: typeof entries = [];
     for (const entry of entries.sort((a, b) => a.seq - b.seq)) {
       open = sum([...open, entry]) === 0 ? [] : [...open, entry];
@@ -35,26 +35,26 @@ async function expectNaiveRecount(db: Db, books: Books) {
       playerId,
       balance: sum(entries),
       openSince: open[0]?.date ?? null,
-      settledGames: books.results.filter((result) => result.playerId === playerId).length,
+      settledGames: book.results.filter((result) => result.playerId === playerId).length,
     });
     expect(await readBalance(db, playerId)).toBe(sum(entries));
     expect(await readOpenEntries(db, playerId)).toEqual(open);
   }
   for (const gameId of GAMES) {
     const blockers = await readBlockers(db, gameId);
-    for (const table of ['payments', 'adjustments'] as const) {
-      const against = books[table].filter((record) => record.againstGameIds.includes(gameId));
-      expect(ids(blockers[table])).toEqual(ids(against));
+    for (const collection of ['payments', 'adjustments'] as const) {
+      const against = book[collection].filter((record) => record.againstGameIds.includes(gameId));
+      expect(ids(blockers[collection])).toEqual(ids(against));
     }
   }
-  expect(await readFund(db)).toBe(sum(books.welfareEntries));
-  expect(await nextLedgerSeq(db)).toBe(after(books.ledgerEntries));
-  expect(await nextWelfareSeq(db)).toBe(after(books.welfareEntries));
+  expect(await readFund(db)).toBe(sum(book.welfareEntries));
+  expect(await nextLedgerSeq(db)).toBe(after(book.ledgerEntries));
+  expect(await nextWelfareSeq(db)).toBe(after(book.welfareEntries));
 }
 
 // Few ids and small amounts, so that records are often changed and balances often pass zero.
 const step = fc.record({
-  table: fc.oneof(
+  collection: fc.oneof(
     fc.constant('ledgerEntries' as const),
     fc.constantFrom(...(['welfareEntries', 'results', 'payments', 'adjustments'] as const)),
   ),
@@ -71,22 +71,28 @@ test('totals equal a naive recount after any writes, failures and replacements',
   const players = PLAYERS.map((id) => stored('players', { id }));
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
-      await replaceBooks(db, { ...emptyBooks(), players });
-      for (const { table, action, ...fields } of steps) {
+      await replaceBook(db, { ...emptyBook(), players });
+      for (const { collection, action, ...fields } of steps) {
         const id = `r${fields.seq}`;
-        const existing = await findRecord(db, table, id);
-        const record = stored(table, { ...fields, id, ...(table === 'payments' && { amount: 1 }) });
+        const existing = await findRecord(db, collection, id);
+        const record = stored(collection, {
+          ...fields,
+          id,
+          ...(collection === 'payments' && { amount: 1 }),
+        });
         const change =
-          action === 'remove' && existing ? remove(table, id) : put(table, record, existing);
+          action === 'remove' && existing
+            ? remove(collection, id)
+            : put(collection, record, existing);
         if (action === 'fail') {
           failNextCommit(db);
           await expect(save(db, change)).rejects.toThrow();
         } else {
           await save(db, change);
         }
-        const books = await readBooks(db);
-        if (action === 'replace') await replaceBooks(db, books);
-        await expectNaiveRecount(db, books);
+        const book = await readBook(db);
+        if (action === 'replace') await replaceBook(db, book);
+        await expectNaiveRecount(db, book);
       }
     }),
     { seed: 7, numRuns: 50 },

@@ -72,15 +72,15 @@ const fund: Total = {
 };
 
 /** An index into the `againstGameIds` of a table, which SQLite cannot build on a JSON list. */
-const against = (table: string): Total => ({
+const against = (collection: string): Total => ({
   columns: '(gameId, sourceId, primary key (gameId, sourceId)) without rowid',
-  recount: `insert or ignore into ${table}Against
-    select value, ${table}.id from ${table}, json_each(againstGameIds) order by 1, 2;`,
+  recount: `insert or ignore into ${collection}Against
+    select value, ${collection}.id from ${collection}, json_each(againstGameIds) order by 1, 2;`,
   sources: {
-    [table]: {
-      add: `insert or ignore into ${table}Against
+    [collection]: {
+      add: `insert or ignore into ${collection}Against
         select value, new.id from json_each(new.againstGameIds);`,
-      take: `delete from ${table}Against
+      take: `delete from ${collection}Against
         where gameId in (select value from json_each(old.againstGameIds)) and sourceId = old.id;`,
     },
   },
@@ -93,6 +93,10 @@ const TOTALS = Object.entries({
   paymentsAgainst: against('payments'),
   adjustmentsAgainst: against('adjustments'),
 });
+
+export const SOURCES_OF_TOTALS = new Map(
+  TOTALS.map(([total, { sources }]) => [total, Object.keys(sources)]),
+);
 
 const TRIGGERS = TOTALS.flatMap(([total, { sources }]) =>
   Object.entries(sources).flatMap(([source, { add, take, change = take + add }]) =>

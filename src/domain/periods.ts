@@ -4,8 +4,6 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { subDays } from 'date-fns/subDays';
 
-import { dateText } from './dates';
-
 export const PERIODS = [
   { value: 'all', label: 'All time' },
   { value: 'week', label: 'Last 7 days' },
@@ -39,11 +37,4 @@ export function rangeOf({ preset, days }: Period, now: number): { from: number; 
     from: startOfDay(first).getTime(),
     to: endOfDay(preset === 'custom' ? Math.max(...days) : now).getTime(),
   };
-}
-
-/** "All time", "3 Mar 2024", or "1 Mar 2024 to 3 Mar 2024". */
-export function periodText(period: Period, now: number): string {
-  if (period.preset === 'all') return 'All time';
-  const { from, to } = rangeOf(period, now);
-  return [...new Set([from, to].map(dateText))].join(' to ');
 }

@@ -47,7 +47,7 @@ type GameRefusal =
   /** `left` is below zero when more than the prize was shared out. */
   | { code: 'splitDoesNotAddUp'; left: Paise };
 
-type BooksRefusal =
+type LedgerRefusal =
   | { code: 'amountNotPositive' | 'samePartyTwice' | 'entryNotManual' | 'dateInFuture' }
   /** `outstanding` is what could move in that direction, so zero if the balance runs the other way. */
   | { code: 'overpayment'; playerId: string; side: 'owes' | 'gets'; outstanding: Paise }
@@ -69,6 +69,6 @@ export type Refusal =
   | RoundRefusal
   | RulesRefusal
   | GameRefusal
-  | BooksRefusal
+  | LedgerRefusal
   | PeopleRefusal
   | { code: 'notFound' };

@@ -9,7 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { useBooksStatus } from '../state/session/opening';
+import { useBookStatus } from '../state/session/opening';
 import { DirtySheetGuard } from '../ui/Sheet';
 import { CrashBoundary } from './settings/Crash/CrashBoundary';
 import { HomeScreen } from './home/Home/HomeScreen';
@@ -35,7 +35,7 @@ const DOCUMENT_TITLE = { formatter: () => 'Rummy Score Ledger' };
 const LEAVE_GUARD = <LeaveGuard />;
 
 function Guarded({ children }: { children: ReactElement }) {
-  return useBooksStatus() === 'open' && <CrashBoundary>{children}</CrashBoundary>;
+  return useBookStatus() === 'open' && <CrashBoundary>{children}</CrashBoundary>;
 }
 
 const guarded = ({ children }: { children: ReactElement }) => <Guarded>{children}</Guarded>;

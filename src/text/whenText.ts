@@ -1,9 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import { dateText, monthDayText } from '../domain/dates';
+import { dateText, monthDayText } from './dates';
 
-export { timeText } from '../domain/dates';
+export { timeText } from './dates';
 
 /** "Today", "Yesterday", "3 Mar", or "3 Mar 2024" in another year. */
 export function dayText(time: number, now = Date.now()): string {

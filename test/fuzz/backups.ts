@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import JSZip from 'jszip';
 
-import { readBooks, replaceBooks } from '../../src/db/bulk';
+import { readBook, replaceBook } from '../../src/db/bulk';
 import { readAccounts } from '../../src/db/queries/ledger';
 import { readFund } from '../../src/db/queries/welfare';
 import { audit } from '../../src/domain/audit/audit';
@@ -18,16 +18,16 @@ import { Tally } from '../simulation/tally';
 import { mangleBytes, mangleJson } from './mangle';
 
 /** Enough for the books to hold most kinds of record, and few enough to read in milliseconds. */
-const ACTIONS_IN_BOOKS = 250;
+const ACTIONS_IN_BOOK = 250;
 
 const quiet = () => undefined;
 const encode = (text) => new Uint8Array(Buffer.from(text));
 
 /** Whatever the reader accepts, the database takes whole and the app can add up and export again. */
-async function checkUsable(db, books) {
-  await replaceBooks(db, books);
-  const stored = await readBooks(db);
-  assert(isDeepStrictEqual(stored, books), 'it was stored as something else');
+async function checkUsable(db, book) {
+  await replaceBook(db, book);
+  const stored = await readBook(db);
+  assert(isDeepStrictEqual(stored, book), 'it was stored as something else');
   assert.equal(audit(stored), null);
   cashInHand(await readFund(db), await readAccounts(db));
 }
@@ -35,8 +35,8 @@ async function checkUsable(db, books) {
 /** Reads spoilt copies of a simulated backup, and notes each answer in the tally. */
 export async function fuzzBackups(seed, files, tally) {
   const roll = dice(seed);
-  const { books } = await simulate(seed, ACTIONS_IN_BOOKS, new Tally());
-  const zip = valueOf(await writeBackup({ createdAt: 1, books }, quiet));
+  const { book } = await simulate(seed, ACTIONS_IN_BOOK, new Tally());
+  const zip = valueOf(await writeBackup({ createdAt: 1, book }, quiet));
   const json = await (await JSZip.loadAsync(zip)).file(/\.json$/)[0].async('string');
   // In this one a flipped bit can leave JSON that reads well.
   const uncompressed = await new JSZip().file('a.json', json).generateAsync({ type: 'uint8array' });
@@ -52,8 +52,8 @@ export async function fuzzBackups(seed, files, tally) {
       const { ok, value, refusal } = await readBackup(bytes, quiet);
       tally.note(ok ? 'accepted' : refusal.code);
       // A zip has a checksum, so it can give nothing but the books that went in.
-      if (ok && isZip) assert(isDeepStrictEqual(value.books, books), 'the books changed');
-      if (ok) await checkUsable(db, value.books);
+      if (ok && isZip) assert(isDeepStrictEqual(value.book, book), 'the books changed');
+      if (ok) await checkUsable(db, value.book);
     } catch (error) {
       const replay = `npm run soak -- --seed ${seed} --backups ${file}`;
       throw new Error(

@@ -32,7 +32,11 @@ function mangleRow(roll, row, rows) {
 }
 
 function manglePage(roll, { pages, counts }) {
-  const { table, fields, rows } = roll.pick(pages.filter((page) => page.rows.length > 0));
+  const {
+    table: collection,
+    fields,
+    rows,
+  } = roll.pick(pages.filter((page) => page.rows.length > 0));
   const place = roll.between(0, rows.length - 1);
   const way = roll.between(1, 20);
   if (way === 1) rows.splice(place, 1);
@@ -43,7 +47,7 @@ function manglePage(roll, { pages, counts }) {
     rows[place][fields.indexOf('amount')] = 2 ** 53 - 1;
   else mangleRow(roll, rows[place], rows);
   // These books are small enough for one page to a table.
-  counts[table] = rows.length;
+  counts[collection] = rows.length;
 }
 
 /** The text of a backup with up to three things wrong in what it says, and now and then its frame. */

@@ -81,28 +81,28 @@ export async function compareGame(db, model, id) {
 }
 
 /** All that the file holds. */
-export function compareBooks(books, model) {
-  same('audit', audit(books), null);
+export function compareBook(book, model) {
+  same('audit', audit(book), null);
   const player = ({ name, archived }) => [name, archived];
-  same('players', byId(books.players, player), byId([...model.players.values()], player));
+  same('players', byId(book.players, player), byId([...model.players.values()], player));
   const group = ({ name, playerIds, rules }) => [
     [name, playerIds],
     sorted(rules).map(([type, remembered]) => [type, sorted(remembered)]),
   ];
-  same('groups', byId(books.groups, group), byId([...model.groups.values()], group));
-  const settings = { ...books.settings[0], ...books.settings[0]?.penalties };
+  same('groups', byId(book.groups, group), byId([...model.groups.values()], group));
+  const settings = { ...book.settings[0], ...book.settings[0]?.penalties };
   for (const [name, value] of Object.entries(model.settings)) same(name, settings[name], value);
 
-  same('games', books.games.map(({ id }) => id).sort(), [...model.games.keys()].sort());
-  for (const game of books.games) {
+  same('games', book.games.map(({ id }) => id).sort(), [...model.games.keys()].sort());
+  for (const game of book.games) {
     const own = (records, place) =>
       records.filter(({ gameId }) => gameId === game.id).sort((a, b) => a[place] - b[place]);
     const log = {
       game,
-      rounds: own(books.rounds, 'index'),
-      seatEvents: own(books.seatEvents, 'order'),
+      rounds: own(book.rounds, 'index'),
+      seatEvents: own(book.seatEvents, 'order'),
     };
-    const draft = books.drafts.find(({ id }) => id === game.id);
+    const draft = book.drafts.find(({ id }) => id === game.id);
     same(`stored game ${game.id}`, viewInApp(log, draft), viewInModel(model.games.get(game.id)));
   }
 }

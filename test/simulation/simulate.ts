@@ -24,7 +24,7 @@ export async function simulate(seed, actions, tally) {
       if (roll.chance(1)) await world.changeZone();
       if (step % STEPS_BETWEEN_AUDITS === 0) await world.auditAndRestore();
     }
-    return { books: await world.auditAndRestore(), actionsRun: world.actionsRun };
+    return { book: await world.auditAndRestore(), actionsRun: world.actionsRun };
   } catch (error) {
     const replay = `npm run soak -- --seed ${seed} --actions ${actions}`;
     throw new Error(

@@ -11,17 +11,17 @@ import * as settings from '../../src/actions/settings';
 import * as settleGame from '../../src/actions/settleGame';
 import * as startGame from '../../src/actions/startGame';
 import * as welfare from '../../src/actions/welfare';
-import { readBooks, replaceBooks } from '../../src/db/bulk';
+import { readBook, replaceBook } from '../../src/db/bulk';
 import { readGameLog } from '../../src/db/queries/games';
 import { findWhere } from '../../src/db/read';
 import { readBackup } from '../../src/domain/backup/read';
 import { writeBackup } from '../../src/domain/backup/write';
 import { eventsOf, idOf } from '../../src/domain/game/log';
-import { emptyBooks } from '../../src/domain/records/collections';
+import { emptyBook } from '../../src/domain/records/collections';
 import { dice } from '../../src/domain/sample/dice';
 import { driverOf, failNextCommit, openTestDatabase } from '../database';
 import { valueOf } from '../play';
-import { compareBooks, compareDay, compareGame, compareMoney } from './compare';
+import { compareBook, compareDay, compareGame, compareMoney } from './compare';
 import { Model } from './model/ledger';
 
 const { checkCanPlay, ...playerActions } = players;
@@ -159,26 +159,26 @@ export class World {
 
   async auditAndRestore() {
     const { db } = this.context;
-    const books = await readBooks(db);
-    compareBooks(books, this.model);
+    const book = await readBook(db);
+    compareBook(book, this.model);
     this.note('audit');
-    if (this.roll.chance(50)) await this.roundTrip(books);
-    return books;
+    if (this.roll.chance(50)) await this.roundTrip(book);
+    return book;
   }
 
-  async roundTrip(books) {
+  async roundTrip(book) {
     const { db } = this.context;
-    const file = valueOf(await writeBackup({ createdAt: this.time, books }, quiet));
-    const restored = valueOf(await readBackup(file, quiet)).books;
-    const deleteAll = () => replaceBooks(db, emptyBooks());
+    const file = valueOf(await writeBackup({ createdAt: this.time, book }, quiet));
+    const restored = valueOf(await readBackup(file, quiet)).book;
+    const deleteAll = () => replaceBook(db, emptyBook());
     await this.onFullDisk(deleteAll);
     await compareMoney(db, this.model);
     // Read first, so that the app has a game in memory to forget.
-    const gameId = books.games.at(-1)?.id ?? 'none';
+    const gameId = book.games.at(-1)?.id ?? 'none';
     await compareGame(db, this.model, gameId);
     await deleteAll();
     await compareGame(db, new Model(), gameId);
-    await replaceBooks(db, restored);
+    await replaceBook(db, restored);
     await compareMoney(db, this.model);
     this.note('backupRoundTrip');
   }

@@ -4,11 +4,11 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { expect } from '@playwright/test';
 
-import { auditedBooks } from '../../e2e/support/book';
+import { auditedBook } from '../../e2e/support/book';
 import { at } from '../../e2e/support/game';
-import { leaveApp, plantBooks, prefixWorker, readSqliteFile } from '../../e2e/support/pool';
+import { leaveApp, plantBook, prefixWorker, readSqliteFile } from '../../e2e/support/pool';
 import { dice } from '../../src/domain/sample/dice';
-import { stockedBooks, STOCKED_AT } from './stock';
+import { stockedBook, STOCKED_AT } from './stock';
 import { WRITES } from './writes';
 
 /** A commit is over in a few milliseconds. On a slow disk more of the kills land inside one. */
@@ -24,13 +24,13 @@ const SLOW_DISK = `{
 const PATIENCE_MS = 60_000;
 
 /** Every record as text, less what two runs of one write cannot share: its new ids and its time. */
-function comparable(books, before) {
+function comparable(book, before) {
   const known = new Set(Object.values(before).flatMap((records) => records.map(({ id }) => id)));
   const mask = (key, value) => {
     if (key === 'id' || key === 'sourceId') return known.has(value) ? value : 'new';
     return /^date$|At$/.test(key) && value > STOCKED_AT ? 'now' : value;
   };
-  return Object.entries(books)
+  return Object.entries(book)
     .flatMap(([table, records]) => records.map((record) => table + JSON.stringify(record, mask)))
     .sort();
 }
@@ -80,18 +80,18 @@ async function reopen(device) {
   await expect(at(page, 'to-collect'), 'the books did not open').toBeVisible({
     timeout: PATIENCE_MS,
   });
-  return { page, wasInTransaction, books: await auditedBooks(page) };
+  return { page, wasInTransaction, book: await auditedBook(page) };
 }
 
 /** The next write in turn, or an import, which restocks, when the books offer it no target. */
 async function prepare(kind, scene) {
   const write = await WRITES[kind](scene);
   if (!write) return prepare('import', scene);
-  let before = scene.books;
+  let before = scene.book;
   if (write.isReady) {
     // The file can be read in the middle of one of the draft's own writes.
     await expect(async () =>
-      assert(write.isReady((before = await auditedBooks(scene.page)))),
+      assert(write.isReady((before = await auditedBook(scene.page)))),
     ).toPass({ timeout: PATIENCE_MS });
   }
   return { ...write, kind, before };
@@ -107,14 +107,14 @@ export async function killRepeatedly(device, { seed, kills, onKill = () => undef
   const tally = {};
   const signTimes = new Map();
   let page = await device.launch();
-  await plantBooks(page, await stockedBooks(roll));
+  await plantBook(page, await stockedBook(roll));
   await at(page, 'to-collect').waitFor();
-  let books = await auditedBooks(page);
+  let book = await auditedBook(page);
 
   for (let kill = 0; kill < kills; kill += 1) {
     const isSlow = roll.chance(70);
     if (isSlow) await prefixWorker(page, SLOW_DISK);
-    const write = await prepare(kinds[kill % kinds.length], { page, books, roll });
+    const write = await prepare(kinds[kill % kinds.length], { page, book, roll });
     // The first of a kind runs to its sign, which measures the span that later kills are spread over.
     const timing = `${write.kind} ${isSlow}`;
     const [span, fraction] = [signTimes.get(timing), roll.between(0, 1100) / 1000];
@@ -124,11 +124,11 @@ export async function killRepeatedly(device, { seed, kills, onKill = () => undef
 
     try {
       const reopened = await reopen(device);
-      ({ page, books } = reopened);
-      const isDone = !isDeepStrictEqual(books, write.before);
+      ({ page, book } = reopened);
+      const isDone = !isDeepStrictEqual(book, write.before);
       assert(isDone || !took, 'an acknowledged write was lost');
       if (isDone) {
-        assert.deepEqual(comparable(books, write.before), comparable(write.after, write.before));
+        assert.deepEqual(comparable(book, write.before), comparable(write.after, write.before));
         await write.checkDone?.(page);
       }
       const unacknowledged = isDone

@@ -1,7 +1,7 @@
 import { addRound, endGame } from '../../src/actions/play';
 import { settleGame } from '../../src/actions/settleGame';
 import { startGame } from '../../src/actions/startGame';
-import { readBooks, replaceBooks } from '../../src/db/bulk';
+import { readBook, replaceBook } from '../../src/db/bulk';
 import { generateSeason } from '../../src/domain/sample/season';
 import { LEADER_TAKES_ALL } from '../../src/domain/settlement/outcome';
 import { openTestDatabase } from '../database';
@@ -11,11 +11,11 @@ import { entries, rulesOf, valueOf } from '../play';
 export const STOCKED_AT = Date.UTC(2024, 0, 1);
 
 /** The books after some real actions, run here and not in the browser. */
-export async function booksAfter(books, work, { newId, now }) {
+export async function bookAfter(book, work, { newId, now }) {
   const context = { db: await openTestDatabase(), now, newId };
-  await replaceBooks(context.db, books);
+  await replaceBook(context.db, book);
   await work(async (action, input) => valueOf(await action(context, input)));
-  const after = await readBooks(context.db);
+  const after = await readBook(context.db);
   await context.db.close();
   return after;
 }
@@ -23,7 +23,7 @@ export async function booksAfter(books, work, { newId, now }) {
 const STATES = ['active', ...Array(6).fill('ended'), ...Array(6).fill('settled')];
 
 /** A season, with a game to play on, some to settle and some that no payment stops being deleted. */
-export function stockedBooks(roll) {
+export function stockedBook(roll) {
   const [seed, games] = [roll.between(0, 1e9), roll.between(10, 80)];
   const season = generateSeason({ seed, games, players: 6, endsAt: STOCKED_AT });
   const playerIds = season.players.slice(0, 3).map(({ id }) => id);
@@ -46,5 +46,5 @@ export function stockedBooks(roll) {
       await run(settleGame, { gameId, ...confirmation });
     }
   }
-  return booksAfter(season, addGames, { newId: roll.id, now: () => STOCKED_AT });
+  return bookAfter(season, addGames, { newId: roll.id, now: () => STOCKED_AT });
 }

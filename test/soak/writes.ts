@@ -10,7 +10,7 @@ import { settleGame } from '../../src/actions/settleGame';
 import { readBackup } from '../../src/domain/backup/read';
 import { LEADER_TAKES_ALL } from '../../src/domain/settlement/outcome';
 import { entries, valueOf } from '../play';
-import { booksAfter, stockedBooks } from './stock';
+import { bookAfter, stockedBook } from './stock';
 
 // Each write takes the real screens up to its last tap, or gives nothing if the books offer it no
 // target. It names that `button`, the `sign` that tells a scorekeeper it is done, and the books `after`.
@@ -18,15 +18,15 @@ import { booksAfter, stockedBooks } from './stock';
 const quiet = () => undefined;
 const sumOf = (records, figure) => records.reduce((sum, record) => sum + figure(record), 0);
 
-const afterAction = ({ books, roll }, action, input) =>
-  booksAfter(books, (run) => run(action, input), { newId: roll.id, now: Date.now });
+const afterAction = ({ book, roll }, action, input) =>
+  bookAfter(book, (run) => run(action, input), { newId: roll.id, now: Date.now });
 
 async function round(scene) {
-  const { page, books, roll } = scene;
-  const game = books.games.find(({ state }) => state === 'active');
+  const { page, book, roll } = scene;
+  const game = book.games.find(({ state }) => state === 'active');
   if (!game) return undefined;
   const scores = [0, roll.between(10, 79), roll.between(10, 79)];
-  const played = books.rounds.filter(({ gameId }) => gameId === game.id);
+  const played = book.rounds.filter(({ gameId }) => gameId === game.id);
   const total = scores[1] + sumOf(played, (earlier) => earlier.scores[game.playerIds[1]]);
 
   await page.goto(`/game/${game.id}`);
@@ -48,8 +48,8 @@ async function round(scene) {
 }
 
 async function settlement(scene) {
-  const { page, books, roll } = scene;
-  const game = books.games.find(({ state }) => state === 'ended');
+  const { page, book, roll } = scene;
+  const game = book.games.find(({ state }) => state === 'ended');
   if (!game) return undefined;
   await page.goto(`/game/${game.id}/settlement`);
   const isPaidNow = roll.chance(50);
@@ -67,11 +67,11 @@ async function settlement(scene) {
 }
 
 async function payment(scene) {
-  const { page, books, roll } = scene;
+  const { page, book, roll } = scene;
   const owed = ({ id }) =>
-    sumOf(books.ledgerEntries, ({ playerId, amount }) => (playerId === id ? amount : 0));
+    sumOf(book.ledgerEntries, ({ playerId, amount }) => (playerId === id ? amount : 0));
   // From those who sit out the stocked games, whose deletion a payment would block.
-  const player = books.players.slice(3).find((candidate) => owed(candidate) !== 0);
+  const player = book.players.slice(3).find((candidate) => owed(candidate) !== 0);
   if (!player) return undefined;
   const amount = roll.between(1, Math.ceil(Math.abs(owed(player)) / 4));
   const [fromId, toId] = owed(player) > 0 ? [player.id, null] : [null, player.id];
@@ -88,9 +88,9 @@ async function payment(scene) {
 }
 
 async function deletion(scene) {
-  const { page, books } = scene;
-  const paidFor = new Set(books.payments.flatMap(({ againstGameIds }) => againstGameIds));
-  const game = books.games.findLast(({ id, state }) => state === 'settled' && !paidFor.has(id));
+  const { page, book } = scene;
+  const paidFor = new Set(book.payments.flatMap(({ againstGameIds }) => againstGameIds));
+  const game = book.games.findLast(({ id, state }) => state === 'settled' && !paidFor.has(id));
   const after = game && (await afterAction(scene, deleteGame, { gameId: game.id }).catch(quiet));
   if (!after) return undefined;
   await page.goto(`/history/${game.id}`);
@@ -98,8 +98,8 @@ async function deletion(scene) {
   return { button: 'confirm', sign: { testID: 'confirm', isGone: true }, after };
 }
 
-async function restore({ page, books, roll }) {
-  const after = await stockedBooks(roll);
+async function restore({ page, book, roll }) {
+  const after = await stockedBook(roll);
   await page.goto('/settings');
   await chooseBackup(page, after);
   return {
@@ -111,7 +111,7 @@ async function restore({ page, books, roll }) {
       const copies = await readPool(reopened, 'safety-copies');
       const latest = Math.max(...[...copies.keys()].map(Number).filter(Number.isInteger));
       const copy = valueOf(await readBackup(new Uint8Array(copies.get(String(latest))), quiet));
-      assert.deepEqual(copy.books, books, 'the safety copy is not the books that were replaced');
+      assert.deepEqual(copy.book, book, 'the safety copy is not the books that were replaced');
     },
   };
 }

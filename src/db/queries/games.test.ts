@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { driverOf, failNextCommit, openTestDatabase } from '../../../test/database';
 import { save, stored } from '../../../test/storedRecords';
 import { create, put, remove, update } from '../../domain/records/changes';
-import { readBooks } from '../bulk';
+import { readBook } from '../bulk';
 import { findRecord } from '../read';
 import { readGameLog, readLastGame, readRecentGames, readUnfinishedGames } from './games';
 
@@ -46,7 +46,7 @@ test('saving a round of a game that was just read takes one call to SQLite', asy
 
 const GAMES = ['g', 'h', 'i', 'j', 'k', 'l'];
 const step = fc.record({
-  table: fc.constantFrom(...(['games', 'games', 'drafts', 'rounds', 'seatEvents'] as const)),
+  collection: fc.constantFrom(...(['games', 'games', 'drafts', 'rounds', 'seatEvents'] as const)),
   gameId: fc.constantFrom(...GAMES),
   place: fc.nat(5),
   updatedAt: fc.nat(9),
@@ -58,32 +58,34 @@ test('a log and its draft are what the file holds, however reads and commits int
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 60, size: 'max' }), async (steps) => {
       const db = await openTestDatabase();
-      for (const { table, gameId, place, updatedAt, action, readMeanwhile } of steps) {
-        const id = table === 'games' || table === 'drafts' ? gameId : `r${place}`;
-        const existing = await findRecord(db, table, id);
-        const record = stored(table, { id, gameId, index: place, order: place, updatedAt });
+      for (const { collection, gameId, place, updatedAt, action, readMeanwhile } of steps) {
+        const id = collection === 'games' || collection === 'drafts' ? gameId : `r${place}`;
+        const existing = await findRecord(db, collection, id);
+        const record = stored(collection, { id, gameId, index: place, order: place, updatedAt });
         if (action === 'fail') failNextCommit(db);
         const [saved] = await Promise.allSettled([
           save(
             db,
-            action === 'remove' && existing ? remove(table, id) : put(table, record, existing),
+            action === 'remove' && existing
+              ? remove(collection, id)
+              : put(collection, record, existing),
           ),
           readGameLog(db, readMeanwhile),
         ]);
         expect(saved.status).toBe(action === 'fail' ? 'rejected' : 'fulfilled');
 
-        const books = await readBooks(db);
+        const book = await readBook(db);
         for (const checked of [gameId, readMeanwhile]) {
-          const found = books.games.find((other) => other.id === checked);
+          const found = book.games.find((other) => other.id === checked);
           const own = (records) =>
             records
               .filter((other) => other.gameId === checked)
               .sort((a, b) => a.id.localeCompare(b.id));
           expect(await readGameLog(db, checked)).toEqual(
-            found && { game: found, rounds: own(books.rounds), seatEvents: own(books.seatEvents) },
+            found && { game: found, rounds: own(book.rounds), seatEvents: own(book.seatEvents) },
           );
           expect(await findRecord(db, 'drafts', checked)).toEqual(
-            books.drafts.find((draft) => draft.id === checked),
+            book.drafts.find((draft) => draft.id === checked),
           );
         }
       }

@@ -1,19 +1,19 @@
-import * as Q from '@nozbe/watermelondb/QueryDescription';
-
 import type { GameLog } from '../../domain/game/log';
 import type { Paise } from '../../domain/money/paise';
 import type { Game } from '../../domain/records/game';
 import type { GameType } from '../../domain/records/rules';
 import type { Db } from '../database';
-import { findRecord, queryRecords, selectRows } from '../read';
+import { LOG_COLLECTIONS } from '../gameCache';
+import { findRecord, selectRecords, selectRows } from '../read';
 
 async function loadGameLog(db: Db, gameId: string): Promise<GameLog | undefined> {
-  const ofGame = Q.where('gameId', gameId);
   const [game, draft, rounds, seatEvents] = await Promise.all([
     findRecord(db, 'games', gameId),
     findRecord(db, 'drafts', gameId),
-    queryRecords(db, 'rounds', ofGame, Q.sortBy('index')),
-    queryRecords(db, 'seatEvents', ofGame, Q.sortBy('order')),
+    selectRecords(db, 'rounds', 'select * from rounds where gameId = ? order by "index"', [gameId]),
+    selectRecords(db, 'seatEvents', 'select * from seatEvents where gameId = ? order by "order"', [
+      gameId,
+    ]),
   ]);
   if (!game) return undefined;
   const log = { game, rounds, seatEvents };
@@ -23,36 +23,29 @@ async function loadGameLog(db: Db, gameId: string): Promise<GameLog | undefined>
 
 /** Callers share the log that it returns, so they must not change it. */
 export async function readGameLog(db: Db, gameId: string): Promise<GameLog | undefined> {
+  db.onRead?.(LOG_COLLECTIONS);
   const cached = () => db.games.get(gameId)?.log;
   return cached() ?? db.snapshot(async () => cached() ?? loadGameLog(db, gameId));
 }
 
 export const readUnfinishedGames = (db: Db): Promise<Game[]> =>
-  queryRecords(
+  selectRecords(
     db,
     'games',
-    Q.where('state', Q.oneOf(['active', 'ended'])),
-    Q.sortBy('updatedAt', Q.desc),
+    `select * from games where state in ('active', 'ended') order by updatedAt desc`,
   );
 
 export const readRecentGames = (db: Db, limit: number): Promise<Game[]> =>
-  queryRecords(
+  selectRecords(
     db,
     'games',
-    Q.where('state', Q.oneOf(['settled', 'abandoned'])),
-    Q.sortBy('startedAt', Q.desc),
-    Q.take(limit),
+    `select * from games where state in ('settled', 'abandoned') order by startedAt desc limit ?`,
+    [limit],
   );
 
 export async function readLastGame(db: Db, type: GameType): Promise<Game | undefined> {
-  const [game] = await queryRecords(
-    db,
-    'games',
-    Q.where('type', type),
-    Q.sortBy('startedAt', Q.desc),
-    Q.take(1),
-  );
-  return game;
+  const sql = 'select * from games where type = ? order by startedAt desc limit 1';
+  return (await selectRecords(db, 'games', sql, [type]))[0];
 }
 
 /** The pot of each of these games that has been settled. */

@@ -1,7 +1,7 @@
 import { openTestDatabase } from '../../../test/database';
 import { sitDown } from '../../../test/play';
-import { emptyBooks } from '../../domain/records/collections';
-import { replaceBooks } from '../bulk';
+import { emptyBook } from '../../domain/records/collections';
+import { replaceBook } from '../bulk';
 import { readHistory, readHistoryIds, readNight } from './history';
 
 const HOUR = 3_600_000;
@@ -17,7 +17,7 @@ async function gamesAt(...starts) {
     endedAt: (hour + 1) * HOUR,
   }));
   const db = await openTestDatabase();
-  await replaceBooks(db, { ...emptyBooks(), games });
+  await replaceBook(db, { ...emptyBook(), games });
   return db;
 }
 

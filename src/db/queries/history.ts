@@ -100,12 +100,12 @@ export async function readHistoryIds(db: Db, filter: GameFilter): Promise<string
 
 async function ofGames<T extends 'settlements' | 'rounds' | 'seatEvents'>(
   db: Db,
-  table: T,
+  collection: T,
   gameIds: readonly string[],
   order = 'rowid',
 ) {
-  const sql = `select * from "${table}" where gameId in (select value from json_each(?)) order by gameId, "${order}"`;
-  const records = await selectRecords(db, table, sql, [JSON.stringify(gameIds)]);
+  const sql = `select * from "${collection}" where gameId in (select value from json_each(?)) order by gameId, "${order}"`;
+  const records = await selectRecords(db, collection, sql, [JSON.stringify(gameIds)]);
   const byGame = new Map(gameIds.map((id) => [id, [] as typeof records]));
   for (const record of records) byGame.get(record.gameId)?.push(record);
   return (game: Game) => byGame.get(game.id) ?? [];

@@ -31,12 +31,12 @@ export const readOpenEntries = (db: Db, playerId: string): Promise<LedgerEntry[]
 export const nextLedgerSeq = async (db: Db): Promise<number> =>
   1 + (await selectNumber(db, 'select max(seq) from ledgerEntries'));
 
-const readAgainst = <T extends 'payments' | 'adjustments'>(db: Db, table: T, gameId: string) =>
+const readAgainst = <T extends 'payments' | 'adjustments'>(db: Db, collection: T, gameId: string) =>
   selectRecords(
     db,
-    table,
-    `select * from ${table}
-     where id in (select sourceId from ${table}Against where gameId = ?) order by date, rowid`,
+    collection,
+    `select * from ${collection}
+     where id in (select sourceId from ${collection}Against where gameId = ?) order by date, rowid`,
     [gameId],
   );
 

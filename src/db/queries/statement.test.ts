@@ -2,9 +2,9 @@ import { driverOf, openTestDatabase } from '../../../test/database';
 import { scorekeeper } from '../../../test/scorekeeper';
 import { recordOpeningBalances, writeOff } from '../../actions/adjustments';
 import { recordPayment } from '../../actions/payments';
-import { lineText } from '../../domain/ledger/statement';
+import { lineText } from '../../text/ledger';
 import { generateSeason } from '../../domain/sample/season';
-import { replaceBooks } from '../bulk';
+import { replaceBook } from '../bulk';
 import { readLinesAfter, readStatement, readWelfareLines, readWinnings } from './statement';
 import { readLeaderboard } from './stats';
 
@@ -41,7 +41,7 @@ test('each side of each record has its own words and running balance', async () 
 
 test('a player’s winnings agree with the leaderboard', async () => {
   const db = await openTestDatabase();
-  await replaceBooks(db, generateSeason({ seed: 1, games: 30, players: 8, endsAt: 1e12 }));
+  await replaceBook(db, generateSeason({ seed: 1, games: 30, players: 8, endsAt: 1e12 }));
   const leaderboard = await readLeaderboard(db, { type: null, groupId: null, from: 0, to: 2e12 });
   const winnings = await Promise.all(leaderboard.map((row) => readWinnings(db, row.playerId)));
   expect(leaderboard).toMatchObject(winnings);

@@ -1,28 +1,28 @@
 import { openTestDatabase } from '../../../test/database';
 import { generateSeason } from '../../domain/sample/season';
 import { formOf, insightsOf, trendOf } from '../../domain/stats/playerStats';
-import { replaceBooks } from '../bulk';
+import { replaceBook } from '../bulk';
 import { readLeaderboard, readPlayerGames, readRivals } from './stats';
 
-const books = generateSeason({ seed: 9, games: 120, players: 16, endsAt: 1e12 });
+const book = generateSeason({ seed: 9, games: 120, players: 16, endsAt: 1e12 });
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const lineOf = (game, id) =>
-  books.settlements.find((s) => s.gameId === game.id).lines.find((l) => l.playerId === id);
+  book.settlements.find((s) => s.gameId === game.id).lines.find((l) => l.playerId === id);
 const rankOf = (game, id) =>
-  books.results.find((r) => r.gameId === game.id && r.playerId === id).rank;
+  book.results.find((r) => r.gameId === game.id && r.playerId === id).rank;
 const longest = (text, letter) =>
   Math.max(...text.split(new RegExp(`[^${letter}]`)).map((run) => run.length));
 
 test.each([
   {},
   { type: 'pool101' },
-  { groupId: books.groups[1].id },
-  { from: books.games[20].startedAt, to: books.games[70].startedAt },
+  { groupId: book.groups[1].id },
+  { from: book.games[20].startedAt, to: book.games[70].startedAt },
 ])('every statistic matches a recount from rounds and settlements under %j', async (chosen) => {
   const filter = { type: null, groupId: null, from: 0, to: 2e12, ...chosen };
   const db = await openTestDatabase();
-  await replaceBooks(db, books);
-  const matching = books.games.filter(
+  await replaceBook(db, book);
+  const matching = book.games.filter(
     (game) =>
       game.startedAt >= filter.from &&
       game.startedAt <= filter.to &&
@@ -35,7 +35,7 @@ test.each([
   for (const standing of standings) {
     const id = standing.playerId;
     const games = matching.filter((game) => game.playerIds.includes(id));
-    const rounds = books.rounds.filter(
+    const rounds = book.rounds.filter(
       (r) => id in r.scores && games.some((g) => g.id === r.gameId),
     );
     const results = games.map((game) => (game.winnerIds.includes(id) ? 'W' : 'L')).join('');
@@ -53,7 +53,7 @@ test.each([
     const played = await readPlayerGames(db, filter, id);
     const rivals = await readRivals(db, filter, id);
     const form = formOf(played);
-    const reentries = books.seatEvents.filter(
+    const reentries = book.seatEvents.filter(
       (e) => e.playerId === id && games.some((g) => g.id === e.gameId),
     );
     expect([

@@ -16,7 +16,7 @@ declare module '@nozbe/watermelondb/adapters/sqlite/encodeBatch' {
   export default function encodeBatch(
     operations: BatchOperation[],
     schema: AppSchema,
-  ): [cacheHint: number, table: string | null, sql: string, paramSets: unknown[][]][];
+  ): [cacheHint: number, collection: string | null, sql: string, paramSets: unknown[][]][];
 }
 
 declare module '@nozbe/watermelondb/adapters/sqlite/encodeValue' {

@@ -3,13 +3,13 @@ import { audit } from './audit';
 
 const season = JSON.stringify(generateSeason({ seed: 3, games: 25, players: 6, endsAt: 1e12 }));
 const loser = (round) => Object.keys(round.scores).find((id) => round.kinds[id] === 'count');
-const countedRound = (books) => books.rounds.find(loser);
-const withdrawal = (books) => books.welfareEntries.find((entry) => entry.kind === 'withdrawal');
+const countedRound = (book) => book.rounds.find(loser);
+const withdrawal = (book) => book.welfareEntries.find((entry) => entry.kind === 'withdrawal');
 
 test('untouched books pass, whatever the order of their records', () => {
-  const books = JSON.parse(season);
-  Object.values(books).forEach((records) => records.reverse());
-  expect(audit(books)).toBeNull();
+  const book = JSON.parse(season);
+  Object.values(book).forEach((records) => records.reverse());
+  expect(audit(book)).toBeNull();
 });
 
 test.each([
@@ -37,8 +37,8 @@ test.each([
   ['welfareEntries', 'figuresDiffer', (b) => (withdrawal(b).amount = 5)],
   ['welfareEntries', 'fundNegative', (b) => (withdrawal(b).amount = -1e9)],
   ['welfareEntries', 'sumTooLarge', (b) => (withdrawal(b).amount = -Number.MAX_SAFE_INTEGER)],
-])('tampering is caught in %s as %s (%#)', (table, code, tamper) => {
-  const books = JSON.parse(season);
-  tamper(books);
-  expect(audit(books)).toMatchObject({ table, cause: { code } });
+])('tampering is caught in %s as %s (%#)', (collection, code, tamper) => {
+  const book = JSON.parse(season);
+  tamper(book);
+  expect(audit(book)).toMatchObject({ collection, cause: { code } });
 });

@@ -1,23 +1,28 @@
 import { nameKey } from '../input/text';
-import { BOOK_TABLES, type Books, type BookTable, type RecordOf } from '../records/collections';
+import {
+  BOOK_COLLECTIONS,
+  type Book,
+  type BookCollection,
+  type RecordOf,
+} from '../records/collections';
 import { checkGame } from './games';
-import { indexBooks } from './lookup';
+import { indexBook } from './lookup';
 import { checkAdjustment, checkPayment, checkWelfareEntry } from './money';
 import type { Cause, Problem } from './problem';
 
 /** One table, and what to ask of each of its records. */
 interface Pass {
-  table: BookTable;
+  collection: BookCollection;
   check: (record: never) => Cause | null;
   /** Roughly how long a record takes, where looking up an id takes 1. */
   cost: number;
 }
 
-const pass = <T extends BookTable>(
-  table: T,
+const pass = <T extends BookCollection>(
+  collection: T,
   check: (record: RecordOf<T>) => Cause | null,
   cost = 1,
-): Pass => ({ table, check, cost });
+): Pass => ({ collection, check, cost });
 
 function unique<T>(keyOf: (record: T) => string | number | null, cause: Cause) {
   const seen = new Set<string | number>();
@@ -39,28 +44,28 @@ function summable() {
   };
 }
 
-function passesOver(books: Books): Pass[] {
-  const lookup = indexBooks(books);
+function passesOver(book: Book): Pass[] {
+  const lookup = indexBook(book);
   const idsOf = (records: { id: string }[]) => new Set(records.map((record) => record.id));
   const sourceIds = {
-    settlement: idsOf(books.settlements),
-    payment: idsOf(books.payments),
-    adjustment: idsOf(books.adjustments),
+    settlement: idsOf(book.settlements),
+    payment: idsOf(book.payments),
+    adjustment: idsOf(book.adjustments),
   };
-  const fund = books.welfareEntries.reduce((sum, entry) => sum + entry.amount, 0);
+  const fund = book.welfareEntries.reduce((sum, entry) => sum + entry.amount, 0);
   return [
-    ...BOOK_TABLES.map((table) =>
+    ...BOOK_COLLECTIONS.map((collection) =>
       pass(
-        table,
+        collection,
         unique(({ id }) => id, { code: 'duplicateId' }),
       ),
     ),
-    ...(['ledgerEntries', 'welfareEntries'] as const).flatMap((table) => [
+    ...(['ledgerEntries', 'welfareEntries'] as const).flatMap((collection) => [
       pass(
-        table,
+        collection,
         unique(({ seq }) => seq, { code: 'duplicateSeq' }),
       ),
-      pass(table, summable()),
+      pass(collection, summable()),
     ]),
     pass(
       'players',
@@ -68,8 +73,8 @@ function passesOver(books: Books): Pass[] {
     ),
     pass('groups', (group) => lookup.missing('players', group.playerIds)),
     pass('drafts', (draft) => lookup.missing('games', [draft.id])),
-    ...(['rounds', 'seatEvents', 'settlements', 'results'] as const).map((table) =>
-      pass(table, ({ gameId }) => lookup.missing('games', [gameId])),
+    ...(['rounds', 'seatEvents', 'settlements', 'results'] as const).map((collection) =>
+      pass(collection, ({ gameId }) => lookup.missing('games', [gameId])),
     ),
     pass('games', (game) => checkGame(game, lookup), 300),
     pass('payments', (payment) => checkPayment(payment, lookup), 20),
@@ -87,14 +92,17 @@ function passesOver(books: Books): Pass[] {
 const COST_PER_STEP = 5000;
 
 /** The audit in short steps, each yielding the fraction done, so that a screen can stay alive. */
-export function* auditSteps(books: Books): Generator<number, Problem | null> {
-  const passes = passesOver(books);
-  const total = passes.reduce((sum, { table, cost }) => sum + books[table].length * cost, 0);
+export function* auditSteps(book: Book): Generator<number, Problem | null> {
+  const passes = passesOver(book);
+  const total = passes.reduce(
+    (sum, { collection, cost }) => sum + book[collection].length * cost,
+    0,
+  );
   let done = 0;
-  for (const { table, check, cost } of passes) {
-    for (const record of books[table]) {
+  for (const { collection, check, cost } of passes) {
+    for (const record of book[collection]) {
       const cause = check(record as never);
-      if (cause) return { table, id: record.id, cause };
+      if (cause) return { collection, id: record.id, cause };
       done += cost;
       if (done % COST_PER_STEP < cost) yield done / total;
     }
@@ -106,8 +114,8 @@ export function* auditSteps(books: Books): Generator<number, Problem | null> {
  * Checks references, replay, settlements, sums and the final fund of records that have each passed
  * their schema. It never checks past balances: whatever legal actions can reach passes.
  */
-export function audit(books: Books): Problem | null {
-  const steps = auditSteps(books);
+export function audit(book: Book): Problem | null {
+  const steps = auditSteps(book);
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;

@@ -1,5 +1,5 @@
 import type { LedgerEntry } from '../records/ledger';
-import type { Books } from '../records/collections';
+import type { Book } from '../records/collections';
 import type { Cause } from './problem';
 
 function groupBy<T>(records: readonly T[], keyOf: (record: T) => string | null) {
@@ -13,31 +13,31 @@ function groupBy<T>(records: readonly T[], keyOf: (record: T) => string | null) 
 }
 
 /** A data set indexed for the audit, so that it takes time in proportion to its size. */
-export function indexBooks(books: Books) {
+export function indexBook(book: Book) {
   const byGame = <T extends { gameId: string | null }>(records: T[]) =>
     groupBy(records, (record) => record.gameId);
-  const bySource = groupBy(books.ledgerEntries, (entry) => entry.sourceId);
+  const bySource = groupBy(book.ledgerEntries, (entry) => entry.sourceId);
   const ids = {
-    players: new Set(books.players.map((player) => player.id)),
-    games: new Set(books.games.map((game) => game.id)),
+    players: new Set(book.players.map((player) => player.id)),
+    games: new Set(book.games.map((game) => game.id)),
   };
   return {
-    rounds: byGame(books.rounds),
-    seatEvents: byGame(books.seatEvents),
-    settlements: byGame(books.settlements),
-    results: byGame(books.results),
+    rounds: byGame(book.rounds),
+    seatEvents: byGame(book.seatEvents),
+    settlements: byGame(book.settlements),
+    results: byGame(book.results),
     ledgerFrom: (kind: LedgerEntry['kind'], sourceId: string) =>
       bySource(sourceId).filter((entry) => entry.kind === kind),
-    collections: byGame(books.welfareEntries),
-    writeOffs: groupBy(books.welfareEntries, (entry) => entry.adjustmentId),
-    missing(table: keyof typeof ids, named: readonly (string | null)[]): Cause | null {
-      const id = named.find((candidate) => candidate !== null && !ids[table].has(candidate));
-      return id ? { code: 'missingReference', table, id } : null;
+    collections: byGame(book.welfareEntries),
+    writeOffs: groupBy(book.welfareEntries, (entry) => entry.adjustmentId),
+    missing(collection: keyof typeof ids, named: readonly (string | null)[]): Cause | null {
+      const id = named.find((candidate) => candidate !== null && !ids[collection].has(candidate));
+      return id ? { code: 'missingReference', collection, id } : null;
     },
   };
 }
 
-export type Lookup = ReturnType<typeof indexBooks>;
+export type Lookup = ReturnType<typeof indexBook>;
 
 /** Whether the stored records are the expected ones, in any order, whatever ids they were given. */
 export function areExpected<T extends object>(

@@ -6,7 +6,7 @@ import type { Cause } from './problem';
 
 function checkAgainst(gameIds: string[], lookup: Lookup): Cause | null {
   const unsettled = gameIds.find((gameId) => lookup.settlements(gameId).length === 0);
-  return unsettled ? { code: 'missingReference', table: 'games', id: unsettled } : null;
+  return unsettled ? { code: 'missingReference', collection: 'games', id: unsettled } : null;
 }
 
 function clearsItsGame(payment: Payment, gameId: string, lookup: Lookup): boolean {

@@ -1,10 +1,10 @@
 import type { IllegalMove, Refusal } from '../refusal';
-import type { BookTable } from '../records/collections';
+import type { BookCollection } from '../records/collections';
 
 export type Cause =
   | { code: 'duplicateId' | 'duplicateSeq' | 'nameTaken' }
   /** It names a record that is not there. */
-  | { code: 'missingReference'; table: BookTable; id: string }
+  | { code: 'missingReference'; collection: BookCollection; id: string }
   | { code: 'badSetup'; refusal: Refusal }
   | { code: 'illegalMove'; move: IllegalMove }
   /** A gap or repeat among a game's rounds or seat events. */
@@ -21,7 +21,7 @@ export type Cause =
 
 /** The first thing found wrong with a data set. */
 export interface Problem {
-  table: BookTable;
+  collection: BookCollection;
   id: string;
   cause: Cause;
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { wholeNumber } from '../records/fields';
-import type { Books, BookTable } from '../records/collections';
+import type { Book, BookCollection } from '../records/collections';
 import type { BackupRefusal } from './format';
 
 type Issue = v.BaseIssue<unknown>;
@@ -20,17 +20,17 @@ function messageOf({ message, kind, input, received }: Issue): string {
 
 /** Places a fault by its game and player, as far as the books read so far know them. */
 export function badRecord(
-  books: Books,
-  table: BookTable,
+  book: Book,
+  collection: BookCollection,
   { gameId, index }: Record<string, unknown>,
   issue: Issue,
 ): BackupRefusal {
-  const game = books.games.find(({ id }) => id === gameId);
-  const named = (key: string) => books.players.find(({ id }) => id === key)?.name ?? key;
+  const game = book.games.find(({ id }) => id === gameId);
+  const named = (key: string) => book.players.find(({ id }) => id === key)?.name ?? key;
   return {
     code: 'badRecord',
-    table,
-    place: game && v.is(wholeNumber(0), index) ? index : books[table].length,
+    collection,
+    place: game && v.is(wholeNumber(0), index) ? index : book[collection].length,
     playedAt: game?.startedAt,
     field: fieldOf(issue).split('.').map(named).join(' › '),
     message: messageOf(issue).slice(0, LONGEST),

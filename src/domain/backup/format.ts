@@ -1,5 +1,5 @@
 import type { Problem } from '../audit/problem';
-import type { Books, BookTable } from '../records/collections';
+import type { Book, BookCollection } from '../records/collections';
 
 export const APP = 'rummy-score-ledger';
 export const FORMAT = 1;
@@ -9,18 +9,18 @@ export const MAX_BYTES = 128 * 1024 * 1024;
 
 export interface Backup {
   createdAt: number;
-  books: Books;
+  book: Book;
 }
 
 export type BackupRefusal =
   | { code: 'tooLarge' | 'zipDamaged' | 'jsonDamaged' | 'notABackup' | 'severalBackups' }
   | { code: 'notUtf8' | 'newerFormat' | 'fileFailed' | 'safetyCopyFailed' }
   | { code: 'badLayout'; field: string }
-  | { code: 'countDiffers'; table: BookTable }
+  | { code: 'countDiffers'; collection: BookCollection }
   /** `playedAt` is the start of the record's game. With it, a round's `place` is in that game. */
   | {
       code: 'badRecord';
-      table: BookTable;
+      collection: BookCollection;
       place: number;
       playedAt?: number;
       field: string;

@@ -1,14 +1,19 @@
 import * as v from 'valibot';
 
 import type { Game, Round } from '../records/game';
-import { BOOK_TABLES, SCHEMAS, type BookTable, type RecordOf } from '../records/collections';
+import {
+  BOOK_COLLECTIONS,
+  SCHEMAS,
+  type BookCollection,
+  type RecordOf,
+} from '../records/collections';
 
 /**
  * Some of a table's records, each as a list of values. Naming fields once a page, and players once
  * a game, halves the text that a phone has to compress.
  */
 export const PageSchema = v.object({
-  table: v.picklist(BOOK_TABLES),
+  table: v.picklist(BOOK_COLLECTIONS),
   fields: v.array(v.string()),
   rows: v.custom<unknown[][]>((rows) => Array.isArray(rows) && rows.every(Array.isArray)),
 });
@@ -24,7 +29,7 @@ export function seatsOf(games: readonly Game[]): SeatsOf {
   return (gameId) => seats.get(gameId) ?? [];
 }
 
-const fieldsOf = (table: BookTable) => Object.keys(SCHEMAS[table].entries);
+const fieldsOf = (collection: BookCollection) => Object.keys(SCHEMAS[collection].entries);
 
 function bySeat(round: Round, seats: readonly string[]): Fields {
   const scores = seats.map((playerId) => round.scores[playerId] ?? null);
@@ -42,23 +47,27 @@ function byPlayer(values: unknown, seats: readonly string[]): Fields | null {
   return map;
 }
 
-export function toPage(table: BookTable, records: RecordOf<BookTable>[], seats: SeatsOf): Page {
-  const fields = fieldsOf(table);
+export function toPage(
+  collection: BookCollection,
+  records: RecordOf<BookCollection>[],
+  seats: SeatsOf,
+): Page {
+  const fields = fieldsOf(collection);
   const rows = records.map((record) => {
     const values: Fields = 'scores' in record ? bySeat(record, seats(record.gameId)) : record;
     return fields.map((field) => values[field]);
   });
-  return { table, fields, rows };
+  return { table: collection, fields, rows };
 }
 
 /** The records of a page, which have yet to be checked. */
-export function recordsOf({ table, fields, rows }: Page, seats: SeatsOf): Fields[] {
-  const known = fieldsOf(table);
+export function recordsOf({ table: collection, fields, rows }: Page, seats: SeatsOf): Fields[] {
+  const known = fieldsOf(collection);
   const places = known.map((field) => fields.indexOf(field));
   return rows.map((row) => {
     const record: Fields = {};
     known.forEach((field, at) => (record[field] = row[places[at] ?? -1]));
-    if (table === 'rounds') {
+    if (collection === 'rounds') {
       const playerIds = seats(record.gameId);
       record.scores = byPlayer(record.scores, playerIds);
       record.kinds = byPlayer(record.kinds, playerIds);

@@ -5,7 +5,7 @@ import JSZip from 'jszip';
 
 import { openTestDatabase } from '../../../test/database';
 import { valueOf } from '../../../test/play';
-import { readBooks, replaceBooks } from '../../db/bulk';
+import { readBook, replaceBook } from '../../db/bulk';
 import { generateSeason } from '../sample/season';
 import { MAX_BYTES } from './format';
 import { readBackup } from './read';
@@ -14,8 +14,8 @@ import { writeBackup } from './write';
 
 const quiet = () => undefined;
 const season = (seed, games) => generateSeason({ seed, games, players: 5, endsAt: 1e12 });
-const books = season(1, 4);
-books.players[0].name = 'రమేష్ "Anna"';
+const book = season(1, 4);
+book.players[0].name = 'రమేష్ "Anna"';
 
 const read = (file) => readBackup(new Uint8Array(Buffer.from(file)), quiet);
 function zipOf(files, compression = 'DEFLATE') {
@@ -26,7 +26,7 @@ function zipOf(files, compression = 'DEFLATE') {
 
 let file, json;
 beforeAll(async () => {
-  file = valueOf(await writeBackup({ createdAt: 5, books }, quiet));
+  file = valueOf(await writeBackup({ createdAt: 5, book }, quiet));
   json = await (await JSZip.loadAsync(file)).file('rummy-backup.json').async('string');
 });
 
@@ -37,15 +37,15 @@ function edited(edit) {
 }
 
 /** A way to read or set one value of the file, by its table, its row and its field. */
-function cell(data, table, row, field) {
-  const { fields, rows } = data.pages.find((page) => page.table === table);
+function cell(data, collection, row, field) {
+  const { fields, rows } = data.pages.find((page) => page.table === collection);
   const place = fields.indexOf(field);
   return { value: rows[row][place], set: (value) => (rows[row][place] = value) };
 }
 
-const changed = (table, row, field, change) =>
+const changed = (collection, row, field, change) =>
   edited((data) => {
-    const { value, set } = cell(data, table, row, field);
+    const { value, set } = cell(data, collection, row, field);
     set(change(value, data));
   });
 
@@ -54,12 +54,12 @@ test('export then import gives back the same data, through real databases', asyn
   await fc.assert(
     fc.asyncProperty(fc.nat(), fc.nat(25), async (seed, games) => {
       const [from, to] = [await openTestDatabase(), await openTestDatabase()];
-      await replaceBooks(from, season(seed, games));
+      await replaceBook(from, season(seed, games));
       const written = valueOf(
-        await writeBackup({ createdAt: 5, books: await readBooks(from) }, pause),
+        await writeBackup({ createdAt: 5, book: await readBook(from) }, pause),
       );
-      await replaceBooks(to, valueOf(await readBackup(written, pause)).books);
-      expect(await readBooks(to)).toEqual(season(seed, games));
+      await replaceBook(to, valueOf(await readBackup(written, pause)).book);
+      expect(await readBook(to)).toEqual(season(seed, games));
     }),
     { seed: 5, numRuns: 8 },
   );
@@ -107,7 +107,7 @@ test.each([
     () => zipOf({ 'New folder\\Dues (1).JSON': json, 'desktop.ini': 'x' }, 'STORE'),
   ],
 ])('%s imports the same', async (_, variant) => {
-  expect(await read(await variant())).toEqual({ ok: true, value: { createdAt: 5, books } });
+  expect(await read(await variant())).toEqual({ ok: true, value: { createdAt: 5, book } });
 });
 
 async function withFlippedDigit() {
@@ -162,39 +162,39 @@ test.each([
   [
     'a lost page',
     () => edited((d) => (d.pages = d.pages.filter(({ table }) => table !== 'groups'))),
-    { code: 'countDiffers', table: 'groups' },
+    { code: 'countDiffers', collection: 'groups' },
   ],
   [
     'an amount as text',
     () => changed('ledgerEntries', 2, 'amount', String),
-    { code: 'badRecord', table: 'ledgerEntries', place: 2, field: 'amount' },
+    { code: 'badRecord', collection: 'ledgerEntries', place: 2, field: 'amount' },
   ],
   [
     'an id that every object has',
     () => changed('players', 1, 'id', () => 'toString'),
-    { code: 'badRecord', table: 'players', place: 1, field: 'id' },
+    { code: 'badRecord', collection: 'players', place: 1, field: 'id' },
   ],
   [
     'a score with no seat',
     () => changed('rounds', 0, 'scores', (scores) => [...scores, 20]),
-    { problem: { id: books.games[0].id, cause: { code: 'illegalMove' } } },
+    { problem: { id: book.games[0].id, cause: { code: 'illegalMove' } } },
   ],
   [
     'a round of no game',
     () => changed('rounds', 0, 'gameId', () => 'gone'),
-    { problem: { id: books.rounds[0].id, cause: { code: 'missingReference', id: 'gone' } } },
+    { problem: { id: book.rounds[0].id, cause: { code: 'missingReference', id: 'gone' } } },
   ],
   [
     'a changed amount',
     () => changed('ledgerEntries', 0, 'amount', (amount) => amount + 1),
     {
-      problem: { id: books.games[0].id, cause: { code: 'entriesDiffer' } },
-      hint: books.games[0].startedAt,
+      problem: { id: book.games[0].id, cause: { code: 'entriesDiffer' } },
+      hint: book.games[0].startedAt,
     },
   ],
   [
     'a duplicate id',
-    () => changed('rounds', 1, 'id', () => books.rounds[0].id),
+    () => changed('rounds', 1, 'id', () => book.rounds[0].id),
     { problem: { cause: { code: 'duplicateId' } } },
   ],
   ['a zip that inflates past the limit', () => inflating(), { code: 'tooLarge' }],
@@ -204,9 +204,9 @@ test.each([
 });
 
 test('a bad score is placed by its game, round and player', async () => {
-  const row = books.rounds.findLastIndex(({ index }) => index === 0);
-  const game = books.games.find(({ id }) => id === books.rounds[row].gameId);
-  const { name } = books.players.find(({ id }) => id === game.playerIds[0]);
+  const row = book.rounds.findLastIndex(({ index }) => index === 0);
+  const game = book.games.find(({ id }) => id === book.rounds[row].gameId);
+  const { name } = book.players.find(({ id }) => id === game.playerIds[0]);
   const { refusal } = await read(changed('rounds', row, 'scores', () => [-1]));
   expect(refusal).toMatchObject({ place: 0, playedAt: game.startedAt, field: `scores › ${name}` });
 });
@@ -218,7 +218,7 @@ test('a mangled file gives the same books or a refusal, and a mangled value neve
       fc.integer({ min: 1, max: 255 }),
       async (place, bits) => {
         const result = await read(file.map((byte, at) => (at === place ? byte ^ bits : byte)));
-        if (result.ok) expect(result.value.books).toEqual(books);
+        if (result.ok) expect(result.value.book).toEqual(book);
       },
     ),
     { seed: 6, numRuns: 150 },
@@ -233,19 +233,19 @@ test('a mangled file gives the same books or a refusal, and a mangled value neve
     '"__proto__"',
     '[]',
     '{}',
-    `"${books.players[1].id}"`,
+    `"${book.players[1].id}"`,
   );
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...values), odd, async ({ 0: old, index }, value) => {
       const result = await read(json.slice(0, index) + value + json.slice(index + old.length));
-      expect(result.ok ? result.value.books.games : result.refusal.code).toBeTruthy();
+      expect(result.ok ? result.value.book.games : result.refusal.code).toBeTruthy();
     }),
     { seed: 7, numRuns: 400 },
   );
 });
 
 test('writing and reading pause for the screen all the way through', async () => {
-  const large = { createdAt: 5, books: season(2, 300) };
+  const large = { createdAt: 5, book: season(2, 300) };
   async function widestGap(job) {
     const seen = [0];
     const value = valueOf(await job(async (fraction) => void seen.push(fraction)));
@@ -260,7 +260,7 @@ test('writing and reading pause for the screen all the way through', async () =>
 });
 
 test('the kept backup of format 1 opens whole', async () => {
-  const kept = valueOf(await read(readFileSync('test/fixtures/backup-format-1.zip'))).books;
+  const kept = valueOf(await read(readFileSync('test/fixtures/backup-format-1.zip'))).book;
   expect([kept.players.length, kept.games.length]).toEqual([6, 20]);
 });
 

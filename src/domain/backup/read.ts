@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import { TimeSchema } from '../records/fields';
-import { BOOK_TABLES, emptyBooks, type Books } from '../records/collections';
+import { BOOK_COLLECTIONS, emptyBook, type Book } from '../records/collections';
 import { accept, refuse, type Result } from '../result';
-import { auditBooks, parseRecord } from './checkBook';
+import { auditBook, parseRecord } from './checkBook';
 import { fieldOf } from './fault';
 import {
   APP,
@@ -38,28 +38,28 @@ async function unwrap(file: Uint8Array, progress: Progress) {
   return content;
 }
 
-async function parseBooks(
+async function parseBook(
   { counts, pages }: v.InferOutput<typeof FileSchema>,
   progress: Progress,
-): Promise<Result<Books, BackupRefusal>> {
-  const books = emptyBooks();
+): Promise<Result<Book, BackupRefusal>> {
+  const book = emptyBook();
   let done = 0;
   // Games come before their rounds in this order, whatever the order of the pages.
-  for (const table of BOOK_TABLES) {
-    const records: unknown[] = books[table];
-    const seats = seatsOf(books.games);
-    for (const page of pages.filter((candidate) => candidate.table === table)) {
+  for (const collection of BOOK_COLLECTIONS) {
+    const records: unknown[] = book[collection];
+    const seats = seatsOf(book.games);
+    for (const page of pages.filter((candidate) => candidate.table === collection)) {
       for (const record of recordsOf(page, seats)) {
-        const parsed = parseRecord(books, table, record);
+        const parsed = parseRecord(book, collection, record);
         if (!parsed.ok) return parsed;
         records.push(parsed.value);
       }
       done += 1;
       await progress(done / pages.length);
     }
-    if (records.length !== counts[table]) return refuse({ code: 'countDiffers', table });
+    if (records.length !== counts[collection]) return refuse({ code: 'countDiffers', collection });
   }
-  return accept(books);
+  return accept(book);
 }
 
 /** Reads a zipped or bare backup, checking every record and then the whole. */
@@ -79,10 +79,8 @@ export async function readBackup(
   const file = v.safeParse(FileSchema, parsed.value, { abortEarly: true });
   if (!file.success) return refuse({ code: 'badLayout', field: fieldOf(file.issues[0]) });
 
-  const books = await parseBooks(file.output, partOf(progress, 0.3, 0.6));
-  if (!books.ok) return books;
-  const refusal = await auditBooks(books.value, partOf(progress, 0.6, 1));
-  return refusal
-    ? refuse(refusal)
-    : accept({ createdAt: file.output.createdAt, books: books.value });
+  const book = await parseBook(file.output, partOf(progress, 0.3, 0.6));
+  if (!book.ok) return book;
+  const refusal = await auditBook(book.value, partOf(progress, 0.6, 1));
+  return refusal ? refuse(refusal) : accept({ createdAt: file.output.createdAt, book: book.value });
 }

@@ -1,5 +1,5 @@
 import { concat } from '../bytes';
-import { BOOK_TABLES, countRecords } from '../records/collections';
+import { BOOK_COLLECTIONS, countRecords } from '../records/collections';
 import { accept, refuse, type Result } from '../result';
 import {
   APP,
@@ -17,18 +17,20 @@ import { zip } from './zip';
 const RECORDS_PER_PAGE = 1000;
 
 /** A page to a line, so that neither writing nor reading is one long call that freezes the screen. */
-async function toJson({ createdAt, books }: Backup, progress: Progress): Promise<Uint8Array> {
+async function toJson({ createdAt, book }: Backup, progress: Progress): Promise<Uint8Array> {
   const encoder = new TextEncoder();
-  const counts = Object.fromEntries(BOOK_TABLES.map((table) => [table, books[table].length]));
+  const counts = Object.fromEntries(
+    BOOK_COLLECTIONS.map((collection) => [collection, book[collection].length]),
+  );
   const head = JSON.stringify({ app: APP, format: FORMAT, createdAt, counts, pages: [] });
   const chunks = [encoder.encode(head.slice(0, -CLOSING.length))];
 
-  const seats = seatsOf(books.games);
-  const total = countRecords(books);
+  const seats = seatsOf(book.games);
+  const total = countRecords(book);
   let done = 0;
-  for (const table of BOOK_TABLES) {
-    for (let from = 0; from < books[table].length; from += RECORDS_PER_PAGE) {
-      const page = toPage(table, books[table].slice(from, from + RECORDS_PER_PAGE), seats);
+  for (const collection of BOOK_COLLECTIONS) {
+    for (let from = 0; from < book[collection].length; from += RECORDS_PER_PAGE) {
+      const page = toPage(collection, book[collection].slice(from, from + RECORDS_PER_PAGE), seats);
       chunks.push(encoder.encode(`${done === 0 ? '' : ','}\n${JSON.stringify(page)}`));
       done += page.rows.length;
       await progress(done / total);

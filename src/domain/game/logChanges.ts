@@ -4,7 +4,7 @@ import type { GameLog } from './log';
 
 /** The rules never copy a record that they leave alone, so identity tells what changed. */
 function diff<T extends 'games' | 'rounds' | 'seatEvents'>(
-  table: T,
+  collection: T,
   before: readonly RecordOf<T>[],
   after: readonly RecordOf<T>[],
 ): Change[] {
@@ -13,9 +13,9 @@ function diff<T extends 'games' | 'rounds' | 'seatEvents'>(
     const was = old.get(record.id);
     old.delete(record.id);
     if (was === record) return [];
-    return [was ? update(table, record) : create(table, record)];
+    return [was ? update(collection, record) : create(collection, record)];
   });
-  return [...[...old.keys()].map((id) => remove(table, id)), ...written];
+  return [...[...old.keys()].map((id) => remove(collection, id)), ...written];
 }
 
 /** The batch that turns one stored game into another. Null is a game that does not exist. */
@@ -26,13 +26,13 @@ export const logChanges = (before: GameLog | null, after: GameLog | null): Chang
 ];
 
 function applyTo<T extends 'rounds' | 'seatEvents'>(
-  table: T,
+  collection: T,
   gameId: string,
   records: readonly RecordOf<T>[],
   changes: readonly Change[],
 ): RecordOf<T>[] {
   const byId = new Map(records.map((record) => [record.id, record]));
-  for (const change of changes.filter((candidate) => candidate.table === table)) {
+  for (const change of changes.filter((candidate) => candidate.collection === collection)) {
     if (change.op === 'remove') byId.delete(change.id);
     else if ('gameId' in change.record && change.record.gameId === gameId) {
       byId.set(change.record.id, change.record as RecordOf<T>);
@@ -46,9 +46,9 @@ export function logAfter(log: GameLog, changes: readonly Change[]): GameLog | un
   const { id } = log.game;
   // Whatever changes a game's play also stamps the game.
   const change = changes.find(
-    (c) => c.table === 'games' && (c.op === 'remove' ? c.id : c.record.id) === id,
+    (c) => c.collection === 'games' && (c.op === 'remove' ? c.id : c.record.id) === id,
   );
-  if (change?.table !== 'games') return log;
+  if (change?.collection !== 'games') return log;
   if (change.op === 'remove') return undefined;
   return {
     game: change.record,

@@ -11,12 +11,12 @@ import {
   gamesBehind,
   type OpenEntries,
 } from './bounds';
-import { adjustmentPostings, post, type Pen } from './postings';
+import { adjustmentPostings, post, type Stamp } from './postings';
 
-const record = (adjustments: Adjustment[], pen: Pen) =>
+const record = (adjustments: Adjustment[], stamp: Stamp) =>
   accept([
     ...adjustments.map((adjustment) => create('adjustments', adjustment)),
-    ...post(pen, adjustments.map(adjustmentPostings)),
+    ...post(stamp, adjustments.map(adjustmentPostings)),
   ]);
 
 export interface OpeningBalances {
@@ -26,7 +26,7 @@ export interface OpeningBalances {
   date: number;
 }
 
-export function openBalances(input: OpeningBalances, pen: Pen): Result<Change[]> {
+export function openBalances(input: OpeningBalances, stamp: Stamp): Result<Change[]> {
   const reason = parseReason(input.reason);
   if (!reason.ok) return reason;
   const balances = input.balances.filter(({ amount }) => amount !== 0);
@@ -42,7 +42,7 @@ export function openBalances(input: OpeningBalances, pen: Pen): Result<Change[]>
     reason: reason.value,
     date: input.date,
   }));
-  return record(adjustments, pen);
+  return record(adjustments, stamp);
 }
 
 /** Its amount is positive, whether the player is let off a debt or gives up winnings. */
@@ -52,7 +52,7 @@ export function writeOff(
   input: WriteOff,
   open: OpenEntries,
   fund: Paise,
-  pen: Pen,
+  stamp: Stamp,
 ): Result<Change[]> {
   const { id, playerId, bearerId, date } = input;
   const balance = balanceOf(open);
@@ -76,5 +76,5 @@ export function writeOff(
     reason: reason.value,
     date,
   };
-  return record([adjustment], pen);
+  return record([adjustment], stamp);
 }

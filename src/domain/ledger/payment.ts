@@ -7,7 +7,7 @@ import { create, type Change } from '../records/changes';
 import type { Refusal } from '../refusal';
 import { accept, refuse, type Result } from '../result';
 import { balanceOf, checkPositive, gamesBehind, type OpenEntries } from './bounds';
-import { paymentPostings, post, type Pen } from './postings';
+import { paymentPostings, post, type Stamp } from './postings';
 
 export type NewPayment = Omit<Payment, 'gameId' | 'againstGameIds'>;
 
@@ -30,7 +30,7 @@ export const checkPaymentDate = (date: number, now: number): Refusal | null =>
 export function recordPayment(
   input: NewPayment,
   open: { from: OpenEntries; to: OpenEntries },
-  pen: Pen,
+  stamp: Stamp,
 ): Result<Change[]> {
   const { id, fromId, toId, amount, method, date } = input;
   if (fromId === toId) return refuse({ code: 'samePartyTwice' });
@@ -38,7 +38,7 @@ export function recordPayment(
     checkPositive(amount) ??
     checkSide(fromId, 'owes', open.from, amount) ??
     checkSide(toId, 'gets', open.to, amount) ??
-    checkPaymentDate(date, pen.now);
+    checkPaymentDate(date, stamp.now);
   if (refusal) return refuse(refusal);
   const note = parseNote(input.note);
   if (!note.ok) return note;
@@ -54,5 +54,5 @@ export function recordPayment(
     date,
     note: note.value,
   };
-  return accept([create('payments', payment), ...post(pen, [paymentPostings(payment)])]);
+  return accept([create('payments', payment), ...post(stamp, [paymentPostings(payment)])]);
 }

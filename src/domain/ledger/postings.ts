@@ -10,15 +10,15 @@ export interface Postings {
 }
 
 /** What is needed to write in the books: the time, fresh ids and each book's next place. */
-export interface Pen {
+export interface Stamp {
   now: number;
   newId: () => string;
   ledgerSeq: number;
   welfareSeq: number;
 }
 
-export function post(pen: Pen, postings: Postings[]): Change[] {
-  const { newId, ledgerSeq, welfareSeq } = pen;
+export function post(stamp: Stamp, postings: Postings[]): Change[] {
+  const { newId, ledgerSeq, welfareSeq } = stamp;
   return [
     ...postings
       .flatMap(({ ledger }) => ledger)

@@ -4,7 +4,7 @@ import type { WelfareEntry } from '../records/ledger';
 import { create, type Change } from '../records/changes';
 import { accept, refuse, type Result } from '../result';
 import { checkFund, checkPositive, checkWithinLimit } from './bounds';
-import type { Pen } from './postings';
+import type { Stamp } from './postings';
 
 /** Its amount is positive either way. */
 export type FundMovement = Pick<WelfareEntry, 'id' | 'amount' | 'reason' | 'date'> & {
@@ -14,7 +14,7 @@ export type FundMovement = Pick<WelfareEntry, 'id' | 'amount' | 'reason' | 'date
 export const isManual = ({ kind }: Pick<WelfareEntry, 'kind'>): boolean =>
   kind === 'deposit' || kind === 'withdrawal';
 
-export function moveFund(input: FundMovement, fund: Paise, pen: Pen): Result<Change[]> {
+export function moveFund(input: FundMovement, fund: Paise, stamp: Stamp): Result<Change[]> {
   const { id, kind, date } = input;
   const amount = kind === 'deposit' ? input.amount : negate(input.amount);
   const refusal =
@@ -23,6 +23,6 @@ export function moveFund(input: FundMovement, fund: Paise, pen: Pen): Result<Cha
   const reason = parseReason(input.reason);
   if (!reason.ok) return reason;
 
-  const entry = { id, seq: pen.welfareSeq, kind, gameId: null, adjustmentId: null, amount, date };
+  const entry = { id, seq: stamp.welfareSeq, kind, gameId: null, adjustmentId: null, amount, date };
   return accept([create('welfareEntries', { ...entry, reason: reason.value })]);
 }

@@ -1,4 +1,5 @@
-import { formatBalance, formatMoney, formatNet, formatPercent, formatPointValue } from './format';
+import { formatBalance } from '../../text/money';
+import { formatMoney, formatNet, formatPercent, formatPointValue } from './format';
 
 test.each([
   [1_00_000_00, '₹', '₹1,00,000'],

@@ -23,12 +23,6 @@ export const formatMoney = (amount: Paise, currency: string): string =>
 export const formatNet = (amount: Paise, currency: string): string =>
   `${amount > 0 ? '+' : ''}${formatMoney(amount, currency)}`;
 
-/** A balance is put in words, because its sign runs the other way from a net. */
-export function formatBalance(balance: Paise, currency: string): string {
-  if (balance === 0) return 'settled';
-  return `${balance > 0 ? 'owes' : 'gets'} ${withSymbol(Math.abs(balance), 2, currency)}`;
-}
-
 export const formatPointValue = (pointValue: number, currency: string): string =>
   withSymbol(pointValue, 4, currency);
 

@@ -1,20 +1,21 @@
-import type { RecordOf, Table } from './collections';
+import type { RecordOf, Collection } from './collections';
 
 /** One step of an action's batch. A batch names each record at most once. */
 export type Change = {
-  [T in Table]:
-    | { op: 'create' | 'update'; table: T; record: RecordOf<T> }
-    | { op: 'remove'; table: T; id: string };
-}[Table];
+  [T in Collection]:
+    | { op: 'create' | 'update'; collection: T; record: RecordOf<T> }
+    | { op: 'remove'; collection: T; id: string };
+}[Collection];
 
-export const create = <T extends Table>(table: T, record: RecordOf<T>) =>
-  ({ op: 'create', table, record }) as Change;
+export const create = <T extends Collection>(collection: T, record: RecordOf<T>) =>
+  ({ op: 'create', collection, record }) as Change;
 
-export const update = <T extends Table>(table: T, record: RecordOf<T>) =>
-  ({ op: 'update', table, record }) as Change;
+export const update = <T extends Collection>(collection: T, record: RecordOf<T>) =>
+  ({ op: 'update', collection, record }) as Change;
 
-export const remove = (table: Table, id: string) => ({ op: 'remove', table, id }) as Change;
+export const remove = (collection: Collection, id: string) =>
+  ({ op: 'remove', collection, id }) as Change;
 
 /** Creates the record, or updates it when `existing` was found. */
-export const put = <T extends Table>(table: T, record: RecordOf<T>, existing: unknown) =>
-  existing ? update(table, record) : create(table, record);
+export const put = <T extends Collection>(collection: T, record: RecordOf<T>, existing: unknown) =>
+  existing ? update(collection, record) : create(collection, record);

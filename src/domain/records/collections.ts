@@ -36,17 +36,17 @@ export const SCHEMAS = {
   backupMarks: BackupMarkSchema,
 };
 
-export type Table = keyof typeof SCHEMAS;
-export type BookTable = keyof typeof BOOK_SCHEMAS;
-export type RecordOf<T extends Table> = v.InferOutput<(typeof SCHEMAS)[T]>;
+export type Collection = keyof typeof SCHEMAS;
+export type BookCollection = keyof typeof BOOK_SCHEMAS;
+export type RecordOf<T extends Collection> = v.InferOutput<(typeof SCHEMAS)[T]>;
 
-export const BOOK_TABLES = Object.keys(BOOK_SCHEMAS) as BookTable[];
+export const BOOK_COLLECTIONS = Object.keys(BOOK_SCHEMAS) as BookCollection[];
 
 /** A whole data set: what a backup holds and what `audit` checks. */
-export type Books = { [T in BookTable]: RecordOf<T>[] };
+export type Book = { [T in BookCollection]: RecordOf<T>[] };
 
-export const emptyBooks = (): Books =>
-  Object.fromEntries(BOOK_TABLES.map((table) => [table, []])) as unknown as Books;
+export const emptyBook = (): Book =>
+  Object.fromEntries(BOOK_COLLECTIONS.map((collection) => [collection, []])) as unknown as Book;
 
-export const countRecords = (books: Books): number =>
-  BOOK_TABLES.reduce((sum, table) => sum + books[table].length, 0);
+export const countRecords = (book: Book): number =>
+  BOOK_COLLECTIONS.reduce((sum, collection) => sum + book[collection].length, 0);

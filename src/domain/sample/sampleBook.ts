@@ -1,4 +1,4 @@
-import type { Books } from '../records/collections';
+import type { Book } from '../records/collections';
 import { dice } from './dice';
 import { playSampleRounds, ROUND_MS, sampleRules } from './sampleGame';
 import { generateSeason } from './season';
@@ -9,11 +9,11 @@ const GAME_SEED = 12;
 const ROUNDS_IN_PLAY = 5;
 
 /** What a newcomer looks around in: a month of one group's games, and one still in play. */
-export function sampleBooks(now: number): Books {
+export function sampleBook(now: number): Book {
   const evening = new Date(now).setHours(18, 30, 0, 0);
-  const books = generateSeason({ seed: SEASON_SEED, games: 45, players: 6, endsAt: evening });
+  const book = generateSeason({ seed: SEASON_SEED, games: 45, players: 6, endsAt: evening });
   const roll = dice(GAME_SEED);
-  const playerIds = books.players.slice(0, 5).map(({ id }) => id);
+  const playerIds = book.players.slice(0, 5).map(({ id }) => id);
   const setup = {
     id: roll.id(),
     type: 'pool201',
@@ -23,8 +23,8 @@ export function sampleBooks(now: number): Books {
     groupId: null,
   } as const;
   const log = playSampleRounds(setup, ROUNDS_IN_PLAY, now - ROUNDS_IN_PLAY * ROUND_MS, roll);
-  books.games.push(log.game);
-  books.rounds.push(...log.rounds);
-  books.seatEvents.push(...log.seatEvents);
-  return books;
+  book.games.push(log.game);
+  book.rounds.push(...log.rounds);
+  book.seatEvents.push(...log.seatEvents);
+  return book;
 }

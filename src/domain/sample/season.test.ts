@@ -1,21 +1,21 @@
 import * as v from 'valibot';
 
 import { audit } from '../audit/audit';
-import { BOOK_TABLES, SCHEMAS } from '../records/collections';
-import { sampleBooks } from './sampleBook';
+import { BOOK_COLLECTIONS, SCHEMAS } from '../records/collections';
+import { sampleBook } from './sampleBook';
 import { generateSeason } from './season';
 
 const season = { seed: 7, games: 203, players: 40, endsAt: Date.UTC(2026, 11, 31, 14) };
 
 test('a season is valid, passes the audit and ends before the time asked', () => {
-  const books = generateSeason(season);
-  for (const table of BOOK_TABLES) {
-    expect(books[table].filter((record) => !v.is(SCHEMAS[table], record))).toEqual([]);
+  const book = generateSeason(season);
+  for (const collection of BOOK_COLLECTIONS) {
+    expect(book[collection].filter((record) => !v.is(SCHEMAS[collection], record))).toEqual([]);
   }
-  expect(audit(books)).toBeNull();
-  expect(books.games).toHaveLength(203);
-  expect(books.rounds.length / 203).toBeCloseTo(12, 0);
-  expect(Math.max(...books.ledgerEntries.map((entry) => entry.date))).toBeLessThan(season.endsAt);
+  expect(audit(book)).toBeNull();
+  expect(book.games).toHaveLength(203);
+  expect(book.rounds.length / 203).toBeCloseTo(12, 0);
+  expect(Math.max(...book.ledgerEntries.map((entry) => entry.date))).toBeLessThan(season.endsAt);
 });
 
 test('the seed decides the season', () => {
@@ -25,7 +25,7 @@ test('the seed decides the season', () => {
 });
 
 test('the sample passes the audit, with one game in play', () => {
-  const books = sampleBooks(season.endsAt);
-  expect(audit(books)).toBeNull();
-  expect(books.games.filter(({ state }) => state === 'active')).toHaveLength(1);
+  const book = sampleBook(season.endsAt);
+  expect(audit(book)).toBeNull();
+  expect(book.games.filter(({ state }) => state === 'active')).toHaveLength(1);
 });

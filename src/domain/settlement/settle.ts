@@ -1,7 +1,7 @@
 import type { GameLog } from '../game/log';
 import { logChanges } from '../game/logChanges';
 import { withGame, wrongState } from '../game/revise';
-import { paymentPostings, post, settlementPostings, type Pen } from '../ledger/postings';
+import { paymentPostings, post, settlementPostings, type Stamp } from '../ledger/postings';
 import { magnitude } from '../money/paise';
 import type { Payment, PaymentMethod } from '../records/ledger';
 import { create, type Change } from '../records/changes';
@@ -26,13 +26,13 @@ export const clearingOf = ({ playerId, net }: SettlementLine) => ({
 });
 
 /** Everything that confirming a settlement writes. */
-export function settleGame(log: GameLog, input: Confirmation, pen: Pen): Result<Change[]> {
+export function settleGame(log: GameLog, input: Confirmation, stamp: Stamp): Result<Change[]> {
   if (log.game.state !== 'ended') return wrongState(log.game);
   const outcome = outcomeOf(log, input.split);
   if (!outcome.ok) return outcome;
 
   const gameId = log.game.id;
-  const { now, newId } = pen;
+  const { now, newId } = stamp;
   const settlement: Settlement = {
     id: input.settlementId,
     gameId,
@@ -55,6 +55,6 @@ export function settleGame(log: GameLog, input: Confirmation, pen: Pen): Result<
     create('settlements', settlement),
     ...results.map((result) => create('results', { id: newId(), ...result })),
     ...payments.map((payment) => create('payments', payment)),
-    ...post(pen, [settlementPostings(settlement), ...payments.map(paymentPostings)]),
+    ...post(stamp, [settlementPostings(settlement), ...payments.map(paymentPostings)]),
   ]);
 }

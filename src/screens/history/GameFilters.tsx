@@ -1,16 +1,17 @@
 import { memo, useState } from 'react';
 
-import { allTime, PERIODS, periodText, rangeOf, type Period } from '../../domain/periods';
+import { allTime, PERIODS, rangeOf, type Period } from '../../domain/periods';
+import { periodText } from '../../text/periods';
 import { GAME_TYPES, type GameType } from '../../domain/records/rules';
-import { GAME_TYPE_NAMES } from '../../domain/words';
-import { now } from '../../state/device';
+import { gameTypeName } from '../../text/gameTypes';
+import { now } from '../../state/clock';
 import { Chips } from '../../ui/Choice';
 import { Inline, Stack } from '../../ui/Stack';
 import { DateField } from '../shared/DateField';
 
 const TYPES = [
   { value: 'all' as const, label: 'All types' },
-  ...GAME_TYPES.map((value) => ({ value, label: GAME_TYPE_NAMES[value] })),
+  ...GAME_TYPES.map((value) => ({ value, label: gameTypeName(value) })),
 ];
 
 interface ChoiceProps<T> {
@@ -56,7 +57,7 @@ export function useGameFilters() {
     filter: { ...range, type: type === 'all' ? null : type },
     isSet: period.preset !== 'all' || type !== 'all',
     /** What is chosen, in words that hold on any later day. */
-    words: [periodText(period, now()), ...(type === 'all' ? [] : [GAME_TYPE_NAMES[type]])],
+    words: [periodText(period, now()), ...(type === 'all' ? [] : [gameTypeName(type)])],
     clear() {
       setPeriod(everyDay);
       setType('all');

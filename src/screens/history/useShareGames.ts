@@ -1,7 +1,6 @@
 import { rangeText } from '../../text/reports/games';
 import { useGamesExport, type GameFilter } from '../../state/queries/history';
-import { useNameOf } from '../../state/queries/players';
-import { useMoney } from '../../state/queries/settings';
+import { useVoice } from '../../state/queries/voice';
 import { useLongShare } from '../shared/useLongShare';
 import { useShare } from '../shared/useShare';
 
@@ -9,7 +8,7 @@ import { useShare } from '../shared/useShare';
 export function useShareGames() {
   const games = useGamesExport();
   const share = useShare();
-  const voice = { nameOf: useNameOf(), currency: useMoney().currency };
+  const voice = useVoice();
   const { run, progress } = useLongShare('Gathering the games');
   return {
     text: (range: string, filter: GameFilter) =>

@@ -1,6 +1,6 @@
-import { dateText } from '../../domain/dates';
-import { partyName, partyTitle } from '../../domain/ledger/party';
-import { METHOD_NAMES } from '../../domain/ledger/statement';
+import { dateText } from '../../text/dates';
+import { partyName, partyTitle } from '../../text/party';
+import { paymentMethodName } from '../../text/ledger';
 import { magnitude } from '../../domain/money/paise';
 import type { Adjustment, Payment } from '../../domain/records/ledger';
 import { plural } from '../../domain/words';
@@ -43,7 +43,7 @@ function wordingOf(
       facts: [
         ['From', partyTitle(fromId, nameOf)],
         ['To', partyTitle(toId, nameOf)],
-        ['Paid by', METHOD_NAMES[method]],
+        ['Paid by', paymentMethodName(method)],
         date,
         ['Note', note],
       ],

@@ -4,7 +4,8 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 
-import { lineText, METHOD_NAMES, type StatementLine } from '../../domain/ledger/statement';
+import { lineText, paymentMethodName } from '../../text/ledger';
+import { type StatementLine } from '../../domain/ledger/statement';
 import { magnitude, negate } from '../../domain/money/paise';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney, type Money } from '../../state/queries/settings';
@@ -56,7 +57,7 @@ export function StatementRow({ line, named, onPress }: Props) {
   const what = lineText(line, nameOf);
   const details = [
     named && what,
-    line.method && METHOD_NAMES[line.method],
+    line.method && paymentMethodName(line.method),
     dayText(line.date),
     line.note,
   ];

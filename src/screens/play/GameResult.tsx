@@ -1,13 +1,13 @@
 import Moon from 'lucide-react-native/icons/moon';
 import Share2 from 'lucide-react-native/icons/share-2';
 
-import { fullDateText } from '../../domain/dates';
-import { headlineOf } from '../../domain/game/headline';
+import { fullDateText } from '../../text/dates';
+import { headlineOf } from '../../text/headline';
 import type { GameLog } from '../../domain/game/log';
 import type { Settlement } from '../../domain/records/game';
 import { resultText } from '../../text/reports/games';
 import { totalsOver } from '../../domain/stats/totals';
-import { GAME_TYPE_NAMES } from '../../domain/words';
+import { gameTypeName } from '../../text/gameTypes';
 import { useNameOf } from '../../state/queries/players';
 import { IconButton } from '../../ui/IconButton';
 import { Paper } from '../../ui/Paper';
@@ -55,7 +55,7 @@ export function ResultLinks({
       />
       <PictureRow
         title={headlineOf(game, nameOf)}
-        subtitle={`${GAME_TYPE_NAMES[game.type]} · ${fullDateText(game.startedAt)}`}
+        subtitle={`${gameTypeName(game.type)} · ${fullDateText(game.startedAt)}`}
         type={game.type}
         {...totalsOver([{ game, settlement }])}
       />

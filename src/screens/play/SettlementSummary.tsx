@@ -1,13 +1,13 @@
 import { memo } from 'react';
 
-import { headlineOf } from '../../domain/game/headline';
+import { headlineOf } from '../../text/headline';
 import type { GameLog } from '../../domain/game/log';
 import { replay } from '../../domain/game/replay';
 import { isFriendly } from '../../domain/game/rules';
 import { paise } from '../../domain/money/paise';
 import type { Game, SettlementLine } from '../../domain/records/game';
 import { isPool } from '../../domain/records/rules';
-import { SETTLEMENT_METHOD_NAMES } from '../../domain/settlement/methodNames';
+import { SETTLEMENT_METHOD_NAMES } from '../../text/settlement';
 import type { Outcome } from '../../domain/settlement/payout';
 import { byRankIn, friendlyMargins } from '../../domain/settlement/ranking';
 import { useNameOf } from '../../state/queries/players';

@@ -1,7 +1,7 @@
 import { useUnistyles } from 'react-native-unistyles';
 
-import { dateText } from '../../domain/dates';
-import { DatePicker } from '../../state/device';
+import { dateText } from '../../text/dates';
+import { DatePicker } from '../../state/datePicker';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';

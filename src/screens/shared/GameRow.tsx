@@ -1,7 +1,8 @@
-import { headlineOf } from '../../domain/game/headline';
+import { headlineOf } from '../../text/headline';
 import type { Paise } from '../../domain/money/paise';
 import type { Game } from '../../domain/records/game';
-import { GAME_TYPE_NAMES, plural } from '../../domain/words';
+import { gameTypeName } from '../../text/gameTypes';
+import { plural } from '../../domain/words';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney } from '../../state/queries/settings';
 import { GameTypeCard } from '../../ui/GameTypeCard';
@@ -28,7 +29,7 @@ export function GameRow({ game, pot, when = 'day', ...row }: Props) {
       title={headlineOf(game, nameOf)}
       titleTone={game.winnerIds.length > 0 ? 'text' : 'muted'}
       details={[
-        GAME_TYPE_NAMES[game.type],
+        gameTypeName(game.type),
         plural(game.playerIds.length, 'player'),
         (when === 'day' ? dayText : timeText)(game.startedAt),
       ]}

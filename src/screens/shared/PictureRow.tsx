@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { Paise } from '../../domain/money/paise';
 import type { GameType } from '../../domain/records/rules';
 import type { Tally } from '../../domain/stats/totals';
-import { sharePicture } from '../../state/device';
+import { sharePicture } from '../../actions/sharePicture';
 import { usePremium } from '../../state/premium/entitlement';
 import { useMoney } from '../../state/queries/settings';
 import { Button } from '../../ui/Button';

@@ -4,9 +4,9 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { askBeforeClosing } from '../../state/device';
+import { useAskBeforeClosing } from '../../state/useAskBeforeClosing';
 import { DiscardDialog } from '../../ui/ConfirmDialog';
 
 /** A screen and its sheet may both be guarded, and one question does for both. */
@@ -23,7 +23,7 @@ export function useLeaveGuard(dirty: boolean) {
 
   // A form that lies under another screen must not hold up that screen's way Home.
   const isGuarded = useIsFocused() && dirty;
-  useEffect(() => (isGuarded ? askBeforeClosing() : undefined), [isGuarded]);
+  useAskBeforeClosing(isGuarded);
   usePreventRemove(isGuarded, ({ data }) => {
     if (allowed.current) navigation.dispatch(data.action);
     else if (!questioned.has(data.action)) setHeld(data.action);

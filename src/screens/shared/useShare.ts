@@ -1,16 +1,16 @@
 import { useRef } from 'react';
 
 import { shareCsv, shareText } from '../../actions/share';
-import type { Rows, Voice } from '../../domain/sharedFile';
-import { useNameOf } from '../../state/queries/players';
-import { useMoney } from '../../state/queries/settings';
+import type { Rows } from '../../text/reports/csv';
+import type { Voice } from '../../text/voice';
+import { useVoice } from '../../state/queries/voice';
 import { showToast } from '../../ui/toast';
 
 type Report<T> = (voice: Voice) => T | Promise<T>;
 
 /** Writes a report and hands it to the share sheet, saying so if it was copied or failed. */
 export function useShare() {
-  const voice = { nameOf: useNameOf(), currency: useMoney().currency };
+  const voice = useVoice();
   const isSharing = useRef(false);
   async function attempt(share: () => Promise<void>) {
     if (isSharing.current) return;

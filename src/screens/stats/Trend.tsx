@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { dateText } from '../../domain/dates';
+import { dateText } from '../../text/dates';
 import { ZERO } from '../../domain/money/paise';
 import { trendOf, type Played } from '../../domain/stats/playerStats';
 import { plural } from '../../domain/words';

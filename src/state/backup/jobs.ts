@@ -1,7 +1,7 @@
 import { atom, useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 
-import type * as Backups from '../../actions/backup';
+import type * as Backups from '../../actions/backup/jobs';
 import type { Context } from '../../actions/context';
 import { StorageError } from '../../db/storageError';
 import { MAX_BYTES, type BackupRefusal, type Progress } from '../../domain/backup/format';
@@ -50,7 +50,7 @@ function begin(job: BackupJob): Progress {
 const failureOf = (error: unknown): BackupFailure =>
   error instanceof StorageError ? { code: 'storage', kind: error.kind } : { code: 'fileFailed' };
 
-const loadBackups = (): Promise<typeof Backups> => import('../../actions/backup');
+const loadBackups = (): Promise<typeof Backups> => import('../../actions/backup/jobs');
 
 const clearFailure = () => store.set(failureAtom, null);
 

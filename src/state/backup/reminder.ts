@@ -4,7 +4,7 @@ import { now } from '../../platform/clock';
 import { defineRead, useRead } from '../queries/useRead';
 
 const standing = defineRead({
-  tables: ['settlements', 'backupMarks'],
+  collections: ['settlements', 'backupMarks'],
   followsClock: true,
   async run(db) {
     const [mark, settledGames, firstUse] = await Promise.all([

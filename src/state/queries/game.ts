@@ -77,7 +77,7 @@ export const useDraft = followed<Draft>({
   load: (db, gameId) => findRecord(db, 'drafts', gameId),
   after(draft, gameId, changes) {
     for (const change of changes) {
-      if (change.table !== 'drafts') continue;
+      if (change.collection !== 'drafts') continue;
       if (change.op === 'remove' && change.id === gameId) return null;
       if (change.op !== 'remove' && change.record.id === gameId) return change.record;
     }

@@ -4,7 +4,7 @@ import { byName } from '../../domain/people';
 import { defineRead, useRead } from './useRead';
 
 const accountsByPlayer = defineRead({
-  tables: ['ledgerEntries', 'results'],
+  collections: ['ledgerEntries', 'results'],
   run: async (db) =>
     new Map((await readAccounts(db)).map((account) => [account.playerId, account])),
 });
@@ -13,7 +13,7 @@ const accountsByPlayer = defineRead({
 export const useAccountsByPlayer = () => useRead(accountsByPlayer);
 
 const groupsByName = defineRead({
-  tables: ['groups'],
+  collections: ['groups'],
   run: async (db) => (await readGroups(db)).sort(byName),
 });
 

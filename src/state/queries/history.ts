@@ -14,7 +14,7 @@ import { createQueue } from '../../db/queue';
 import { findWhere } from '../../db/read';
 import { isUnfinished } from '../../domain/game/revise';
 import type { Change } from '../../domain/records/changes';
-import type { Voice } from '../../domain/sharedFile';
+import type { Voice } from '../../text/voice';
 import { shareFile } from '../../platform/sharing';
 import { useActionContext } from '../session/book';
 import { defineRead, useRead } from './useRead';
@@ -24,7 +24,7 @@ export type { GameFilter, HistoryEntry };
 const PAGE = 30;
 
 const changesHistory = (change: Change) =>
-  change.table === 'games' && (change.op === 'remove' || !isUnfinished(change.record));
+  change.collection === 'games' && (change.op === 'remove' || !isUnfinished(change.record));
 
 type Listing = { entries: HistoryEntry[] } | { error: unknown };
 
@@ -78,10 +78,10 @@ export function useHistory(filter: GameFilter) {
   return { entries: listing?.entries, loadMore };
 }
 
-const night = defineRead({ tables: ['games'], run: readNight });
-const blockers = defineRead({ tables: ['payments', 'adjustments'], run: readBlockers });
+const night = defineRead({ collections: ['games'], run: readNight });
+const blockers = defineRead({ collections: ['payments', 'adjustments'], run: readBlockers });
 const settlement = defineRead({
-  tables: ['settlements'],
+  collections: ['settlements'],
   run: async (db, gameId: string) => (await findWhere(db, 'settlements', { gameId }))[0],
 });
 

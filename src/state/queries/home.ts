@@ -1,5 +1,10 @@
 import type { Db } from '../../db/database';
-import { readGameLog, readPots, readRecentGames, readUnfinishedGames } from '../../db/queries/games';
+import {
+  readGameLog,
+  readPots,
+  readRecentGames,
+  readUnfinishedGames,
+} from '../../db/queries/games';
 import { readAccounts } from '../../db/queries/ledger';
 import { readFund } from '../../db/queries/welfare';
 import { outstanding } from '../../domain/ledger/account';
@@ -34,7 +39,7 @@ async function readHome(db: Db) {
 export type Home = Awaited<ReturnType<typeof readHome>>;
 
 const homeRead = defineRead({
-  tables: ['games', 'rounds', 'seatEvents', 'ledgerEntries', 'welfareEntries'],
+  collections: ['games', 'rounds', 'seatEvents', 'ledgerEntries', 'welfareEntries'],
   followsClock: true,
   run: readHome,
 });

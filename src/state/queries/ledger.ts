@@ -14,7 +14,7 @@ import {
 } from '../../db/queries/statement';
 import { readFund } from '../../db/queries/welfare';
 import { cashInHand } from '../../domain/ledger/account';
-import type { Voice } from '../../domain/sharedFile';
+import type { Voice } from '../../text/voice';
 import { shareFile } from '../../platform/sharing';
 import { useActionContext } from '../session/book';
 import { defineRead, useRead } from './useRead';
@@ -35,12 +35,12 @@ async function readPosition(db: Db) {
 }
 
 const position = defineRead({
-  tables: ['ledgerEntries', 'welfareEntries'],
+  collections: ['ledgerEntries', 'welfareEntries'],
   run: (db) => db.snapshot(() => readPosition(db)),
 });
 
 const ledger = defineRead({
-  tables: ['ledgerEntries'],
+  collections: ['ledgerEntries'],
   keepPrevious: true,
   run: (db, playerId: string | null, limit: number) =>
     db.snapshot(async () => {
@@ -53,7 +53,7 @@ const ledger = defineRead({
 });
 
 const welfare = defineRead({
-  tables: ['ledgerEntries', 'welfareEntries'],
+  collections: ['ledgerEntries', 'welfareEntries'],
   keepPrevious: true,
   run: (db, limit: number) =>
     db.snapshot(async () => {
@@ -62,9 +62,9 @@ const welfare = defineRead({
     }),
 });
 
-const source = defineRead({ tables: [], run: readSource, keepPrevious: true });
-const winnings = defineRead({ tables: ['results'], run: readWinnings });
-const welfareMonths = defineRead({ tables: ['welfareEntries'], run: readWelfareMonths });
+const source = defineRead({ collections: [], run: readSource, keepPrevious: true });
+const winnings = defineRead({ collections: ['results'], run: readWinnings });
+const welfareMonths = defineRead({ collections: ['welfareEntries'], run: readWelfareMonths });
 
 /** The fund, every account, and the cash in hand that they imply. */
 export const usePosition = () => useRead(position);
@@ -79,7 +79,7 @@ export const useSource = (kind: 'payment' | 'adjustment', id: string, limit: num
   useRead(source, kind, id, limit);
 
 /** Reads that run only when something is shared. Each gives the earliest line first. */
-export function useBooksExport() {
+export function useLedgerExport() {
   const { db } = useActionContext();
   return {
     async shareLedgerCsv(playerId: string | null, nameOf: Voice['nameOf'], onProgress: OnProgress) {

@@ -1,7 +1,8 @@
 import { atom, useAtomValue } from 'jotai';
 
 import { parseAmount, parsePointValue } from '../../domain/input/numbers';
-import { formatBalance, formatMoney, formatNet, formatPointValue } from '../../domain/money/format';
+import { formatBalance } from '../../text/money';
+import { formatMoney, formatNet, formatPointValue } from '../../domain/money/format';
 import type { Paise } from '../../domain/money/paise';
 import { settingsAtom } from '../session/book';
 

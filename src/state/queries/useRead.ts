@@ -4,12 +4,12 @@ import { AppState } from 'react-native';
 
 import type { Db } from '../../db/database';
 import type { Change } from '../../domain/records/changes';
-import type { Table } from '../../domain/records/collections';
+import type { Collection } from '../../domain/records/collections';
 import { useActionContext } from '../session/book';
 
 interface Read<Args extends unknown[], Value> {
   /** A commit to any of these makes the value stale. */
-  tables: readonly Table[];
+  collections: readonly Collection[];
   run: (db: Db, ...args: Args) => Promise<Value>;
   /** Shows the last value while one for new arguments loads, as a filter or a longer page wants. */
   keepPrevious?: boolean;
@@ -19,10 +19,11 @@ interface Read<Args extends unknown[], Value> {
 
 export const defineRead = <Args extends unknown[], Value>(read: Read<Args, Value>) => read;
 
-const PLAY_TABLES: readonly Table[] = ['games', 'rounds', 'seatEvents', 'drafts'];
+const PLAY_COLLECTIONS: readonly Collection[] = ['games', 'rounds', 'seatEvents', 'drafts'];
 
 const isOnlyPlay = (changes: readonly Change[] | 'everything') =>
-  changes !== 'everything' && changes.every((change) => PLAY_TABLES.includes(change.table));
+  changes !== 'everything' &&
+  changes.every((change) => PLAY_COLLECTIONS.includes(change.collection));
 
 type Loaded<Value> = { db: Db; key: string } & ({ value: Value } | { error: unknown });
 
@@ -67,7 +68,10 @@ export function useRead<Args extends unknown[], Value>(
     readAhead.delete(read);
     if (!isHeld) load();
     const stopCommits = db.onCommit((changes) => {
-      if (changes !== 'everything' && !changes.some(({ table }) => read.tables.includes(table))) {
+      if (
+        changes !== 'everything' &&
+        !changes.some(({ collection }) => read.collections.includes(collection))
+      ) {
         return;
       }
       if (navigation?.isFocused() === false && isOnlyPlay(changes)) isStale = true;

@@ -29,8 +29,8 @@ async function readHeld(db: Db) {
 function follow(changes: readonly Change[]) {
   for (const change of changes) {
     if (change.op === 'remove') continue;
-    if (change.table === 'settings') store.set(settingsAtom, change.record);
-    if (change.table === 'players') {
+    if (change.collection === 'settings') store.set(settingsAtom, change.record);
+    if (change.collection === 'players') {
       store.set(playersAtom, new Map(store.get(playersAtom)).set(change.record.id, change.record));
     }
   }
@@ -39,7 +39,7 @@ function follow(changes: readonly Change[]) {
 let detach = () => {};
 
 /** Makes an open database the one that screens read and actions write, once `alongside` is done. */
-export async function attachBooks(db: Db, ...alongside: Promise<void>[]): Promise<void> {
+export async function attachBook(db: Db, ...alongside: Promise<void>[]): Promise<void> {
   const [hold] = await Promise.all([readHeld(db), ...alongside]);
   detach();
   hold();

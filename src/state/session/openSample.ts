@@ -1,6 +1,6 @@
-import { replaceBooks } from '../../db/bulk';
+import { replaceBook } from '../../db/bulk';
 import { openScratch } from '../../db/scratch';
-import { sampleBooks } from '../../domain/sample/sampleBook';
+import { sampleBook } from '../../domain/sample/sampleBook';
 import { contextAtom, settingsAtom, store } from './book';
 import { enterSample } from './sample';
 
@@ -9,6 +9,6 @@ export async function openSample(): Promise<void> {
   const real = store.get(contextAtom);
   if (!real) return;
   const sample = await openScratch();
-  await replaceBooks(sample, { ...sampleBooks(real.now()), settings: [store.get(settingsAtom)] });
+  await replaceBook(sample, { ...sampleBook(real.now()), settings: [store.get(settingsAtom)] });
   await enterSample(sample, real.db);
 }

@@ -1,8 +1,8 @@
 import { atom, useAtomValue } from 'jotai';
 
-import { openBooks, setAsideDamagedBooks } from '../../db/open';
+import { openBook, setAsideDamagedBook } from '../../db/open';
 import { toStorageError, type StorageError } from '../../db/storageError';
-import { attachBooks, contextAtom, store } from './book';
+import { attachBook, contextAtom, store } from './book';
 import { readHomeEarly } from '../queries/home';
 import { attachPremium } from '../premium/entitlement';
 
@@ -26,13 +26,13 @@ export const restartScreensAt = (path: string) =>
 
 const statusAtom = atom((get) => get(problemAtom) ?? (get(contextAtom) ? 'open' : 'opening'));
 
-export const useBooksStatus = () => useAtomValue(statusAtom);
+export const useBookStatus = () => useAtomValue(statusAtom);
 
-export async function openAndAttachBooks(): Promise<void> {
+export async function openAndAttachBook(): Promise<void> {
   try {
-    const db = await openBooks({ onBlocked: () => store.set(problemAtom, 'blocked') });
+    const db = await openBook({ onBlocked: () => store.set(problemAtom, 'blocked') });
     // The books' arrival paints Home, where a subscriber must never glimpse the banner.
-    await attachBooks(db, attachPremium(db), readHomeEarly(db));
+    await attachBook(db, attachPremium(db), readHomeEarly(db));
     db.onDamage(() => setDamageMet(true));
     store.set(problemAtom, null);
   } catch (error) {
@@ -45,11 +45,11 @@ export const useDamage = () => useAtomValue(damageAtom);
 export const ignoreDamage = () => setDamageMet(false);
 
 /** Keeps the damaged file and opens empty books in its place. Rejects if the file cannot be moved. */
-export async function beginNewBooks(): Promise<void> {
+export async function beginNewBook(): Promise<void> {
   // The screens go first, since their database is about to close.
   store.set(problemAtom, 'damaged');
-  await setAsideDamagedBooks();
+  await setAsideDamagedBook();
   setDamageMet(false);
   restartScreensAt('/settings');
-  await openAndAttachBooks();
+  await openAndAttachBook();
 }

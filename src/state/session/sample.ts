@@ -1,12 +1,12 @@
 import { atom, useAtomValue } from 'jotai';
 
 import type { Db } from '../../db/database';
-import { attachBooks, contextAtom, store } from './book';
+import { attachBook, contextAtom, store } from './book';
 import { readHomeEarly } from '../queries/home';
 import { restartScreensAt } from './opening';
 
 /** The sample's database, and the real books that wait behind it. */
-const visitAtom = atom<{ sample: Db; books: Db } | null>(null);
+const visitAtom = atom<{ sample: Db; book: Db } | null>(null);
 
 const isSampleAtom = atom((get) => {
   const visit = get(visitAtom);
@@ -16,19 +16,19 @@ const isSampleAtom = atom((get) => {
 export const useIsSample = () => useAtomValue(isSampleAtom);
 
 async function switchTo(db: Db) {
-  await attachBooks(db, readHomeEarly(db));
+  await attachBook(db, readHomeEarly(db));
   restartScreensAt('/');
 }
 
-export async function enterSample(sample: Db, books: Db): Promise<void> {
-  store.set(visitAtom, { sample, books });
+export async function enterSample(sample: Db, book: Db): Promise<void> {
+  store.set(visitAtom, { sample, book });
   await switchTo(sample);
 }
 
 export async function leaveSample(): Promise<void> {
   const visit = store.get(visitAtom);
   if (!visit) return;
-  await switchTo(visit.books);
+  await switchTo(visit.book);
   store.set(visitAtom, null);
   await visit.sample.close();
 }

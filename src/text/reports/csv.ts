@@ -1,6 +1,7 @@
 import { unparse } from 'papaparse';
 
-import type { Rows } from '../../domain/sharedFile';
+/** For a spreadsheet: a header, then rows of the same length. */
+export type Rows = (string | number | null)[][];
 
 /** Papa's own pattern misses line breaks and the full-width signs. */
 const FORMULA = /^[=+\-@\t\r\n＝＋－＠]/;

@@ -1,5 +1,5 @@
-import { fullDateText, timeText } from '../../domain/dates';
-import { headlineOf } from '../../domain/game/headline';
+import { fullDateText, timeText } from '../dates';
+import { headlineOf } from '../headline';
 import type { GameLog } from '../../domain/game/log';
 import { replay } from '../../domain/game/replay';
 import { isUnfinished } from '../../domain/game/revise';
@@ -9,13 +9,14 @@ import { formatMoney, formatNet, toDecimalText } from '../../domain/money/format
 import { ZERO, type Paise } from '../../domain/money/paise';
 import type { Settlement } from '../../domain/records/game';
 import { isPool } from '../../domain/records/rules';
-import { SETTLEMENT_METHOD_NAMES } from '../../domain/settlement/methodNames';
+import { SETTLEMENT_METHOD_NAMES } from '../settlement';
 import { settlePoints } from '../../domain/settlement/points';
 import { poolPot } from '../../domain/settlement/pool';
 import { byRankIn, friendlyMargins } from '../../domain/settlement/ranking';
 import { movesMoney, totalsOver, type PlayedGame } from '../../domain/stats/totals';
-import { GAME_TYPE_NAMES, plural } from '../../domain/words';
-import type { Voice } from '../../domain/sharedFile';
+import { gameTypeName } from '../gameTypes';
+import { plural } from '../../domain/words';
+import type { Voice } from '../voice';
 
 /** A number whose shortest form is the exact amount, so that a spreadsheet can sum it. */
 export const rupees = (amount: Paise): number => Number(toDecimalText(amount, 2));
@@ -77,7 +78,7 @@ export function standingsText(log: GameLog, voice: Voice): string {
     hasStake(log) && `pot ${formatMoney(poolPot(log), voice.currency)}`,
   );
   return message(
-    [line(`*${GAME_TYPE_NAMES[game.type]}*`, played), isPool(game.type) && pool],
+    [line(`*${gameTypeName(game.type)}*`, played), isPool(game.type) && pool],
     standingLines(log, voice),
   );
 }
@@ -87,7 +88,7 @@ export function resultText(log: GameLog, settlement: Settlement | undefined, voi
   const { game, rounds } = log;
   const { nameOf, currency } = voice;
   const heading = [
-    line(`*${GAME_TYPE_NAMES[game.type]}*`, fullDateText(game.startedAt)),
+    line(`*${gameTypeName(game.type)}*`, fullDateText(game.startedAt)),
     line(headlineOf(game, nameOf), plural(rounds.length, 'round')),
   ];
   if (!settlement?.pot) return message(heading, standingLines(log, voice, settlement));
@@ -135,7 +136,7 @@ function totalsParagraphs(title: string, games: readonly PlayedGame[], voice: Vo
 
 function gameLine({ game, settlement }: PlayedGame, { nameOf, currency }: Voice): string {
   const pot = settlement?.pot ? `, pot ${formatMoney(settlement.pot, currency)}` : '';
-  return `• ${timeText(game.startedAt)}, ${GAME_TYPE_NAMES[game.type]}: ${headlineOf(game, nameOf)}${pot}`;
+  return `• ${timeText(game.startedAt)}, ${gameTypeName(game.type)}: ${headlineOf(game, nameOf)}${pot}`;
 }
 
 export const nightText = (began: number, games: readonly PlayedGame[], voice: Voice): string =>

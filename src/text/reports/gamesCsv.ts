@@ -1,11 +1,12 @@
-import { csvDate, csvTime } from '../../domain/dates';
+import { csvDate, csvTime } from '../dates';
 import type { GameLog } from '../../domain/game/log';
 import type { Game, Round, ScoreKind, SeatEvent, Settlement } from '../../domain/records/game';
-import { SETTLEMENT_METHOD_NAMES } from '../../domain/settlement/methodNames';
+import { SETTLEMENT_METHOD_NAMES } from '../settlement';
 import type { PlayedGame } from '../../domain/stats/totals';
-import { GAME_TYPE_NAMES } from '../../domain/words';
+import { gameTypeName } from '../gameTypes';
 import { rupees } from './games';
-import type { Rows, Voice } from '../../domain/sharedFile';
+import type { Rows } from './csv';
+import type { Voice } from '../voice';
 
 export const GAMES_HEADER = [
   ...['Date', 'Time', 'Type', 'State'],
@@ -72,6 +73,6 @@ export function gameRows(played: GameLog & PlayedGame, voice: Voice): Rows {
     ...(settlement ? settlementRows(settlement, voice) : []),
   ];
   const { id, type, state, startedAt } = game;
-  const about = [csvDate(startedAt), csvTime(startedAt), GAME_TYPE_NAMES[type], STATES[state]];
+  const about = [csvDate(startedAt), csvTime(startedAt), gameTypeName(type), STATES[state]];
   return rows.map((row) => [...about, ...row, id]);
 }

@@ -1,22 +1,18 @@
 import { format } from 'date-fns/format';
 
-import { csvDate, dateText, monthDayText } from '../../domain/dates';
+import { csvDate, dateText, monthDayText } from '../dates';
 import type { Account } from '../../domain/ledger/account';
-import { partyTitle, whoPaysWhom } from '../../domain/ledger/party';
+import { partyTitle, whoPaysWhom } from '../party';
 import type { Transfer } from '../../domain/ledger/settleUp';
-import {
-  lineText,
-  METHOD_NAMES,
-  WELFARE_KIND_NAMES,
-  welfareLineText,
-  type StatementLine,
-  type WelfareLine,
-} from '../../domain/ledger/statement';
-import { formatBalance, formatMoney, formatNet } from '../../domain/money/format';
+import { lineText, paymentMethodName, WELFARE_KIND_NAMES, welfareLineText } from '../ledger';
+import { type StatementLine, type WelfareLine } from '../../domain/ledger/statement';
+import { formatBalance } from '../money';
+import { formatMoney, formatNet } from '../../domain/money/format';
 import { magnitude, paise, sumPaise, ZERO, type Paise } from '../../domain/money/paise';
 import { plural } from '../../domain/words';
 import { rupees } from './games';
-import type { Rows, Voice } from '../../domain/sharedFile';
+import type { Rows } from './csv';
+import type { Voice } from '../voice';
 
 // The texts use WhatsApp's *bold*, but never round what was typed, which may hold a star of its own.
 
@@ -190,7 +186,7 @@ export const ledgerRow = (line: StatementLine, nameOf: Voice['nameOf']): Rows[nu
   nameOf(line.playerId),
   KIND_NAMES[line.kind],
   lineText(line, nameOf),
-  line.method && METHOD_NAMES[line.method],
+  line.method && paymentMethodName(line.method),
   rupees(line.amount),
   rupees(line.balance),
   line.note,

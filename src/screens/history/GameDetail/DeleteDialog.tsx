@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { deleteGame } from '../../../actions/deleteGame';
 import type { GameLog } from '../../../domain/game/log';
-import { partyName } from '../../../domain/ledger/party';
-import { METHOD_NAMES } from '../../../domain/ledger/statement';
+import { partyName } from '../../../text/party';
+import { paymentMethodName } from '../../../text/ledger';
 import { magnitude } from '../../../domain/money/paise';
 import type { Settlement } from '../../../domain/records/game';
 import { plural } from '../../../domain/words';
@@ -47,7 +47,7 @@ function BlockerSheet({ blockers, onClose }: { blockers: Blockers; onClose: () =
       kind: 'payment' as const,
       id,
       words: `${money.format(amount)} from ${partyName(fromId, nameOf)} to ${partyName(toId, nameOf)}`,
-      detail: detailOf(METHOD_NAMES[method], date, againstGameIds),
+      detail: detailOf(paymentMethodName(method), date, againstGameIds),
     })),
     ...blockers.adjustments.map(({ id, playerId, amount, date, againstGameIds }) => ({
       kind: 'adjustment' as const,

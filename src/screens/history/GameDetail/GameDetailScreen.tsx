@@ -3,9 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { csvDate, dateText, timeText } from '../../../domain/dates';
+import { csvDate, dateText, timeText } from '../../../text/dates';
 import type { GameLog } from '../../../domain/game/log';
-import { GAME_TYPE_NAMES } from '../../../domain/words';
+import { gameTypeName } from '../../../text/gameTypes';
 import { useSettlement } from '../../../state/queries/history';
 import { Segmented } from '../../../ui/Choice';
 import { IconButton } from '../../../ui/IconButton';
@@ -43,7 +43,7 @@ function GameDetail({ log }: { log: GameLog }) {
   return (
     <Screen
       bleed
-      title={GAME_TYPE_NAMES[game.type]}
+      title={gameTypeName(game.type)}
       subtitle={`${dateText(game.startedAt)} · ${game.state === 'abandoned' ? 'Discarded' : timeText(game.startedAt)}`}
       scroll={view === 'result'}
       footer={

@@ -1,4 +1,4 @@
-import { describeRules } from '../../../domain/game/describeRules';
+import { describeRules } from '../../../text/rules';
 import { isFriendly } from '../../../domain/game/rules';
 import { formatPercent } from '../../../domain/money/format';
 import { paise } from '../../../domain/money/paise';

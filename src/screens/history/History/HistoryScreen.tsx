@@ -5,9 +5,9 @@ import Spade from 'lucide-react-native/icons/spade';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
-import { csvDate } from '../../../domain/dates';
+import { csvDate } from '../../../text/dates';
 import { matchesSearch } from '../../../domain/input/text';
-import { now } from '../../../state/device';
+import { now } from '../../../state/clock';
 import { useHistory } from '../../../state/queries/history';
 import { usePlayers } from '../../../state/queries/players';
 import { IconButton } from '../../../ui/IconButton';

@@ -1,13 +1,13 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useEffect, useRef } from 'react';
 
-import { fullDateText } from '../../../domain/dates';
+import { fullDateText } from '../../../text/dates';
 import { isUnfinished } from '../../../domain/game/revise';
 import { leftOutText, nightText } from '../../../text/reports/games';
 import { totalsOver, type PlayedGame } from '../../../domain/stats/totals';
 import { settledTonight } from '../../../domain/tonight';
 import { plural } from '../../../domain/words';
-import { now } from '../../../state/device';
+import { now } from '../../../state/clock';
 import { useNight } from '../../../state/queries/history';
 import { useMoney } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';

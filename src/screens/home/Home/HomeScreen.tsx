@@ -80,18 +80,18 @@ function Body({ home }: { home: Home }) {
   const isWide = useWide();
   const { unfinished, recent, balances, tonight } = home;
   const [latest, ...others] = unfinished;
-  const hasBooks = recent.length > 0 || Object.values(balances).some((amount) => amount !== 0);
+  const hasBook = recent.length > 0 || Object.values(balances).some((amount) => amount !== 0);
 
   const table = (
     <>
       {latest && <LatestGame log={latest} />}
-      {!latest && (hasBooks ? <BalancesOnFelt {...balances} /> : <Welcome />)}
+      {!latest && (hasBook ? <BalancesOnFelt {...balances} /> : <Welcome />)}
       <OtherGames logs={others} />
       {tonight && <TonightLink gameId={tonight.id} />}
-      {(latest || !hasBooks) && <BalancesOnPaper {...balances} />}
+      {(latest || !hasBook) && <BalancesOnPaper {...balances} />}
     </>
   );
-  const books = (
+  const book = (
     <>
       <Destinations />
       {recent.length > 0 && <RecentGames games={recent} />}
@@ -103,7 +103,7 @@ function Body({ home }: { home: Home }) {
     return (
       <>
         {table}
-        {books}
+        {book}
       </>
     );
   }
@@ -113,7 +113,7 @@ function Body({ home }: { home: Home }) {
         {table}
       </Stack>
       <Stack fill gap="lg">
-        {books}
+        {book}
       </Stack>
     </Inline>
   );

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { GameLog } from '../../../domain/game/log';
 import { isAtRisk, type Seat } from '../../../domain/game/table';
 import type { Game } from '../../../domain/records/game';
-import { GAME_TYPE_NAMES } from '../../../domain/words';
+import { gameTypeName } from '../../../text/gameTypes';
 import { useNameOf } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
 import { FeltPanel } from '../../../ui/FeltPanel';
@@ -28,7 +28,7 @@ function ResumeButton({ game, onFelt }: { game: Game; onFelt?: boolean }) {
   return (
     <Button
       label={label}
-      spokenLabel={`${label} ${GAME_TYPE_NAMES[game.type]}`}
+      spokenLabel={`${label} ${gameTypeName(game.type)}`}
       icon={onFelt ? icon : undefined}
       variant={onFelt ? 'brass' : 'quiet'}
       small={!onFelt}
@@ -84,7 +84,7 @@ export function LatestGame({ log }: { log: GameLog }) {
         <Stack fill gap="none">
           <Inline wrap justify="space-between">
             <Text role="heading" aria-level={2} variant="heading">
-              {GAME_TYPE_NAMES[game.type]}
+              {gameTypeName(game.type)}
             </Text>
             <Tag tone="caution" label={game.state === 'ended' ? 'Ended' : 'In play'} />
           </Inline>
@@ -118,7 +118,7 @@ export function OtherGames({ logs }: { logs: readonly GameLog[] }) {
           <Row
             key={log.game.id}
             leading={<GameTypeCard type={log.game.type} />}
-            title={GAME_TYPE_NAMES[log.game.type]}
+            title={gameTypeName(log.game.type)}
             subtitle={`${progressText(log)}\n${totalsOf(log)}`}
             action={<ResumeButton game={log.game} />}
           />

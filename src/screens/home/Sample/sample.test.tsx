@@ -3,9 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { openTestDriver } from '../../../../test/database';
 import { tapAll } from '../../../../test/gestures';
 import { renderApp } from '../../../../test/renderApp';
-import { readBooks, replaceBooks } from '../../../db/bulk';
+import { readBook, replaceBook } from '../../../db/bulk';
 import { openExpoDriver } from '../../../db/expoDriver';
-import { emptyBooks } from '../../../domain/records/collections';
+import { emptyBook } from '../../../domain/records/collections';
 import { contextAtom, store } from '../../../state/session/book';
 
 jest.mock('../../../db/expoDriver', () => ({ openExpoDriver: jest.fn() }));
@@ -20,14 +20,14 @@ test('a round played in the sample never reaches the real books', async () => {
   await tapAll('leave-sample');
   expect(await screen.findByTestId('welcome')).toBeOnTheScreen();
   expect(screen.queryByTestId('leave-sample')).toBeNull();
-  expect(await readBooks(db)).toEqual(emptyBooks());
+  expect(await readBook(db)).toEqual(emptyBook());
 });
 
 test('an emptied sample does not offer another inside it', async () => {
   await renderApp();
   await tapAll('open-sample');
   await screen.findByTestId('leave-sample');
-  await act(() => replaceBooks(store.get(contextAtom).db, emptyBooks()));
+  await act(() => replaceBook(store.get(contextAtom).db, emptyBook()));
   await screen.findByTestId('welcome');
   expect(screen.queryByTestId('open-sample')).toBeNull();
 });

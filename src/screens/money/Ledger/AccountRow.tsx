@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Account } from '../../../domain/ledger/account';
 import type { Player } from '../../../domain/records/people';
 import { plural } from '../../../domain/words';
-import { now } from '../../../state/device';
+import { now } from '../../../state/clock';
 import { useMoney } from '../../../state/queries/settings';
 import { PlayerChip } from '../../../ui/PlayerChip';
 import { Row } from '../../../ui/Row';

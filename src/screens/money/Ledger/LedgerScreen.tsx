@@ -9,7 +9,7 @@ import type { StatementLine } from '../../../domain/ledger/statement';
 import { ZERO } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
 import { duesText } from '../../../text/reports/ledger';
-import { now } from '../../../state/device';
+import { now } from '../../../state/clock';
 import { useLedger, usePaging } from '../../../state/queries/ledger';
 import { usePlayers } from '../../../state/queries/players';
 import { useMoney, useSettings } from '../../../state/queries/settings';
@@ -77,7 +77,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
 
   const { accounts, lines } = ledger;
   const { toCollect, toPayOut } = outstanding(accounts);
-  const openPaperBooks = () => navigation.navigate('OpeningBalances');
+  const enterOpeningBalances = () => navigation.navigate('OpeningBalances');
 
   function renderRow(item: Item) {
     if (item === 'Entries') return <SectionTitle title={item} />;
@@ -131,7 +131,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
                 label: 'Opening balances',
                 hint: 'Bring dues and the fund over from paper',
                 icon: NotebookPen,
-                onPress: openPaperBooks,
+                onPress: enterOpeningBalances,
               },
               {
                 label: 'Export as CSV',
@@ -147,7 +147,11 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
       footer={
         csv.progress ||
         (lines.length === 0 ? (
-          <Button icon={NotebookPen} label="Enter opening balances" onPress={openPaperBooks} />
+          <Button
+            icon={NotebookPen}
+            label="Enter opening balances"
+            onPress={enterOpeningBalances}
+          />
         ) : (
           <ButtonRow>
             <Button

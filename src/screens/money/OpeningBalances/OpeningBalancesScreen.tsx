@@ -7,7 +7,7 @@ import { cashInHand, type Account } from '../../../domain/ledger/account';
 import { magnitude, negate, paise, ZERO, type Paise } from '../../../domain/money/paise';
 import { activePlayers } from '../../../domain/people';
 import { accept } from '../../../domain/result';
-import { listOf } from '../../../domain/words';
+import { listOf } from '../../../text/lists';
 import { usePosition } from '../../../state/queries/ledger';
 import { usePlayers } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';

@@ -1,8 +1,8 @@
-import { METHOD_NAMES } from '../../../domain/ledger/statement';
+import { paymentMethodName } from '../../../text/ledger';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../../domain/records/ledger';
 import { Segmented } from '../../../ui/Choice';
 
-const OPTIONS = PAYMENT_METHODS.map((value) => ({ value, label: METHOD_NAMES[value] }));
+const OPTIONS = PAYMENT_METHODS.map((value) => ({ value, label: paymentMethodName(value) }));
 
 export function MethodChoice(props: {
   value: PaymentMethod;

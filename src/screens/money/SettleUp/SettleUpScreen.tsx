@@ -8,7 +8,7 @@ import { sumPaise } from '../../../domain/money/paise';
 import type { PaymentMethod } from '../../../domain/records/ledger';
 import { settleUpText } from '../../../text/reports/ledger';
 import { plural } from '../../../domain/words';
-import { now } from '../../../state/device';
+import { now } from '../../../state/clock';
 import { useAccountsByPlayer } from '../../../state/queries/groups';
 import { usePlayers } from '../../../state/queries/players';
 import { useMoney, useSettings } from '../../../state/queries/settings';
@@ -36,12 +36,12 @@ const SCOPES = [
   { value: 'present', label: 'Players present' },
 ] as const;
 
-interface Table {
+interface Company {
   scope: (typeof SCOPES)[number]['value'];
   presentIds: string[];
 }
 
-const accountsAt = ({ scope, presentIds }: Table, accounts: Map<string, Account>) =>
+const accountsAt = ({ scope, presentIds }: Company, accounts: Map<string, Account>) =>
   [...accounts.values()].filter(
     ({ playerId }) => scope === 'everyone' || presentIds.includes(playerId),
   );
@@ -53,11 +53,11 @@ export function SettleUpScreen({ route }: ScreenProps<'SettleUp'>) {
 }
 
 function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; givenIds?: string[] }) {
-  const [table, setTable] = useState<Table>({
+  const [company, setCompany] = useState<Company>({
     scope: givenIds ? 'present' : 'everyone',
     presentIds: givenIds ?? [],
   });
-  const { transfers, mark, replan, failure } = usePlan(accountsAt(table, accounts));
+  const { transfers, mark, replan, failure } = usePlan(accountsAt(company, accounts));
   const [scanning, setScanning] = useState<Planned | null>(null);
   const players = usePlayers();
   const { cashBoxUpiId } = useSettings();
@@ -65,15 +65,15 @@ function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; give
   const describe = useRefusalText();
   const share = useShare();
 
-  const { scope, presentIds } = table;
+  const { scope, presentIds } = company;
   const choices = players.filter(({ id }) => presentIds.includes(id) || accounts.get(id)?.balance);
   const unpaid = transfers.filter(({ method }) => method === null);
   const upiIdOf = (party: string | null) =>
     party === null ? cashBoxUpiId : (players.find(({ id }) => id === party)?.upiId ?? null);
 
-  function seat(next: Table) {
+  function seat(next: Company) {
     if (next.scope === scope && next.presentIds === presentIds) return;
-    setTable(next);
+    setCompany(next);
     replan(accountsAt(next, accounts));
   }
 

@@ -5,7 +5,7 @@ import Vault from 'lucide-react-native/icons/vault';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { whoPaysWhom } from '../../../domain/ledger/party';
+import { whoPaysWhom } from '../../../text/party';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';

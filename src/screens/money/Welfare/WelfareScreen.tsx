@@ -7,15 +7,12 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
 import { outstanding, type Account } from '../../../domain/ledger/account';
-import {
-  WELFARE_KIND_NAMES,
-  welfareLineText,
-  type WelfareLine,
-} from '../../../domain/ledger/statement';
+import { WELFARE_KIND_NAMES, welfareLineText } from '../../../text/ledger';
+import { type WelfareLine } from '../../../domain/ledger/statement';
 import { magnitude } from '../../../domain/money/paise';
 import { welfareRows, welfareText } from '../../../text/reports/ledger';
-import { now } from '../../../state/device';
-import { useBooksExport, usePaging, useWelfare } from '../../../state/queries/ledger';
+import { now } from '../../../state/clock';
+import { useLedgerExport, usePaging, useWelfare } from '../../../state/queries/ledger';
 import { useMoney, type Money } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -60,7 +57,7 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
   const [open, setOpen] = useState<'deposit' | 'withdrawal' | 'months' | WelfareLine | null>(null);
   const money = useMoney();
   const share = useShare();
-  const books = useBooksExport();
+  const book = useLedgerExport();
   if (!welfare) return <Screen title="Welfare" scroll={false} />;
 
   const { fund, cash, accounts, lines } = welfare;
@@ -133,7 +130,7 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
             disabled={isEmpty}
             testID="share-statement"
             onPress={() =>
-              share.text(async (voice) => welfareText(await books.welfare(), cash, now(), voice))
+              share.text(async (voice) => welfareText(await book.welfare(), cash, now(), voice))
             }
           />
           <IconButton
@@ -142,7 +139,7 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
             disabled={isEmpty}
             testID="export-csv"
             onPress={() =>
-              share.csv('rummy-welfare', async () => welfareRows(await books.welfare()))
+              share.csv('rummy-welfare', async () => welfareRows(await book.welfare()))
             }
           />
         </>

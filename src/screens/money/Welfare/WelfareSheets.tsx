@@ -1,8 +1,9 @@
 import { format } from 'date-fns/format';
 
 import { moveFund } from '../../../actions/welfare';
-import { dateText } from '../../../domain/dates';
-import { WELFARE_KIND_NAMES, type WelfareLine } from '../../../domain/ledger/statement';
+import { dateText } from '../../../text/dates';
+import { WELFARE_KIND_NAMES } from '../../../text/ledger';
+import { type WelfareLine } from '../../../domain/ledger/statement';
 import { magnitude, paise, type Paise } from '../../../domain/money/paise';
 import { usePaging, useWelfareMonths } from '../../../state/queries/ledger';
 import { useMoney } from '../../../state/queries/settings';

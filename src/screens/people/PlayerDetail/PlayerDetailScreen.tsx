@@ -6,8 +6,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
 import { reminderText, statementText } from '../../../text/reports/ledger';
-import { now } from '../../../state/device';
-import { useBooksExport, useLedger, usePaging } from '../../../state/queries/ledger';
+import { now } from '../../../state/clock';
+import { useLedgerExport, useLedger, usePaging } from '../../../state/queries/ledger';
 import { usePlayer } from '../../../state/queries/players';
 import { useSettings } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
@@ -35,7 +35,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
   const [open, setOpen] = useState<'edit' | 'writeOff' | null>(null);
   const opener = useLineOpener();
   const share = useShare();
-  const books = useBooksExport();
+  const book = useLedgerExport();
   const csv = useLedgerCsv(playerId);
   const account = ledger?.accounts.find((other) => other.playerId === playerId);
   if (!player) return <Missing title="Player" what="player" />;
@@ -101,7 +101,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
             testID="share-statement"
             onPress={() =>
               share.text(async (voice) =>
-                statementText(playerId, await books.recentStatement(playerId), now(), voice),
+                statementText(playerId, await book.recentStatement(playerId), now(), voice),
               )
             }
           />

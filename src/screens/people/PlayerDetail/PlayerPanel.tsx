@@ -1,4 +1,4 @@
-import { dateText } from '../../../domain/dates';
+import { dateText } from '../../../text/dates';
 import type { Account } from '../../../domain/ledger/account';
 import { useWinnings } from '../../../state/queries/ledger';
 import { useMoney } from '../../../state/queries/settings';

@@ -1,5 +1,5 @@
 import type { GameLog } from '../../../domain/game/log';
-import { lightTap } from '../../../state/device';
+import { lightTap } from '../../../state/feel';
 import { useAppNavigation } from '../../routes';
 
 /** Back to the Scoreboard, or on to Settlement if the save ended the game. */

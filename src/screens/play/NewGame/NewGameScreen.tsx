@@ -4,7 +4,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type SetStateAction } from 'react';
 
 import { startGame } from '../../../actions/startGame';
-import { describeRules, POINTS_METHODS } from '../../../domain/game/describeRules';
+import { describeRules, POINTS_METHODS } from '../../../text/rules';
 import { prefillRules } from '../../../domain/game/prefill';
 import { tableSize } from '../../../domain/game/rules';
 import { activePlayers } from '../../../domain/people';

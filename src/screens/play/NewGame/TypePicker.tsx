@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { GAME_TYPES, type GameType } from '../../../domain/records/rules';
-import { GAME_TYPE_NAMES } from '../../../domain/words';
+import { gameTypeName } from '../../../text/gameTypes';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
 import { Text } from '../../../ui/Text';
@@ -23,14 +23,14 @@ export const TypePicker = memo(function TypePicker({
           key={type}
           role="radio"
           aria-checked={type === value}
-          aria-label={GAME_TYPE_NAMES[type]}
+          aria-label={gameTypeName(type)}
           testID={`type-${type}`}
           style={[styles.choice, type === value && styles.chosen]}
           onPress={() => onChange(type)}
         >
           <GameTypeCard type={type} />
           <Text variant="caption" align="center" tone={type === value ? 'brass' : 'muted'}>
-            {GAME_TYPE_NAMES[type]}
+            {gameTypeName(type)}
           </Text>
         </Touchable>
       ))}

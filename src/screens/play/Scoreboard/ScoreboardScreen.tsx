@@ -8,8 +8,8 @@ import { allowsComingAndGoing } from '../../../domain/game/seating';
 import { isPool } from '../../../domain/records/rules';
 import { standingsText } from '../../../text/reports/games';
 import { poolPot } from '../../../domain/settlement/pool';
-import { GAME_TYPE_NAMES } from '../../../domain/words';
-import { useKeepAwake } from '../../../state/device';
+import { gameTypeName } from '../../../text/gameTypes';
+import { useKeepAwake } from '../../../state/feel';
 import { useMoney, type Money } from '../../../state/queries/settings';
 import { Screen } from '../../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../../routes';
@@ -70,7 +70,7 @@ function Scoreboard({ log }: { log: GameLog }) {
       wide
       bleed
       scroll={false}
-      title={GAME_TYPE_NAMES[game.type]}
+      title={gameTypeName(game.type)}
       subtitle={subtitleOf(log, money)}
       actions={
         <GameActions

@@ -4,7 +4,7 @@ import { checkRoundCanStart } from '../../../domain/game/round';
 import { entryScore, reentryScore } from '../../../domain/game/seating';
 import { dealerOf, isAtRisk } from '../../../domain/game/table';
 import { isPool } from '../../../domain/records/rules';
-import { listOf } from '../../../domain/words';
+import { listOf } from '../../../text/lists';
 
 /** Answers what the table asks between rounds. */
 export function tableTalk(log: GameLog, nameOf: (playerId: string) => string): string {

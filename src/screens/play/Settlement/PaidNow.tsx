@@ -2,7 +2,7 @@ import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { METHOD_NAMES } from '../../../domain/ledger/statement';
+import { paymentMethodName } from '../../../text/ledger';
 import { magnitude } from '../../../domain/money/paise';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../../domain/records/ledger';
 import type { SettlementLine } from '../../../domain/records/game';
@@ -17,7 +17,7 @@ import { Section } from '../../../ui/Section';
 /** How each ticked player paid, or was paid. */
 export type Paid = Record<string, PaymentMethod>;
 
-const METHODS = PAYMENT_METHODS.map((value) => ({ value, label: METHOD_NAMES[value] }));
+const METHODS = PAYMENT_METHODS.map((value) => ({ value, label: paymentMethodName(value) }));
 
 interface Props {
   lines: readonly SettlementLine[];

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { failNextCommit } from '../../../../test/database';
 import { gameAfter } from '../../../../test/gameAfter';
 import { tap, tapAll, tapButton, tapId, typeInto } from '../../../../test/gestures';
-import { readBooks } from '../../../db/bulk';
+import { readBook } from '../../../db/bulk';
 
 test('a tie must be chosen, and a manual split must add up', async () => {
   const { balances } = await gameAfter(
@@ -46,7 +46,7 @@ test('each player who pays now has their own method, and a failed save keeps the
   await tapId('confirm-settlement');
   expect(screen.getByText(/out of space/)).toBeOnTheScreen();
   await tapId('confirm-settlement');
-  const { payments } = await readBooks(db);
+  const { payments } = await readBook(db);
   expect(payments.map((p) => `${p.fromId ?? p.toId} ${p.method}`).sort()).toEqual([
     'A upi',
     'B upi',

@@ -8,7 +8,8 @@ import { paise } from '../../../domain/money/paise';
 import { isPool } from '../../../domain/records/rules';
 import { offeredSplits, outcomeOf } from '../../../domain/settlement/outcome';
 import { poolPot, poolPrize } from '../../../domain/settlement/pool';
-import { GAME_TYPE_NAMES, plural } from '../../../domain/words';
+import { gameTypeName } from '../../../text/gameTypes';
+import { plural } from '../../../domain/words';
 import { useSettlement } from '../../../state/queries/history';
 import { useAction, useFormId } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
@@ -94,7 +95,7 @@ function Settlement({ log }: { log: GameLog }) {
   return (
     <Screen
       title={isSettled ? 'Settled' : 'Settlement'}
-      subtitle={`${GAME_TYPE_NAMES[game.type]} · ${plural(log.rounds.length, 'round')}`}
+      subtitle={`${gameTypeName(game.type)} · ${plural(log.rounds.length, 'round')}`}
       scrollRef={body}
       actions={
         isSettled ? (

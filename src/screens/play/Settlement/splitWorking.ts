@@ -2,7 +2,8 @@ import type { GameLog } from '../../../domain/game/log';
 import { fractionOf, paise, ZERO } from '../../../domain/money/paise';
 import type { Outcome } from '../../../domain/settlement/payout';
 import { dropsWorking, poolPrize } from '../../../domain/settlement/pool';
-import { listOf, plural } from '../../../domain/words';
+import { listOf } from '../../../text/lists';
+import { plural } from '../../../domain/words';
 import type { Money } from '../../../state/queries/settings';
 
 /** The arithmetic of an equal split or one by drops, in words that the table can check. */

@@ -16,11 +16,11 @@ import {
 } from '../../../../test/setup/expo-file-system';
 import { shareSheet } from '../../../../test/setup/expo-sharing';
 import { save, stored } from '../../../../test/storedRecords';
-import { readBooks, replaceBooks } from '../../../db/bulk';
+import { readBook, replaceBook } from '../../../db/bulk';
 import { findRecord } from '../../../db/read';
 import { readBackup } from '../../../domain/backup/read';
 import { create } from '../../../domain/records/changes';
-import { emptyBooks } from '../../../domain/records/collections';
+import { emptyBook } from '../../../domain/records/collections';
 import { generateSeason } from '../../../domain/sample/season';
 import { writeCopy } from '../../../platform/safetyCopies';
 import { shareFile } from '../../../platform/sharing';
@@ -47,7 +47,7 @@ afterAll(() => rmSync(ROOT, { recursive: true }));
 
 async function openSettings() {
   const db = await openTestDatabase();
-  await replaceBooks(db, mine);
+  await replaceBook(db, mine);
   await renderApp('/settings', db);
   return db;
 }
@@ -56,8 +56,8 @@ const shown = (testID) => screen.findByTestId(testID, {}, PATIENT);
 /** Unlike a tap from gestures.ts it does not wait for the job, which may be waiting for the test. */
 const press = async (testID) => void fireEvent.press(await shown(testID));
 const told = (words) => screen.findAllByText(words, {}, PATIENT);
-const booksIn = async (bytes) =>
-  valueOf(await readBackup(new Uint8Array(bytes), () => undefined)).books;
+const bookIn = async (bytes) =>
+  valueOf(await readBackup(new Uint8Array(bytes), () => undefined)).book;
 
 /** iOS draws a dialog over whatever the system presents, so none may be open then. */
 async function systemSheet(isOpen) {
@@ -93,7 +93,7 @@ test('an export is shared once, holds all the books, and is remembered', async (
     expect.stringMatching(/^rummy-backup-[\d-]+\.zip$/),
     'application/zip',
   ]);
-  expect(await booksIn(bytes)).toEqual(mine);
+  expect(await bookIn(bytes)).toEqual(mine);
   await press('confirm');
   await told(/^Last made/);
   expect(screen.queryByTestId('error')).toBeNull();
@@ -131,17 +131,17 @@ test('an import is previewed, and its safety copy brings the old books back', as
   await choose(KEPT);
   await told(/removes 3 games played since/);
   await press('cancel');
-  expect([await readBooks(db), filesOnDisk()]).toEqual([mine, []]);
+  expect([await readBook(db), filesOnDisk()]).toEqual([mine, []]);
 
   await choose(KEPT);
   await confirmPreview('3 → 20');
   await told('Backup restored');
-  expect(await readBooks(db)).toEqual(await booksIn(KEPT));
+  expect(await readBook(db)).toEqual(await bookIn(KEPT));
 
   await press('restore-safety-copy');
   await confirmPreview('20 → 3');
   await told('Safety copy restored');
-  expect(await readBooks(db)).toEqual(mine);
+  expect(await readBook(db)).toEqual(mine);
   expect(filesOnDisk()).toEqual([expect.stringContaining('safety-copies')]);
 });
 
@@ -151,7 +151,7 @@ test('a closed picker says nothing, and a damaged file is refused and not kept',
   expect(screen.queryByTestId('error')).toBeNull();
   await choose(KEPT.subarray(0, -30));
   expect(await shown('error')).toHaveTextContent(/damaged or incomplete/);
-  expect([await readBooks(db), filesOnDisk()]).toEqual([mine, []]);
+  expect([await readBook(db), filesOnDisk()]).toEqual([mine, []]);
 });
 
 test.each([
@@ -165,7 +165,7 @@ test.each([
   spoil(db);
   await press('confirm');
   expect(await shown('error')).toHaveTextContent(words);
-  expect([await readBooks(db), filesOnDisk()]).toEqual([mine, ['files/safety-copies/1']]);
+  expect([await readBook(db), filesOnDisk()]).toEqual([mine, ['files/safety-copies/1']]);
 });
 
 test('both safety copies are offered after an import that was cut short', async () => {
@@ -179,17 +179,17 @@ test('Delete all data offers a backup, leaves no file, and keeps the subscriptio
   new File(Paths.document, 'SQLite/damaged-1-books.db').create();
   new File(Paths.cache, 'DocumentPicker/left.zip').create({ intermediates: true });
   const db = await openTestDatabase();
-  await replaceBooks(db, mine);
+  await replaceBook(db, mine);
   await save(db, create('entitlements', stored('entitlements')));
   await renderApp('/settings', db);
 
   await press('delete-all');
   await press('backup-first');
-  expect(await booksIn((await takeShared()).bytes)).toEqual(mine);
+  expect(await bookIn((await takeShared()).bytes)).toEqual(mine);
   await told(/Check that the backup was saved/);
   await press('confirm');
   await told('All data deleted');
-  expect([await readBooks(db), filesOnDisk()]).toEqual([emptyBooks(), []]);
+  expect([await readBook(db), filesOnDisk()]).toEqual([emptyBook(), []]);
   const { installId, isPremium } = stored('entitlements');
   expect(await findRecord(db, 'entitlements', 'entitlement')).toMatchObject({
     installId,

@@ -4,7 +4,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 
-import { useBackupJob, useSafetyCopies, type Exported, type Incoming } from '../../../state/backup/jobs';
+import {
+  useBackupJob,
+  useSafetyCopies,
+  type Exported,
+  type Incoming,
+} from '../../../state/backup/jobs';
 import { useBackupStanding } from '../../../state/backup/reminder';
 import { Button } from '../../../ui/Button';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';

@@ -34,13 +34,13 @@ export function ImportPreview({ backup, hasSafetyCopy, ...answers }: Props) {
       {...answers}
     >
       <Paper>
-        {COUNTED.map(([table, title]) => (
+        {COUNTED.map(([collection, title]) => (
           <Row
-            key={table}
+            key={collection}
             title={title}
-            value={`${here[table]} → ${backup.books[table].length}`}
-            valueTone={backup.books[table].length < here[table] ? 'loss' : undefined}
-            valueTestID={`preview-${table}`}
+            value={`${here[collection]} → ${backup.book[collection].length}`}
+            valueTone={backup.book[collection].length < here[collection] ? 'loss' : undefined}
+            valueTestID={`preview-${collection}`}
           />
         ))}
       </Paper>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useBackupProgress, type BackupJob } from '../../../state/backup/jobs';
-import { useKeepAwake } from '../../../state/device';
+import { useKeepAwake } from '../../../state/feel';
 import { Overlay } from '../../../ui/Overlay';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Inline, Stack } from '../../../ui/Stack';

@@ -1,11 +1,11 @@
 import type { Cause } from '../../../domain/audit/problem';
 import { MAX_BYTES, type BackupRefusal } from '../../../domain/backup/format';
-import { dateText, timeText } from '../../../domain/dates';
-import type { BookTable } from '../../../domain/records/collections';
+import { dateText, timeText } from '../../../text/dates';
+import type { BookCollection } from '../../../domain/records/collections';
 import type { BackupFailure } from '../../../state/backup/jobs';
 import { useRefusalText } from '../../shared/useRefusalText';
 
-const RECORDS: Record<BookTable, string> = {
+const RECORDS: Record<BookCollection, string> = {
   settings: 'settings record',
   players: 'player',
   groups: 'group',
@@ -31,7 +31,7 @@ function causeText(cause: Cause): string {
     case 'nameTaken':
       return 'has the same name as another';
     case 'missingReference':
-      return `names a ${RECORDS[cause.table]} that is not there (${cause.id})`;
+      return `names a ${RECORDS[cause.collection]} that is not there (${cause.id})`;
     case 'badSetup':
       return 'has rules or seats that are not allowed';
     case 'illegalMove':
@@ -76,16 +76,16 @@ function refusalText(refusal: BackupRefusal): string {
     case 'badLayout':
       return `This backup’s “${refusal.field}” is missing or wrong. Try another backup.`;
     case 'countDiffers':
-      return `The list “${refusal.table}” has lost or gained records. Try another backup.`;
+      return `The list “${refusal.collection}” has lost or gained records. Try another backup.`;
     case 'badRecord': {
-      const { table, place, playedAt, field, message } = refusal;
+      const { collection, place, playedAt, field, message } = refusal;
       const game = playedAt === undefined ? '' : ` (the game of ${momentText(playedAt)})`;
-      return `In ${RECORDS[table]} ${place + 1}${game}, “${field}” is wrong. ${message}.`;
+      return `In ${RECORDS[collection]} ${place + 1}${game}, “${field}” is wrong. ${message}.`;
     }
     case 'failsAudit': {
       const { problem, hint } = refusal;
       const which = typeof hint === 'number' ? `of ${momentText(hint)}` : (hint ?? 'record');
-      return `The ${RECORDS[problem.table]} ${which} (${problem.id}) ${causeText(problem.cause)}.`;
+      return `The ${RECORDS[problem.collection]} ${which} (${problem.id}) ${causeText(problem.cause)}.`;
     }
   }
 }

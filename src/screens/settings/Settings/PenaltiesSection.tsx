@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { GAME_TYPES, type GameType, type Penalties } from '../../../domain/records/rules';
-import { GAME_TYPE_NAMES } from '../../../domain/words';
+import { gameTypeName } from '../../../text/gameTypes';
 import { useSettings } from '../../../state/queries/settings';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
 import { Paper } from '../../../ui/Paper';
@@ -26,7 +26,7 @@ export function PenaltiesSection() {
             key={type}
             chevron
             leading={<GameTypeCard type={type} size={30} />}
-            title={GAME_TYPE_NAMES[type]}
+            title={gameTypeName(type)}
             subtitle={summaryOf(penalties[type])}
             testID={`penalties-${type}`}
             onPress={() => setEditing(type)}

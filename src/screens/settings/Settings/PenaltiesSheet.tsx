@@ -5,7 +5,7 @@ import { parseWholeNumber } from '../../../domain/input/numbers';
 import { LIMITS } from '../../../domain/limits';
 import type { GameType, Penalties } from '../../../domain/records/rules';
 import { DEFAULT_SETTINGS } from '../../../domain/records/settings';
-import { GAME_TYPE_NAMES } from '../../../domain/words';
+import { gameTypeName } from '../../../text/gameTypes';
 import { useAction, type Failure } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
@@ -69,7 +69,7 @@ export function PenaltiesSheet({ type, saved, onClose }: Props) {
 
   return (
     <Sheet
-      title={`${GAME_TYPE_NAMES[type]} penalties`}
+      title={`${gameTypeName(type)} penalties`}
       dirty={differsFrom(saved)}
       onClose={onClose}
       footer={

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
-import { beginNewBooks } from '../../../state/session/opening';
+import { beginNewBook } from '../../../state/session/opening';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { showToast } from '../../../ui/toast';
 
 /** Asks before a damaged file makes way for empty books, into which a backup can be imported. */
-export function NewBooksDialog({ onClose }: { onClose: () => void }) {
+export function NewBookDialog({ onClose }: { onClose: () => void }) {
   const [state, setState] = useState<'asking' | 'working' | 'failed'>('asking');
 
   async function begin() {
     setState('working');
     try {
-      await beginNewBooks();
+      await beginNewBook();
       showToast('New books begun. Import your backup here.');
     } catch {
       setState('failed');

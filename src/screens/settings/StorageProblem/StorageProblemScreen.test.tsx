@@ -8,22 +8,22 @@ import { driverOf, openTestDatabase, openTestDriver } from '../../../../test/dat
 import { save, stored, temporaryFile } from '../../../../test/storedRecords';
 import { App } from '../../../App';
 import type { Db } from '../../../db/database';
-import { openBooks, setAsideDamagedBooks } from '../../../db/open';
+import { openBook, setAsideDamagedBook } from '../../../db/open';
 import { readGroups } from '../../../db/queries/people';
 import { create } from '../../../domain/records/changes';
-import { ignoreDamage, openAndAttachBooks } from '../../../state/session/opening';
+import { ignoreDamage, openAndAttachBook } from '../../../state/session/opening';
 import { hideToast } from '../../../ui/toast';
 import { loadLaterScreens } from '../../lazyScreen';
 
-jest.mock('../../../db/open', () => ({ openBooks: jest.fn(), setAsideDamagedBooks: jest.fn() }));
+jest.mock('../../../db/open', () => ({ openBook: jest.fn(), setAsideDamagedBook: jest.fn() }));
 
 const file = temporaryFile();
 const files = () => readdirSync(dirname(file()));
 let db: Db;
 
 beforeEach(() => {
-  jest.mocked(openBooks).mockImplementation(async () => (db = await openTestDatabase(file())));
-  jest.mocked(setAsideDamagedBooks).mockImplementation(async () => {
+  jest.mocked(openBook).mockImplementation(async () => (db = await openTestDatabase(file())));
+  jest.mocked(setAsideDamagedBook).mockImplementation(async () => {
     await db?.close();
     renameSync(file(), `${file()}.kept`);
   });
@@ -36,7 +36,7 @@ afterEach(() =>
 );
 
 async function launch() {
-  await Promise.all([openAndAttachBooks(), loadLaterScreens()]);
+  await Promise.all([openAndAttachBook(), loadLaterScreens()]);
   const navigation = createNavigationContainerRef<object>();
   render(<App navigation={{ ref: navigation as never }} />);
   return (name: string) =>
@@ -88,7 +88,7 @@ test('a damaged file is set aside only after asking, and Settings opens for the 
   await press('Not now');
   expect(files()).toEqual(['books.db']);
 
-  jest.mocked(setAsideDamagedBooks).mockRejectedValueOnce(new Error('no space'));
+  jest.mocked(setAsideDamagedBook).mockRejectedValueOnce(new Error('no space'));
   await press('Restore a backup');
   await press('Set aside');
   expect(await screen.findByTestId('error')).toHaveTextContent(/could not be moved/);

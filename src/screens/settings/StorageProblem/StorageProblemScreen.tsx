@@ -12,7 +12,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import type { Glyph } from '../../../ui/Icon';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
-import { NewBooksDialog } from './NewBookDialog';
+import { NewBookDialog } from './NewBookDialog';
 
 const UNEXPLAINED = {
   icon: HardDrive,
@@ -97,7 +97,7 @@ export function StorageProblemScreen({ problem, onRetry }: Props) {
       <View style={styles.middle}>
         <EmptyState {...PROBLEMS[problem]} testID={`storage-${problem}`} />
       </View>
-      {isAsking && isDamaged && <NewBooksDialog onClose={() => setAsking(false)} />}
+      {isAsking && isDamaged && <NewBookDialog onClose={() => setAsking(false)} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { isPool, type GameType, type Rules } from '../records/rules';
-import { plural } from '../words';
+import { isPool, type GameType, type Rules } from '../domain/records/rules';
+import { plural } from '../domain/words';
 
 export const POINTS_METHODS = {
   perRound: {

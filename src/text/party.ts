@@ -1,4 +1,4 @@
-import type { Payment } from '../records/ledger';
+import type { Payment } from '../domain/records/ledger';
 
 type NameOf = (playerId: string) => string;
 

@@ -1,5 +1,5 @@
-import { POINTS_METHODS } from '../game/describeRules';
-import type { Settlement } from '../records/game';
+import { POINTS_METHODS } from './rules';
+import type { Settlement } from '../domain/records/game';
 
 export const SETTLEMENT_METHOD_NAMES: Record<Settlement['method'], string> = {
   winner: 'One winner',

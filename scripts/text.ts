@@ -1,0 +1,4 @@
+import { updateCatalogs } from './catalogs';
+import { main } from './tools';
+
+main(updateCatalogs);

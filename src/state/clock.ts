@@ -1,0 +1,1 @@
+export { now } from '../platform/clock';

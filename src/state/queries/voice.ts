@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+
+import { appI18n } from '../../text/i18n';
+import type { Voice } from '../../text/voice';
+import { useNameOf } from './players';
+import { useSettings } from './settings';
+
+export function useVoice(): Voice {
+  const nameOf = useNameOf();
+  const { currency } = useSettings();
+  return useMemo(() => ({ i18n: appI18n, nameOf, currency }), [nameOf, currency]);
+}

@@ -1,0 +1,15 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import type { GameType } from '../domain/records/rules';
+import { appI18n } from './i18n';
+
+const NAMES: Record<GameType, MessageDescriptor> = {
+  pool101: msg`Pool 101`,
+  pool201: msg`Pool 201`,
+  pool51: msg`Pool 51`,
+  points: msg({ message: 'Points', context: 'game type' }),
+  single: msg`Single Game`,
+};
+
+export const gameTypeName = (type: GameType, i18n = appI18n): string => i18n._(NAMES[type]);

@@ -1,0 +1,22 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
+
+import type { Game } from '../domain/records/game';
+import { appI18n } from './i18n';
+import { listOf } from './lists';
+import type { Voice } from './voice';
+
+const WITHOUT_WINNER: Record<Game['state'], MessageDescriptor> = {
+  active: msg`In play`,
+  ended: msg`Not settled yet`,
+  settled: msg`Settled`,
+  abandoned: msg`Discarded`,
+};
+
+/** "Asha won", "Asha and Ravi won", or why nobody has. */
+export function headlineOf(game: Game, nameOf: Voice['nameOf'], i18n = appI18n): string {
+  const winners = game.winnerIds.length;
+  if (winners === 0) return i18n._(WITHOUT_WINNER[game.state]);
+  const names = listOf(game.winnerIds.map(nameOf), i18n);
+  return i18n._(msg({ message: plural(winners, { one: `${names} won`, other: `${names} won` }) }));
+}
