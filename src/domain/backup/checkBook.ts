@@ -5,7 +5,7 @@ import type { Problem } from '../audit/problem';
 import { SCHEMAS, type Book, type BookCollection, type RecordOf } from '../records/collections';
 import { accept, refuse, type Result } from '../result';
 import { badRecord } from './fault';
-import type { BackupRefusal, Progress } from './format';
+import type { BackupRefusal, FailsAudit, Progress } from './format';
 
 /** Checks the record that comes next in its table of `books`. */
 export function parseRecord(
@@ -28,7 +28,7 @@ function hintFor(book: Book, { collection, id }: Problem): string | number | nul
   return 'date' in record ? record.date : null;
 }
 
-export async function auditBook(book: Book, progress: Progress): Promise<BackupRefusal | null> {
+export async function auditBook(book: Book, progress: Progress): Promise<FailsAudit | null> {
   const steps = auditSteps(book);
   let step = steps.next();
   for (; !step.done; step = steps.next()) await progress(step.value);

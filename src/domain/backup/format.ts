@@ -26,8 +26,14 @@ export type BackupRefusal =
       field: string;
       message: string;
     }
-  /** `hint` is a name or a time by which a person can find the record. */
-  | { code: 'failsAudit'; problem: Problem; hint: string | number | null };
+  | FailsAudit;
+
+export interface FailsAudit {
+  code: 'failsAudit';
+  problem: Problem;
+  /** A name or a time by which a person can find the record. */
+  hint: string | number | null;
+}
 
 /** Reports the fraction done. Long jobs await it, which is when the screen gets its turn. */
 export type Progress = (fraction: number) => Promise<void> | void;

@@ -48,5 +48,10 @@ export type Book = { [T in BookCollection]: RecordOf<T>[] };
 export const emptyBook = (): Book =>
   Object.fromEntries(BOOK_COLLECTIONS.map((collection) => [collection, []])) as unknown as Book;
 
+export type Counts = Record<BookCollection, number>;
+
+export const countsOf = (book: Book) =>
+  Object.fromEntries(BOOK_COLLECTIONS.map((name) => [name, book[name].length])) as Counts;
+
 export const countRecords = (book: Book): number =>
   BOOK_COLLECTIONS.reduce((sum, collection) => sum + book[collection].length, 0);
