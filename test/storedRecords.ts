@@ -61,11 +61,11 @@ const EXAMPLES: Record<Collection, object> = {
   },
   payments: {
     ...{ fromId: 'b', toId: null, amount: 1, method: 'upi', gameId: null },
-    ...{ againstGameIds: ['g'], date, note: "🂡'); drop table payments; --" },
+    ...{ date, note: "🂡'); drop table payments; --" },
   },
   adjustments: {
     ...{ kind: 'opening', playerId: 'a', amount: Number.MAX_SAFE_INTEGER, bearerId: null },
-    ...{ againstGameIds: [], reason: '007', date },
+    ...{ reason: '007', date },
   },
   welfareEntries: {
     ...{ seq: 1, kind: 'deposit', gameId: null, adjustmentId: null },

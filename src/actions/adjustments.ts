@@ -1,4 +1,4 @@
-import { readOpenEntries } from '../db/queries/ledger';
+import { readBalance } from '../db/queries/ledger';
 import { readPlayers } from '../db/queries/people';
 import { readFund } from '../db/queries/welfare';
 import { findRecord, findWhere } from '../db/read';
@@ -48,8 +48,8 @@ export const writeOff: Action<adjustment.WriteOff> = (context, input) =>
     const { db } = context;
     if (await findRecord(db, 'adjustments', input.id)) return ALREADY_DONE;
     if (input.bearerId && !(await findRecord(db, 'players', input.bearerId))) return NOT_FOUND;
-    const open = await readOpenEntries(db, input.playerId);
-    return adjustment.writeOff(input, open, await readFund(db), await nextStamp(context));
+    const balance = await readBalance(db, input.playerId);
+    return adjustment.writeOff(input, balance, await readFund(db), await nextStamp(context));
   });
 
 export const removeAdjustment: Action<{ adjustmentId: string }> = (context, { adjustmentId }) =>

@@ -1,5 +1,5 @@
+import { readBlockers } from '../db/queries/against';
 import { readGameLog } from '../db/queries/games';
-import { readBlockers } from '../db/queries/ledger';
 import { readFund } from '../db/queries/welfare';
 import { findWhere } from '../db/read';
 import { copyAsEnded } from '../domain/game/lifecycle';

@@ -1,4 +1,4 @@
-import { readOpenEntries } from '../db/queries/ledger';
+import { readBalance } from '../db/queries/ledger';
 import { findRecord, findWhere } from '../db/read';
 import * as payment from '../domain/ledger/payment';
 import { reverse } from '../domain/ledger/reversal';
@@ -10,10 +10,10 @@ export const recordPayment: Action<payment.NewPayment> = (context, input) =>
   transact(context, async () => {
     const { db } = context;
     if (await findRecord(db, 'payments', input.id)) return ALREADY_DONE;
-    const openOf = async (playerId: string | null) =>
-      playerId ? readOpenEntries(db, playerId) : [];
-    const open = { from: await openOf(input.fromId), to: await openOf(input.toId) };
-    return payment.recordPayment(input, open, await nextStamp(context));
+    const balanceOf = async (playerId: string | null) =>
+      playerId ? readBalance(db, playerId) : ZERO;
+    const balances = { from: await balanceOf(input.fromId), to: await balanceOf(input.toId) };
+    return payment.recordPayment(input, balances, await nextStamp(context));
   });
 
 export const removePayment: Action<{ paymentId: string }> = (context, { paymentId }) =>

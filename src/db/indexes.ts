@@ -12,6 +12,8 @@ const INDEXES = {
     'results (playerId, playedAt, type, won, net, roundsPlayed, pointsScored, drops)',
   ledgerBySeq: 'ledgerEntries (seq)',
   ledgerByPlayer: 'ledgerEntries (playerId, seq, amount)',
+  // Holds all that finding what is open adds up, already grouped.
+  ledgerByDate: 'ledgerEntries (playerId, date, coalesce(gameId, seq), amount)',
   ledgerBySource: 'ledgerEntries (sourceId)',
   ledgerByGame: 'ledgerEntries (gameId)',
   paymentsByGame: 'payments (gameId)',

@@ -7,43 +7,18 @@ interface Total {
   /** Fills the empty table from its sources. */
   recount: string;
   /** For each source table: what adding the row `new` does, and what taking away `old` does. */
-  sources: Record<string, { add: string; take: string; change?: string }>;
+  sources: Record<string, { add: string; take: string }>;
 }
 
-/** Sets rows of `balances` from their player's whole ledger. */
-const RECOUNT_BALANCE = `
-  update balances set
-    balance = (select coalesce(sum(amount), 0) from ledgerEntries where playerId = balances.playerId),
-    (openSeq, openSince) = (
-      select seq, date from ledgerEntries
-      where playerId = balances.playerId and seq > (
-        select coalesce(max(seq), 0) from (
-          select seq, sum(amount) over (order by seq) as running
-          from ledgerEntries where playerId = balances.playerId
-        ) where running = 0
-      ) order by seq limit 1
-    )`;
-
-const OPEN_BALANCE = 'insert or ignore into balances (playerId) values (new.playerId);';
-
 const balances: Total = {
-  columns: '(playerId primary key, balance default 0, openSeq, openSince) without rowid',
-  recount: `insert into balances (playerId) select distinct playerId from ledgerEntries;
-    ${RECOUNT_BALANCE};`,
+  columns: '(playerId primary key, balance) without rowid',
+  recount:
+    'insert into balances select playerId, sum(amount) from ledgerEntries group by playerId;',
   sources: {
     ledgerEntries: {
-      // An entry that is its player's latest, as a newly recorded one is, needs no recount.
-      add: `${OPEN_BALANCE}
-        update balances set
-          balance = balance + new.amount,
-          openSeq = iif(balance + new.amount = 0, null, coalesce(openSeq, new.seq)),
-          openSince = iif(balance + new.amount = 0, null, coalesce(openSince, new.date))
-        where playerId = new.playerId;
-        ${RECOUNT_BALANCE} where playerId = new.playerId and 1 < (
-          select count(*) from ledgerEntries where playerId = new.playerId and seq >= new.seq
-        );`,
-      take: `${RECOUNT_BALANCE} where playerId = old.playerId;`,
-      change: `${OPEN_BALANCE} ${RECOUNT_BALANCE} where playerId in (old.playerId, new.playerId);`,
+      add: `insert into balances values (new.playerId, new.amount)
+        on conflict (playerId) do update set balance = balance + new.amount;`,
+      take: 'update balances set balance = balance - old.amount where playerId = old.playerId;',
     },
   },
 };
@@ -71,36 +46,15 @@ const fund: Total = {
   },
 };
 
-/** An index into the `againstGameIds` of a table, which SQLite cannot build on a JSON list. */
-const against = (collection: string): Total => ({
-  columns: '(gameId, sourceId, primary key (gameId, sourceId)) without rowid',
-  recount: `insert or ignore into ${collection}Against
-    select value, ${collection}.id from ${collection}, json_each(againstGameIds) order by 1, 2;`,
-  sources: {
-    [collection]: {
-      add: `insert or ignore into ${collection}Against
-        select value, new.id from json_each(new.againstGameIds);`,
-      take: `delete from ${collection}Against
-        where gameId in (select value from json_each(old.againstGameIds)) and sourceId = old.id;`,
-    },
-  },
-});
-
-const TOTALS = Object.entries({
-  balances,
-  gameCounts,
-  fund,
-  paymentsAgainst: against('payments'),
-  adjustmentsAgainst: against('adjustments'),
-});
+const TOTALS = Object.entries({ balances, gameCounts, fund });
 
 export const SOURCES_OF_TOTALS = new Map(
   TOTALS.map(([total, { sources }]) => [total, Object.keys(sources)]),
 );
 
 const TRIGGERS = TOTALS.flatMap(([total, { sources }]) =>
-  Object.entries(sources).flatMap(([source, { add, take, change = take + add }]) =>
-    Object.entries({ insert: add, delete: take, update: change }).map(([event, body]) => ({
+  Object.entries(sources).flatMap(([source, { add, take }]) =>
+    Object.entries({ insert: add, delete: take, update: take + add }).map(([event, body]) => ({
       name: `${total}_${source}_${event}`,
       definition: `after ${event} on ${source} begin ${body} end`,
     })),

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 
+import { readBlockers } from '../../src/db/queries/against';
 import { readGameLog } from '../../src/db/queries/games';
 import { readHistory } from '../../src/db/queries/history';
-import { readAccounts } from '../../src/db/queries/ledger';
+import { readDatedAccounts } from '../../src/db/queries/ledger';
 import { readFund } from '../../src/db/queries/welfare';
 import { findRecord } from '../../src/db/read';
 import { audit } from '../../src/domain/audit/audit';
@@ -12,6 +13,7 @@ import { dealerOf } from '../../src/domain/game/table';
 import { cashInHand } from '../../src/domain/ledger/account';
 import { rangeOf } from '../../src/domain/periods';
 import { tableOf } from './model/game';
+import { dayOf } from './model/ledger';
 
 /** As JSON, since Jest's sandbox gives objects from SQLite prototypes of their own. */
 function same(what, inApp, inModel) {
@@ -23,11 +25,16 @@ const sorted = (record) => Object.entries(record).sort(([a], [b]) => (a < b ? -1
 const byId = (records, view) => sorted(Object.fromEntries(records.map((r) => [r.id, view(r)])));
 
 export async function compareMoney(db, model) {
-  const [accounts, fund] = [await readAccounts(db), await readFund(db)];
+  const [accounts, fund] = [await readDatedAccounts(db, null), await readFund(db)];
   same(
     'balances and games played',
     accounts.map(({ playerId, balance, settledGames }) => [playerId, balance, settledGames]),
     accounts.map(({ playerId: id }) => [id, model.balance(id), model.gamesSettled(id)]),
+  );
+  same(
+    'open since',
+    accounts.map(({ openSince }) => (openSince === null ? null : dayOf(openSince))),
+    accounts.map(({ playerId }) => model.openSince(playerId)),
   );
   same(
     'the fund and the cash box',
@@ -35,6 +42,12 @@ export async function compareMoney(db, model) {
     [model.fund(), model.cash()],
   );
   assert(fund >= 0, 'the fund is negative');
+}
+
+export async function compareBlockers(db, model, gameId) {
+  const { payments, adjustments } = await readBlockers(db, gameId);
+  const ids = [...payments, ...adjustments].map(({ id }) => id);
+  same(`what is against game ${gameId}`, ids.sort(), model.blockersOf(gameId).sort());
 }
 
 function moveOf({ round, seatEvent }) {

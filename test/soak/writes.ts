@@ -89,8 +89,13 @@ async function payment(scene) {
 
 async function deletion(scene) {
   const { page, book } = scene;
-  const paidFor = new Set(book.payments.flatMap(({ againstGameIds }) => againstGameIds));
-  const game = book.games.findLast(({ id, state }) => state === 'settled' && !paidFor.has(id));
+  // Only a paid-now payment, or one recorded after a game, can be against it.
+  const lastPaid = book.ledgerEntries.reduce(
+    (last, { kind, seq }) => (kind === 'payment' ? Math.max(last, seq) : last),
+    0,
+  );
+  const unpaid = book.ledgerEntries.findLast(({ gameId, seq }) => gameId && seq > lastPaid);
+  const game = book.games.find(({ id }) => id === unpaid?.gameId);
   const after = game && (await afterAction(scene, deleteGame, { gameId: game.id }).catch(quiet));
   if (!after) return undefined;
   await page.goto(`/history/${game.id}`);

@@ -1,53 +1,43 @@
-import type { Account } from '../../domain/ledger/account';
+import type { Account, DatedAccount } from '../../domain/ledger/account';
 import { paise, type Paise } from '../../domain/money/paise';
-import type { Adjustment, LedgerEntry, Payment } from '../../domain/records/ledger';
 import type { Db } from '../database';
-import { selectNumber, selectRecords, selectRows } from '../read';
+import { selectNumber, selectRows } from '../read';
+
+const ACCOUNTS = `
+  select players.id as playerId, coalesce(balance, 0) as balance,
+    coalesce(settledGames, 0) as settledGames
+  from players
+  left join balances on balances.playerId = players.id
+  left join gameCounts on gameCounts.playerId = players.id`;
+
+/**
+ * What is open is the newest entries of the balance's sign that add up to it. A game counts once,
+ * less its paid-now payment, which has the same date. The order within a day cannot change the day
+ * of the oldest. SQLite walks the index `ledgerByDate` backwards, and stops at that entry.
+ */
+const OPEN_SINCE = `
+  select date from (
+    select date, sum(sum(amount)) over (
+      order by date desc, coalesce(gameId, seq) desc rows unbounded preceding
+    ) as open
+    from ledgerEntries where playerId = account.playerId
+    group by date, coalesce(gameId, seq) having sign(sum(amount)) = sign(account.balance)
+  ) where abs(open) >= abs(account.balance) limit 1`;
 
 /** One for each player, archived ones included. */
-export const readAccounts = (db: Db): Promise<Account[]> =>
-  selectRows<Account>(
+export const readAccounts = (db: Db): Promise<Account[]> => selectRows<Account>(db, ACCOUNTS);
+
+/** One player's account, or with null everyone's. It takes a walk over all that is open. */
+export const readDatedAccounts = (db: Db, playerId: string | null): Promise<DatedAccount[]> =>
+  selectRows<DatedAccount>(
     db,
-    `select players.id as playerId, coalesce(balance, 0) as balance, openSince,
-       coalesce(settledGames, 0) as settledGames
-     from players
-     left join balances on balances.playerId = players.id
-     left join gameCounts on gameCounts.playerId = players.id`,
+    `select *, iif(balance = 0, null, (${OPEN_SINCE})) as openSince
+     from (${ACCOUNTS}) account where playerId = coalesce(?, playerId)`,
+    [playerId],
   );
 
 export const readBalance = async (db: Db, playerId: string): Promise<Paise> =>
   paise(await selectNumber(db, 'select balance from balances where playerId = ?', [playerId]));
 
-/** The entries recorded since the player's balance was last zero, in the order of recording. */
-export const readOpenEntries = (db: Db, playerId: string): Promise<LedgerEntry[]> =>
-  selectRecords(
-    db,
-    'ledgerEntries',
-    `select * from ledgerEntries
-     where playerId = ? and seq >= (select openSeq from balances where playerId = ?) order by seq`,
-    [playerId, playerId],
-  );
-
 export const nextLedgerSeq = async (db: Db): Promise<number> =>
   1 + (await selectNumber(db, 'select max(seq) from ledgerEntries'));
-
-const readAgainst = <T extends 'payments' | 'adjustments'>(db: Db, collection: T, gameId: string) =>
-  selectRecords(
-    db,
-    collection,
-    `select * from ${collection}
-     where id in (select sourceId from ${collection}Against where gameId = ?) order by date, rowid`,
-    [gameId],
-  );
-
-/** What counts against a game, and so has to be removed before the game can be deleted. */
-export async function readBlockers(
-  db: Db,
-  gameId: string,
-): Promise<{ payments: Payment[]; adjustments: Adjustment[] }> {
-  const [payments, adjustments] = await Promise.all([
-    readAgainst(db, 'payments', gameId),
-    readAgainst(db, 'adjustments', gameId),
-  ]);
-  return { payments, adjustments };
-}

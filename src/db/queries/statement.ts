@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { StatementLine, WelfareLine, WelfareMonth } from '../../domain/ledger/statement';
@@ -6,6 +7,8 @@ import { paise, ZERO, type Paise } from '../../domain/money/paise';
 import type { Standing } from '../../domain/stats/playerStats';
 import type { Db } from '../database';
 import { findRecord, selectNumber, selectRecords, selectRows } from '../read';
+import { readAgainst } from './against';
+import { readDatedAccounts } from './ledger';
 
 /** How SQLite spells "no limit". */
 const ALL = -1;
@@ -50,14 +53,17 @@ export async function readStatement(db: Db, playerId: string | null, limit: numb
   return lines;
 }
 
-/** How many of a player's entries were recorded since their balance was last zero. */
-export const countOpenEntries = (db: Db, playerId: string) =>
-  selectNumber(
+/** How many of a player's latest entries it takes to show every one that is open. */
+export async function countOpenEntries(db: Db, playerId: string) {
+  const [{ openSince = null } = {}] = await readDatedAccounts(db, playerId);
+  if (openSince === null) return 0;
+  return selectNumber(
     db,
-    `select count(*) from ledgerEntries
-     where playerId = ? and seq >= (select openSeq from balances where playerId = ?)`,
-    [playerId, playerId],
+    `select count(*) from ledgerEntries where playerId = ?
+     and seq >= (select min(seq) from ledgerEntries where playerId = ? and date >= ?)`,
+    [playerId, playerId, startOfDay(openSince).getTime()],
   );
+}
 
 /** A player's wins and net over every settled game. */
 export async function readWinnings(db: Db, playerId: string) {
@@ -78,14 +84,15 @@ export async function readSource(
 ) {
   const record = await findRecord(db, `${kind}s`, id);
   if (!record) return null;
+  const gameIds = await readAgainst(db, record);
   const games = await selectRecords(
     db,
     'games',
     `select * from games where id in (select value from json_each(?))
      order by startedAt desc limit ?`,
-    [JSON.stringify(record.againstGameIds), limit],
+    [JSON.stringify(gameIds), limit],
   );
-  return { record, games };
+  return { record, games, count: gameIds.length };
 }
 
 /** The fund's entries, the latest recorded first. */

@@ -4,23 +4,14 @@ import { clearingOf } from '../settlement/settle';
 import { areExpected, type Lookup } from './lookup';
 import type { Cause } from './problem';
 
-function checkAgainst(gameIds: string[], lookup: Lookup): Cause | null {
-  const unsettled = gameIds.find((gameId) => lookup.settlements(gameId).length === 0);
-  return unsettled ? { code: 'missingReference', collection: 'games', id: unsettled } : null;
-}
-
 function clearsItsGame(payment: Payment, gameId: string, lookup: Lookup): boolean {
   const lines = lookup.settlements(gameId)[0]?.lines ?? [];
-  return (
-    payment.againstGameIds.join() === gameId &&
-    lines.some((line) => areExpected([payment], [clearingOf(line)]))
-  );
+  return lines.some((line) => areExpected([payment], [clearingOf(line)]));
 }
 
 export function checkPayment(payment: Payment, lookup: Lookup): Cause | null {
   const { id, fromId, toId, gameId } = payment;
-  const cause =
-    lookup.missing('players', [fromId, toId]) ?? checkAgainst(payment.againstGameIds, lookup);
+  const cause = lookup.missing('players', [fromId, toId]);
   if (cause) return cause;
   if (fromId === toId || (gameId !== null && !clearsItsGame(payment, gameId, lookup))) {
     return { code: 'figuresDiffer' };
@@ -31,9 +22,7 @@ export function checkPayment(payment: Payment, lookup: Lookup): Cause | null {
 
 export function checkAdjustment(adjustment: Adjustment, lookup: Lookup): Cause | null {
   const { id, kind, playerId, bearerId, amount } = adjustment;
-  const cause =
-    lookup.missing('players', [playerId, bearerId]) ??
-    checkAgainst(adjustment.againstGameIds, lookup);
+  const cause = lookup.missing('players', [playerId, bearerId]);
   if (cause) return cause;
   if (amount === 0 || bearerId === playerId || (kind === 'opening' && bearerId !== null)) {
     return { code: 'figuresDiffer' };

@@ -5,9 +5,12 @@ export interface Account {
   playerId: string;
   /** Positive means that the player owes. */
   balance: Paise;
-  /** The date of the first entry recorded since the balance was last zero. Null at zero. */
-  openSince: number | null;
   settledGames: number;
+}
+
+export interface DatedAccount extends Account {
+  /** A time on the day of the oldest entry that is still open. Null at zero. */
+  openSince: number | null;
 }
 
 /** What is to come in and to go out, kept apart because their sum would hide both. */

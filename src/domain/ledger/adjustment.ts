@@ -3,14 +3,7 @@ import { magnitude, negate, type Paise } from '../money/paise';
 import type { Adjustment } from '../records/ledger';
 import { create, type Change } from '../records/changes';
 import { accept, refuse, type Result } from '../result';
-import {
-  balanceOf,
-  checkFund,
-  checkPositive,
-  checkWithinLimit,
-  gamesBehind,
-  type OpenEntries,
-} from './bounds';
+import { checkFund, checkPositive, checkWithinLimit } from './bounds';
 import { adjustmentPostings, post, type Stamp } from './postings';
 
 const record = (adjustments: Adjustment[], stamp: Stamp) =>
@@ -38,7 +31,6 @@ export function openBalances(input: OpeningBalances, stamp: Stamp): Result<Chang
     playerId,
     amount,
     bearerId: null,
-    againstGameIds: [],
     reason: reason.value,
     date: input.date,
   }));
@@ -46,16 +38,15 @@ export function openBalances(input: OpeningBalances, stamp: Stamp): Result<Chang
 }
 
 /** Its amount is positive, whether the player is let off a debt or gives up winnings. */
-export type WriteOff = Omit<Adjustment, 'kind' | 'againstGameIds'>;
+export type WriteOff = Omit<Adjustment, 'kind'>;
 
 export function writeOff(
   input: WriteOff,
-  open: OpenEntries,
+  balance: Paise,
   fund: Paise,
   stamp: Stamp,
 ): Result<Change[]> {
   const { id, playerId, bearerId, date } = input;
-  const balance = balanceOf(open);
   if (bearerId === playerId) return refuse({ code: 'samePartyTwice' });
   if (input.amount > magnitude(balance)) {
     return refuse({ code: 'writeOffTooLarge', playerId, outstanding: magnitude(balance) });
@@ -72,7 +63,6 @@ export function writeOff(
     playerId,
     amount,
     bearerId,
-    againstGameIds: gamesBehind(open),
     reason: reason.value,
     date,
   };

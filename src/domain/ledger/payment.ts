@@ -6,20 +6,15 @@ import type { Payment } from '../records/ledger';
 import { create, type Change } from '../records/changes';
 import type { Refusal } from '../refusal';
 import { accept, refuse, type Result } from '../result';
-import { balanceOf, checkPositive, gamesBehind, type OpenEntries } from './bounds';
+import { checkPositive } from './bounds';
 import { paymentPostings, post, type Stamp } from './postings';
 
-export type NewPayment = Omit<Payment, 'gameId' | 'againstGameIds'>;
+export type NewPayment = Omit<Payment, 'gameId'>;
 
 /** A payment must move a balance toward zero and not past it. */
-function checkSide(
-  playerId: string | null,
-  side: 'owes' | 'gets',
-  open: OpenEntries,
-  amount: Paise,
-) {
+function checkSide(playerId: string | null, side: 'owes' | 'gets', balance: Paise, amount: Paise) {
   if (playerId === null) return null;
-  const outstanding = paise(Math.max(0, side === 'owes' ? balanceOf(open) : -balanceOf(open)));
+  const outstanding = paise(Math.max(0, side === 'owes' ? balance : -balance));
   const refusal: Refusal = { code: 'overpayment', playerId, side, outstanding };
   return amount > outstanding ? refusal : null;
 }
@@ -29,15 +24,15 @@ export const checkPaymentDate = (date: number, now: number): Refusal | null =>
 
 export function recordPayment(
   input: NewPayment,
-  open: { from: OpenEntries; to: OpenEntries },
+  balances: { from: Paise; to: Paise },
   stamp: Stamp,
 ): Result<Change[]> {
   const { id, fromId, toId, amount, method, date } = input;
   if (fromId === toId) return refuse({ code: 'samePartyTwice' });
   const refusal =
     checkPositive(amount) ??
-    checkSide(fromId, 'owes', open.from, amount) ??
-    checkSide(toId, 'gets', open.to, amount) ??
+    checkSide(fromId, 'owes', balances.from, amount) ??
+    checkSide(toId, 'gets', balances.to, amount) ??
     checkPaymentDate(date, stamp.now);
   if (refusal) return refuse(refusal);
   const note = parseNote(input.note);
@@ -50,7 +45,6 @@ export function recordPayment(
     amount,
     method,
     gameId: null,
-    againstGameIds: gamesBehind([...open.from, ...open.to]),
     date,
     note: note.value,
   };

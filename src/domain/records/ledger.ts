@@ -34,8 +34,6 @@ export const PaymentSchema = v.object({
   method: v.picklist(PAYMENT_METHODS),
   /** The game on whose Settlement it was marked as paid now. */
   gameId: v.nullable(IdSchema),
-  /** Fixed when recorded. None of these games can be deleted while the payment stands. */
-  againstGameIds: v.array(IdSchema),
   date: TimeSchema,
   note: NoteSchema,
 });
@@ -49,7 +47,6 @@ export const AdjustmentSchema = v.object({
   amount: PaiseSchema,
   /** The player who bears a write-off. Null is the fund, and is what an opening balance has. */
   bearerId: v.nullable(IdSchema),
-  againstGameIds: v.array(IdSchema),
   reason: NoteSchema,
   date: TimeSchema,
 });

@@ -24,6 +24,17 @@ test('the seed decides the season', () => {
   expect(generateSeason({ ...small, seed: 8 }).rounds).not.toEqual(generateSeason(small).rounds);
 });
 
+test('a mixed season has a player who never pays, and players who carry the change', () => {
+  const book = generateSeason({ ...season, players: 6, habit: 'mixed' });
+  const [never, wholeTens, exact] = book.players.map(({ id }) =>
+    book.payments.filter(({ fromId }) => fromId === id).map(({ amount }) => amount % 10_00),
+  );
+  expect(audit(book)).toBeNull();
+  expect(never).toEqual([]);
+  expect(new Set(wholeTens)).toEqual(new Set([0]));
+  expect(exact.some((change) => change > 0)).toBe(true);
+});
+
 test('the sample passes the audit, with one game in play', () => {
   const book = sampleBook(season.endsAt);
   expect(audit(book)).toBeNull();

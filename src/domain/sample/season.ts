@@ -1,12 +1,10 @@
 import { logChanges } from '../game/logChanges';
 import { replay } from '../game/replay';
 import { idsIn } from '../game/table';
-import { balanceOf } from '../ledger/bounds';
 import { recordPayment } from '../ledger/payment';
 import type { Stamp } from '../ledger/postings';
 import { moveFund } from '../ledger/welfare';
-import { fractionOf, magnitude, sumPaise } from '../money/paise';
-import type { LedgerEntry } from '../records/ledger';
+import { fractionOf, paise, sumPaise, ZERO, type Paise } from '../money/paise';
 import type { Change } from '../records/changes';
 import type { Group } from '../records/people';
 import type { GameType } from '../records/rules';
@@ -14,6 +12,7 @@ import { emptyBook, type BookCollection, type Book } from '../records/collection
 import { LEADER_TAKES_ALL } from '../settlement/outcome';
 import { settleGame } from '../settlement/settle';
 import { dice, type Dice } from './dice';
+import { PAYMENT_HABITS, type PaymentHabit } from './habits';
 import { legal, playSampleGame, sampleRules } from './sampleGame';
 
 const NAMES = ['Asha', 'Ravi', 'Meena', 'Kiran', 'Farhan', 'Lakshmi', 'Joseph', 'Harpreet'];
@@ -34,11 +33,13 @@ const LONGEST_GAME = 30;
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
-/** Book being written by the real rules, with no database under them. */
-function notebook(roll: Dice) {
+/** A book being written by the real rules, with no database under them. */
+function notebook(roll: Dice, habit: PaymentHabit) {
   const book = emptyBook();
-  const open = new Map<string, LedgerEntry[]>();
-  const openOf = (playerId: string | null) => open.get(playerId ?? '') ?? [];
+  const balances = new Map<string | null, Paise>();
+  const balanceOf = (playerId: string | null) => balances.get(playerId) ?? ZERO;
+  const payerOf = (playerId: string) =>
+    PAYMENT_HABITS[habit](book.players.findIndex(({ id }) => id === playerId));
   function write(changes: Change[]) {
     for (const change of changes) {
       if (change.op === 'remove') continue;
@@ -46,8 +47,8 @@ function notebook(roll: Dice) {
       if (change.op === 'update') book.games.pop();
       (book[change.collection as BookCollection] as unknown[]).push(change.record);
       if (change.collection !== 'ledgerEntries') continue;
-      const entries = [...openOf(change.record.playerId), change.record];
-      open.set(change.record.playerId, balanceOf(entries) === 0 ? [] : entries);
+      const { playerId, amount } = change.record;
+      balances.set(playerId, paise(balanceOf(playerId) + amount));
     }
   }
   const stamp = (now: number): Stamp => ({
@@ -56,7 +57,7 @@ function notebook(roll: Dice) {
     ledgerSeq: book.ledgerEntries.length + 1,
     welfareSeq: book.welfareEntries.length + 1,
   });
-  return { book, openOf, write, stamp, roll };
+  return { book, balanceOf, payerOf, write, stamp, roll };
 }
 
 type Notebook = ReturnType<typeof notebook>;
@@ -96,7 +97,7 @@ function addGame(keeper: Notebook, group: Group, playerIds: string[], start: num
 
   const split =
     idsIn(replay(log).table).length > 1 ? ({ method: 'equal' } as const) : LEADER_TAKES_ALL;
-  const payers = playerIds.filter(() => roll.chance(20));
+  const payers = playerIds.filter((id) => roll.chance(keeper.payerOf(id).paysNow));
   const paidNow = Object.fromEntries(payers.map((playerId) => [playerId, 'cash' as const]));
   const stamp = keeper.stamp(log.game.updatedAt);
   keeper.write(legal(settleGame(log, { settlementId: roll.id(), split, paidNow }, stamp)));
@@ -104,15 +105,15 @@ function addGame(keeper: Notebook, group: Group, playerIds: string[], start: num
 }
 
 function addPayment(keeper: Notebook, playerId: string, date: number) {
-  const { roll, openOf } = keeper;
-  const balance = balanceOf(openOf(playerId));
-  const amount = fractionOf(magnitude(balance), 1, roll.chance(80) ? 1 : 2);
+  const { roll, balanceOf } = keeper;
+  const balance = balanceOf(playerId);
+  const amount = keeper.payerOf(playerId).amountFor(balance, roll);
   if (amount === 0) return;
   const [fromId, toId] = balance > 0 ? [playerId, null] : [null, playerId];
   const method = roll.pick(['cash', 'upi'] as const);
   const payment = { id: roll.id(), fromId, toId, amount, method, date, note: '' };
-  const open = { from: openOf(fromId), to: openOf(toId) };
-  keeper.write(legal(recordPayment(payment, open, keeper.stamp(date))));
+  const balances = { from: balanceOf(fromId), to: balanceOf(toId) };
+  keeper.write(legal(recordPayment(payment, balances, keeper.stamp(date))));
 }
 
 function spendWelfare(keeper: Notebook, date: number) {
@@ -135,11 +136,12 @@ interface Season {
   players: number;
   /** The last night begins a day before this. */
   endsAt: number;
+  habit?: PaymentHabit;
 }
 
-/** Made-up books that pass the audit: five games a night, about two nights a week. */
-export function generateSeason({ seed, games, players, endsAt }: Season): Book {
-  const keeper = notebook(dice(seed));
+/** A made-up book that passes the audit: five games a night, about two nights a week. */
+export function generateSeason({ seed, games, players, endsAt, habit = 'exact' }: Season): Book {
+  const keeper = notebook(dice(seed), habit);
   const { book, roll } = keeper;
   const nights = Math.ceil(games / GAMES_A_NIGHT);
   const startOf = (night: number) =>

@@ -44,10 +44,7 @@ export function settleGame(log: GameLog, input: Confirmation, stamp: Stamp): Res
   const payments = settlement.lines.flatMap((line): Payment[] => {
     const method = input.paidNow[line.playerId];
     if (!method || line.net === 0) return [];
-    const againstGameIds = [gameId];
-    return [
-      { id: newId(), ...clearingOf(line), method, gameId, againstGameIds, date: now, note: '' },
-    ];
+    return [{ id: newId(), ...clearingOf(line), method, gameId, date: now, note: '' }];
   });
 
   return accept([

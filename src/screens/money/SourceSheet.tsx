@@ -79,9 +79,8 @@ export function SourceSheet({ source, onClose }: { source: Source; onClose: () =
   const money = useMoney();
   if (!found) return null;
 
-  const { record, games } = found;
+  const { record, games, count } = found;
   const { words, ...wording } = wordingOf(record, nameOf, money);
-  const count = record.againstGameIds.length;
   return (
     <EntrySheet {...wording} removal={{ ...source, words }} onClose={onClose}>
       {count > 0 && (

@@ -9,7 +9,7 @@ import {
   type GameFilter,
   type HistoryEntry,
 } from '../../db/queries/history';
-import { readBlockers } from '../../db/queries/ledger';
+import { readBlockers } from '../../db/queries/against';
 import { createQueue } from '../../db/queue';
 import { findWhere } from '../../db/read';
 import { isUnfinished } from '../../domain/game/revise';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { OnProgress } from '../../actions/exportGames';
 import { ledgerCsv } from '../../actions/exportLedger';
 import type { Db } from '../../db/database';
-import { readAccounts } from '../../db/queries/ledger';
+import { readAccounts, readDatedAccounts } from '../../db/queries/ledger';
 import {
   countOpenEntries,
   readSource,
@@ -45,7 +45,7 @@ const ledger = defineRead({
   run: (db, playerId: string | null, limit: number) =>
     db.snapshot(async () => {
       const [accounts, lines] = await Promise.all([
-        readAccounts(db),
+        readDatedAccounts(db, playerId),
         readStatement(db, playerId, limit),
       ]);
       return { accounts, lines };
@@ -62,19 +62,18 @@ const welfare = defineRead({
     }),
 });
 
-const source = defineRead({ collections: [], run: readSource, keepPrevious: true });
+const source = defineRead({ collections: ['ledgerEntries'], run: readSource, keepPrevious: true });
 const winnings = defineRead({ collections: ['results'], run: readWinnings });
 const welfareMonths = defineRead({ collections: ['welfareEntries'], run: readWelfareMonths });
 
 /** The fund, every account, and the cash in hand that they imply. */
 export const usePosition = () => useRead(position);
-/** Every account, and a page of one player's entries or, with null, of everyone's. */
+/** One player's account and a page of their entries or, with null, everyone's. */
 export const useLedger = (playerId: string | null, limit: number) =>
   useRead(ledger, playerId, limit);
 export const useWelfare = (limit: number) => useRead(welfare, limit);
 export const useWelfareMonths = () => useRead(welfareMonths);
 export const useWinnings = (playerId: string) => useRead(winnings, playerId);
-/** A payment or an adjustment never changes, so it is read once. */
 export const useSource = (kind: 'payment' | 'adjustment', id: string, limit: number) =>
   useRead(source, kind, id, limit);
 

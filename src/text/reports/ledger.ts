@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { csvDate, dateText, monthDayText } from '../dates';
-import type { Account } from '../../domain/ledger/account';
+import type { DatedAccount } from '../../domain/ledger/account';
 import { partyTitle, whoPaysWhom } from '../party';
 import type { Transfer } from '../../domain/ledger/settleUp';
 import { lineText, paymentMethodName, WELFARE_KIND_NAMES, welfareLineText } from '../ledger';
@@ -83,7 +83,7 @@ export function statementText(
   );
 }
 
-export function reminderText(account: Account, upiId: string | null, voice: Voice): string {
+export function reminderText(account: DatedAccount, upiId: string | null, voice: Voice): string {
   const { playerId, balance, openSince } = account;
   const due = `*${formatMoney(balance, voice.currency)}* is due from our rummy games`;
   const since = openSince === null ? '' : `, open since ${dateText(openSince)}`;
@@ -96,13 +96,13 @@ export function reminderText(account: Account, upiId: string | null, voice: Voic
 
 /** Everyone's open balance, the largest first on each side. */
 export function duesText(
-  accounts: readonly Account[],
+  accounts: readonly DatedAccount[],
   upiId: string | null,
   now: number,
   { nameOf, currency }: Voice,
 ): string {
   const bySize = [...accounts].sort((a, b) => magnitude(b.balance) - magnitude(a.balance));
-  const line = ({ playerId, balance, openSince }: Account) => {
+  const line = ({ playerId, balance, openSince }: DatedAccount) => {
     const since = balance > 0 && openSince !== null ? `, since ${dateText(openSince)}` : '';
     return `• ${nameOf(playerId)} *${formatBalance(balance, currency)}*${since}`;
   };

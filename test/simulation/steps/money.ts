@@ -1,3 +1,4 @@
+import { compareBlockers } from '../compare';
 import { total } from '../model/ledger';
 import { isPool, tableOf } from '../model/game';
 import { nets, prizeOf } from '../model/nets';
@@ -20,7 +21,7 @@ function anySplit(roll, game) {
   return { method, amounts: Object.fromEntries(stillIn.map((id, at) => [id, shares[at] ?? rest])) };
 }
 
-async function settle({ roll, act, model, note, paymentOf }, game) {
+async function settle({ roll, act, model, note, paymentOf, time }, game) {
   const split = anySplit(roll, game);
   const net = game.state === 'ended' ? nets(game, split) : undefined;
   const payers = game.order.filter(() => roll.chance(12));
@@ -30,9 +31,9 @@ async function settle({ roll, act, model, note, paymentOf }, game) {
   note(isPool(game) ? split.method : game.rules.pointsMethod);
   Object.assign(game, { state: 'settled', draft: undefined });
   const owes = Object.fromEntries(game.order.map((id) => [id, -net[id]]));
-  model.add(game.id, { kind: 'game', owes, fund: total(Object.values(owes)) });
+  model.add(game.id, { kind: 'game', owes, fund: total(Object.values(owes)), date: time });
   for (const id of payers.filter((payer) => net[payer] !== 0)) {
-    const paid = { owes: { [id]: net[id] }, cash: -net[id], against: [game.id] };
+    const paid = { owes: { [id]: net[id] }, cash: -net[id], paidNowFor: game.id };
     model.add(await paymentOf(game.id, id), { kind: 'payment', ...paid });
   }
 }
@@ -50,14 +51,13 @@ async function pay(world) {
   const [fromId, toId] = roll.chance(80) ? parties.sort((a, b) => owed(b) - owed(a)) : parties;
   const most = Math.min(fromId ? owed(fromId) : 1e15, toId ? -owed(toId) : 1e15);
   const amount = near(roll, Math.abs(most));
-  const against = [fromId, toId].flatMap((side) => model.openGames(side));
   const input = { id, fromId, toId, amount, method: 'cash', date: anyDate(roll), note: "it's ?" };
   const isPast = input.date < new Date(world.time).setHours(24, 0, 0, 0);
   const may = fromId !== toId && amount > 0 && amount <= most && isPast;
   if (!(await act('recordPayment', input, may))) return;
   const owes = { ...(fromId && { [fromId]: -amount }), ...(toId && { [toId]: amount }) };
   const cash = (toId ? 0 : amount) - (fromId ? 0 : amount);
-  model.add(id, { kind: 'payment', owes, against, cash });
+  model.add(id, { kind: 'payment', owes, cash, date: input.date });
 }
 
 async function moveFund({ roll, act, model }) {
@@ -87,6 +87,8 @@ async function openBalances(world) {
         kind: 'adjustment',
         owes: { [playerId]: amount },
         cash: -amount,
+        isOpening: true,
+        date: input.date,
       }),
     );
   if (fund > 0) model.add(id, { kind: 'movement', fund, cash: fund });
@@ -100,11 +102,10 @@ async function writeOff(world) {
   const amount = near(roll, Math.abs(balance));
   const change = balance > 0 ? -amount : amount;
   const isBorne = bearerId ? bearerId !== playerId : model.fund() + change >= 0;
-  const against = model.openGames(playerId);
   const input = { id, playerId, bearerId, amount, reason: 'Gone', date: anyDate(roll) };
   if (!(await act('writeOff', input, amount > 0 && amount <= Math.abs(balance) && isBorne))) return;
   const owes = { [playerId]: change, ...(bearerId && { [bearerId]: -change }) };
-  model.add(id, { kind: 'adjustment', owes, against, fund: bearerId ? 0 : change });
+  model.add(id, { kind: 'adjustment', owes, fund: bearerId ? 0 : change, date: input.date });
 }
 
 const REMOVALS = {
@@ -130,7 +131,8 @@ async function deleteGame(world) {
   const { roll, act, model, note } = world;
   if (model.games.size === 0) return;
   const game = recent(roll, [...model.games.values()]);
-  if (roll.chance(40)) for (const [id] of model.blockersOf(game.id)) await remove(world, id);
+  await compareBlockers(world.context.db, model, game.id);
+  if (roll.chance(40)) for (const id of model.blockersOf(game.id)) await remove(world, id);
 
   const keepAsId = roll.chance(40) ? roll.id() : undefined;
   const may = game.state === 'settled' ? model.canRemove(game.id) : game.state === 'abandoned';

@@ -31,8 +31,8 @@ interface Props {
 
 type Blockers = NonNullable<ReturnType<typeof useBlockers>>;
 
-function detailOf(kind: string, date: number, againstGameIds: string[]): string {
-  const others = againstGameIds.length - 1;
+function detailOf(kind: string, date: number, games: number): string {
+  const others = games - 1;
   return `${dayText(date)} · ${kind}${others > 0 ? ` · also for ${plural(others, 'other game')}` : ''}`;
 }
 
@@ -43,17 +43,17 @@ function BlockerSheet({ blockers, onClose }: { blockers: Blockers; onClose: () =
   const money = useMoney();
   const describe = useRefusalText();
   const items = [
-    ...blockers.payments.map(({ id, fromId, toId, amount, method, date, againstGameIds }) => ({
+    ...blockers.payments.map(({ id, fromId, toId, amount, method, date, games }) => ({
       kind: 'payment' as const,
       id,
       words: `${money.format(amount)} from ${partyName(fromId, nameOf)} to ${partyName(toId, nameOf)}`,
-      detail: detailOf(paymentMethodName(method), date, againstGameIds),
+      detail: detailOf(paymentMethodName(method), date, games),
     })),
-    ...blockers.adjustments.map(({ id, playerId, amount, date, againstGameIds }) => ({
+    ...blockers.adjustments.map(({ id, playerId, amount, date, games }) => ({
       kind: 'adjustment' as const,
       id,
       words: `${money.format(magnitude(amount))} written off for ${nameOf(playerId)}`,
-      detail: detailOf('Write-off', date, againstGameIds),
+      detail: detailOf('Write-off', date, games),
     })),
   ];
 

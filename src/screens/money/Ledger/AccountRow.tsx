@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { Account } from '../../../domain/ledger/account';
+import type { DatedAccount } from '../../../domain/ledger/account';
 import type { Player } from '../../../domain/records/people';
 import { plural } from '../../../domain/words';
 import { now } from '../../../state/clock';
@@ -10,7 +10,7 @@ import { Row } from '../../../ui/Row';
 import { balanceTone } from '../../../ui/tone';
 import { useAppNavigation } from '../../routes';
 
-export interface PlayerAccount extends Pick<Account, 'balance' | 'openSince'> {
+export interface PlayerAccount extends Pick<DatedAccount, 'balance' | 'openSince'> {
   player: Player;
 }
 

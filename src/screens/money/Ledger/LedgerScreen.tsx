@@ -4,7 +4,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
-import { outstanding, type Account } from '../../../domain/ledger/account';
+import { outstanding, type DatedAccount } from '../../../domain/ledger/account';
 import type { StatementLine } from '../../../domain/ledger/statement';
 import { ZERO } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
@@ -41,7 +41,11 @@ type Filter = (typeof FILTERS)[number]['value'];
 type Item = PlayerAccount | StatementLine | 'All square' | 'Entries';
 
 /** Who owes most comes first, then who gets most, then those who are settled. */
-function accountsShown(players: Player[], accounts: Account[], filter: Filter): PlayerAccount[] {
+function accountsShown(
+  players: Player[],
+  accounts: DatedAccount[],
+  filter: Filter,
+): PlayerAccount[] {
   const byPlayer = new Map(accounts.map((account) => [account.playerId, account]));
   const all = players
     .map((player) => ({ balance: ZERO, openSince: null, ...byPlayer.get(player.id), player }))

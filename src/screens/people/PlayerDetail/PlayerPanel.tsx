@@ -1,5 +1,5 @@
 import { dateText } from '../../../text/dates';
-import type { Account } from '../../../domain/ledger/account';
+import type { DatedAccount } from '../../../domain/ledger/account';
 import { useWinnings } from '../../../state/queries/ledger';
 import { useMoney } from '../../../state/queries/settings';
 import { FeltPanel } from '../../../ui/FeltPanel';
@@ -23,7 +23,7 @@ function GameFigures({ playerId, games }: { playerId: string; games: number }) {
   );
 }
 
-export function PlayerPanel({ account }: { account: Account }) {
+export function PlayerPanel({ account }: { account: DatedAccount }) {
   const { playerId, balance, openSince, settledGames } = account;
   return (
     <FeltPanel>
