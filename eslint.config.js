@@ -1,6 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 // @ts-expect-error It ships no types.
 const expo = require('eslint-config-expo/flat');
+const lingui = require('eslint-plugin-lingui');
 
 const TESTS = ['**/*.test.{ts,tsx}'];
 
@@ -57,7 +58,15 @@ const RAW_COMPONENTS = {
   ],
   message: "Use the house component in ui/ (or unistyles' StyleSheet): it is themed and labelled.",
 };
-const WATERMELON = { regex: '^@nozbe/', message: 'WatermelonDB stays inside db/.' };
+const WATERMELON = { regex: '^@nozbe/', message: 'WatermelonDB stays inside db/watermelon/.' };
+const SQL = {
+  regex: '/db/read$',
+  importNamePattern: '^select',
+  message: 'SQL stays inside db/: add a query to db/queries/.',
+};
+const DB_INSIDES = { regex: '/db/watermelon/', message: WATERMELON.message };
+const STORAGE = [WATERMELON, DB_INSIDES, SQL];
+const LINGUI = { regex: '^@lingui/', message: 'This layer has no words: give text/ a code.' };
 const NODE = { regex: '^node:', message: 'A phone has no Node modules.' };
 const REACT = { regex: '^(react|react-dom|jotai)(/|$)', message: 'This layer knows no React.' };
 const DEVICE = {
@@ -91,6 +100,76 @@ const MISSING_IN_HERMES = [
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
+];
+const HERMES_SYNTAX = ['Property[key.name="signDisplay"]', 'Literal[regex.flags=/v/]'].map(
+  (selector) => ({ selector, message: HERMES }),
+);
+
+const NEVER_TRANSLATED = [
+  // For programs: SQL, CSV files, browser addresses and the backend's answers.
+  'src/db/**',
+  'src/text/reports/*Csv.ts',
+  'src/screens/linking.ts',
+  'src/domain/premium/api.ts',
+  // Stored records, as if typed.
+  'src/domain/sample/**',
+  // A store's bundle carries the whole catalog, and must hold nothing of this.
+  'src/screens/premium/Simulator.tsx',
+];
+
+const NOT_FOR_READING = {
+  ignore: [
+    // An id, a code or a path: no spaces, and not a capitalised word.
+    String.raw`^(?!\W*[A-Z][-a-z]+\W*$)[!-~]+$`,
+    // CSS and SVG.
+    String.raw`^((rgba|rotate|translate|url)\(|M\d)|sans-serif$`,
+  ],
+  ignoreFunctions: ['Error', '[A-Z]*Error', 'super', 'v.brand', 'navigate', 'navigation.*'],
+  ignoreNames: ['screen', 'initialRouteName'],
+};
+
+const CHOICE = 'CallExpression[callee.name=/^(plural|select|selectOrdinal)$/]';
+const MESSAGE = 'TaggedTemplateExpression, CallExpression[callee.name=/^(t|msg)$/]';
+const BARE = `:not(:matches(${MESSAGE}, ${CHOICE}, NewExpression[callee.name=/Error$/]) *)`;
+const WORD = String.raw`/^\W*([a-z][-a-z]*|[A-Z]+)[^\w(]*$/`;
+const TEXT_NAME =
+  '/(label|title|caption|placeholder|(^|lity)hint|message|note|error|text|unit|words?)$/i';
+const SHOWN = `:matches(${[
+  ':matches(JSXElement, JSXFragment)',
+  `JSXAttribute[name.name=${TEXT_NAME}]`,
+  `Property[key.name=${TEXT_NAME}]`,
+  `VariableDeclarator[id.name=${TEXT_NAME}]`,
+  'CallExpression[callee.name=/^(factLine|showToast)$/]',
+]})`;
+const THROUGH =
+  ' > :matches(JSXExpressionContainer, ConditionalExpression, LogicalExpression, AssignmentPattern, TemplateLiteral)';
+
+/** What eslint-plugin-lingui lets through. */
+const TEXT_SYNTAX = [
+  {
+    // A word such as "out" looks like an id, until it is shown or has a space beside it.
+    selector: [
+      ...[0, 1, 2, 3].map((depth) => `${SHOWN}${THROUGH.repeat(depth)} > `),
+      String.raw`:matches([value=/\s/], [value.cooked=/\s/])`,
+    ]
+      .map(
+        (where) =>
+          `${where}:matches(Literal[value=${WORD}], JSXText[value=${WORD}], TemplateElement[value.cooked=${WORD}])${BARE}`,
+      )
+      .join(),
+    message: 'Word not marked for translation. Put its whole sentence in t`` or msg``.',
+  },
+  {
+    selector: [
+      `${CHOICE} > .arguments:first-child:not(Identifier, ObjectExpression)`,
+      `${CHOICE}:not(:matches(${MESSAGE}) *) TemplateLiteral > .expressions:not(Identifier, ObjectExpression, ${CHOICE})`,
+    ].join(),
+    message: 'A translator would see this value as {0}: give it a name.',
+  },
+  {
+    selector: `:matches(${CHOICE}, CallExpression[callee.property.name="_"]):not(:matches(:function, ${MESSAGE}) *)`,
+    message: 'Worded as the module loads, this would keep its first language. Use a function.',
+  },
 ];
 
 module.exports = defineConfig([
@@ -145,17 +224,26 @@ module.exports = defineConfig([
         'error',
         ...MISSING_IN_HERMES.map((feature) => ({ ...feature, message: HERMES })),
       ],
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'Property[key.name="signDisplay"]', message: HERMES },
-        { selector: 'Literal[regex.flags=/v/]', message: HERMES },
-      ],
+      'no-restricted-syntax': ['error', ...HERMES_SYNTAX],
     },
   },
-  banImports(['src/**/*.{ts,tsx}'], { patterns: [WATERMELON] }),
-  banImports(['src/db/**/*.ts'], { patterns: [REACT] }),
-  banImports(['src/{domain,text,actions}/**/*.ts'], { patterns: [WATERMELON, REACT, DEVICE] }),
-  banImports(['src/screens/**/*.{ts,tsx}'], { paths: [RAW_COMPONENTS], patterns: [WATERMELON] }),
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, ...NEVER_TRANSLATED],
+    plugins: { lingui },
+    rules: {
+      'lingui/no-unlocalized-strings': ['error', NOT_FOR_READING],
+      'lingui/no-expression-in-message': 'error',
+      'lingui/t-call-in-function': 'error',
+      'no-restricted-syntax': ['error', ...HERMES_SYNTAX, ...TEXT_SYNTAX],
+    },
+  },
+  banImports(['src/**/*.{ts,tsx}'], { patterns: STORAGE }),
+  banImports(['src/db/**/*.ts'], { patterns: [WATERMELON, REACT, LINGUI] }),
+  banImports(['src/db/watermelon/**/*.ts'], { patterns: [REACT, LINGUI] }),
+  banImports(['src/domain/**/*.ts'], { patterns: [...STORAGE, REACT, DEVICE, LINGUI] }),
+  banImports(['src/{text,actions}/**/*.ts'], { patterns: [...STORAGE, REACT, DEVICE] }),
+  banImports(['src/screens/**/*.{ts,tsx}'], { paths: [RAW_COMPONENTS], patterns: STORAGE }),
   {
     files: ['src/**/*.web.{ts,tsx}'],
     ignores: ['src/{platform,db}/**'],
