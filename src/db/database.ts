@@ -35,7 +35,8 @@ export interface Db {
 }
 
 /** Deleted records are overwritten, and sorting never asks for a temporary file. */
-const PRAGMAS = 'pragma page_size = 8192; pragma secure_delete = on; pragma temp_store = memory;';
+export const PRAGMAS =
+  'pragma page_size = 8192; pragma secure_delete = on; pragma temp_store = memory;';
 
 /** Takes the driver over: it is closed with the database, or at once if that cannot be opened. */
 export async function openDatabase(driver: Driver, pragmas = ''): Promise<Db> {
