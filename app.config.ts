@@ -49,7 +49,6 @@ export default function appConfig(): ExpoConfig {
     },
     android: {
       package: APP_ID,
-      // Auto Backup takes the files folder, where expo-sqlite keeps the database.
       allowBackup: true,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-foreground.png',
@@ -67,6 +66,7 @@ export default function appConfig(): ExpoConfig {
     web: { bundler: 'metro', output: 'single', lang: 'en-IN', description },
     experiments: { baseUrl: basePath() },
     plugins: [
+      './scripts/android-backup.js',
       'expo-iap',
       ['expo-font', { fonts: [DISPLAY_FONT] }],
       ['expo-sqlite', { enableFTS: false }],

@@ -12,7 +12,8 @@ module.exports = {
       entry: [
         ...launched,
         'bench/*.ts',
-        // Reached only by path: from prepare.js, esbuild and metro.config.js.
+        // Reached only by path: from prepare.js, app.config.ts, esbuild and metro.config.js.
+        'scripts/android-backup.js',
         'scripts/package.ts',
         'web/*.{ts,tsx}',
         'src/db/browser/fileSystem.ts',

@@ -7,7 +7,7 @@ import { main, ROOT, runTool } from './tools';
 /** Generates android/ or ios/ afresh if the app config or a dependency has changed. */
 function generateProject(platform: string): void {
   const stamp = join(ROOT, platform, '.config-id');
-  const id = fingerprint();
+  const id = fingerprint(['scripts/android-backup.js']);
   if (isStamped(stamp, id)) return;
 
   const manifest = join(ROOT, 'package.json');
