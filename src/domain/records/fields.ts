@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { LIMITS } from '../limits';
 import { PaiseSchema } from '../money/paise';
+import { failsWith } from './fieldFault';
 
 // A large backup holds millions of numbers and ids, so each is one check and not a pipe of four.
 
@@ -9,7 +10,7 @@ export const wholeNumber = (min: number, max?: number) =>
   v.custom<number>(
     (value) =>
       Number.isSafeInteger(value) && Number(value) >= min && Number(value) <= (max ?? Infinity),
-    `It must be a whole number from ${min}${max === undefined ? '' : ` to ${max}`}`,
+    failsWith({ code: 'notWholeNumber', min, max }),
   );
 
 /** Ids are also keys of plain objects, so none may name a member that every object has. */
@@ -18,7 +19,7 @@ const ID = new RegExp(`^(?!(?:${RESERVED_IDS.join('|')})$)[\\w.-]{1,80}$`);
 
 export const IdSchema = v.custom<string>(
   (id) => typeof id === 'string' && ID.test(id),
-  'An id must be 1 to 80 letters, digits, dots or dashes, and not a reserved word',
+  failsWith({ code: 'badId' }),
 );
 
 /** Milliseconds since 1970, up to the end of the year 9999. */
@@ -30,30 +31,30 @@ const fitsIn = (characters: number) => (text: string) =>
 /** SQLite ends text at a NUL, and stores something else for half of a surrogate pair. */
 export const TextSchema = v.pipe(
   v.string(),
-  v.check((text) => !/[\0\ud800-\udfff]/u.test(text), 'This text holds a broken character'),
+  v.check((text) => !/[\0\ud800-\udfff]/u.test(text), failsWith({ code: 'brokenCharacter' })),
 );
 
 export const NameSchema = v.pipe(
   TextSchema,
-  v.check((name) => name.trim() === name && name !== '', 'A name must be trimmed and not empty'),
-  v.check(fitsIn(LIMITS.nameLength), 'This name is too long'),
+  v.check((name) => name.trim() === name && name !== '', failsWith({ code: 'nameUntidy' })),
+  v.check(fitsIn(LIMITS.nameLength), failsWith({ code: 'nameTooLong' })),
 );
 
 export const NoteSchema = v.pipe(
   TextSchema,
-  v.check(fitsIn(LIMITS.noteLength), 'This note is too long'),
+  v.check(fitsIn(LIMITS.noteLength), failsWith({ code: 'noteTooLong' })),
 );
 
 export const UpiIdSchema = v.pipe(v.string(), v.regex(/^[\w.-]{2,64}@[a-z][a-z\d.-]{1,34}$/i));
 
 export const UnsignedPaiseSchema = v.pipe(
   PaiseSchema,
-  v.check((amount) => amount >= 0, 'This amount cannot be negative'),
+  v.check((amount) => amount >= 0, failsWith({ code: 'amountNegative' })),
 );
 
 export const PositivePaiseSchema = v.pipe(
   PaiseSchema,
-  v.check((amount) => amount > 0, 'This amount must be above zero'),
+  v.check((amount) => amount > 0, failsWith({ code: 'amountNotPositive' })),
 );
 
 export const distinctIds = (min: number, max: number) =>
@@ -61,5 +62,5 @@ export const distinctIds = (min: number, max: number) =>
     v.array(IdSchema),
     v.minLength(min),
     v.maxLength(max),
-    v.check((ids) => new Set(ids).size === ids.length, 'An id is listed twice'),
+    v.check((ids) => new Set(ids).size === ids.length, failsWith({ code: 'idTwice' })),
   );

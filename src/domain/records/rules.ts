@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { LIMITS } from '../limits';
+import { failsWith } from './fieldFault';
 import { UnsignedPaiseSchema, wholeNumber } from './fields';
 
 export const GAME_TYPES = ['pool101', 'pool201', 'pool51', 'points', 'single'] as const;
@@ -9,18 +10,15 @@ export type GameType = v.InferOutput<typeof GameTypeSchema>;
 
 export const isPool = (type: GameType): boolean => type !== 'points' && type !== 'single';
 
-export const PenaltiesSchema = v.object({
-  dropPenalty: wholeNumber(1, LIMITS.score),
-  middleDropPenalty: wholeNumber(1, LIMITS.score),
-  maxCount: wholeNumber(1, LIMITS.score),
-});
+export const PENALTIES = ['dropPenalty', 'middleDropPenalty', 'maxCount'] as const;
+export const PenaltiesSchema = v.object(v.entriesFromList(PENALTIES, wholeNumber(1, LIMITS.score)));
 export type Penalties = v.InferOutput<typeof PenaltiesSchema>;
 
 /** The part of the rules that can be corrected until the game is settled. */
 const StakeSchema = v.object({
   buyIn: v.pipe(
     UnsignedPaiseSchema,
-    v.check((amount) => amount <= LIMITS.amount, 'This buy-in is too large'),
+    v.check((amount) => amount <= LIMITS.amount, failsWith({ code: 'buyInTooLarge' })),
   ),
   /** Ten-thousandths of a rupee. */
   pointValue: wholeNumber(0, LIMITS.pointValue),
@@ -29,6 +27,8 @@ const StakeSchema = v.object({
   welfareValue: wholeNumber(0, LIMITS.amount),
 });
 export type Stake = v.InferOutput<typeof StakeSchema>;
+
+export const POINTS_METHODS = ['perRound', 'lowestTotal'] as const;
 
 /** Everything chosen when a game starts. Fields that a game's type has no use for are ignored. */
 export const RulesSchema = v.object({
@@ -39,7 +39,7 @@ export const RulesSchema = v.object({
   maxReentries: wholeNumber(0, LIMITS.reentries),
   reentryScore: v.picklist(['highest', 'highestPlusOne']),
   reentryWindow: v.picklist(['anyTime', 'beforeNextRound']),
-  pointsMethod: v.picklist(['perRound', 'lowestTotal']),
+  pointsMethod: v.picklist(POINTS_METHODS),
   largeTable: v.boolean(),
 });
 export type Rules = v.InferOutput<typeof RulesSchema>;
