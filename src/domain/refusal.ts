@@ -1,74 +1,15 @@
-import type { Table } from './game/table';
-import type { NumberRefusal } from './input/numbers';
+// Every rule imports this through `Result`, so each part keeps its refusals in a file with no rules.
+import type { GameRefusal } from './game/refusal';
+import type { NumberRefusal, TextRefusal } from './input/refusal';
+import type { LedgerRefusal } from './ledger/refusal';
 import type { Paise } from './money/paise';
-import type { Entries, Game } from './records/game';
-
-/** Why a player cannot re-enter, join or leave. */
-export type SeatRefusal =
-  | { code: 'reentryOff' | 'tooFewIn' | 'tableFull' | 'seatsFixed' }
-  | { code: 'notEliminated' | 'hasLeft' | 'alreadySeated' | 'notSeated'; playerId: string }
-  | { code: 'reentryWindowClosed'; playerId: string }
-  | { code: 'reentriesUsed'; playerId: string; max: number }
-  | { code: 'entryScoreTooHigh'; score: number; highestAllowed: number };
-
-/** Why a round cannot stand. */
-export type RoundRefusal =
-  | { code: 'noWinner' | 'tooFewIn' | 'singleHasRound' | 'sitOutNotAllowed' }
-  | { code: 'severalWinners' | 'scoresMissing' | 'scoredWhileOut'; playerIds: string[] }
-  | { code: 'scoreTooHigh'; playerId: string; max: number }
-  | { code: 'scoreKindMismatch'; playerId: string };
-
-/** The first thing in a game that could not have happened. */
-export interface IllegalMove {
-  /** The round's index or, for a seat event, that of the round that it comes before. */
-  roundIndex: number;
-  seatEventId: string | null;
-  cause: RoundRefusal | SeatRefusal;
-}
-
-export type RulesRefusal =
-  | { code: 'dropNotPositive' | 'middleBelowDrop' | 'maxCountBelowMiddle' | 'limitNotAboveDrop' }
-  | { code: 'welfarePercentTooHigh' | 'maxReentriesNotPositive' };
-
-type GameRefusal =
-  | { code: 'playerCount'; max: number }
-  | { code: 'wrongState'; state: Game['state'] }
-  | { code: 'gameTooLong' | 'gameChanged' | 'notReopened' }
-  | { code: 'correctionConflict'; conflict: IllegalMove }
-  /** Keeping the later rounds needs this one filled in again, for the table as it now stands. */
-  | {
-      code: 'roundNeedsScores';
-      roundIndex: number;
-      table: Table;
-      entries: Entries;
-      cause: RoundRefusal;
-    }
-  | { code: 'winnerNotChosen' | 'splitNotOffered' }
-  /** `left` is below zero when more than the prize was shared out. */
-  | { code: 'splitDoesNotAddUp'; left: Paise };
-
-type LedgerRefusal =
-  | { code: 'amountNotPositive' | 'samePartyTwice' | 'entryNotManual' | 'dateInFuture' }
-  /** `outstanding` is what could move in that direction, so zero if the balance runs the other way. */
-  | { code: 'overpayment'; playerId: string; side: 'owes' | 'gets'; outstanding: Paise }
-  | { code: 'writeOffTooLarge'; playerId: string; outstanding: Paise }
-  | { code: 'fundShort'; shortfall: Paise }
-  | { code: 'gameHasPayments'; paymentIds: string[]; adjustmentIds: string[] };
 
 type PeopleRefusal =
-  | { code: 'nameBlank' | 'nameTooLong' | 'noteTooLong' | 'reasonBlank' }
-  | { code: 'upiIdUnreadable' | 'currencyUnreadable' | 'groupSize' }
+  | { code: 'groupSize' }
   | { code: 'nameTaken' | 'nameArchived'; name: string }
   | { code: 'playerArchived' | 'playerInGame'; playerId: string }
   | { code: 'balanceOpen'; playerId: string; balance: Paise };
 
 /** Every "no" that the rules can give. Wording it is the screen's job. */
 export type Refusal =
-  | NumberRefusal
-  | SeatRefusal
-  | RoundRefusal
-  | RulesRefusal
-  | GameRefusal
-  | LedgerRefusal
-  | PeopleRefusal
-  | { code: 'notFound' };
+  NumberRefusal | TextRefusal | GameRefusal | LedgerRefusal | PeopleRefusal | { code: 'notFound' };

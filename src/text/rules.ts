@@ -1,31 +1,77 @@
-import { isPool, type GameType, type Rules } from '../domain/records/rules';
-import { plural } from '../domain/words';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural, t } from '@lingui/core/macro';
 
-export const POINTS_METHODS = {
-  perRound: {
-    name: 'Each round’s winner collects',
-    how: 'Every round, the losers pay its winner their score.',
-  },
-  lowestTotal: {
-    name: 'Lowest total takes all',
-    how: 'At the end, the others each pay their total.',
-  },
-} as const;
+import { hasHouseRule, variantOf } from '../domain/game/variants';
+import { formatMoney, formatPercent, formatPointValue } from '../domain/money/format';
+import { paise } from '../domain/money/paise';
+import type { Game } from '../domain/records/game';
+import type { Penalties, Rules } from '../domain/records/rules';
+import { appI18n } from './i18n';
+import { factLine } from './lists';
+
+type Terms = Pick<Game, 'type' | 'rules'>;
+
+const PENALTY_NAMES: Record<keyof Penalties, MessageDescriptor> = {
+  dropPenalty: msg`Drop`,
+  middleDropPenalty: msg`Middle drop`,
+  maxCount: msg`Full count`,
+};
+
+export const penaltyName = (penalty: keyof Penalties): string => appI18n._(PENALTY_NAMES[penalty]);
+
+/** "Out at 101", in a game that puts players out. */
+export function limitText({ type, rules: { limit } }: Terms, i18n = appI18n): string | undefined {
+  return variantOf(type).eliminates ? i18n._(msg`Out at ${limit}`) : undefined;
+}
+
+/** "₹100 buy-in" or "₹1 a point". */
+export function stakeText({ type, rules }: Terms, currency: string): string {
+  const buyIn = formatMoney(rules.buyIn, currency);
+  const pointValue = formatPointValue(rules.pointValue, currency);
+  return { buyIn: t`${buyIn} buy-in`, pointValue: t`${pointValue} a point` }[variantOf(type).stake];
+}
+
+export function welfareRuleText({ welfareMode, welfareValue }: Rules, currency: string): string {
+  if (welfareMode === 'none') return t`no welfare`;
+  const share =
+    welfareMode === 'percent'
+      ? formatPercent(welfareValue)
+      : formatMoney(paise(welfareValue), currency);
+  return t`${share} welfare`;
+}
 
 function reentryText(rules: Rules): string {
-  if (!rules.reentryAllowed) return 'no re-entry';
-  const at = rules.reentryScore === 'highestPlusOne' ? ' at highest + 1' : '';
-  const when = rules.reentryWindow === 'beforeNextRound' ? ', before the next round' : '';
-  return `${plural(rules.maxReentries, 're-entry', 're-entries')}${at}${when}`;
+  if (!rules.reentryAllowed) return t`no re-entry`;
+  const count = rules.maxReentries;
+  const texts = {
+    highest: {
+      anyTime: plural(count, { one: '# re-entry', other: '# re-entries' }),
+      beforeNextRound: plural(count, {
+        one: '# re-entry, before the next round',
+        other: '# re-entries, before the next round',
+      }),
+    },
+    highestPlusOne: {
+      anyTime: plural(count, {
+        one: '# re-entry at highest + 1',
+        other: '# re-entries at highest + 1',
+      }),
+      beforeNextRound: plural(count, {
+        one: '# re-entry at highest + 1, before the next round',
+        other: '# re-entries at highest + 1, before the next round',
+      }),
+    },
+  };
+  return texts[rules.reentryScore][rules.reentryWindow];
 }
 
 /** The house rules in one line. */
-export const describeRules = (type: GameType, rules: Rules): string =>
-  [
-    isPool(type) && `Out at ${rules.limit}`,
-    `Drop ${rules.dropPenalty}, middle ${rules.middleDropPenalty}, full ${rules.maxCount}`,
-    isPool(type) && reentryText(rules),
-    rules.largeTable && 'large table',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+export function describeRules({ type, rules }: Terms): string {
+  const { dropPenalty, middleDropPenalty, maxCount } = rules;
+  return factLine(
+    limitText({ type, rules }),
+    t`Drop ${dropPenalty}, middle ${middleDropPenalty}, full ${maxCount}`,
+    hasHouseRule(type, 'reentryAllowed') && reentryText(rules),
+    rules.largeTable && t`large table`,
+  );
+}

@@ -1,11 +1,30 @@
-import { POINTS_METHODS } from './rules';
-import type { Settlement } from '../domain/records/game';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
 
-export const SETTLEMENT_METHOD_NAMES: Record<Settlement['method'], string> = {
-  winner: 'One winner',
-  equal: 'Split equally',
-  drops: 'Split by drops',
-  manual: 'Split as agreed',
-  perRound: POINTS_METHODS.perRound.name,
-  lowestTotal: POINTS_METHODS.lowestTotal.name,
+import type { Settlement } from '../domain/records/game';
+import { appI18n } from './i18n';
+
+const METHOD_NAMES: Record<Settlement['method'], MessageDescriptor> = {
+  winner: msg`One winner`,
+  equal: msg`Split equally`,
+  drops: msg`Split by drops`,
+  manual: msg`Split as agreed`,
+  perRound: msg`Each round’s winner collects`,
+  lowestTotal: msg`Lowest total takes all`,
 };
+
+export const settlementMethodName = (method: Settlement['method'], i18n = appI18n): string =>
+  i18n._(METHOD_NAMES[method]);
+
+/** The points that a player won or lost in a friendly game. */
+export function marginText(margin: number, i18n = appI18n): string {
+  if (margin === 0) return i18n._(msg({ message: 'even', context: 'neither up nor down' }));
+  const count = Math.abs(margin);
+  return i18n._(
+    margin > 0
+      ? msg({ message: plural(count, { one: `${count} point up`, other: `${count} points up` }) })
+      : msg({
+          message: plural(count, { one: `${count} point down`, other: `${count} points down` }),
+        }),
+  );
+}

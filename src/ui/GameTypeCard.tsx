@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { Svg, Path } from 'react-native-svg';
@@ -8,13 +9,16 @@ import { displayFace } from './font';
 import { SUIT_PATHS, type Suit } from './suits';
 import { themes } from './theme';
 
-const FACES: Record<GameType, { mark: string; suit: Suit }> = {
+const faces = (): Record<GameType, { mark: string; suit: Suit }> => ({
   pool101: { mark: '101', suit: 'spade' },
   pool201: { mark: '201', suit: 'heart' },
   pool51: { mark: '51', suit: 'club' },
-  points: { mark: 'Pts', suit: 'diamond' },
+  points: {
+    mark: t({ message: 'Pts', comment: 'Points, in three letters on a playing card' }),
+    suit: 'diamond',
+  },
   single: { mark: '1', suit: 'spade' },
-};
+});
 
 const { redSuit, blackSuit } = themes.light.colors;
 
@@ -26,7 +30,7 @@ interface Props {
 
 /** A game type as a playing card. It is decoration, so the type's name must be beside it. */
 export const GameTypeCard = memo(function GameTypeCard({ type, size = 34 }: Props) {
-  const { mark, suit } = FACES[type];
+  const { mark, suit } = faces()[type];
   const ink = suit === 'heart' || suit === 'diamond' ? redSuit : blackSuit;
   return (
     <View aria-hidden style={styles.card(size)}>

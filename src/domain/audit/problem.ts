@@ -1,4 +1,5 @@
-import type { IllegalMove, Refusal } from '../refusal';
+import type { IllegalMove } from '../game/refusal';
+import type { Refusal } from '../refusal';
 import type { BookCollection } from '../records/collections';
 
 export type Cause =

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 
 import { sitDown, valueOf } from '../../../test/play';
-import { GAME_TYPES, isPool } from '../records/rules';
-import { offeredSplits, outcomeOf } from '../settlement/outcome';
-import { poolPrize } from '../settlement/pool';
+import { GAME_TYPES } from '../records/rules';
+import { outcomeOf, prizeOf } from '../settlement/outcome';
 import { resultsOf } from '../settlement/results';
 import { correctRound } from './correction';
 import { reopenGame } from './lifecycle';
@@ -12,6 +11,7 @@ import { addRound, addSeatEvent, undo } from './play';
 import { replay, roundStep } from './replay';
 import { stampedSeatEvents } from './revise';
 import { idsIn, seatsHeld } from './table';
+import { variantOf } from './variants';
 
 const PLAYERS = 'ABCDEFGHIJKL';
 
@@ -134,7 +134,8 @@ test('every legal game replays, from storage too, to a table that the rules allo
       ({ status, total, reentries }) =>
         status === 'waiting' ||
         reentries > rules.maxReentries ||
-        (status !== 'left' && (status === 'out') !== (isPool(type) && total >= rules.limit)),
+        (status !== 'left' &&
+          (status === 'out') !== (variantOf(type).eliminates && total >= rules.limit)),
     );
     expect(misplaced).toEqual([]);
   });
@@ -152,11 +153,12 @@ test('undo gives back the table as it was before the latest event', () => {
 
 test('every settlement adds up to the paisa, however the prize is split', () => {
   forAllGames((log) => {
-    const { type, rules } = log.game;
+    const { rules } = log.game;
     if (log.rounds.length === 0) return;
     const playerIds = idsIn(replay(log).table);
-    for (const method of isPool(type) ? offeredSplits(log) : ['winner']) {
-      const amounts = { [playerIds[0]]: 1, [playerIds[1]]: poolPrize(log) - 1 };
+    const prize = prizeOf(log);
+    for (const method of prize?.splits ?? ['winner']) {
+      const amounts = prize && { [playerIds[0]]: 1, [playerIds[1]]: prize.amount - 1 };
       const split = { method, winnerId: playerIds.at(-1), amounts };
       const outcome = valueOf(outcomeOf(log, split));
       const { pot, welfareAmount, lines } = outcome;

@@ -1,10 +1,11 @@
 import type { Game } from '../records/game';
-import type { IllegalMove } from '../refusal';
 import { accept, refuse, type Result } from '../result';
 import { eventsOf, lateJoiners, recordOf, type GameEvent, type GameLog } from './log';
+import type { IllegalMove } from './refusal';
 import { playRound } from './round';
 import { moveSeat } from './seating';
-import type { Table } from './table';
+import type { Play, Table } from './table';
+import { variantOf } from './variants';
 
 export type Step = GameEvent & { before: Table; after: Table };
 
@@ -15,11 +16,12 @@ export interface Replay {
 
 export function openingTable(log: GameLog): Table {
   const late = lateJoiners(log);
+  const total = variantOf(log.game.type).openingTotal(log.game.rules);
   return {
     seats: log.game.playerIds.map((playerId) => ({
       playerId,
       status: late.includes(playerId) ? 'waiting' : 'in',
-      total: 0,
+      total,
       reentries: 0,
       exit: null,
     })),
@@ -88,6 +90,12 @@ export function replay(log: GameLog): Replay {
   const { roundIndex, cause } = replayed.refusal;
   throw new Error(`Game ${log.game.id} breaks the rules at round ${roundIndex + 1}: ${cause.code}`);
 }
+
+export const playOf = (log: GameLog): Play => ({
+  rules: log.game.rules,
+  rounds: log.rounds,
+  table: replay(log).table,
+});
 
 export function roundStep(log: GameLog, roundIndex: number) {
   const step = replay(log).steps.find((s) => s.kind === 'round' && s.round.index === roundIndex);

@@ -1,7 +1,7 @@
 import { play, rulesOf, seatsOf, sitDown, tryMove, withTotals } from '../../../test/play';
 import { replay } from './replay';
-import { checkRules, dropsLeft } from './rules';
-import { dealerOf, isAtRisk } from './table';
+import { checkRules, isAtRisk } from './rules';
+import { dealerOf, dropsLeft } from './table';
 
 const pool = sitDown('pool101', 'ABC');
 const dealer = (log) => dealerOf(log.game, replay(log).table);

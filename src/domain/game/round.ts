@@ -1,9 +1,9 @@
 import type { Entries, Entry, Game, Round, ScoreKind } from '../records/game';
-import { isPool, type Rules } from '../records/rules';
-import type { RoundRefusal } from '../refusal';
+import type { Rules } from '../records/rules';
 import { accept, refuse, type Result } from '../result';
-import { allowsSittingOut } from './rules';
-import { dealerOf, idsIn, seatsIn, type Seat, type Table } from './table';
+import type { RoundRefusal } from './refusal';
+import { dealerOf, idsIn, seatsIn, type Table } from './table';
+import { allows, variantOf } from './variants';
 
 export type Scores = Pick<Round, 'scores' | 'kinds'>;
 
@@ -19,7 +19,8 @@ export function scoreOf(rules: Rules, entry: Entry): number | null {
 }
 
 export function checkRoundCanStart(game: Game, table: Table): RoundRefusal | null {
-  if (game.type === 'single' && table.roundsPlayed > 0) return { code: 'singleHasRound' };
+  const refusal = variantOf(game.type).checkNextRound(game.rules, table);
+  if (refusal) return refusal;
   return seatsIn(table).length < 2 ? { code: 'tooFewIn' } : null;
 }
 
@@ -51,7 +52,7 @@ function checkRound(game: Game, table: Table, round: Scores): RoundRefusal | nul
   const cannotStand = checkRoundCanStart(game, table) ?? checkOneWinner(round);
   if (cannotStand) return cannotStand;
 
-  if (scored.length < playing.length && !allowsSittingOut(game)) {
+  if (scored.length < playing.length && !allows(game, 'sitOut')) {
     return { code: 'scoresMissing', playerIds: playing.filter((id) => !scored.includes(id)) };
   }
   return scored.length < 2 ? { code: 'tooFewIn' } : checkScores(game.rules, round);
@@ -71,7 +72,7 @@ export function readEntries(
     if (!entry) {
       blanks.push(playerId);
     } else if (entry.kind === 'sitOut' || score === null) {
-      if (!allowsSittingOut(game)) return refuse({ code: 'sitOutNotAllowed' });
+      if (!allows(game, 'sitOut')) return refuse({ code: 'sitOutNotAllowed' });
     } else {
       round.scores[playerId] = score;
       round.kinds[playerId] = score === 0 ? 'win' : entry.kind;
@@ -93,27 +94,20 @@ export function entriesOf(game: Game, table: Table, round: Scores): Entries {
     const kind = round.kinds[playerId];
     if (kind === 'count') entries[playerId] = { kind, score: round.scores[playerId] ?? 0 };
     else if (kind) entries[playerId] = { kind };
-    else if (allowsSittingOut(game)) entries[playerId] = { kind: 'sitOut' };
+    else if (allows(game, 'sitOut')) entries[playerId] = { kind: 'sitOut' };
   }
   return entries;
 }
 
 export const goesOut = (game: Game, total: number): boolean =>
-  isPool(game.type) && total >= game.rules.limit;
+  variantOf(game.type).eliminates && total >= game.rules.limit;
 
 export function playRound(game: Game, table: Table, round: Scores): Result<Table, RoundRefusal> {
   const refusal = checkRound(game, table, round);
   if (refusal) return refuse(refusal);
 
   const roundsPlayed = table.roundsPlayed + 1;
-  const seats = table.seats.map((seat): Seat => {
-    const score = round.scores[seat.playerId];
-    if (!score) return seat;
-    const total = seat.total + score;
-    if (goesOut(game, total)) return { ...seat, total, status: 'out', exit: roundsPlayed };
-    // An audit comes here for every score in the books, and a spread takes several times as long.
-    const { playerId, status, reentries, exit } = seat;
-    return { playerId, status, total, reentries, exit };
-  });
+  const { afterRound } = variantOf(game.type);
+  const seats = table.seats.map((seat) => afterRound(game.rules, seat, round.scores, roundsPlayed));
   return accept({ seats, roundsPlayed, lastDealerId: dealerOf(game, table), entryScore: null });
 }

@@ -1,16 +1,10 @@
 import { LIMITS } from '../limits';
-import { ZERO } from '../money/paise';
+import { ZERO, type Paise } from '../money/paise';
 import type { Game } from '../records/game';
-import { isPool, type GameType, type Penalties, type Rules } from '../records/rules';
-import type { RulesRefusal } from '../refusal';
-
-const PRESET_LIMITS: Record<GameType, number> = {
-  pool101: 101,
-  pool201: 201,
-  pool51: 51,
-  points: 0,
-  single: 0,
-};
+import type { GameType, Penalties, Rules } from '../records/rules';
+import type { RulesRefusal } from './refusal';
+import { dropsLeft, type Seat } from './table';
+import { allows, variantOf } from './variants';
 
 export const standardRules = (type: GameType, penalties: Penalties): Rules => ({
   ...penalties,
@@ -18,13 +12,14 @@ export const standardRules = (type: GameType, penalties: Penalties): Rules => ({
   pointValue: 0,
   welfareMode: 'none',
   welfareValue: 0,
-  limit: PRESET_LIMITS[type],
-  reentryAllowed: isPool(type),
+  limit: 0,
+  reentryAllowed: false,
   maxReentries: 1,
   reentryScore: 'highest',
   reentryWindow: 'anyTime',
   pointsMethod: 'perRound',
   largeTable: false,
+  ...variantOf(type).presets,
 });
 
 export function checkRules(type: GameType, rules: Rules): RulesRefusal | null {
@@ -34,21 +29,22 @@ export function checkRules(type: GameType, rules: Rules): RulesRefusal | null {
   if (rules.welfareMode === 'percent' && rules.welfareValue > LIMITS.welfarePercent) {
     return { code: 'welfarePercentTooHigh' };
   }
-  if (!isPool(type)) return null;
-  if (rules.limit <= rules.dropPenalty) return { code: 'limitNotAboveDrop' };
-  if (rules.reentryAllowed && rules.maxReentries < 1) return { code: 'maxReentriesNotPositive' };
-  return null;
+  return variantOf(type).checkRules(rules);
 }
 
 export const tableSize = (rules: Pick<Rules, 'largeTable'>): number =>
   rules.largeTable ? LIMITS.largeTable : LIMITS.table;
 
 export const isFriendly = ({ type, rules }: Pick<Game, 'type' | 'rules'>): boolean =>
-  (isPool(type) ? rules.buyIn : rules.pointValue) === 0;
+  rules[variantOf(type).stake] === 0;
 
-/** Totals can only be compared when everyone has played every round. */
-export const allowsSittingOut = ({ type, rules }: Pick<Game, 'type' | 'rules'>): boolean =>
-  type === 'points' && rules.pointsMethod === 'perRound';
+/** What it costs to take a seat. Null where the stake is not a buy-in. */
+export const buyInOf = ({ type, rules }: Game): Paise | null =>
+  variantOf(type).stake === 'buyIn' ? rules.buyIn : null;
 
-export const dropsLeft = (rules: Rules, total: number): number =>
-  Math.max(0, Math.floor((rules.limit - 1 - total) / rules.dropPenalty));
+/** A player with no drop left must play. */
+export const isAtRisk = ({ type, rules }: Game, seat: Seat): boolean =>
+  variantOf(type).eliminates && seat.status === 'in' && dropsLeft(rules, seat.total) === 0;
+
+export const allowsSittingOut = (game: Game): boolean => allows(game, 'sitOut');
+export { dropsLeft };

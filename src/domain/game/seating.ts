@@ -1,29 +1,21 @@
 import type { Game, SeatEvent } from '../records/game';
-import { isPool } from '../records/rules';
-import type { SeatRefusal } from '../refusal';
 import { accept, refuse, type Result } from '../result';
-import { allowsSittingOut, tableSize } from './rules';
+import type { SeatRefusal } from './refusal';
+import { tableSize } from './rules';
 import { seatOf, seatsHeld, seatsIn, type Seat, type Table } from './table';
+import { allows, variantOf } from './variants';
 
 export type SeatMove = Pick<SeatEvent, 'kind' | 'playerId'>;
 
-/** The score on which anyone would enter a pool now, or why it is closed. */
-export function entryScore({ rules }: Game, table: Table): Result<number, SeatRefusal> {
-  const totals = seatsIn(table).map((seat) => seat.total);
-  if (totals.length < 2) return refuse({ code: 'tooFewIn' });
-  const score =
-    table.entryScore ?? Math.max(...totals) + (rules.reentryScore === 'highestPlusOne' ? 1 : 0);
-  const highestAllowed = rules.limit - rules.dropPenalty - 1;
-  return score > highestAllowed
-    ? refuse({ code: 'entryScoreTooHigh', score, highestAllowed })
-    : accept(score);
-}
+/** The score on which anyone would enter now, or why the game is closed. */
+export const entryScore = ({ type, rules }: Game, table: Table): Result<number, SeatRefusal> =>
+  variantOf(type).entryScore(rules, table);
 
 /** The score on which this player would re-enter, or the condition that fails. */
 export function reentryScore(game: Game, table: Table, seat: Seat): Result<number, SeatRefusal> {
   const { rules } = game;
   const { playerId } = seat;
-  if (!isPool(game.type) || !rules.reentryAllowed) return refuse({ code: 'reentryOff' });
+  if (!allows(game, 'reentry')) return refuse({ code: 'reentryOff' });
   if (seat.status === 'left') return refuse({ code: 'hasLeft', playerId });
   if (seat.status !== 'out') return refuse({ code: 'notEliminated', playerId });
   if (seat.reentries >= rules.maxReentries) {
@@ -35,14 +27,11 @@ export function reentryScore(game: Game, table: Table, seat: Seat): Result<numbe
   return entryScore(game, table);
 }
 
-export const allowsComingAndGoing = (game: Game): boolean =>
-  isPool(game.type) || allowsSittingOut(game);
-
 /** The total on which a newcomer would join now, or why nobody can. */
 export function joinScore(game: Game, table: Table): Result<number, SeatRefusal> {
-  if (!allowsComingAndGoing(game)) return refuse({ code: 'seatsFixed' });
+  if (!allows(game, 'join')) return refuse({ code: 'seatsFixed' });
   if (seatsHeld(table).length >= tableSize(game.rules)) return refuse({ code: 'tableFull' });
-  return isPool(game.type) ? entryScore(game, table) : accept(0);
+  return entryScore(game, table);
 }
 
 function reenter(game: Game, table: Table, seat: Seat): Result<Seat, SeatRefusal> {
@@ -55,16 +44,16 @@ function reenter(game: Game, table: Table, seat: Seat): Result<Seat, SeatRefusal
 function join(game: Game, table: Table, seat: Seat): Result<Seat, SeatRefusal> {
   const { playerId, status } = seat;
   if (status === 'in' || status === 'out') return refuse({ code: 'alreadySeated', playerId });
-  if (status === 'left' && isPool(game.type)) return refuse({ code: 'hasLeft', playerId });
+  if (status === 'left' && !allows(game, 'return')) return refuse({ code: 'hasLeft', playerId });
   const score = joinScore(game, table);
   if (!score.ok) return score;
-  // A Points player who comes back carries on from their own total.
+  // A player who comes back carries on from their own total.
   return accept({ ...seat, status: 'in', total: seat.total + score.value, exit: null });
 }
 
 function leave(game: Game, table: Table, seat: Seat): Result<Seat, SeatRefusal> {
   const { playerId, status } = seat;
-  if (!allowsComingAndGoing(game)) return refuse({ code: 'seatsFixed' });
+  if (!allows(game, 'leave')) return refuse({ code: 'seatsFixed' });
   if (status === 'left' || status === 'waiting') return refuse({ code: 'notSeated', playerId });
   if (status === 'in' && seatsIn(table).length < 2) return refuse({ code: 'tooFewIn' });
   return accept({ ...seat, status: 'left', exit: seat.exit ?? table.roundsPlayed + 0.5 });
@@ -83,3 +72,5 @@ export function moveSeat(game: Game, table: Table, move: SeatMove): Result<Table
     entryScore: move.kind === 'leave' ? table.entryScore : moved.value.total,
   });
 }
+
+export const allowsComingAndGoing = (game: Game): boolean => allows(game, 'join');

@@ -1,6 +1,5 @@
-import type { Game } from '../records/game';
-import { isPool } from '../records/rules';
-import { dropsLeft } from './rules';
+import type { Game, Round } from '../records/game';
+import { isPool, type Rules } from '../records/rules';
 
 export interface Seat {
   playerId: string;
@@ -21,6 +20,28 @@ export interface Table {
   /** Fixed by the first to enter since the last round, so that all who follow get the same. */
   entryScore: number | null;
 }
+
+/** A game's rounds and the table that they led to: all that its money depends on. */
+export interface Play {
+  rules: Rules;
+  rounds: readonly Round[];
+  table: Table;
+}
+
+export function withTotal({ playerId, status, reentries, exit }: Seat, total: number): Seat {
+  // An audit comes here for every score in the book, and a spread takes several times as long.
+  return { playerId, status, total, reentries, exit };
+}
+
+export const lowestFirst = (a: Pick<Seat, 'total'>, b: Pick<Seat, 'total'>): number =>
+  a.total - b.total;
+
+export const stillInFirst = (a: Seat, b: Seat): number =>
+  Number(a.status !== 'in') - Number(b.status !== 'in');
+
+/** How often a player on this total can drop and stay under the limit. */
+export const dropsLeft = (rules: Rules, total: number): number =>
+  Math.max(0, Math.floor((rules.limit - 1 - total) / rules.dropPenalty));
 
 export const seatsIn = (table: Table): Seat[] => table.seats.filter((seat) => seat.status === 'in');
 
@@ -48,12 +69,5 @@ export function nextDealerAmong(game: Game, table: Table, candidates: string[]):
 export const dealerOf = (game: Game, table: Table): string | null =>
   nextDealerAmong(game, table, idsIn(table));
 
-/** A player with no drop left must play. */
 export const isAtRisk = (game: Game, seat: Seat): boolean =>
   isPool(game.type) && seat.status === 'in' && dropsLeft(game.rules, seat.total) === 0;
-
-/** Whether the normal rule ends the game here. */
-export function isOver(game: Game, table: Table): boolean {
-  if (game.type === 'single') return table.roundsPlayed > 0;
-  return isPool(game.type) && seatsIn(table).length < 2;
-}

@@ -1,12 +1,7 @@
 import { LIMITS } from '../limits';
 import { paise, type Paise } from '../money/paise';
 import { accept, refuse, type Result } from '../result';
-
-export type NumberRefusal =
-  | { code: 'numberBlank' | 'numberNegative' | 'numberUnreadable' | 'numberCommaUnclear' }
-  | { code: 'numberTooPrecise'; decimals: number }
-  /** `max` is in whole units, as it would be typed. */
-  | { code: 'numberTooLarge'; max: number };
+import type { NumberRefusal } from './refusal';
 
 const LONGEST_TEXT = 60;
 

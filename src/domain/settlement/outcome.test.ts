@@ -1,5 +1,5 @@
 import { play, sitDown, valueOf, withTotals } from '../../../test/play';
-import { LEADER_TAKES_ALL, offeredSplits, outcomeOf } from './outcome';
+import { LEADER_TAKES_ALL, outcomeOf, prizeOf } from './outcome';
 import { resultsOf } from './results';
 
 const settle = (log, split = LEADER_TAKES_ALL) => valueOf(outcomeOf(log, split));
@@ -32,7 +32,7 @@ describe('a pool', () => {
   });
 
   test('by drops is offered only while a buy-in is left to share', () => {
-    const offered = (B, buyIn) => offeredSplits(withTotals('pool101', { A: 60, B }, { buyIn }));
+    const offered = (B, buyIn) => prizeOf(withTotals('pool101', { A: 60, B }, { buyIn })).splits;
     expect(offered(80, 100_00)).toEqual(['winner', 'equal', 'drops', 'manual']);
     expect(offered(81, 100_00)).toEqual(['winner', 'equal', 'manual']);
     expect(offered(81, 0)).toEqual(['winner', 'equal']);

@@ -1,39 +1,28 @@
 import type { GameLog } from '../game/log';
-import { replay } from '../game/replay';
-import { isFriendly } from '../game/rules';
-import { seatsIn } from '../game/table';
-import { paise, RUPEE_A_POINT } from '../money/paise';
+import type { Outcome } from '../game/pay/payout';
+import type { Prize, Split } from '../game/pay/prize';
+import { playOf } from '../game/replay';
+import { hasHouseRule, variantOf } from '../game/variants';
 import type { Game } from '../records/game';
-import { isPool } from '../records/rules';
-import { accept, refuse, type Result } from '../result';
-import type { Outcome } from './payout';
-import { settlePoints } from './points';
-import { dropsWorking, poolPrize, settlePool, type Split } from './pool';
+import type { Result } from '../result';
 
 export const LEADER_TAKES_ALL: Split = { method: 'winner', winnerId: null };
 
-/** The same play for ₹1 and no welfare, which is how a game with nothing to win is ranked. */
-export function forOneRupee(log: GameLog): GameLog {
-  const stake = { buyIn: paise(100), pointValue: RUPEE_A_POINT, welfareMode: 'none' } as const;
-  return { ...log, game: { ...log.game, rules: { ...log.game.rules, ...stake } } };
-}
+/** What there is to win and who can claim it, in a game that is played for a prize. */
+export const prizeOf = (log: GameLog): Prize | null =>
+  variantOf(log.game.type).prize?.(playOf(log)) ?? null;
 
-/** The ways in which this pool's prize can be paid. */
-export function offeredSplits(log: GameLog): Split['method'][] {
-  if (seatsIn(replay(log).table).length < 2) return ['winner'];
-  const byDrops = dropsWorking(isFriendly(log.game) ? forOneRupee(log) : log).isOffered;
-  const manual = poolPrize(log) > 0;
-  return (['winner', 'equal', 'drops', 'manual'] as const).filter(
-    (method) => (method !== 'drops' || byDrops) && (method !== 'manual' || manual),
-  );
-}
+/** What the game would pay if it ended now, where each round moves money. */
+export const runningOutcomeOf = (log: GameLog): Outcome | null =>
+  variantOf(log.game.type).runningOutcome?.(playOf(log)) ?? null;
 
-/** Who pays and gets what. The split matters only in a pool. */
-export function outcomeOf(log: GameLog, split: Split): Result<Outcome> {
-  if (!isPool(log.game.type)) return accept(settlePoints(log));
-  if (!offeredSplits(log).includes(split.method)) return refuse({ code: 'splitNotOffered' });
-  return settlePool(log, split);
-}
+/** Who pays and gets what. The split matters only where there is a prize. */
+export const outcomeOf = (log: GameLog, split: Split): Result<Outcome> =>
+  variantOf(log.game.type).settle(playOf(log), split);
+
+/** Whether the game could have been paid another way, so that its method is worth naming. */
+export const hasChoiceOfMethod = ({ type }: Game): boolean =>
+  hasHouseRule(type, 'pointsMethod') || variantOf(type).prize !== null;
 
 /** The split by which a settled game was paid. */
 export function splitOf(game: Game, { method, lines }: Outcome): Split {
@@ -43,3 +32,5 @@ export function splitOf(game: Game, { method, lines }: Outcome): Split {
   }
   return method === 'equal' || method === 'drops' ? { method } : LEADER_TAKES_ALL;
 }
+
+export const offeredSplits = (log: GameLog) => prizeOf(log)?.splits ?? [];

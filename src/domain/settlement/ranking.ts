@@ -1,9 +1,9 @@
 import type { GameLog } from '../game/log';
+import { forOneRupee, type Outcome } from '../game/pay/payout';
+import { playOf } from '../game/replay';
 import { isFriendly } from '../game/rules';
-import { plural } from '../words';
-import { forOneRupee, splitOf } from './outcome';
-import type { Outcome } from './payout';
-import { settlePoints } from './points';
+import { variantOf } from '../game/variants';
+import { splitOf } from './outcome';
 import { resultsOf } from './results';
 
 interface OfPlayer {
@@ -17,12 +17,10 @@ export function byRankIn(log: GameLog, settlement: Outcome | undefined) {
   return (a: OfPlayer, b: OfPlayer) => rankOf(a.playerId) - rankOf(b.playerId);
 }
 
-/** By seat, the points won or lost. They decide a friendly Points game, which has no nets to show. */
-export function friendlyMargins(log: GameLog): string[] {
-  if (log.game.type !== 'points' || !isFriendly(log.game)) return [];
-  return settlePoints(forOneRupee(log)).lines.map(({ net }) =>
-    net === 0
-      ? 'even'
-      : `${plural(Math.round(Math.abs(net) / 100), 'point')} ${net > 0 ? 'up' : 'down'}`,
-  );
+/** By seat, the points won or lost, where they decide a friendly game, which has no nets to show. */
+export function friendlyMargins(log: GameLog): number[] {
+  const variant = variantOf(log.game.type);
+  if (variant.totalsExplainRank || !isFriendly(log.game)) return [];
+  const lines = variant.runningOutcome?.(forOneRupee(playOf(log)))?.lines ?? [];
+  return lines.map(({ net }) => net / 100);
 }

@@ -1,5 +1,6 @@
 import type { GameLog } from '../game/log';
 import { logChanges } from '../game/logChanges';
+import type { Split } from '../game/pay/prize';
 import { withGame, wrongState } from '../game/revise';
 import { paymentPostings, post, settlementPostings, type Stamp } from '../ledger/postings';
 import { magnitude } from '../money/paise';
@@ -8,7 +9,6 @@ import { create, type Change } from '../records/changes';
 import type { Settlement, SettlementLine } from '../records/game';
 import { accept, type Result } from '../result';
 import { outcomeOf } from './outcome';
-import type { Split } from './pool';
 import { resultsOf } from './results';
 
 export interface Confirmation {

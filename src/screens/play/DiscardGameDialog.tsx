@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { discardGame } from '../../actions/play';
 import { useAction } from '../../state/useAction';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
@@ -10,9 +12,9 @@ export function DiscardGameDialog({ gameId, onClose }: { gameId: string; onClose
   return (
     <ConfirmDialog
       destructive
-      title="Discard this game?"
-      message="No money moves, and it cannot be resumed. Its rounds stay in History."
-      confirmLabel="Discard"
+      title={t`Discard this game?`}
+      message={t`No money moves, and it cannot be resumed. Its rounds stay in History.`}
+      confirmLabel={t`Discard`}
       busy={discard.busy}
       error={useRefusalText()(discard.failure)}
       onCancel={onClose}

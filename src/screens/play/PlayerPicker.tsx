@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 
@@ -62,7 +63,7 @@ export function PlayerPicker({ typed, seatedIds, error, onPick }: Props) {
   return (
     <>
       <NameEntry
-        label="Type a player’s name"
+        label={t`Type a player’s name`}
         testID="player-name"
         value={typed.name}
         onChangeText={typed.setName}

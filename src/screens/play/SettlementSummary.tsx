@@ -1,17 +1,20 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 
-import { headlineOf } from '../../text/headline';
 import type { GameLog } from '../../domain/game/log';
+import type { Outcome } from '../../domain/game/pay/payout';
 import { replay } from '../../domain/game/replay';
 import { isFriendly } from '../../domain/game/rules';
+import { hasHouseRule, variantOf } from '../../domain/game/variants';
 import { paise } from '../../domain/money/paise';
 import type { Game, SettlementLine } from '../../domain/records/game';
-import { isPool } from '../../domain/records/rules';
-import { SETTLEMENT_METHOD_NAMES } from '../../text/settlement';
-import type { Outcome } from '../../domain/settlement/payout';
+import { hasChoiceOfMethod } from '../../domain/settlement/outcome';
 import { byRankIn, friendlyMargins } from '../../domain/settlement/ranking';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney } from '../../state/queries/settings';
+import { headlineOf } from '../../text/headline';
+import { factLine } from '../../text/lists';
+import { marginText, settlementMethodName } from '../../text/settlement';
 import { FeltPanel } from '../../ui/FeltPanel';
 import { Paper } from '../../ui/Paper';
 import { PlayerChip } from '../../ui/PlayerChip';
@@ -28,12 +31,12 @@ export const PotPanel = memo(function PotPanel({ game, pot, welfareAmount, metho
   const money = useMoney();
   const nameOf = useNameOf();
   const isSettled = game.state === 'settled';
-  // An unsettled pool shows its method as the choice under this panel.
-  const namesMethod = game.type === 'points' || (isSettled && isPool(game.type));
-  const note = [
-    namesMethod && SETTLEMENT_METHOD_NAMES[method],
-    isFriendly(game) && 'A friendly game: no money moves',
-  ].filter(Boolean);
+  // Until it is settled, a prize shows its method as the choice under this panel.
+  const namesMethod = isSettled ? hasChoiceOfMethod(game) : hasHouseRule(game.type, 'pointsMethod');
+  const note = factLine(
+    namesMethod && settlementMethodName(method),
+    isFriendly(game) && t`A friendly game: no money moves`,
+  );
   return (
     <FeltPanel>
       {isSettled && (
@@ -43,14 +46,14 @@ export const PotPanel = memo(function PotPanel({ game, pot, welfareAmount, metho
       )}
       <Figures
         figures={[
-          ['Pot', money.format(pot), 'pot'],
-          ['Welfare', money.format(welfareAmount), 'welfare-amount'],
-          ['Payout', money.format(paise(pot - welfareAmount)), 'payout'],
+          [t`Pot`, money.format(pot), 'pot'],
+          [t`Welfare`, money.format(welfareAmount), 'welfare-amount'],
+          [t`Payout`, money.format(paise(pot - welfareAmount)), 'payout'],
         ]}
       />
-      {note.length > 0 && (
+      {note !== '' && (
         <Text variant="caption" tone="muted">
-          {note.join(' · ')}
+          {note}
         </Text>
       )}
     </FeltPanel>
@@ -60,7 +63,7 @@ export const PotPanel = memo(function PotPanel({ game, pot, welfareAmount, metho
 interface LineProps extends SettlementLine {
   seat: number;
   total: number;
-  margin?: string;
+  margin?: number;
 }
 
 const Line = memo(function Line({
@@ -74,11 +77,13 @@ const Line = memo(function Line({
 }: LineProps) {
   const money = useMoney();
   const name = useNameOf()(id);
+  const investedAmount = money.format(invested);
+  const payoutAmount = money.format(payout);
   const working = [
-    `Total ${total}`,
-    margin !== undefined && margin,
-    invested > 0 && `Invested ${money.format(invested)}`,
-    payout > 0 && `Payout ${money.format(payout)}`,
+    t`Total ${total}`,
+    margin !== undefined && marginText(margin),
+    invested > 0 && t`Invested ${investedAmount}`,
+    payout > 0 && t`Payout ${payoutAmount}`,
   ];
   return (
     <FigureRow
@@ -104,7 +109,8 @@ export function SettlementLines({ log, outcome }: { log: GameLog; outcome: Outco
   }));
   if (log.game.state === 'settled') {
     const byRank = byRankIn(log, outcome);
-    rows.sort((a, b) => b.net - a.net || byRank(a, b) || a.total - b.total);
+    const { byTotal } = variantOf(log.game.type);
+    rows.sort((a, b) => b.net - a.net || byRank(a, b) || byTotal(a, b));
   }
   return (
     <Paper>

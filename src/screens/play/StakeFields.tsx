@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
-import { isPool, type Rules } from '../../domain/records/rules';
+import { variantOf } from '../../domain/game/variants';
+import type { Rules } from '../../domain/records/rules';
 import { useMoney } from '../../state/queries/settings';
 import { Segmented } from '../../ui/Choice';
 import { TextField } from '../../ui/TextField';
@@ -9,16 +11,14 @@ import type { RulesFormProps } from './rulesForm';
 
 type WelfareMode = Rules['welfareMode'];
 
-const WELFARE_MODES = [
-  { value: 'none', label: 'None' },
-  { value: 'percent', label: 'Percent' },
-  { value: 'fixed', label: 'Fixed' },
-] as const;
-
 export function StakeFields({ type, form, errors, onChange }: RulesFormProps) {
   const { currency } = useMoney();
   const describe = useRefusalText();
-  const field = isPool(type) ? 'buyIn' : 'pointValue';
+  const field = variantOf(type).stake;
+  const stakes = {
+    buyIn: { label: t`Buy-in`, testID: 'buy-in' },
+    pointValue: { label: t`Value of a point`, testID: 'point-value' },
+  };
   const isPercent = form.welfareMode === 'percent';
   // 50 rupees is not 50 percent, so each mode keeps what was typed for it.
   const [setAside, setSetAside] = useState<Partial<Record<WelfareMode, string>>>({});
@@ -32,31 +32,34 @@ export function StakeFields({ type, form, errors, onChange }: RulesFormProps) {
   return (
     <>
       <TextField
-        label={isPool(type) ? 'Buy-in' : 'Value of a point'}
+        {...stakes[field]}
         prefix={currency}
         inputMode="decimal"
         placeholder="0"
         hint={
           form[field].trim() === ''
-            ? 'With no stake it is a friendly game, and no money moves.'
+            ? t`With no stake it is a friendly game, and no money moves.`
             : undefined
         }
-        testID={isPool(type) ? 'buy-in' : 'point-value'}
         value={form[field]}
         error={describe(errors[field])}
         onChangeText={(text) => onChange({ [field]: text })}
       />
       <Segmented
         showLabel
-        label="Welfare from the pot"
-        options={WELFARE_MODES}
+        label={t`Welfare from the pot`}
+        options={[
+          { value: 'none', label: t({ message: 'None', context: 'welfare' }) },
+          { value: 'percent', label: t`Percent` },
+          { value: 'fixed', label: t`Fixed` },
+        ]}
         value={form.welfareMode}
         testIDPrefix="welfare-mode"
         onChange={chooseWelfare}
       />
       {form.welfareMode !== 'none' && (
         <TextField
-          label={isPercent ? 'Percent, up to 20' : 'Amount for each game'}
+          label={isPercent ? t`Percent, up to 20` : t`Amount for each game`}
           prefix={isPercent ? undefined : currency}
           suffix={isPercent ? '%' : undefined}
           inputMode="decimal"

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { correctStake } from '../../actions/play';
@@ -27,14 +28,14 @@ export function StakeSheet({ game, onClose }: { game: Game; onClose: () => void 
 
   return (
     <Sheet
-      title="Stake and welfare"
-      subtitle="A change applies to the whole game"
+      title={t`Stake and welfare`}
+      subtitle={t`A change applies to the whole game`}
       dirty={Object.keys(edits).length > 0}
       onClose={onClose}
       footer={
         <>
           <Notice message={describe(save.failure)} />
-          <Button label="Save" busy={save.busy} testID="save-stake" onPress={submit} />
+          <Button label={t`Save`} busy={save.busy} testID="save-stake" onPress={submit} />
         </>
       }
     >

@@ -1,9 +1,11 @@
+import type { RulesRefusal } from '../../domain/game/refusal';
 import { checkRules } from '../../domain/game/rules';
+import { variantOf } from '../../domain/game/variants';
 import { parseWelfarePercent, parseWholeNumber } from '../../domain/input/numbers';
 import { LIMITS } from '../../domain/limits';
 import { toDecimalText } from '../../domain/money/format';
-import { isPool, type GameType, type Rules } from '../../domain/records/rules';
-import type { Refusal, RulesRefusal } from '../../domain/refusal';
+import type { GameType, Rules } from '../../domain/records/rules';
+import type { Refusal } from '../../domain/refusal';
 import { accept, refuse, type Result } from '../../domain/result';
 import type { Money } from '../../state/queries/settings';
 
@@ -57,13 +59,12 @@ export function readForm(
   form: RulesForm,
   money: Money,
 ): Result<Rules, RulesErrors> {
-  const pool = isPool(type);
-  const stake = (text: string, parse: (text: string) => Result<number>) =>
-    text.trim() === '' ? accept(0) : parse(text);
+  const stake = (field: TypedField, parse: (text: string) => Result<number>) =>
+    field === variantOf(type).stake && form[field].trim() !== '' ? parse(form[field]) : accept(0);
   const welfare = { none: () => accept(0), percent: parseWelfarePercent, fixed: money.parse };
   const parsed: Record<TypedField, Result<number>> = {
-    buyIn: pool ? stake(form.buyIn, money.parse) : accept(0),
-    pointValue: pool ? accept(0) : stake(form.pointValue, money.parsePointValue),
+    buyIn: stake('buyIn', money.parse),
+    pointValue: stake('pointValue', money.parsePointValue),
     welfareValue: welfare[form.welfareMode](form.welfareValue),
     limit: parseWholeNumber(form.limit, LIMITS.poolLimit),
     dropPenalty: parseWholeNumber(form.dropPenalty, LIMITS.score),

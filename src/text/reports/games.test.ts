@@ -1,8 +1,9 @@
 import { play, sitDown, valueOf, withTotals } from '../../../test/play';
 import { LEADER_TAKES_ALL, outcomeOf } from '../../domain/settlement/outcome';
+import { appI18n } from '../i18n';
 import { nightText, rangeText, resultText, standingsText } from './games';
 
-const voice = { nameOf: (id) => id, currency: '₹' };
+const voice = { i18n: appI18n, nameOf: (id) => id, currency: '₹' };
 const at = (day, hour) => new Date(2027, 2, day, hour, 5).getTime();
 
 function settled(log, startedAt, winnerIds) {

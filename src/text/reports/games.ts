@@ -1,21 +1,25 @@
-import { fullDateText, timeText } from '../dates';
-import { headlineOf } from '../headline';
+import { msg, plural } from '@lingui/core/macro';
+
 import type { GameLog } from '../../domain/game/log';
 import { replay } from '../../domain/game/replay';
 import { isUnfinished } from '../../domain/game/revise';
-import { dropsLeft, isFriendly } from '../../domain/game/rules';
-import type { Seat } from '../../domain/game/table';
+import { isFriendly } from '../../domain/game/rules';
+import { dropsLeft, stillInFirst, type Seat } from '../../domain/game/table';
+import { variantOf } from '../../domain/game/variants';
 import { formatMoney, formatNet, toDecimalText } from '../../domain/money/format';
-import { ZERO, type Paise } from '../../domain/money/paise';
-import type { Settlement } from '../../domain/records/game';
-import { isPool } from '../../domain/records/rules';
-import { SETTLEMENT_METHOD_NAMES } from '../settlement';
-import { settlePoints } from '../../domain/settlement/points';
-import { poolPot } from '../../domain/settlement/pool';
+import type { Paise } from '../../domain/money/paise';
+import type { Game, Settlement } from '../../domain/records/game';
+import { hasChoiceOfMethod, prizeOf, runningOutcomeOf } from '../../domain/settlement/outcome';
 import { byRankIn, friendlyMargins } from '../../domain/settlement/ranking';
 import { movesMoney, totalsOver, type PlayedGame } from '../../domain/stats/totals';
+import { gamesText, roundsText, winsText } from '../counts';
+import { fullDateText, timeText } from '../dates';
 import { gameTypeName } from '../gameTypes';
-import { plural } from '../../domain/words';
+import { headlineOf } from '../headline';
+import { appI18n } from '../i18n';
+import { factLine } from '../lists';
+import { limitText } from '../rules';
+import { marginText, settlementMethodName } from '../settlement';
 import type { Voice } from '../voice';
 
 /** A number whose shortest form is the exact amount, so that a spreadsheet can sum it. */
@@ -23,62 +27,83 @@ export const rupees = (amount: Paise): number => Number(toDecimalText(amount, 2)
 
 type Part = string | false | undefined;
 
-const line = (...parts: Part[]) => parts.filter(Boolean).join(' · ');
+/** Names stay outside a chat's stars, which a star of their own could end. */
+const bold = (text: string) => `*${text}*`;
 
-/** A chat shows `*these*` in bold. Names stay outside the stars, which one of their own could end. */
 const message = (...paragraphs: Part[][]) =>
   paragraphs
     .map((lines) => lines.filter(Boolean).join('\n'))
     .filter(Boolean)
     .join('\n\n');
 
-const isGone = (seat: Seat) => Number(seat.status !== 'in');
+const playerLine = (name: string, figure: string | number, note?: Part) =>
+  note ? `${name}: ${figure} (${note})` : `${name}: ${figure}`;
 
-function poolStandings(log: GameLog, { nameOf }: Voice, settlement?: Settlement): string[] {
-  const isOn = log.game.state === 'active';
-  function note({ status, total }: Seat) {
-    if (status !== 'in') return ` (${status})`;
-    const drops = dropsLeft(log.game.rules, total);
-    return isOn ? ` (${drops === 0 ? 'must play' : `${plural(drops, 'drop')} left`})` : '';
-  }
-  return [...replay(log).table.seats]
-    .sort((a, b) => isGone(a) - isGone(b) || (b.exit ?? 0) - (a.exit ?? 0) || a.total - b.total)
-    .sort(byRankIn(log, settlement))
-    .map((seat) => `${nameOf(seat.playerId)}: ${seat.total}${note(seat)}`);
+function welfareFact(amount: Paise, { i18n, currency }: Voice): Part {
+  const welfare = formatMoney(amount, currency);
+  return amount > 0 && i18n._(msg`welfare ${welfare}`);
 }
 
-const hasStake = ({ game }: GameLog) => !isFriendly(game) && game.state !== 'abandoned';
+const hasStake = (game: Game) => !isFriendly(game) && game.state !== 'abandoned';
 
-function pointsStandings(
-  log: GameLog,
-  { nameOf, currency }: Voice,
-  settlement?: Settlement,
-): string[] {
-  const lines = hasStake(log) ? settlePoints(log).lines : [];
+function seatFact(game: Game, { status, total }: Seat, { i18n }: Voice): Part {
+  if (status === 'out') return i18n._(msg({ message: 'out', context: 'of the game' }));
+  if (status === 'left') return i18n._(msg({ message: 'left', context: 'the game' }));
+  if (!variantOf(game.type).eliminates || game.state !== 'active') return undefined;
+  const count = dropsLeft(game.rules, total);
+  return i18n._(
+    count === 0
+      ? msg`must play`
+      : msg({
+          message: plural(count, { one: `${count} drop left`, other: `${count} drops left` }),
+        }),
+  );
+}
+
+const byLatestExit = (a: Seat, b: Seat) => stillInFirst(a, b) || (b.exit ?? 0) - (a.exit ?? 0);
+
+function standingLines(log: GameLog, voice: Voice, settlement?: Settlement): string[] {
+  const { game } = log;
+  const { eliminates, byTotal } = variantOf(game.type);
+  const running = hasStake(game) ? runningOutcomeOf(log) : null;
   const margins = settlement ? friendlyMargins(log) : [];
   return replay(log)
-    .table.seats.map((seat, place) => ({ ...seat, place, net: lines[place]?.net ?? ZERO }))
-    .sort((a, b) => b.net - a.net || a.total - b.total)
+    .table.seats.map((seat, place) => ({
+      ...seat,
+      net: running?.lines[place]?.net,
+      margin: margins[place],
+    }))
+    .sort(
+      (a, b) => (eliminates ? byLatestExit(a, b) : (b.net ?? 0) - (a.net ?? 0)) || byTotal(a, b),
+    )
     .sort(byRankIn(log, settlement))
-    .map(({ playerId, place, total, net, status }) => {
-      const gain = hasStake(log) ? formatNet(net, currency) : margins[place];
-      const note = line(gain, status !== 'in' && status);
-      return `${nameOf(playerId)}: ${total}${note && ` (${note})`}`;
+    .map(({ net, margin, ...seat }) => {
+      const note = factLine(
+        net !== undefined && formatNet(net, voice.currency),
+        margin !== undefined && marginText(margin, voice.i18n),
+        seatFact(game, seat, voice),
+      );
+      return playerLine(voice.nameOf(seat.playerId), seat.total, note);
     });
 }
 
-const standingLines = (log: GameLog, voice: Voice, settlement?: Settlement) =>
-  (isPool(log.game.type) ? poolStandings : pointsStandings)(log, voice, settlement);
-
 export function standingsText(log: GameLog, voice: Voice): string {
-  const { game, rounds } = log;
-  const played = rounds.length === 0 ? 'no rounds yet' : `after ${plural(rounds.length, 'round')}`;
-  const pool = line(
-    `Out at ${game.rules.limit}`,
-    hasStake(log) && `pot ${formatMoney(poolPot(log), voice.currency)}`,
-  );
+  const { game } = log;
+  const { i18n, currency } = voice;
+  const count = log.rounds.length;
+  const played =
+    count === 0
+      ? msg`no rounds yet`
+      : msg({
+          message: plural(count, { one: `after ${count} round`, other: `after ${count} rounds` }),
+        });
+  const prize = hasStake(game) && prizeOf(log);
+  const pot = prize && formatMoney(prize.pot, currency);
   return message(
-    [line(`*${gameTypeName(game.type)}*`, played), isPool(game.type) && pool],
+    [
+      factLine(bold(gameTypeName(game.type, i18n)), i18n._(played)),
+      factLine(limitText(game, i18n), pot && i18n._(msg`pot ${pot}`)),
+    ],
     standingLines(log, voice),
   );
 }
@@ -86,71 +111,82 @@ export function standingsText(log: GameLog, voice: Voice): string {
 /** The nets, or the scores of a game in which no money moved. */
 export function resultText(log: GameLog, settlement: Settlement | undefined, voice: Voice): string {
   const { game, rounds } = log;
-  const { nameOf, currency } = voice;
+  const { i18n, nameOf, currency } = voice;
   const heading = [
-    line(`*${gameTypeName(game.type)}*`, fullDateText(game.startedAt)),
-    line(headlineOf(game, nameOf), plural(rounds.length, 'round')),
+    factLine(bold(gameTypeName(game.type, i18n)), fullDateText(game.startedAt, i18n)),
+    factLine(headlineOf(game, nameOf, i18n), roundsText(rounds.length, i18n)),
   ];
   if (!settlement?.pot) return message(heading, standingLines(log, voice, settlement));
 
-  const { pot, welfareAmount, method } = settlement;
+  const { welfareAmount, method } = settlement;
+  const pot = formatMoney(settlement.pot, currency);
   return message(
     heading,
-    totalsOver([{ game, settlement }]).tallies.map(
-      ({ playerId, net }) => `${nameOf(playerId)}: ${formatNet(net, currency)}`,
+    totalsOver([{ game, settlement }]).tallies.map(({ playerId, net }) =>
+      playerLine(nameOf(playerId), formatNet(net, currency)),
     ),
     [
-      line(
-        `Pot ${formatMoney(pot, currency)}`,
-        welfareAmount > 0 && `welfare ${formatMoney(welfareAmount, currency)}`,
-      ),
-      method !== 'winner' && game.type !== 'single' && SETTLEMENT_METHOD_NAMES[method],
+      factLine(i18n._(msg`Pot ${pot}`), welfareFact(welfareAmount, voice)),
+      method !== 'winner' && hasChoiceOfMethod(game) && settlementMethodName(method, i18n),
     ],
   );
 }
 
 /** What totals over these games leave out, if anything. */
-export function leftOutText(games: readonly PlayedGame[]): string | undefined {
+export function leftOutText(games: readonly PlayedGame[], i18n = appI18n): string | undefined {
   const count = games.filter(({ game }) => isUnfinished(game)).length;
-  return count > 0 ? `The totals leave out ${plural(count, 'game')} not yet settled.` : undefined;
+  if (count === 0) return undefined;
+  return i18n._(
+    msg({
+      message: plural(count, {
+        one: `The totals leave out ${count} game not yet settled.`,
+        other: `The totals leave out ${count} games not yet settled.`,
+      }),
+    }),
+  );
 }
 
 function totalsParagraphs(title: string, games: readonly PlayedGame[], voice: Voice): Part[][] {
+  const { i18n, nameOf, currency } = voice;
   const { tallies, welfare } = totalsOver(games);
   const isForMoney = movesMoney(tallies);
-  const summary = line(
-    plural(games.length, 'game'),
-    welfare > 0 && `welfare ${formatMoney(welfare, voice.currency)}`,
-  );
+  const summary = factLine(gamesText(games.length, i18n), welfareFact(welfare, voice));
   return [
-    [title, summary, leftOutText(games)],
-    tallies.map(({ playerId, net, wins }) => {
-      const won = plural(wins, 'win');
-      const figure = isForMoney
-        ? `${formatNet(net, voice.currency)}${wins ? ` (${won})` : ''}`
-        : won;
-      return `${voice.nameOf(playerId)}: ${figure}`;
-    }),
+    [title, summary, leftOutText(games, i18n)],
+    tallies.map(({ playerId, net, wins }) =>
+      isForMoney
+        ? playerLine(nameOf(playerId), formatNet(net, currency), wins > 0 && winsText(wins, i18n))
+        : playerLine(nameOf(playerId), winsText(wins, i18n)),
+    ),
   ];
 }
 
-function gameLine({ game, settlement }: PlayedGame, { nameOf, currency }: Voice): string {
-  const pot = settlement?.pot ? `, pot ${formatMoney(settlement.pot, currency)}` : '';
-  return `• ${timeText(game.startedAt)}, ${gameTypeName(game.type)}: ${headlineOf(game, nameOf)}${pot}`;
+function gameLine({ game, settlement }: PlayedGame, { i18n, nameOf, currency }: Voice): string {
+  const time = timeText(game.startedAt, i18n);
+  const type = gameTypeName(game.type, i18n);
+  const headline = headlineOf(game, nameOf, i18n);
+  if (!settlement?.pot) return i18n._(msg`• ${time}, ${type}: ${headline}`);
+  const pot = formatMoney(settlement.pot, currency);
+  return i18n._(msg`• ${time}, ${type}: ${headline}, pot ${pot}`);
 }
 
-export const nightText = (began: number, games: readonly PlayedGame[], voice: Voice): string =>
-  message(...totalsParagraphs(line('*Card night*', fullDateText(began)), games, voice), [
-    '*Games*',
+export function nightText(began: number, games: readonly PlayedGame[], voice: Voice): string {
+  const { i18n } = voice;
+  const title = factLine(bold(i18n._(msg`Card night`)), fullDateText(began, i18n));
+  return message(...totalsParagraphs(title, games, voice), [
+    bold(i18n._(msg`Games`)),
     ...games.map((played) => gameLine(played, voice)),
   ]);
+}
 
 /** The totals, then the games under their days. They come in the order of play. */
 export function rangeText(range: string, games: readonly PlayedGame[], voice: Voice): string {
+  const { i18n } = voice;
   const days = new Map<string, string[]>();
   for (const played of games) {
-    const day = `*${fullDateText(played.game.startedAt)}*`;
+    const day = bold(fullDateText(played.game.startedAt, i18n));
     days.set(day, [...(days.get(day) ?? [day]), gameLine(played, voice)]);
   }
-  return message(...totalsParagraphs(line('*Rummy*', range), games, voice), ...days.values());
+  const title = factLine(bold(i18n._(msg`Rummy`)), range);
+  return message(...totalsParagraphs(title, games, voice), ...days.values());
 }

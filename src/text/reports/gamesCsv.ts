@@ -1,12 +1,17 @@
-import { csvDate, csvTime } from '../dates';
 import type { GameLog } from '../../domain/game/log';
-import type { Game, Round, ScoreKind, SeatEvent, Settlement } from '../../domain/records/game';
-import { SETTLEMENT_METHOD_NAMES } from '../settlement';
+import type { Game, Round, SeatEvent, Settlement } from '../../domain/records/game';
 import type { PlayedGame } from '../../domain/stats/totals';
-import { gameTypeName } from '../gameTypes';
-import { rupees } from './games';
-import type { Rows } from './csv';
+import { csvDate, csvTime } from '../dates';
 import type { Voice } from '../voice';
+import type { Rows } from './csv';
+import {
+  CSV_GAME_STATES,
+  CSV_GAME_TYPES,
+  CSV_SCORE_KINDS,
+  CSV_SEAT_EVENTS,
+  CSV_SETTLEMENT_METHODS,
+} from './wordsForCsv';
+import { rupees } from './games';
 
 export const GAMES_HEADER = [
   ...['Date', 'Time', 'Type', 'State'],
@@ -14,37 +19,20 @@ export const GAMES_HEADER = [
   'Game id',
 ];
 
-const STATES: Record<Game['state'], string> = {
-  active: 'In play',
-  ended: 'Ended',
-  settled: 'Settled',
-  abandoned: 'Discarded',
-};
-const KINDS: Record<ScoreKind, string> = {
-  win: 'Winner',
-  drop: 'Drop',
-  middle: 'Middle drop',
-  full: 'Full count',
-  count: 'Count',
-};
-const EVENTS: Record<SeatEvent['kind'], string> = {
-  reentry: 'Re-entry',
-  join: 'Join',
-  leave: 'Leave',
-};
-
 const NO_MONEY = [null, null, null];
 
 const roundRows = ({ index, scores, kinds }: Round, game: Game, { nameOf }: Voice): Rows =>
   game.playerIds.flatMap((id) => {
     const kind = kinds[id];
     if (!kind) return [];
-    return [['Round', index + 1, nameOf(id), scores[id] ?? null, KINDS[kind], ...NO_MONEY]];
+    return [
+      ['Round', index + 1, nameOf(id), scores[id] ?? null, CSV_SCORE_KINDS[kind], ...NO_MONEY],
+    ];
   });
 
 /** The total goes in words, so that the Score column sums to the points scored. */
 const eventRow = ({ kind, roundIndex, playerId, newScore }: SeatEvent, { nameOf }: Voice) => [
-  ...[EVENTS[kind], roundIndex, nameOf(playerId), null, `At ${newScore}`],
+  ...[CSV_SEAT_EVENTS[kind], roundIndex, nameOf(playerId), null, `At ${newScore}`],
   ...NO_MONEY,
 ];
 
@@ -53,7 +41,7 @@ function settlementRows({ lines, method, welfareAmount }: Settlement, { nameOf }
   const welfare = rupees(welfareAmount);
   return [
     ...lines.map(({ playerId, invested, payout, net }) => [
-      ...['Settlement', null, nameOf(playerId), null, SETTLEMENT_METHOD_NAMES[method]],
+      ...['Settlement', null, nameOf(playerId), null, CSV_SETTLEMENT_METHODS[method]],
       ...[invested, payout, net].map(rupees),
     ]),
     ...(welfare > 0 ? [['Welfare', null, null, null, null, 0, welfare, welfare]] : []),
@@ -73,6 +61,11 @@ export function gameRows(played: GameLog & PlayedGame, voice: Voice): Rows {
     ...(settlement ? settlementRows(settlement, voice) : []),
   ];
   const { id, type, state, startedAt } = game;
-  const about = [csvDate(startedAt), csvTime(startedAt), gameTypeName(type), STATES[state]];
+  const about = [
+    csvDate(startedAt),
+    csvTime(startedAt),
+    CSV_GAME_TYPES[type],
+    CSV_GAME_STATES[state],
+  ];
   return rows.map((row) => [...about, ...row, id]);
 }

@@ -1,17 +1,24 @@
+import { t } from '@lingui/core/macro';
+
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
-import type { Seat } from '../../../domain/game/table';
-import { plural } from '../../../domain/words';
-import { dayText, timeText } from '../../../text/whenText';
+import { stillInFirst, type Seat } from '../../../domain/game/table';
+import { variantOf } from '../../../domain/game/variants';
+import { roundsText } from '../../../text/counts';
+import { timeText } from '../../../text/dates';
+import { factLine } from '../../../text/lists';
+import { dayText } from '../../../text/whenText';
 
-const isGone = (seat: Seat) => Number(seat.status !== 'in');
-
-/** Those still in come first, the lowest total leading. */
-export const standingsOf = (log: GameLog): Seat[] =>
-  [...replay(log).table.seats].sort((a, b) => isGone(a) - isGone(b) || a.total - b.total);
+/** Those still in come first, the best total leading. */
+export function standingsOf(log: GameLog): Seat[] {
+  const { byTotal } = variantOf(log.game.type);
+  return [...replay(log).table.seats].sort((a, b) => stillInFirst(a, b) || byTotal(a, b));
+}
 
 /** "4 rounds · Today, 9:05 pm". */
 export function progressText({ game, rounds }: GameLog): string {
-  const played = rounds.length === 0 ? 'No rounds yet' : plural(rounds.length, 'round');
-  return `${played} · ${dayText(game.startedAt)}, ${timeText(game.startedAt)}`;
+  const played = rounds.length === 0 ? t`No rounds yet` : roundsText(rounds.length);
+  const day = dayText(game.startedAt);
+  const time = timeText(game.startedAt);
+  return factLine(played, t`${day}, ${time}`);
 }

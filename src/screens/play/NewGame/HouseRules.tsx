@@ -1,18 +1,25 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { isPool } from '../../../domain/records/rules';
+import { hasHouseRule } from '../../../domain/game/variants';
+import { LIMITS } from '../../../domain/limits';
+import { PENALTIES } from '../../../domain/records/rules';
+import { penaltyName } from '../../../text/rules';
 import { ToggleRow } from '../../../ui/ChoiceRow';
 import { Paper } from '../../../ui/Paper';
 import { Inline } from '../../../ui/Stack';
 import { TextField } from '../../../ui/TextField';
+import { textWidth } from '../../../ui/textWidth';
 import { useRefusalText } from '../../shared/useRefusalText';
 import type { RulesErrors, RulesFormProps } from '../rulesForm';
-import { textWidth } from '../../../ui/textWidth';
 
 export function HouseRules({ type, form, errors, onChange }: RulesFormProps) {
   const describe = useRefusalText();
+  const hasReentry = hasHouseRule(type, 'reentryAllowed') && form.reentryAllowed;
+  const seats = LIMITS.largeTable;
   const number = (field: keyof RulesErrors, label: string) => (
     <TextField
+      key={field}
       style={errors[field] ? styles.atFault : styles.number}
       label={label}
       inputMode="numeric"
@@ -25,42 +32,40 @@ export function HouseRules({ type, form, errors, onChange }: RulesFormProps) {
   return (
     <>
       <Inline wrap align="flex-end">
-        {number('dropPenalty', 'Drop')}
-        {number('middleDropPenalty', 'Middle drop')}
-        {number('maxCount', 'Full count')}
+        {PENALTIES.map((penalty) => number(penalty, penaltyName(penalty)))}
       </Inline>
-      {isPool(type) && (
+      {hasHouseRule(type, 'limit') && (
         <Inline wrap align="flex-end">
-          {number('limit', 'Out at')}
-          {form.reentryAllowed && number('maxReentries', 'Re-entries each')}
+          {number('limit', t`Out at`)}
+          {hasReentry && number('maxReentries', t`Re-entries each`)}
         </Inline>
       )}
       <Paper>
-        {isPool(type) && (
+        {hasHouseRule(type, 'reentryAllowed') && (
           <ToggleRow
-            title="Allow re-entry"
+            title={t`Allow re-entry`}
             checked={form.reentryAllowed}
             onChange={(reentryAllowed) => onChange({ reentryAllowed })}
           />
         )}
-        {isPool(type) && (
+        {hasHouseRule(type, 'reentryScore') && (
           <ToggleRow
-            title="Enter at highest + 1"
-            subtitle="For a re-entry or a late joiner. Otherwise at the highest total."
+            title={t`Enter at highest + 1`}
+            subtitle={t`For a re-entry or a late joiner. Otherwise at the highest total.`}
             checked={form.reentryScore === 'highestPlusOne'}
             onChange={(on) => onChange({ reentryScore: on ? 'highestPlusOne' : 'highest' })}
           />
         )}
-        {isPool(type) && form.reentryAllowed && (
+        {hasReentry && (
           <ToggleRow
-            title="Re-enter only before the next round"
+            title={t`Re-enter only before the next round`}
             checked={form.reentryWindow === 'beforeNextRound'}
             onChange={(on) => onChange({ reentryWindow: on ? 'beforeNextRound' : 'anyTime' })}
           />
         )}
         <ToggleRow
-          title="Large table"
-          subtitle="Up to 10 players"
+          title={t`Large table`}
+          subtitle={t`Up to ${seats} players`}
           testID="large-table"
           checked={form.largeTable}
           onChange={(largeTable) => onChange({ largeTable })}

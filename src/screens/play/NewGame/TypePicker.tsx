@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -17,7 +18,7 @@ export const TypePicker = memo(function TypePicker({
   onChange: (type: GameType) => void;
 }) {
   return (
-    <FeltPanel role="radiogroup" aria-label="Game type" style={styles.hand}>
+    <FeltPanel role="radiogroup" aria-label={t`Game type`} style={styles.hand}>
       {GAME_TYPES.map((type) => (
         <Touchable
           key={type}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { GAME_TYPES, type GameType, type Penalties } from '../../../domain/records/rules';
@@ -10,15 +11,15 @@ import { Section } from '../../../ui/Section';
 import { PenaltiesSheet } from './PenaltiesSheet';
 
 const summaryOf = ({ dropPenalty, middleDropPenalty, maxCount }: Penalties) =>
-  `Drop ${dropPenalty} · Middle ${middleDropPenalty} · Full ${maxCount}`;
+  t`Drop ${dropPenalty} · Middle ${middleDropPenalty} · Full ${maxCount}`;
 
 export function PenaltiesSection() {
   const { penalties } = useSettings();
   const [editing, setEditing] = useState<GameType | null>(null);
   return (
     <Section
-      title="Default penalties"
-      hint="For new games. A game that has started keeps its own, and so does a group."
+      title={t`Default penalties`}
+      hint={t`For new games. A game that has started keeps its own, and so does a group.`}
     >
       <Paper>
         {GAME_TYPES.map((type) => (

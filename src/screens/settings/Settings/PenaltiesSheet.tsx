@@ -1,11 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { setDefaultPenalties } from '../../../actions/settings';
 import { parseWholeNumber } from '../../../domain/input/numbers';
 import { LIMITS } from '../../../domain/limits';
-import type { GameType, Penalties } from '../../../domain/records/rules';
+import { PENALTIES, type GameType, type Penalties } from '../../../domain/records/rules';
 import { DEFAULT_SETTINGS } from '../../../domain/records/settings';
 import { gameTypeName } from '../../../text/gameTypes';
+import { penaltyName } from '../../../text/rules';
 import { useAction, type Failure } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
@@ -15,12 +17,6 @@ import { useRefusalText } from '../../shared/useRefusalText';
 
 type Field = keyof Penalties;
 
-const FIELDS = [
-  ['dropPenalty', 'Drop'],
-  ['middleDropPenalty', 'Middle drop'],
-  ['maxCount', 'Full count'],
-] as const;
-
 const FIELD_AT_FAULT: Partial<Record<Failure['code'], Field>> = {
   dropNotPositive: 'dropPenalty',
   limitNotAboveDrop: 'dropPenalty',
@@ -29,7 +25,7 @@ const FIELD_AT_FAULT: Partial<Record<Failure['code'], Field>> = {
 };
 
 const asTyped = (penalties: Penalties) =>
-  Object.fromEntries(FIELDS.map(([field]) => [field, String(penalties[field])])) as Record<
+  Object.fromEntries(PENALTIES.map((field) => [field, String(penalties[field])])) as Record<
     Field,
     string
   >;
@@ -45,9 +41,10 @@ export function PenaltiesSheet({ type, saved, onClose }: Props) {
   const [fault, setFault] = useState<{ field?: Field; failure: Failure }>();
   const { run, busy } = useAction(setDefaultPenalties);
   const message = useRefusalText()(fault?.failure);
+  const gameType = gameTypeName(type);
   const standard = DEFAULT_SETTINGS.penalties[type];
   const differsFrom = (penalties: Penalties) =>
-    FIELDS.some(([field]) => typed[field] !== String(penalties[field]));
+    PENALTIES.some((field) => typed[field] !== String(penalties[field]));
 
   function change(fields: Partial<typeof typed>) {
     setTyped({ ...typed, ...fields });
@@ -56,7 +53,7 @@ export function PenaltiesSheet({ type, saved, onClose }: Props) {
 
   async function submit() {
     const penalties = { ...saved };
-    for (const [field] of FIELDS) {
+    for (const field of PENALTIES) {
       const score = parseWholeNumber(typed[field], LIMITS.score);
       if (!score.ok) return setFault({ field, failure: score.refusal });
       penalties[field] = score.value;
@@ -69,21 +66,21 @@ export function PenaltiesSheet({ type, saved, onClose }: Props) {
 
   return (
     <Sheet
-      title={`${gameTypeName(type)} penalties`}
+      title={t`${gameType} penalties`}
       dirty={differsFrom(saved)}
       onClose={onClose}
       footer={
         <>
           <Notice message={fault?.field ? null : message} />
-          <Button label="Save" busy={busy} testID="save-penalties" onPress={submit} />
+          <Button label={t`Save`} busy={busy} testID="save-penalties" onPress={submit} />
         </>
       }
     >
-      {FIELDS.map(([field, label]) => (
+      {PENALTIES.map((field) => (
         <TextField
           key={field}
-          label={label}
-          suffix="points"
+          label={penaltyName(field)}
+          suffix={t`points`}
           inputMode="numeric"
           value={typed[field]}
           onChangeText={(text) => change({ [field]: text })}
@@ -96,7 +93,7 @@ export function PenaltiesSheet({ type, saved, onClose }: Props) {
         small
         disabled={!differsFrom(standard)}
         variant="quiet"
-        label="Use the standard penalties"
+        label={t`Use the standard penalties`}
         onPress={() => change(asTyped(standard))}
       />
     </Sheet>

@@ -1,0 +1,22 @@
+import type { Game } from '../../records/game';
+import type { GameType } from '../../records/rules';
+import { points } from './points';
+import { pool } from './pool';
+import { single } from './single';
+import type { HouseRule, Liberty, Variant } from './variant';
+
+const VARIANTS: Record<GameType, Variant> = {
+  pool101: pool(101),
+  pool201: pool(201),
+  pool51: pool(51),
+  points,
+  single,
+};
+
+export const variantOf = (type: GameType): Variant => VARIANTS[type];
+
+export const hasHouseRule = (type: GameType, rule: HouseRule): boolean =>
+  VARIANTS[type].houseRules.includes(rule);
+
+export const allows = ({ type, rules }: Pick<Game, 'type' | 'rules'>, liberty: Liberty): boolean =>
+  VARIANTS[type].liberties(rules).includes(liberty);

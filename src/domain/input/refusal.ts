@@ -1,0 +1,9 @@
+export type NumberRefusal =
+  | { code: 'numberBlank' | 'numberNegative' | 'numberUnreadable' | 'numberCommaUnclear' }
+  | { code: 'numberTooPrecise'; decimals: number }
+  /** `max` is in whole units, as it would be typed. */
+  | { code: 'numberTooLarge'; max: number };
+
+export type TextRefusal =
+  | { code: 'nameBlank' | 'nameTooLong' | 'noteTooLong' | 'reasonBlank' }
+  | { code: 'upiIdUnreadable' | 'currencyUnreadable' };
