@@ -83,6 +83,20 @@ test('both sides of a direct payment come and go together', async () => {
   expect(await keeper.balances()).toEqual([-60, 20, 40]);
 });
 
+test('a payment blocks only the oldest games that it pays for', async () => {
+  const games = [
+    await keeper.settled(ROUND),
+    await keeper.settled(ROUND),
+    await keeper.settled(ROUND),
+  ];
+  const { id } = await pay('C', null, 40_01);
+  for (const gameId of games.slice(0, 2)) {
+    expect((await keeper.refusal(deleteGame, { gameId })).paymentIds).toEqual([id]);
+  }
+  await keeper.run(deleteGame, { gameId: games[2] });
+  expect(await keeper.balances()).toEqual([-120, 40, 39.99]);
+});
+
 test('a game is deleted once the payments against it are removed', async () => {
   const gameId = await keeper.settled(ROUND, TEN_PERCENT);
   const { id } = await pay('B', null, 5_00);

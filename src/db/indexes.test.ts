@@ -1,7 +1,7 @@
 import { driverOf, openTestDatabase } from '../../test/database';
 import type { Db } from './database';
 import { readGameLog, readLastGame, readRecentGames, readUnfinishedGames } from './queries/games';
-import { nextLedgerSeq, readAccounts, readBalance } from './queries/ledger';
+import { nextLedgerSeq, readAccounts, readBalance, readDatedAccounts } from './queries/ledger';
 import { readWinnings } from './queries/statement';
 import { nextWelfareSeq, readFund } from './queries/welfare';
 import { findByIds, findWhere } from './read';
@@ -45,6 +45,11 @@ test.each<[string, (db) => Promise<unknown>]>([
 
 test.each<[string, (db) => Promise<unknown>, RegExp]>([
   ['accounts walk only the players', readAccounts, /^SCAN players\b[\w ]*$/],
+  [
+    'finding what is open sorts nothing, so it can stop at the oldest open entry',
+    (db) => readDatedAccounts(db, null),
+    /^SCAN players\b[\w ]*(,SCAN \(subquery-\d+\))+$/,
+  ],
   ['the fund is one row', readFund, /^SCAN fund$/],
   [
     'unfinished games have their own index',

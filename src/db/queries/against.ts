@@ -1,4 +1,4 @@
-import { cancellationsIn, type NetEntry } from '../../domain/ledger/against';
+import { cancellationsIn, type Cancellation, type NetEntry } from '../../domain/ledger/against';
 import type { Adjustment, LedgerEntry, Payment } from '../../domain/records/ledger';
 import type { Db } from '../database';
 import { findWhere, selectRecords, selectRows } from '../read';
@@ -11,39 +11,48 @@ const readNetEntries = (db: Db, playerId: string) =>
     [playerId],
   );
 
-/** For each record, the games that it cancels in the ledgers of these entries' players. */
-async function readCancelled(db: Db, entries: readonly Pick<LedgerEntry, 'playerId'>[]) {
-  const cancelled = new Map<string, Set<string>>();
-  for (const playerId of new Set(entries.map((entry) => entry.playerId))) {
-    for (const { sourceId, gameId } of cancellationsIn(await readNetEntries(db, playerId))) {
-      cancelled.set(sourceId, (cancelled.get(sourceId) ?? new Set<string>()).add(gameId));
+/** Folds each player's ledger once, however often it is asked about. */
+function ledgersOf(db: Db) {
+  const folded = new Map<string, Cancellation[]>();
+  return async function cancellationsOf(entries: readonly LedgerEntry[]) {
+    const playerIds = [...new Set(entries.map((entry) => entry.playerId))];
+    for (const playerId of playerIds.filter((id) => !folded.has(id))) {
+      folded.set(playerId, cancellationsIn(await readNetEntries(db, playerId)));
     }
-  }
-  return cancelled;
+    return playerIds.flatMap((playerId) => folded.get(playerId) ?? []);
+  };
 }
 
 /** The games that a payment or a write-off is against. An opening balance is against none. */
-export async function readAgainst(db: Db, record: Payment | Adjustment): Promise<string[]> {
+export async function readAgainst(
+  db: Db,
+  record: Payment | Adjustment,
+  cancellationsOf = ledgersOf(db),
+): Promise<string[]> {
   if ('gameId' in record && record.gameId) return [record.gameId];
   if ('kind' in record && record.kind === 'opening') return [];
-  const sides = await findWhere(db, 'ledgerEntries', { sourceId: record.id });
-  return [...((await readCancelled(db, sides)).get(record.id) ?? [])];
+  const all = await cancellationsOf(await findWhere(db, 'ledgerEntries', { sourceId: record.id }));
+  return [
+    ...new Set(all.flatMap(({ sourceId, gameId }) => (sourceId === record.id ? gameId : []))),
+  ];
 }
 
 /** What is against a game, and so blocks its deletion, each with how many games it is against. */
 export async function readBlockers(db: Db, gameId: string) {
+  const cancellationsOf = ledgersOf(db);
   const entries = await findWhere(db, 'ledgerEntries', { gameId });
-  const cancelling = [...(await readCancelled(db, entries))].filter(([, ids]) => ids.has(gameId));
-  const ids = [...entries.map((entry) => entry.sourceId), ...cancelling.map(([id]) => id)];
+  const cancelling = (await cancellationsOf(entries)).filter((one) => one.gameId === gameId);
+  const ids = JSON.stringify([...entries, ...cancelling].map(({ sourceId }) => sourceId));
+
   async function among<T extends 'payments' | 'adjustments'>(collection: T) {
     const sql = `select * from ${collection}
       where id in (select value from json_each(?)) order by date, rowid`;
-    const records = await selectRecords(db, collection, sql, [JSON.stringify(ids)]);
-    const counted = records.map(async (record) => ({
-      ...record,
-      games: (await readAgainst(db, record)).length,
-    }));
-    return (await Promise.all(counted)).filter(({ games }) => games > 0);
+    const blockers = [];
+    for (const record of await selectRecords(db, collection, sql, [ids])) {
+      const games = (await readAgainst(db, record, cancellationsOf)).length;
+      if (games > 0) blockers.push({ ...record, games });
+    }
+    return blockers;
   }
   return { payments: await among('payments'), adjustments: await among('adjustments') };
 }

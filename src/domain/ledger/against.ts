@@ -4,7 +4,7 @@ import type { LedgerEntry } from '../records/ledger';
 export type NetEntry = Pick<LedgerEntry, 'sourceId' | 'gameId' | 'amount'>;
 
 /** A record whose entry cancels some or all of a game's. */
-interface Cancellation {
+export interface Cancellation {
   sourceId: string;
   gameId: string;
 }
