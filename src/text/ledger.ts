@@ -4,6 +4,7 @@ import type { StatementLine, WelfareLine } from '../domain/ledger/statement';
 import type { PaymentMethod, WelfareEntry } from '../domain/records/ledger';
 import { gameTypeName } from './gameTypes';
 import { appI18n } from './i18n';
+import type { Voice } from './voice';
 
 const PAID_BY = {
   cash: msg`Cash`,
@@ -15,22 +16,25 @@ export const paymentMethodName = (method: PaymentMethod, i18n = appI18n): string
   i18n._(PAID_BY[method]);
 
 /** What happened, from the side of the line's player. */
-export function lineText(line: StatementLine, nameOf: (id: string) => string): string {
-  const other = line.otherId && nameOf(line.otherId);
+export function lineText(line: StatementLine, nameOf: Voice['nameOf'], i18n = appI18n): string {
+  const name = line.otherId ? nameOf(line.otherId) : '';
   switch (line.event) {
     case 'game':
-      return line.gameType ? gameTypeName(line.gameType) : 'Game';
+      return line.gameType ? gameTypeName(line.gameType, i18n) : i18n._(msg`Game`);
     case 'payment':
-      if (line.amount < 0) return other ? `Paid ${other}` : 'Paid in';
-      return other ? `Got from ${other}` : 'Paid out';
+      if (line.amount < 0) return i18n._(name ? msg`Paid ${name}` : msg`Paid in`);
+      return i18n._(name ? msg`Got from ${name}` : msg`Paid out`);
     case 'opening':
-      return 'Opening balance';
+      return i18n._(msg`Opening balance`);
     case 'writeOff':
-      return line.amount < 0 ? 'Dues written off' : 'Winnings given up';
+      return i18n._(line.amount < 0 ? msg`Dues written off` : msg`Winnings given up`);
     case 'bearing':
-      return line.amount > 0 ? `Took on ${other}’s dues` : `Given ${other}’s winnings`;
+      return i18n._(line.amount > 0 ? msg`Took on ${name}’s dues` : msg`Given ${name}’s winnings`);
   }
 }
+
+export const writeOffText = (amount: string, name: string): string =>
+  appI18n._(msg`${amount} written off for ${name}`);
 
 export const WELFARE_KIND_NAMES: Record<WelfareEntry['kind'], string> = {
   collection: 'From a game',

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 
 import type { Context } from '../../actions/context';
@@ -24,8 +25,8 @@ interface Props {
   /** Names the deed, on the sheet and on its button. */
   title: string;
   subtitle: string;
-  /** What the toast says before the amount, such as "Withdrew". */
-  done: string;
+  /** What the toast says, such as "Withdrew ₹40". */
+  done: (amount: string) => string;
   reasonExample: string;
   initial?: Paise;
   save: (context: Context, movement: Movement) => Promise<Result<void>>;
@@ -69,7 +70,7 @@ export function AmountSheet(props: Props) {
     const saved = await run({ text, reason });
     if (saved?.ok) {
       onClose();
-      showToast(`${done} ${money.format(saved.value)}`);
+      showToast(done(money.format(saved.value)));
     } else if (saved) {
       // Focus brings a field's error into view.
       const fields = { amount: amountField, reason: reasonField, neither: null };
@@ -92,7 +93,7 @@ export function AmountSheet(props: Props) {
     >
       <AmountField
         ref={amountField}
-        label="Amount"
+        label={t`Amount`}
         testID="amount"
         value={text}
         onChangeText={edit(setText)}
@@ -100,7 +101,7 @@ export function AmountSheet(props: Props) {
       />
       <TextField
         ref={reasonField}
-        label="Reason"
+        label={t`Reason`}
         placeholder={reasonExample}
         enterKeyHint="done"
         testID="reason"

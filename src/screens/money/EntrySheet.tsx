@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -18,7 +19,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** All that is known of one record in the books, and the way to remove it. */
+/** All that is known of one record, and the way to remove it. */
 export function EntrySheet({ title, facts, removal, onClose, children }: Props) {
   const [asking, setAsking] = useState(false);
   return (
@@ -29,7 +30,7 @@ export function EntrySheet({ title, facts, removal, onClose, children }: Props) 
         <Button
           variant="danger"
           icon={Trash}
-          label="Remove"
+          label={t`Remove`}
           testID="remove-entry"
           onPress={() => setAsking(true)}
         />

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { removeAdjustment } from '../../actions/adjustments';
 import type { Context } from '../../actions/context';
 import { removePayment } from '../../actions/payments';
@@ -28,12 +30,18 @@ interface Props {
 
 export function RemoveDialog({ removal, onClose, onRemoved = onClose }: Props) {
   const remove = useAction(removeRecord);
+  const record = removal.words;
+  const titles = {
+    payment: t`Remove this payment?`,
+    adjustment: t`Remove this adjustment?`,
+    entry: t`Remove this entry?`,
+  };
   return (
     <ConfirmDialog
       destructive
-      title={`Remove this ${removal.kind}?`}
-      message={`${removal.words}. Every balance that it changed goes back.`}
-      confirmLabel="Remove"
+      title={titles[removal.kind]}
+      message={t`${record}. Every balance that it changed goes back.`}
+      confirmLabel={t`Remove`}
       busy={remove.busy}
       error={useRefusalText()(remove.failure)}
       onConfirm={async () => (await remove.run(removal))?.ok && onRemoved()}

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -5,6 +6,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 
 import { lineText, paymentMethodName } from '../../text/ledger';
+import { factLine } from '../../text/lists';
+import { balanceText } from '../../text/money';
 import { type StatementLine } from '../../domain/ledger/statement';
 import { magnitude, negate } from '../../domain/money/paise';
 import { useNameOf } from '../../state/queries/players';
@@ -44,6 +47,13 @@ function figureOf({ event, amount }: StatementLine, money: Money) {
   return { value: money.format(magnitude(amount)) };
 }
 
+const balanceAfter = ({ balance }: StatementLine, money: Money) =>
+  balanceText(balance, money, (amount) => ({
+    owes: msg`then owes ${amount}`,
+    gets: msg`then gets ${amount}`,
+    settled: msg`then settled`,
+  }));
+
 interface Props {
   line: StatementLine;
   /** In a list of everyone's entries, the name takes the place of the running balance. */
@@ -55,19 +65,19 @@ export function StatementRow({ line, named, onPress }: Props) {
   const nameOf = useNameOf();
   const money = useMoney();
   const what = lineText(line, nameOf);
-  const details = [
+  const details = factLine(
     named && what,
     line.method && paymentMethodName(line.method),
     dayText(line.date),
     line.note,
-  ];
+  );
   return (
     <Row
       {...figureOf(line, money)}
       leading={markOf(line)}
       title={named ? nameOf(line.playerId) : what}
-      subtitle={details.filter(Boolean).join(' · ')}
-      valueCaption={named ? undefined : `then ${money.balance(line.balance)}`}
+      subtitle={details}
+      valueCaption={named ? undefined : balanceAfter(line, money)}
       testID={`entry-${line.kind}`}
       onPress={() => onPress(line)}
     />

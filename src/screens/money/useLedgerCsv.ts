@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useLedgerExport } from '../../state/queries/ledger';
 import { useNameOf } from '../../state/queries/players';
 import { useLongShare } from '../shared/useLongShare';
@@ -6,7 +8,7 @@ import { useLongShare } from '../shared/useLongShare';
 export function useLedgerCsv(playerId: string | null) {
   const book = useLedgerExport();
   const nameOf = useNameOf();
-  const { run, progress } = useLongShare('Gathering the entries');
+  const { run, progress } = useLongShare(t`Gathering the entries`);
   return {
     share: () => run((onProgress) => book.shareLedgerCsv(playerId, nameOf, onProgress)),
     progress,

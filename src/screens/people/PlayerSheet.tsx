@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
@@ -13,6 +14,9 @@ import { showToast } from '../../ui/toast';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { useRefusalText } from '../shared/useRefusalText';
 import { UpiIdField } from '../money/UpiIdField';
+
+const shelvedText = (name: string, wasArchived: boolean) =>
+  wasArchived ? t`${name} restored` : t`${name} archived`;
 
 /** Edits a player's name and UPI id, and archives or restores them. Shown while it is rendered. */
 export function PlayerSheet({ player, onClose }: { player: Player; onClose: () => void }) {
@@ -41,7 +45,7 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
     if (dirty && !(await saveEdits())) return;
     if (!(await shelve.run({ playerId: player.id }))?.ok) return;
     onClose();
-    showToast(`${name.trim()} ${player.archived ? 'restored' : 'archived'}`);
+    showToast(shelvedText(name.trim(), player.archived));
   }
 
   const edit = (set: (text: string) => void) => (text: string) => {
@@ -51,7 +55,7 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
 
   return (
     <Sheet
-      title="Edit player"
+      title={t`Edit player`}
       dirty={dirty}
       onClose={onClose}
       footer={
@@ -64,19 +68,19 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
           <ButtonRow>
             <Button
               variant="secondary"
-              label={player.archived ? 'Restore' : 'Archive'}
+              label={player.archived ? t({ message: 'Restore', context: 'player' }) : t`Archive`}
               icon={player.archived ? ArchiveRestore : Archive}
               busy={shelve.busy}
               testID={player.archived ? 'restore-player' : 'archive-player'}
               onPress={archiveOrRestore}
             />
-            <Button label="Save" busy={save.busy} testID="save-player" onPress={submit} />
+            <Button label={t`Save`} busy={save.busy} testID="save-player" onPress={submit} />
           </ButtonRow>
         </>
       }
     >
       <TextField
-        label="Name"
+        label={t`Name`}
         value={name}
         onChangeText={edit(setName)}
         onSubmitEditing={submit}
@@ -85,8 +89,8 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
         testID="edit-player-name"
       />
       <UpiIdField
-        label="UPI id (optional)"
-        hint="Settle up shows it, with a QR code, when this player is to be paid."
+        label={t`UPI id (optional)`}
+        hint={t`Settle up shows it, with a QR code, when this player is to be paid.`}
         value={upiId}
         onChangeText={edit(setUpiId)}
         onSubmitEditing={submit}

@@ -1,12 +1,13 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { deleteGame } from '../../../actions/deleteGame';
 import type { GameLog } from '../../../domain/game/log';
-import { partyName } from '../../../text/party';
-import { paymentMethodName } from '../../../text/ledger';
+import { paymentText } from '../../../text/party';
+import { paymentMethodName, writeOffText } from '../../../text/ledger';
+import { factLine } from '../../../text/lists';
 import { magnitude } from '../../../domain/money/paise';
 import type { Settlement } from '../../../domain/records/game';
-import { plural } from '../../../domain/words';
 import { useBlockers } from '../../../state/queries/history';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
@@ -33,8 +34,14 @@ type Blockers = NonNullable<ReturnType<typeof useBlockers>>;
 
 function detailOf(kind: string, date: number, games: number): string {
   const others = games - 1;
-  return `${dayText(date)} · ${kind}${others > 0 ? ` · also for ${plural(others, 'other game')}` : ''}`;
+  const also = plural(others, {
+    one: `also for ${others} other game`,
+    other: `also for ${others} other games`,
+  });
+  return factLine(dayText(date), kind, others > 0 && also);
 }
+
+const removeText = (record: string) => t`Remove ${record}`;
 
 /** What counts against the game, each with its own Remove. */
 function BlockerSheet({ blockers, onClose }: { blockers: Blockers; onClose: () => void }) {
@@ -46,20 +53,20 @@ function BlockerSheet({ blockers, onClose }: { blockers: Blockers; onClose: () =
     ...blockers.payments.map(({ id, fromId, toId, amount, method, date, games }) => ({
       kind: 'payment' as const,
       id,
-      words: `${money.format(amount)} from ${partyName(fromId, nameOf)} to ${partyName(toId, nameOf)}`,
+      words: paymentText({ fromId, toId }, money.format(amount), nameOf),
       detail: detailOf(paymentMethodName(method), date, games),
     })),
     ...blockers.adjustments.map(({ id, playerId, amount, date, games }) => ({
       kind: 'adjustment' as const,
       id,
-      words: `${money.format(magnitude(amount))} written off for ${nameOf(playerId)}`,
-      detail: detailOf('Write-off', date, games),
+      words: writeOffText(money.format(magnitude(amount)), nameOf(playerId)),
+      detail: detailOf(t`Write-off`, date, games),
     })),
   ];
 
   if (removal) return <RemoveDialog removal={removal} onClose={() => setRemoval(null)} />;
   return (
-    <Sheet title="It cannot be deleted yet" onClose={onClose}>
+    <Sheet title={t`It cannot be deleted yet`} onClose={onClose}>
       <Notice message={describe({ code: 'gameHasPayments', paymentIds: [], adjustmentIds: [] })} />
       <Paper>
         {items.map(({ detail, ...item }) => (
@@ -71,8 +78,8 @@ function BlockerSheet({ blockers, onClose }: { blockers: Blockers; onClose: () =
               <Button
                 small
                 variant="quiet"
-                label="Remove"
-                spokenLabel={`Remove ${item.words}`}
+                label={t`Remove`}
+                spokenLabel={removeText(item.words)}
                 testID="remove-blocker"
                 onPress={() => setRemoval(item)}
               />
@@ -104,18 +111,18 @@ export function DeleteDialog({ log, settlement, onClose }: Props) {
     else navigation.goBack();
   }
 
+  const amount = settlement?.welfareAmount && money.format(settlement.welfareAmount);
   const consequences = [
-    settlement?.pot ? 'What it won and lost leaves the ledger.' : 'No balance changes.',
-    settlement?.welfareAmount &&
-      `${money.format(settlement.welfareAmount)} leaves the welfare fund.`,
-    'This cannot be undone.',
+    settlement?.pot ? t`What it won and lost leaves the ledger.` : t`No balance changes.`,
+    amount && t`${amount} leaves the welfare fund.`,
+    t`This cannot be undone.`,
   ];
   return (
     <ConfirmDialog
       destructive
-      title="Delete this game?"
+      title={t`Delete this game?`}
       message={consequences.filter(Boolean).join(' ')}
-      confirmLabel="Delete game"
+      confirmLabel={t`Delete game`}
       busy={remove.busy}
       error={describe(remove.failure)}
       onConfirm={confirm}
@@ -124,8 +131,8 @@ export function DeleteDialog({ log, settlement, onClose }: Props) {
       {log.rounds.length > 0 && (
         <Paper>
           <CheckRow
-            title="Keep its rounds"
-            subtitle="As a new game to correct and settle again"
+            title={t`Keep its rounds`}
+            subtitle={t`As a new game to correct and settle again`}
             checked={keeps}
             onChange={setKeeps}
           />

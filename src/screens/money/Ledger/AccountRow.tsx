@@ -1,10 +1,11 @@
+import { plural, t } from '@lingui/core/macro';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { DatedAccount } from '../../../domain/ledger/account';
 import type { Player } from '../../../domain/records/people';
-import { plural } from '../../../domain/words';
 import { now } from '../../../state/clock';
 import { useMoney } from '../../../state/queries/settings';
+import { factLine } from '../../../text/lists';
 import { PlayerChip } from '../../../ui/PlayerChip';
 import { Row } from '../../../ui/Row';
 import { balanceTone } from '../../../ui/tone';
@@ -16,17 +17,18 @@ export interface PlayerAccount extends Pick<DatedAccount, 'balance' | 'openSince
 
 function openFor(since: number): string {
   const days = differenceInCalendarDays(now(), since);
-  return days > 0 ? `Open for ${plural(days, 'day')}` : 'Since today';
+  return days > 0
+    ? plural(days, { one: `Open for ${days} day`, other: `Open for ${days} days` })
+    : t`Since today`;
 }
 
 export function AccountRow({ player, balance, openSince }: PlayerAccount) {
   const navigation = useAppNavigation();
   const money = useMoney();
-  const details = [openSince !== null && openFor(openSince), player.archived && 'Archived'];
   return (
     <Row
       title={player.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={factLine(openSince !== null && openFor(openSince), player.archived && t`Archived`)}
       leading={<PlayerChip player={player} faded={player.archived} />}
       value={money.balance(balance)}
       valueTone={balanceTone(balance)}

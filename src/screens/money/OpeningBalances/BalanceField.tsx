@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Paise } from '../../../domain/money/paise';
+import { magnitude, type Paise } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
 import { useMoney } from '../../../state/queries/settings';
 import { Segmented } from '../../../ui/Choice';
@@ -19,10 +20,11 @@ export interface TypedBalance {
   text: string;
 }
 
-const SIDES = [
-  { value: 'owes', label: 'Owes' },
-  { value: 'gets', label: 'Gets' },
-] as const;
+const sides = () =>
+  [
+    { value: 'owes', label: t`Owes` },
+    { value: 'gets', label: t`Gets` },
+  ] as const;
 
 /** Room for six digits and paise, at the usual text size. */
 const LEAST_AMOUNT_WIDTH = 128;
@@ -41,7 +43,8 @@ interface Props {
 /** Memoised, since a keystroke would otherwise draw a field for every player. */
 export const BalanceField = memo(function BalanceField(props: Props) {
   const { player, place, balance, value, error, onChange } = props;
-  const money = useMoney();
+  const { name } = player;
+  const amount = useMoney().format(magnitude(balance));
   const change = (part: Partial<TypedBalance>) =>
     onChange(player.id, { side: 'owes', text: '', ...value, ...part });
   return (
@@ -50,10 +53,12 @@ export const BalanceField = memo(function BalanceField(props: Props) {
         <Inline>
           <PlayerChip player={player} size={24} />
           <Stack fill gap="none">
-            <Text variant="strong">{player.name}</Text>
+            <Text variant="strong">{name}</Text>
             {balance !== 0 && (
               <Text variant="caption" tone="muted">
-                Already {money.balance(balance)}. This is added to it.
+                {balance > 0
+                  ? t`Already owes ${amount}. This is added to it.`
+                  : t`Already gets ${amount}. This is added to it.`}
               </Text>
             )}
           </Stack>
@@ -61,8 +66,8 @@ export const BalanceField = memo(function BalanceField(props: Props) {
         <Inline wrap>
           <View style={styles.sides}>
             <Segmented
-              label={`Whether ${player.name} owes or gets`}
-              options={SIDES}
+              label={t`Whether ${name} owes or gets`}
+              options={sides()}
               value={value?.side ?? null}
               testIDPrefix={`opening-${place}`}
               onChange={(side) => change({ side })}
@@ -70,7 +75,7 @@ export const BalanceField = memo(function BalanceField(props: Props) {
           </View>
           <AmountField
             hideLabel
-            label={`${player.name}’s opening balance`}
+            label={t`${name}’s opening balance`}
             aria-invalid={error !== undefined}
             placeholder="0"
             style={styles.amount}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
 
 import { recordOpeningBalances } from '../../../actions/adjustments';
@@ -28,8 +29,8 @@ import { useRefusalText } from '../../shared/useRefusalText';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { BalanceField, type TypedBalance } from './BalanceField';
 
-const HEADER = { title: 'Opening balances', subtitle: 'Move over from paper' };
-const USUAL_REASON = 'Brought over from paper';
+const header = () => ({ title: t`Opening balances`, subtitle: t`Move over from paper` });
+const usualReason = () => t`Brought over from paper`;
 /** The footer is pinned above the keyboard, and must leave room for the field being typed in. */
 const FOOTER_SCALE = 1.4;
 
@@ -38,9 +39,18 @@ const recordToday = (
   input: Omit<Parameters<typeof recordOpeningBalances>[1], 'date'>,
 ) => recordOpeningBalances(context, { ...input, date: context.now() });
 
+function unreadableText(players: string[], isFundAmongThem: boolean): string | undefined {
+  if (players.length === 0)
+    return isFundAmongThem ? t`Correct the amount for the fund.` : undefined;
+  const names = isFundAmongThem ? players.join(', ') : listOf(players);
+  return isFundAmongThem
+    ? t`Correct the amount for ${names} and the fund.`
+    : t`Correct the amount for ${names}.`;
+}
+
 export function OpeningBalancesScreen() {
   const position = usePosition();
-  return position ? <PaperForm {...position} /> : <Screen {...HEADER} />;
+  return position ? <PaperForm {...position} /> : <Screen {...header()} />;
 }
 
 function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Paise }) {
@@ -49,7 +59,7 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
   const [id] = useFormId();
   const [typed, setTyped] = useState<Record<string, TypedBalance>>({});
   const [fundText, setFundText] = useState('');
-  const [reason, setReason] = useState(USUAL_REASON);
+  const [reason, setReason] = useState(usualReason);
   const [name, setName] = useState('');
   /** Those added here stay under the rest, where they were typed, and not in their place by name. */
   const [addedIds, setAddedIds] = useState<string[]>([]);
@@ -81,28 +91,28 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
   const asAccounts = balances.map(({ amount }) => ({ balance: amount }));
   const cash = paise(cashNow + cashInHand(fund, asAccounts));
   const isEmpty = fund === 0 && balances.every(({ amount }) => amount === 0);
-  const unreadable = [
-    ...players.filter((player) => !read(typed[player.id]?.text).ok).map((player) => player.name),
-    ...(read(fundText).ok ? [] : ['the fund']),
-  ];
+  const unreadable = unreadableText(
+    players.filter((player) => !read(typed[player.id]?.text).ok).map((player) => player.name),
+    !read(fundText).ok,
+  );
   const texts = [name, fundText, ...Object.values(typed).map(({ text }) => text)];
-  const guard = useLeaveGuard(texts.some((text) => text !== '') || reason !== USUAL_REASON);
+  const guard = useLeaveGuard(texts.some((text) => text !== '') || reason !== usualReason());
   const isAboutReason =
     save.failure?.code === 'reasonBlank' || save.failure?.code === 'noteTooLong';
 
   /** It is said beside the button, because the field at fault may be a long scroll away. */
   function problem() {
-    if (tried && unreadable.length > 0) return `Correct the amount for ${listOf(unreadable)}.`;
-    if (tried && isEmpty) return 'Enter at least one amount.';
-    return isAboutReason ? 'Correct the reason, at the foot of the form.' : describe(save.failure);
+    if (tried && unreadable) return unreadable;
+    if (tried && isEmpty) return t`Enter at least one amount.`;
+    return isAboutReason ? t`Correct the reason, at the foot of the form.` : describe(save.failure);
   }
 
   async function submit() {
     setTried(true);
-    if (unreadable.length > 0 || isEmpty) return;
+    if (unreadable || isEmpty) return;
     if (!(await save.run({ id, balances, fund, reason }))?.ok) return;
     guard.allowLeaving();
-    showToast('Opening balances saved');
+    showToast(t`Opening balances saved`);
     navigation.goBack();
   }
 
@@ -116,25 +126,30 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
   const rows = [...players].sort((a, b) => addedIds.indexOf(a.id) - addedIds.indexOf(b.id));
   return (
     <Screen
-      {...HEADER}
+      {...header()}
       footer={
         <>
           <Notice message={problem()} />
           <Inline wrap justify="space-between">
             <Text variant="label" tone="muted" maxFontSizeMultiplier={FOOTER_SCALE}>
-              {cash < 0 ? 'You will have advanced' : 'Cash in hand will be'}
+              {cash < 0 ? t`You will have advanced` : t`Cash in hand will be`}
             </Text>
             <Text variant="figure" maxFontSizeMultiplier={FOOTER_SCALE} testID="implied-cash">
               {money.format(magnitude(cash))}
             </Text>
           </Inline>
-          <Button label="Save balances" busy={save.busy} testID="save-balances" onPress={submit} />
+          <Button
+            label={t`Save balances`}
+            busy={save.busy}
+            testID="save-balances"
+            onPress={submit}
+          />
         </>
       }
     >
       <Section
-        title="Who owes and who gets"
-        hint={rows.length === 0 ? 'Add each player in your notebook, one at a time.' : undefined}
+        title={t`Who owes and who gets`}
+        hint={rows.length === 0 ? t`Add each player in your notebook, one at a time.` : undefined}
       >
         {rows.length > 0 && (
           <Paper>
@@ -162,8 +177,8 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
         />
       </Section>
       <AmountField
-        label="Welfare fund on paper"
-        hint="Booked as a deposit."
+        label={t`Welfare fund on paper`}
+        hint={t`Booked as a deposit.`}
         placeholder="0"
         testID="opening-fund"
         value={fundText}
@@ -171,7 +186,7 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
         error={errorOf(fundText)}
       />
       <TextField
-        label="Reason"
+        label={t`Reason`}
         testID="reason"
         value={reason}
         onChangeText={(text) => {

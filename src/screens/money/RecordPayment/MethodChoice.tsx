@@ -1,12 +1,21 @@
+import { t } from '@lingui/core/macro';
+
 import { paymentMethodName } from '../../../text/ledger';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../../domain/records/ledger';
 import { Segmented } from '../../../ui/Choice';
-
-const OPTIONS = PAYMENT_METHODS.map((value) => ({ value, label: paymentMethodName(value) }));
 
 export function MethodChoice(props: {
   value: PaymentMethod;
   onChange: (method: PaymentMethod) => void;
 }) {
-  return <Segmented showLabel label="Paid by" options={OPTIONS} testIDPrefix="method" {...props} />;
+  const options = PAYMENT_METHODS.map((value) => ({ value, label: paymentMethodName(value) }));
+  return (
+    <Segmented
+      showLabel
+      label={t({ message: 'Paid by', context: 'payment method' })}
+      options={options}
+      testIDPrefix="method"
+      {...props}
+    />
+  );
 }

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import type { Paise } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
 import { useMoney } from '../../../state/queries/settings';
+import { namedBalance } from '../../../text/money';
 import { Button } from '../../../ui/Button';
 import { RadioRow } from '../../../ui/ChoiceRow';
 import { Notice } from '../../../ui/Notice';
@@ -19,6 +21,8 @@ export interface Party {
 
 interface Props {
   label: string;
+  /** What a screen reader calls the button that unfolds the list. */
+  changeLabel: string;
   parties: Party[];
   /** What is said when there is nobody to choose. */
   nobody: string;
@@ -27,7 +31,7 @@ interface Props {
 }
 
 /** A list that folds down to the chosen player, which brings the amount into view. */
-export function PartyChoice({ label, parties, nobody, chosen, onChoose }: Props) {
+export function PartyChoice({ label, changeLabel, parties, nobody, chosen, onChoose }: Props) {
   const [isChanging, setChanging] = useState(false);
   const money = useMoney();
   const isFolded = chosen !== undefined && !isChanging && parties.length > 1;
@@ -35,8 +39,8 @@ export function PartyChoice({ label, parties, nobody, chosen, onChoose }: Props)
     <Button
       small
       variant="quiet"
-      label="Change"
-      spokenLabel={`Change ${label.toLowerCase()}`}
+      label={t({ message: 'Change', context: 'verb' })}
+      spokenLabel={changeLabel}
       onPress={() => setChanging(true)}
     />
   );
@@ -47,7 +51,7 @@ export function PartyChoice({ label, parties, nobody, chosen, onChoose }: Props)
         {(isFolded ? [chosen] : parties).map(({ player, balance }) => (
           <RadioRow
             key={player.id}
-            aria-label={`${player.name} ${money.balance(balance)}`}
+            aria-label={namedBalance(player.name, balance, money.currency)}
             leading={<PlayerChip player={player} />}
             title={player.name}
             subtitle={

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { endOfDay } from 'date-fns/endOfDay';
 import Check from 'lucide-react-native/icons/check';
 import { useRef, useState, type ComponentRef } from 'react';
@@ -8,6 +9,7 @@ import { checkPaymentDate } from '../../../domain/ledger/payment';
 import { magnitude, paise, ZERO, type Paise } from '../../../domain/money/paise';
 import type { PaymentMethod } from '../../../domain/records/ledger';
 import { listOf } from '../../../text/lists';
+import { namedBalance } from '../../../text/money';
 import { now } from '../../../state/clock';
 import { useAccountsByPlayer } from '../../../state/queries/groups';
 import { usePlayers } from '../../../state/queries/players';
@@ -28,15 +30,14 @@ import { useRefusalText } from '../../shared/useRefusalText';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { PartyChoice, type Party } from './PartyChoice';
 
-const TITLE = 'Record payment';
+const directions = () =>
+  [
+    { value: 'in', label: t`Paid in` },
+    { value: 'out', label: t`Paid out` },
+    { value: 'direct', label: t`Direct` },
+  ] as const;
 
-const DIRECTIONS = [
-  { value: 'in', label: 'Paid in' },
-  { value: 'out', label: 'Paid out' },
-  { value: 'direct', label: 'Direct' },
-] as const;
-
-type Direction = (typeof DIRECTIONS)[number]['value'];
+type Direction = ReturnType<typeof directions>[number]['value'];
 
 const isAboutAmount = ({ code }: Failure) => code === 'overpayment' || code === 'amountNotPositive';
 
@@ -48,21 +49,24 @@ const chosenOf = (parties: Party[], playerId: string | undefined) =>
 function outcome(sides: Party[], amount: Paise, money: Money): string {
   const results = sides.map(({ player, balance }) => {
     const left = paise(balance - Math.sign(balance) * amount);
-    return `${player.name} ${left === 0 ? 'is settled' : money.balance(left)}`;
+    return namedBalance(player.name, left, money.currency);
   });
-  return `After this, ${listOf(results)}.`;
+  const balances = listOf(results);
+  return t`After this, ${balances}.`;
 }
+
+const recordedText = (amount: string) => t`Recorded ${amount}`;
 
 export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
   const accounts = useAccountsByPlayer();
-  if (!accounts) return <Screen title={TITLE} />;
+  if (!accounts) return <Screen title={t`Record payment`} />;
   if ([...accounts.values()].every(({ balance }) => balance === 0)) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={t`Record payment`}>
         <EmptyState
           icon={Check}
-          title="All square"
-          message="A payment goes against a balance, and nobody has one."
+          title={t`All square`}
+          message={t`A payment goes against a balance, and nobody has one.`}
         />
       </Screen>
     );
@@ -102,8 +106,8 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
   const payer = direction === 'out' ? undefined : chosenOf(payers, payerId);
   const payee = direction === 'in' ? undefined : chosenOf(payees, payeeId);
   const missing =
-    (direction !== 'out' && !payer && 'Choose who pays.') ||
-    (direction !== 'in' && !payee && 'Choose who is paid.');
+    (direction !== 'out' && !payer && t`Choose who pays.`) ||
+    (direction !== 'in' && !payee && t`Choose who is paid.`);
   const sides = [payer, payee].filter((side) => side !== undefined);
   const full = missing ? ZERO : paise(Math.min(...sides.map((side) => magnitude(side.balance))));
   const amount = text === null ? ({ ok: true, value: full } as const) : money.parse(text);
@@ -134,7 +138,7 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
     const saved = await record.run({ id, fromId, toId, amount: amount.value, method, date, note });
     if (saved?.ok) {
       guard.allowLeaving();
-      showToast(`Recorded ${money.format(amount.value)}`);
+      showToast(recordedText(money.format(amount.value)));
       navigation.goBack();
     } else if (saved && isAboutAmount(saved.refusal)) amountField.current?.focus();
     else if (saved?.refusal.code === 'noteTooLong') noteField.current?.focus();
@@ -142,42 +146,51 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
 
   return (
     <Screen
-      title={TITLE}
+      title={t`Record payment`}
       footer={
         <>
           <Notice message={tried && missing ? missing : describe(otherFailure)} />
-          <Button label={TITLE} busy={record.busy} testID="save-payment" onPress={submit} />
+          <Button
+            label={t`Record payment`}
+            busy={record.busy}
+            testID="save-payment"
+            onPress={submit}
+          />
         </>
       }
     >
       <Segmented
-        label="Direction"
-        options={DIRECTIONS}
+        label={t`Direction`}
+        options={directions()}
         value={direction}
         onChange={edit(setDirection)}
         testIDPrefix="direction"
       />
       {direction !== 'out' && (
         <PartyChoice
-          label={direction === 'in' ? 'Who pays the cash box' : 'Who pays'}
+          label={direction === 'in' ? t`Who pays the cash box` : t`Who pays`}
+          changeLabel={direction === 'in' ? t`Change who pays the cash box` : t`Change who pays`}
           parties={payers}
-          nobody="Nobody owes anything."
+          nobody={t`Nobody owes anything.`}
           chosen={payer}
           onChoose={edit(setPayerId)}
         />
       )}
       {direction !== 'in' && (
         <PartyChoice
-          label={direction === 'out' ? 'Who the cash box pays' : 'Who is paid'}
+          label={direction === 'out' ? t`Who the cash box pays` : t`Who is paid`}
+          changeLabel={
+            direction === 'out' ? t`Change who the cash box pays` : t`Change who is paid`
+          }
           parties={payees}
-          nobody="Nobody is owed anything."
+          nobody={t`Nobody is owed anything.`}
           chosen={payee}
           onChoose={edit(setPayeeId)}
         />
       )}
       <AmountField
         ref={amountField}
-        label="Amount"
+        label={t`Amount`}
         testID="amount"
         value={text ?? (full > 0 ? amountText(full) : '')}
         hint={fits ? outcome(sides, amount.value, money) : undefined}
@@ -185,7 +198,7 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
         action={
           full > 0 &&
           text !== null && (
-            <Button small variant="quiet" label="In full" onPress={() => edit(setText)(null)} />
+            <Button small variant="quiet" label={t`In full`} onPress={() => edit(setText)(null)} />
           )
         }
         onChangeText={edit(setText)}
@@ -193,7 +206,7 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
       />
       <MethodChoice value={method} onChange={setMethod} />
       <DateField
-        label="Date"
+        label={t`Date`}
         value={date}
         latest={endOfDay(now()).getTime()}
         error={describe(dateFailure)}
@@ -201,7 +214,7 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
       />
       <TextField
         ref={noteField}
-        label="Note (optional)"
+        label={t`Note (optional)`}
         testID="note"
         value={note}
         onChangeText={edit(setNote)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -5,7 +6,7 @@ import Vault from 'lucide-react-native/icons/vault';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { whoPaysWhom } from '../../../text/party';
+import { transferText, whoPaysWhom } from '../../../text/party';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
@@ -33,15 +34,15 @@ interface Props {
 export function TransferRow({ transfer, place, onPaid, onUndo, onUpi }: Props) {
   const { fromId, method } = transfer;
   const nameOf = useNameOf();
-  const who = whoPaysWhom(transfer, nameOf);
   const amount = useMoney().format(transfer.amount);
+  const payment = transferText(transfer, amount, nameOf);
   const isPaid = method !== null;
   const tone = isPaid ? 'muted' : 'text';
   const second = isPaid
-    ? { icon: Undo2, label: `Undo: ${who} ${amount}`, testID: `undo-${place}`, onPress: onUndo }
+    ? { icon: Undo2, label: t`Undo: ${payment}`, testID: `undo-${place}`, onPress: onUndo }
     : onUpi && {
         icon: QrCode,
-        label: `Pay by UPI: ${who} ${amount}`,
+        label: t`Pay by UPI: ${payment}`,
         testID: `upi-${place}`,
         onPress: onUpi,
       };
@@ -56,7 +57,7 @@ export function TransferRow({ transfer, place, onPaid, onUndo, onUpi }: Props) {
           )}
           <Stack fill>
             <Text variant="strong" tone={tone}>
-              {who}
+              {whoPaysWhom(transfer, nameOf)}
             </Text>
           </Stack>
         </Inline>
@@ -68,13 +69,13 @@ export function TransferRow({ transfer, place, onPaid, onUndo, onUpi }: Props) {
             {second && <IconButton tone="primary" {...second} />}
             <View style={styles.status(isPaid)}>
               {isPaid ? (
-                <Tag tone="gain" icon={Check} label={method === 'upi' ? 'Paid by UPI' : 'Paid'} />
+                <Tag tone="gain" icon={Check} label={method === 'upi' ? t`Paid by UPI` : t`Paid`} />
               ) : (
                 <Button
                   small
                   variant="secondary"
-                  label="Mark paid"
-                  spokenLabel={`Mark paid: ${who} ${amount}`}
+                  label={t`Mark paid`}
+                  spokenLabel={t`Mark paid: ${payment}`}
                   testID={`mark-paid-${place}`}
                   onPress={onPaid}
                 />

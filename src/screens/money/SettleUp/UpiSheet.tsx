@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
@@ -7,7 +8,7 @@ import QrCode from 'react-native-qrcode-svg';
 import type { Context } from '../../../actions/context';
 import { savePlayer } from '../../../actions/players';
 import { setCashBoxUpiId } from '../../../actions/settings';
-import { partyName, partyTitle, whoPaysWhom } from '../../../text/party';
+import { partyTitle, whoPaysWhom } from '../../../text/party';
 import { upiPayload, type Transfer } from '../../../domain/ledger/settleUp';
 import { refuse } from '../../../domain/result';
 import { copyText } from '../../../actions/copyText';
@@ -47,7 +48,7 @@ function PayeeCode({ transfer, upiId }: { transfer: Transfer; upiId: string }) {
       {isRupees(useMoney().currency) && (
         <Stack
           role="img"
-          aria-label={`QR code to pay ${upiId}`}
+          aria-label={t`QR code to pay ${upiId}`}
           justify="center"
           style={{ width: size, height: size }}
           testID="upi-code"
@@ -63,11 +64,11 @@ function PayeeCode({ transfer, upiId }: { transfer: Transfer; upiId: string }) {
           small
           variant="quiet"
           icon={copied ? Check : Copy}
-          label={copied ? 'Copied' : 'Copy UPI id'}
+          label={copied ? t`Copied` : t`Copy UPI id`}
           onPress={async () => setCopied(await copyText(upiId))}
         />
         <Text variant="caption" tone="muted" align="center">
-          Mark it paid once the money has arrived.
+          {t`Mark it paid once the money has arrived.`}
         </Text>
       </Stack>
     </Stack>
@@ -83,31 +84,35 @@ interface Props {
 }
 
 export function UpiSheet({ transfer, upiId, onPaid, onClose }: Props) {
-  const { toId, amount } = transfer;
+  const { toId } = transfer;
+  const amount = useMoney().format(transfer.amount);
   const [typed, setTyped] = useState('');
   const save = useAction(saveUpiId);
   const nameOf = useNameOf();
   const describe = useRefusalText();
   const isTyping = upiId === null && typed.trim() !== '';
-  const submit = () => save.run({ id: toId, name: partyTitle(toId, nameOf), upiId: typed });
+  const name = partyTitle(toId, nameOf);
+  const submit = () => save.run({ id: toId, name, upiId: typed });
   return (
     <Sheet
-      title={`${useMoney().format(amount)} by UPI`}
+      title={t`${amount} by UPI`}
       subtitle={whoPaysWhom(transfer, nameOf)}
       dirty={isTyping}
       onClose={onClose}
       footer={
-        <Button label="Mark paid by UPI" disabled={isTyping} testID="confirm" onPress={onPaid} />
+        <Button label={t`Mark paid by UPI`} disabled={isTyping} testID="confirm" onPress={onPaid} />
       }
     >
       {upiId === null ? (
         <UpiIdField
-          label={`UPI id of ${partyName(toId, nameOf)}`}
-          hint="Save it once to get a QR code, with the amount, for every payment."
+          label={toId === null ? t`UPI id of the cash box` : t`UPI id of ${name}`}
+          hint={t`Save it once to get a QR code, with the amount, for every payment.`}
           value={typed}
           error={describe(save.failure)}
           testID="payee-upi"
-          action={<Button small variant="quiet" label="Save" testID="save-upi" onPress={submit} />}
+          action={
+            <Button small variant="quiet" label={t`Save`} testID="save-upi" onPress={submit} />
+          }
           onChangeText={(text) => {
             setTyped(text);
             save.clearFailure();

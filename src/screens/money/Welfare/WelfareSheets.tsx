@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { format } from 'date-fns/format';
 
 import { moveFund } from '../../../actions/welfare';
 import { dateText } from '../../../text/dates';
-import { WELFARE_KIND_NAMES } from '../../../text/ledger';
 import { type WelfareLine } from '../../../domain/ledger/statement';
+import type { FundMovement } from '../../../domain/ledger/welfare';
 import { magnitude, paise, type Paise } from '../../../domain/money/paise';
 import { usePaging, useWelfareMonths } from '../../../state/queries/ledger';
 import { useMoney } from '../../../state/queries/settings';
@@ -18,22 +19,31 @@ import { SourceSheet } from '../SourceSheet';
 
 const FIRST_MONTHS = 12;
 
-const MOVEMENTS = {
-  deposit: { title: 'Deposit', done: 'Deposited', reasonExample: 'Such as a donation' },
-  withdrawal: { title: 'Withdraw', done: 'Withdrew', reasonExample: 'Such as new decks' },
-};
+const movements = () => ({
+  deposit: {
+    title: t({ message: 'Deposit', context: 'verb' }),
+    done: (amount: string) => t`Deposited ${amount}`,
+    reasonExample: t`Such as a donation`,
+  },
+  withdrawal: {
+    title: t`Withdraw`,
+    done: (amount: string) => t`Withdrew ${amount}`,
+    reasonExample: t`Such as new decks`,
+  },
+});
 
 interface MovementProps {
-  kind: keyof typeof MOVEMENTS;
+  kind: FundMovement['kind'];
   fund: Paise;
   onClose: () => void;
 }
 
 export function MovementSheet({ kind, fund, onClose }: MovementProps) {
+  const amount = useMoney().format(fund);
   return (
     <AmountSheet
-      {...MOVEMENTS[kind]}
-      subtitle={`The fund has ${useMoney().format(fund)}`}
+      {...movements()[kind]}
+      subtitle={t`The fund has ${amount}`}
       save={(context, movement) => moveFund(context, { ...movement, kind })}
       onClose={onClose}
     />
@@ -42,17 +52,18 @@ export function MovementSheet({ kind, fund, onClose }: MovementProps) {
 
 /** A deposit, a withdrawal or a write-off. */
 export function WelfareLineSheet({ line, onClose }: { line: WelfareLine; onClose: () => void }) {
-  const { id, kind, adjustmentId, amount, date, reason } = line;
-  const title = `${WELFARE_KIND_NAMES[kind]} of ${useMoney().format(magnitude(amount))}`;
+  const { id, kind, adjustmentId, date, reason } = line;
+  const amount = useMoney().format(magnitude(line.amount));
   if (adjustmentId) {
     return <SourceSheet source={{ kind: 'adjustment', id: adjustmentId }} onClose={onClose} />;
   }
+  const title = kind === 'deposit' ? t`Deposit of ${amount}` : t`Withdrawal of ${amount}`;
   return (
     <EntrySheet
       title={title}
       facts={[
-        ['Date', dateText(date)],
-        ['Reason', reason],
+        [t`Date`, dateText(date)],
+        [t`Reason`, reason],
       ]}
       removal={{ kind: 'entry', id, words: `${title} (${reason})` }}
       onClose={onClose}
@@ -60,26 +71,33 @@ export function WelfareLineSheet({ line, onClose }: { line: WelfareLine; onClose
   );
 }
 
+const inAndOut = (added: string, taken: string) => t`In ${added} · Out ${taken}`;
+
 export function MonthsSheet({ onClose }: { onClose: () => void }) {
   const months = useWelfareMonths();
   const { limit, loadMore } = usePaging(FIRST_MONTHS);
   const money = useMoney();
   if (!months) return null;
   return (
-    <Sheet title="Totals by month" onClose={onClose}>
+    <Sheet title={t`Totals by month`} onClose={onClose}>
       <Paper>
         {months.slice(0, limit).map(({ date, added, taken }) => (
           <Row
             key={date}
             title={format(date, 'MMMM yyyy')}
-            subtitle={`In ${money.format(added)} · Out ${money.format(taken)}`}
+            subtitle={inAndOut(money.format(added), money.format(taken))}
             value={money.net(paise(added - taken))}
             valueTone={netTone(added - taken)}
           />
         ))}
       </Paper>
       {months.length > limit && (
-        <Button small variant="quiet" label="Show earlier months" onPress={() => loadMore(limit)} />
+        <Button
+          small
+          variant="quiet"
+          label={t`Show earlier months`}
+          onPress={() => loadMore(limit)}
+        />
       )}
     </Sheet>
   );

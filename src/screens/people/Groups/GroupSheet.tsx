@@ -1,9 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ComponentRef } from 'react';
 
 import { deleteGroup, saveGroup } from '../../../actions/groups';
 import { findOrAddPlayer } from '../../../actions/players';
-import type { Group } from '../../../domain/records/people';
+import type { Group, Player } from '../../../domain/records/people';
 import { usePlayers } from '../../../state/queries/players';
 import { useAction, useFormId } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
@@ -18,25 +19,31 @@ import { ButtonRow } from '../../../ui/ButtonRow';
 import { NameEntry } from '../../shared/NameEntry';
 import { useRefusalText } from '../../shared/useRefusalText';
 
+const chosenText = (count: number) =>
+  plural(count, { one: 'Players · # chosen', other: 'Players · # chosen' });
+
+const choiceText = ({ name, archived }: Player) => (archived ? t`${name} (archived)` : name);
+
 function DeleteGroup({ group, onDeleted }: { group: Group; onDeleted: () => void }) {
   const [asking, setAsking] = useState(false);
   const { run, busy, failure } = useAction(deleteGroup);
   const describe = useRefusalText();
+  const groupName = group.name;
   return (
     <>
       <Button
         variant="danger"
         icon={Trash}
-        label="Delete"
+        label={t`Delete`}
         testID="delete-group"
         onPress={() => setAsking(true)}
       />
       <ConfirmDialog
         destructive
         visible={asking}
-        title={`Delete ${group.name}?`}
-        message="Its players, their games and their balances all stay."
-        confirmLabel="Delete group"
+        title={t`Delete ${groupName}?`}
+        message={t`Its players, their games and their balances all stay.`}
+        confirmLabel={t`Delete group`}
         busy={busy}
         error={describe(failure)}
         onCancel={() => setAsking(false)}
@@ -90,7 +97,7 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
 
   return (
     <Sheet
-      title={group ? 'Edit group' : 'New group'}
+      title={group ? t`Edit group` : t`New group`}
       dirty={name !== saved.name || playerIds.join() !== saved.playerIds.join() || newcomer !== ''}
       onClose={onClose}
       footer={
@@ -98,15 +105,15 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
           <Notice message={describe(isNameAtFault ? null : save.failure)} />
           <ButtonRow>
             {group && <DeleteGroup group={group} onDeleted={onClose} />}
-            <Button label="Save group" busy={save.busy} testID="save-group" onPress={submit} />
+            <Button label={t`Save group`} busy={save.busy} testID="save-group" onPress={submit} />
           </ButtonRow>
         </>
       }
     >
       <TextField
         ref={nameField}
-        label="Group name"
-        placeholder="Friday table"
+        label={t`Group name`}
+        placeholder={t`Friday table`}
         autoCapitalize="words"
         value={name}
         onChangeText={(text) => {
@@ -116,14 +123,14 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
         error={isNameAtFault ? describe(save.failure) : null}
         testID="group-name"
       />
-      <Stack gap="sm" role="group" aria-label="Players">
-        <FieldLabel label={`Players · ${playerIds.length} chosen`} />
+      <Stack gap="sm" role="group" aria-label={t`Players`}>
+        <FieldLabel label={chosenText(playerIds.length)} />
         <Inline wrap>
           {choices.map((player) => (
             <Chip
               key={player.id}
               role="checkbox"
-              label={player.archived ? `${player.name} (archived)` : player.name}
+              label={choiceText(player)}
               leading={<PlayerChip player={player} size={28} faded={player.archived} />}
               selected={playerIds.includes(player.id)}
               onPress={() => choose(player.id, !playerIds.includes(player.id))}

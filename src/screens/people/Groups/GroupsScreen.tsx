@@ -1,10 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
 import type { Group } from '../../../domain/records/people';
-import { plural } from '../../../domain/words';
 import { useGroups } from '../../../state/queries/groups';
 import { usePlayers } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
@@ -25,9 +25,11 @@ function GroupRow({ group, onEdit }: { group: Group; onEdit: () => void }) {
   const members = usePlayers().filter(
     ({ id, archived }) => !archived && group.playerIds.includes(id),
   );
+  const count = members.length;
+  const groupName = group.name;
   return (
     <Row
-      title={group.name}
+      title={groupName}
       subtitle={
         <Stack gap="sm">
           <Text variant="caption" tone="muted" numberOfLines={2}>
@@ -36,7 +38,7 @@ function GroupRow({ group, onEdit }: { group: Group; onEdit: () => void }) {
           <Inline wrap>
             <ChipStack players={members.slice(0, CHIPS_SHOWN)} />
             <Text variant="caption" tone="muted">
-              {plural(members.length, 'player')}
+              {plural(count, { one: '# player', other: '# players' })}
             </Text>
           </Inline>
         </Stack>
@@ -48,8 +50,8 @@ function GroupRow({ group, onEdit }: { group: Group; onEdit: () => void }) {
           small
           variant="quiet"
           icon={Play}
-          label="Play"
-          spokenLabel={`Play with ${group.name}`}
+          label={t`Play`}
+          spokenLabel={t`Play with ${groupName}`}
           onPress={() => navigation.navigate('NewGame', { groupId: group.id })}
         />
       }
@@ -62,11 +64,11 @@ export function GroupsScreen() {
   const [editing, setEditing] = useState<Group | 'new' | null>(null);
   return (
     <Screen
-      title="Groups"
+      title={t`Groups`}
       scroll={false}
       footer={
         <Button
-          label="New group"
+          label={t`New group`}
           icon={Plus}
           testID="new-group"
           onPress={() => setEditing('new')}
@@ -81,15 +83,15 @@ export function GroupsScreen() {
           footer={
             groups.length === 0 ? null : (
               <Text variant="caption" tone="muted" align="center">
-                Tap a group to rename it or change its players.
+                {t`Tap a group to rename it or change its players.`}
               </Text>
             )
           }
           empty={
             <EmptyState
               icon={Users}
-              title="No groups yet"
-              message="Save your regular table as a group. It fills in the players, rules and stake for each new game."
+              title={t`No groups yet`}
+              message={t`Save your regular table as a group. It fills in the players, rules and stake for each new game.`}
             />
           }
         />

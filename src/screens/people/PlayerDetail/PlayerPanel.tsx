@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { dateText } from '../../../text/dates';
 import type { DatedAccount } from '../../../domain/ledger/account';
 import { useWinnings } from '../../../state/queries/ledger';
@@ -15,9 +17,9 @@ function GameFigures({ playerId, games }: { playerId: string; games: number }) {
   return (
     <Figures
       figures={[
-        ['Games', String(games), 'player-games'],
-        ['Wins', winnings ? String(winnings.wins) : '…', 'player-wins'],
-        ['Net winnings', winnings ? money.net(winnings.net) : '…', 'player-net'],
+        [t`Games`, String(games), 'player-games'],
+        [t`Wins`, winnings ? String(winnings.wins) : '…', 'player-wins'],
+        [t`Net winnings`, winnings ? money.net(winnings.net) : '…', 'player-net'],
       ]}
     />
   );
@@ -25,13 +27,14 @@ function GameFigures({ playerId, games }: { playerId: string; games: number }) {
 
 export function PlayerPanel({ account }: { account: DatedAccount }) {
   const { playerId, balance, openSince, settledGames } = account;
+  const date = openSince !== null && dateText(openSince);
   return (
     <FeltPanel>
       <Stack gap="none">
-        <Figures figures={[['Balance', useMoney().balance(balance), 'player-balance']]} />
-        {openSince !== null && (
+        <Figures figures={[[t`Balance`, useMoney().balance(balance), 'player-balance']]} />
+        {date && (
           <Text variant="caption" tone="muted">
-            Open since {dateText(openSince)}
+            {t`Open since ${date}`}
           </Text>
         )}
       </Stack>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { writeOff } from '../../../actions/adjustments';
@@ -7,6 +8,7 @@ import { activePlayers } from '../../../domain/people';
 import { usePosition } from '../../../state/queries/ledger';
 import { useNameOf, usePlayers } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
+import { namedBalance } from '../../../text/money';
 import { Chips } from '../../../ui/Choice';
 import { AmountSheet } from '../../money/AmountSheet';
 
@@ -19,12 +21,13 @@ export function WriteOffSheet({ account, onClose }: { account: Account; onClose:
   const nameOf = useNameOf();
   const money = useMoney();
   if (!position) return null;
+  const fund = money.format(position.fund);
   return (
     <AmountSheet
-      title="Write off"
-      subtitle={`${nameOf(playerId)} ${money.balance(balance)}`}
-      done="Wrote off"
-      reasonExample={balance > 0 ? 'Such as moved away' : 'Such as a gift to the table'}
+      title={t`Write off`}
+      subtitle={namedBalance(nameOf(playerId), balance, money.currency)}
+      done={(amount) => t`Wrote off ${amount}`}
+      reasonExample={balance > 0 ? t`Such as moved away` : t`Such as a gift to the table`}
       initial={magnitude(balance)}
       save={(context, movement) =>
         writeOff(context, { ...movement, playerId, bearerId: bearerId || null })
@@ -33,9 +36,9 @@ export function WriteOffSheet({ account, onClose }: { account: Account; onClose:
     >
       <Chips
         showLabel
-        label={balance > 0 ? 'Who bears it' : 'Who gets it instead'}
+        label={balance > 0 ? t`Who bears it` : t`Who gets it instead`}
         options={[
-          { value: '', label: `Welfare fund (${money.format(position.fund)})` },
+          { value: '', label: t`Welfare fund (${fund})` },
           ...others.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         value={bearerId}

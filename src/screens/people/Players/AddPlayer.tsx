@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { savePlayer } from '../../../actions/players';
@@ -6,6 +7,8 @@ import { showToast } from '../../../ui/toast';
 import { NameEntry } from '../../shared/NameEntry';
 import { useRefusalText } from '../../shared/useRefusalText';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
+
+const addedText = (name: string) => t`${name} added`;
 
 export function AddPlayer({ autoFocus }: { autoFocus: boolean }) {
   const [name, setName] = useState('');
@@ -24,7 +27,7 @@ export function AddPlayer({ autoFocus }: { autoFocus: boolean }) {
   async function add() {
     if (!(await save.run({ id, name }))?.ok) return;
     setName((typed) => (typed === name ? '' : typed));
-    showToast(`${name.trim()} added`);
+    showToast(addedText(name.trim()));
   }
 
   return (

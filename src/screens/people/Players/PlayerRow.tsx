@@ -1,9 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import type { Account } from '../../../domain/ledger/account';
 import { ZERO } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
-import { plural } from '../../../domain/words';
 import { useMoney } from '../../../state/queries/settings';
 import { IconButton } from '../../../ui/IconButton';
 import { PlayerChip } from '../../../ui/PlayerChip';
@@ -21,24 +21,24 @@ interface Props {
 export function PlayerRow({ player, account, onEdit }: Props) {
   const navigation = useAppNavigation();
   const money = useMoney();
-  const { balance, settledGames } = account ?? { balance: ZERO, settledGames: 0 };
+  const { balance, settledGames: games } = account ?? { balance: ZERO, settledGames: 0 };
+  const played = plural(games, { one: `${games} game`, other: `${games} games` });
+  const { name } = player;
   return (
     <Row
       leading={<PlayerChip player={player} size={40} faded={player.archived} />}
-      title={player.name}
+      title={name}
       subtitle={
         <Text variant="caption" tone="muted">
           <Text variant={balance === 0 ? 'caption' : 'label'} tone={balanceTone(balance)}>
             {money.balance(balance)}
           </Text>
-          {` · ${plural(settledGames, 'game')}`}
+          {` · ${played}`}
         </Text>
       }
       testID="player-row"
       onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
-      action={
-        <IconButton icon={Pencil} tone="muted" label={`Edit ${player.name}`} onPress={onEdit} />
-      }
+      action={<IconButton icon={Pencil} tone="muted" label={t`Edit ${name}`} onPress={onEdit} />}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Play from 'lucide-react-native/icons/play';
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -21,7 +22,8 @@ import { PlayerRow } from './PlayerRow';
 
 /** More than a small phone shows at once. */
 const SEARCH_FROM = 9;
-const ARCHIVED = 'Archived';
+/** Stands in the list for the heading over archived players. */
+const ARCHIVED = 'archived';
 
 function itemsOf(players: readonly Player[], search: string): (Player | typeof ARCHIVED)[] {
   const found = players.filter((player) => matchesSearch(player.name, search));
@@ -38,12 +40,16 @@ export function PlayersScreen() {
   const editing = usePlayer(editingId);
 
   return (
-    <Screen title="Players" scroll={false} footer={<AddPlayer autoFocus={players.length === 0} />}>
+    <Screen
+      title={t`Players`}
+      scroll={false}
+      footer={<AddPlayer autoFocus={players.length === 0} />}
+    >
       {players.length >= SEARCH_FROM && (
         <TextField
           hideLabel
-          label="Search players"
-          placeholder="Search players"
+          label={t`Search players`}
+          placeholder={t`Search players`}
           icon={Search}
           enterKeyHint="search"
           value={search}
@@ -58,7 +64,7 @@ export function PlayersScreen() {
           isHeading={(item) => item === ARCHIVED}
           renderRow={(item) =>
             item === ARCHIVED ? (
-              <SectionTitle title={item} />
+              <SectionTitle title={t`Archived`} />
             ) : (
               <PlayerRow
                 player={item}
@@ -72,7 +78,7 @@ export function PlayersScreen() {
               <Button
                 variant="secondary"
                 icon={Play}
-                label="Start a game"
+                label={t`Start a game`}
                 onPress={() => navigation.navigate('NewGame')}
               />
             ) : null
@@ -81,14 +87,14 @@ export function PlayersScreen() {
             players.length === 0 ? (
               <EmptyState
                 icon={UserPlus}
-                title="Who is playing?"
-                message="Type each name below. Two are enough for a game."
+                title={t`Who is playing?`}
+                message={t`Type each name below. Two are enough for a game.`}
               />
             ) : (
               <EmptyState
                 icon={Search}
-                title="Nobody by that name"
-                message="Check the spelling, or add them below."
+                title={t`Nobody by that name`}
+                message={t`Check the spelling, or add them below.`}
               />
             )
           }
