@@ -1,4 +1,5 @@
 import { cancellationsIn, type Cancellation, type NetEntry } from '../../domain/ledger/against';
+import type { RecordOf } from '../../domain/records/collections';
 import type { Adjustment, LedgerEntry, Payment } from '../../domain/records/ledger';
 import type { Db } from '../database';
 import { findWhere, selectRecords, selectRows } from '../read';
@@ -47,7 +48,7 @@ export async function readBlockers(db: Db, gameId: string) {
   async function among<T extends 'payments' | 'adjustments'>(collection: T) {
     const sql = `select * from ${collection}
       where id in (select value from json_each(?)) order by date, rowid`;
-    const blockers = [];
+    const blockers: (RecordOf<T> & { games: number })[] = [];
     for (const record of await selectRecords(db, collection, sql, [ids])) {
       const games = (await readAgainst(db, record, cancellationsOf)).length;
       if (games > 0) blockers.push({ ...record, games });
