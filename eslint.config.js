@@ -120,7 +120,7 @@ const NEVER_TRANSLATED = [
 const NOT_FOR_READING = {
   ignore: [
     // An id, a code or a path: no spaces, and not a capitalised word.
-    String.raw`^(?!\W*[A-Z][-a-z]+\W*$)[!-~]+$`,
+    String.raw`^(?![^\w/]*[A-Z][-a-z]+\W*$)[!-~]+$`,
     // CSS and SVG.
     String.raw`^((rgba|rotate|translate|url)\(|M\d)|sans-serif$`,
   ],

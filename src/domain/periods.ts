@@ -4,16 +4,10 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { subDays } from 'date-fns/subDays';
 
-export const PERIODS = [
-  { value: 'all', label: 'All time' },
-  { value: 'week', label: 'Last 7 days' },
-  { value: 'month', label: 'This month' },
-  { value: 'year', label: 'This year' },
-  { value: 'custom', label: 'Dates' },
-] as const;
+export const PERIODS = ['all', 'week', 'month', 'year', 'custom'] as const;
 
 export interface Period {
-  preset: (typeof PERIODS)[number]['value'];
+  preset: (typeof PERIODS)[number];
   /** The days chosen for `custom`, in either order. */
   days: [number, number];
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState } from 'react';
 
@@ -58,7 +59,7 @@ function ActionMenu({
 
 /** An icon button with its own menu. */
 export function MenuButton({
-  label = 'More actions',
+  label = t`More actions`,
   icon = EllipsisVertical,
   testID = 'menu',
   ...menu

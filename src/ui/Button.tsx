@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { use } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
@@ -81,7 +82,7 @@ export function Button({
   );
 }
 
-export function Spinner({ tone = 'primary', label = 'Working' }: { tone?: Tone; label?: string }) {
+export function Spinner({ tone = 'primary', label = t`Working` }: { tone?: Tone; label?: string }) {
   const { theme } = useUnistyles();
   return <ActivityIndicator aria-label={label} color={theme.colors[useToneColor(tone)]} />;
 }

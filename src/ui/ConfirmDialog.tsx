@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -30,7 +31,7 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = t`Cancel`,
   destructive,
   busy,
   error,
@@ -82,10 +83,10 @@ export function DiscardDialog(props: Pick<Props, 'visible' | 'onConfirm' | 'onCa
     <ConfirmDialog
       {...props}
       destructive
-      title="Discard changes?"
-      message="What you entered here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      title={t`Discard changes?`}
+      message={t`What you entered here has not been saved.`}
+      confirmLabel={t`Discard`}
+      cancelLabel={t`Keep editing`}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -47,7 +48,7 @@ function OpenSheet({ title, subtitle, onClose, dirty, footer, children, testID }
             </Text>
           ) : null}
         </View>
-        <IconButton icon={X} label="Close" tone="muted" onPress={close} testID="close-sheet" />
+        <IconButton icon={X} label={t`Close`} tone="muted" onPress={close} testID="close-sheet" />
       </View>
       <ScrollBody frameStyle={styles.scroll} style={styles.body}>
         {children}

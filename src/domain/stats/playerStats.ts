@@ -1,6 +1,5 @@
 import { paise, sumPaise, ZERO } from '../money/paise';
 import type { GameResult } from '../records/game';
-import { plural } from '../words';
 import { byNet, type Tally } from './totals';
 
 /** One player's line of the leaderboard. */
@@ -87,31 +86,26 @@ export function formOf(games: readonly Played[]) {
 
 const ENOUGH_GAMES = 10;
 
-/** Plain sentences, each given only where enough games stand behind it. */
-export function insightsOf(
-  name: string,
-  games: readonly Played[],
-  rivals: readonly Rivalry[],
-  nameOf: (id: string) => string,
-): string[] {
-  const insights: string[] = [];
+export type Insight =
+  | { kind: 'recentForm'; games: number; wins: number }
+  | ({ kind: 'toughestRival' } & Rivalry)
+  | { kind: 'reentriesPay' | 'reentriesCost'; games: number };
+
+/** Each is given only where enough games stand behind it. */
+export function insightsOf(games: readonly Played[], rivals: readonly Rivalry[]): Insight[] {
+  const insights: Insight[] = [];
   if (games.length >= ENOUGH_GAMES) {
     const wins = games.slice(-ENOUGH_GAMES).filter((game) => game.won).length;
-    insights.push(`${name} won ${wins} of the last ${ENOUGH_GAMES} games.`);
+    insights.push({ kind: 'recentForm', games: ENOUGH_GAMES, wins });
   }
   const [toughest] = rivals
     .filter((rival) => rival.games >= ENOUGH_GAMES && rival.behind > rival.ahead)
     .sort((a, b) => b.behind / b.games - a.behind / a.games);
-  if (toughest) {
-    insights.push(
-      `${nameOf(toughest.playerId)} is the toughest opponent, finishing ahead in ${toughest.behind} of ${plural(toughest.games, 'game')}.`,
-    );
-  }
+  if (toughest) insights.push({ kind: 'toughestRival', ...toughest });
   const { reentries } = formOf(games);
   if (reentries.games >= ENOUGH_GAMES && reentries.won !== reentries.cost) {
-    insights.push(
-      `Re-entering has ${reentries.won > reentries.cost ? 'paid off' : 'cost more than it won'} over ${reentries.games} games.`,
-    );
+    const kind = reentries.won > reentries.cost ? 'reentriesPay' : 'reentriesCost';
+    insights.push({ kind, games: reentries.games });
   }
   return insights;
 }

@@ -1,18 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { memo, useState } from 'react';
 
 import { allTime, PERIODS, rangeOf, type Period } from '../../domain/periods';
-import { periodText } from '../../text/periods';
+import { periodName, periodText } from '../../text/periods';
 import { GAME_TYPES, type GameType } from '../../domain/records/rules';
 import { gameTypeName } from '../../text/gameTypes';
 import { now } from '../../state/clock';
 import { Chips } from '../../ui/Choice';
 import { Inline, Stack } from '../../ui/Stack';
 import { DateField } from '../shared/DateField';
-
-const TYPES = [
-  { value: 'all' as const, label: 'All types' },
-  ...GAME_TYPES.map((value) => ({ value, label: gameTypeName(value) })),
-];
 
 interface ChoiceProps<T> {
   value: T;
@@ -26,16 +22,24 @@ const PeriodChoice = memo(function PeriodChoice({ value, onChange }: ChoiceProps
     <>
       <Chips
         scroll
-        label="Period"
-        options={PERIODS}
+        label={t`Period`}
+        options={PERIODS.map((preset) => ({ value: preset, label: periodName(preset) }))}
         value={value.preset}
         testIDPrefix="period"
         onChange={(preset) => onChange({ ...value, preset })}
       />
       {value.preset === 'custom' && (
         <Inline wrap align="flex-start">
-          <DateField label="From" value={first} onChange={(day) => setDays(day, last)} />
-          <DateField label="To" value={last} onChange={(day) => setDays(first, day)} />
+          <DateField
+            label={t({ message: 'From', context: 'first day' })}
+            value={first}
+            onChange={(day) => setDays(day, last)}
+          />
+          <DateField
+            label={t({ message: 'To', context: 'last day' })}
+            value={last}
+            onChange={(day) => setDays(first, day)}
+          />
         </Inline>
       )}
     </>
@@ -43,7 +47,11 @@ const PeriodChoice = memo(function PeriodChoice({ value, onChange }: ChoiceProps
 });
 
 const TypeChoice = memo(function TypeChoice(props: ChoiceProps<GameType | 'all'>) {
-  return <Chips {...props} scroll label="Game type" options={TYPES} testIDPrefix="filter" />;
+  const types = [
+    { value: 'all' as const, label: t`All types` },
+    ...GAME_TYPES.map((value) => ({ value, label: gameTypeName(value) })),
+  ];
+  return <Chips {...props} scroll label={t`Game type`} options={types} testIDPrefix="filter" />;
 });
 
 const everyDay = () => allTime(now());

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import type { Glyph } from '../../ui/Icon';
@@ -16,13 +18,13 @@ export function NoGames({ icon, message, onClear }: Props) {
   return (
     <EmptyState
       icon={icon}
-      title="No games here"
-      message={onClear ? 'None matches what you chose.' : message}
+      title={t`No games here`}
+      message={onClear ? t`None matches what you chose.` : message}
     >
       <Button
         small
         variant="secondary"
-        label={onClear ? 'Show all games' : 'Start a game'}
+        label={onClear ? t`Show all games` : t`Start a game`}
         onPress={onClear ?? (() => navigation.navigate('NewGame'))}
       />
     </EmptyState>

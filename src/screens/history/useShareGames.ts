@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { rangeText } from '../../text/reports/games';
 import { useGamesExport, type GameFilter } from '../../state/queries/history';
 import { useVoice } from '../../state/queries/voice';
@@ -9,7 +11,7 @@ export function useShareGames() {
   const games = useGamesExport();
   const share = useShare();
   const voice = useVoice();
-  const { run, progress } = useLongShare('Gathering the games');
+  const { run, progress } = useLongShare(t`Gathering the games`);
   return {
     text: (range: string, filter: GameFilter) =>
       run(async (onProgress) => {

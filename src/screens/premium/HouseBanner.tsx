@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Component, type ReactNode } from 'react';
@@ -42,10 +43,10 @@ function Banner() {
       </View>
       <View style={styles.words}>
         <Text variant="label" maxFontSizeMultiplier={1.4}>
-          Who rules your table?
+          {t`Who rules your table?`}
         </Text>
         <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
-          Ad · Trends and streaks in Premium
+          {t`Ad · Trends and streaks in Premium`}
         </Text>
       </View>
       <Icon icon={ChevronRight} tone="brass" size={18} />

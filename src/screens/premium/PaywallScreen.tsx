@@ -1,5 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { Standing } from '../../domain/premium/grace';
 import type { Plan } from '../../domain/premium/service';
@@ -16,7 +17,7 @@ import { Pitch } from './Pitch';
 import { Plans } from './Plans';
 import type * as SimulatorModule from './Simulator';
 import { useCheckout } from './useCheckout';
-import { STORE } from './words';
+import { storeName } from './words';
 
 // Metro leaves the simulator out of a build that has a backend, which an import would prevent.
 const simulator = process.env.EXPO_PUBLIC_BACKEND_URL
@@ -24,7 +25,13 @@ const simulator = process.env.EXPO_PUBLIC_BACKEND_URL
   : // eslint-disable-next-line @typescript-eslint/no-require-imports -- see above
     (require('./Simulator') as typeof SimulatorModule);
 
-const CANCELLING = `It renews at the same price until you cancel under Subscriptions in ${STORE.name}, at least 24 hours before a renewal.`;
+const MANAGE_URL =
+  Platform.OS === 'ios'
+    ? 'https://apps.apple.com/account/subscriptions'
+    : 'https://play.google.com/store/account/subscriptions';
+
+const cancellingText = () =>
+  t`It renews at the same price until you cancel under Subscriptions in ${{ store: storeName() }}, at least 24 hours before a renewal.`;
 
 export function PaywallScreen() {
   const standing = usePremiumStanding();
@@ -40,14 +47,14 @@ function Offer() {
 
   return (
     <Screen
-      title="Premium"
+      title={t`Premium`}
       testID="paywall"
       actions={
         <Button
           small
           variant="quiet"
-          label="Restore"
-          spokenLabel="Restore a purchase"
+          label={t({ message: 'Restore', context: 'a purchase' })}
+          spokenLabel={t`Restore a purchase`}
           testID="restore"
           busy={checkout.busy === 'restore'}
           onPress={checkout.restore}
@@ -58,7 +65,7 @@ function Offer() {
           <Notice kind={checkout.isWaiting ? 'caution' : 'error'} message={checkout.notice} />
           {checkout.isWaiting || answer?.ok === false ? (
             <Button
-              label="Try again"
+              label={t`Try again`}
               testID="try-again"
               busy={checkout.busy === 'recheck'}
               onPress={checkout.isWaiting ? checkout.recheck : retry}
@@ -72,7 +79,8 @@ function Offer() {
       <Pitch standing={{ kind: 'free' }} />
       <Plans answer={answer} chosen={chosen} onChoose={choose} />
       <SmallPrint>
-        Premium is optional: scoring, the ledger and backups are always free. {CANCELLING}
+        {t`Premium is optional: scoring, the ledger and backups are always free.`}{' '}
+        {cancellingText()}
       </SmallPrint>
       {simulator && <simulator.Simulator />}
       <Legal />
@@ -86,40 +94,45 @@ interface BuyProps {
   onBuy: (planId: string) => void;
 }
 
+const offerText = ({ period, price }: Plan) =>
+  period === 'year' ? t`Buy for ${price} a year` : t`Buy for ${price} a month`;
+
 function Buy({ plan, busy, onBuy }: BuyProps) {
   return (
     <>
       <Button
-        label={plan ? `Buy for ${plan.price} a ${plan.period}` : 'Buy'}
+        label={plan ? offerText(plan) : t`Buy`}
         testID="buy"
         disabled={!plan}
         busy={busy}
         onPress={() => plan && onBuy(plan.id)}
       />
       <SmallPrint>
-        {simulator?.SIMULATION_NOTE ?? 'Renews automatically. Cancel at any time.'}
+        {simulator?.SIMULATION_NOTE ?? t`Renews automatically. Cancel at any time.`}
       </SmallPrint>
     </>
   );
 }
 
 const manage = () =>
-  Linking.openURL(STORE.manageUrl).catch(() => showToast(`Open Subscriptions in ${STORE.name}.`));
+  Linking.openURL(MANAGE_URL).catch(() =>
+    showToast(t`Open Subscriptions in ${{ store: storeName() }}.`),
+  );
 
 function Subscribed({ standing }: { standing: Standing }) {
   const navigation = useAppNavigation();
   const checkout = useCheckout();
   return (
     <Screen
-      title="Premium"
+      title={t`Premium`}
       testID="paywall"
-      footer={<Button label="Done" testID="paywall-done" onPress={navigation.goBack} />}
+      footer={<Button label={t`Done`} testID="paywall-done" onPress={navigation.goBack} />}
     >
       <Pitch standing={standing} />
       {standing.kind === 'grace' && (
         <Button
           variant="secondary"
-          label="Check for a renewal"
+          label={t`Check for a renewal`}
           busy={checkout.busy === 'recheck'}
           onPress={checkout.recheck}
         />
@@ -128,8 +141,8 @@ function Subscribed({ standing }: { standing: Standing }) {
         <simulator.Simulator />
       ) : (
         <>
-          <Button variant="secondary" label="Manage or cancel" onPress={manage} />
-          <SmallPrint>{CANCELLING}</SmallPrint>
+          <Button variant="secondary" label={t`Manage or cancel`} onPress={manage} />
+          <SmallPrint>{cancellingText()}</SmallPrint>
         </>
       )}
       <Legal />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flame from 'lucide-react-native/icons/flame';
@@ -16,12 +17,12 @@ import { Text } from '../../ui/Text';
 import { themes } from '../../ui/theme';
 import { standingText } from './words';
 
-const PERKS = [
-  { icon: ChartSpline, words: 'Trend charts of everyone’s winnings' },
-  { icon: Swords, words: 'Head to head for any two players' },
-  { icon: Flame, words: 'Streaks, drop rate and re-entries' },
-  { icon: ImageIcon, words: 'Results as pictures to share' },
-  { icon: EyeOff, words: 'No ads' },
+const perks = () => [
+  { icon: ChartSpline, words: t`Trend charts of everyone’s winnings` },
+  { icon: Swords, words: t`Head to head for any two players` },
+  { icon: Flame, words: t`Streaks, drop rate and re-entries` },
+  { icon: ImageIcon, words: t`Results as pictures to share` },
+  { icon: EyeOff, words: t`No ads` },
 ];
 
 const { card, brass, felt, onBrass, redSuit, blackSuit } = themes.light.colors;
@@ -56,7 +57,7 @@ export function Pitch({ standing }: { standing: Standing }) {
       <Inline>
         <Stack fill gap="none">
           <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.5}>
-            {isFree ? 'See who really rules the table' : 'You have Premium'}
+            {isFree ? t`See who really rules the table` : t`You have Premium`}
           </Text>
           {!isFree && (
             <Text variant="label" tone="brass" testID="premium-until">
@@ -68,7 +69,7 @@ export function Pitch({ standing }: { standing: Standing }) {
       </Inline>
       <Rule />
       <Stack role="list" gap="sm">
-        {PERKS.map(({ icon, words }) => (
+        {perks().map(({ icon, words }) => (
           <Inline key={words} role="listitem" gap="md">
             <Icon icon={icon} tone="brass" size={18} />
             <Stack fill>

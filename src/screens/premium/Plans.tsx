@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,7 +12,6 @@ import { Inline } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { PERIOD_NAMES } from './words';
 
 interface Props {
   answer: PlansAnswer | undefined;
@@ -19,25 +19,30 @@ interface Props {
   onChoose: (planId: string) => void;
 }
 
-const OFFLINE = ['Plans unavailable offline', 'Connect to the internet, then try again.'];
-const TROUBLES: Partial<Record<BillingFault, string[]>> = {
-  slow: ['This is taking too long', 'The store has not answered. Check your connection.'],
-  noStore: [
-    'Premium is not on sale here',
-    'It needs a phone that is signed in to Google Play or the App Store.',
-  ],
-};
+function troubleText(fault: BillingFault): [title: string, advice: string] {
+  switch (fault) {
+    case 'slow':
+      return [t`This is taking too long`, t`The store has not answered. Check your connection.`];
+    case 'noStore':
+      return [
+        t`Premium is not on sale here`,
+        t`It needs a phone that is signed in to Google Play or the App Store.`,
+      ];
+    default:
+      return [t`Plans unavailable offline`, t`Connect to the internet, then try again.`];
+  }
+}
 
 export function Plans({ answer, chosen, onChoose }: Props) {
   if (!answer) {
     return (
       <Paper padded style={styles.waiting}>
-        <Spinner label="Loading plans" />
+        <Spinner label={t`Loading plans`} />
       </Paper>
     );
   }
   if (!answer.ok) {
-    const [title, advice] = TROUBLES[answer.refusal] ?? OFFLINE;
+    const [title, advice] = troubleText(answer.refusal);
     return (
       <Paper padded role="alert" testID="error" style={styles.waiting}>
         <Text variant="heading" align="center">
@@ -50,10 +55,11 @@ export function Plans({ answer, chosen, onChoose }: Props) {
     );
   }
   return (
-    <Inline role="radiogroup" aria-label="Plan" gap="md" align="stretch" wrap>
+    <Inline role="radiogroup" aria-label={t`Plan`} gap="md" align="stretch" wrap>
       {answer.value.map((plan) => {
         const saving = savingPercent(plan, answer.value);
         const checked = plan === chosen;
+        const isYearly = plan.period === 'year';
         return (
           <Touchable
             key={plan.id}
@@ -64,15 +70,15 @@ export function Plans({ answer, chosen, onChoose }: Props) {
             style={styles.plan(checked)}
           >
             <Inline justify="space-between">
-              <Text variant="strong">{PERIOD_NAMES[plan.period]}</Text>
+              <Text variant="strong">{isYearly ? t`Yearly` : t`Monthly`}</Text>
               <Tick round checked={checked} />
             </Inline>
             <Text variant="figureLarge">{plan.price}</Text>
             <View style={styles.period}>
               <Text variant="caption" tone="muted">
-                a {plan.period}
+                {isYearly ? t`a year` : t`a month`}
               </Text>
-              {saving > 0 && <Tag tone="brass" label={`Save ${saving}%`} />}
+              {saving > 0 && <Tag tone="brass" label={t`Save ${saving}%`} />}
             </View>
           </Touchable>
         );

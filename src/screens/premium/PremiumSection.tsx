@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Crown from 'lucide-react-native/icons/crown';
 
 import { usePremiumStanding } from '../../state/premium/entitlement';
@@ -11,12 +12,12 @@ export function PremiumSection() {
   const navigation = useAppNavigation();
   const standing = usePremiumStanding();
   return (
-    <Section title="Your plan">
+    <Section title={t`Your plan`}>
       <Paper>
         <Row
           testID="premium-status"
           icon={Crown}
-          title={standing.kind === 'free' ? 'Free' : 'Premium'}
+          title={standing.kind === 'free' ? t`Free` : t`Premium`}
           subtitle={standingText(standing)}
           chevron
           onPress={() => navigation.navigate('Paywall')}

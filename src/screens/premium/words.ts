@@ -1,22 +1,19 @@
-import { format } from 'date-fns/format';
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
 import type { Standing } from '../../domain/premium/grace';
+import { dateText } from '../../text/dates';
 
-export const STORE =
-  Platform.OS === 'ios'
-    ? { name: 'the App Store', manageUrl: 'https://apps.apple.com/account/subscriptions' }
-    : {
-        name: Platform.OS === 'web' ? 'your phone’s app store' : 'Google Play',
-        manageUrl: 'https://play.google.com/store/account/subscriptions',
-      };
-
-export const PERIOD_NAMES = { year: 'Yearly', month: 'Monthly' };
+/** As it reads within a sentence. */
+export function storeName(): string {
+  if (Platform.OS === 'ios') return t`the App Store`;
+  return Platform.OS === 'web' ? t`your phone’s app store` : t`Google Play`;
+}
 
 export function standingText(standing: Standing): string {
-  if (standing.kind === 'free') return 'Add trends, head to head and streaks, and remove the ad';
-  const day = format(standing.until, 'd MMM yyyy');
+  if (standing.kind === 'free') return t`Add trends, head to head and streaks, and remove the ad`;
+  const day = dateText(standing.until);
   return standing.kind === 'active'
-    ? `Active until ${day}`
-    : `Renewal not confirmed. Go online by ${day} to keep it.`;
+    ? t`Active until ${day}`
+    : t`Renewal not confirmed. Go online by ${day} to keep it.`;
 }

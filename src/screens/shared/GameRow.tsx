@@ -1,8 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { headlineOf } from '../../text/headline';
 import type { Paise } from '../../domain/money/paise';
 import type { Game } from '../../domain/records/game';
 import { gameTypeName } from '../../text/gameTypes';
-import { plural } from '../../domain/words';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney } from '../../state/queries/settings';
 import { GameTypeCard } from '../../ui/GameTypeCard';
@@ -22,6 +23,7 @@ interface Props {
 export function GameRow({ game, pot, when = 'day', ...row }: Props) {
   const nameOf = useNameOf();
   const money = useMoney();
+  const players = game.playerIds.length;
   return (
     <FigureRow
       {...row}
@@ -30,11 +32,11 @@ export function GameRow({ game, pot, when = 'day', ...row }: Props) {
       titleTone={game.winnerIds.length > 0 ? 'text' : 'muted'}
       details={[
         gameTypeName(game.type),
-        plural(game.playerIds.length, 'player'),
+        plural(players, { one: '# player', other: '# players' }),
         (when === 'day' ? dayText : timeText)(game.startedAt),
       ]}
       figure={pot ? money.format(pot) : undefined}
-      unit="pot"
+      unit={t({ message: 'pot', comment: 'Follows an amount' })}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { Button } from '../../ui/Button';
@@ -16,7 +17,7 @@ interface Props {
 /** A field for adding players one after another: the keyboard stays up between them. */
 export function NameEntry({
   onAdd,
-  label = 'New player’s name',
+  label = t`New player’s name`,
   testID = 'new-player-name',
   ...field
 }: Props) {
@@ -38,8 +39,8 @@ export function NameEntry({
           small
           variant="quiet"
           icon={Plus}
-          label="Add"
-          spokenLabel="Add player"
+          label={t`Add`}
+          spokenLabel={t`Add player`}
           testID="add-player"
           onPress={onAdd}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -56,9 +57,11 @@ function Picture({ title, subtitle, type, tallies, welfare, ref }: Props & { ref
         <Rule />
         <Inline wrap justify="space-between">
           <Text variant="caption" tone="muted">
-            Rummy Score Ledger
+            {t`Rummy Score Ledger`}
           </Text>
-          {welfare ? <Text variant="caption">Welfare {money.format(welfare)}</Text> : null}
+          {welfare ? (
+            <Text variant="caption">{t`Welfare ${{ amount: money.format(welfare) }}`}</Text>
+          ) : null}
         </Inline>
       </FeltPanel>
     </View>
@@ -75,16 +78,16 @@ function PictureSheet({ onClose, ...picture }: Props & { onClose: () => void }) 
     // On iOS a sheet that stayed open would cover the system's own.
     sharePicture(card.current, onClose).catch(() => {
       onClose();
-      showToast('The picture could not be shared. Try again.');
+      showToast(t`The picture could not be shared. Try again.`);
     });
   }
 
   return (
     <Sheet
-      title="Share as a picture"
+      title={t`Share as a picture`}
       onClose={onClose}
       footer={
-        <Button label="Share" icon={Share2} busy={isDrawing} testID="confirm" onPress={share} />
+        <Button label={t`Share`} icon={Share2} busy={isDrawing} testID="confirm" onPress={share} />
       }
     >
       <Picture {...picture} ref={card} />
@@ -101,8 +104,8 @@ export function PictureRow(props: Props) {
       <Row
         chevron
         icon={isPremium ? ImageIcon : Lock}
-        title="Share as a picture"
-        subtitle={isPremium ? undefined : 'With Premium'}
+        title={t`Share as a picture`}
+        subtitle={isPremium ? undefined : t`With Premium`}
         testID="share-picture"
         onPress={() => (isPremium ? setOpen(true) : navigation.navigate('Paywall'))}
       />

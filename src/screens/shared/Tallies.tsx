@@ -1,7 +1,7 @@
 import { movesMoney, type Tally } from '../../domain/stats/totals';
-import { plural } from '../../domain/words';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney } from '../../state/queries/settings';
+import { winsText } from '../../text/counts';
 import { PlayerChip } from '../../ui/PlayerChip';
 import { netTone } from '../../ui/tone';
 import { FigureRow } from '../../ui/FigureRow';
@@ -17,7 +17,7 @@ export function Tallies({ tallies, testID }: { tallies: readonly Tally[]; testID
       bare
       leading={<PlayerChip player={{ id, name: nameOf(id) }} size={28} />}
       title={nameOf(id)}
-      figure={isForMoney ? money.net(net) : plural(wins, 'win')}
+      figure={isForMoney ? money.net(net) : winsText(wins)}
       figureTone={netTone(isForMoney ? net : wins)}
       testID={testID}
     />

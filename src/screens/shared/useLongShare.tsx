@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 
 import type { OnProgress } from '../../actions/exportGames';
@@ -26,7 +27,7 @@ export function useLongShare(label: string) {
     await work((done) => {
       if (job.isCancelled) throw new Error('Cancelled');
       setFraction(done < 1 ? Math.floor(done * STEPS) / STEPS : null);
-    }).catch(() => job.isCancelled || showToast('That could not be shared. Try again.'));
+    }).catch(() => job.isCancelled || showToast(t`That could not be shared. Try again.`));
     running.current = null;
     setFraction(null);
   }
@@ -39,7 +40,7 @@ export function useLongShare(label: string) {
           <Text variant="label">{label}</Text>
           <ProgressBar label={label} value={fraction} testID="export-progress" />
         </Stack>
-        <Button small variant="quiet" label="Cancel" testID="cancel" onPress={cancel} />
+        <Button small variant="quiet" label={t`Cancel`} testID="cancel" onPress={cancel} />
       </Inline>
     ),
   };

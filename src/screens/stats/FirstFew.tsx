@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 
@@ -20,7 +21,10 @@ export function FirstFew<T>({ players, renderRow }: Props<T>) {
     <Row
       key="rest"
       icon={ChevronDown}
-      title={`Show all ${players.length} players`}
+      title={plural(
+        { players: players.length },
+        { one: 'Show # player', other: 'Show all # players' },
+      )}
       titleTone="primary"
       testID="show-all"
       onPress={() => setShowsAll(true)}

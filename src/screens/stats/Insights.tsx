@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import {
   dropRate,
   formOf,
@@ -5,10 +7,10 @@ import {
   type Played,
   type Standing,
 } from '../../domain/stats/playerStats';
-import { plural } from '../../domain/words';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney } from '../../state/queries/settings';
 import { useRivals, type StatsFilter } from '../../state/queries/stats';
+import { gamesText, winsText } from '../../text/counts';
 import { Paper } from '../../ui/Paper';
 import { PlayerChip } from '../../ui/PlayerChip';
 import { Row } from '../../ui/Row';
@@ -17,6 +19,7 @@ import { Text } from '../../ui/Text';
 import { netTone } from '../../ui/tone';
 import { percentText } from './figures';
 import { FirstFew } from './FirstFew';
+import { insightText } from './insightText';
 
 interface Props {
   standing: Standing;
@@ -33,35 +36,39 @@ export function Insights({ standing, games, filter }: Props) {
 
   const name = nameOf(standing.playerId);
   const { bestStreak, worstStreak, reentries } = formOf(games);
-  const insights = insightsOf(name, games, rivals, nameOf);
+  const insights = insightsOf(games, rivals);
+  const { drops, rounds } = standing;
+  const [cost, won] = [money.format(reentries.cost), money.format(reentries.won)];
   return (
     <>
       {insights.length > 0 && (
         <Paper padded>
           {insights.map((insight) => (
-            <Text key={insight}>{insight}</Text>
+            <Text key={insight.kind}>{insightText(insight, name, nameOf)}</Text>
           ))}
         </Paper>
       )}
       <Paper>
-        <Row title="Best streak" value={plural(bestStreak, 'win')} valueTestID="best-streak" />
-        <Row title="Worst streak" subtitle="Without a win" value={plural(worstStreak, 'game')} />
+        <Row title={t`Best streak`} value={winsText(bestStreak)} valueTestID="best-streak" />
+        <Row title={t`Worst streak`} subtitle={t`Without a win`} value={gamesText(worstStreak)} />
         <Row
-          title="Drop rate"
-          subtitle={`${standing.drops} of ${plural(standing.rounds, 'round')}`}
+          title={t`Drop rate`}
+          subtitle={plural(rounds, {
+            one: `${drops} of ${rounds} round`,
+            other: `${drops} of ${rounds} rounds`,
+          })}
           value={percentText(dropRate(standing))}
         />
         <Row
-          title="Re-entered"
-          subtitle={
-            reentries.cost > 0
-              ? `Cost ${money.format(reentries.cost)}, won ${money.format(reentries.won)}`
-              : undefined
-          }
-          value={plural(reentries.games, 'game')}
+          title={t`Re-entered`}
+          subtitle={reentries.cost > 0 ? t`Cost ${cost}, won ${won}` : undefined}
+          value={gamesText(reentries.games)}
         />
       </Paper>
-      <Section title="Head to head" hint={`Games in which ${name} finished ahead, then behind.`}>
+      <Section
+        title={t`Head to head`}
+        hint={t`Games in which ${name} finished ahead, then behind.`}
+      >
         <Paper>
           <FirstFew
             players={rivals}
@@ -70,7 +77,10 @@ export function Insights({ standing, games, filter }: Props) {
                 key={id}
                 leading={<PlayerChip player={{ id, name: nameOf(id) }} size={32} />}
                 title={nameOf(id)}
-                subtitle={`${plural(together, 'game')} together`}
+                subtitle={plural(together, {
+                  one: `${together} game together`,
+                  other: `${together} games together`,
+                })}
                 value={`${ahead} – ${behind}`}
                 valueTone={netTone(ahead - behind)}
                 testID="rival"

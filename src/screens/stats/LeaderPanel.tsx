@@ -7,7 +7,7 @@ import { FeltPanel } from '../../ui/FeltPanel';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useCramped } from '../../ui/useCramped';
-import { figuresOf, ORDERS } from './figures';
+import { figuresOf, orders } from './figures';
 import { Trend } from './Trend';
 
 interface Props {
@@ -27,7 +27,7 @@ export function LeaderPanel({ leader, order, filter }: Props) {
     <FeltPanel testID="leader">
       <Stack gap="none">
         <Text variant="overline" tone="muted">
-          {ORDERS.find(({ value }) => value === order)?.leader}
+          {orders().find(({ value }) => value === order)?.leader}
         </Text>
         <Inline wrap justify="space-between" align="baseline">
           <Text variant="title" tone="brass" style={SHRINK}>

@@ -7,7 +7,7 @@ import { PlayerChip } from '../../ui/PlayerChip';
 import { netTone } from '../../ui/tone';
 import { FigureRow } from '../../ui/FigureRow';
 import { FirstFew } from './FirstFew';
-import { figuresOf, ORDERS } from './figures';
+import { figuresOf, orders } from './figures';
 
 interface Props {
   order: Order;
@@ -19,7 +19,7 @@ function StandingRow({ standing, order, onOpen }: Props & { standing: Standing }
   const { playerId: id } = standing;
   const name = useNameOf()(id);
   const figures = figuresOf(standing, useMoney());
-  const others = ORDERS.filter(({ value }) => value !== order);
+  const others = orders().filter(({ value }) => value !== order);
   return (
     <FigureRow
       leading={<PlayerChip player={{ id, name }} />}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 
@@ -5,17 +6,17 @@ import { Paper } from '../../ui/Paper';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 
-const LOCKED = [
-  ['Trends', 'Each player’s winnings over time'],
-  ['Head to head', 'Who finishes ahead of whom'],
-  ['Streaks, drops and re-entries', 'Best runs, drop rate, and whether re-entering pays'],
-] as const;
+const locked = (): [title: string, subtitle: string][] => [
+  [t`Trends`, t`Each player’s winnings over time`],
+  [t`Head to head`, t`Who finishes ahead of whom`],
+  [t`Streaks, drops and re-entries`, t`Best runs, drop rate, and whether re-entering pays`],
+];
 
 export const Locked = memo(function Locked({ onPress }: { onPress: () => void }) {
   return (
-    <Section title="With Premium">
+    <Section title={t`With Premium`}>
       <Paper>
-        {LOCKED.map(([title, subtitle]) => (
+        {locked().map(([title, subtitle]) => (
           <Row
             key={title}
             chevron

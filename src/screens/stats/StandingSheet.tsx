@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { Standing } from '../../domain/stats/playerStats';
 import { useNameOf } from '../../state/queries/players';
 import { usePremium } from '../../state/premium/entitlement';
@@ -36,7 +38,7 @@ export function StandingSheet({ standing, filter, subtitle, onUnlock, onClose }:
       <FeltPanel>
         <Stack gap="none">
           <Text variant="overline" tone="muted">
-            Net winnings
+            {t`Net winnings`}
           </Text>
           <Text variant={isCramped ? 'figure' : 'figureLarge'} tone={netTone(standing.net)}>
             {figures.net.figure}
@@ -46,10 +48,10 @@ export function StandingSheet({ standing, filter, subtitle, onUnlock, onClose }:
         <Rule />
         <Figures
           figures={[
-            ['Games', figures.games.figure],
-            ['Wins', figures.wins.figure],
-            ['Win %', figures.winRate.figure],
-            ['Average', figures.average.figure],
+            [t`Games`, figures.games.figure],
+            [t`Wins`, figures.wins.figure],
+            [t`Win %`, figures.winRate.figure],
+            [t`Average`, figures.average.figure],
           ]}
         />
       </FeltPanel>

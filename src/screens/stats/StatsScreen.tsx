@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useCallback, useMemo, useState } from 'react';
 
@@ -5,6 +6,7 @@ import { ranked, type Order } from '../../domain/stats/playerStats';
 import { useGroups } from '../../state/queries/groups';
 import { usePremium } from '../../state/premium/entitlement';
 import { useLeaderboard } from '../../state/queries/stats';
+import { factLine } from '../../text/lists';
 import { Paper } from '../../ui/Paper';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -12,19 +14,19 @@ import type { ScreenProps } from '../routes';
 import { useGameFilters } from '../history/GameFilters';
 import { NoGames } from '../history/NoGames';
 import { PictureRow } from '../shared/PictureRow';
-import { ORDERS } from './figures';
+import { orders } from './figures';
 import { Leaderboard } from './Leaderboard';
 import { LeaderPanel } from './LeaderPanel';
 import { Locked } from './Locked';
 import { PickButton } from './PickButton';
 import { StandingSheet } from './StandingSheet';
 
-const ALL_GROUPS = { value: 'all', label: 'All groups' };
+const ALL_GROUPS = 'all';
 
 export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
   const filters = useGameFilters();
   const groups = useGroups() ?? [];
-  const [groupId, setGroupId] = useState(ALL_GROUPS.value);
+  const [groupId, setGroupId] = useState(ALL_GROUPS);
   const [order, setOrder] = useState<Order>('net');
   const [openId, setOpenId] = useState<string | null>(null);
   const group = groups.find(({ id }) => id === groupId);
@@ -35,7 +37,7 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
   const sorted = useMemo(() => ranked(standings ?? [], order), [standings, order]);
   const [leader] = sorted;
   const opened = sorted.find(({ playerId }) => playerId === openId);
-  const subtitle = [...filters.words, ...(group ? [group.name] : [])].join(' · ');
+  const subtitle = factLine(...filters.words, group?.name);
 
   const unlock = useCallback(() => {
     setOpenId(null);
@@ -44,17 +46,20 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
 
   function clear() {
     filters.clear();
-    setGroupId(ALL_GROUPS.value);
+    setGroupId(ALL_GROUPS);
   }
 
   return (
     <Screen
-      title="Stats"
+      title={t`Stats`}
       actions={
         groups.length > 0 && (
           <PickButton
-            label="Group"
-            options={[ALL_GROUPS, ...groups.map(({ id, name }) => ({ value: id, label: name }))]}
+            label={t`Group`}
+            options={[
+              { value: ALL_GROUPS, label: t`All groups` },
+              ...groups.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
             value={groupId}
             testID="group"
             onChange={setGroupId}
@@ -66,19 +71,19 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
       {standings?.length === 0 && (
         <NoGames
           icon={Trophy}
-          message="Settle a game, and everyone’s wins and winnings appear here."
+          message={t`Settle a game, and everyone’s wins and winnings appear here.`}
           onClear={filters.isSet || group ? clear : undefined}
         />
       )}
       {leader && <LeaderPanel leader={leader} order={order} filter={filter} />}
       {leader && (
         <Section
-          title="Leaderboard"
-          hint={isPremium ? 'Tap a player for their trend, streaks and head to head.' : undefined}
+          title={t`Leaderboard`}
+          hint={isPremium ? t`Tap a player for their trend, streaks and head to head.` : undefined}
           action={
             <PickButton
-              label="Sort by"
-              options={ORDERS}
+              label={t`Sort by`}
+              options={orders()}
               value={order}
               testID="sort"
               onChange={setOrder}
@@ -88,7 +93,7 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
           <Paper>
             <Leaderboard standings={sorted} order={order} onOpen={setOpenId} />
             <PictureRow
-              title="The season’s table"
+              title={t`The season’s table`}
               subtitle={subtitle}
               tallies={order === 'net' ? sorted : ranked(sorted, 'net')}
             />

@@ -1,12 +1,13 @@
+import { plural, t } from '@lingui/core/macro';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { dateText } from '../../text/dates';
 import { ZERO } from '../../domain/money/paise';
 import { trendOf, type Played } from '../../domain/stats/playerStats';
-import { plural } from '../../domain/words';
 import { useMoney } from '../../state/queries/settings';
+import { dateText } from '../../text/dates';
+import { daysText } from '../../text/periods';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TrendChart } from './TrendChart';
@@ -18,19 +19,32 @@ export const Trend = memo(function Trend({ games = [] }: { games?: readonly Play
   const money = useMoney();
   const [width, setWidth] = useState(0);
   const trend = trendOf(games);
-  const [first, last] = [games[0], games.at(-1)].map((game) => game && dateText(game.playedAt));
-  const inWords = `Running net over ${plural(games.length, 'game')} from ${first} to ${last}: lowest ${money.net(trend.lowest)}, highest ${money.net(trend.highest)}, now ${money.net(trend.points.at(-1) ?? ZERO)}.`;
+  const [from, to] = [games[0]?.playedAt, games.at(-1)?.playedAt];
+  const hasGames = from !== undefined && to !== undefined;
+
+  function inWords(first: string, last: string) {
+    const count = games.length;
+    const [lowest, highest] = [money.net(trend.lowest), money.net(trend.highest)];
+    const now = money.net(trend.points.at(-1) ?? ZERO);
+    return t`Running net over ${plural(count, { one: `${count} game`, other: `${count} games` })} from ${first} to ${last}: lowest ${lowest}, highest ${highest}, now ${now}.`;
+  }
+
   return (
-    <View accessible role="img" aria-label={first ? inWords : 'Running net'} testID="trend-chart">
+    <View
+      accessible
+      role="img"
+      aria-label={hasGames ? inWords(dateText(from), dateText(to)) : t`Running net`}
+      testID="trend-chart"
+    >
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {first && width > 0 && <TrendChart nets={trend.points} width={width} height={HEIGHT} />}
+        {hasGames && width > 0 && <TrendChart nets={trend.points} width={width} height={HEIGHT} />}
       </View>
       <Inline wrap justify="space-between">
         <Text variant="caption" tone="muted">
-          Running net
+          {t`Running net`}
         </Text>
         <Text variant="caption" tone="muted">
-          {first === last ? first : `${first} to ${last}`}
+          {hasGames && daysText(from, to)}
         </Text>
       </Inline>
     </View>

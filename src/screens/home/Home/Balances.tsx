@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
@@ -6,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { Home } from '../../../state/queries/home';
 import { useMoney } from '../../../state/queries/settings';
+import { appI18n } from '../../../text/i18n';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { Icon } from '../../../ui/Icon';
 import { Paper, Rule } from '../../../ui/Paper';
@@ -17,9 +19,14 @@ import { useAppNavigation } from '../../routes';
 type Balances = Home['balances'];
 
 const FIGURES = {
-  toCollect: { label: 'To collect', icon: ArrowDownLeft, testID: 'to-collect', screen: 'Ledger' },
-  toPayOut: { label: 'To pay out', icon: ArrowUpRight, testID: 'to-pay-out', screen: 'Ledger' },
-  fund: { label: 'Welfare fund', icon: HandHeart, testID: 'welfare-balance', screen: 'Welfare' },
+  toCollect: {
+    label: msg`To collect`,
+    icon: ArrowDownLeft,
+    testID: 'to-collect',
+    screen: 'Ledger',
+  },
+  toPayOut: { label: msg`To pay out`, icon: ArrowUpRight, testID: 'to-pay-out', screen: 'Ledger' },
+  fund: { label: msg`Welfare fund`, icon: HandHeart, testID: 'welfare-balance', screen: 'Welfare' },
 } as const;
 
 interface FigureProps {
@@ -38,7 +45,7 @@ function Figure({ of, balances, variant, withIcon }: FigureProps) {
       <Inline gap="xs">
         {withIcon && <Icon icon={icon} tone="brass" size={16} />}
         <Text variant={withIcon ? 'label' : 'caption'} tone="muted">
-          {label}
+          {appI18n._(label)}
         </Text>
       </Inline>
       <Text variant={variant} testID={testID}>

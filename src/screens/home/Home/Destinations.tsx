@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { appI18n } from '../../../text/i18n';
 import { Icon } from '../../../ui/Icon';
 import { Paper } from '../../../ui/Paper';
 import { Text } from '../../../ui/Text';
@@ -14,12 +16,12 @@ import { Touchable } from '../../../ui/Touchable';
 import { useAppNavigation } from '../../routes';
 
 const DESTINATIONS = [
-  ['Ledger', BookOpenText],
-  ['History', Clock],
-  ['Stats', ChartNoAxesColumn],
-  ['Players', User],
-  ['Groups', Users],
-  ['Welfare', HandHeart],
+  { screen: 'Ledger', label: msg`Ledger`, icon: BookOpenText },
+  { screen: 'History', label: msg`History`, icon: Clock },
+  { screen: 'Stats', label: msg`Stats`, icon: ChartNoAxesColumn },
+  { screen: 'Players', label: msg`Players`, icon: User },
+  { screen: 'Groups', label: msg`Groups`, icon: Users },
+  { screen: 'Welfare', label: msg`Welfare`, icon: HandHeart },
 ] as const;
 
 export function Destinations() {
@@ -27,7 +29,7 @@ export function Destinations() {
   return (
     <Paper role="navigation">
       <View style={styles.grid}>
-        {DESTINATIONS.map(([screen, icon]) => (
+        {DESTINATIONS.map(({ screen, label, icon }) => (
           <Touchable
             key={screen}
             style={styles.cell}
@@ -35,7 +37,7 @@ export function Destinations() {
             onPress={() => navigation.navigate(screen)}
           >
             <Icon icon={icon} tone="primary" size={22} />
-            <Text variant="label">{screen}</Text>
+            <Text variant="label">{appI18n._(label)}</Text>
           </Touchable>
         ))}
       </View>

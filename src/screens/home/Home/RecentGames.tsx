@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 
 import type { Home } from '../../../state/queries/home';
@@ -12,12 +13,12 @@ export function RecentGames({ games }: { games: Home['recent'] }) {
   const navigation = useAppNavigation();
   return (
     <Section
-      title="Recent games"
+      title={t`Recent games`}
       action={
         <Button
           small
           variant="quiet"
-          label="See all"
+          label={t`See all`}
           onPress={() => navigation.navigate('History')}
         />
       }
@@ -44,8 +45,8 @@ export function TonightLink({ gameId }: { gameId: string }) {
       <Row
         chevron
         icon={MoonStar}
-        title="Tonight"
-        subtitle="Who is up, and who pays whom"
+        title={t`Tonight`}
+        subtitle={t`Who is up, and who pays whom`}
         testID="open-tonight"
         onPress={() => navigation.navigate('Night', { gameId })}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,16 +12,16 @@ export function SampleStrip() {
   return (
     <View style={styles.strip}>
       <Text variant="label" tone="onBrass" style={styles.words} maxFontSizeMultiplier={1.4}>
-        Sample season. Nothing here is kept.
+        {t`Sample season. Nothing here is kept.`}
       </Text>
       <Touchable
-        aria-label="Leave the sample"
+        aria-label={t`Leave the sample`}
         testID="leave-sample"
         style={styles.leave}
         onPress={leaveSample}
       >
         <Text variant="button" tone="onBrass" style={styles.link} maxFontSizeMultiplier={1.4}>
-          Leave
+          {t({ message: 'Leave', context: 'the sample' })}
         </Text>
       </Touchable>
     </View>
@@ -28,7 +29,7 @@ export function SampleStrip() {
 }
 
 export function LeaveSampleButton({ style }: { style?: StyleProp<ViewStyle> }) {
-  return <Button label="Start your own books" style={style} onPress={leaveSample} />;
+  return <Button label={t`Start your own books`} style={style} onPress={leaveSample} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

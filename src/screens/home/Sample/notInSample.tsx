@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType } from 'react';
 
@@ -11,11 +12,11 @@ export function notInSample(SettingsScreen: ComponentType) {
   return function GuardedSettings() {
     if (!useIsSample()) return <SettingsScreen />;
     return (
-      <Screen title="Settings" footer={<LeaveSampleButton />}>
+      <Screen title={t`Settings`} footer={<LeaveSampleButton />}>
         <EmptyState
           icon={Settings}
-          title="Settings are for your own books"
-          message="Leave the sample to change them, or to make or restore a backup."
+          title={t`Settings are for your own books`}
+          message={t`Leave the sample to change them, or to make or restore a backup.`}
         />
       </Screen>
     );

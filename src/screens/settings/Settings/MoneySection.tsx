@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Banknote from 'lucide-react-native/icons/banknote';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ComponentProps } from 'react';
@@ -48,11 +49,11 @@ function TextSettingSheet({ title, saved, action, field, suggestions, onClose }:
       title={title}
       dirty={text !== saved}
       onClose={onClose}
-      footer={<Button label="Save" busy={busy} testID="save-setting" onPress={submit} />}
+      footer={<Button label={t`Save`} busy={busy} testID="save-setting" onPress={submit} />}
     >
       {suggestions && (
         <Chips
-          label="Common choices"
+          label={t`Common choices`}
           options={suggestions.map((value) => ({ value, label: value }))}
           value={text}
           onChange={change}
@@ -75,12 +76,12 @@ export function MoneySection() {
   const [editing, setEditing] = useState<'currency' | 'upiId' | null>(null);
   const close = () => setEditing(null);
   return (
-    <Section title="Money">
+    <Section title={t`Money`}>
       <Paper>
         <Row
           chevron
           icon={Banknote}
-          title="Currency symbol"
+          title={t`Currency symbol`}
           value={currency}
           testID="edit-currency"
           onPress={() => setEditing('currency')}
@@ -88,21 +89,21 @@ export function MoneySection() {
         <Row
           chevron
           icon={QrCode}
-          title="Cash box UPI id"
-          subtitle={cashBoxUpiId ?? 'Not set'}
+          title={t`Cash box UPI id`}
+          subtitle={cashBoxUpiId ?? t`Not set`}
           testID="edit-cash-box-upi"
           onPress={() => setEditing('upiId')}
         />
       </Paper>
       {editing === 'currency' && (
         <TextSettingSheet
-          title="Currency symbol"
+          title={t`Currency symbol`}
           saved={currency}
           action={saveCurrency}
           suggestions={SYMBOLS}
           field={{
-            label: 'Symbol',
-            hint: 'Only the symbol changes. No amount is converted.',
+            label: t`Symbol`,
+            hint: t`Only the symbol changes. No amount is converted.`,
             testID: 'currency',
           }}
           onClose={close}
@@ -110,13 +111,13 @@ export function MoneySection() {
       )}
       {editing === 'upiId' && (
         <TextSettingSheet
-          title="Cash box UPI id"
+          title={t`Cash box UPI id`}
           saved={cashBoxUpiId ?? ''}
           action={saveUpiId}
           field={{
-            label: 'UPI id',
-            placeholder: 'name@bank',
-            hint: 'Settle up shows it, with a QR code, to players who pay into the cash box.',
+            label: t`UPI id`,
+            placeholder: t`name@bank`,
+            hint: t`Settle up shows it, with a QR code, to players who pay into the cash box.`,
             inputMode: 'email',
             testID: 'cash-box-upi',
           }}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { DataSection } from '../Backup/DataSection';
@@ -8,14 +10,14 @@ import { ThemeSection } from './ThemeSection';
 
 export function SettingsScreen() {
   return (
-    <Screen title="Settings">
+    <Screen title={t`Settings`}>
       <ThemeSection />
       <DataSection />
       <MoneySection />
       <PenaltiesSection />
       <PremiumSection />
       <Text variant="caption" tone="muted" align="center">
-        Rummy Score Ledger needs no account and no network.
+        {t`Rummy Score Ledger needs no account and no network.`}
       </Text>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
@@ -11,11 +12,12 @@ import { Notice } from '../../../ui/Notice';
 import { Section } from '../../../ui/Section';
 import { useRefusalText } from '../../shared/useRefusalText';
 
-const THEMES = [
-  { value: 'system', label: 'System', icon: Smartphone },
-  { value: 'light', label: 'Light', icon: Sun },
-  { value: 'dark', label: 'Dark', icon: Moon },
-] as const;
+const themes = () =>
+  [
+    { value: 'system', label: t`System`, icon: Smartphone },
+    { value: 'light', label: t`Light`, icon: Sun },
+    { value: 'dark', label: t`Dark`, icon: Moon },
+  ] as const;
 
 /** With less, as when text is enlarged, the three choices wrap. */
 const ROOM_FOR_SEGMENTS = 300;
@@ -27,10 +29,10 @@ export function ThemeSection() {
   const { width, fontScale } = useWindowDimensions();
   const Choice = width / fontScale < ROOM_FOR_SEGMENTS ? Chips : Segmented;
   return (
-    <Section title="Theme">
+    <Section title={t`Theme`}>
       <Choice
-        label="Theme"
-        options={THEMES}
+        label={t`Theme`}
+        options={themes()}
         value={settings.theme}
         onChange={(theme) => run({ theme })}
         testIDPrefix="theme"
