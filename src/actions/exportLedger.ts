@@ -2,7 +2,7 @@ import type { Db } from '../db/database';
 import { nextLedgerSeq } from '../db/queries/ledger';
 import { readLinesAfter } from '../db/queries/statement';
 import { paise, type Paise } from '../domain/money/paise';
-import { LEDGER_HEADER, ledgerRow } from '../text/reports/ledger';
+import { LEDGER_HEADER, ledgerRow } from '../text/reports/ledgerCsv';
 import type { Voice } from '../text/voice';
 import type { OnProgress } from './exportGames';
 

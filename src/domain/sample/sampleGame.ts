@@ -4,9 +4,10 @@ import { addRound, addSeatEvent } from '../game/play';
 import { replay } from '../game/replay';
 import { standardRules } from '../game/rules';
 import { idsIn } from '../game/table';
+import { variantOf } from '../game/variants';
 import { paise } from '../money/paise';
 import type { Entries, Entry } from '../records/game';
-import { isPool, type GameType, type Rules } from '../records/rules';
+import type { GameType, Rules } from '../records/rules';
 import { DEFAULT_SETTINGS } from '../records/settings';
 import type { Result } from '../result';
 import type { Dice } from './dice';
@@ -20,9 +21,10 @@ export function legal<T>(result: Result<T>): T {
 }
 
 export function sampleRules(type: GameType, roll: Dice): Rules {
-  const stake = isPool(type)
-    ? { buyIn: paise(roll.pick([50_00, 100_00, 100_00, 200_00])) }
-    : { pointValue: roll.pick([2500, 5000]) };
+  const stake =
+    variantOf(type).stake === 'buyIn'
+      ? { buyIn: paise(roll.pick([50_00, 100_00, 100_00, 200_00])) }
+      : { pointValue: roll.pick([2500, 5000]) };
   const rules = standardRules(type, DEFAULT_SETTINGS.penalties[type]);
   return { ...rules, ...stake, welfareMode: 'percent', welfareValue: 5_00 };
 }

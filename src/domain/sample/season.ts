@@ -1,6 +1,7 @@
 import { logChanges } from '../game/logChanges';
 import { replay } from '../game/replay';
 import { idsIn } from '../game/table';
+import { variantOf } from '../game/variants';
 import { recordPayment } from '../ledger/payment';
 import type { Stamp } from '../ledger/postings';
 import { moveFund } from '../ledger/welfare';
@@ -91,7 +92,9 @@ function addGame(keeper: Notebook, group: Group, playerIds: string[], start: num
   };
   // Points games make up for short pools, which holds the average at twelve rounds.
   const owed = (book.games.length + 1) * ROUNDS_A_GAME - book.rounds.length;
-  const rounds = type === 'points' ? Math.min(LONGEST_GAME, Math.max(4, owed)) : LONGEST_GAME;
+  const rounds = variantOf(type).eliminates
+    ? LONGEST_GAME
+    : Math.min(LONGEST_GAME, Math.max(4, owed));
   const log = playSampleGame(setup, rounds, start, roll);
   keeper.write(logChanges(null, log));
 

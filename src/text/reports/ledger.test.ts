@@ -1,16 +1,10 @@
-import {
-  duesText,
-  ledgerRow,
-  reminderText,
-  settleUpText,
-  statementText,
-  welfareRows,
-  welfareText,
-} from './ledger';
+import { appI18n } from '../i18n';
+import { duesText, reminderText, settleUpText, statementText, welfareText } from './ledger';
 import { csvLines, toCsv } from './csv';
+import { ledgerRow, welfareRows } from './ledgerCsv';
 
 const NAMES = { r: 'రమేష్', a: 'Rao, "Anna"', s: '=SUM(A1)' };
-const voice = { nameOf: (id) => NAMES[id], currency: '₹' };
+const voice = { i18n: appI18n, nameOf: (id) => NAMES[id], currency: '₹' };
 const on = (month, day) => new Date(2027, month - 1, day, 0, 30).getTime();
 const TODAY = on(8, 9);
 
@@ -45,6 +39,26 @@ Balance: owes ₹215.75
 • Paid ₹100 to Rao, "Anna" by UPI (Half;=1+1)
 Balance: owes ₹115.75`);
 });
+
+test.each([
+  [-1, { method: 'cash' }, 'Paid ₹1 in cash', 'Paid in'],
+  [-1, { method: 'other', otherId: 'r' }, 'Paid ₹1 to రమేష్', 'Paid రమేష్'],
+  [1, { method: 'upi' }, 'Got ₹1 by UPI', 'Paid out'],
+  [1, { method: 'cash', otherId: 'r' }, 'Got ₹1 from రమేష్ in cash', 'Got from రమేష్'],
+  [0, { ...game, gameType: 'single' }, 'Single Game: even', 'Single Game'],
+  [-1, { event: 'opening' }, 'Opening balance: gets ₹1', 'Opening balance'],
+  [-1, { event: 'writeOff' }, 'Dues written off: ₹1', 'Dues written off'],
+  [1, { event: 'writeOff' }, 'Winnings given up: ₹1', 'Winnings given up'],
+  [1, { event: 'bearing', otherId: 'r' }, 'Took on రమేష్’s dues: ₹1', 'Took on రమేష్’s dues'],
+  [-1, { event: 'bearing', otherId: 'r' }, 'Given రమేష్’s winnings: ₹1', 'Given రమేష్’s winnings'],
+])(
+  'a line of %i rupee with %j is worded in a statement and a CSV',
+  (rupees, fields, said, cell) => {
+    const only = line(TODAY, rupees * 100, rupees * 100, fields);
+    expect(statementText('a', [only], TODAY, voice)).toContain(`\n• ${said}\n`);
+    expect(ledgerRow(only, voice.nameOf)[3]).toBe(cell);
+  },
+);
 
 test('reminders give the amount, since when, and the UPI id on a line of its own', () => {
   const owing = { playerId: 'r', balance: 40_00, openSince: on(3, 1) };

@@ -1,36 +1,25 @@
-import { format } from 'date-fns/format';
+import { msg, plural, select } from '@lingui/core/macro';
 
-import { csvDate, dateText, monthDayText } from '../dates';
 import type { DatedAccount } from '../../domain/ledger/account';
-import { partyTitle, whoPaysWhom } from '../party';
 import type { Transfer } from '../../domain/ledger/settleUp';
-import { lineText, paymentMethodName, WELFARE_KIND_NAMES, welfareLineText } from '../ledger';
-import { type StatementLine, type WelfareLine } from '../../domain/ledger/statement';
-import { formatBalance } from '../money';
+import type { StatementLine, WelfareLine } from '../../domain/ledger/statement';
 import { formatMoney, formatNet } from '../../domain/money/format';
 import { magnitude, paise, sumPaise, ZERO, type Paise } from '../../domain/money/paise';
-import { plural } from '../../domain/words';
-import { rupees } from './games';
-import type { Rows } from './csv';
+import type { PaymentMethod } from '../../domain/records/ledger';
+import { dateText, monthDayText } from '../dates';
+import { lineText } from '../ledger';
+import { balanceText, formatBalance } from '../money';
+import { monthYearText } from '../months';
+import { partyTitle, transferText } from '../party';
 import type { Voice } from '../voice';
+import { message } from './message';
+
+export { welfareRows } from './ledgerCsv';
 
 // The texts use WhatsApp's *bold*, but never round what was typed, which may hold a star of its own.
 
 /** The shared welfare statement brings forward whatever is older. */
 const MONTHS_SHARED = 6;
-
-const HOW_PAID = { cash: ' in cash', upi: ' by UPI', other: '' } as const;
-
-type Line = string | false | null;
-
-/** Paragraphs with a blank line between them. Empty lines and paragraphs are left out. */
-const message = (...paragraphs: Line[][]): string =>
-  paragraphs
-    .map((lines) => lines.filter(Boolean).join('\n'))
-    .filter(Boolean)
-    .join('\n\n');
-
-const heading = (title: string, now: number) => `*${title}*, ${dateText(now)}`;
 
 const sumOf = (lines: readonly { amount: Paise }[]) => sumPaise(lines.map(({ amount }) => amount));
 
@@ -46,20 +35,63 @@ function runsOf<T>(items: readonly T[], keyOf: (item: T) => string) {
 }
 
 /** The id has a line to itself, so that no full stop is copied with it. */
-const payByUpi = (upiId: string | null): Line[] => (upiId ? ['You can pay by UPI to:', upiId] : []);
+const payByUpi = (upiId: string | null, { i18n }: Voice) =>
+  upiId ? [i18n._(msg`You can pay by UPI to:`), upiId] : [];
 
-function sentence(line: StatementLine, { nameOf, currency }: Voice): string {
-  const { event, amount, method, otherId } = line;
-  const sum = formatMoney(magnitude(amount), currency);
-  const what = lineText(line, nameOf);
-  if (method) {
-    const [verb, way] = amount < 0 ? ['Paid', 'to'] : ['Got', 'from'];
-    return `${verb} ${sum}${otherId ? ` ${way} ${nameOf(otherId)}` : ''}${HOW_PAID[method]}`;
-  }
-  if (event === 'opening') return `${what}: ${formatBalance(amount, currency)}`;
-  if (event !== 'game') return `${what}: ${sum}`;
-  return amount === 0 ? `${what}: even` : `${what}: ${amount < 0 ? 'won' : 'lost'} ${sum}`;
+/** With no name, the other side is the cash box. */
+const paid = (amount: string, method: PaymentMethod, name: string | null) =>
+  name === null
+    ? msg({
+        message: select(method, {
+          cash: `Paid ${amount} in cash`,
+          upi: `Paid ${amount} by UPI`,
+          other: `Paid ${amount}`,
+        }),
+      })
+    : msg({
+        message: select(method, {
+          cash: `Paid ${amount} to ${name} in cash`,
+          upi: `Paid ${amount} to ${name} by UPI`,
+          other: `Paid ${amount} to ${name}`,
+        }),
+      });
+
+const got = (amount: string, method: PaymentMethod, name: string | null) =>
+  name === null
+    ? msg({
+        message: select(method, {
+          cash: `Got ${amount} in cash`,
+          upi: `Got ${amount} by UPI`,
+          other: `Got ${amount}`,
+        }),
+      })
+    : msg({
+        message: select(method, {
+          cash: `Got ${amount} from ${name} in cash`,
+          upi: `Got ${amount} from ${name} by UPI`,
+          other: `Got ${amount} from ${name}`,
+        }),
+      });
+
+function sentence(line: StatementLine, { i18n, nameOf, currency }: Voice): string {
+  const { event, method, otherId } = line;
+  const amount = formatMoney(magnitude(line.amount), currency);
+  if (method)
+    return i18n._((line.amount < 0 ? paid : got)(amount, method, otherId && nameOf(otherId)));
+  const what = lineText(line, nameOf, i18n);
+  if (event === 'opening') return `${what}: ${formatBalance(line.amount, currency, i18n)}`;
+  if (event !== 'game') return `${what}: ${amount}`;
+  const game = what;
+  if (line.amount === 0) return i18n._(msg`${game}: even`);
+  return i18n._(line.amount < 0 ? msg`${game}: won ${amount}` : msg`${game}: lost ${amount}`);
 }
+
+const standing = (name: string, balance: Paise, voice: Voice) =>
+  balanceText(balance, voice, (amount) => ({
+    owes: msg`${name} *owes ${amount}*`,
+    gets: msg`${name} *gets ${amount}*`,
+    settled: msg`${name} is all settled`,
+  }));
 
 /** `lines` are the player's latest, the earliest of them first. */
 export function statementText(
@@ -68,30 +100,40 @@ export function statementText(
   now: number,
   voice: Voice,
 ): string {
-  const { nameOf, currency } = voice;
-  const balance = lines.at(-1)?.balance ?? ZERO;
-  const earlier = paise(balance - sumOf(lines));
-  const stands = balance === 0 ? 'is all settled' : `*${formatBalance(balance, currency)}*`;
+  const { i18n, nameOf, currency } = voice;
+  const closing = (run: readonly StatementLine[]) => run.at(-1)?.balance ?? ZERO;
+  const inWords = (balance: Paise) => formatBalance(balance, currency, i18n);
+  const earlier = paise(closing(lines) - sumOf(lines));
   return message(
-    [heading('Rummy statement', now), `${nameOf(playerId)} ${stands}`],
-    [earlier !== 0 && `Brought forward: ${formatBalance(earlier, currency)}`],
-    ...runsOf(lines, ({ date }) => dateText(date)).map(({ key, items }) => [
+    [
+      i18n._(msg`*Rummy statement*, ${{ date: dateText(now, i18n) }}`),
+      standing(nameOf(playerId), closing(lines), voice),
+    ],
+    [earlier !== 0 && i18n._(msg`Brought forward: ${{ balance: inWords(earlier) }}`)],
+    ...runsOf(lines, ({ date }) => dateText(date, i18n)).map(({ key, items }) => [
       `*${key}*`,
       ...items.map((line) => `• ${sentence(line, voice)}${line.note && ` (${line.note})`}`),
-      `Balance: ${formatBalance(items.at(-1)?.balance ?? ZERO, currency)}`,
+      i18n._(msg`Balance: ${{ balance: inWords(closing(items)) }}`),
     ]),
   );
 }
 
 export function reminderText(account: DatedAccount, upiId: string | null, voice: Voice): string {
-  const { playerId, balance, openSince } = account;
-  const due = `*${formatMoney(balance, voice.currency)}* is due from our rummy games`;
-  const since = openSince === null ? '' : `, open since ${dateText(openSince)}`;
-  return message(
-    [`Hi ${voice.nameOf(playerId)}, a gentle reminder that ${due}${since}.`],
-    payByUpi(upiId),
-    ['Thank you!'],
-  );
+  const { i18n } = voice;
+  const name = voice.nameOf(account.playerId);
+  const amount = formatMoney(account.balance, voice.currency);
+  const date = account.openSince !== null && dateText(account.openSince, i18n);
+  const reminder = date
+    ? msg`Hi ${name}, a gentle reminder that *${amount}* is due from our rummy games, open since ${date}.`
+    : msg`Hi ${name}, a gentle reminder that *${amount}* is due from our rummy games.`;
+  return message([i18n._(reminder)], payByUpi(upiId, voice), [i18n._(msg`Thank you!`)]);
+}
+
+function dueLine({ playerId, balance, openSince }: DatedAccount, voice: Voice): string {
+  const name = voice.nameOf(playerId);
+  if (balance < 0 || openSince === null) return `• ${standing(name, balance, voice)}`;
+  const [amount, date] = [formatMoney(balance, voice.currency), dateText(openSince, voice.i18n)];
+  return `• ${voice.i18n._(msg`${name} *owes ${amount}*, since ${date}`)}`;
 }
 
 /** Everyone's open balance, the largest first on each side. */
@@ -99,19 +141,16 @@ export function duesText(
   accounts: readonly DatedAccount[],
   upiId: string | null,
   now: number,
-  { nameOf, currency }: Voice,
+  voice: Voice,
 ): string {
   const bySize = [...accounts].sort((a, b) => magnitude(b.balance) - magnitude(a.balance));
-  const line = ({ playerId, balance, openSince }: DatedAccount) => {
-    const since = balance > 0 && openSince !== null ? `, since ${dateText(openSince)}` : '';
-    return `• ${nameOf(playerId)} *${formatBalance(balance, currency)}*${since}`;
-  };
+  const line = (account: DatedAccount) => dueLine(account, voice);
   const owing = bySize.filter(({ balance }) => balance > 0);
   return message(
-    [heading('Rummy dues', now)],
+    [voice.i18n._(msg`*Rummy dues*, ${{ date: dateText(now, voice.i18n) }}`)],
     owing.map(line),
     bySize.filter(({ balance }) => balance < 0).map(line),
-    payByUpi(owing.length > 0 ? upiId : null),
+    payByUpi(owing.length > 0 ? upiId : null, voice),
   );
 }
 
@@ -119,19 +158,38 @@ export function settleUpText(
   transfers: readonly Transfer[],
   upiIdOf: (party: string | null) => string | null,
   now: number,
-  { nameOf, currency }: Voice,
+  { i18n, nameOf, currency }: Voice,
 ): string {
   const payees = [...new Set(transfers.map(({ toId }) => toId))].filter(upiIdOf);
+  const line = (transfer: Transfer) =>
+    `• ${transferText(transfer, `*${formatMoney(transfer.amount, currency)}*`, nameOf, i18n)}`;
   return message(
+    [i18n._(msg`*Settle up*, ${{ date: dateText(now, i18n) }}`), ...transfers.map(line)],
     [
-      heading('Settle up', now),
-      ...transfers.map((t) => `• ${whoPaysWhom(t, nameOf)} *${formatMoney(t.amount, currency)}*`),
-    ],
-    [
-      payees.length > 0 && '*UPI ids*',
-      ...payees.map((party) => `${partyTitle(party, nameOf)}: ${upiIdOf(party)}`),
+      payees.length > 0 && i18n._(msg`*UPI ids*`),
+      ...payees.map((party) => `${partyTitle(party, nameOf, i18n)}: ${upiIdOf(party)}`),
     ],
   );
+}
+
+/** A month's games are one line, and every other entry has its own. */
+function fundLines(lines: readonly WelfareLine[], { i18n, currency }: Voice) {
+  const collected = lines.filter(({ kind }) => kind === 'collection');
+  const others = lines.filter(({ kind }) => kind !== 'collection');
+  const [games, net] = [collected.length, formatNet(sumOf(collected), currency)];
+  const fromGames = msg({
+    message: plural(games, {
+      one: `From ${games} game: ${net}`,
+      other: `From ${games} games: ${net}`,
+    }),
+  });
+  return [
+    games > 0 && `• ${i18n._(fromGames)}`,
+    ...others.map(({ kind, date, reason, amount }) => {
+      const why = kind === 'writeOff' ? i18n._(msg`Write-off (${reason})`) : reason;
+      return `• ${monthDayText(date, i18n)}, ${why}: ${formatNet(amount, currency)}`;
+    }),
+  ];
 }
 
 /** `lines` are all that the fund has, the earliest first. */
@@ -139,75 +197,23 @@ export function welfareText(
   lines: readonly WelfareLine[],
   cash: Paise,
   now: number,
-  { currency }: Voice,
+  voice: Voice,
 ): string {
+  const { i18n, currency } = voice;
   const byDate = [...lines].sort((a, b) => a.date - b.date);
-  const months = runsOf(byDate, ({ date }) => format(date, 'MMMM yyyy'));
+  const months = runsOf(byDate, ({ date }) => monthYearText(date, i18n));
   const earlier = months.slice(0, -MONTHS_SHARED).flatMap(({ items }) => items);
-  const net = (amount: Paise) => formatNet(amount, currency);
+  const total = (run: readonly WelfareLine[]) => formatMoney(sumOf(run), currency);
+  const amount = formatMoney(magnitude(cash), currency);
   return message(
     [
-      heading('Welfare fund', now),
-      `In the fund: *${formatMoney(sumOf(lines), currency)}*`,
-      `${cash < 0 ? 'Advanced by the scorekeeper' : 'Cash in hand'}: ${formatMoney(magnitude(cash), currency)}`,
+      i18n._(msg`*Welfare fund*, ${{ date: dateText(now, i18n) }}`),
+      i18n._(msg`In the fund: *${{ amount: total(lines) }}*`),
+      i18n._(cash < 0 ? msg`Advanced by the scorekeeper: ${amount}` : msg`Cash in hand: ${amount}`),
     ],
-    [earlier.length > 0 && `Brought forward: ${formatMoney(sumOf(earlier), currency)}`],
-    ...months.slice(-MONTHS_SHARED).map(({ key, items }) => {
-      const games = items.filter(({ kind }) => kind === 'collection');
-      const others = items.filter(({ kind }) => kind !== 'collection');
-      return [
-        `*${key}*`,
-        games.length > 0 && `• From ${plural(games.length, 'game')}: ${net(sumOf(games))}`,
-        ...others.map(({ kind, date, reason, amount }) => {
-          const why = kind === 'writeOff' ? `Write-off (${reason})` : reason;
-          return `• ${monthDayText(date)}, ${why}: ${net(amount)}`;
-        }),
-      ];
-    }),
+    [earlier.length > 0 && i18n._(msg`Brought forward: ${{ amount: total(earlier) }}`)],
+    ...months
+      .slice(-MONTHS_SHARED)
+      .map(({ key, items }) => [`*${key}*`, ...fundLines(items, voice)]),
   );
-}
-
-const KIND_NAMES = { settlement: 'Game', payment: 'Payment', adjustment: 'Adjustment' } as const;
-
-export const LEDGER_HEADER = [
-  'Date',
-  'Player',
-  'Kind',
-  'Details',
-  'Paid by',
-  'Amount (+ owes more)',
-  'Balance (+ owes)',
-  'Note',
-  'Game',
-];
-
-export const ledgerRow = (line: StatementLine, nameOf: Voice['nameOf']): Rows[number] => [
-  csvDate(line.date),
-  nameOf(line.playerId),
-  KIND_NAMES[line.kind],
-  lineText(line, nameOf),
-  line.method && paymentMethodName(line.method),
-  rupees(line.amount),
-  rupees(line.balance),
-  line.note,
-  line.gameId,
-];
-
-/** `lines` are all that the fund has, the earliest first. */
-export function welfareRows(lines: readonly WelfareLine[]): Rows {
-  let fund = ZERO;
-  return [
-    ['Date', 'Kind', 'Details', 'Amount', 'Fund', 'Game'],
-    ...lines.map((line) => {
-      fund = paise(fund + line.amount);
-      return [
-        csvDate(line.date),
-        WELFARE_KIND_NAMES[line.kind],
-        welfareLineText(line),
-        rupees(line.amount),
-        rupees(fund),
-        line.gameId,
-      ];
-    }),
-  ];
 }

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { format } from 'date-fns/format';
 
 import { moveFund } from '../../../actions/welfare';
 import { dateText } from '../../../text/dates';
+import { monthYearText } from '../../../text/months';
 import { type WelfareLine } from '../../../domain/ledger/statement';
 import type { FundMovement } from '../../../domain/ledger/welfare';
 import { magnitude, paise, type Paise } from '../../../domain/money/paise';
@@ -84,7 +84,7 @@ export function MonthsSheet({ onClose }: { onClose: () => void }) {
         {months.slice(0, limit).map(({ date, added, taken }) => (
           <Row
             key={date}
-            title={format(date, 'MMMM yyyy')}
+            title={monthYearText(date)}
             subtitle={inAndOut(money.format(added), money.format(taken))}
             value={money.net(paise(added - taken))}
             valueTone={netTone(added - taken)}

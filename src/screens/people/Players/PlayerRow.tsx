@@ -1,10 +1,11 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import type { Account } from '../../../domain/ledger/account';
 import { ZERO } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
 import { useMoney } from '../../../state/queries/settings';
+import { gamesText } from '../../../text/counts';
 import { IconButton } from '../../../ui/IconButton';
 import { PlayerChip } from '../../../ui/PlayerChip';
 import { Row } from '../../../ui/Row';
@@ -21,8 +22,7 @@ interface Props {
 export function PlayerRow({ player, account, onEdit }: Props) {
   const navigation = useAppNavigation();
   const money = useMoney();
-  const { balance, settledGames: games } = account ?? { balance: ZERO, settledGames: 0 };
-  const played = plural(games, { one: `${games} game`, other: `${games} games` });
+  const { balance, settledGames } = account ?? { balance: ZERO, settledGames: 0 };
   const { name } = player;
   return (
     <Row
@@ -33,7 +33,7 @@ export function PlayerRow({ player, account, onEdit }: Props) {
           <Text variant={balance === 0 ? 'caption' : 'label'} tone={balanceTone(balance)}>
             {money.balance(balance)}
           </Text>
-          {` · ${played}`}
+          {` · ${gamesText(settledGames)}`}
         </Text>
       }
       testID="player-row"

@@ -1,0 +1,73 @@
+import type { StatementLine, WelfareLine } from '../../domain/ledger/statement';
+import { paise, ZERO } from '../../domain/money/paise';
+import { csvDate } from '../dates';
+import type { Voice } from '../voice';
+import type { Rows } from './csv';
+import { rupees } from './games';
+import { CSV_GAME_TYPES } from './wordsForCsv';
+
+const KINDS = { settlement: 'Game', payment: 'Payment', adjustment: 'Adjustment' };
+const METHODS = { cash: 'Cash', upi: 'UPI', other: 'Other' };
+const FUND_KINDS = {
+  collection: 'From a game',
+  deposit: 'Deposit',
+  withdrawal: 'Withdrawal',
+  writeOff: 'Write-off',
+};
+
+function detailsOf({ event, amount, gameType, otherId }: StatementLine, nameOf: Voice['nameOf']) {
+  if (event === 'game') return gameType ? CSV_GAME_TYPES[gameType] : 'Game';
+  if (event === 'opening') return 'Opening balance';
+  const other = otherId && nameOf(otherId);
+  const { less, more } = {
+    payment: other
+      ? { less: `Paid ${other}`, more: `Got from ${other}` }
+      : { less: 'Paid in', more: 'Paid out' },
+    writeOff: { less: 'Dues written off', more: 'Winnings given up' },
+    bearing: { less: `Given ${other}’s winnings`, more: `Took on ${other}’s dues` },
+  }[event];
+  return amount < 0 ? less : more;
+}
+
+export const LEDGER_HEADER = [
+  'Date',
+  'Player',
+  'Kind',
+  'Details',
+  'Paid by',
+  'Amount (+ owes more)',
+  'Balance (+ owes)',
+  'Note',
+  'Game',
+];
+
+export const ledgerRow = (line: StatementLine, nameOf: Voice['nameOf']): Rows[number] => [
+  csvDate(line.date),
+  nameOf(line.playerId),
+  KINDS[line.kind],
+  detailsOf(line, nameOf),
+  line.method && METHODS[line.method],
+  rupees(line.amount),
+  rupees(line.balance),
+  line.note,
+  line.gameId,
+];
+
+/** `lines` are all that the fund has, the earliest first. */
+export function welfareRows(lines: readonly WelfareLine[]): Rows {
+  let fund = ZERO;
+  return [
+    ['Date', 'Kind', 'Details', 'Amount', 'Fund', 'Game'],
+    ...lines.map((line) => {
+      fund = paise(fund + line.amount);
+      return [
+        csvDate(line.date),
+        FUND_KINDS[line.kind],
+        line.gameType ? CSV_GAME_TYPES[line.gameType] : line.reason,
+        rupees(line.amount),
+        rupees(fund),
+        line.gameId,
+      ];
+    }),
+  ];
+}
