@@ -22,7 +22,6 @@ function substitute(name) {
 /** @type {Record<string, string>} */
 const IN_BROWSER = {
   'react-native-unistyles': join(__dirname, 'web/styles'),
-  '@react-navigation/native-stack': join(__dirname, 'web/stack'),
 };
 const DRAWS = /[\\/](lucide-react-native|src[\\/]ui)[\\/]/;
 /** Imported by code that the browser build never runs. */

@@ -61,6 +61,20 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px var(--surface);
       }
+      /* ui/TapGuard puts this over the spot of a tap, above every sheet. */
+      #tap-guard {
+        position: fixed;
+        top: 0;
+        left: 0;
+        z-index: 10000;
+        width: 56px;
+        height: 56px;
+        border-radius: 50%;
+        contain: strict;
+        cursor: pointer;
+        touch-action: manipulation;
+        -webkit-tap-highlight-color: transparent;
+      }
     </style>
     <script>
       // The database opens too late for the first paint, so the app leaves a copy of the choice here.
@@ -74,5 +88,6 @@
   <body>
     <noscript>Rummy Score Ledger needs JavaScript. Turn it on and reload this page.</noscript>
     <div id="root"></div>
+    <div id="tap-guard" data-testid="tap-guard" hidden onmousedown="return false;"></div>
   </body>
 </html>

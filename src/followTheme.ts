@@ -2,7 +2,7 @@ import { Appearance } from 'react-native';
 import { UnistylesRuntime } from 'react-native-unistyles';
 
 import { applyThemeChoice, lastThemeChoice, paintWindow } from './platform/appearance';
-import { contextAtom, settingsAtom, store } from './state/session/book';
+import { heldSettings } from './state/queries/settings';
 import { themes } from './ui/theme';
 
 /** Keeps the theme in step with the setting and the system. It runs ahead of React's first frame. */
@@ -17,14 +17,12 @@ export function followTheme(): void {
   }
 
   function choose() {
-    choice = store.get(settingsAtom).theme;
+    choice = heldSettings.get().settings.theme;
     applyThemeChoice(choice);
     paint();
   }
 
   paint();
   Appearance.addChangeListener(paint);
-  store.sub(settingsAtom, choose);
-  // Books with no saved settings leave that atom as it was, and the early guess may be stale.
-  store.sub(contextAtom, choose);
+  heldSettings.subscribe(choose);
 }

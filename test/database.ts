@@ -47,3 +47,28 @@ export const driverOf = (db: Db) => drivers.get(db)!;
 export function failNextCommit(db: Db, message = 'database or disk is full'): void {
   driverOf(db).nextCommitFailure = message;
 }
+
+/** Keeps every write waiting. Gives a way to let them go, which resolves once they are done. */
+export function holdWrites(db: Db) {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  void db.write(() => held);
+  return () => {
+    release();
+    return db.write(async () => undefined);
+  };
+}
+
+/** Reads go on running, but their answers wait until they are let go. */
+export function holdAnswers(db: Db) {
+  const driver = driverOf(db);
+  const { all } = driver;
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  driver.all = async (sql, params) => (await Promise.all([all(sql, params), held]))[0];
+  return () => {
+    driver.all = all;
+    release();
+    return db.write(async () => undefined);
+  };
+}

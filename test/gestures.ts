@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Each of these also lets what it set off, such as a save, come to rest. */
-export const tap = (element) => act(async () => fireEvent.press(element));
+export const tap = (element) => act(async () => void fireEvent.press(element));
 
 export const tapId = async (testID) => tap(await screen.findByTestId(testID));
 

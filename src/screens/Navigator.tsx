@@ -7,15 +7,17 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type Ref } from 'react';
+import { Platform } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { useBookStatus } from '../state/session/opening';
 import { DirtySheetGuard } from '../ui/Sheet';
-import { CrashBoundary } from './settings/Crash/CrashBoundary';
+import { TapGuard } from '../ui/TapGuard';
 import { HomeScreen } from './home/Home/HomeScreen';
+import { ignoreDeparted } from './ignoreDeparted';
 import { lazyScreen } from './lazyScreen';
 import { linking, ROUTE_NAMES } from './linking';
 import type { Routes } from './routes';
+import { ScreenFrame } from './ScreenFrame';
 import { LeaveGuard } from './shared/useLeaveGuard';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -30,15 +32,15 @@ const SCREENS = ROUTE_NAMES.map((name) => (
   />
 ));
 
-const SCREEN_OPTIONS = { headerShown: false };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // A browser's covered screen would get `display: none`, and its list would measure every row anew.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 const DOCUMENT_TITLE = { formatter: () => 'Rummy Score Ledger' };
 const LEAVE_GUARD = <LeaveGuard />;
 
-function Guarded({ children }: { children: ReactElement }) {
-  return useBookStatus() === 'open' && <CrashBoundary>{children}</CrashBoundary>;
-}
-
-const guarded = ({ children }: { children: ReactElement }) => <Guarded>{children}</Guarded>;
+const framed = ({ children }: { children: ReactElement }) => <ScreenFrame>{children}</ScreenFrame>;
 
 interface Props {
   initialState?: InitialState;
@@ -54,21 +56,24 @@ export function Navigator(props: Props) {
     [base, background],
   );
   return (
-    <NavigationContainer
-      {...props}
-      linking={linking}
-      theme={navigationTheme}
-      documentTitle={DOCUMENT_TITLE}
-    >
-      <DirtySheetGuard value={LEAVE_GUARD}>
-        <Stack.Navigator
-          initialRouteName="Home"
-          screenOptions={SCREEN_OPTIONS}
-          screenLayout={guarded}
-        >
-          {SCREENS}
-        </Stack.Navigator>
-      </DirtySheetGuard>
-    </NavigationContainer>
+    <TapGuard>
+      <NavigationContainer
+        {...props}
+        linking={linking}
+        theme={navigationTheme}
+        documentTitle={DOCUMENT_TITLE}
+      >
+        <DirtySheetGuard value={LEAVE_GUARD}>
+          <Stack.Navigator
+            initialRouteName="Home"
+            screenOptions={SCREEN_OPTIONS}
+            screenLayout={framed}
+            UNSTABLE_router={ignoreDeparted}
+          >
+            {SCREENS}
+          </Stack.Navigator>
+        </DirtySheetGuard>
+      </NavigationContainer>
+    </TapGuard>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -35,3 +35,23 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes,
 
 /** The stack's navigation, for components below a screen. */
 export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();
+
+type Stop = { [Name in RouteName]: { name: Name; params?: Routes[Name] } }[RouteName];
+
+/** Gives a way to put these screens over Home, in place of all that are there. */
+export function useStartOver() {
+  const navigation = useAppNavigation();
+  const { key } = useRoute();
+  return (...stops: Stop[]) => {
+    // The stack keeps its own key, or a browser's history would keep the screens that go.
+    const stack = navigation.getState();
+    const routes = stops.map((stop) => ({ ...stop, key: `${stop.name}-${key}` }));
+    navigation.dispatch(
+      CommonActions.reset({
+        ...stack,
+        routes: [...stack.routes.slice(0, 1), ...routes],
+        index: routes.length,
+      }),
+    );
+  };
+}

@@ -6,7 +6,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { KeyboardSafe } from './KeyboardSafe';
-import { SecondTapShield } from './SecondTapShield';
+import { noteTap } from './TapGuard';
 import { ToastHost } from './ToastHost';
 import { OnFelt } from './tone';
 
@@ -48,7 +48,10 @@ export function Overlay({ label, onClose, centred, maxWidth, children, testID }:
         aria-hidden
         style={styles.outside}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={(event) => {
+          noteTap(event?.nativeEvent);
+          onClose();
+        }}
       />
       <KeyboardSafe>
         <View
@@ -72,7 +75,6 @@ export function Overlay({ label, onClose, centred, maxWidth, children, testID }:
           )}
         </View>
       </KeyboardSafe>
-      <SecondTapShield />
     </View>
   );
 

@@ -8,7 +8,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './IconButton';
 import { KeyboardSafe } from './KeyboardSafe';
 import { ScrollBody } from './ScrollBody';
-import { SecondTapShield } from './SecondTapShield';
 import { Text } from './Text';
 import { size } from './theme';
 import { ToastHost } from './ToastHost';
@@ -119,8 +118,6 @@ export function Screen({
           <ToastHost muted={noToasts} />
         </View>
         {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
-        {/* A new title brings new buttons, as when Confirm settlement gives way to Done. */}
-        <SecondTapShield key={title} />
       </View>
     </KeyboardSafe>
   );

@@ -9,17 +9,19 @@ import {
 import { StyleSheet } from 'react-native-unistyles';
 
 import { moveAmongRadios } from './radioKeys';
-import { noteTap } from './SecondTapShield';
+import { noteTap } from './TapGuard';
 
 interface Props extends ViewProps {
   onPress: () => void;
   disabled?: boolean;
+  /** It leaves everything in its place, so the tap guard lets the next tap through. */
+  repeats?: boolean;
   children?: ReactNode;
 }
 
-function PhoneTouchable({ role = 'button', onPress, style, children, ...props }: Props) {
+function PhoneTouchable({ role = 'button', onPress, repeats, style, children, ...props }: Props) {
   function press(event?: GestureResponderEvent) {
-    noteTap(event?.nativeEvent);
+    if (!repeats) noteTap(event?.nativeEvent);
     return onPress();
   }
   return (
@@ -38,11 +40,11 @@ function PhoneTouchable({ role = 'button', onPress, style, children, ...props }:
 const MARK = { touchable: '' };
 
 /** A browser already knows how a button is pressed. Pressable would render again for each state. */
-function BrowserTouchable({ role = 'button', onPress, disabled, style, ...props }: Props) {
+function BrowserTouchable({ role = 'button', onPress, repeats, disabled, style, ...props }: Props) {
   function press(event: MouseEvent | KeyboardEvent) {
     event.preventDefault();
     event.stopPropagation();
-    noteTap('pageX' in event ? event : undefined);
+    if (!repeats) noteTap('pageX' in event ? event : undefined);
     if (!disabled) onPress();
   }
   function onKeyDown(event: KeyboardEvent) {

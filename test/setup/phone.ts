@@ -1,5 +1,12 @@
 import '../../src/ui/unistyles';
 
+import { queryClient } from '../../src/state/queries/client';
+
+// The timers that drop unused reads would outlive the tests.
+queryClient.setDefaultOptions({
+  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
+});
+
 // Nothing is laid out under Jest, and FlashList draws no rows until it has sizes.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (width, height) => () => ({ x: 0, y: 0, width, height });

@@ -24,35 +24,3 @@ export const logChanges = (before: GameLog | null, after: GameLog | null): Chang
   ...diff('rounds', before?.rounds ?? [], after?.rounds ?? []),
   ...diff('seatEvents', before?.seatEvents ?? [], after?.seatEvents ?? []),
 ];
-
-function applyTo<T extends 'rounds' | 'seatEvents'>(
-  collection: T,
-  gameId: string,
-  records: readonly RecordOf<T>[],
-  changes: readonly Change[],
-): RecordOf<T>[] {
-  const byId = new Map(records.map((record) => [record.id, record]));
-  for (const change of changes.filter((candidate) => candidate.collection === collection)) {
-    if (change.op === 'remove') byId.delete(change.id);
-    else if ('gameId' in change.record && change.record.gameId === gameId) {
-      byId.set(change.record.id, change.record as RecordOf<T>);
-    }
-  }
-  return [...byId.values()];
-}
-
-/** The log once a batch has been committed: itself if untouched, undefined if deleted. */
-export function logAfter(log: GameLog, changes: readonly Change[]): GameLog | undefined {
-  const { id } = log.game;
-  // Whatever changes a game's play also stamps the game.
-  const change = changes.find(
-    (c) => c.collection === 'games' && (c.op === 'remove' ? c.id : c.record.id) === id,
-  );
-  if (change?.collection !== 'games') return log;
-  if (change.op === 'remove') return undefined;
-  return {
-    game: change.record,
-    rounds: applyTo('rounds', id, log.rounds, changes),
-    seatEvents: applyTo('seatEvents', id, log.seatEvents, changes),
-  };
-}

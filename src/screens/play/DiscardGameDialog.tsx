@@ -1,12 +1,15 @@
 import { t } from '@lingui/core/macro';
 
 import { discardGame } from '../../actions/play';
+import type { GameLog } from '../../domain/game/log';
 import { useAction } from '../../state/useAction';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { useAppNavigation } from '../routes';
 import { useRefusalText } from '../shared/useRefusalText';
+import { DraftNotice } from './DraftNotice';
 
-export function DiscardGameDialog({ gameId, onClose }: { gameId: string; onClose: () => void }) {
+export function DiscardGameDialog({ log, onClose }: { log: GameLog; onClose: () => void }) {
+  const gameId = log.game.id;
   const navigation = useAppNavigation();
   const discard = useAction(discardGame);
   return (
@@ -19,6 +22,8 @@ export function DiscardGameDialog({ gameId, onClose }: { gameId: string; onClose
       error={useRefusalText()(discard.failure)}
       onCancel={onClose}
       onConfirm={async () => (await discard.run({ gameId }))?.ok && navigation.popToTop()}
-    />
+    >
+      <DraftNotice log={log} onLeave={onClose} />
+    </ConfirmDialog>
   );
 }

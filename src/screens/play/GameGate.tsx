@@ -1,32 +1,35 @@
-import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { GameLog } from '../../domain/game/log';
+import { isUnfinished } from '../../domain/game/revise';
+import type { Game } from '../../domain/records/game';
 import { useGameLog } from '../../state/queries/game';
-import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-
-export function Missing({ title, what }: { title: string; what: string }) {
-  return (
-    <Screen title={title}>
-      <EmptyState
-        icon={SearchX}
-        title={`This ${what} is not here`}
-        message="It may have been deleted, or been part of the sample season, which is not kept."
-      />
-    </Screen>
-  );
-}
+import { useAppNavigation } from '../routes';
+import { Departing, Missing } from '../shared/Missing';
 
 interface Props {
   title: string;
   gameId: string;
+  /** The states of a game in which the screen has a purpose. */
+  states: readonly Game['state'][];
   children: (log: GameLog) => ReactElement;
 }
 
-/** Shows a game's screen once the game has loaded, or says that there is no such game. */
-export function GameGate({ title, gameId, children }: Props) {
+/** Shows a game's screen for as long as it suits the game. An old address leads to one that does. */
+export const GameGate = (props: Props) => <Gate key={props.gameId} {...props} />;
+
+function Gate({ title, gameId, states, children }: Props) {
+  const navigation = useAppNavigation();
   const log = useGameLog(gameId);
+  const [wasShown, setShown] = useState(false);
   if (log === undefined) return <Screen title={title} />;
-  return log ? children(log) : <Missing title={title} what="game" />;
+  if (log && states.includes(log.game.state)) {
+    if (!wasShown) setShown(true);
+    return children(log);
+  }
+  if (wasShown) return <Departing title={title} />;
+  if (!log) return <Missing title={title} what="game" />;
+  const suited = isUnfinished(log.game) ? 'Scoreboard' : 'GameDetail';
+  return <Departing title={title} onTop={() => navigation.popTo(suited, { gameId })} />;
 }

@@ -1,5 +1,4 @@
 import Moon from 'lucide-react-native/icons/moon';
-import Share2 from 'lucide-react-native/icons/share-2';
 
 import { fullDateText } from '../../text/dates';
 import { headlineOf } from '../../text/headline';
@@ -9,12 +8,11 @@ import { resultText } from '../../text/reports/games';
 import { totalsOver } from '../../domain/stats/totals';
 import { gameTypeName } from '../../text/gameTypes';
 import { useNameOf } from '../../state/queries/players';
-import { IconButton } from '../../ui/IconButton';
 import { Paper } from '../../ui/Paper';
 import { Row } from '../../ui/Row';
 import { useAppNavigation } from '../routes';
 import { PictureRow } from '../shared/PictureRow';
-import { useShare } from '../shared/useShare';
+import { ShareButton } from '../shared/ShareButton';
 
 interface Props {
   log: GameLog;
@@ -23,14 +21,12 @@ interface Props {
 }
 
 export function ShareResult({ log, settlement }: Props) {
-  const share = useShare();
   return (
-    <IconButton
-      icon={Share2}
+    <ShareButton
       label="Share the result"
       testID="share-result"
       disabled={log.game.state === 'settled' && !settlement}
-      onPress={() => share.text((voice) => resultText(log, settlement, voice))}
+      report={(voice) => resultText(log, settlement, voice)}
     />
   );
 }

@@ -3,10 +3,11 @@ import { useRef } from 'react';
 import { shareCsv, shareText } from '../../actions/share';
 import type { Rows } from '../../text/reports/csv';
 import type { Voice } from '../../text/voice';
+import { useWhenFresh } from '../../state/queries/useWhenFresh';
 import { useVoice } from '../../state/queries/voice';
 import { showToast } from '../../ui/toast';
 
-type Report<T> = (voice: Voice) => T | Promise<T>;
+export type Report<T> = (voice: Voice) => T | Promise<T>;
 
 /** Writes a report and hands it to the share sheet, saying so if it was copied or failed. */
 export function useShare() {
@@ -27,4 +28,10 @@ export function useShare() {
     csv: (name: string, report: Report<Rows>) =>
       attempt(async () => shareCsv(name, await report(voice))),
   };
+}
+
+/** Shares a report of what is on the screen. A save that is still under way gets into it. */
+export function useShareText(report: Report<string>): () => void {
+  const share = useShare();
+  return useWhenFresh(() => share.text(report));
 }

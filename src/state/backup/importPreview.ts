@@ -4,7 +4,6 @@ import { defineRead, useRead } from '../queries/useRead';
 type Holdings = Record<'players' | 'games' | 'payments' | 'newerGames', number>;
 
 const holdings = defineRead({
-  collections: ['players', 'games', 'payments'],
   async run(db, since: number) {
     const [counts] = await selectRows<Holdings>(
       db,

@@ -4,7 +4,6 @@ import { now } from '../../platform/clock';
 import { defineRead, useRead } from '../queries/useRead';
 
 const standing = defineRead({
-  collections: ['settlements', 'backupMarks'],
   followsClock: true,
   async run(db) {
     const [mark, settledGames, firstUse] = await Promise.all([

@@ -10,7 +10,9 @@ import { readFund } from '../../db/queries/welfare';
 import { outstanding } from '../../domain/ledger/account';
 import { settledTonight } from '../../domain/tonight';
 import { now } from '../../platform/clock';
-import { defineRead, readEarly, useRead } from './useRead';
+import { queryClient } from './client';
+import { queryOf } from './read';
+import { defineRead, useRead } from './useRead';
 
 const RECENT_GAMES = 5;
 
@@ -39,7 +41,6 @@ async function readHome(db: Db) {
 export type Home = Awaited<ReturnType<typeof readHome>>;
 
 const homeRead = defineRead({
-  collections: ['games', 'rounds', 'seatEvents', 'ledgerEntries', 'welfareEntries'],
   followsClock: true,
   run: readHome,
 });
@@ -47,4 +48,5 @@ const homeRead = defineRead({
 /** All of Home in one read, so that it appears at once and nothing shifts under a thumb. */
 export const useHome = () => useRead(homeRead);
 
-export const readHomeEarly = (db: Db) => readEarly(db, homeRead);
+/** Before Home mounts, so that it is drawn once, with its data. */
+export const readHomeEarly = (db: Db) => queryClient.prefetchQuery(queryOf(db, homeRead));

@@ -35,12 +35,10 @@ async function readPosition(db: Db) {
 }
 
 const position = defineRead({
-  collections: ['ledgerEntries', 'welfareEntries'],
   run: (db) => db.snapshot(() => readPosition(db)),
 });
 
 const ledger = defineRead({
-  collections: ['ledgerEntries'],
   keepPrevious: true,
   run: (db, playerId: string | null, limit: number) =>
     db.snapshot(async () => {
@@ -53,7 +51,6 @@ const ledger = defineRead({
 });
 
 const welfare = defineRead({
-  collections: ['ledgerEntries', 'welfareEntries'],
   keepPrevious: true,
   run: (db, limit: number) =>
     db.snapshot(async () => {
@@ -62,9 +59,9 @@ const welfare = defineRead({
     }),
 });
 
-const source = defineRead({ collections: ['ledgerEntries'], run: readSource, keepPrevious: true });
-const winnings = defineRead({ collections: ['results'], run: readWinnings });
-const welfareMonths = defineRead({ collections: ['welfareEntries'], run: readWelfareMonths });
+const source = defineRead({ run: readSource, keepPrevious: true });
+const winnings = defineRead({ run: readWinnings });
+const welfareMonths = defineRead({ run: readWelfareMonths });
 
 /** The fund, every account, and the cash in hand that they imply. */
 export const usePosition = () => useRead(position);

@@ -3,7 +3,6 @@ import { GAME_TYPES } from '../../domain/records/rules';
 import { defineRead, useRead } from './useRead';
 
 const lastGames = defineRead({
-  collections: ['games'],
   async run(db) {
     const games = await Promise.all(GAME_TYPES.map((type) => readLastGame(db, type)));
     return games.filter((game) => game !== undefined).sort((a, b) => b.startedAt - a.startedAt);

@@ -1,18 +1,19 @@
-import { atom, useAtomValue } from 'jotai';
-
+import { readPlayers } from '../../db/queries/people';
 import { byName } from '../../domain/people';
-import { playersAtom } from '../session/book';
+import type { Player } from '../../domain/records/people';
+import { holdRead, useHeld } from './heldRead';
 
-const sortedAtom = atom((get) => [...get(playersAtom).values()].sort(byName));
+function rosterOf(players: Player[]) {
+  const byId = new Map(players.map((player) => [player.id, player]));
+  const nameOf = (playerId: string) => byId.get(playerId)?.name ?? '';
+  return { byId, nameOf, sorted: players.sort(byName) };
+}
+
+export const heldPlayers = holdRead(async (db) => rosterOf(await readPlayers(db)), rosterOf([]));
 
 /** Every player, archived ones too, by name. */
-export const usePlayers = () => useAtomValue(sortedAtom);
+export const usePlayers = () => useHeld(heldPlayers).sorted;
 
-export const usePlayer = (playerId: string) => useAtomValue(playersAtom).get(playerId);
+export const usePlayer = (playerId: string) => useHeld(heldPlayers).byId.get(playerId);
 
-const nameOfAtom = atom((get) => {
-  const players = get(playersAtom);
-  return (playerId: string) => players.get(playerId)?.name ?? '';
-});
-
-export const useNameOf = () => useAtomValue(nameOfAtom);
+export const useNameOf = () => useHeld(heldPlayers).nameOf;

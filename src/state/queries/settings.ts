@@ -1,29 +1,31 @@
-import { atom, useAtomValue } from 'jotai';
-
+import { readSettings } from '../../db/queries/settings';
 import { parseAmount, parsePointValue } from '../../domain/input/numbers';
 import { formatBalance } from '../../text/money';
 import { formatMoney, formatNet, formatPointValue } from '../../domain/money/format';
 import type { Paise } from '../../domain/money/paise';
-import { settingsAtom } from '../session/book';
+import { DEFAULT_SETTINGS, type Settings } from '../../domain/records/settings';
+import { holdRead, useHeld } from './heldRead';
 
-export const useSettings = () => useAtomValue(settingsAtom);
-
-const currencyAtom = atom((get) => get(settingsAtom).currency);
-
-const moneyAtom = atom((get) => {
-  const currency = get(currencyAtom);
-  return {
-    currency,
-    format: (amount: Paise) => formatMoney(amount, currency),
-    net: (amount: Paise) => formatNet(amount, currency),
-    balance: (amount: Paise) => formatBalance(amount, currency),
-    pointValue: (scaled: number) => formatPointValue(scaled, currency),
-    parse: (typed: string) => parseAmount(typed, currency),
-    parsePointValue: (typed: string) => parsePointValue(typed, currency),
-  };
+const moneyIn = (currency: string) => ({
+  currency,
+  format: (amount: Paise) => formatMoney(amount, currency),
+  net: (amount: Paise) => formatNet(amount, currency),
+  balance: (amount: Paise) => formatBalance(amount, currency),
+  pointValue: (scaled: number) => formatPointValue(scaled, currency),
+  parse: (typed: string) => parseAmount(typed, currency),
+  parsePointValue: (typed: string) => parsePointValue(typed, currency),
 });
 
+const withMoney = (settings: Settings) => ({ settings, money: moneyIn(settings.currency) });
+
+export const heldSettings = holdRead(
+  async (db) => withMoney(await readSettings(db)),
+  withMoney(DEFAULT_SETTINGS),
+);
+
+export const useSettings = () => useHeld(heldSettings).settings;
+
 /** Writes and reads amounts in the chosen currency symbol. */
-export const useMoney = () => useAtomValue(moneyAtom);
+export const useMoney = () => useHeld(heldSettings).money;
 
 export type Money = ReturnType<typeof useMoney>;

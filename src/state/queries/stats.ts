@@ -9,16 +9,14 @@ import { defineRead, useRead } from './useRead';
 export type { StatsFilter };
 
 const leaderboard = defineRead({
-  collections: ['results'],
   run: readLeaderboard,
   keepPrevious: true,
 });
 const playerGames = defineRead({
-  collections: ['results'],
   run: async (db, filter: StatsFilter, playerId: string | null) =>
     playerId === null ? undefined : readPlayerGames(db, filter, playerId),
 });
-const rivals = defineRead({ collections: ['results'], run: readRivals });
+const rivals = defineRead({ run: readRivals });
 
 export const useLeaderboard = (filter: StatsFilter) => useRead(leaderboard, filter);
 /** With no player, nothing is read. */

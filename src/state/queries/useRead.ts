@@ -1,95 +1,75 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useState } from 'react';
+import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { use, useCallback, useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 
-import type { Db } from '../../db/database';
-import type { Change } from '../../domain/records/changes';
-import type { Collection } from '../../domain/records/collections';
 import { useActionContext } from '../session/book';
+import { queryClient } from './client';
+import { placeOf, queryOf, type Read } from './read';
+import { IsInReach } from './screenReads';
 
-interface Read<Args extends unknown[], Value> {
-  /** A commit to any of these makes the value stale. */
-  collections: readonly Collection[];
-  run: (db: Db, ...args: Args) => Promise<Value>;
-  /** Shows the last value while one for new arguments loads, as a filter or a longer page wants. */
-  keepPrevious?: boolean;
-  /** Depends on the time, so it is read again when the app returns from the background. */
-  followsClock?: boolean;
+export { defineRead } from './read';
+
+const useOptions = ({ keepPrevious }: { keepPrevious?: boolean }) => ({
+  enabled: use(IsInReach),
+  placeholderData: keepPrevious ? keepPreviousData : undefined,
+  throwOnError: true,
+});
+
+/** A buried screen keeps its stale answer in the cache, and no other may start from that. */
+function useUnlessStale<Data>(queryKey: QueryKey, data: Data): Data | undefined {
+  const key = JSON.stringify(queryKey);
+  const stale = useMemo(() => {
+    const found = queryClient.getQueryState(JSON.parse(key) as QueryKey);
+    return found?.isInvalidated ? found.data : undefined;
+  }, [key]);
+  return data === stale ? undefined : data;
 }
 
-export const defineRead = <Args extends unknown[], Value>(read: Read<Args, Value>) => read;
-
-const PLAY_COLLECTIONS: readonly Collection[] = ['games', 'rounds', 'seatEvents', 'drafts'];
-
-const isOnlyPlay = (changes: readonly Change[] | 'everything') =>
-  changes !== 'everything' &&
-  changes.every((change) => PLAY_COLLECTIONS.includes(change.collection));
-
-type Loaded<Value> = { db: Db; key: string } & ({ value: Value } | { error: unknown });
-
-const readAhead = new Map<object, { db: Db; key: string; value: unknown }>();
-
-/** Runs a read before its screen mounts, so that the screen is drawn once, with its data. */
-export async function readEarly<Value>(db: Db, read: Read<[], Value>): Promise<void> {
-  const forget = () => readAhead.delete(read);
-  // If it fails, the screen's own read meets the same failure and reports it.
-  await read.run(db).then((value) => readAhead.set(read, { db, key: '[]', value }), forget);
-  const stop = db.onCommit(() => {
-    forget();
-    stop();
-  });
-}
-
-/**
- * A query's current value, undefined until it first arrives. The arguments must survive JSON.
- * A screen under another one skips the commits of a game in play, and catches up when it is shown.
- */
+/** A read's current value, undefined until it first arrives. */
 export function useRead<Args extends unknown[], Value>(
   read: Read<Args, Value>,
   ...args: Args
 ): Value | undefined {
-  const { db } = useActionContext();
-  const navigation = use(NavigationContext);
-  const key = JSON.stringify(args);
-  const [loaded, setLoaded] = useState(readAhead.get(read) as Loaded<Value> | undefined);
-
+  const query = queryOf(useActionContext().db, read, ...args);
+  const { data, refetch } = useQuery({ ...query, ...useOptions(read) }, queryClient);
   useEffect(() => {
-    let latest = 0;
-    let isStale = false;
-    function load() {
-      const request = ++latest;
-      isStale = false;
-      read.run(db, ...(JSON.parse(key) as Args)).then(
-        (value) => request === latest && setLoaded({ db, key, value }),
-        (error: unknown) => request === latest && setLoaded({ db, key, error }),
-      );
-    }
-    const isHeld = readAhead.get(read)?.db === db;
-    readAhead.delete(read);
-    if (!isHeld) load();
-    const stopCommits = db.onCommit((changes) => {
-      if (
-        changes !== 'everything' &&
-        !changes.some(({ collection }) => read.collections.includes(collection))
-      ) {
-        return;
-      }
-      if (navigation?.isFocused() === false && isOnlyPlay(changes)) isStale = true;
-      else load();
-    });
-    const stopFocus = navigation?.addListener('focus', () => isStale && load());
-    const waking = read.followsClock
-      ? AppState.addEventListener('change', (state) => state === 'active' && load())
-      : undefined;
-    return () => {
-      waking?.remove();
-      latest += 1;
-      stopCommits();
-      stopFocus?.();
-    };
-  }, [db, key, navigation, read]);
+    if (!read.followsClock) return undefined;
+    const waking = AppState.addEventListener('change', (state) => state === 'active' && refetch());
+    return () => waking.remove();
+  }, [read, refetch]);
+  return useUnlessStale(query.queryKey, data)?.value;
+}
 
-  if (loaded?.db !== db || (loaded.key !== key && !read.keepPrevious)) return undefined;
-  if ('error' in loaded) throw loaded.error;
-  return loaded.value;
+const FIRST_PAGE = 30;
+const LARGEST_PAGE = 120;
+
+/** Pages grow, since a commit reads again all that a list has shown. */
+const pageAfter = <Item>(shown: Item[]) => ({
+  shown,
+  count: Math.min(Math.max(FIRST_PAGE, shown.length), LARGEST_PAGE),
+});
+
+/** A list that grows a page at a time. Its read gives the next `count` items after those `shown`. */
+export function usePages<Filter, Item>(
+  read: Read<[filter: Filter, count: number, shown?: readonly Item[]], Item[]>,
+  filter: Filter,
+) {
+  const { db } = useActionContext();
+  const place = placeOf(db, read, [filter]);
+  const { data, fetchNextPage } = useInfiniteQuery(
+    {
+      ...place,
+      ...useOptions(read),
+      queryFn: ({ pageParam }) => read.run(db, filter, pageParam.count, pageParam.shown),
+      initialPageParam: pageAfter<Item>([]),
+      getNextPageParam: (last, pages, asked) =>
+        last.length < asked.count ? null : pageAfter(pages.flat()),
+    },
+    queryClient,
+  );
+  const pages = useUnlessStale(place.queryKey, data)?.pages;
+  return {
+    items: useMemo(() => pages?.flat(), [pages]),
+    loadMore: useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]),
+  };
 }

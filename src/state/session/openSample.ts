@@ -1,7 +1,8 @@
 import { replaceBook } from '../../db/bulk';
 import { openScratch } from '../../db/scratch';
 import { sampleBook } from '../../domain/sample/sampleBook';
-import { contextAtom, settingsAtom, store } from './book';
+import { heldSettings } from '../queries/settings';
+import { contextAtom, store } from './book';
 import { enterSample } from './sample';
 
 /** Shows made-up books, held in memory, in place of the real ones. Those are not touched. */
@@ -9,6 +10,6 @@ export async function openSample(): Promise<void> {
   const real = store.get(contextAtom);
   if (!real) return;
   const sample = await openScratch();
-  await replaceBook(sample, { ...sampleBook(real.now()), settings: [store.get(settingsAtom)] });
+  await replaceBook(sample, { ...sampleBook(real.now()), settings: [heldSettings.get().settings] });
   await enterSample(sample, real.db);
 }

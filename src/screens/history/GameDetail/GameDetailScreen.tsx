@@ -27,7 +27,7 @@ const VIEWS = [
 
 export function GameDetailScreen({ route }: ScreenProps<'GameDetail'>) {
   return (
-    <GameGate title="Game" gameId={route.params.gameId}>
+    <GameGate title="Game" gameId={route.params.gameId} states={['settled', 'abandoned']}>
       {(log) => <GameDetail log={log} />}
     </GameGate>
   );

@@ -26,7 +26,7 @@ export function HistoryScreen() {
   const found =
     search.trim() === '' ? null : players.filter(({ name }) => matchesSearch(name, search));
   const filter = { ...filters.filter, playerIds: found && found.map(({ id }) => id) };
-  const { entries, loadMore } = useHistory(filter);
+  const { items: entries, loadMore } = useHistory(filter);
   const share = useShareGames();
   const isEmpty = entries?.length === 0;
 

@@ -1,5 +1,4 @@
-import Share2 from 'lucide-react-native/icons/share-2';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { fullDateText } from '../../../text/dates';
 import { isUnfinished } from '../../../domain/game/revise';
@@ -12,7 +11,6 @@ import { useNight } from '../../../state/queries/history';
 import { useMoney } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
 import { FeltPanel } from '../../../ui/FeltPanel';
-import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { Paper, Rule } from '../../../ui/Paper';
 import { Screen } from '../../../ui/Screen';
@@ -20,34 +18,36 @@ import { Section } from '../../../ui/Section';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useAppNavigation, type ScreenProps } from '../../routes';
-import { Missing } from '../../play/GameGate';
+import { Departing, Missing } from '../../shared/Missing';
 import { GameRow } from '../../shared/GameRow';
 import { PictureRow } from '../../shared/PictureRow';
 import { Tallies } from '../../shared/Tallies';
-import { useShare } from '../../shared/useShare';
+import { ShareButton } from '../../shared/ShareButton';
 
 export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
   const { gameId } = route.params;
   const games = useNight(gameId);
 
   // The night is found by one of its games. If that one is deleted, another takes its place.
-  const others = useRef<string[]>([]);
+  const others = useRef<string[]>(null);
+  const [end, setEnd] = useState<'neverWas' | 'emptied'>();
   useEffect(() => {
     if (!games) return;
-    const next = games.length === 0 && others.current.shift();
+    const next = games.length === 0 && others.current?.shift();
     if (next) navigation.setParams({ gameId: next });
+    else if (games.length === 0) setEnd(others.current ? 'emptied' : 'neverWas');
     else others.current = games.map(({ game }) => game.id).filter((id) => id !== gameId);
   }, [gameId, games, navigation]);
 
-  if (!games) return <Screen title="Card night" />;
-  if (!games[0]) return <Missing title="Card night" what="night" />;
+  if (end === 'neverWas') return <Missing title="Card night" what="night" />;
+  if (end === 'emptied') return <Departing title="Card night" />;
+  if (!games?.[0]) return <Screen title="Card night" />;
   return <Night games={games} began={games[0].game.startedAt} />;
 }
 
 function Night({ games, began }: { games: PlayedGame[]; began: number }) {
   const navigation = useAppNavigation();
   const money = useMoney();
-  const share = useShare();
   const { tallies, welfare } = totalsOver(games);
   const hasTotals = tallies.length > 0;
   const records = games.map(({ game }) => game);
@@ -58,11 +58,10 @@ function Night({ games, began }: { games: PlayedGame[]; began: number }) {
       title={settledTonight(records, now()) ? 'Tonight' : 'Card night'}
       subtitle={subtitle}
       actions={
-        <IconButton
-          icon={Share2}
+        <ShareButton
           label="Share the night"
           testID="share-night"
-          onPress={() => share.text((voice) => nightText(began, games, voice))}
+          report={(voice) => nightText(began, games, voice)}
         />
       }
       footer={

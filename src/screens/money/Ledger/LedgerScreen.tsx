@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
 import { outstanding, type DatedAccount } from '../../../domain/ledger/account';
@@ -18,7 +17,6 @@ import { Button } from '../../../ui/Button';
 import { Segmented } from '../../../ui/Choice';
 import { EmptyState } from '../../../ui/EmptyState';
 import { FeltPanel } from '../../../ui/FeltPanel';
-import { IconButton } from '../../../ui/IconButton';
 import { List } from '../../../ui/List';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
@@ -29,7 +27,7 @@ import { EntryMark } from '../EntryMark';
 import { Figures } from '../../../ui/Figures';
 import { StatementRow, useLineOpener } from '../StatementRow';
 import { useLedgerCsv } from '../useLedgerCsv';
-import { useShare } from '../../shared/useShare';
+import { ShareButton } from '../../shared/ShareButton';
 import { AccountRow, type PlayerAccount } from './AccountRow';
 
 const FILTERS = [
@@ -75,7 +73,6 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
   const [filter, setFilter] = useState<Filter>('open');
   const opener = useLineOpener();
   const money = useMoney();
-  const share = useShare();
   const csv = useLedgerCsv(null);
   if (!ledger) return <Screen title="Ledger" scroll={false} />;
 
@@ -121,12 +118,11 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
       scroll={false}
       actions={
         <>
-          <IconButton
-            icon={Share2}
+          <ShareButton
             label="Share the dues"
             disabled={toCollect + toPayOut === 0}
             testID="share-dues"
-            onPress={() => share.text((voice) => duesText(accounts, cashBoxUpiId, now(), voice))}
+            report={(voice) => duesText(accounts, cashBoxUpiId, now(), voice)}
           />
           <MenuButton
             title="Ledger"

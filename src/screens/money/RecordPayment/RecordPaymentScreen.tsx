@@ -11,7 +11,7 @@ import type { PaymentMethod } from '../../../domain/records/ledger';
 import { listOf } from '../../../text/lists';
 import { namedBalance } from '../../../text/money';
 import { now } from '../../../state/clock';
-import { useAccountsByPlayer } from '../../../state/queries/groups';
+import { useAccountsByPlayer } from '../../../state/queries/accounts';
 import { usePlayers } from '../../../state/queries/players';
 import { useMoney, type Money } from '../../../state/queries/settings';
 import { useAction, useFormId, type Failure } from '../../../state/useAction';

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Share2 from 'lucide-react-native/icons/share-2';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
@@ -9,13 +8,12 @@ import type { PaymentMethod } from '../../../domain/records/ledger';
 import { settleUpText } from '../../../text/reports/ledger';
 import { plural } from '../../../domain/words';
 import { now } from '../../../state/clock';
-import { useAccountsByPlayer } from '../../../state/queries/groups';
+import { useAccountsByPlayer } from '../../../state/queries/accounts';
 import { usePlayers } from '../../../state/queries/players';
 import { useMoney, useSettings } from '../../../state/queries/settings';
 import { Chip, Segmented } from '../../../ui/Choice';
 import { EmptyState } from '../../../ui/EmptyState';
 import { FeltPanel } from '../../../ui/FeltPanel';
-import { IconButton } from '../../../ui/IconButton';
 import { List } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
@@ -24,7 +22,7 @@ import { showToast } from '../../../ui/toast';
 import type { ScreenProps } from '../../routes';
 import { Figures } from '../../../ui/Figures';
 import { useRefusalText } from '../../shared/useRefusalText';
-import { useShare } from '../../shared/useShare';
+import { ShareButton } from '../../shared/ShareButton';
 import { TransferRow } from './TransferRow';
 import { isRupees, UpiSheet } from './UpiSheet';
 import { usePlan, type Planned } from './usePlan';
@@ -63,7 +61,6 @@ function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; give
   const { cashBoxUpiId } = useSettings();
   const money = useMoney();
   const describe = useRefusalText();
-  const share = useShare();
 
   const { scope, presentIds } = company;
   const choices = players.filter(({ id }) => presentIds.includes(id) || accounts.get(id)?.balance);
@@ -147,12 +144,11 @@ function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; give
       title={TITLE}
       scroll={false}
       actions={
-        <IconButton
-          icon={Share2}
+        <ShareButton
           label="Share the list"
           disabled={unpaid.length === 0}
           testID="share-transfers"
-          onPress={() => share.text((voice) => settleUpText(unpaid, upiIdOf, now(), voice))}
+          report={(voice) => settleUpText(unpaid, upiIdOf, now(), voice)}
         />
       }
       footer={failure && <Notice message={describe(failure)} />}

@@ -3,7 +3,6 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Eraser from 'lucide-react-native/icons/eraser';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
 import { outstanding, type Account } from '../../../domain/ledger/account';
@@ -29,6 +28,7 @@ import type { ScreenProps } from '../../routes';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { EntryMark } from '../EntryMark';
 import { Figures } from '../../../ui/Figures';
+import { ShareButton } from '../../shared/ShareButton';
 import { useShare } from '../../shared/useShare';
 import { dayText } from '../../../text/whenText';
 import { MonthsSheet, MovementSheet, WelfareLineSheet } from './WelfareSheets';
@@ -124,14 +124,11 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
       scroll={false}
       actions={
         <>
-          <IconButton
-            icon={Share2}
+          <ShareButton
             label="Share the statement"
             disabled={isEmpty}
             testID="share-statement"
-            onPress={() =>
-              share.text(async (voice) => welfareText(await book.welfare(), cash, now(), voice))
-            }
+            report={async (voice) => welfareText(await book.welfare(), cash, now(), voice)}
           />
           <IconButton
             icon={FileSpreadsheet}

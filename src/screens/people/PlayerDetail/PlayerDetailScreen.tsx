@@ -1,15 +1,12 @@
-import Bell from 'lucide-react-native/icons/bell';
 import Eraser from 'lucide-react-native/icons/eraser';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
-import { reminderText, statementText } from '../../../text/reports/ledger';
+import { statementText } from '../../../text/reports/ledger';
 import { now } from '../../../state/clock';
 import { useLedgerExport, useLedger, usePaging } from '../../../state/queries/ledger';
 import { usePlayer } from '../../../state/queries/players';
-import { useSettings } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
@@ -18,12 +15,13 @@ import { Screen } from '../../../ui/Screen';
 import { SectionTitle } from '../../../ui/Section';
 import type { ScreenProps } from '../../routes';
 import { ButtonRow } from '../../../ui/ButtonRow';
-import { Missing } from '../../play/GameGate';
+import { Missing } from '../../shared/Missing';
 import { PlayerSheet } from '../PlayerSheet';
 import { StatementRow, useLineOpener } from '../../money/StatementRow';
 import { useLedgerCsv } from '../../money/useLedgerCsv';
-import { useShare } from '../../shared/useShare';
+import { ShareButton } from '../../shared/ShareButton';
 import { PlayerPanel } from './PlayerPanel';
+import { RemindButton } from './RemindButton';
 import { WriteOffSheet } from './WriteOffSheet';
 
 export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDetail'>) {
@@ -31,10 +29,8 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
   const player = usePlayer(playerId);
   const { limit, loadMore } = usePaging();
   const ledger = useLedger(playerId, limit);
-  const { cashBoxUpiId } = useSettings();
   const [open, setOpen] = useState<'edit' | 'writeOff' | null>(null);
   const opener = useLineOpener();
-  const share = useShare();
   const book = useLedgerExport();
   const csv = useLedgerCsv(playerId);
   const account = ledger?.accounts.find((other) => other.playerId === playerId);
@@ -49,16 +45,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
       <PlayerPanel account={account} />
       {balance !== 0 && (
         <ButtonRow>
-          {balance > 0 && (
-            <Button
-              small
-              variant="secondary"
-              icon={Bell}
-              label="Remind"
-              testID="remind"
-              onPress={() => share.text((voice) => reminderText(account, cashBoxUpiId, voice))}
-            />
-          )}
+          {balance > 0 && <RemindButton account={account} />}
           <Button
             small
             variant="secondary"
@@ -94,15 +81,12 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
       scroll={false}
       actions={
         <>
-          <IconButton
-            icon={Share2}
+          <ShareButton
             label="Share the statement"
             disabled={lines.length === 0}
             testID="share-statement"
-            onPress={() =>
-              share.text(async (voice) =>
-                statementText(playerId, await book.recentStatement(playerId), now(), voice),
-              )
+            report={async (voice) =>
+              statementText(playerId, await book.recentStatement(playerId), now(), voice)
             }
           />
           <IconButton

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { matchesSearch } from '../../../domain/input/text';
 import { activePlayers } from '../../../domain/people';
 import type { Player } from '../../../domain/records/people';
-import { useAccountsByPlayer } from '../../../state/queries/groups';
+import { useAccountsByPlayer } from '../../../state/queries/accounts';
 import { usePlayer, usePlayers } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';

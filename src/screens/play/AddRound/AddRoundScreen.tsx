@@ -18,7 +18,7 @@ import { useReturnFromSave } from './useReturnFromSave';
 export function AddRoundScreen({ route }: ScreenProps<'AddRound'>) {
   const draft = useDraft(route.params.gameId);
   return (
-    <GameGate title="Add round" gameId={route.params.gameId}>
+    <GameGate title="Add round" gameId={route.params.gameId} states={['active']}>
       {(log) =>
         draft === undefined ? (
           <Screen title="Add round" />

@@ -15,7 +15,9 @@ import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import type { Routes, ScreenProps } from '../../routes';
-import { GameGate, Missing } from '../GameGate';
+import { DraftNotice } from '../DraftNotice';
+import { GameGate } from '../GameGate';
+import { Missing } from '../../shared/Missing';
 import { useRefusalText } from '../../shared/useRefusalText';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { AsOpened } from './AsOpened';
@@ -25,7 +27,7 @@ import { useReturnFromSave } from './useReturnFromSave';
 
 export function EditRoundScreen({ route }: ScreenProps<'EditRound'>) {
   return (
-    <GameGate title="Edit round" gameId={route.params.gameId}>
+    <GameGate title="Edit round" gameId={route.params.gameId} states={['active']}>
       {(log) => (
         <AsOpened>
           <EditRound log={log} {...route.params} />
@@ -136,6 +138,9 @@ function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { lo
           onCancel={() => setResolution(undefined)}
         >
           <Effects before={log} after={preview.value} />
+          {preview.value.rounds.length < log.rounds.length && (
+            <DraftNotice log={log} onLeave={guard.allowLeaving} />
+          )}
         </ConfirmDialog>
       )}
       {guard.dialog}

@@ -1,7 +1,6 @@
 import { consequencesOf } from '../../../domain/game/consequences';
 import type { GameLog } from '../../../domain/game/log';
 import { plural } from '../../../domain/words';
-import { useDraft } from '../../../state/queries/game';
 import { useNameOf } from '../../../state/queries/players';
 import { Text } from '../../../ui/Text';
 import { seatEventText } from '../ScoreGrid/words';
@@ -9,7 +8,6 @@ import { seatEventText } from '../ScoreGrid/words';
 /** What a correction changes, a line each. */
 export function Effects({ before, after }: { before: GameLog; after: GameLog }) {
   const nameOf = useNameOf();
-  const draft = useDraft(before.game.id);
   const { scores, seats, entries, droppedSeatEvents, droppedRounds, endsGame } = consequencesOf(
     before,
     after,
@@ -29,7 +27,6 @@ export function Effects({ before, after }: { before: GameLog; after: GameLog }) 
         `Round ${s.roundIndex + 1}, ${nameOf(s.playerId)}: ${s.from ?? 'none'} → ${s.to ?? 'none'}`,
     ),
     droppedRounds > 0 && `Dropped: ${plural(droppedRounds, 'later round')}`,
-    droppedRounds > 0 && draft && `Dropped: the half-typed round ${before.rounds.length + 1}`,
     endsGame && 'This ends the game',
   ];
   return (

@@ -24,6 +24,7 @@ export const Keypad = memo(function Keypad({ dispatch }: { dispatch: Dispatch<Pa
         <Inline key={type} gap="xs" fill={isShort}>
           {[...digits].map((digit) => (
             <Touchable
+              repeats
               key={digit}
               aria-label={digit}
               testID={`key-${digit}`}
@@ -36,6 +37,7 @@ export const Keypad = memo(function Keypad({ dispatch }: { dispatch: Dispatch<Pa
             </Touchable>
           ))}
           <Touchable
+            repeats
             aria-label={label}
             testID={`key-${type}`}
             style={styles.key}

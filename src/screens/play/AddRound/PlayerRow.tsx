@@ -148,6 +148,7 @@ const QuickButton = memo(function QuickButton({
   const chosenTone = kind === 'win' ? 'onBrass' : 'onPrimary';
   return (
     <Touchable
+      repeats
       aria-label={`${name}: ${spoken}${isChosen ? ', chosen' : ''}`}
       // A keyboard has W, D, M and F, so Tab goes from score to score.
       tabIndex={-1}

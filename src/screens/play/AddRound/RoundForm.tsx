@@ -6,10 +6,10 @@ import { idsIn, seatsIn, type Table } from '../../../domain/game/table';
 import type { Entries, Game, Round } from '../../../domain/records/game';
 import { useNameOf } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
-import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Keypad } from './Keypad';
 import { openPad, press, type Pad, type PadEvent } from './pad';
+import { PadNotice } from './PadNotice';
 import { PlayerRow } from './PlayerRow';
 
 interface Props {
@@ -61,7 +61,7 @@ export function RoundForm({
       title={title}
       footer={
         <>
-          <Notice message={error} />
+          <PadNotice padAtom={padAtom} error={error} dispatch={dispatch} />
           <Keypad dispatch={dispatch} />
           <Button label="Save round" testID="save-round" onPress={save} />
         </>

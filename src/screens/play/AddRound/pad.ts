@@ -1,6 +1,10 @@
 import { parseWholeNumber } from '../../../domain/input/numbers';
 import { LIMITS } from '../../../domain/limits';
 import type { Entries, Entry } from '../../../domain/records/game';
+import type { Refusal } from '../../../domain/refusal';
+
+/** Thirteen cards of ten points. People type what they counted, before it is capped. */
+const HIGHEST_HAND = 130;
 
 /** The state of a round's form. */
 export interface Pad {
@@ -14,7 +18,7 @@ export interface Pad {
 }
 
 export type PadEvent =
-  | { type: 'select'; playerId: string }
+  | { type: 'select' | 'cap'; playerId: string }
   | { type: 'quick'; playerId: string; kind: Exclude<Entry['kind'], 'count'> }
   | { type: 'text'; playerId: string; text: string }
   | { type: 'digit'; digit: string }
@@ -44,12 +48,28 @@ function moveOn(pad: Pad, playerId: string | null): Pad {
   return { ...pad, cursor: inTurn.find((id) => !pad.entries[id]) ?? null, typed: '' };
 }
 
-/** A round has one winner, so naming another blanks the first. */
-function fill(pad: Pad, playerId: string, entry: Entry): Pad {
-  const others =
-    entry.kind === 'win' ? without(pad.entries, (_, { kind }) => kind === 'win') : pad.entries;
-  return { ...pad, entries: { ...others, [playerId]: entry } };
+const fill = (pad: Pad, playerId: string, entry: Entry): Pad => ({
+  ...pad,
+  entries: { ...pad.entries, [playerId]: entry },
+});
+
+/** A round has one winner, so the Win button blanks any other. */
+function choose(pad: Pad, playerId: string, entry: Entry): Pad {
+  const entries = without(pad.entries, (_, { kind }) => kind === 'win' && entry.kind === 'win');
+  return moveOn(fill({ ...pad, entries }, playerId, entry), playerId);
 }
+
+const winnersIn = ({ playerIds, entries }: Pad) =>
+  playerIds.filter((id) => entries[id]?.kind === 'win');
+
+const takesNoMoreDigits = ({ maxCount }: Pad, score: number) =>
+  score * 10 > Math.max(HIGHEST_HAND, maxCount);
+
+/** A digit after a count that can take no more begins a new one. */
+const afresh = (pad: Pad, text: string) =>
+  takesNoMoreDigits(pad, Number(pad.typed)) && text.slice(0, -1) === pad.typed
+    ? text.slice(-1)
+    : text;
 
 function type(pad: Pad, playerId: string, text: string): Pad {
   if (text === '') {
@@ -63,11 +83,21 @@ function type(pad: Pad, playerId: string, text: string): Pad {
   const parsed = parseWholeNumber(text, LIMITS.score);
   if (!parsed.ok) return pad;
   const score = parsed.value;
-  if (score === 0) return moveOn(fill(pad, playerId, { kind: 'win' }), playerId);
-  const filled = { ...fill(pad, playerId, { kind: 'count', score }), cursor: playerId };
-  // A score that is too high keeps the cursor, and the next digit replaces it.
-  if (score > pad.maxCount) return { ...filled, typed: '' };
-  return score * 10 > pad.maxCount ? moveOn(filled, playerId) : { ...filled, typed: String(score) };
+  const filled = fill(pad, playerId, score === 0 ? { kind: 'win' } : { kind: 'count', score });
+  const isDone =
+    score === 0
+      ? winnersIn(filled).length === 1
+      : score <= pad.maxCount && takesNoMoreDigits(pad, score);
+  return isDone ? moveOn(filled, playerId) : { ...filled, cursor: playerId, typed: String(score) };
+}
+
+/** What is wrong already, however the other rows are filled. */
+export function slipIn(pad: Pad): Refusal | null {
+  const { playerIds, entries, maxCount: max } = pad;
+  const playerId = playerIds.find((id) => entries[id]?.kind === 'count' && entries[id].score > max);
+  if (playerId) return { code: 'scoreTooHigh', playerId, max };
+  const winnerIds = winnersIn(pad);
+  return winnerIds.length > 1 ? { code: 'severalWinners', playerIds: winnerIds } : null;
 }
 
 function rowBefore({ playerIds, cursor }: Pad): string | undefined {
@@ -78,13 +108,20 @@ export function press(pad: Pad, event: PadEvent): Pad {
   const { cursor, playerIds } = pad;
   switch (event.type) {
     case 'select':
-      return event.playerId === cursor ? pad : { ...pad, cursor: event.playerId, typed: '' };
+      return event.playerId === cursor && pad.typed === ''
+        ? pad
+        : { ...pad, cursor: event.playerId, typed: '' };
+    case 'cap':
+      return moveOn(
+        fill(pad, event.playerId, { kind: 'count', score: pad.maxCount }),
+        event.playerId,
+      );
     case 'quick':
-      return moveOn(fill(pad, event.playerId, { kind: event.kind }), event.playerId);
+      return choose(pad, event.playerId, { kind: event.kind });
     case 'text':
-      return type(pad, event.playerId, event.text);
+      return type(pad, event.playerId, afresh(pad, event.text));
     case 'digit':
-      return cursor ? type(pad, cursor, pad.typed + event.digit) : pad;
+      return cursor ? type(pad, cursor, afresh(pad, pad.typed + event.digit)) : pad;
     case 'erase': {
       const row = cursor && pad.entries[cursor] ? cursor : rowBefore(pad);
       return row ? type(pad, row, row === cursor ? pad.typed.slice(0, -1) : '') : pad;

@@ -13,7 +13,6 @@ import { IconButton } from '../../../ui/IconButton';
 import type { OverlayName } from './overlays';
 
 interface Props {
-  isUnfinished: boolean;
   isActive: boolean;
   hasRounds: boolean;
   canReseat: boolean;
@@ -24,7 +23,6 @@ interface Props {
 
 /** The header's buttons. They take plain values, so that saving a round leaves them alone. */
 export const GameActions = memo(function GameActions({
-  isUnfinished,
   isActive,
   hasRounds,
   canReseat,
@@ -41,22 +39,18 @@ export const GameActions = memo(function GameActions({
         testID="share-standings"
         onPress={onShare}
       />
-      {isUnfinished && (
-        <>
-          <IconButton icon={Undo2} label="Undo" disabled={!hasRounds} {...opens('undo')} />
-          <MenuButton
-            title="This game"
-            items={[
-              hasRounds && { label: 'Edit the last round', icon: Pencil, onPress: onEditLast },
-              canReseat && { label: 'Add a player', icon: UserPlus, ...opens('join') },
-              canReseat && { label: 'A player leaves', icon: UserMinus, ...opens('leave') },
-              isActive && { label: 'Seats and dealer', icon: ListOrdered, ...opens('seats') },
-              { label: 'Stake and welfare', icon: Banknote, ...opens('stake') },
-              { label: 'Discard game', icon: Trash, destructive: true, ...opens('discard-game') },
-            ]}
-          />
-        </>
-      )}
+      <IconButton icon={Undo2} label="Undo" disabled={!hasRounds} {...opens('undo')} />
+      <MenuButton
+        title="This game"
+        items={[
+          hasRounds && { label: 'Edit the last round', icon: Pencil, onPress: onEditLast },
+          canReseat && { label: 'Add a player', icon: UserPlus, ...opens('join') },
+          canReseat && { label: 'A player leaves', icon: UserMinus, ...opens('leave') },
+          isActive && { label: 'Seats and dealer', icon: ListOrdered, ...opens('seats') },
+          { label: 'Stake and welfare', icon: Banknote, ...opens('stake') },
+          { label: 'Discard game', icon: Trash, destructive: true, ...opens('discard-game') },
+        ]}
+      />
     </>
   );
 });

@@ -2,13 +2,12 @@ import { useState } from 'react';
 
 import { endGame, reopenGame, undo } from '../../../actions/play';
 import { eventsOf, idOf, type GameLog } from '../../../domain/game/log';
-import { useDraft } from '../../../state/queries/game';
 import { useNameOf } from '../../../state/queries/players';
 import { useAction } from '../../../state/useAction';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
-import { Notice } from '../../../ui/Notice';
 import { useAppNavigation } from '../../routes';
 import { useRefusalText } from '../../shared/useRefusalText';
+import { DraftNotice } from '../DraftNotice';
 import { seatEventText } from '../ScoreGrid/words';
 
 interface Props {
@@ -41,7 +40,9 @@ export function EndDialog({ log, onClose }: Props) {
       error={useRefusalText()(end.failure)}
       onConfirm={confirm}
       onCancel={onClose}
-    />
+    >
+      <DraftNotice log={log} onLeave={onClose} />
+    </ConfirmDialog>
   );
 }
 
@@ -49,7 +50,6 @@ export function EndDialog({ log, onClose }: Props) {
 export function UndoDialog({ log, onClose }: Props) {
   const [event] = useState(eventsOf(log).at(-1));
   const takeBack = useAction(undo);
-  const draft = useDraft(log.game.id);
   const nameOf = useNameOf();
   const describe = useRefusalText();
   if (!event) return null;
@@ -70,12 +70,7 @@ export function UndoDialog({ log, onClose }: Props) {
       }
       onCancel={onClose}
     >
-      {draft && event.kind === 'round' && (
-        <Notice
-          kind="caution"
-          message={`The half-typed round ${log.rounds.length + 1} goes too.`}
-        />
-      )}
+      {event.kind === 'round' && <DraftNotice log={log} onLeave={onClose} />}
     </ConfirmDialog>
   );
 }

@@ -26,11 +26,11 @@ export function GameFooter({ log, onOpen }: Props) {
   const navigation = useAppNavigation();
   const nameOf = useNameOf();
   const isShort = useShort();
-  if (game.state === 'abandoned') return null;
   if (game.state !== 'active') {
     return (
       <Button
-        label={game.state === 'ended' ? 'Settle' : 'See the result'}
+        label="Settle"
+        testID="settle-game"
         onPress={() => navigation.navigate('Settlement', { gameId: game.id })}
       />
     );

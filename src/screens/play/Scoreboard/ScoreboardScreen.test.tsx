@@ -6,7 +6,7 @@ import { tap, tapAll, tapId, typeInto } from '../../../../test/gestures';
 test('Undo says that the next round’s draft goes too, and it does', async () => {
   await gameAfter('pool101', {}, { A: 0, B: 5, C: 7 });
   await tapAll('add-round win-0 back undo');
-  expect(screen.getByText('The half-typed round 2 goes too.')).toBeOnTheScreen();
+  expect(screen.getByTestId('draft-notice')).toHaveTextContent(/^Round 2 is typed but not saved/);
   await tapId('confirm');
   expect(screen.getByTestId('add-round')).toHaveTextContent('Add round');
 });
@@ -14,7 +14,7 @@ test('Undo says that the next round’s draft goes too, and it does', async () =
 test('rolling back says that the draft goes too, and it does', async () => {
   await gameAfter('pool51', { maxCount: 80 }, { A: 0, B: 5, C: 7 }, { A: 0, B: 5, C: 7 });
   await tapAll('add-round win-0 back cell-0-1 confirm full-1 save-round roll-back');
-  expect(screen.getByTestId('effects')).toHaveTextContent(/Dropped: the half-typed round 3/);
+  expect(screen.getByTestId('draft-notice')).toHaveTextContent(/^Round 3 is typed but not saved/);
   await tapId('confirm');
   expect(screen.getByTestId('add-round')).toHaveTextContent('Add round');
 });
@@ -45,4 +45,39 @@ test('a reopened Single Game has no dealer and no form for a second round', asyn
   await act(async () => navigation.navigate('AddRound', { gameId }));
   expect(screen.getByText(/^A Single Game has only one round/)).toBeOnTheScreen();
   expect(screen.queryByTestId('save-round')).toBeNull();
+});
+
+test('a count of 95 stays whole, is marked, and Use 80 caps it', async () => {
+  await gameAfter('pool101', {});
+  await tapAll('add-round key-9 key-5');
+  expect(screen.getByTestId('score-0')).toHaveDisplayValue('95');
+  expect(screen.getByTestId('score-1')).toHaveDisplayValue('');
+  expect(screen.getByTestId('error')).toHaveTextContent('A cannot score more than 80.');
+  await tap(screen.getByRole('button', { name: 'Use 80' }));
+  await tapAll('key-0 key-7 save-round');
+  expect(screen.getByTestId('total-0')).toHaveTextContent('80');
+  expect(screen.getByTestId('total-2')).toHaveTextContent('7');
+});
+
+test.each(['end-game', 'undo', 'menu discard-game', 'end-game confirm'])(
+  'a typed round is named after "%s", and can be gone back to',
+  async (taps) => {
+    await gameAfter('pool101', {}, { A: 0, B: 5, C: 7 });
+    await tapAll(`add-round win-0 drop-1 back ${taps}`);
+    expect(screen.getByTestId('draft-notice')).toHaveTextContent(/^Round 2 is typed but not saved/);
+    await tapAll('back-to-draft middle-2 save-round');
+    expect(screen.getByTestId('total-1')).toHaveTextContent('25');
+  },
+);
+
+test('after a pool’s end, Back, Undo and Add round open the pad', async () => {
+  await gameAfter('pool51', { maxCount: 80 });
+  await tapAll('add-round win-0 full-1 full-2 save-round back undo confirm add-round');
+  expect(screen.getByRole('heading', { name: 'Round 1' })).toBeOnTheScreen();
+});
+
+test('a game that is settled from Home can be reopened', async () => {
+  await gameAfter('pool101', {}, { A: 0, B: 5, C: 7 });
+  await tapAll('end-game confirm back back resume-game settlement-menu reopen-game add-round');
+  expect(screen.getByRole('heading', { name: 'Round 2' })).toBeOnTheScreen();
 });

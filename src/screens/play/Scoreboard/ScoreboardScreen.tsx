@@ -2,7 +2,6 @@ import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type { GameLog } from '../../../domain/game/log';
-import { isUnfinished } from '../../../domain/game/revise';
 import { isFriendly } from '../../../domain/game/rules';
 import { allowsComingAndGoing } from '../../../domain/game/seating';
 import { isPool } from '../../../domain/records/rules';
@@ -15,7 +14,7 @@ import { Screen } from '../../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { GameGate } from '../GameGate';
 import { ScoreGrid } from '../ScoreGrid/ScoreGrid';
-import { useShare } from '../../shared/useShare';
+import { useShareText } from '../../shared/useShare';
 import { GameActions } from './GameActions';
 import { ReopenDialog } from './GameDialogs';
 import { GameFooter } from './GameFooter';
@@ -23,13 +22,11 @@ import { OVERLAYS, type OverlayName } from './overlays';
 
 export function ScoreboardScreen({ route }: ScreenProps<'Scoreboard'>) {
   return (
-    <GameGate title="Scoreboard" gameId={route.params.gameId}>
+    <GameGate title="Scoreboard" gameId={route.params.gameId} states={['active', 'ended']}>
       {(log) => <Scoreboard log={log} />}
     </GameGate>
   );
 }
-
-const STATE_NAMES = { active: '', ended: 'Ended', settled: 'Settled', abandoned: 'Discarded' };
 
 function subtitleOf(log: GameLog, money: Money): string {
   const { game } = log;
@@ -39,7 +36,7 @@ function subtitleOf(log: GameLog, money: Money): string {
   return [
     isFriendly(game) ? 'Friendly' : stake,
     isPool(game.type) && `Out at ${game.rules.limit}`,
-    STATE_NAMES[game.state],
+    game.state === 'ended' && 'Ended',
   ]
     .filter(Boolean)
     .join(' · ');
@@ -50,7 +47,6 @@ function Scoreboard({ log }: { log: GameLog }) {
   const gameId = game.id;
   const navigation = useAppNavigation();
   const money = useMoney();
-  const share = useShare();
   const [open, setOpen] = useState<OverlayName | null>(null);
   const [locked, setLocked] = useState<{ roundIndex: number; seat: number } | null>(null);
   const isActive = game.state === 'active';
@@ -62,7 +58,7 @@ function Scoreboard({ log }: { log: GameLog }) {
     else setLocked({ roundIndex, seat });
   });
   const editLast = useLatestCallback(() => edit(rounds.length - 1, 0));
-  const shareStandings = useLatestCallback(() => share.text((voice) => standingsText(log, voice)));
+  const shareStandings = useShareText((voice) => standingsText(log, voice));
   const Overlay = open && OVERLAYS[open];
 
   return (
@@ -74,7 +70,6 @@ function Scoreboard({ log }: { log: GameLog }) {
       subtitle={subtitleOf(log, money)}
       actions={
         <GameActions
-          isUnfinished={isUnfinished(game)}
           isActive={isActive}
           hasRounds={rounds.length > 0}
           canReseat={isActive && (rounds.length === 0 || allowsComingAndGoing(game))}
@@ -85,7 +80,7 @@ function Scoreboard({ log }: { log: GameLog }) {
       }
       footer={<GameFooter log={log} onOpen={setOpen} />}
     >
-      <ScoreGrid log={log} onCellPress={isUnfinished(game) ? edit : undefined} />
+      <ScoreGrid log={log} onCellPress={edit} />
       {Overlay && <Overlay log={log} onClose={() => setOpen(null)} />}
       {locked && (
         <ReopenDialog

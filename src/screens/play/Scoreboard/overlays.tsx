@@ -21,9 +21,7 @@ export const OVERLAYS = {
   undo: UndoDialog,
   stake: ({ log, onClose }: Props) => <StakeSheet game={log.game} onClose={onClose} />,
   'end-game': EndDialog,
-  'discard-game': ({ log, onClose }: Props) => (
-    <DiscardGameDialog gameId={log.game.id} onClose={onClose} />
-  ),
+  'discard-game': DiscardGameDialog,
 } satisfies Record<string, ComponentType<Props>>;
 
 export type OverlayName = keyof typeof OVERLAYS;

@@ -6,12 +6,12 @@ import type { GameLog } from '../../../domain/game/log';
 import { useAction, useFormId } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
-import { useAppNavigation } from '../../routes';
+import { useAppNavigation, useStartOver } from '../../routes';
 import { useRefusalText } from '../../shared/useRefusalText';
 
-/** Rematch is above the place of Confirm, so a double tap on that cannot start a game. */
 export function Rematch({ log }: { log: GameLog }) {
   const navigation = useAppNavigation();
+  const startOver = useStartOver();
   const describe = useRefusalText();
   const [rematchId] = useFormId();
   const rematch = useAction(startRematch);
@@ -19,14 +19,7 @@ export function Rematch({ log }: { log: GameLog }) {
 
   async function playAgain() {
     if (!(await rematch.run({ gameId: log.game.id, rematchId }))?.ok) return;
-    // A reset would leave the old game in a browser's history.
-    navigation.popToTop();
-    navigation.navigate('Scoreboard', { gameId: rematchId });
-  }
-
-  function setUpAnother() {
-    navigation.popToTop();
-    navigation.navigate('NewGame');
+    startOver({ name: 'Scoreboard', params: { gameId: rematchId } });
   }
 
   return (
@@ -41,7 +34,7 @@ export function Rematch({ log }: { log: GameLog }) {
           onPress={playAgain}
         />
       ) : (
-        <Button label="New game" onPress={setUpAnother} />
+        <Button label="New game" onPress={() => startOver({ name: 'NewGame' })} />
       )}
       <Button variant="quiet" label="Done" testID="done" onPress={() => navigation.popToTop()} />
     </>

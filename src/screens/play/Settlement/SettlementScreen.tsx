@@ -17,6 +17,7 @@ import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { DiscardGameDialog } from '../DiscardGameDialog';
+import { DraftNotice } from '../DraftNotice';
 import { GameGate } from '../GameGate';
 import { ResultLinks, ShareResult } from '../GameResult';
 import { useRefusalText } from '../../shared/useRefusalText';
@@ -30,18 +31,9 @@ import { SplitChoice } from './SplitChoice';
 import { useSplitForm } from './useSplitForm';
 
 export function SettlementScreen({ route }: ScreenProps<'Settlement'>) {
-  const describe = useRefusalText();
   return (
-    <GameGate title="Settlement" gameId={route.params.gameId}>
-      {(log) => {
-        const { state } = log.game;
-        if (state === 'ended' || state === 'settled') return <Settlement log={log} />;
-        return (
-          <Screen title="Settlement">
-            <Notice kind="info" message={describe({ code: 'wrongState', state })} />
-          </Screen>
-        );
-      }}
+    <GameGate title="Settlement" gameId={route.params.gameId} states={['ended', 'settled']}>
+      {(log) => <Settlement log={log} />}
     </GameGate>
   );
 }
@@ -136,9 +128,10 @@ function Settlement({ log }: { log: GameLog }) {
       )}
       {outcome && <SettlementLines log={log} outcome={outcome} />}
       {outcome && !isSettled && <PaidNow lines={outcome.lines} paid={paid} onChange={setPaid} />}
+      {!isSettled && <DraftNotice log={log} onLeave={guard.allowLeaving} />}
       {isSettled && <ResultLinks log={log} settlement={settlement} nightTitle="Tonight" />}
       {open === 'stake' && <StakeSheet game={game} onClose={() => setOpen(null)} />}
-      {open === 'discard' && <DiscardGameDialog gameId={gameId} onClose={() => setOpen(null)} />}
+      {open === 'discard' && <DiscardGameDialog log={log} onClose={() => setOpen(null)} />}
       {guard.dialog}
     </Screen>
   );
