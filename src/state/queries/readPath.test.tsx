@@ -65,13 +65,20 @@ test('Remind during a payment sends the amount that is left after it', async () 
 });
 
 test('a buried screen shows nothing until it has caught up', async () => {
-  const { db, pay, navigation } = await withDues('/ledger/settle-up');
+  const { db, pay, navigation } = await withDues('/');
+  await tapAll('open-ledger settle-up');
   await act(pay);
   const release = holdAnswers(db);
   await act(async () => navigation.navigate('Home', undefined, { pop: true }));
   expect(screen.queryByTestId('to-collect')).toBeNull();
   await act(release);
   expect(await screen.findByTestId('to-collect')).toHaveTextContent('₹95');
+});
+
+test('a screen that an address buried reads as it is uncovered', async () => {
+  await withDues('/ledger/settle-up');
+  await tapAll('back back');
+  expect(await screen.findByTestId('to-collect')).toHaveTextContent('₹120');
 });
 
 test('a new screen does not start from what a buried one has read', async () => {

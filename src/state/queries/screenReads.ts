@@ -15,12 +15,9 @@ function subscribe(listener: () => void) {
   return cache.subscribe(({ type }) => type === 'updated' && notify());
 }
 
-const staleReadsOf = (isInReach: () => boolean) => ({
-  predicate: ({ state, observers }: Query) =>
-    state.isInvalidated &&
-    state.status === 'success' &&
-    observers.some(({ options }) => options.enabled === isInReach),
-});
+const isStaleOn = (isInReach: () => boolean) => (query: Query) =>
+  query.isStaleByTime(Infinity) &&
+  query.observers.some(({ options }) => options.enabled === isInReach);
 
 /** A screen further down skips commits and catches up as it is uncovered. Hide it while `isBehind`. */
 export function useScreenReads() {
@@ -36,7 +33,10 @@ export function useScreenReads() {
   );
   useEffect(() => {
     const catchUp = () =>
-      void queryClient.refetchQueries(staleReadsOf(isInReach), { cancelRefetch: false });
+      void queryClient.refetchQueries(
+        { predicate: isStaleOn(isInReach) },
+        { cancelRefetch: false },
+      );
     const stops = [
       navigation.addListener('focus', catchUp),
       // A swipe on iOS uncovers a screen before it has the focus.
@@ -44,9 +44,11 @@ export function useScreenReads() {
     ];
     return () => stops.forEach((stop) => stop());
   }, [navigation, isInReach]);
-  const isBehind = useSyncExternalStore(
-    subscribe,
-    () => cache.findAll(staleReadsOf(isInReach)).length > 0,
+  const isBehind = useSyncExternalStore(subscribe, () =>
+    cache
+      .getAll()
+      .filter(isStaleOn(isInReach))
+      .some(({ state }) => state.status === 'success'),
   );
   return { isInReach, isBehind };
 }
