@@ -2,7 +2,7 @@ import type { Entries, Entry, Game, Round, ScoreKind } from '../records/game';
 import type { Rules } from '../records/rules';
 import { accept, refuse, type Result } from '../result';
 import type { RoundRefusal } from './refusal';
-import { dealerOf, idsIn, seatsIn, type Table } from './table';
+import { dealerOf, idsIn, seatsIn, type Seat, type Table } from './table';
 import { allows, variantOf } from './variants';
 
 export type Scores = Pick<Round, 'scores' | 'kinds'>;
@@ -99,15 +99,30 @@ export function entriesOf(game: Game, table: Table, round: Scores): Entries {
   return entries;
 }
 
-export const goesOut = (game: Game, total: number): boolean =>
-  variantOf(game.type).eliminates && total >= game.rules.limit;
+function seatsAfter({ type, rules }: Game, table: Table, scores: Round['scores']): Seat[] {
+  const { afterRound } = variantOf(type);
+  return table.seats.map((seat) => afterRound(rules, seat, scores, table.roundsPlayed + 1));
+}
+
+/** The seats as a form would leave them, however little of it is filled in. */
+export function previewRound(game: Game, table: Table, entries: Entries): Seat[] {
+  const scores: Round['scores'] = {};
+  for (const playerId of idsIn(table)) {
+    const entry = entries[playerId];
+    const score = entry ? scoreOf(game.rules, entry) : null;
+    if (score !== null) scores[playerId] = score;
+  }
+  return seatsAfter(game, table, scores);
+}
 
 export function playRound(game: Game, table: Table, round: Scores): Result<Table, RoundRefusal> {
   const refusal = checkRound(game, table, round);
   if (refusal) return refuse(refusal);
 
-  const roundsPlayed = table.roundsPlayed + 1;
-  const { afterRound } = variantOf(game.type);
-  const seats = table.seats.map((seat) => afterRound(game.rules, seat, round.scores, roundsPlayed));
-  return accept({ seats, roundsPlayed, lastDealerId: dealerOf(game, table), entryScore: null });
+  return accept({
+    seats: seatsAfter(game, table, round.scores),
+    roundsPlayed: table.roundsPlayed + 1,
+    lastDealerId: dealerOf(game, table),
+    entryScore: null,
+  });
 }

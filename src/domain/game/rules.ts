@@ -4,7 +4,7 @@ import type { Game } from '../records/game';
 import type { GameType, Penalties, Rules } from '../records/rules';
 import type { RulesRefusal } from './refusal';
 import { dropsLeft, type Seat } from './table';
-import { allows, variantOf } from './variants';
+import { variantOf } from './variants';
 
 export const standardRules = (type: GameType, penalties: Penalties): Rules => ({
   ...penalties,
@@ -45,6 +45,3 @@ export const buyInOf = ({ type, rules }: Game): Paise | null =>
 /** A player with no drop left must play. */
 export const isAtRisk = ({ type, rules }: Game, seat: Seat): boolean =>
   variantOf(type).eliminates && seat.status === 'in' && dropsLeft(rules, seat.total) === 0;
-
-export const allowsSittingOut = (game: Game): boolean => allows(game, 'sitOut');
-export { dropsLeft };

@@ -72,5 +72,3 @@ export function moveSeat(game: Game, table: Table, move: SeatMove): Result<Table
     entryScore: move.kind === 'leave' ? table.entryScore : moved.value.total,
   });
 }
-
-export const allowsComingAndGoing = (game: Game): boolean => allows(game, 'join');

@@ -1,5 +1,5 @@
 import type { Game, Round } from '../records/game';
-import { isPool, type Rules } from '../records/rules';
+import type { Rules } from '../records/rules';
 
 export interface Seat {
   playerId: string;
@@ -68,6 +68,3 @@ export function nextDealerAmong(game: Game, table: Table, candidates: string[]):
 /** Who deals the coming round. */
 export const dealerOf = (game: Game, table: Table): string | null =>
   nextDealerAmong(game, table, idsIn(table));
-
-export const isAtRisk = (game: Game, seat: Seat): boolean =>
-  isPool(game.type) && seat.status === 'in' && dropsLeft(game.rules, seat.total) === 0;

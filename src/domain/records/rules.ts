@@ -8,8 +8,6 @@ export const GAME_TYPES = ['pool101', 'pool201', 'pool51', 'points', 'single'] a
 export const GameTypeSchema = v.picklist(GAME_TYPES);
 export type GameType = v.InferOutput<typeof GameTypeSchema>;
 
-export const isPool = (type: GameType): boolean => type !== 'points' && type !== 'single';
-
 export const PENALTIES = ['dropPenalty', 'middleDropPenalty', 'maxCount'] as const;
 export const PenaltiesSchema = v.object(v.entriesFromList(PENALTIES, wholeNumber(1, LIMITS.score)));
 export type Penalties = v.InferOutput<typeof PenaltiesSchema>;

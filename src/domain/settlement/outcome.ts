@@ -32,5 +32,3 @@ export function splitOf(game: Game, { method, lines }: Outcome): Split {
   }
   return method === 'equal' || method === 'drops' ? { method } : LEADER_TAKES_ALL;
 }
-
-export const offeredSplits = (log: GameLog) => prizeOf(log)?.splits ?? [];

@@ -30,6 +30,7 @@ function Gate({ title, gameId, states, children }: Props) {
   }
   if (wasShown) return <Departing title={title} />;
   if (!log) return <Missing title={title} what="game" />;
-  const suited = isUnfinished(log.game) ? 'Scoreboard' : 'GameDetail';
-  return <Departing title={title} onTop={() => navigation.popTo(suited, { gameId })} />;
+  const moveOn = () =>
+    navigation.popTo(isUnfinished(log.game) ? 'Scoreboard' : 'GameDetail', { gameId });
+  return <Departing title={title} onTop={moveOn} />;
 }

@@ -1,13 +1,15 @@
+import { t } from '@lingui/core/macro';
 import Moon from 'lucide-react-native/icons/moon';
 
-import { fullDateText } from '../../text/dates';
-import { headlineOf } from '../../text/headline';
 import type { GameLog } from '../../domain/game/log';
 import type { Settlement } from '../../domain/records/game';
-import { resultText } from '../../text/reports/games';
 import { totalsOver } from '../../domain/stats/totals';
-import { gameTypeName } from '../../text/gameTypes';
 import { useNameOf } from '../../state/queries/players';
+import { fullDateText } from '../../text/dates';
+import { gameTypeName } from '../../text/gameTypes';
+import { headlineOf } from '../../text/headline';
+import { factLine } from '../../text/lists';
+import { resultText } from '../../text/reports/games';
 import { Paper } from '../../ui/Paper';
 import { Row } from '../../ui/Row';
 import { useAppNavigation } from '../routes';
@@ -23,7 +25,7 @@ interface Props {
 export function ShareResult({ log, settlement }: Props) {
   return (
     <ShareButton
-      label="Share the result"
+      label={t`Share the result`}
       testID="share-result"
       disabled={log.game.state === 'settled' && !settlement}
       report={(voice) => resultText(log, settlement, voice)}
@@ -45,13 +47,13 @@ export function ResultLinks({
         chevron
         icon={Moon}
         title={nightTitle}
-        subtitle="The night’s totals, and Settle up"
+        subtitle={t`The night’s totals, and Settle up`}
         testID="open-night"
         onPress={() => navigation.navigate('Night', { gameId: game.id })}
       />
       <PictureRow
         title={headlineOf(game, nameOf)}
-        subtitle={`${gameTypeName(game.type)} · ${fullDateText(game.startedAt)}`}
+        subtitle={factLine(gameTypeName(game.type), fullDateText(game.startedAt))}
         type={game.type}
         {...totalsOver([{ game, settlement }])}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 
@@ -28,30 +29,34 @@ export function SeatOrder({ seating, onChange, onRemove }: Props) {
 
   return (
     <Paper>
-      {playerIds.map((id, seat) => (
-        <Row
-          key={id}
-          title={nameOf(id)}
-          aria-label={`${nameOf(id)}: ${id === firstDealerId ? 'deals first' : 'make first dealer'}`}
-          leading={<PlayerChip player={{ id, name: nameOf(id) }} size={32} />}
-          subtitle={id === firstDealerId ? 'Deals first' : undefined}
-          testID={`seat-${seat}`}
-          onPress={() => onChange({ playerIds, firstDealerId: id })}
-          action={
-            <Inline gap="none">
-              <IconButton
-                icon={ArrowUp}
-                label={`Move ${nameOf(id)} up`}
-                disabled={seat === 0}
-                onPress={() => moveUp(seat)}
-              />
-              {onRemove && (
-                <IconButton icon={X} label={`Remove ${nameOf(id)}`} onPress={() => onRemove(id)} />
-              )}
-            </Inline>
-          }
-        />
-      ))}
+      {playerIds.map((id, seat) => {
+        const name = nameOf(id);
+        const deals = id === firstDealerId;
+        return (
+          <Row
+            key={id}
+            title={name}
+            aria-label={deals ? t`${name}: deals first` : t`${name}: make first dealer`}
+            leading={<PlayerChip player={{ id, name }} size={32} />}
+            subtitle={deals ? t`Deals first` : undefined}
+            testID={`seat-${seat}`}
+            onPress={() => onChange({ playerIds, firstDealerId: id })}
+            action={
+              <Inline gap="none">
+                <IconButton
+                  icon={ArrowUp}
+                  label={t`Move ${name} up`}
+                  disabled={seat === 0}
+                  onPress={() => moveUp(seat)}
+                />
+                {onRemove && (
+                  <IconButton icon={X} label={t`Remove ${name}`} onPress={() => onRemove(id)} />
+                )}
+              </Inline>
+            }
+          />
+        );
+      })}
     </Paper>
   );
 }

@@ -6,7 +6,7 @@ import { isUnfinished } from '../../domain/game/revise';
 import { isFriendly } from '../../domain/game/rules';
 import { dropsLeft, stillInFirst, type Seat } from '../../domain/game/table';
 import { variantOf } from '../../domain/game/variants';
-import { formatMoney, formatNet, toDecimalText } from '../../domain/money/format';
+import { formatMoney, formatNet } from '../../domain/money/format';
 import type { Paise } from '../../domain/money/paise';
 import type { Game, Settlement } from '../../domain/records/game';
 import { hasChoiceOfMethod, prizeOf, runningOutcomeOf } from '../../domain/settlement/outcome';
@@ -21,32 +21,22 @@ import { factLine } from '../lists';
 import { limitText } from '../rules';
 import { marginText, settlementMethodName } from '../settlement';
 import type { Voice } from '../voice';
-
-/** A number whose shortest form is the exact amount, so that a spreadsheet can sum it. */
-export const rupees = (amount: Paise): number => Number(toDecimalText(amount, 2));
-
-type Part = string | false | undefined;
+import { message, type Line } from './message';
 
 /** Names stay outside a chat's stars, which a star of their own could end. */
 const bold = (text: string) => `*${text}*`;
 
-const message = (...paragraphs: Part[][]) =>
-  paragraphs
-    .map((lines) => lines.filter(Boolean).join('\n'))
-    .filter(Boolean)
-    .join('\n\n');
-
-const playerLine = (name: string, figure: string | number, note?: Part) =>
+const playerLine = (name: string, figure: string | number, note?: Line) =>
   note ? `${name}: ${figure} (${note})` : `${name}: ${figure}`;
 
-function welfareFact(amount: Paise, { i18n, currency }: Voice): Part {
+function welfareFact(amount: Paise, { i18n, currency }: Voice): Line {
   const welfare = formatMoney(amount, currency);
   return amount > 0 && i18n._(msg`welfare ${welfare}`);
 }
 
 const hasStake = (game: Game) => !isFriendly(game) && game.state !== 'abandoned';
 
-function seatFact(game: Game, { status, total }: Seat, { i18n }: Voice): Part {
+function seatFact(game: Game, { status, total }: Seat, { i18n }: Voice): Line {
   if (status === 'out') return i18n._(msg({ message: 'out', context: 'of the game' }));
   if (status === 'left') return i18n._(msg({ message: 'left', context: 'the game' }));
   if (!variantOf(game.type).eliminates || game.state !== 'active') return undefined;
@@ -146,7 +136,7 @@ export function leftOutText(games: readonly PlayedGame[], i18n = appI18n): strin
   );
 }
 
-function totalsParagraphs(title: string, games: readonly PlayedGame[], voice: Voice): Part[][] {
+function totalsParagraphs(title: string, games: readonly PlayedGame[], voice: Voice): Line[][] {
   const { i18n, nameOf, currency } = voice;
   const { tallies, welfare } = totalsOver(games);
   const isForMoney = movesMoney(tallies);

@@ -10,8 +10,8 @@ import {
   CSV_SCORE_KINDS,
   CSV_SEAT_EVENTS,
   CSV_SETTLEMENT_METHODS,
-} from './wordsForCsv';
-import { rupees } from './games';
+  rupees,
+} from './cellsForCsv';
 
 export const GAMES_HEADER = [
   ...['Date', 'Time', 'Type', 'State'],

@@ -3,8 +3,7 @@ import { paise, ZERO } from '../../domain/money/paise';
 import { csvDate } from '../dates';
 import type { Voice } from '../voice';
 import type { Rows } from './csv';
-import { rupees } from './games';
-import { CSV_GAME_TYPES } from './wordsForCsv';
+import { CSV_GAME_TYPES, rupees } from './cellsForCsv';
 
 const KINDS = { settlement: 'Game', payment: 'Payment', adjustment: 'Adjustment' };
 const METHODS = { cash: 'Cash', upi: 'UPI', other: 'Other' };

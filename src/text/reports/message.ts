@@ -1,4 +1,4 @@
-type Line = string | false | undefined;
+export type Line = string | false | undefined;
 
 /** Paragraphs with a blank line between them. Empty lines and paragraphs are left out. */
 export const message = (...paragraphs: Line[][]): string =>

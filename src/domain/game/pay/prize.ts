@@ -23,6 +23,8 @@ interface Purse {
 export interface Prize extends Purse {
   /** The ways in which it can be paid. */
   splits: Split['method'][];
+  /** Set where the game has a split by drops, but it would leave less than a buy-in to share. */
+  isTooSmallForDrops?: boolean;
 }
 
 export const investedBy = (rules: Rules, seat: Seat): Paise =>

@@ -10,11 +10,12 @@ function prize(play: Play): Prize {
   const purse = purseOf(play, contenders);
   if (contenders.length < 2) return { ...purse, splits: ['winner'] };
 
-  const splits: Prize['splits'] = ['winner', 'equal'];
   const staked = play.rules.buyIn === 0 ? purseOf(forOneRupee(play), contenders) : purse;
-  if (dropsWorking(staked).rest >= staked.rules.buyIn) splits.push('drops');
+  const isTooSmallForDrops = dropsWorking(staked).rest < staked.rules.buyIn;
+  const splits: Prize['splits'] = ['winner', 'equal'];
+  if (!isTooSmallForDrops) splits.push('drops');
   if (purse.amount > 0) splits.push('manual');
-  return { ...purse, splits };
+  return { ...purse, splits, isTooSmallForDrops };
 }
 
 /** Each pays a buy-in, and goes out on reaching the limit. Whoever is left takes the prize. */

@@ -1,10 +1,12 @@
+import { t } from '@lingui/core/macro';
 import Play from 'lucide-react-native/icons/play';
 import Scale from 'lucide-react-native/icons/scale';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { GameLog } from '../../../domain/game/log';
-import { isAtRisk, type Seat } from '../../../domain/game/table';
+import { isAtRisk } from '../../../domain/game/rules';
+import type { Seat } from '../../../domain/game/table';
 import type { Game } from '../../../domain/records/game';
 import { gameTypeName } from '../../../text/gameTypes';
 import { useNameOf } from '../../../state/queries/players';
@@ -17,18 +19,19 @@ import { Section } from '../../../ui/Section';
 import { Inline, Stack } from '../../../ui/Stack';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
+import type { Tone } from '../../../ui/tone';
 import { useAppNavigation } from '../../routes';
 import { progressText, standingsOf } from './standings';
 
 function ResumeButton({ game, onFelt }: { game: Game; onFelt?: boolean }) {
   const navigation = useAppNavigation();
   const hasEnded = game.state === 'ended';
-  const label = hasEnded ? 'Settle' : 'Resume';
+  const gameType = gameTypeName(game.type);
   const icon = hasEnded ? Scale : Play;
   return (
     <Button
-      label={label}
-      spokenLabel={`${label} ${gameTypeName(game.type)}`}
+      label={hasEnded ? t`Settle` : t`Resume`}
+      spokenLabel={hasEnded ? t`Settle ${gameType}` : t`Resume ${gameType}`}
       icon={onFelt ? icon : undefined}
       variant={onFelt ? 'brass' : 'quiet'}
       small={!onFelt}
@@ -40,17 +43,21 @@ function ResumeButton({ game, onFelt }: { game: Game; onFelt?: boolean }) {
   );
 }
 
-function markOf(game: Game, seat: Seat) {
-  if (seat.status === 'out') return { word: 'out', tone: 'loss' } as const;
-  if (seat.status === 'left') return { word: 'left', tone: 'muted' } as const;
-  return isAtRisk(game, seat) ? ({ word: 'at risk', tone: 'caution' } as const) : null;
+function markOf(game: Game, seat: Seat): { word: string; tone: Tone } | null {
+  if (seat.status === 'out') {
+    return { word: t({ message: 'out', context: 'of the game' }), tone: 'loss' };
+  }
+  if (seat.status === 'left') {
+    return { word: t({ message: 'left', context: 'the game' }), tone: 'muted' };
+  }
+  return isAtRisk(game, seat) ? { word: t`at risk`, tone: 'caution' } : null;
 }
 
 function Standing({ game, seat, across }: { game: Game; seat: Seat; across: number }) {
   const nameOf = useNameOf();
   const mark = markOf(game, seat);
   return (
-    <View accessible style={styles.standing(across)}>
+    <View accessible testID="home-standing" style={styles.standing(across)}>
       <Text variant="caption" tone="muted" numberOfLines={1}>
         {nameOf(seat.playerId)}
       </Text>
@@ -86,7 +93,7 @@ export function LatestGame({ log }: { log: GameLog }) {
             <Text role="heading" aria-level={2} variant="heading">
               {gameTypeName(game.type)}
             </Text>
-            <Tag tone="caution" label={game.state === 'ended' ? 'Ended' : 'In play'} />
+            <Tag tone="caution" label={game.state === 'ended' ? t`Ended` : t`In play`} />
           </Inline>
           <Text variant="caption" tone="muted">
             {progressText(log)}
@@ -112,7 +119,7 @@ export function OtherGames({ logs }: { logs: readonly GameLog[] }) {
       .map((seat) => `${nameOf(seat.playerId)}\u00a0${seat.total}`)
       .join(', ');
   return (
-    <Section title="Also unfinished">
+    <Section title={t`Also unfinished`}>
       <Paper>
         {logs.map((log) => (
           <Row

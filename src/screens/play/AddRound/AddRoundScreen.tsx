@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { addRound, saveDraft } from '../../../actions/play';
 import type { GameLog } from '../../../domain/game/log';
 import { checkNextRound } from '../../../domain/game/play';
@@ -18,10 +20,10 @@ import { useReturnFromSave } from './useReturnFromSave';
 export function AddRoundScreen({ route }: ScreenProps<'AddRound'>) {
   const draft = useDraft(route.params.gameId);
   return (
-    <GameGate title="Add round" gameId={route.params.gameId} states={['active']}>
+    <GameGate title={t`Add round`} gameId={route.params.gameId} states={['active']}>
       {(log) =>
         draft === undefined ? (
-          <Screen title="Add round" />
+          <Screen title={t`Add round`} />
         ) : (
           <AsOpened>
             <AddRound log={log} draft={draft} />
@@ -42,7 +44,7 @@ function AddRound({ log, draft }: { log: GameLog; draft: Draft | null }) {
   const obstacle = checkNextRound(log);
   if (obstacle) {
     return (
-      <Screen title="Add round">
+      <Screen title={t`Add round`}>
         <Notice kind="info" message={describe(obstacle)} />
       </Screen>
     );
@@ -61,7 +63,7 @@ function AddRound({ log, draft }: { log: GameLog; draft: Draft | null }) {
 
   return (
     <RoundForm
-      title={`Round ${log.rounds.length + 1}`}
+      title={t`Round ${{ round: log.rounds.length + 1 }}`}
       game={log.game}
       table={replay(log).table}
       initial={draft?.entries ?? {}}

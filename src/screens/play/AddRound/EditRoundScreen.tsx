@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -27,7 +28,7 @@ import { useReturnFromSave } from './useReturnFromSave';
 
 export function EditRoundScreen({ route }: ScreenProps<'EditRound'>) {
   return (
-    <GameGate title="Edit round" gameId={route.params.gameId} states={['active']}>
+    <GameGate title={t`Edit round`} gameId={route.params.gameId} states={['active']}>
       {(log) => (
         <AsOpened>
           <EditRound log={log} {...route.params} />
@@ -47,8 +48,9 @@ function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { lo
   const correct = useAction(saveCorrection);
   const returnFromSave = useReturnFromSave();
   const describe = useRefusalText();
-  if (!step) return <Missing title="Edit round" what="round" />;
+  if (!step) return <Missing title={t`Edit round`} what="round" />;
 
+  const round = roundIndex + 1;
   const preview = correctRound(log, { roundIndex, entries, resolution }, game.updatedAt);
   const hasConflict = correct.failure?.code === 'correctionConflict';
 
@@ -73,7 +75,7 @@ function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { lo
     return (
       <RoundForm
         key={needed.roundIndex}
-        title={`Complete round ${needed.roundIndex + 1}`}
+        title={t`Complete round ${{ round: needed.roundIndex + 1 }}`}
         game={game}
         table={needed.table}
         initial={needed.entries}
@@ -94,7 +96,7 @@ function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { lo
   return (
     <RoundForm
       key="edit"
-      title={`Edit round ${roundIndex + 1}`}
+      title={t`Edit round ${round}`}
       game={game}
       table={step.before}
       initial={entries}
@@ -113,17 +115,17 @@ function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { lo
         </Stack>
       )}
       {hasConflict && (
-        <Sheet title="Later play no longer fits" onClose={correct.clearFailure}>
+        <Sheet title={t`Later play no longer fits`} onClose={correct.clearFailure}>
           <Notice message={describe(correct.failure)} />
-          <Text tone="muted">Either way, you see what changes before anything is saved.</Text>
+          <Text tone="muted">{t`Either way, you see what changes before anything is saved.`}</Text>
           <Button
-            label="Keep the later rounds"
+            label={t`Keep the later rounds`}
             testID="keep-later"
             onPress={() => resolve({ mode: 'keepLater', answers: {} })}
           />
           <Button
             variant="secondary"
-            label={`Roll back to round ${roundIndex + 1}`}
+            label={t`Roll back to round ${round}`}
             testID="roll-back"
             onPress={() => resolve({ mode: 'rollBack' })}
           />
@@ -131,8 +133,8 @@ function EditRound({ log, gameId, roundIndex, seat }: Routes['EditRound'] & { lo
       )}
       {preview.ok && resolution && (
         <ConfirmDialog
-          title="Save this correction?"
-          confirmLabel="Save"
+          title={t`Save this correction?`}
+          confirmLabel={t`Save`}
           error={describe(correct.failure)}
           onConfirm={() => save(entries)}
           onCancel={() => setResolution(undefined)}

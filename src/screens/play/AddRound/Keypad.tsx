@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, type Dispatch } from 'react';
@@ -12,15 +13,16 @@ import { useShort } from '../../../ui/useShort';
 import type { PadEvent } from './pad';
 
 const ROWS = [
-  { digits: '12345', type: 'erase', label: 'Erase', icon: Delete },
-  { digits: '67890', type: 'next', label: 'Next player', icon: ArrowDown },
+  { digits: '12345', type: 'erase', icon: Delete },
+  { digits: '67890', type: 'next', icon: ArrowDown },
 ] as const;
 
 export const Keypad = memo(function Keypad({ dispatch }: { dispatch: Dispatch<PadEvent> }) {
   const isShort = useShort();
+  const labels = { erase: t`Erase`, next: t`Next player` };
   return (
     <FeltPanel style={[styles.pad, isShort && styles.oneRow]}>
-      {ROWS.map(({ digits, type, label, icon }) => (
+      {ROWS.map(({ digits, type, icon }) => (
         <Inline key={type} gap="xs" fill={isShort}>
           {[...digits].map((digit) => (
             <Touchable
@@ -38,7 +40,7 @@ export const Keypad = memo(function Keypad({ dispatch }: { dispatch: Dispatch<Pa
           ))}
           <Touchable
             repeats
-            aria-label={label}
+            aria-label={labels[type]}
             testID={`key-${type}`}
             style={styles.key}
             onPress={() => dispatch({ type })}

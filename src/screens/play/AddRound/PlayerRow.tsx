@@ -1,21 +1,43 @@
+import { msg, t } from '@lingui/core/macro';
 import { memo, type Dispatch } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { goesOut, scoreOf } from '../../../domain/game/round';
-import { allowsSittingOut } from '../../../domain/game/rules';
-import type { Seat } from '../../../domain/game/table';
+import { scoreOf } from '../../../domain/game/round';
+import { allows } from '../../../domain/game/variants';
 import type { Entry, Game } from '../../../domain/records/game';
+import { appI18n } from '../../../text/i18n';
+import { factLine } from '../../../text/lists';
 import { ScoreInput } from '../../../ui/ScoreInput';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import type { PadEvent } from './pad';
 
 const QUICK = [
-  { kind: 'win', label: 'Win', spoken: 'Winner', key: 'w' },
-  { kind: 'drop', label: 'Drop', spoken: 'Drop', key: 'd' },
-  { kind: 'middle', label: 'Mid', spoken: 'Middle drop', key: 'm' },
-  { kind: 'full', label: 'Full', spoken: 'Full count', key: 'f' },
+  {
+    kind: 'win',
+    label: msg({ message: 'Win', context: 'pad key' }),
+    spoken: msg`Winner`,
+    key: 'w',
+  },
+  {
+    kind: 'drop',
+    label: msg({ message: 'Drop', context: 'pad key' }),
+    spoken: msg`Drop`,
+    key: 'd',
+  },
+  {
+    kind: 'middle',
+    label: msg({ message: 'Mid', context: 'pad key' }),
+    spoken: msg`Middle drop`,
+    key: 'm',
+  },
+  {
+    kind: 'full',
+    label: msg({ message: 'Full', context: 'pad key' }),
+    spoken: msg`Full count`,
+    key: 'f',
+  },
 ] as const;
 
 const KEYS: Record<string, PadEvent> = {
@@ -25,8 +47,11 @@ const KEYS: Record<string, PadEvent> = {
 
 interface Props {
   game: Game;
-  seat: Seat;
+  playerId: string;
   name: string;
+  /** Both as the round would leave them. */
+  total: number;
+  isOut: boolean;
   entry?: Entry;
   /** The saved score, when a round is being edited. */
   was?: number;
@@ -38,29 +63,30 @@ interface Props {
 
 export const PlayerRow = memo(function PlayerRow({
   game,
-  seat,
+  playerId,
   name,
+  total,
+  isOut,
   entry,
   was,
   typed,
   dispatch,
   onEnter,
 }: Props) {
-  const { playerId } = seat;
+  const { maxCount } = game.rules;
   const place = game.playerIds.indexOf(playerId);
   const score = entry ? scoreOf(game.rules, entry) : null;
-  const total = seat.total + (score ?? 0);
-  const isTooHigh = (score ?? 0) > game.rules.maxCount;
-  const isOut = goesOut(game, total);
+  const isTooHigh = (score ?? 0) > maxCount;
+  const maySitOut = allows(game, 'sitOut');
   const shown = entry?.kind === 'sitOut' ? '–' : String(score ?? '');
 
   function preview() {
-    if (isTooHigh) return `Most is ${game.rules.maxCount}`;
-    if (entry?.kind === 'sitOut') return 'Sits out';
+    if (isTooHigh) return t`Most is ${maxCount}`;
+    if (entry?.kind === 'sitOut') return t`Sits out`;
     if (was !== undefined && score !== null && score !== was)
-      return `${was} → ${score}${isOut ? ' · Out' : ''}`;
-    if (score !== null) return `${isOut ? 'Out at' : 'Total'} ${total}`;
-    return allowsSittingOut(game) ? `${total} · Sit out?` : `Total ${total}`;
+      return factLine(`${was} → ${score}`, isOut && t({ message: 'Out', context: 'of the game' }));
+    if (score !== null) return isOut ? t`Out at ${total}` : t`Total ${total}`;
+    return maySitOut ? factLine(String(total), t`Sit out?`) : t`Total ${total}`;
   }
 
   function onChangeText(text: string) {
@@ -87,9 +113,9 @@ export const PlayerRow = memo(function PlayerRow({
   );
   return (
     <View style={[styles.row, typed !== null && styles.current]}>
-      {allowsSittingOut(game) ? (
+      {maySitOut ? (
         <Touchable
-          aria-label={`${name} sits out`}
+          aria-label={t`${name} sits out`}
           testID={`sit-out-${place}`}
           style={styles.who}
           onPress={() => dispatch({ type: 'quick', playerId, kind: 'sitOut' })}
@@ -111,7 +137,7 @@ export const PlayerRow = memo(function PlayerRow({
         />
       ))}
       <ScoreInput
-        label={`${name}’s score`}
+        label={t`${name}’s score`}
         testID={`score-${place}`}
         hasCursor={typed !== null}
         isWrong={isTooHigh}
@@ -145,11 +171,12 @@ const QuickButton = memo(function QuickButton({
   isChosen,
   dispatch,
 }: QuickProps) {
+  const choice = appI18n._(spoken);
   const chosenTone = kind === 'win' ? 'onBrass' : 'onPrimary';
   return (
     <Touchable
       repeats
-      aria-label={`${name}: ${spoken}${isChosen ? ', chosen' : ''}`}
+      aria-label={isChosen ? t`${name}: ${choice}, chosen` : `${name}: ${choice}`}
       // A keyboard has W, D, M and F, so Tab goes from score to score.
       tabIndex={-1}
       testID={`${kind}-${place}`}
@@ -157,7 +184,7 @@ const QuickButton = memo(function QuickButton({
       onPress={() => dispatch({ type: 'quick', playerId, kind })}
     >
       <Text variant="label" tone={isChosen ? chosenTone : 'text'} maxFontSizeMultiplier={1.1}>
-        {label}
+        {appI18n._(label)}
       </Text>
     </Touchable>
   );

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { atom, useAtomValue, useStore, type Atom } from 'jotai';
 import { useState, type Dispatch, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { idsIn, seatsIn, type Table } from '../../../domain/game/table';
+import { previewRound } from '../../../domain/game/round';
+import { idsIn, type Table } from '../../../domain/game/table';
 import type { Entries, Game, Round } from '../../../domain/records/game';
 import { useNameOf } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
@@ -63,7 +65,7 @@ export function RoundForm({
         <>
           <PadNotice padAtom={padAtom} error={error} dispatch={dispatch} />
           <Keypad dispatch={dispatch} />
-          <Button label="Save round" testID="save-round" onPress={save} />
+          <Button label={t`Save round`} testID="save-round" onPress={save} />
         </>
       }
     >
@@ -81,16 +83,20 @@ interface RowsProps extends Pick<Props, 'game' | 'table' | 'saved'> {
 
 function Rows({ table, saved, padAtom, ...row }: RowsProps) {
   const nameOf = useNameOf();
-  const { entries, cursor, typed } = useAtomValue(padAtom);
-  return seatsIn(table).map((seat) => (
-    <PlayerRow
-      key={seat.playerId}
-      {...row}
-      seat={seat}
-      name={nameOf(seat.playerId)}
-      entry={entries[seat.playerId]}
-      was={saved?.scores[seat.playerId]}
-      typed={cursor === seat.playerId ? typed : null}
-    />
-  ));
+  const { playerIds, entries, cursor, typed } = useAtomValue(padAtom);
+  return previewRound(row.game, table, entries)
+    .filter(({ playerId }) => playerIds.includes(playerId))
+    .map(({ playerId, total, status }) => (
+      <PlayerRow
+        key={playerId}
+        {...row}
+        playerId={playerId}
+        name={nameOf(playerId)}
+        total={total}
+        isOut={status === 'out'}
+        entry={entries[playerId]}
+        was={saved?.scores[playerId]}
+        typed={cursor === playerId ? typed : null}
+      />
+    ));
 }

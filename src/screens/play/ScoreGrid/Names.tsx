@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -28,7 +29,7 @@ const Name = memo(function Name({ id, name, looksLikeAnother, isIn, deals }: Nam
     <View
       accessible
       role="group"
-      aria-label={deals ? `${name}, dealer` : name}
+      aria-label={deals ? t`${name}, dealer` : name}
       style={[styles.name, deals && styles.dealer]}
     >
       {!isShort && <PlayerChip player={{ id, name }} size={28} faded={!isIn} />}

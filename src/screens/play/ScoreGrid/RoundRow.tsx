@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -5,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { Round } from '../../../domain/records/game';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
-import { KIND_NAMES } from './words';
+import { scoreWords } from './words';
 
 /** The width of the column of round numbers. */
 export const MARGIN = 26;
@@ -37,7 +38,7 @@ export function BlankRow({ roundIndex }: { roundIndex: number }) {
       <View style={styles.cell}>
         {roundIndex === 0 && (
           <Text variant="caption" tone="muted" align="center">
-            Deal the cards, then add the first round.
+            {t`Deal the cards, then add the first round.`}
           </Text>
         )}
       </View>
@@ -59,9 +60,12 @@ export const RoundRow = memo(function RoundRow({
       <Margin mark={round.edited ? `${number}\n✎` : number} />
       {playerIds.map((id, seat) => {
         const score = round.scores[id];
-        const kind = KIND_NAMES[round.kinds[id] ?? 'count'];
+        const name = nameOf(id);
+        const { spoken, mark } = scoreWords(round, id);
         const cell = {
-          'aria-label': `Round ${number}${round.edited ? ', edited' : ''}, ${nameOf(id)}: ${score ?? 'did not play'} ${kind}`,
+          'aria-label': round.edited
+            ? t`Round ${number}, edited, ${name}: ${{ score: spoken }}`
+            : t`Round ${number}, ${name}: ${{ score: spoken }}`,
           testID: `cell-${round.index}-${seat}`,
           style: [styles.cell, greyed.includes(id) && styles.greyed, score === 0 && styles.won],
         };
@@ -74,9 +78,9 @@ export const RoundRow = memo(function RoundRow({
             maxFontSizeMultiplier={1.3}
           >
             {score ?? '–'}
-            {kind && score !== 0 ? (
+            {mark ? (
               <Text variant="caption" tone="muted" maxFontSizeMultiplier={1}>
-                {kind[0]?.toUpperCase()}
+                {mark}
               </Text>
             ) : null}
           </Text>

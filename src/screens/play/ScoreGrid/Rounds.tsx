@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { createContext, memo, use, useCallback, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
@@ -50,10 +51,10 @@ function NextRow({ roundIndex, ...row }: Omit<RoundRowProps, 'round'> & { roundI
 function SeatEventRow({ event }: { event: SeatEvent }) {
   const nameOf = useNameOf();
   const money = useMoney();
+  const amount = event.amount > 0 ? money.format(event.amount) : undefined;
   return (
     <Text variant="label" tone="primary" align="center" style={styles.event}>
-      {seatEventText(event, nameOf(event.playerId))}
-      {event.amount > 0 && `, for ${money.format(event.amount)}`}
+      {seatEventText(event, nameOf(event.playerId), amount)}
     </Text>
   );
 }
@@ -115,7 +116,7 @@ const Lines = memo(function Lines({ steps, isOpen, playerIds, greyedIds, onPress
         }}
         ListEmptyComponent={
           <Text tone="muted" align="center" style={styles.empty}>
-            No rounds were played.
+            {t`No rounds were played.`}
           </Text>
         }
       />

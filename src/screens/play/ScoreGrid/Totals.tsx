@@ -1,13 +1,13 @@
+import { plural, t } from '@lingui/core/macro';
 import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
-import { dropsLeft } from '../../../domain/game/rules';
-import { isAtRisk, type Seat } from '../../../domain/game/table';
-import { isPool } from '../../../domain/records/rules';
-import { settlePoints } from '../../../domain/settlement/points';
-import { plural } from '../../../domain/words';
+import { isAtRisk } from '../../../domain/game/rules';
+import { dropsLeft, type Seat } from '../../../domain/game/table';
+import { variantOf } from '../../../domain/game/variants';
+import { runningOutcomeOf } from '../../../domain/settlement/outcome';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { FeltPanel } from '../../../ui/FeltPanel';
@@ -29,21 +29,24 @@ export function Totals({ log }: { log: GameLog }) {
   const digits = Math.max(...seats.map((seat) => String(seat.total).length));
   const column = (width - MARGIN) / seats.length;
   const isCrowded = digits * DIGIT_WIDTH * Math.min(fontScale, MOST_SCALE) > column;
-  const running = isPool(game.type) ? undefined : settlePoints(log);
+  const running = runningOutcomeOf(log);
 
   function noteOn(seat: Seat, place: number): [string, Tone] {
     const net = running?.pot ? running.lines[place]?.net : undefined;
-    const left = seat.status === 'left' ? 'Left' : '';
+    const left = seat.status === 'left' ? t({ message: 'Left', context: 'the game' }) : '';
     if (net !== undefined) return [`${money.net(net)} ${left}`.trim(), netTone(net)];
-    if (seat.status === 'out') return ['Out', 'loss'];
-    if (running || left) return [left, 'muted'];
-    if (isAtRisk(game, seat)) return ['At risk', 'caution'];
-    return [plural(dropsLeft(game.rules, seat.total), 'drop'), 'muted'];
+    if (seat.status === 'out') return [t({ message: 'Out', context: 'of the game' }), 'loss'];
+    if (left || !variantOf(game.type).eliminates) return [left, 'muted'];
+    if (isAtRisk(game, seat)) return [t`At risk`, 'caution'];
+    const drops = dropsLeft(game.rules, seat.total);
+    return [plural(drops, { one: `${drops} drop`, other: `${drops} drops` }), 'muted'];
   }
 
   return (
     <FeltPanel style={styles.panel}>
       {seats.map((seat, place) => {
+        const name = nameOf(seat.playerId);
+        const { total } = seat;
         const [note, tone] = noteOn(seat, place);
         return (
           <Stack
@@ -52,7 +55,7 @@ export function Totals({ log }: { log: GameLog }) {
             gap="none"
             accessible
             role="group"
-            aria-label={`${nameOf(seat.playerId)}: total ${seat.total}. ${note}`}
+            aria-label={t`${name}: total ${total}. ${note}`}
           >
             <Text
               variant={isCrowded ? 'figure' : 'figureLarge'}
@@ -62,7 +65,7 @@ export function Totals({ log }: { log: GameLog }) {
               style={!isCrowded && styles.total}
               testID={`total-${place}`}
             >
-              {seat.total}
+              {total}
             </Text>
             <Text
               variant="caption"

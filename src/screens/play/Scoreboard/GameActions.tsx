@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Banknote from 'lucide-react-native/icons/banknote';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -15,7 +16,8 @@ import type { OverlayName } from './overlays';
 interface Props {
   isActive: boolean;
   hasRounds: boolean;
-  canReseat: boolean;
+  canJoin: boolean;
+  canLeave: boolean;
   onShare: () => void;
   onEditLast: () => void;
   onOpen: (overlay: OverlayName) => void;
@@ -25,7 +27,8 @@ interface Props {
 export const GameActions = memo(function GameActions({
   isActive,
   hasRounds,
-  canReseat,
+  canJoin,
+  canLeave,
   onShare,
   onEditLast,
   onOpen,
@@ -35,20 +38,20 @@ export const GameActions = memo(function GameActions({
     <>
       <IconButton
         icon={Share2}
-        label="Share standings"
+        label={t`Share standings`}
         testID="share-standings"
         onPress={onShare}
       />
-      <IconButton icon={Undo2} label="Undo" disabled={!hasRounds} {...opens('undo')} />
+      <IconButton icon={Undo2} label={t`Undo`} disabled={!hasRounds} {...opens('undo')} />
       <MenuButton
-        title="This game"
+        title={t`This game`}
         items={[
-          hasRounds && { label: 'Edit the last round', icon: Pencil, onPress: onEditLast },
-          canReseat && { label: 'Add a player', icon: UserPlus, ...opens('join') },
-          canReseat && { label: 'A player leaves', icon: UserMinus, ...opens('leave') },
-          isActive && { label: 'Seats and dealer', icon: ListOrdered, ...opens('seats') },
-          { label: 'Stake and welfare', icon: Banknote, ...opens('stake') },
-          { label: 'Discard game', icon: Trash, destructive: true, ...opens('discard-game') },
+          hasRounds && { label: t`Edit the last round`, icon: Pencil, onPress: onEditLast },
+          canJoin && { label: t`Add a player`, icon: UserPlus, ...opens('join') },
+          canLeave && { label: t`A player leaves`, icon: UserMinus, ...opens('leave') },
+          isActive && { label: t`Seats and dealer`, icon: ListOrdered, ...opens('seats') },
+          { label: t`Stake and welfare`, icon: Banknote, ...opens('stake') },
+          { label: t`Discard game`, icon: Trash, destructive: true, ...opens('discard-game') },
         ]}
       />
     </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { endGame, reopenGame, undo } from '../../../actions/play';
@@ -30,13 +31,13 @@ export function EndDialog({ log, onClose }: Props) {
 
   return (
     <ConfirmDialog
-      title="End this game?"
+      title={t`End this game?`}
       message={
         isEmpty
-          ? 'It has no rounds, so it will be discarded.'
-          : 'You can reopen it until it is settled.'
+          ? t`It has no rounds, so it will be discarded.`
+          : t`You can reopen it until it is settled.`
       }
-      confirmLabel="End game"
+      confirmLabel={t`End game`}
       error={useRefusalText()(end.failure)}
       onConfirm={confirm}
       onCancel={onClose}
@@ -55,7 +56,9 @@ export function UndoDialog({ log, onClose }: Props) {
   if (!event) return null;
   return (
     <ConfirmDialog
-      title={event.kind === 'round' ? `Undo round ${event.round.index + 1}?` : 'Undo this?'}
+      title={
+        event.kind === 'round' ? t`Undo round ${{ round: event.round.index + 1 }}?` : t`Undo this?`
+      }
       message={
         event.kind === 'round'
           ? Object.entries(event.round.scores)
@@ -63,7 +66,7 @@ export function UndoDialog({ log, onClose }: Props) {
               .join(', ')
           : seatEventText(event.seatEvent, nameOf(event.seatEvent.playerId))
       }
-      confirmLabel="Undo"
+      confirmLabel={t`Undo`}
       error={describe(takeBack.failure)}
       onConfirm={async () =>
         (await takeBack.run({ gameId: log.game.id, eventId: idOf(event) }))?.ok && onClose()
@@ -84,9 +87,9 @@ export function ReopenDialog({ log, onClose, onReopened }: Props & { onReopened:
   }
   return (
     <ConfirmDialog
-      title="Reopen for corrections?"
-      message="Any round can then be edited. You see what changes before it is saved."
-      confirmLabel="Reopen"
+      title={t`Reopen for corrections?`}
+      message={t`Any round can then be edited. You see what changes before it is saved.`}
+      confirmLabel={t`Reopen`}
       error={useRefusalText()(reopen.failure)}
       onConfirm={confirm}
       onCancel={onClose}

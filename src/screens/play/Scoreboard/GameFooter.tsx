@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
 import { checkRoundCanStart } from '../../../domain/game/round';
-import { isPool } from '../../../domain/records/rules';
+import { allows } from '../../../domain/game/variants';
 import { useDraft } from '../../../state/queries/game';
 import { useNameOf } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
@@ -29,7 +30,7 @@ export function GameFooter({ log, onOpen }: Props) {
   if (game.state !== 'active') {
     return (
       <Button
-        label="Settle"
+        label={t`Settle`}
         testID="settle-game"
         onPress={() => navigation.navigate('Settlement', { gameId: game.id })}
       />
@@ -49,7 +50,7 @@ export function GameFooter({ log, onOpen }: Props) {
         >
           {tableTalk(log, nameOf)}
         </Text>
-        {isPool(game.type) && game.rules.reentryAllowed && (
+        {allows(game, 'reentry') && (
           <ReentryButton isOffered={whoMayReenter(log).length > 0} onOpen={onOpen} />
         )}
       </View>
@@ -72,7 +73,7 @@ const ReentryButton = memo(function ReentryButton({
     <Button
       small
       variant={isOffered ? 'brass' : 'quiet'}
-      label="Re-entry"
+      label={t`Re-entry`}
       testID="reentry"
       onPress={() => onOpen('reentry')}
     />
@@ -89,7 +90,7 @@ const PlayButtons = memo(function PlayButtons({
       <Button
         fill={!canPlay}
         variant={canPlay ? 'secondary' : 'primary'}
-        label="End game"
+        label={t`End game`}
         testID="end-game"
         onPress={() => onOpen('end-game')}
       />
@@ -103,7 +104,7 @@ function AddRoundButton({ gameId }: { gameId: string }) {
   return (
     <Button
       fill
-      label={useDraft(gameId) ? 'Continue round' : 'Add round'}
+      label={useDraft(gameId) ? t`Continue round` : t`Add round`}
       icon={Plus}
       testID="add-round"
       onPress={() => navigation.navigate('AddRound', { gameId })}

@@ -1,12 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { addSeatEvent } from '../../../actions/play';
 import type { GameLog } from '../../../domain/game/log';
+import { investedBy } from '../../../domain/game/pay/prize';
 import { replay } from '../../../domain/game/replay';
 import { isFriendly } from '../../../domain/game/rules';
 import { reentryScore } from '../../../domain/game/seating';
+import type { Seat } from '../../../domain/game/table';
 import { paise } from '../../../domain/money/paise';
-import { investedInPool } from '../../../domain/settlement/pool';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { useAction, useFormId } from '../../../state/useAction';
@@ -32,6 +34,12 @@ export function ReentrySheet({ log, onClose }: { log: GameLog; onClose: () => vo
     .map((seat, place) => ({ seat, place, score: reentryScore(game, table, seat) }))
     .filter(({ seat }) => seat.status === 'out');
 
+  function costText(seat: Seat) {
+    const buyIn = money.format(game.rules.buyIn);
+    const invested = money.format(paise(investedBy(game.rules, seat) + game.rules.buyIn));
+    return t`Adds ${buyIn}, making ${invested} invested`;
+  }
+
   async function confirm() {
     if (
       playerId &&
@@ -42,28 +50,28 @@ export function ReentrySheet({ log, onClose }: { log: GameLog; onClose: () => vo
 
   return (
     <Sheet
-      title="Re-entry"
+      title={t`Re-entry`}
       onClose={onClose}
       footer={
         playerId && (
-          <Button label={`Re-enter ${nameOf(playerId)}`} testID="confirm" onPress={confirm} />
+          <Button
+            label={t`Re-enter ${{ name: nameOf(playerId) }}`}
+            testID="confirm"
+            onPress={confirm}
+          />
         )
       }
     >
-      {out.length === 0 && <Text tone="muted">Nobody is out.</Text>}
+      {out.length === 0 && <Text tone="muted">{t`Nobody is out.`}</Text>}
       {playerId && (
-        <Paper role="radiogroup" aria-label="Who re-enters">
+        <Paper role="radiogroup" aria-label={t`Who re-enters`}>
           {out.map(
             ({ seat, place, score }) =>
               score.ok && (
                 <RadioRow
                   key={seat.playerId}
-                  title={`${nameOf(seat.playerId)} rejoins at ${score.value}`}
-                  subtitle={
-                    isFriendly(game)
-                      ? undefined
-                      : `Adds ${money.format(game.rules.buyIn)}, making ${money.format(paise(investedInPool(game.rules, seat) + game.rules.buyIn))} invested`
-                  }
+                  title={t`${{ name: nameOf(seat.playerId) }} rejoins at ${{ score: score.value }}`}
+                  subtitle={isFriendly(game) ? undefined : costText(seat)}
                   testID={`reentry-${place}`}
                   checked={seat.playerId === playerId}
                   onChange={() => setPlayerId(seat.playerId)}

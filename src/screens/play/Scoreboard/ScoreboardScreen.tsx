@@ -1,15 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type { GameLog } from '../../../domain/game/log';
 import { isFriendly } from '../../../domain/game/rules';
-import { allowsComingAndGoing } from '../../../domain/game/seating';
-import { isPool } from '../../../domain/records/rules';
-import { standingsText } from '../../../text/reports/games';
-import { poolPot } from '../../../domain/settlement/pool';
-import { gameTypeName } from '../../../text/gameTypes';
+import { allows } from '../../../domain/game/variants';
+import { prizeOf } from '../../../domain/settlement/outcome';
 import { useKeepAwake } from '../../../state/feel';
 import { useMoney, type Money } from '../../../state/queries/settings';
+import { gameTypeName } from '../../../text/gameTypes';
+import { factLine } from '../../../text/lists';
+import { standingsText } from '../../../text/reports/games';
+import { limitText, stakeText } from '../../../text/rules';
 import { Screen } from '../../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { GameGate } from '../GameGate';
@@ -22,7 +24,7 @@ import { OVERLAYS, type OverlayName } from './overlays';
 
 export function ScoreboardScreen({ route }: ScreenProps<'Scoreboard'>) {
   return (
-    <GameGate title="Scoreboard" gameId={route.params.gameId} states={['active', 'ended']}>
+    <GameGate title={t`Scoreboard`} gameId={route.params.gameId} states={['active', 'ended']}>
       {(log) => <Scoreboard log={log} />}
     </GameGate>
   );
@@ -30,16 +32,14 @@ export function ScoreboardScreen({ route }: ScreenProps<'Scoreboard'>) {
 
 function subtitleOf(log: GameLog, money: Money): string {
   const { game } = log;
-  const stake = isPool(game.type)
-    ? `Pot ${money.format(poolPot(log))}`
-    : `${money.pointValue(game.rules.pointValue)} a point`;
-  return [
-    isFriendly(game) ? 'Friendly' : stake,
-    isPool(game.type) && `Out at ${game.rules.limit}`,
-    game.state === 'ended' && 'Ended',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const prize = prizeOf(log);
+  const pot = prize && money.format(prize.pot);
+  const stake = pot ? t`Pot ${pot}` : stakeText(game, money.currency);
+  return factLine(
+    isFriendly(game) ? t`Friendly` : stake,
+    limitText(game),
+    game.state === 'ended' && t`Ended`,
+  );
 }
 
 function Scoreboard({ log }: { log: GameLog }) {
@@ -72,7 +72,8 @@ function Scoreboard({ log }: { log: GameLog }) {
         <GameActions
           isActive={isActive}
           hasRounds={rounds.length > 0}
-          canReseat={isActive && (rounds.length === 0 || allowsComingAndGoing(game))}
+          canJoin={isActive && (rounds.length === 0 || allows(game, 'join'))}
+          canLeave={isActive && (rounds.length === 0 || allows(game, 'leave'))}
           onShare={shareStandings}
           onEditLast={editLast}
           onOpen={setOpen}

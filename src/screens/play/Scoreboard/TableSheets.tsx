@@ -1,12 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { addSeatEvent, arrangeTable } from '../../../actions/play';
 import type { Seating } from '../../../domain/game/lifecycle';
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
+import { buyInOf } from '../../../domain/game/rules';
 import { joinScore } from '../../../domain/game/seating';
 import { seatsHeld } from '../../../domain/game/table';
-import { isPool } from '../../../domain/records/rules';
+import { allows, variantOf } from '../../../domain/game/variants';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { useAction, useFormId } from '../../../state/useAction';
@@ -35,22 +37,27 @@ export function JoinSheet({ log, onClose }: Props) {
   const money = useMoney();
   const describe = useRefusalText();
   const score = joinScore(game, replay(log).table);
-  const terms =
-    score.ok &&
-    isPool(game.type) &&
-    `Starts at ${log.rounds.length > 0 ? score.value : 0} and pays ${money.format(game.rules.buyIn)}`;
+  const buyIn = buyInOf(game);
+
+  function terms() {
+    if (!score.ok || buyIn === null) return undefined;
+    const total =
+      log.rounds.length > 0 ? score.value : variantOf(game.type).openingTotal(game.rules);
+    const amount = money.format(buyIn);
+    return t`Starts at ${total} and pays ${amount}`;
+  }
+
   return (
     <Sheet
-      title="Add a player"
-      subtitle={terms || undefined}
+      title={t`Add a player`}
+      subtitle={terms()}
       dirty={typed.name.trim() !== ''}
       onClose={onClose}
     >
       {score.ok || log.rounds.length === 0 ? (
         <PlayerPicker
           typed={typed}
-          // Whoever has left a pool cannot come back.
-          seatedIds={isPool(game.type) ? game.playerIds : heldIds(log)}
+          seatedIds={allows(game, 'return') ? heldIds(log) : game.playerIds}
           error={describe(join.failure)}
           onPick={async (playerId) =>
             (await join.run({ gameId: game.id, eventId, kind: 'join', playerId }))?.ok && onClose()
@@ -70,7 +77,7 @@ export function LeaveSheet({ log, onClose }: Props) {
   const [playerId, setPlayerId] = useState('');
   const leave = useAction(addSeatEvent);
   const nameOf = useNameOf();
-  const forfeits = isPool(log.game.type) && log.rounds.length > 0;
+  const forfeits = buyInOf(log.game) !== null && log.rounds.length > 0;
 
   async function confirm() {
     const result = await leave.run({ gameId, eventId, kind: 'leave', playerId });
@@ -81,14 +88,14 @@ export function LeaveSheet({ log, onClose }: Props) {
 
   return (
     <Sheet
-      title="Who is leaving?"
-      subtitle={forfeits ? 'They forfeit what they put in, and cannot re-enter' : undefined}
+      title={t`Who is leaving?`}
+      subtitle={forfeits ? t`They forfeit what they put in, and cannot re-enter` : undefined}
       onClose={onClose}
       footer={
-        <Button label="Leave the game" disabled={!playerId} testID="confirm" onPress={confirm} />
+        <Button label={t`Leave the game`} disabled={!playerId} testID="confirm" onPress={confirm} />
       }
     >
-      <Paper role="radiogroup" aria-label="Who is leaving">
+      <Paper role="radiogroup" aria-label={t`Who is leaving`}>
         {heldIds(log).map((id) => (
           <RadioRow
             key={id}
@@ -112,14 +119,14 @@ export function SeatsSheet({ log: { game }, onClose }: Props) {
   const save = async () => (await arrange.run({ gameId: game.id, ...seating }))?.ok && onClose();
   return (
     <Sheet
-      title="Seats and dealer"
-      subtitle="Tap who deals the first round"
+      title={t`Seats and dealer`}
+      subtitle={t`Tap who deals the first round`}
       dirty={
         seating.firstDealerId !== game.firstDealerId ||
         seating.playerIds.join() !== game.playerIds.join()
       }
       onClose={onClose}
-      footer={<Button label="Save" testID="confirm" onPress={save} />}
+      footer={<Button label={t`Save`} testID="confirm" onPress={save} />}
     >
       <SeatOrder seating={seating} onChange={setSeating} />
       <Notice message={useRefusalText()(arrange.failure)} />

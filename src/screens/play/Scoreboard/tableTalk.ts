@@ -1,28 +1,43 @@
+import { plural, t } from '@lingui/core/macro';
+
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
 import { checkRoundCanStart } from '../../../domain/game/round';
+import { isAtRisk } from '../../../domain/game/rules';
 import { entryScore, reentryScore } from '../../../domain/game/seating';
-import { dealerOf, isAtRisk } from '../../../domain/game/table';
-import { isPool } from '../../../domain/records/rules';
-import { listOf } from '../../../text/lists';
+import { dealerOf } from '../../../domain/game/table';
+import { allows } from '../../../domain/game/variants';
+import { factLine, listOf } from '../../../text/lists';
+
+type NameOf = (playerId: string) => string;
+
+function reentryTalk(log: GameLog, nameOf: NameOf): string {
+  const entry = entryScore(log.game, replay(log).table);
+  if (!entry.ok) return t`Re-entry closed`;
+  const score = entry.value;
+  const offered = whoMayReenter(log).map(nameOf);
+  const count = offered.length;
+  if (count === 0) return t`Re-entry open at ${score}`;
+  const names = listOf(offered);
+  return plural(count, {
+    one: `${names} can re-enter at ${score}`,
+    other: `${names} can re-enter at ${score}`,
+  });
+}
 
 /** Answers what the table asks between rounds. */
-export function tableTalk(log: GameLog, nameOf: (playerId: string) => string): string {
+export function tableTalk(log: GameLog, nameOf: NameOf): string {
   const { game } = log;
   const { table } = replay(log);
   const dealerId = !checkRoundCanStart(game, table) && dealerOf(game, table);
   const mustPlay = table.seats.filter((seat) => isAtRisk(game, seat));
-  const entry = entryScore(game, table);
-  const hasReentry = isPool(game.type) && game.rules.reentryAllowed && table.roundsPlayed > 0;
-  const offered = listOf(whoMayReenter(log).map(nameOf));
-  const open = offered ? `${offered} can re-enter` : 'Re-entry open';
-  return [
-    dealerId && `${nameOf(dealerId)} deals`,
-    mustPlay.length > 0 && `${listOf(mustPlay.map((seat) => nameOf(seat.playerId)))} must play`,
-    hasReentry && (entry.ok ? `${open} at ${entry.value}` : 'Re-entry closed'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const count = mustPlay.length;
+  const names = listOf(mustPlay.map((seat) => nameOf(seat.playerId)));
+  return factLine(
+    dealerId && t`${{ name: nameOf(dealerId) }} deals`,
+    count > 0 && plural(count, { one: `${names} must play`, other: `${names} must play` }),
+    allows(game, 'reentry') && table.roundsPlayed > 0 && reentryTalk(log, nameOf),
+  );
 }
 
 export function whoMayReenter(log: GameLog): string[] {

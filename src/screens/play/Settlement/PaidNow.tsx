@@ -1,13 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { paymentMethodName } from '../../../text/ledger';
-import { magnitude } from '../../../domain/money/paise';
+import { magnitude, type Paise } from '../../../domain/money/paise';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../../domain/records/ledger';
 import type { SettlementLine } from '../../../domain/records/game';
 import { useNameOf } from '../../../state/queries/players';
-import { useMoney } from '../../../state/queries/settings';
+import { useMoney, type Money } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
 import { Segmented } from '../../../ui/Choice';
 import { CheckRow } from '../../../ui/ChoiceRow';
@@ -17,7 +18,13 @@ import { Section } from '../../../ui/Section';
 /** How each ticked player paid, or was paid. */
 export type Paid = Record<string, PaymentMethod>;
 
-const METHODS = PAYMENT_METHODS.map((value) => ({ value, label: paymentMethodName(value) }));
+function paidText(name: string, net: Paise, money: Money): string {
+  const amount = money.format(magnitude(net));
+  return net < 0 ? t`${name} paid ${amount}` : t`${name} was paid ${amount}`;
+}
+
+const howPaidText = (name: string, net: Paise) =>
+  net < 0 ? t`How ${name} paid` : t`How ${name} was paid`;
 
 interface Props {
   lines: readonly SettlementLine[];
@@ -33,6 +40,7 @@ export function PaidNow({ lines, paid, onChange }: Props) {
   const payers = lines.map((line, seat) => ({ ...line, seat })).filter(({ net }) => net !== 0);
   if (payers.length === 0) return null;
 
+  const methods = PAYMENT_METHODS.map((value) => ({ value, label: paymentMethodName(value) }));
   const payerIds = payers.map(({ playerId }) => playerId);
   const tickedIds = payerIds.filter((id) => id in paid);
   const isEveryone = tickedIds.length === payers.length;
@@ -41,13 +49,13 @@ export function PaidNow({ lines, paid, onChange }: Props) {
 
   return (
     <Section
-      title="Paid now"
-      hint="Whoever is not ticked goes in the ledger, to be paid later."
+      title={t`Paid now`}
+      hint={t`Whoever is not ticked goes in the ledger, to be paid later.`}
       action={
         <Button
           small
           variant="quiet"
-          label={isEveryone ? 'Nobody' : 'Everyone'}
+          label={isEveryone ? t`Nobody` : t`Everyone`}
           testID="paid-all"
           onPress={() => tickOnly(isEveryone ? [] : payerIds)}
         />
@@ -57,7 +65,7 @@ export function PaidNow({ lines, paid, onChange }: Props) {
         {payers.map(({ playerId: id, net, seat }) => (
           <Fragment key={id}>
             <CheckRow
-              title={`${nameOf(id)} ${net < 0 ? 'paid' : 'was paid'} ${money.format(magnitude(net))}`}
+              title={paidText(nameOf(id), net, money)}
               testID={`paid-${seat}`}
               checked={id in paid}
               onChange={(isPaid) =>
@@ -67,8 +75,8 @@ export function PaidNow({ lines, paid, onChange }: Props) {
             {id in paid && (
               <View style={styles.method}>
                 <Segmented
-                  label={`How ${nameOf(id)} ${net < 0 ? 'paid' : 'was paid'}`}
-                  options={METHODS}
+                  label={howPaidText(nameOf(id), net)}
+                  options={methods}
                   value={paid[id] ?? null}
                   testIDPrefix={`method-${seat}`}
                   onChange={(method) => {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Repeat from 'lucide-react-native/icons/repeat';
 
 import { startRematch } from '../../../actions/startGame';
@@ -27,16 +28,16 @@ export function Rematch({ log }: { log: GameLog }) {
       <Notice message={describe(rematch.failure)} />
       {hasTable ? (
         <Button
-          label="Rematch"
+          label={t`Rematch`}
           icon={Repeat}
           busy={rematch.busy}
           testID="rematch"
           onPress={playAgain}
         />
       ) : (
-        <Button label="New game" onPress={() => startOver({ name: 'NewGame' })} />
+        <Button label={t`New game`} onPress={() => startOver({ name: 'NewGame' })} />
       )}
-      <Button variant="quiet" label="Done" testID="done" onPress={() => navigation.popToTop()} />
+      <Button variant="quiet" label={t`Done`} testID="done" onPress={() => navigation.popToTop()} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Banknote from 'lucide-react-native/icons/banknote';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,18 +13,23 @@ interface Props {
 export function SettlementMenu({ onReopen, onOpen }: Props) {
   return (
     <MenuButton
-      title="This game"
+      title={t`This game`}
       testID="settlement-menu"
       items={[
         {
-          label: 'Reopen the game',
-          hint: 'To correct a round, or play on',
+          label: t`Reopen the game`,
+          hint: t`To correct a round, or play on`,
           icon: RotateCcw,
           testID: 'reopen-game',
           onPress: onReopen,
         },
-        { label: 'Stake and welfare', icon: Banknote, onPress: () => onOpen('stake') },
-        { label: 'Discard game', icon: Trash, destructive: true, onPress: () => onOpen('discard') },
+        { label: t`Stake and welfare`, icon: Banknote, onPress: () => onOpen('stake') },
+        {
+          label: t`Discard game`,
+          icon: Trash,
+          destructive: true,
+          onPress: () => onOpen('discard'),
+        },
       ]}
     />
   );

@@ -1,17 +1,18 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { reopenGame } from '../../../actions/play';
 import { settleGame } from '../../../actions/settleGame';
 import type { GameLog } from '../../../domain/game/log';
+import type { Prize } from '../../../domain/game/pay/prize';
 import { paise } from '../../../domain/money/paise';
-import { isPool } from '../../../domain/records/rules';
-import { offeredSplits, outcomeOf } from '../../../domain/settlement/outcome';
-import { poolPot, poolPrize } from '../../../domain/settlement/pool';
-import { gameTypeName } from '../../../text/gameTypes';
-import { plural } from '../../../domain/words';
+import { outcomeOf, prizeOf } from '../../../domain/settlement/outcome';
 import { useSettlement } from '../../../state/queries/history';
 import { useAction, useFormId } from '../../../state/useAction';
+import { roundsText } from '../../../text/counts';
+import { gameTypeName } from '../../../text/gameTypes';
+import { factLine } from '../../../text/lists';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
@@ -32,16 +33,16 @@ import { useSplitForm } from './useSplitForm';
 
 export function SettlementScreen({ route }: ScreenProps<'Settlement'>) {
   return (
-    <GameGate title="Settlement" gameId={route.params.gameId} states={['ended', 'settled']}>
+    <GameGate title={t`Settlement`} gameId={route.params.gameId} states={['ended', 'settled']}>
       {(log) => <Settlement log={log} />}
     </GameGate>
   );
 }
 
 /** The pot and the prize are known even while the split is not. */
-const unsplit = (log: GameLog) => ({
-  pot: poolPot(log),
-  welfareAmount: paise(poolPot(log) - poolPrize(log)),
+const unsplit = ({ pot, amount }: Prize) => ({
+  pot,
+  welfareAmount: paise(pot - amount),
   method: 'winner' as const,
 });
 
@@ -58,7 +59,8 @@ function Settlement({ log }: { log: GameLog }) {
   const [paid, setPaid] = useState<Paid>({});
   const [wasRefused, setRefused] = useState(false);
   const [open, setOpen] = useState<'stake' | 'discard' | null>(null);
-  const form = useSplitForm(log);
+  const prize = prizeOf(log);
+  const form = useSplitForm(prize);
   const settle = useAction(settleGame);
   const reopen = useAction(reopenGame);
   const isFilled = form.isTyped || Object.keys(paid).length > 0;
@@ -67,10 +69,10 @@ function Settlement({ log }: { log: GameLog }) {
   const settlement = useSettlement(gameId);
   const preview = outcomeOf(log, form.split);
   const outcome = settlement ?? (isPreviewed && preview.ok ? preview.value : undefined);
-  const figures = outcome ?? (isPreviewed ? unsplit(log) : undefined);
+  const figures = outcome ?? (isPreviewed && prize ? unsplit(prize) : undefined);
   const obstacle = form.isReadable
     ? describe(preview.ok ? null : preview.refusal)
-    : 'Correct the marked amount.';
+    : t`Correct the marked amount.`;
 
   async function confirm() {
     if (obstacle) return setRefused(true);
@@ -86,8 +88,8 @@ function Settlement({ log }: { log: GameLog }) {
 
   return (
     <Screen
-      title={isSettled ? 'Settled' : 'Settlement'}
-      subtitle={`${gameTypeName(game.type)} · ${plural(log.rounds.length, 'round')}`}
+      title={isSettled ? t`Settled` : t`Settlement`}
+      subtitle={factLine(gameTypeName(game.type), roundsText(log.rounds.length))}
       scrollRef={body}
       actions={
         isSettled ? (
@@ -106,7 +108,7 @@ function Settlement({ log }: { log: GameLog }) {
               message={obstacle ?? describe(settle.failure ?? reopen.failure)}
             />
             <Button
-              label="Confirm settlement"
+              label={t`Confirm settlement`}
               busy={settle.busy}
               testID="confirm-settlement"
               onPress={confirm}
@@ -123,13 +125,13 @@ function Settlement({ log }: { log: GameLog }) {
           method={figures.method}
         />
       )}
-      {!isSettled && isPool(game.type) && offeredSplits(log).length > 1 && (
-        <SplitChoice log={log} form={form} outcome={outcome} />
+      {!isSettled && prize && prize.splits.length > 1 && (
+        <SplitChoice prize={prize} form={form} outcome={outcome} />
       )}
       {outcome && <SettlementLines log={log} outcome={outcome} />}
       {outcome && !isSettled && <PaidNow lines={outcome.lines} paid={paid} onChange={setPaid} />}
       {!isSettled && <DraftNotice log={log} onLeave={guard.allowLeaving} />}
-      {isSettled && <ResultLinks log={log} settlement={settlement} nightTitle="Tonight" />}
+      {isSettled && <ResultLinks log={log} settlement={settlement} nightTitle={t`Tonight`} />}
       {open === 'stake' && <StakeSheet game={game} onClose={() => setOpen(null)} />}
       {open === 'discard' && <DiscardGameDialog log={log} onClose={() => setOpen(null)} />}
       {guard.dialog}

@@ -1,11 +1,9 @@
-import type { GameLog } from '../../../domain/game/log';
-import { replay } from '../../../domain/game/replay';
-import { seatsIn } from '../../../domain/game/table';
+import { t } from '@lingui/core/macro';
+
+import type { Outcome } from '../../../domain/game/pay/payout';
+import type { Prize } from '../../../domain/game/pay/prize';
 import { toDecimalText } from '../../../domain/money/format';
 import { sumPaise } from '../../../domain/money/paise';
-import { offeredSplits } from '../../../domain/settlement/outcome';
-import type { Outcome } from '../../../domain/settlement/payout';
-import { poolPrize } from '../../../domain/settlement/pool';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
@@ -19,35 +17,36 @@ import { useRefusalText } from '../../shared/useRefusalText';
 import { splitWorking } from './splitWorking';
 import type { SplitForm } from './useSplitForm';
 
-const LABELS = { winner: 'Winner', equal: 'Equal', drops: 'Drops', manual: 'Manual' };
-
-const WITHOUT_PRIZE = [
-  { value: 'winner', label: 'One winner' },
-  { value: 'equal', label: 'A shared win' },
-] as const;
-
 interface Props {
-  log: GameLog;
+  prize: Prize;
   form: SplitForm;
 }
 
-const stillIn = (log: GameLog) =>
-  seatsIn(replay(log).table).map((seat) => ({
-    ...seat,
-    place: log.game.playerIds.indexOf(seat.playerId),
-  }));
+const contendersFor = ({ contenders, seats }: Prize) =>
+  contenders.map((seat) => ({ ...seat, place: seats.indexOf(seat) }));
 
-function WinnerChoice({ log, form }: Props) {
+function optionsFor({ amount, splits }: Prize) {
+  if (amount === 0) {
+    return [
+      { value: 'winner', label: t`One winner` },
+      { value: 'equal', label: t`A shared win` },
+    ] as const;
+  }
+  const labels = { winner: t`Winner`, equal: t`Equal`, drops: t`Drops`, manual: t`Manual` };
+  return splits.map((value) => ({ value, label: labels[value] }));
+}
+
+function WinnerChoice({ prize, form }: Props) {
   const nameOf = useNameOf();
   return (
-    <Paper role="radiogroup" aria-label="Winner">
-      {stillIn(log).map(({ playerId, total, place }) => (
+    <Paper role="radiogroup" aria-label={t`Winner`}>
+      {contendersFor(prize).map(({ playerId, total, place }) => (
         <RadioRow
           key={playerId}
           title={nameOf(playerId)}
           value={String(total)}
           valueTone="muted"
-          aria-label={`${nameOf(playerId)}, total ${total}`}
+          aria-label={t`${{ name: nameOf(playerId) }}, total ${total}`}
           testID={`winner-${place}`}
           checked={playerId === form.winnerId}
           onChange={() => form.setWinnerId(playerId)}
@@ -57,12 +56,12 @@ function WinnerChoice({ log, form }: Props) {
   );
 }
 
-function ManualAmounts({ log, form }: Props) {
+function ManualAmounts({ prize, form }: Props) {
   const nameOf = useNameOf();
   const money = useMoney();
   const describe = useRefusalText();
-  const left = poolPrize(log) - sumPaise(Object.values(form.amounts));
-  return stillIn(log).map(({ playerId, place }) => (
+  const left = prize.amount - sumPaise(Object.values(form.amounts));
+  return contendersFor(prize).map(({ playerId, place }) => (
     <TextField
       key={playerId}
       label={nameOf(playerId)}
@@ -78,8 +77,8 @@ function ManualAmounts({ log, form }: Props) {
           <Button
             small
             variant="quiet"
-            label="The rest"
-            spokenLabel={`The rest to ${nameOf(playerId)}`}
+            label={t`The rest`}
+            spokenLabel={t`The rest to ${{ name: nameOf(playerId) }}`}
             testID={`rest-${place}`}
             onPress={() =>
               form.type(playerId, toDecimalText((form.amounts[playerId] ?? 0) + left, 2))
@@ -91,35 +90,33 @@ function ManualAmounts({ log, form }: Props) {
   ));
 }
 
-export function SplitChoice({ log, form, outcome }: Props & { outcome: Outcome | undefined }) {
+export function SplitChoice({ prize, form, outcome }: Props & { outcome: Outcome | undefined }) {
   const nameOf = useNameOf();
   const money = useMoney();
   const { method } = form.split;
-  const offered = offeredSplits(log);
-  const prize = poolPrize(log);
+  const isForMoney = prize.amount > 0;
+  const amount = money.format(prize.amount);
   return (
     <Section
-      title={prize > 0 ? `How is the ${money.format(prize)} prize paid?` : 'Who won?'}
+      title={isForMoney ? t`How is the ${amount} prize paid?` : t`Who won?`}
       hint={
-        prize > 0 && !offered.includes('drops')
-          ? 'There is no split by drops: it would leave less than one buy-in to share.'
+        isForMoney && prize.isTooSmallForDrops
+          ? t`There is no split by drops: it would leave less than one buy-in to share.`
           : undefined
       }
     >
       <Segmented
-        label={prize > 0 ? 'Prize split' : 'Who won'}
-        options={
-          prize > 0 ? offered.map((value) => ({ value, label: LABELS[value] })) : WITHOUT_PRIZE
-        }
+        label={isForMoney ? t`Prize split` : t`Who won`}
+        options={optionsFor(prize)}
         value={method}
         onChange={form.setMethod}
         testIDPrefix="split"
       />
-      {method === 'winner' && <WinnerChoice log={log} form={form} />}
-      {method === 'manual' && <ManualAmounts log={log} form={form} />}
+      {method === 'winner' && <WinnerChoice prize={prize} form={form} />}
+      {method === 'manual' && <ManualAmounts prize={prize} form={form} />}
       {(method === 'equal' || method === 'drops') && outcome && (
         <Paper padded>
-          <Text testID="split-working">{splitWorking(log, outcome, money, nameOf)}</Text>
+          <Text testID="split-working">{splitWorking(prize, outcome, money, nameOf)}</Text>
         </Paper>
       )}
     </Section>

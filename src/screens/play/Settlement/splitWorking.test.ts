@@ -1,12 +1,13 @@
 import { valueOf, withTotals } from '../../../../test/play';
 import { formatMoney } from '../../../domain/money/format';
-import { outcomeOf } from '../../../domain/settlement/outcome';
+import { outcomeOf, prizeOf } from '../../../domain/settlement/outcome';
 import { splitWorking } from './splitWorking';
 
 function working(method, totals, rules) {
   const log = withTotals('pool101', totals, rules);
   const money = { format: (amount) => formatMoney(amount, '₹') };
-  return splitWorking(log, valueOf(outcomeOf(log, { method })), money, String).split('\n');
+  const outcome = valueOf(outcomeOf(log, { method }));
+  return splitWorking(prizeOf(log), outcome, money, String).split('\n');
 }
 
 const TOTALS = { A: 70, B: 30, C: 90, D: 110, E: 110, F: 110 };

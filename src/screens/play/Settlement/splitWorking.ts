@@ -1,41 +1,67 @@
-import type { GameLog } from '../../../domain/game/log';
+import { plural, t } from '@lingui/core/macro';
+
+import type { Outcome } from '../../../domain/game/pay/payout';
+import { dropsWorking, type Prize } from '../../../domain/game/pay/prize';
 import { fractionOf, paise, ZERO } from '../../../domain/money/paise';
-import type { Outcome } from '../../../domain/settlement/payout';
-import { dropsWorking, poolPrize } from '../../../domain/settlement/pool';
-import { listOf } from '../../../text/lists';
-import { plural } from '../../../domain/words';
 import type { Money } from '../../../state/queries/settings';
+import { listOf } from '../../../text/lists';
 
 /** The arithmetic of an equal split or one by drops, in words that the table can check. */
 export function splitWorking(
-  log: GameLog,
+  prize: Prize,
   { method, lines }: Outcome,
   money: Pick<Money, 'format'>,
   nameOf: (id: string) => string,
 ): string {
-  const { players, rest } = dropsWorking(log);
+  const { players, rest } = dropsWorking(prize);
   const isByDrops = method === 'drops';
-  const hasPrize = poolPrize(log) > 0;
-  const dropLines = players.map(({ playerId, drops, extraDrops, forDrops }) => {
-    const sum = `: ${extraDrops} extra × ${money.format(log.game.rules.buyIn)} = ${money.format(forDrops)}`;
-    return `${nameOf(playerId)} has ${plural(drops, 'drop')} left${forDrops > 0 ? sum : ''}.`;
-  });
+  const shared = isByDrops ? rest : prize.amount;
+  const count = players.length;
+  const each = fractionOf(shared, 1, count);
+  const odd = paise(shared - each * count);
 
-  const amount = isByDrops ? rest : poolPrize(log);
-  const each = fractionOf(amount, 1, players.length);
-  const odd = paise(amount - each * players.length);
-  const taker = players.find(
-    ({ playerId, forDrops }) =>
-      (lines.find((line) => line.playerId === playerId)?.payout ?? ZERO) >
-      each + (isByDrops ? forDrops : 0),
-  );
-  const oddTo = taker ? `${nameOf(taker.playerId)}, who has the lowest total` : 'welfare';
+  function dropsLine({ playerId, drops, extraDrops, forDrops }: (typeof players)[number]) {
+    const name = nameOf(playerId);
+    const buyIn = money.format(prize.rules.buyIn);
+    const amount = money.format(forDrops);
+    return forDrops > 0
+      ? plural(drops, {
+          one: `${name} has ${drops} drop left: ${extraDrops} extra × ${buyIn} = ${amount}.`,
+          other: `${name} has ${drops} drops left: ${extraDrops} extra × ${buyIn} = ${amount}.`,
+        })
+      : plural(drops, {
+          one: `${name} has ${drops} drop left.`,
+          other: `${name} has ${drops} drops left.`,
+        });
+  }
+
+  function sharingLine() {
+    if (prize.amount === 0) {
+      const names = listOf(players.map(({ playerId }) => nameOf(playerId)));
+      return t`${names} share the win.`;
+    }
+    const amount = money.format(shared);
+    const share = money.format(each);
+    return isByDrops
+      ? t`The rest is ${amount} ÷ ${count} = ${share} each.`
+      : t`The prize is ${amount} ÷ ${count} = ${share} each.`;
+  }
+
+  function oddLine() {
+    const amount = money.format(odd);
+    const taker = players.find(
+      ({ playerId, forDrops }) =>
+        (lines.find((line) => line.playerId === playerId)?.payout ?? ZERO) >
+        each + (isByDrops ? forDrops : 0),
+    );
+    if (!taker) return t`The odd ${amount} goes to welfare.`;
+    const name = nameOf(taker.playerId);
+    return t`The odd ${amount} goes to ${name}, who has the lowest total.`;
+  }
 
   return [
-    ...(isByDrops ? dropLines : []),
-    hasPrize
-      ? `The ${isByDrops ? 'rest' : 'prize'} is ${money.format(amount)} ÷ ${players.length} = ${money.format(each)} each.`
-      : `${listOf(players.map(({ playerId }) => nameOf(playerId)))} share the win.`,
-    ...(odd > 0 ? [`The odd ${money.format(odd)} goes to ${oddTo}.`] : []),
+    ...(isByDrops ? players.map(dropsLine) : []),
+    sharingLine(),
+    ...(odd > 0 ? [oddLine()] : []),
   ].join('\n');
 }

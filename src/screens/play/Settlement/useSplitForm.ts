@@ -1,22 +1,19 @@
 import { useState } from 'react';
 
-import type { GameLog } from '../../../domain/game/log';
+import { leaderOf, type Prize, type Split } from '../../../domain/game/pay/prize';
 import type { Paise } from '../../../domain/money/paise';
-import { isPool } from '../../../domain/records/rules';
 import type { Refusal } from '../../../domain/refusal';
-import { offeredSplits } from '../../../domain/settlement/outcome';
-import { poolLeader, type Split } from '../../../domain/settlement/pool';
 import { useMoney } from '../../../state/queries/settings';
 
-/** How a pool's prize is to be paid, with any amounts as they were typed. */
-export function useSplitForm(log: GameLog) {
+/** How a prize is to be paid, with any amounts as they were typed. */
+export function useSplitForm(prize: Prize | null) {
   const money = useMoney();
   const [chosen, setMethod] = useState<Split['method']>('winner');
   const [chosenId, setWinnerId] = useState<string | null>(null);
   const [texts, setTexts] = useState<Record<string, string>>({});
   // A corrected stake can take away the split that was chosen.
-  const method = isPool(log.game.type) && offeredSplits(log).includes(chosen) ? chosen : 'winner';
-  const winnerId = chosenId ?? poolLeader(log);
+  const method = prize?.splits.includes(chosen) ? chosen : 'winner';
+  const winnerId = chosenId ?? (prize && leaderOf(prize));
 
   const typed = Object.entries(texts).filter(([, text]) => text.trim() !== '');
   const amounts: Record<string, Paise> = {};

@@ -1,7 +1,12 @@
+import { toDecimalText } from '../../domain/money/format';
+import type { Paise } from '../../domain/money/paise';
 import type { Game, ScoreKind, SeatEvent, Settlement } from '../../domain/records/game';
 import type { GameType } from '../../domain/records/rules';
 
-// People's formulas and filters match these cells, so they are the same in every language.
+/** A number whose shortest form is the exact amount, so that a spreadsheet can sum it. */
+export const rupees = (amount: Paise): number => Number(toDecimalText(amount, 2));
+
+// People's formulas and filters match the words below, so they are the same in every language.
 
 export const CSV_GAME_TYPES: Record<GameType, string> = {
   pool101: 'Pool 101',
