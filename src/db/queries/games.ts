@@ -4,7 +4,7 @@ import type { Game } from '../../domain/records/game';
 import type { GameType } from '../../domain/records/rules';
 import type { Db } from '../database';
 import { LOG_COLLECTIONS } from '../gameCache';
-import { findRecord, selectRecords, selectRows } from '../read';
+import { findRecord, selectNumber, selectRecords, selectRows } from '../read';
 
 async function loadGameLog(db: Db, gameId: string): Promise<GameLog | undefined> {
   const [game, draft, rounds, seatEvents] = await Promise.all([
@@ -28,12 +28,19 @@ export async function readGameLog(db: Db, gameId: string): Promise<GameLog | und
   return cached() ?? db.snapshot(async () => cached() ?? loadGameLog(db, gameId));
 }
 
-export const readUnfinishedGames = (db: Db): Promise<Game[]> =>
+const UNFINISHED = `games where state in ('active', 'ended')`;
+
+/** The one played last comes first. With no `limit`, all of them. */
+export const readUnfinishedGames = (db: Db, limit = -1, offset = 0): Promise<Game[]> =>
   selectRecords(
     db,
     'games',
-    `select * from games where state in ('active', 'ended') order by updatedAt desc`,
+    `select * from ${UNFINISHED} order by updatedAt desc limit ? offset ?`,
+    [limit, offset],
   );
+
+export const countUnfinishedGames = (db: Db): Promise<number> =>
+  selectNumber(db, `select count(*) from ${UNFINISHED}`);
 
 export const readRecentGames = (db: Db, limit: number): Promise<Game[]> =>
   selectRecords(

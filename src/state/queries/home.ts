@@ -1,37 +1,49 @@
 import type { Db } from '../../db/database';
 import {
+  countUnfinishedGames,
   readGameLog,
   readPots,
   readRecentGames,
   readUnfinishedGames,
 } from '../../db/queries/games';
+import { readPlayedLogs } from '../../db/queries/history';
 import { readAccounts } from '../../db/queries/ledger';
 import { readFund } from '../../db/queries/welfare';
+import type { GameLog } from '../../domain/game/log';
 import { outstanding } from '../../domain/ledger/account';
+import type { Game } from '../../domain/records/game';
 import { settledTonight } from '../../domain/tonight';
 import { now } from '../../platform/clock';
 import { queryClient } from './client';
 import { queryOf } from './read';
-import { defineRead, useRead } from './useRead';
+import { defineRead, usePages, useRead } from './useRead';
 
 const RECENT_GAMES = 5;
+const UNFINISHED_GAMES = 5;
+
+const idsOf = (games: readonly Game[]) => games.map((game) => game.id);
+
+const readLogs = async (db: Db, games: readonly Game[]): Promise<GameLog[]> =>
+  games.length > 0 ? readPlayedLogs(db, idsOf(games)) : [];
 
 async function readHome(db: Db) {
   const [unfinished, recent, accounts, fund] = await Promise.all([
-    readUnfinishedGames(db),
+    readUnfinishedGames(db, UNFINISHED_GAMES),
     readRecentGames(db, RECENT_GAMES),
     readAccounts(db),
     readFund(db),
   ]);
-  const [logs, pots] = await Promise.all([
-    Promise.all(unfinished.map((game) => readGameLog(db, game.id))),
-    readPots(
-      db,
-      recent.map((game) => game.id),
-    ),
+  const [latest, ...others] = unfinished;
+  const [latestLog, otherLogs, unfinishedCount, pots] = await Promise.all([
+    // Read this way it stays in the game cache, ready for Resume.
+    latest && readGameLog(db, latest.id),
+    readLogs(db, others),
+    unfinished.length < UNFINISHED_GAMES ? unfinished.length : countUnfinishedGames(db),
+    readPots(db, idsOf(recent)),
   ]);
   return {
-    unfinished: logs.filter((log) => log !== undefined),
+    unfinished: [latestLog, ...otherLogs].filter((log) => log !== undefined),
+    olderUnfinished: unfinishedCount - unfinished.length,
     recent: recent.map((game) => ({ game, pot: pots.get(game.id) })),
     balances: { ...outstanding(accounts), fund },
     tonight: settledTonight([...recent, ...unfinished], now()),
@@ -50,3 +62,11 @@ export const useHome = () => useRead(homeRead);
 
 /** Before Home mounts, so that it is drawn once, with its data. */
 export const readHomeEarly = (db: Db) => queryClient.prefetchQuery(queryOf(db, homeRead));
+
+const olderUnfinished = defineRead({
+  run: async (db, skipped: number, count: number, shown: readonly GameLog[] = []) =>
+    readLogs(db, await readUnfinishedGames(db, count, skipped + shown.length)),
+});
+
+/** The unfinished games that Home only counts. */
+export const useOlderUnfinished = () => usePages(olderUnfinished, UNFINISHED_GAMES);

@@ -1,6 +1,5 @@
-import { t } from '@lingui/core/macro';
-import Play from 'lucide-react-native/icons/play';
-import Scale from 'lucide-react-native/icons/scale';
+import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -13,35 +12,16 @@ import { useNameOf } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
-import { Paper, Rule } from '../../../ui/Paper';
-import { Row } from '../../../ui/Row';
+import { Rule } from '../../../ui/Paper';
 import { Section } from '../../../ui/Section';
 import { Inline, Stack } from '../../../ui/Stack';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import type { Tone } from '../../../ui/tone';
-import { useAppNavigation } from '../../routes';
+import { OlderGamesSheet } from './OlderGamesSheet';
+import { ResumeButton } from './ResumeButton';
 import { progressText, standingsOf } from './standings';
-
-function ResumeButton({ game, onFelt }: { game: Game; onFelt?: boolean }) {
-  const navigation = useAppNavigation();
-  const hasEnded = game.state === 'ended';
-  const gameType = gameTypeName(game.type);
-  const icon = hasEnded ? Scale : Play;
-  return (
-    <Button
-      label={hasEnded ? t`Settle` : t`Resume`}
-      spokenLabel={hasEnded ? t`Settle ${gameType}` : t`Resume ${gameType}`}
-      icon={onFelt ? icon : undefined}
-      variant={onFelt ? 'brass' : 'quiet'}
-      small={!onFelt}
-      testID="resume-game"
-      onPress={() =>
-        navigation.navigate(hasEnded ? 'Settlement' : 'Scoreboard', { gameId: game.id })
-      }
-    />
-  );
-}
+import { UnfinishedRows } from './UnfinishedRows';
 
 function markOf(game: Game, seat: Seat): { word: string; tone: Tone } | null {
   if (seat.status === 'out') {
@@ -111,26 +91,22 @@ export function LatestGame({ log }: { log: GameLog }) {
   );
 }
 
-export function OtherGames({ logs }: { logs: readonly GameLog[] }) {
-  const nameOf = useNameOf();
+/** `older` counts those that are read only when asked for. */
+export function OtherGames({ logs, older = 0 }: { logs: readonly GameLog[]; older?: number }) {
+  const [showsOlder, setShowsOlder] = useState(false);
   if (logs.length === 0) return null;
-  const totalsOf = (log: GameLog) =>
-    standingsOf(log)
-      .map((seat) => `${nameOf(seat.playerId)}\u00a0${seat.total}`)
-      .join(', ');
   return (
     <Section title={t`Also unfinished`}>
-      <Paper>
-        {logs.map((log) => (
-          <Row
-            key={log.game.id}
-            leading={<GameTypeCard type={log.game.type} />}
-            title={gameTypeName(log.game.type)}
-            subtitle={`${progressText(log)}\n${totalsOf(log)}`}
-            action={<ResumeButton game={log.game} />}
-          />
-        ))}
-      </Paper>
+      <UnfinishedRows logs={logs} />
+      {older > 0 && (
+        <Button
+          variant="quiet"
+          label={plural(older, { one: 'Show # older game', other: 'Show # older games' })}
+          testID="open-older-games"
+          onPress={() => setShowsOlder(true)}
+        />
+      )}
+      {showsOlder && <OlderGamesSheet count={older} onClose={() => setShowsOlder(false)} />}
     </Section>
   );
 }

@@ -1,0 +1,35 @@
+import { t } from '@lingui/core/macro';
+import Play from 'lucide-react-native/icons/play';
+import Scale from 'lucide-react-native/icons/scale';
+
+import type { Game } from '../../../domain/records/game';
+import { gameTypeName } from '../../../text/gameTypes';
+import { Button } from '../../../ui/Button';
+import { useAppNavigation } from '../../routes';
+
+interface Props {
+  game: Game;
+  onFelt?: boolean;
+  onLeave?: () => void;
+}
+
+export function ResumeButton({ game, onFelt, onLeave }: Props) {
+  const navigation = useAppNavigation();
+  const hasEnded = game.state === 'ended';
+  const gameType = gameTypeName(game.type);
+  const icon = hasEnded ? Scale : Play;
+  return (
+    <Button
+      label={hasEnded ? t`Settle` : t`Resume`}
+      spokenLabel={hasEnded ? t`Settle ${gameType}` : t`Resume ${gameType}`}
+      icon={onFelt ? icon : undefined}
+      variant={onFelt ? 'brass' : 'quiet'}
+      small={!onFelt}
+      testID="resume-game"
+      onPress={() => {
+        onLeave?.();
+        navigation.navigate(hasEnded ? 'Settlement' : 'Scoreboard', { gameId: game.id });
+      }}
+    />
+  );
+}
