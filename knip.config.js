@@ -17,6 +17,8 @@ module.exports = {
         'scripts/package.ts',
         'web/*.{ts,tsx}',
         'src/db/browser/fileSystem.ts',
+        // Started as a worker.
+        'src/platform/fileWriter.ts',
         'src/**/*.web.{ts,tsx}',
       ],
     },

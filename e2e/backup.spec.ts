@@ -4,22 +4,10 @@ import { writeBackup } from '../src/domain/backup/write';
 import { generateSeason } from '../src/domain/sample/season';
 import { valueOf } from '../test/play';
 import { expectAccessible } from './support/axe';
-import { at, tap } from './support/game';
+import { choose, KEPT, readCopies, restore } from './support/backups';
+import { at, expectSeats, newGame, playRounds, tap } from './support/game';
+import { editBookFile, leaveApp, POOL_HEADER } from './support/pool';
 import { expect, test } from './support/test';
-
-const KEPT = readFileSync('test/fixtures/backup-format-1.zip');
-
-async function choose(page, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'backup-import');
-  await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
-}
-
-async function restore(page, buffer) {
-  await choose(page, buffer);
-  await tap(page, 'confirm');
-  await expect(page.getByText('Backup restored')).toBeVisible();
-}
 
 test('a backup survives Delete all data, and a damaged one changes nothing', async ({ page }) => {
   await page.goto('/settings');
@@ -30,25 +18,69 @@ test('a backup survives Delete all data, and a damaged one changes nothing', asy
 
   await choose(page, exported.subarray(0, -30));
   await expect(at(page, 'error')).toContainText('damaged');
-  await tap(page, 'restore-safety-copy');
-  await expect(at(page, 'preview-games')).toHaveText('20 → 0');
-  await tap(page, 'cancel', 'delete-all', 'confirm');
+  await restore(page, exported);
+  expect((await readCopies(page)).copies).toMatchObject([{ contents: { games: 20 } }]);
+  await tap(page, 'delete-all', 'confirm');
   await expect(page.getByText('All data deleted')).toBeVisible();
-  await expect(at(page, 'restore-safety-copy')).toBeHidden();
+  expect((await readCopies(page)).copies).toEqual([]);
   await choose(page, exported);
   await expect(at(page, 'preview-games')).toHaveText('0 → 20');
+});
+
+test('the daily copy brings a damaged book back, and exports without it', async ({ device }) => {
+  const page = await device.launch();
+  await newGame(page);
+  await playRounds(page, [0, 20, 40]);
+  // A day later, since on a slow machine today's copy may have been made before the round.
+  await page.clock.setFixedTime(Date.now() + 86_400_000);
+  await page.reload();
+  await expect(async () =>
+    expect((await readCopies(page)).copies[0].createdAt).toBeGreaterThan(Date.now()),
+  ).toPass();
+  await leaveApp(page);
+  await editBookFile(page, (file) => file.fill(7, POOL_HEADER + 100));
+
+  await page.goto('/');
+  await tap(page, 'safety-copies');
+  const download = page.waitForEvent('download');
+  await at(page, 'export-safety-copy').first().click();
+  const [{ bytes }] = (await readCopies(page)).copies;
+  expect(readFileSync(await (await download).path())).toEqual(bytes);
+
+  await tap(page, 'safety-copies');
+  await at(page, 'restore-safety-copy').first().click();
+  await tap(page, 'confirm');
+  await expect(page.getByText('Safety copy restored')).toBeVisible();
+  await tap(page, 'back', 'resume-game');
+  await expectSeats(page, 'total', [0, 20, 40]);
+});
+
+test('an empty Home restores an old backup, and the next change puts the reminder in view', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await expect(at(page, 'restore-backup')).toBeInViewport({ ratio: 1 });
+  await restore(page, KEPT, 'restore-backup');
+  await expect(at(page, 'recent-game').first()).toBeVisible();
+  await expect(at(page, 'backup-reminder')).toBeHidden();
+  await newGame(page, { players: ['Zoya', 'Zubin'] });
+  await expect(at(page, 'backup-reminder')).toBeHidden();
+  await tap(page, 'back');
+  await expect(at(page, 'backup-reminder')).toBeInViewport({ ratio: 0.95 });
+  await expectAccessible(page);
 });
 
 for (const theme of ['light', 'dark']) {
   test(`Settings and all that opens over it pass axe in the ${theme} theme`, async ({ page }) => {
     await page.goto('/settings');
     await restore(page, KEPT);
+    await restore(page, KEPT);
     await tap(page, `theme-${theme}`);
     await choose(page, KEPT.subarray(0, -30));
-    await expect(at(page, 'error')).toBeVisible();
+    await tap(page, 'error-details');
     await expectAccessible(page);
     for (const row of [
-      'restore-safety-copy',
+      'safety-copies',
       'delete-all',
       'edit-currency',
       'edit-cash-box-upi',
@@ -61,9 +93,14 @@ for (const theme of ['light', 'dark']) {
       await expect(page.getByRole('dialog')).toBeHidden();
     }
 
+    await tap(page, 'safety-copies', 'restore-safety-copy');
+    await expect(at(page, 'preview-games')).toBeVisible();
+    await expectAccessible(page);
+    await tap(page, 'cancel');
+
     // A file that never opens holds the progress dialog on screen.
     await page.evaluate(() => (File.prototype.arrayBuffer = () => new Promise(() => undefined)));
-    await tap(page, 'restore-safety-copy');
+    await tap(page, 'safety-copies', 'restore-safety-copy');
     await page.keyboard.press('Escape');
     await expect(at(page, 'backup-progress')).toBeVisible();
     await expectAccessible(page);

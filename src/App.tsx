@@ -7,6 +7,7 @@ import { useUnistyles } from 'react-native-unistyles';
 import { stackAt } from './screens/linking';
 import { Navigator } from './screens/Navigator';
 import { SampleStrip } from './screens/home/Sample/SampleStrip';
+import { BackupHost } from './screens/settings/Backup/BackupHost';
 import { NewBookDialog } from './screens/settings/StorageProblem/NewBookDialog';
 import { StorageProblemScreen } from './screens/settings/StorageProblem/StorageProblemScreen';
 import {
@@ -34,19 +35,21 @@ export function App({ navigation }: { navigation?: ComponentProps<typeof Navigat
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style={rt.themeName === 'dark' ? 'light' : 'dark'} />
-      {/* It is set up while the books open, and holds its screens back until they have. */}
-      {(status === 'open' || status === 'opening') && (
-        <AboveEveryScreen value={isSample ? SAMPLE_STRIP : null}>
-          <Navigator
-            key={restart?.count}
-            {...navigation}
-            {...(restart && { initialState: stackAt(restart.path) })}
-          />
-        </AboveEveryScreen>
-      )}
-      {status !== 'open' && status !== 'opening' && (
-        <StorageProblemScreen problem={status} onRetry={openAndAttachBook} />
-      )}
+      <BackupHost>
+        {/* It is set up while the books open, and holds its screens back until they have. */}
+        {(status === 'open' || status === 'opening') && (
+          <AboveEveryScreen value={isSample ? SAMPLE_STRIP : null}>
+            <Navigator
+              key={restart?.count}
+              {...navigation}
+              {...(restart && { initialState: stackAt(restart.path) })}
+            />
+          </AboveEveryScreen>
+        )}
+        {status !== 'open' && status !== 'opening' && (
+          <StorageProblemScreen problem={status} onRetry={openAndAttachBook} />
+        )}
+      </BackupHost>
       {isDamaged && <NewBookDialog onClose={ignoreDamage} />}
     </SafeAreaProvider>
   );

@@ -7,6 +7,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { followTheme } from './followTheme';
 import { fetchDisplayFont } from './platform/font';
 import { keepOnDevice } from './platform/offline';
+import { keepDailyCopies } from './state/backup/dailyCopy';
 import { openAndAttachBook } from './state/session/opening';
 import { watchPremium } from './state/premium/watch';
 
@@ -14,5 +15,6 @@ void preventAutoHideAsync();
 void openAndAttachBook();
 followTheme();
 watchPremium();
+keepDailyCopies();
 fetchDisplayFont();
 keepOnDevice();

@@ -75,7 +75,7 @@ const EXAMPLES: Record<Collection, object> = {
     ...{ id: 'entitlement', installId: '3f2b8c1e-7a4d-4e6f-9b0a-5c1d2e3f4a5b', isPremium: true },
     ...{ source: 'store', receipt: null, expiresAt: date, checkedAt: date },
   },
-  backupMarks: { id: 'backup', at: date, settledGames: 3 },
+  backupMarks: { id: 'backup', at: date, changes: 3, savedChanges: 2, hasOwnWork: true },
 };
 
 /** A record that its schema accepts, for tests of storage alone: it obeys no rule of play. */

@@ -41,9 +41,9 @@ const holderOf = (pool: Map<string, Buffer>, file: string) =>
 export const readSqliteFile = async (page: Page, file = 'books.db'): Promise<Buffer> =>
   holderOf(await readPool(page), file)?.[1].subarray(POOL_HEADER) ?? Buffer.alloc(0);
 
-/** Runs this code in SQLite's worker before the worker's own, from the next load on. */
-export const prefixWorker = (page: Page, code: string) =>
-  page.context().route('**/worker-*.js', async (route) => {
+/** Runs this code first in SQLite's worker, or in another, from the next load on. */
+export const prefixWorker = (page: Page, code: string, worker = 'worker') =>
+  page.context().route(`**/${worker}-*.js`, async (route) => {
     const body = `${code};${await (await route.fetch()).text()}`;
     await route.fulfill({ contentType: 'text/javascript', body });
   });

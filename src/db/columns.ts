@@ -124,7 +124,7 @@ const COLUMNS = {
     receipt: 'string?',
     checkedAt: 'number',
   },
-  backupMarks: { at: 'number', settledGames: 'number' },
+  backupMarks: { at: 'number?', changes: 'number', savedChanges: 'number', hasOwnWork: 'boolean' },
 } satisfies Columns;
 
 export interface Column {

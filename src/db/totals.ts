@@ -1,3 +1,5 @@
+import { COUNTED_COLLECTIONS } from './changeCount';
+
 /**
  * Figures that would otherwise take a pass over the whole history. SQLite's triggers keep them, in
  * the transaction that changes their source, so no action can forget one. Backups leave them out.
@@ -50,7 +52,7 @@ const TOTALS = Object.entries({ balances, gameCounts, fund });
 
 export const SOURCES_OF_TOTALS = new Map(
   TOTALS.map(([total, { sources }]) => [total, Object.keys(sources)]),
-);
+).set('backupMarks', ['backupMarks', ...COUNTED_COLLECTIONS]);
 
 const TRIGGERS = TOTALS.flatMap(([total, { sources }]) =>
   Object.entries(sources).flatMap(([source, { add, take }]) =>

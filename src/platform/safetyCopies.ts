@@ -1,29 +1,28 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { writeFile } from './writeFile';
+import type { StoredFile } from '../domain/safetyCopies/copy';
+import { giveTurn } from './turn';
+import { checkSize } from './writeFile';
 
-function folder(): Directory {
-  const directory = new Directory(Paths.document, 'safety-copies');
-  directory.create({ idempotent: true });
-  return directory;
+/** A write holds up every tap until it returns, so a large copy goes in parts. */
+const BYTES_PER_WRITE = 256 * 1024;
+
+const folder = () => new Directory(Paths.document, 'safety-copies');
+
+export const listCopyFiles = async (): Promise<StoredFile[]> =>
+  (folder().exists ? folder().list() : []).map(({ name, size }) => ({ name, size: size ?? 0 }));
+
+export async function writeCopyFile(name: string, bytes: Uint8Array): Promise<void> {
+  const file = new File(folder(), name);
+  file.create({ intermediates: true, overwrite: true });
+  for (let from = 0; from < bytes.length; from += BYTES_PER_WRITE) {
+    if (from > 0) await giveTurn();
+    file.write(bytes.slice(from, from + BYTES_PER_WRITE), { append: true });
+  }
+  checkSize(file, bytes);
 }
 
-/** Each copy is named by the time at which it was made. */
-export const listCopies = async (): Promise<number[]> =>
-  folder()
-    .list()
-    .map(({ name }) => Number(name))
-    .filter(Number.isInteger);
+export const readCopyFile = (name: string): Promise<Uint8Array> => new File(folder(), name).bytes();
 
-export async function writeCopy(id: number, bytes: Uint8Array): Promise<void> {
-  // It takes its name only once it is whole.
-  const file = new File(folder(), 'unfinished');
-  writeFile(file, bytes);
-  file.rename(String(id));
-}
-
-export const readCopy = (id: number): Promise<Uint8Array> => new File(folder(), String(id)).bytes();
-
-export async function removeCopiesExcept(kept: readonly number[]): Promise<void> {
-  for (const file of folder().list()) if (!kept.includes(Number(file.name))) file.delete();
-}
+export const removeCopyFile = async (name: string): Promise<void> =>
+  new File(folder(), name).delete();

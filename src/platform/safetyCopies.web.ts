@@ -1,35 +1,40 @@
+import type { StoredFile } from '../domain/safetyCopies/copy';
+import type { FileToWrite } from './fileWriter';
+
+const FOLDER = 'safety-copies';
+
 const folder = async () =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle('safety-copies', { create: true });
+  (await navigator.storage.getDirectory()).getDirectoryHandle(FOLDER, { create: true });
 
-async function names(): Promise<string[]> {
-  const found: string[] = [];
-  // TypeScript keeps `keys` in a library of async iterables, which Hermes lacks.
-  const directory = (await folder()) as unknown as { keys: () => AsyncIterable<string> };
-  for await (const name of directory.keys()) found.push(name);
-  return found;
-}
-
-const fileOf = async (id: number) => (await (await folder()).getFileHandle(String(id))).getFile();
-
-export async function listCopies(): Promise<number[]> {
-  const ids = (await names()).map(Number).filter(Number.isInteger);
-  // A write that was cut short leaves an empty file.
-  const sizes = await Promise.all(ids.map(async (id) => (await fileOf(id)).size));
-  return ids.filter((_, place) => sizes[place] !== 0);
-}
-
-export async function writeCopy(id: number, bytes: Uint8Array): Promise<void> {
-  const handle = await (await folder()).getFileHandle(String(id), { create: true });
-  const writer = await handle.createWritable();
-  await writer.write(bytes as Uint8Array<ArrayBuffer>);
-  await writer.close();
-}
-
-export const readCopy = async (id: number): Promise<Uint8Array> =>
-  new Uint8Array(await (await fileOf(id)).arrayBuffer());
-
-export async function removeCopiesExcept(kept: readonly number[]): Promise<void> {
-  for (const name of await names()) {
-    if (!kept.includes(Number(name))) await (await folder()).removeEntry(name);
+export async function listCopyFiles(): Promise<StoredFile[]> {
+  // TypeScript keeps `values` in a library of async iterables, which Hermes lacks.
+  const directory = (await folder()) as unknown as {
+    values: () => AsyncIterable<FileSystemFileHandle>;
+  };
+  const files: StoredFile[] = [];
+  for await (const handle of directory.values()) {
+    files.push({ name: handle.name, size: (await handle.getFile()).size });
   }
+  return files;
 }
+
+/** Safari before 26 has no `createWritable`. Every browser has access handles, in a worker only. */
+export function writeCopyFile(name: string, bytes: Uint8Array): Promise<void> {
+  const worker = new Worker(new URL('./fileWriter', window.location.href));
+  return new Promise<void>((resolve, reject) => {
+    worker.onmessage = ({ data: failure }) => (failure ? reject(new Error(failure)) : resolve());
+    worker.onerror = (event) => {
+      event.preventDefault();
+      reject(new Error('The worker that writes files did not load'));
+    };
+    worker.postMessage({ folder: FOLDER, name, bytes } satisfies FileToWrite);
+  }).finally(() => worker.terminate());
+}
+
+export async function readCopyFile(name: string): Promise<Uint8Array> {
+  const file = await (await (await folder()).getFileHandle(name)).getFile();
+  return new Uint8Array(await file.arrayBuffer());
+}
+
+export const removeCopyFile = async (name: string): Promise<void> =>
+  (await folder()).removeEntry(name);

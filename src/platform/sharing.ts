@@ -2,15 +2,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { SharedFile } from '../domain/sharedFile';
+import type { Delivery, SharedFile } from '../domain/sharedFile';
 import { now } from './clock';
 import { writeFile } from './writeFile';
 
 /** The app that a file went to may read it long after the share sheet has closed. */
 const KEPT_FOR_MS = 24 * 60 * 60 * 1000;
-
-/** Neither system says whether its share sheet was used or closed. */
-export const SHARING_ALWAYS_SAVES: boolean = false;
 
 const folder = () => new Directory(Paths.cache, 'shared');
 
@@ -38,6 +35,10 @@ export async function shareFile({ name, mimeType, data }: SharedFile): Promise<v
   open = { name, closed };
   return closed;
 }
+
+/** Neither system says whether its share sheet was used or closed. */
+export const deliverFile = (file: SharedFile): Promise<Delivery> =>
+  shareFile(file).then(() => 'unknown');
 
 export async function clearSharedFiles(): Promise<void> {
   if (folder().exists) folder().delete();

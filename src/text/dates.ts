@@ -44,6 +44,13 @@ export function timeText(time: number, i18n = appI18n): string {
   return i18n._(new Date(time).getHours() < 12 ? msg`${clock} am` : msg`${clock} pm`);
 }
 
+/** "3 Mar 2024, 9:05 pm", with no line break inside the time. */
+export function momentText(moment: number, i18n = appI18n): string {
+  const date = dateText(moment, i18n);
+  const time = timeText(moment, i18n).replace(' ', '\u00a0');
+  return i18n._(msg`${date}, ${time}`);
+}
+
 export const csvDate = (time: number): string => lightFormat(time, 'yyyy-MM-dd');
 
 export const csvTime = (time: number): string => lightFormat(time, 'HH:mm');

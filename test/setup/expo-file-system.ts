@@ -49,7 +49,7 @@ class Path {
 
 export class File extends Path {
   get size() {
-    return fs.statSync(this.path).size;
+    return this.exists ? fs.statSync(this.path).size : 0;
   }
   get modificationTime() {
     return fs.statSync(this.path).mtimeMs;
@@ -58,8 +58,9 @@ export class File extends Path {
     if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
-  write(data) {
-    fs.writeFileSync(this.path, Buffer.from(data).subarray(0, disk.room));
+  write(data, { append = false } = {}) {
+    const flag = append ? 'a' : 'w';
+    fs.writeFileSync(this.path, Buffer.from(data).subarray(0, disk.room), { flag });
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));

@@ -1,21 +1,22 @@
 import { replaceBook } from '../../db/bulk';
 import { deleteDamagedBook } from '../../db/open';
 import type { Progress } from '../../domain/backup/format';
+import { markOfReplaced } from '../../domain/backup/reminder';
 import { emptyBook } from '../../domain/records/collections';
 import { accept } from '../../domain/result';
 import { clearPickedFiles } from '../../platform/pickFile';
-import { removeCopiesExcept } from '../../platform/safetyCopies';
 import { clearSharedFiles } from '../../platform/sharing';
 import type { Context } from '../context';
 import type { Job } from './export';
-import { markOf } from './share';
+import { changeMark } from './mark';
+import { removeAllCopies } from './safetyCopies';
 
-/** Empties the books and removes every other copy on the device. The entitlement stays. */
+/** Empties the book and removes every other copy on the device. The entitlement stays. */
 export async function deleteAllData(context: Context, progress: Progress): Job {
-  const alongside = [await markOf(context, context.now(), 0)];
+  const alongside = [await changeMark(context.db, (mark) => markOfReplaced(mark, null))];
   await replaceBook(context.db, emptyBook(), { alongside, onProgress: progress });
   await Promise.all([
-    removeCopiesExcept([]),
+    removeAllCopies(),
     clearSharedFiles(),
     clearPickedFiles(),
     deleteDamagedBook(),

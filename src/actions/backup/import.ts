@@ -3,6 +3,7 @@ import { partOf, sideBySide, type Backup, type Progress } from '../../domain/bac
 import { readBackup } from '../../domain/backup/read';
 import type { Change } from '../../domain/records/changes';
 import { countsOf, type Book, type Counts } from '../../domain/records/collections';
+import type { BackupMark } from '../../domain/records/device';
 import { accept, refuse } from '../../domain/result';
 import type { Context } from '../context';
 import { backUp, type Job } from './export';
@@ -24,6 +25,8 @@ export async function checkBackup(
 
 interface Importing {
   reason: 'import' | 'restore';
+  /** The outgoing book's, which its safety copy records. */
+  mark?: BackupMark;
   /** Changes to the device's collections, committed with the book. */
   alongside?: Change[];
 }
@@ -33,7 +36,7 @@ export async function importBackup(
   context: Context,
   backup: Incoming,
   progress: Progress,
-  { reason, alongside }: Importing,
+  { reason, mark, alongside }: Importing,
 ): Job {
   const progressOf = sideBySide(progress, { copying: 0.4, replacing: 0.6 });
 
@@ -43,7 +46,7 @@ export async function importBackup(
       const book = await parseOld(partOf(progressOf('copying'), 0, 0.3));
       const copy = await backUp(book, context.now(), partOf(progressOf('copying'), 0.3, 1));
       if (!copy.ok) throw new Error(copy.refusal.code);
-      await storeCopy(copy.value, reason);
+      await storeCopy(copy.value, reason, mark);
     } catch (error) {
       hasCopyFailed = true;
       throw error;

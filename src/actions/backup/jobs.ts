@@ -1,9 +1,6 @@
 // Loaded as one file when a job begins: Metro moves what two lazy files share into the first load.
+export { keepDailyCopy } from './dailyCopy';
 export { deleteAllData } from './deleteAllData';
-export { makeBackup, type Exported } from './export';
-export {
-  checkChosen as checkBackup,
-  importChosen as importBackup,
-  type Chosen as Incoming,
-} from './restore';
-export { markAsSaved, shareBackup } from './share';
+export { describeCopies } from './describeCopies';
+export { checkChosen, importChosen, type Chosen } from './restore';
+export { packBook, packCopy, send, type Outgoing } from './share';

@@ -1,21 +1,79 @@
-import { BOOK_COLLECTIONS, type BookCollection } from '../../domain/records/collections';
-import { listCopies, writeCopy } from '../../platform/safetyCopies';
+import { createQueue } from '../../db/queue';
+import { BOOK_COLLECTIONS, type Counts } from '../../domain/records/collections';
+import type { BackupMark } from '../../domain/records/device';
+import {
+  copiesAmong,
+  isHalfWritten,
+  nameOf,
+  type CopyReason,
+  type SafetyCopy,
+  type StoredFile,
+} from '../../domain/safetyCopies/copy';
+import { copiesToKeep } from '../../domain/safetyCopies/policy';
+import {
+  listCopyFiles,
+  readCopyFile,
+  removeCopyFile,
+  writeCopyFile,
+} from '../../platform/safetyCopies';
+import type { Made } from './export';
 
-interface Made {
-  data: Uint8Array;
-  createdAt: number;
-  counts: Record<BookCollection, number>;
-  problem: unknown;
+/** A daily copy may still be on its way to the disk when an import or a deletion begins. */
+const inTurn = createQueue();
+
+/** A restore can still fail after its own copy is stored, so that must not thin its source away. */
+let lastOpened: string | undefined;
+
+export const isEmptyBook = (counts: Counts): boolean =>
+  BOOK_COLLECTIONS.every((collection) => collection === 'settings' || !counts[collection]);
+
+/** Latest first. */
+export const listCopies = async (): Promise<SafetyCopy[]> =>
+  copiesAmong(await inTurn(listCopyFiles));
+
+export function openCopy({ name }: SafetyCopy): Promise<Uint8Array> {
+  lastOpened = name;
+  return readCopyFile(name);
 }
 
-/** Keeps a safety copy, unless the book is empty. Rejects if the copy could not be written whole. */
-export async function storeCopy(
-  made: Made,
-  _reason: 'import' | 'restore' | 'upgrade' | 'daily',
-): Promise<void> {
-  if (BOOK_COLLECTIONS.every((name) => name === 'settings' || made.counts[name] === 0)) return;
-  const earlier = await listCopies();
-  let id = made.createdAt;
-  while (earlier.includes(id)) id += 1;
-  await writeCopy(id, made.data);
-}
+/** A file too many does no harm, and must not make a finished copy look failed. */
+const discard = (files: readonly StoredFile[]) =>
+  Promise.allSettled(files.map(({ name }) => removeCopyFile(name)));
+
+/** A database that has yet to be upgraded has no mark to go by. */
+const UNMARKED = { changes: 0, hasOwnWork: true };
+
+/**
+ * Keeps a safety copy, unless the book is empty, and only then thins the older ones. Rejects if the
+ * copy could not be written whole. It never touches the database.
+ */
+export const storeCopy = (
+  { data, createdAt, counts, problem }: Made,
+  reason: CopyReason,
+  { changes, hasOwnWork }: Pick<BackupMark, 'changes' | 'hasOwnWork'> = UNMARKED,
+): Promise<void> =>
+  inTurn(async () => {
+    if (isEmptyBook(counts)) return;
+    const earlier = await listCopyFiles();
+    await discard(earlier.filter(isHalfWritten));
+
+    const serial = (copiesAmong(earlier)[0]?.serial ?? 0) + 1;
+    const facts = { serial, createdAt, reason, hasOwnWork, changes, passesAudit: !problem };
+    const size = data.length;
+    const file = { name: nameOf({ ...facts, contents: counts, size }), size };
+    try {
+      await writeCopyFile(file.name, data);
+    } catch (error) {
+      await discard([file]);
+      throw error;
+    }
+
+    const copies = copiesAmong([file, ...earlier]);
+    const kept = copiesToKeep(copies);
+    await discard(copies.filter((copy) => !kept.includes(copy) && copy.name !== lastOpened));
+  });
+
+export const removeAllCopies = (): Promise<void> =>
+  inTurn(async () => {
+    for (const { name } of await listCopyFiles()) await removeCopyFile(name);
+  });

@@ -1,32 +1,62 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { findRecord } from '../../db/read';
-import { put, type Change } from '../../domain/records/changes';
+import type { Db } from '../../db/database';
+import { readBackupMark } from '../../db/queries/backupMark';
+import type { FailsAudit, Progress } from '../../domain/backup/format';
+import { NEW_MARK } from '../../domain/backup/reminder';
 import { accept } from '../../domain/result';
-import { shareFile, SHARING_ALWAYS_SAVES } from '../../platform/sharing';
+import type { SafetyCopy } from '../../domain/safetyCopies/copy';
+import type { Delivery } from '../../domain/sharedFile';
+import { deliverFile } from '../../platform/sharing';
 import type { Context } from '../context';
-import type { Exported, Job, Made } from './export';
+import { makeBackup, type Job } from './export';
+import { changeMark } from './mark';
+import { openCopy } from './safetyCopies';
 
-export async function markOf({ db }: Context, at: number, settledGames: number): Promise<Change> {
-  const stored = await findRecord(db, 'backupMarks', 'backup');
-  return put('backupMarks', { id: 'backup', at, settledGames }, stored);
+/** A file on its way off the device. */
+export interface Outgoing {
+  data: Uint8Array;
+  createdAt: number;
+  /** It holds a book that fails its audit, so no import will take it. */
+  isRescue: boolean;
+  /** What the audit has just found. A safety copy does not keep it. */
+  problem?: FailsAudit | null;
+  /** Only on a backup of the book as it stands: neither a rescue file nor a safety copy is one. */
+  markAsSaved?: () => Promise<void>;
 }
 
 /** The backup stands even if this fails, as on a full disk. Home then goes on reminding. */
-export function markAsSaved(context: Context, { createdAt, settledGames }: Exported): void {
-  context.db
-    .write(async (commit) => commit([await markOf(context, createdAt, settledGames)]))
+const markAsSaved = (db: Db, at: number, savedChanges: number) =>
+  db
+    .write(async (commit) =>
+      commit([await changeMark(db, (mark) => ({ ...mark, at, savedChanges }))]),
+    )
     .catch(() => undefined);
+
+export async function packBook(context: Context, progress: Progress): Job<Outgoing> {
+  // Read first, so that a change made meanwhile counts as unsaved. Damage here stops no export.
+  const { changes } = await readBackupMark(context.db).catch(() => NEW_MARK);
+  const made = await makeBackup(context, progress);
+  if (!made.ok) return made;
+  const { createdAt, problem } = made.value;
+  return accept({
+    ...made.value,
+    isRescue: problem !== null,
+    markAsSaved: problem ? undefined : () => markAsSaved(context.db, createdAt, changes),
+  });
 }
 
-/** Gives the backup back where only the scorekeeper can tell whether it was saved. */
-export async function shareBackup(
-  context: Context,
-  { data, ...exported }: Made,
-): Job<Exported | null> {
-  const name = `rummy-backup-${lightFormat(exported.createdAt, 'yyyy-MM-dd-HHmm')}.zip`;
-  await shareFile({ name, mimeType: 'application/zip', data });
-  if (!SHARING_ALWAYS_SAVES) return accept(exported);
-  markAsSaved(context, exported);
-  return accept(null);
+export const packCopy = async (copy: SafetyCopy): Promise<Outgoing> => ({
+  data: await openCopy(copy),
+  createdAt: copy.createdAt,
+  isRescue: !copy.passesAudit,
+});
+
+export async function send(outgoing: Outgoing): Promise<Delivery> {
+  const { data, createdAt, isRescue } = outgoing;
+  const kind = isRescue ? 'rescue' : 'backup';
+  const name = `rummy-${kind}-${lightFormat(createdAt, 'yyyy-MM-dd-HHmm')}.zip`;
+  const delivery = await deliverFile({ name, mimeType: 'application/zip', data });
+  if (delivery === 'saved') await outgoing.markAsSaved?.();
+  return delivery;
 }

@@ -4,6 +4,7 @@ import encodeValue from '@nozbe/watermelondb/adapters/sqlite/encodeValue';
 import type { BatchOperation, DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 
+import { countChange } from '../changeCount';
 import type { Connection } from '../connection';
 import { SCHEMA } from './schema';
 
@@ -44,8 +45,10 @@ export function createAdapter(connection: Connection): DatabaseAdapter {
     schema: SCHEMA,
     dbName: 'books',
     unsafeQueryRaw: (query, callback) => answer(connection.all(...encodeQuery(query)), callback),
-    batch: (operations, callback) =>
-      answer(connection.transaction(batchScript(operations)), callback),
+    batch(operations, callback) {
+      const counting = countChange(operations.map(([, collection]) => collection));
+      answer(connection.transaction(batchScript(operations) + counting), callback);
+    },
     find: fetchModels,
     query: fetchModels,
     queryIds: fetchModels,

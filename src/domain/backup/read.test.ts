@@ -9,7 +9,6 @@ import { readBook, replaceBook } from '../../db/bulk';
 import { generateSeason } from '../sample/season';
 import { MAX_BYTES } from './format';
 import { readBackup } from './read';
-import { gamesToRemindOf } from './reminder';
 import { writeBackup } from './write';
 
 const quiet = () => undefined;
@@ -262,10 +261,4 @@ test('writing and reading pause for the screen all the way through', async () =>
 test('the kept backup of format 1 opens whole', async () => {
   const kept = valueOf(await read(readFileSync('test/fixtures/backup-format-1.zip'))).book;
   expect([kept.players.length, kept.games.length]).toEqual([6, 20]);
-});
-
-test('a reminder is due after twenty games, or four weeks with any', () => {
-  const day = 86_400_000;
-  const due = (games, days) => gamesToRemindOf({ at: 0, settledGames: 10 }, games, days * day);
-  expect([due(29, 27), due(30, 0), due(11, 28), due(10, 99)]).toEqual([0, 20, 1, 0]);
 });

@@ -16,10 +16,16 @@ export const EntitlementSchema = v.object({
 });
 export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
 
-/** When the books were last backed up, and how many settled games they held then. */
+/** How far the book has moved on since its last backup. */
 export const BackupMarkSchema = v.object({
   id: v.literal('backup'),
-  at: TimeSchema,
-  settledGames: wholeNumber(0),
+  /** When that backup was made, if there is one. */
+  at: v.nullable(TimeSchema),
+  /** Every change ever made on this device. It never goes down, so a deletion hides nothing. */
+  changes: wholeNumber(0),
+  /** How many of them need no backup any more. */
+  savedChanges: wholeNumber(0),
+  /** Whether the book has been changed here since it was last imported or restored. */
+  hasOwnWork: v.boolean(),
 });
 export type BackupMark = v.InferOutput<typeof BackupMarkSchema>;

@@ -1,123 +1,82 @@
+// The long jobs on the whole book. Their code is loaded when one begins.
 import { atom, useAtomValue } from 'jotai';
-import { useEffect, useState } from 'react';
 
 import type * as Backups from '../../actions/backup/jobs';
-import type { Context } from '../../actions/context';
-import { StorageError } from '../../db/storageError';
-import { MAX_BYTES, type BackupRefusal, type Progress } from '../../domain/backup/format';
-import { refuse, type Result } from '../../domain/result';
+import { MAX_BYTES } from '../../domain/backup/format';
+import { accept, refuse } from '../../domain/result';
+import type { SafetyCopy } from '../../domain/safetyCopies/copy';
 import { pickFile } from '../../platform/pickFile';
-import { listCopies } from '../../platform/safetyCopies';
-import { giveTurn, TURN_EVERY_MS } from '../../platform/turn';
-import { store, useActionContext } from '../session/book';
-import type { StorageFailure } from '../useAction';
+import { contextAtom, store } from '../session/book';
+import { begin, jobAtom, run } from './running';
 
-export type BackupFailure = BackupRefusal | StorageFailure;
+export type Incoming = Backups.Chosen;
 
-export type Incoming = Backups.Incoming;
-export type Exported = Backups.Exported;
+export const loadBackups = (): Promise<typeof Backups> => import('../../actions/backup/jobs');
 
-/** Show no dialog while `sharing`: iOS would draw it over the share sheet. */
-export type BackupJob = 'exporting' | 'checking' | 'importing' | 'deleting' | 'sharing';
+/** Only a safety copy's export is offered while no book is open. */
+const context = () => store.get(contextAtom)!;
 
-// Held outside the screen, since a browser's Back can close that while a job goes on.
-const jobAtom = atom<BackupJob | null>(null);
-const fractionAtom = atom(0);
-const failureAtom = atom<BackupFailure | null>(null);
-
-const SHOW_EVERY_MS = 120;
-
-export const useBackupProgress = () => useAtomValue(fractionAtom);
-
-/** Begins a stage of the job. Its progress moves the bar, and gives the screen a turn now and then. */
-function begin(job: BackupJob): Progress {
-  store.set(jobAtom, job);
-  store.set(fractionAtom, 0);
-  let lastTurn = performance.now();
-  let lastShown = lastTurn;
-  return (fraction) => {
-    const time = performance.now();
-    if (time - lastShown >= SHOW_EVERY_MS) {
-      lastShown = time;
-      store.set(fractionAtom, (shown) => Math.max(shown, Math.floor(fraction * 100) / 100));
-    }
-    if (time - lastTurn < TURN_EVERY_MS) return undefined;
-    lastTurn = time;
-    return giveTurn();
-  };
+/** A file that waits for a fresh tap, or for the scorekeeper to say whether it was saved. */
+export interface Unsaved {
+  outgoing: Backups.Outgoing;
+  needsTap: boolean;
 }
 
-const failureOf = (error: unknown): BackupFailure =>
-  error instanceof StorageError ? { code: 'storage', kind: error.kind } : { code: 'fileFailed' };
+const unsavedAtom = atom<Unsaved | null>(null);
 
-const loadBackups = (): Promise<typeof Backups> => import('../../actions/backup/jobs');
+export const useUnsavedFile = () => useAtomValue(unsavedAtom);
 
-const clearFailure = () => store.set(failureAtom, null);
+export const dropUnsavedFile = () => store.set(unsavedAtom, null);
 
-/** Runs one job at a time. Gives undefined if another is running. */
-async function run<T>(
-  job: BackupJob,
-  work: (progress: Progress) => Promise<Result<T, BackupRefusal>>,
-) {
-  if (store.get(jobAtom)) return undefined;
-  clearFailure();
-  const result = await work(begin(job)).catch((error: unknown) => refuse(failureOf(error)));
-  store.set(jobAtom, null);
-  if (!result.ok) store.set(failureAtom, result.refusal);
-  return result;
+async function send(outgoing: Backups.Outgoing) {
+  begin('sharing');
+  dropUnsavedFile();
+  const delivery = await (await loadBackups()).send(outgoing);
+  const needsTap = delivery === 'needsTap';
+  if (needsTap || (delivery === 'unknown' && outgoing.markAsSaved)) {
+    store.set(unsavedAtom, { outgoing, needsTap });
+  }
+  const { problem } = outgoing;
+  return problem ? refuse({ code: 'rescued', fault: problem }) : accept(undefined);
 }
 
-const jobsOn = (context: Context) => ({
-  exportBackup: () =>
-    run('exporting', async (progress) => {
-      const backups = await loadBackups();
-      const made = await backups.makeBackup(context, progress);
-      if (!made.ok) return made;
-      begin('sharing');
-      return backups.shareBackup(context, made.value);
-    }),
-  markAsSaved: async (backup: Exported) => (await loadBackups()).markAsSaved(context, backup),
-  async pickBackup() {
-    // Not part of the job, since an older browser never tells of a picker that was closed.
-    const file = await pickFile(MAX_BYTES).catch(() => 'fileFailed' as const);
-    if (!file) return undefined;
-    return run('checking', async (progress) =>
-      typeof file === 'string'
-        ? refuse({ code: file })
-        : (await loadBackups()).checkBackup(context, file, progress),
-    );
-  },
-  openSafetyCopy: (id: number) =>
-    run('checking', async (progress) => (await loadBackups()).checkBackup(context, id, progress)),
-  importBackup: (backup: Incoming) =>
-    run('importing', async (progress) =>
-      (await loadBackups()).importBackup(context, backup, progress),
-    ),
-  deleteAllData: () =>
-    run('deleting', async (progress) => (await loadBackups()).deleteAllData(context, progress)),
-});
+export const sendAgain = (outgoing: Backups.Outgoing) => run('sharing', () => send(outgoing));
 
-/** The long jobs on the whole of the books. Their code is loaded when one begins. */
+const exportBackup = () =>
+  run('exporting', async (progress) => {
+    const packed = await (await loadBackups()).packBook(context(), progress);
+    return packed.ok ? send(packed.value) : packed;
+  });
+
+export const exportCopy = (copy: SafetyCopy) =>
+  run('sharing', async () => send(await (await loadBackups()).packCopy(copy)));
+
+export const checkBackup = (source: Uint8Array | SafetyCopy) =>
+  run('checking', async (progress) =>
+    (await loadBackups()).checkChosen(context(), source, progress),
+  );
+
+/** Picking is no part of the job, since an older browser never tells of a picker that was closed. */
+export const pickBackup = (): ReturnType<typeof checkBackup> =>
+  pickFile(MAX_BYTES).then(
+    (file) => {
+      if (file === 'tooLarge') return run<Incoming>('checking', async () => refuse({ code: file }));
+      return file ? checkBackup(file) : undefined;
+    },
+    (error: unknown) => run<Incoming>('checking', () => Promise.reject(error)),
+  );
+
+export const importBackup = (backup: Incoming) =>
+  run('importing', async (progress) =>
+    (await loadBackups()).importChosen(context(), backup, progress),
+  );
+
+export const deleteAllData = () =>
+  run('deleting', async (progress) => (await loadBackups()).deleteAllData(context(), progress));
+
+/** While `isBusy`, a screen hides any overlay of its own. The app's root shows the job's. */
 export function useBackupJob() {
-  useEffect(() => clearFailure, []);
-  return {
-    ...jobsOn(useActionContext()),
-    job: useAtomValue(jobAtom),
-    failure: useAtomValue(failureAtom),
-    clearFailure,
-  };
-}
-
-/** When each safety copy was made, latest first. An import that was cut short leaves a second. */
-export function useSafetyCopies(): number[] {
-  const isIdle = useAtomValue(jobAtom) === null;
-  const [times, setTimes] = useState<number[]>([]);
-  useEffect(() => {
-    if (!isIdle) return;
-    listCopies().then(
-      (ids) => setTimes(ids.sort((a, b) => b - a)),
-      () => setTimes([]),
-    );
-  }, [isIdle]);
-  return times;
+  const job = useAtomValue(jobAtom);
+  const unsaved = useUnsavedFile();
+  return { exportBackup, job, isBusy: job !== null || unsaved !== null };
 }

@@ -8,7 +8,7 @@ import { restartScreensAt } from './opening';
 /** The sample's database, and the real books that wait behind it. */
 const visitAtom = atom<{ sample: Db; book: Db } | null>(null);
 
-const isSampleAtom = atom((get) => {
+export const isSampleAtom = atom((get) => {
   const visit = get(visitAtom);
   return visit !== null && visit.sample === get(contextAtom)?.db;
 });

@@ -1,24 +1,26 @@
+import { plural, t } from '@lingui/core/macro';
 import Upload from 'lucide-react-native/icons/upload';
 
-import { plural } from '../../../domain/words';
 import { useBackupStanding } from '../../../state/backup/reminder';
-import { useIsSample } from '../../../state/session/sample';
 import { Paper } from '../../../ui/Paper';
 import { Row } from '../../../ui/Row';
 import { useAppNavigation } from '../../routes';
 
 export function BackupReminder() {
   const navigation = useAppNavigation();
-  const games = useBackupStanding()?.unsavedGames;
-  const isSample = useIsSample();
-  if (!games || isSample) return null;
+  const changes = useBackupStanding()?.unsavedChanges;
+  if (!changes) return null;
   return (
     <Paper>
       <Row
         chevron
         icon={Upload}
-        title="Time for a backup"
-        subtitle={`${plural(games, 'game')} on this device alone`}
+        title={t`Time for a backup`}
+        titleTone="caution"
+        subtitle={plural(changes, {
+          one: '# change on this device alone',
+          other: '# changes on this device alone',
+        })}
         testID="backup-reminder"
         onPress={() => navigation.navigate('Settings')}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect } from 'react';
@@ -40,12 +41,12 @@ export function HomeScreen() {
   return (
     <Screen
       wide
-      title="Rummy Score Ledger"
+      title={t`Rummy Score Ledger`}
       leading={false}
       actions={
         <IconButton
           icon={Settings}
-          label="Settings"
+          label={t`Settings`}
           testID="open-settings"
           onPress={() => navigation.navigate('Settings')}
         />
@@ -56,14 +57,16 @@ export function HomeScreen() {
             {isSample ? (
               <LeaveSampleButton style={styles.newGame} />
             ) : (
-              <Button
-                label="New game"
-                icon={Plus}
-                variant={home.unfinished.length > 0 ? 'secondary' : 'primary'}
-                testID="new-game"
-                style={styles.newGame}
-                onPress={() => navigation.navigate('NewGame')}
-              />
+              <Stack gap="sm" style={styles.newGame}>
+                <BackupReminder />
+                <Button
+                  label={t`New game`}
+                  icon={Plus}
+                  variant={home.unfinished.length > 0 ? 'secondary' : 'primary'}
+                  testID="new-game"
+                  onPress={() => navigation.navigate('NewGame')}
+                />
+              </Stack>
             )}
             {pinsBanner && <HouseBanner />}
           </>
@@ -95,7 +98,6 @@ function Body({ home }: { home: Home }) {
     <>
       <Destinations />
       {recent.length > 0 && <RecentGames games={recent} />}
-      <BackupReminder />
     </>
   );
 

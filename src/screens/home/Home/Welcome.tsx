@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import Download from 'lucide-react-native/icons/download';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -10,13 +12,34 @@ import { useIsSample } from '../../../state/session/sample';
 import { Button } from '../../../ui/Button';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
-import { Inline } from '../../../ui/Stack';
+import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
 import { loadLaterScreens } from '../../lazyScreen';
 import { useAppNavigation } from '../../routes';
+import { BackupFailureNotice } from '../../settings/Backup/BackupFailureNotice';
+import { useRestore } from '../../settings/Backup/useRestore';
 
 const HAND: GameType[] = ['pool51', 'pool201', 'pool101', 'points', 'single'];
+
+/** For a new phone, or a browser that has lost its data. */
+function RestoreOffer() {
+  const restore = useRestore();
+  return (
+    <Stack gap="sm" style={styles.restore}>
+      <Button
+        small
+        variant="quiet"
+        icon={Download}
+        label={t`Restore a backup`}
+        testID="restore-backup"
+        onPress={restore.fromFile}
+      />
+      <BackupFailureNotice />
+      {restore.preview}
+    </Stack>
+  );
+}
 
 /** The table before the first game. */
 export function Welcome() {
@@ -31,7 +54,7 @@ export function Welcome() {
       await (await loadLaterScreens()).openSample();
     } catch {
       setDealing(false);
-      showToast('The sample could not be opened. Try again.');
+      showToast(t`The sample could not be opened. Try again.`);
     }
   }
 
@@ -46,13 +69,13 @@ export function Welcome() {
       </View>
       <Text role="heading" aria-level={2} variant="heading" align="center" style={styles.sentence}>
         {canPlay
-          ? 'The table is ready for your first game.'
-          : 'Add players to start your first game.'}
+          ? t`The table is ready for your first game.`
+          : t`Add players to start your first game.`}
       </Text>
       <Inline wrap justify="center">
         <Button
           small
-          label="Add players"
+          label={t`Add players`}
           icon={UserPlus}
           variant={canPlay ? 'secondary' : 'brass'}
           testID="add-players"
@@ -62,20 +85,22 @@ export function Welcome() {
           <Button
             small
             variant="quiet"
-            label="See a sample"
-            spokenLabel="See a sample season"
+            label={t`See a sample`}
+            spokenLabel={t`See a sample season`}
             busy={isDealing}
             testID="open-sample"
             onPress={showSample}
           />
         )}
       </Inline>
+      {!isSample && <RestoreOffer />}
     </FeltPanel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', paddingVertical: 20 },
+  restore: { alignSelf: 'stretch', marginVertical: -8 },
   sentence: { maxWidth: 230 },
   hand: { flexDirection: 'row', height: 88 },
   card: (fromMiddle: number) => ({

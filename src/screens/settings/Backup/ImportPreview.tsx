@@ -1,12 +1,12 @@
 import { plural } from '../../../domain/words';
 import type { Incoming } from '../../../state/backup/jobs';
 import { useHoldings } from '../../../state/backup/importPreview';
+import { momentText } from '../../../text/dates';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { Notice } from '../../../ui/Notice';
 import { Paper } from '../../../ui/Paper';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
-import { momentText } from './backupText';
 
 const COUNTED = [
   ['players', 'Players'],
@@ -16,15 +16,15 @@ const COUNTED = [
 
 interface Props {
   backup: Incoming;
-  hasSafetyCopy: boolean;
+  isSafetyCopy: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function ImportPreview({ backup, hasSafetyCopy, ...answers }: Props) {
+export function ImportPreview({ backup, isSafetyCopy, ...answers }: Props) {
   const here = useHoldings(backup.createdAt);
   if (!here) return null;
-  const source = backup.isSafetyCopy ? 'safety copy' : 'backup';
+  const source = isSafetyCopy ? 'safety copy' : 'backup';
   return (
     <ConfirmDialog
       destructive
@@ -51,7 +51,7 @@ export function ImportPreview({ backup, hasSafetyCopy, ...answers }: Props) {
         />
       )}
       <Text variant="caption" tone="muted">
-        What is here now is kept as a safety copy{hasSafetyCopy && ', in place of the last one'}.
+        What is here now is kept as a safety copy.
       </Text>
     </ConfirmDialog>
   );

@@ -1,17 +1,19 @@
+import { msg, t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useBackupProgress, type BackupJob } from '../../../state/backup/jobs';
+import { useBackupProgress, type BackupJob } from '../../../state/backup/running';
 import { useKeepAwake } from '../../../state/feel';
+import { appI18n } from '../../../text/i18n';
 import { Overlay } from '../../../ui/Overlay';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 
 const TITLES = {
-  exporting: 'Making the backup',
-  checking: 'Checking the backup',
-  importing: 'Restoring your data',
-  deleting: 'Deleting all data',
+  exporting: msg`Making the backup`,
+  checking: msg`Checking the backup`,
+  importing: msg`Restoring your data`,
+  deleting: msg`Deleting all data`,
 };
 
 const stayOpen = () => undefined;
@@ -22,7 +24,7 @@ function Meter({ label }: { label: string }) {
     <>
       <ProgressBar label={label} value={fraction} testID="backup-progress" />
       <Inline justify="space-between" wrap>
-        <Text tone="muted">Keep the app open</Text>
+        <Text tone="muted">{t`Keep the app open`}</Text>
         <Text variant="figure">{Math.round(fraction * 100)}%</Text>
       </Inline>
     </>
@@ -31,13 +33,14 @@ function Meter({ label }: { label: string }) {
 
 export function ProgressDialog({ job }: { job: Exclude<BackupJob, 'sharing'> }) {
   useKeepAwake(true);
+  const title = appI18n._(TITLES[job]);
   return (
-    <Overlay centred label={TITLES[job]} maxWidth={400} onClose={stayOpen}>
+    <Overlay centred label={title} maxWidth={400} onClose={stayOpen}>
       <Stack style={styles.body}>
         <Text role="heading" aria-level={2} variant="heading">
-          {TITLES[job]}
+          {title}
         </Text>
-        <Meter label={TITLES[job]} />
+        <Meter label={title} />
       </Stack>
     </Overlay>
   );

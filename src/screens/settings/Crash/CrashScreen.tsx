@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRoute } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
@@ -5,46 +6,48 @@ import { useBackupJob } from '../../../state/backup/jobs';
 import { useIsSample } from '../../../state/session/sample';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
-import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { useAppNavigation } from '../../routes';
-import { useBackupFailureText } from '../Backup/backupText';
+import { BackupFailureNotice } from '../Backup/BackupFailureNotice';
 
 export function CrashScreen({ error, onRetry }: { error: Error; onRetry: () => void }) {
   const navigation = useAppNavigation();
   const isHome = useRoute().name === 'Home';
-  const { job, failure, exportBackup } = useBackupJob();
+  const { exportBackup, isBusy } = useBackupJob();
   const isSample = useIsSample();
-  const backupError = useBackupFailureText(failure);
   return (
     <Screen
-      title="Something went wrong"
+      title={t`Something went wrong`}
       testID="crash"
       leading={isHome ? false : undefined}
       footer={
         <>
-          <Button label="Try again" onPress={onRetry} />
+          <Button label={t`Try again`} onPress={onRetry} />
           {!isSample && (
             <Button
               variant="secondary"
-              label="Export a backup"
-              busy={job !== null}
+              label={t`Export a backup`}
+              busy={isBusy}
               onPress={exportBackup}
             />
           )}
           {!isHome && (
-            <Button variant="secondary" label="Go to Home" onPress={() => navigation.popToTop()} />
+            <Button
+              variant="secondary"
+              label={t`Go to Home`}
+              onPress={() => navigation.popToTop()}
+            />
           )}
         </>
       }
     >
       <EmptyState
         icon={TriangleAlert}
-        title="This screen could not be shown"
-        message="Every round and payment that you saved is still there."
+        title={t`This screen could not be shown`}
+        message={t`Every round and payment that you saved is still there.`}
       />
-      <Notice message={backupError} />
+      <BackupFailureNotice />
       <Text selectable variant="caption" tone="muted" align="center">
         {error.message}
       </Text>

@@ -1,34 +1,51 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
+import type { SafetyCopy } from '../../../domain/safetyCopies/copy';
+import { checkBackup } from '../../../state/backup/jobs';
 import { beginNewBook } from '../../../state/session/opening';
+import { momentText } from '../../../text/dates';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { showToast } from '../../../ui/toast';
+import { replaceBookWith } from '../Backup/useRestore';
 
-/** Asks before a damaged file makes way for empty books, into which a backup can be imported. */
-export function NewBookDialog({ onClose }: { onClose: () => void }) {
+interface Props {
+  /** What the new book starts from. Without it the book is empty, and waits for a backup. */
+  copy?: SafetyCopy;
+  onClose: () => void;
+}
+
+/** Asks before a damaged file makes way for a new book. */
+export function NewBookDialog({ copy, onClose }: Props) {
   const [state, setState] = useState<'asking' | 'working' | 'failed'>('asking');
 
   async function begin() {
     setState('working');
     try {
       await beginNewBook();
-      showToast('New books begun. Import your backup here.');
     } catch {
-      setState('failed');
+      return setState('failed');
     }
+    if (!copy) return showToast(t`New books begun. Import your backup here.`);
+    const checked = await checkBackup(copy);
+    if (checked?.ok) await replaceBookWith(checked.value);
   }
 
   return (
     <ConfirmDialog
-      title="Set the damaged file aside?"
-      message="Part of the file that holds your books cannot be read. It will be kept on this device, but the app will stop using it and begin empty books. Then import your latest backup."
-      confirmLabel="Set aside"
-      cancelLabel="Not now"
+      title={t`Set the damaged file aside?`}
+      message={
+        copy
+          ? t`It will be kept on this device, but the app will stop using it. Your books go back to the safety copy of ${{ moment: momentText(copy.createdAt) }}, without whatever was entered after that.`
+          : t`Part of the file that holds your books cannot be read. It will be kept on this device, but the app will stop using it and begin empty books. Then import your latest backup, or restore a safety copy.`
+      }
+      confirmLabel={copy ? t`Restore the copy` : t`Set aside`}
+      cancelLabel={t`Not now`}
       destructive
       busy={state === 'working'}
       error={
         state === 'failed'
-          ? 'The file could not be moved, and nothing was erased. Free some space, then try again.'
+          ? t`The file could not be moved, and nothing was erased. Free some space, then try again.`
           : null
       }
       onConfirm={begin}

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
@@ -6,55 +8,60 @@ import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { SafetyCopy } from '../../../domain/safetyCopies/copy';
 import type { StorageProblem } from '../../../state/session/opening';
+import { appI18n } from '../../../text/i18n';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import type { Glyph } from '../../../ui/Icon';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { BackupFailureNotice } from '../Backup/BackupFailureNotice';
+import { SafetyCopiesSheet } from '../Backup/SafetyCopiesSheet';
 import { NewBookDialog } from './NewBookDialog';
+
+interface Wording {
+  icon: Glyph;
+  title: MessageDescriptor;
+  message: MessageDescriptor;
+}
 
 const UNEXPLAINED = {
   icon: HardDrive,
-  title: 'The books could not be opened',
+  title: msg`The books could not be opened`,
   message: Platform.select({
-    web: 'Nothing has been changed. Part of the app may not have loaded, so check the connection and try again. If this comes back, reload the page.',
-    default: 'Nothing has been changed. Try again, and restart the app if this comes back.',
+    web: msg`Nothing has been changed. Part of the app may not have loaded, so check the connection and try again. If this comes back, reload the page.`,
+    default: msg`Nothing has been changed. Try again, and restart the app if this comes back.`,
   }),
 };
 
-const PROBLEMS: Record<StorageProblem, { icon: Glyph; title: string; message: string }> = {
+const PROBLEMS: Record<StorageProblem, Wording> = {
   blocked: {
     icon: AppWindow,
-    title: 'Open in another tab',
-    message:
-      'Only one tab can keep the books. Carry on in the other one, or close it and this one takes over.',
+    title: msg`Open in another tab`,
+    message: msg`Only one tab can keep the books. Carry on in the other one, or close it and this one takes over.`,
   },
   full: {
     icon: HardDrive,
-    title: 'This device is out of space',
-    message:
-      'Nothing has been lost. Delete a few videos or other large files, then try again. Do not clear this app’s data.',
+    title: msg`This device is out of space`,
+    message: msg`Nothing has been lost. Delete a few videos or other large files, then try again. Do not clear this app’s data.`,
   },
   damaged: {
     icon: FileExclamationPoint,
-    title: 'The books are damaged',
-    message:
-      'Their file cannot be read, and has been left as it is. You can set it aside and restore your latest backup.',
+    title: msg`The books are damaged`,
+    message: msg`Their file cannot be read, and has been left as it is. You can set it aside and restore a safety copy or your latest backup.`,
   },
   newer: {
     icon: CircleArrowUp,
-    title: 'Update the app',
-    message:
-      'A newer version of the app wrote these books. They are untouched, and will open once you update.',
+    title: msg`Update the app`,
+    message: msg`A newer version of the app wrote these books. They are untouched, and will open once you update.`,
   },
   unavailable: {
     icon: HardDrive,
-    title: 'Nowhere to keep the books',
+    title: msg`Nowhere to keep the books`,
     message: Platform.select({
-      web: 'This browser gives the app no storage, so scores would be lost. Allow site data, leave private browsing, and use an https or localhost address.',
-      default:
-        'The app cannot reach its storage. Nothing has been erased. Restart the phone, then try again.',
+      web: msg`This browser gives the app no storage, so scores would be lost. Allow site data, leave private browsing, and use an https or localhost address.`,
+      default: msg`The app cannot reach its storage. Nothing has been erased. Restart the phone, then try again.`,
     }),
   },
   invalid: UNEXPLAINED,
@@ -68,7 +75,9 @@ interface Props {
 
 export function StorageProblemScreen({ problem, onRetry }: Props) {
   const [retry, setRetry] = useState<'running' | { met: StorageProblem }>();
-  const [isAsking, setAsking] = useState(false);
+  const [showsCopies, setShowsCopies] = useState(false);
+  const [newBook, setNewBook] = useState<{ copy?: SafetyCopy }>();
+  const { icon, title, message } = PROBLEMS[problem];
   const isDamaged = problem === 'damaged';
 
   async function tryAgain() {
@@ -80,12 +89,21 @@ export function StorageProblemScreen({ problem, onRetry }: Props) {
   const footer = (
     <>
       {retry !== 'running' && retry?.met === problem && (
-        <Notice message="Tried again, with the same result." />
+        <Notice message={t`Tried again, with the same result.`} />
       )}
-      {isDamaged && <Button label="Restore a backup" onPress={() => setAsking(true)} />}
+      {isDamaged && (
+        <>
+          <Button
+            label={t`Safety copies`}
+            testID="safety-copies"
+            onPress={() => setShowsCopies(true)}
+          />
+          <Button variant="secondary" label={t`Restore a backup`} onPress={() => setNewBook({})} />
+        </>
+      )}
       <Button
-        label="Try again"
-        variant={isDamaged ? 'secondary' : 'primary'}
+        label={t`Try again`}
+        variant={isDamaged ? 'quiet' : 'primary'}
         busy={retry === 'running'}
         onPress={tryAgain}
       />
@@ -93,11 +111,23 @@ export function StorageProblemScreen({ problem, onRetry }: Props) {
   );
 
   return (
-    <Screen title="Rummy Score Ledger" footer={problem !== 'blocked' && footer}>
+    <Screen title={t`Rummy Score Ledger`} footer={problem !== 'blocked' && footer}>
+      {isDamaged && <BackupFailureNotice />}
       <View style={styles.middle}>
-        <EmptyState {...PROBLEMS[problem]} testID={`storage-${problem}`} />
+        <EmptyState
+          icon={icon}
+          title={appI18n._(title)}
+          message={appI18n._(message)}
+          testID={`storage-${problem}`}
+        />
       </View>
-      {isAsking && isDamaged && <NewBookDialog onClose={() => setAsking(false)} />}
+      {showsCopies && (
+        <SafetyCopiesSheet
+          onRestore={(copy) => setNewBook({ copy })}
+          onClose={() => setShowsCopies(false)}
+        />
+      )}
+      {newBook && isDamaged && <NewBookDialog {...newBook} onClose={() => setNewBook(undefined)} />}
     </Screen>
   );
 }

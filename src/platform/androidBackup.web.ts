@@ -1,0 +1,1 @@
+export const hasOutgrownAndroidBackup = async (): Promise<boolean> => false;

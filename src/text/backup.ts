@@ -1,0 +1,147 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+
+import type { Cause } from '../domain/audit/problem';
+import { MAX_BYTES, type BackupRefusal, type FailsAudit } from '../domain/backup/format';
+import type { BookCollection } from '../domain/records/collections';
+import { momentText } from './dates';
+import { appI18n } from './i18n';
+import { factLine } from './lists';
+
+export type FileFailure =
+  | (BackupRefusal & { cause?: string })
+  /** An export that gave a rescue file in place of a backup. */
+  | { code: 'rescued'; fault: FailsAudit };
+
+interface Explanation {
+  /** What happened and what to do, in the scorekeeper's words. */
+  message: string;
+  /** For whoever helps them. */
+  cause?: string;
+}
+
+const RECORDS: Record<BookCollection, MessageDescriptor> = {
+  settings: msg`Settings`,
+  players: msg`Player`,
+  groups: msg`Group`,
+  games: msg`Game`,
+  rounds: msg`Round`,
+  seatEvents: msg`Re-entry, join or leave`,
+  drafts: msg`Unsaved round`,
+  settlements: msg`Settlement`,
+  results: msg`Game result`,
+  ledgerEntries: msg`Ledger entry`,
+  payments: msg`Payment`,
+  adjustments: msg`Opening balance or write-off`,
+  welfareEntries: msg`Welfare entry`,
+};
+
+function causeText(cause: Cause): string {
+  switch (cause.code) {
+    case 'duplicateId':
+      return t`It has the same id as another.`;
+    case 'duplicateSeq':
+    case 'outOfOrder':
+      return t`It has entries that are missing, repeated or out of order.`;
+    case 'nameTaken':
+      return t`It has the same name as another.`;
+    case 'missingReference': {
+      const missing = factLine(appI18n._(RECORDS[cause.collection]), cause.id);
+      return t`It names something that is not there (${missing}).`;
+    }
+    case 'badSetup':
+      return t`It has rules or seats that are not allowed.`;
+    case 'illegalMove':
+      return t`It breaks the rules at round ${{ round: cause.move.roundIndex + 1 }}.`;
+    case 'stateMismatch':
+      return t`Its state does not fit its rounds and settlement.`;
+    case 'figuresDiffer':
+    case 'entriesDiffer':
+      return t`Its amounts no longer add up.`;
+    case 'orphan':
+      return t`It comes from no game, payment or adjustment.`;
+    case 'fundNegative':
+      return t`It leaves the welfare fund below zero.`;
+    case 'sumTooLarge':
+      return t`It has an amount that is too large to add up.`;
+  }
+}
+
+const faultText = ({ problem, hint }: FailsAudit) =>
+  factLine(
+    appI18n._(RECORDS[problem.collection]),
+    typeof hint === 'number' ? momentText(hint) : hint,
+    causeText(problem.cause),
+  );
+
+const codesOf = ({ problem }: FailsAudit) =>
+  factLine(problem.collection, problem.id, problem.cause.code);
+
+export function explainFailure(failure: FileFailure): Explanation {
+  const damaged = t`This file is damaged or incomplete. Copy or download it again.`;
+  const altered = t`Part of this backup has been changed or lost, so nothing was restored. Try another backup.`;
+  switch (failure.code) {
+    case 'tooLarge':
+      return {
+        message: t`This is too large to be a backup. If you chose a file, check that it is the right one.`,
+        cause: t`A backup can hold ${{ megabytes: MAX_BYTES / 2 ** 20 }} MB of data at most.`,
+      };
+    case 'zipDamaged':
+      return { message: damaged, cause: t`The zip cannot be unpacked, or fails its checksum.` };
+    case 'jsonDamaged':
+      return { message: damaged, cause: t`Its text is not valid JSON.` };
+    case 'notUtf8':
+      return {
+        message: t`This file is not as the app wrote it. Choose the zip that the app made.`,
+        cause: t`Its text is not UTF-8.`,
+      };
+    case 'notABackup':
+      return {
+        message: t`This is not a Rummy Score Ledger backup. Look for a zip named rummy-backup.`,
+      };
+    case 'severalBackups':
+      return {
+        message: t`This zip holds several files that could be the backup. Unzip it and choose one.`,
+      };
+    case 'newerFormat':
+      return { message: t`A newer version of the app made this backup. Update the app first.` };
+    case 'fileFailed':
+      return {
+        message: t`A file could not be read, written or removed. Check the free space and try again.`,
+        cause: failure.cause,
+      };
+    case 'safetyCopyFailed':
+      return {
+        message: t`A safety copy could not be kept, so nothing was replaced. Free some space.`,
+        cause: failure.cause,
+      };
+    case 'badLayout':
+      return { message: altered, cause: t`Its “${{ field: failure.field }}” is missing or wrong.` };
+    case 'countDiffers':
+      return {
+        message: altered,
+        cause: t`The list “${{ collection: failure.collection }}” has lost or gained records.`,
+      };
+    case 'badRecord': {
+      const { collection, place, playedAt, field, message: reason } = failure;
+      const cause = factLine(
+        `${appI18n._(RECORDS[collection])} ${place + 1}`,
+        playedAt !== undefined && t`The game of ${{ moment: momentText(playedAt) }}`,
+        t`“${field}” is wrong. ${reason}.`,
+      );
+      return { message: altered, cause };
+    }
+    case 'failsAudit':
+      return {
+        message: t`The books in this file do not add up, so nothing was restored. It may be a rescue file, or have been edited. Try another backup.`,
+        cause: `${faultText(failure)}\n${codesOf(failure)}`,
+      };
+    case 'rescued': {
+      const fault = faultText(failure.fault);
+      return {
+        message: t`Your books have a fault, so this is a rescue file and not a backup. It holds everything, but cannot be imported until it is mended. Keep it, and your older backups too.\n\nWhat is wrong: ${fault}`,
+        cause: codesOf(failure.fault),
+      };
+    }
+  }
+}
