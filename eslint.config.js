@@ -105,6 +105,16 @@ const HERMES_SYNTAX = ['Property[key.name="signDisplay"]', 'Literal[regex.flags=
   (selector) => ({ selector, message: HERMES }),
 );
 
+const GAME_TYPE = String.raw`Literal[value=/^(pool\d*|points|single|deals)$/]`;
+const TESTS_GAME_TYPE = {
+  selector: [
+    `:matches(BinaryExpression, SwitchCase) > ${GAME_TYPE}`,
+    `CallExpression[callee.property.name=/^(startsWith|includes)$/] > ${GAME_TYPE}`,
+    `MemberExpression[property.name="includes"] > ArrayExpression > ${GAME_TYPE}`,
+  ].join(),
+  message: "Ask the game's variant (domain/game/variants), not its type.",
+};
+
 const NEVER_TRANSLATED = [
   // For programs: SQL, CSV files, browser addresses and the backend's answers.
   'src/db/**',
@@ -124,7 +134,7 @@ const NOT_FOR_READING = {
     // CSS and SVG.
     String.raw`^((rgba|rotate|translate|url)\(|M\d)|sans-serif$`,
   ],
-  ignoreFunctions: ['Error', '[A-Z]*Error', 'super', 'v.brand', 'navigate', 'navigation.*'],
+  ignoreFunctions: ['Error', '[A-Z]*Error', 'v.brand', 'navigate', 'navigation.*'],
   ignoreNames: ['screen', 'initialRouteName'],
 };
 
@@ -224,7 +234,7 @@ module.exports = defineConfig([
         'error',
         ...MISSING_IN_HERMES.map((feature) => ({ ...feature, message: HERMES })),
       ],
-      'no-restricted-syntax': ['error', ...HERMES_SYNTAX],
+      'no-restricted-syntax': ['error', ...HERMES_SYNTAX, TESTS_GAME_TYPE],
     },
   },
   {
@@ -235,7 +245,7 @@ module.exports = defineConfig([
       'lingui/no-unlocalized-strings': ['error', NOT_FOR_READING],
       'lingui/no-expression-in-message': 'error',
       'lingui/t-call-in-function': 'error',
-      'no-restricted-syntax': ['error', ...HERMES_SYNTAX, ...TEXT_SYNTAX],
+      'no-restricted-syntax': ['error', ...HERMES_SYNTAX, TESTS_GAME_TYPE, ...TEXT_SYNTAX],
     },
   },
   banImports(['src/**/*.{ts,tsx}'], { patterns: STORAGE }),

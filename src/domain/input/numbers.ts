@@ -8,7 +8,7 @@ const LONGEST_TEXT = 60;
 /** The zero of Arabic, Urdu, the Indian scripts from Devanagari to Malayalam, and full width. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xff10];
 
-const CURRENCY = '(?:[₹₨$€£¥]|(?:rupees?|rs|re|inr|रु|रू|రూ|ரூ|ರೂ)\\.?)';
+const CURRENCY = /(?:[₹₨$€£¥]|(?:rupees?|rs|re|inr|रु|रू|రూ|ரூ|ರೂ)\.?)/.source;
 const CURRENCY_BEFORE = new RegExp(`^${CURRENCY}\\s*`, 'i');
 const CURRENCY_AFTER = new RegExp(`\\s*(?:/[-=]|${CURRENCY})$`, 'i');
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;

@@ -1,7 +1,9 @@
 import type { BillingFault } from '../../domain/premium/service';
 
 export class BillingError extends Error {
+  override readonly name = 'BillingError';
+
   constructor(readonly fault: BillingFault) {
-    super(`Billing failed: ${fault}`);
+    super(fault);
   }
 }
