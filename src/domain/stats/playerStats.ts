@@ -83,29 +83,3 @@ export function formOf(games: readonly Played[]) {
     },
   };
 }
-
-const ENOUGH_GAMES = 10;
-
-export type Insight =
-  | { kind: 'recentForm'; games: number; wins: number }
-  | ({ kind: 'toughestRival' } & Rivalry)
-  | { kind: 'reentriesPay' | 'reentriesCost'; games: number };
-
-/** Each is given only where enough games stand behind it. */
-export function insightsOf(games: readonly Played[], rivals: readonly Rivalry[]): Insight[] {
-  const insights: Insight[] = [];
-  if (games.length >= ENOUGH_GAMES) {
-    const wins = games.slice(-ENOUGH_GAMES).filter((game) => game.won).length;
-    insights.push({ kind: 'recentForm', games: ENOUGH_GAMES, wins });
-  }
-  const [toughest] = rivals
-    .filter((rival) => rival.games >= ENOUGH_GAMES && rival.behind > rival.ahead)
-    .sort((a, b) => b.behind / b.games - a.behind / a.games);
-  if (toughest) insights.push({ kind: 'toughestRival', ...toughest });
-  const { reentries } = formOf(games);
-  if (reentries.games >= ENOUGH_GAMES && reentries.won !== reentries.cost) {
-    const kind = reentries.won > reentries.cost ? 'reentriesPay' : 'reentriesCost';
-    insights.push({ kind, games: reentries.games });
-  }
-  return insights;
-}

@@ -1,16 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 
-import {
-  dropRate,
-  formOf,
-  insightsOf,
-  type Played,
-  type Standing,
-} from '../../domain/stats/playerStats';
+import { dropRate, formOf, type Played, type Standing } from '../../domain/stats/playerStats';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney } from '../../state/queries/settings';
 import { useRivals, type StatsFilter } from '../../state/queries/stats';
 import { gamesText, winsText } from '../../text/counts';
+import { insightsOf } from '../../text/insights';
 import { Paper } from '../../ui/Paper';
 import { PlayerChip } from '../../ui/PlayerChip';
 import { Row } from '../../ui/Row';
@@ -19,7 +14,6 @@ import { Text } from '../../ui/Text';
 import { netTone } from '../../ui/tone';
 import { percentText } from './figures';
 import { FirstFew } from './FirstFew';
-import { insightText } from './insightText';
 
 interface Props {
   standing: Standing;
@@ -36,7 +30,7 @@ export function Insights({ standing, games, filter }: Props) {
 
   const name = nameOf(standing.playerId);
   const { bestStreak, worstStreak, reentries } = formOf(games);
-  const insights = insightsOf(games, rivals);
+  const insights = insightsOf(name, games, rivals, nameOf);
   const { drops, rounds } = standing;
   const [cost, won] = [money.format(reentries.cost), money.format(reentries.won)];
   return (
@@ -44,7 +38,7 @@ export function Insights({ standing, games, filter }: Props) {
       {insights.length > 0 && (
         <Paper padded>
           {insights.map((insight) => (
-            <Text key={insight.kind}>{insightText(insight, name, nameOf)}</Text>
+            <Text key={insight}>{insight}</Text>
           ))}
         </Paper>
       )}
