@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { updateCatalogs } from './catalogs';
 import { fingerprint, isStamped } from './fingerprint';
 import { main, ROOT, runTool } from './tools';
 
@@ -27,6 +28,7 @@ main(() => {
   if (platform === 'ios' && process.platform !== 'darwin') {
     throw new Error('An iOS build needs a Mac with Xcode, or EAS Build: see docs/install.md.');
   }
+  updateCatalogs();
   generateProject(platform);
   runTool('expo', [`run:${platform}`, ...args]);
 });

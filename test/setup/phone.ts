@@ -7,6 +7,10 @@ queryClient.setDefaultOptions({
   queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
 });
 
+// Hermes has none, so a phone's plurals come from the polyfill.
+delete Intl.PluralRules;
+jest.requireActual('../../src/platform/plurals');
+
 // Nothing is laid out under Jest, and FlashList draws no rows until it has sizes.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (width, height) => () => ({ x: 0, y: 0, width, height });
