@@ -15,3 +15,10 @@ export const queryClient = new QueryClient({
     },
   },
 });
+
+/** The cache would otherwise answer a screen that is tried again with the same error. */
+export const forgetFailedReads = () =>
+  queryClient.removeQueries({
+    predicate: ({ state }) => state.status === 'error',
+    type: 'inactive',
+  });

@@ -89,7 +89,7 @@ function Body({ home }: { home: Home }) {
     <>
       {latest && <LatestGame log={latest} />}
       {!latest && (hasBook ? <BalancesOnFelt {...balances} /> : <Welcome />)}
-      <OtherGames logs={others} />
+      <OtherGames logs={others} older={home.olderUnfinished} />
       {tonight && <TonightLink gameId={tonight.id} />}
       {(latest || !hasBook) && <BalancesOnPaper {...balances} />}
     </>

@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
+import { forgetFailedReads } from '../../../state/queries/client';
 import { CrashScreen } from './CrashScreen';
 
 /** Keeps a fault in one screen from taking the others with it. */
@@ -10,9 +11,14 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { error: E
     return { error: thrown instanceof Error ? thrown : new Error(String(thrown)) };
   }
 
+  private readonly retry = () => {
+    forgetFailedReads();
+    this.setState({ error: null });
+  };
+
   override render() {
     const { error } = this.state;
     if (!error) return this.props.children;
-    return <CrashScreen error={error} onRetry={() => this.setState({ error: null })} />;
+    return <CrashScreen error={error} onRetry={this.retry} />;
   }
 }
