@@ -19,6 +19,7 @@ import {
 } from './state/session/opening';
 import { useIsSample } from './state/session/sample';
 import { AboveEveryScreen } from './ui/Screen';
+import { TapGuard } from './ui/TapGuard';
 
 const SAMPLE_STRIP = <SampleStrip />;
 
@@ -34,23 +35,25 @@ export function App({ navigation }: { navigation?: ComponentProps<typeof Navigat
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar style={rt.themeName === 'dark' ? 'light' : 'dark'} />
-      <BackupHost>
-        {/* It is set up while the books open, and holds its screens back until they have. */}
-        {(status === 'open' || status === 'opening') && (
-          <AboveEveryScreen value={isSample ? SAMPLE_STRIP : null}>
-            <Navigator
-              key={restart?.count}
-              {...navigation}
-              {...(restart && { initialState: stackAt(restart.path) })}
-            />
-          </AboveEveryScreen>
-        )}
-        {status !== 'open' && status !== 'opening' && (
-          <StorageProblemScreen problem={status} onRetry={openAndAttachBook} />
-        )}
-      </BackupHost>
-      {isDamaged && <NewBookDialog onClose={ignoreDamage} />}
+      <TapGuard>
+        <StatusBar style={rt.themeName === 'dark' ? 'light' : 'dark'} />
+        <BackupHost>
+          {/* It is set up while the books open, and holds its screens back until they have. */}
+          {(status === 'open' || status === 'opening') && (
+            <AboveEveryScreen value={isSample ? SAMPLE_STRIP : null}>
+              <Navigator
+                key={restart?.count}
+                {...navigation}
+                {...(restart && { initialState: stackAt(restart.path) })}
+              />
+            </AboveEveryScreen>
+          )}
+          {status !== 'open' && status !== 'opening' && (
+            <StorageProblemScreen problem={status} onRetry={openAndAttachBook} />
+          )}
+        </BackupHost>
+        {isDamaged && <NewBookDialog onClose={ignoreDamage} />}
+      </TapGuard>
     </SafeAreaProvider>
   );
 }

@@ -11,7 +11,6 @@ import { Platform } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { DirtySheetGuard } from '../ui/Sheet';
-import { TapGuard } from '../ui/TapGuard';
 import { HomeScreen } from './home/Home/HomeScreen';
 import { ignoreDeparted } from './ignoreDeparted';
 import { lazyScreen } from './lazyScreen';
@@ -56,24 +55,22 @@ export function Navigator(props: Props) {
     [base, background],
   );
   return (
-    <TapGuard>
-      <NavigationContainer
-        {...props}
-        linking={linking}
-        theme={navigationTheme}
-        documentTitle={DOCUMENT_TITLE}
-      >
-        <DirtySheetGuard value={LEAVE_GUARD}>
-          <Stack.Navigator
-            initialRouteName="Home"
-            screenOptions={SCREEN_OPTIONS}
-            screenLayout={framed}
-            UNSTABLE_router={ignoreDeparted}
-          >
-            {SCREENS}
-          </Stack.Navigator>
-        </DirtySheetGuard>
-      </NavigationContainer>
-    </TapGuard>
+    <NavigationContainer
+      {...props}
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <DirtySheetGuard value={LEAVE_GUARD}>
+        <Stack.Navigator
+          initialRouteName="Home"
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={framed}
+          UNSTABLE_router={ignoreDeparted}
+        >
+          {SCREENS}
+        </Stack.Navigator>
+      </DirtySheetGuard>
+    </NavigationContainer>
   );
 }
