@@ -132,16 +132,16 @@ const NOT_FOR_READING = {
     // An id, a code or a path: no spaces, and not a capitalised word.
     String.raw`^(?![^\w/]*[A-Z][-a-z]+\W*$)[!-~]+$`,
     // CSS and SVG.
-    String.raw`^((rgba|rotate|translate|url)\(|M\d)|sans-serif$`,
+    String.raw`^((rgba|rotate|translate|url)\(|M\d)|\b(px|sans-serif)$`,
   ],
-  ignoreFunctions: ['Error', '[A-Z]*Error', 'v.brand', 'navigate', 'navigation.*'],
+  ignoreFunctions: ['Error', '[A-Z]*Error', 'v.brand', 'navigate', 'navigation.*', 'startOver'],
   ignoreNames: ['screen', 'initialRouteName'],
 };
 
 const CHOICE = 'CallExpression[callee.name=/^(plural|select|selectOrdinal)$/]';
 const MESSAGE = 'TaggedTemplateExpression, CallExpression[callee.name=/^(t|msg)$/]';
 const BARE = `:not(:matches(${MESSAGE}, ${CHOICE}, NewExpression[callee.name=/Error$/]) *)`;
-const WORD = String.raw`/^\W*([a-z][-a-z]*|[A-Z]+)[^\w(]*$/`;
+const WORD = String.raw`/^\W*(?!px\b)([a-z][-a-z]*|[A-Z]+)[^\w(]*$/`;
 const TEXT_NAME =
   '/(label|title|caption|placeholder|(^|lity)hint|message|note|error|text|unit|words?)$/i';
 const SHOWN = `:matches(${[

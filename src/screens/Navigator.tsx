@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   DarkTheme,
   DefaultTheme,
@@ -36,7 +37,7 @@ const SCREEN_OPTIONS = {
   // A browser's covered screen would get `display: none`, and its list would measure every row anew.
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
 } as const;
-const DOCUMENT_TITLE = { formatter: () => 'Rummy Score Ledger' };
+const DOCUMENT_TITLE = { formatter: () => t`Rummy Score Ledger` };
 const LEAVE_GUARD = <LeaveGuard />;
 
 const framed = ({ children }: { children: ReactElement }) => <ScreenFrame>{children}</ScreenFrame>;

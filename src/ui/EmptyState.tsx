@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** The icon is dealt as the top card of a small hand. */
-export function EmptyState({ icon, title, message, children, testID }: Props) {
+export function EmptyState({ icon, title, message, children, testID = 'empty-state' }: Props) {
   return (
     <View style={styles.empty} testID={testID}>
       <View style={styles.hand}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, memo, use, type ReactNode, type Ref } from 'react';
@@ -39,7 +40,7 @@ export const AboveEveryScreen = createContext<ReactNode>(null);
 
 // The header's parts are memoised, since a screen renders far more often than they change.
 const BackButton = memo(function BackButton({ onPress }: { onPress: () => void }) {
-  return <IconButton icon={ArrowLeft} label="Back" testID="back" onPress={onPress} />;
+  return <IconButton icon={ArrowLeft} label={t`Back`} testID="back" onPress={onPress} />;
 });
 
 const Titles = memo(function Titles({

@@ -48,7 +48,7 @@ function BrowserTouchable({ role = 'button', onPress, repeats, disabled, style, 
     if (!disabled) onPress();
   }
   function onKeyDown(event: KeyboardEvent) {
-    if ([' ', 'Enter'].includes(event.key)) press(event);
+    if (event.key === ' ' || event.key === 'Enter') press(event);
     else if (role === 'radio') moveAmongRadios(event);
   }
   const inBrowser = {

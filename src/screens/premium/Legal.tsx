@@ -63,12 +63,13 @@ export function Legal() {
   const [open, setOpen] = useState<Page | null>(null);
   return (
     <Inline justify="center" gap="xs" wrap>
-      {pagesFor(storeName()).map((page) => (
+      {pagesFor(storeName()).map((page, place) => (
         <Button
           key={page.title}
           small
           variant="quiet"
           label={page.title}
+          testID={`legal-${place}`}
           onPress={() => setOpen(page)}
         />
       ))}

@@ -26,7 +26,7 @@ export function Simulator() {
   useEffect(() => simulate((simulation) => simulation.endPurchasesIn(result)), [result]);
 
   return (
-    <Paper padded>
+    <Paper padded testID="simulator">
       <Text variant="caption" tone="muted">
         This build has no store. Premium is simulated on this device, and nothing is charged.
       </Text>

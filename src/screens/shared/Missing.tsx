@@ -1,20 +1,29 @@
+import { msg, t } from '@lingui/core/macro';
 import { CommonActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect } from 'react';
 
 import { useWhenFresh } from '../../state/queries/useWhenFresh';
+import { appI18n } from '../../text/i18n';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 
+const NOT_HERE = {
+  game: msg`This game is not here`,
+  round: msg`This round is not here`,
+  night: msg`This night is not here`,
+  player: msg`This player is not here`,
+};
+
 /** For an address that leads to nothing. */
-export function Missing({ title, what }: { title: string; what: string }) {
+export function Missing({ title, what }: { title: string; what: keyof typeof NOT_HERE }) {
   if (!useIsFocused()) return <Departing title={title} />;
   return (
     <Screen title={title}>
       <EmptyState
         icon={SearchX}
-        title={`This ${what} is not here`}
-        message="It may have been deleted, or been part of the sample season, which is not kept."
+        title={appI18n._(NOT_HERE[what])}
+        message={t`It may have been deleted, or been part of the sample season, which is not kept.`}
       />
     </Screen>
   );

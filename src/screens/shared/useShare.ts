@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 
 import { shareCsv, shareText } from '../../actions/share';
@@ -16,14 +17,14 @@ export function useShare() {
   async function attempt(share: () => Promise<void>) {
     if (isSharing.current) return;
     isSharing.current = true;
-    await share().catch(() => showToast('That could not be shared. Try again.'));
+    await share().catch(() => showToast(t`That could not be shared. Try again.`));
     isSharing.current = false;
   }
   return {
     text: (report: Report<string>) =>
       attempt(async () => {
         if ((await shareText(await report(voice))) === 'copied')
-          showToast('Copied, ready to paste');
+          showToast(t`Copied, ready to paste`);
       }),
     csv: (name: string, report: Report<Rows>) =>
       attempt(async () => shareCsv(name, await report(voice))),

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -7,6 +8,7 @@ import { csvDate, dateText, timeText } from '../../../text/dates';
 import type { GameLog } from '../../../domain/game/log';
 import { gameTypeName } from '../../../text/gameTypes';
 import { useSettlement } from '../../../state/queries/history';
+import { factLine } from '../../../text/lists';
 import { Segmented } from '../../../ui/Choice';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
@@ -20,14 +22,9 @@ import { useShareGames } from '../useShareGames';
 import { DeleteDialog } from './DeleteDialog';
 import { GameFacts } from './GameFacts';
 
-const VIEWS = [
-  { value: 'result', label: 'Result' },
-  { value: 'rounds', label: 'Rounds' },
-] as const;
-
 export function GameDetailScreen({ route }: ScreenProps<'GameDetail'>) {
   return (
-    <GameGate title="Game" gameId={route.params.gameId} states={['settled', 'abandoned']}>
+    <GameGate title={t`Game`} gameId={route.params.gameId} states={['settled', 'abandoned']}>
       {(log) => <GameDetail log={log} />}
     </GameGate>
   );
@@ -44,13 +41,19 @@ function GameDetail({ log }: { log: GameLog }) {
     <Screen
       bleed
       title={gameTypeName(game.type)}
-      subtitle={`${dateText(game.startedAt)} · ${game.state === 'abandoned' ? 'Discarded' : timeText(game.startedAt)}`}
+      subtitle={factLine(
+        dateText(game.startedAt),
+        game.state === 'abandoned' ? t`Discarded` : timeText(game.startedAt),
+      )}
       scroll={view === 'result'}
       footer={
         isSettled && (
           <Segmented
-            label="View"
-            options={VIEWS}
+            label={t`View`}
+            options={[
+              { value: 'result', label: t`Result` },
+              { value: 'rounds', label: t`Rounds` },
+            ]}
             value={view}
             onChange={setView}
             testIDPrefix="view"
@@ -62,13 +65,13 @@ function GameDetail({ log }: { log: GameLog }) {
           <ShareResult log={log} settlement={settlement} />
           <IconButton
             icon={FileSpreadsheet}
-            label="Export as CSV"
+            label={t`Export as CSV`}
             testID="export-game"
             onPress={() => share.csv(`rummy-game-${csvDate(game.startedAt)}`, [game.id])}
           />
           <IconButton
             icon={Trash}
-            label="Delete"
+            label={t`Delete`}
             testID="delete-game"
             onPress={() => setDeleting(true)}
           />
@@ -81,7 +84,7 @@ function GameDetail({ log }: { log: GameLog }) {
           <PotPanel game={game} {...settlement} />
           <SettlementLines log={log} outcome={settlement} />
           <GameFacts game={game} />
-          <ResultLinks log={log} settlement={settlement} nightTitle="Card night" />
+          <ResultLinks log={log} settlement={settlement} nightTitle={t`Card night`} />
         </Stack>
       )}
       {isDeleting && (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createContext, memo, use, type ReactNode } from 'react';
 
 import type { HistoryEntry } from '../../../state/queries/history';
@@ -44,8 +45,8 @@ const HistoryLine = memo(function HistoryLine({ entry, isHeading }: Line) {
         <Button
           small
           variant="quiet"
-          label="Totals"
-          spokenLabel={`Totals for ${day}`}
+          label={t`Totals`}
+          spokenLabel={t`Totals for ${day}`}
           onPress={() => navigation.navigate('Night', { gameId })}
         />
       }
@@ -62,7 +63,7 @@ interface Slots {
 const SlotsContext = createContext<Slots>({ header: null, empty: null });
 const Slot = ({ name }: { name: keyof Slots }) => use(SlotsContext)[name];
 
-const keyOf = ({ entry, isHeading }: Line) => `${entry.game.id}${isHeading ? ' night' : ''}`;
+const keyOf = ({ entry, isHeading }: Line) => `${entry.game.id}${isHeading ? '-night' : ''}`;
 const isHeading = (line: Line) => line.isHeading;
 const renderLine = (line: Line) => <HistoryLine {...line} />;
 

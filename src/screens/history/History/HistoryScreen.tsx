@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Search from 'lucide-react-native/icons/search';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -10,6 +11,7 @@ import { matchesSearch } from '../../../domain/input/text';
 import { now } from '../../../state/clock';
 import { useHistory } from '../../../state/queries/history';
 import { usePlayers } from '../../../state/queries/players';
+import { anyOf, factLine } from '../../../text/lists';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
@@ -31,8 +33,8 @@ export function HistoryScreen() {
   const isEmpty = entries?.length === 0;
 
   function shareText() {
-    const company = found ? [`with ${found.map(({ name }) => name).join(' or ')}`] : [];
-    void share.text([...filters.words, ...company].join(' · '), filter);
+    const names = found && anyOf(found.map(({ name }) => name));
+    void share.text(factLine(...filters.words, names && t`with ${names}`), filter);
   }
 
   function clear() {
@@ -42,21 +44,21 @@ export function HistoryScreen() {
 
   return (
     <Screen
-      title="History"
+      title={t`History`}
       scroll={false}
       footer={share.progress}
       actions={
         <>
           <IconButton
             icon={Share2}
-            label="Share these games"
+            label={t`Share these games`}
             testID="share-games"
             disabled={isEmpty}
             onPress={shareText}
           />
           <IconButton
             icon={FileSpreadsheet}
-            label="Export these games as CSV"
+            label={t`Export these games as CSV`}
             testID="export-games"
             disabled={isEmpty}
             onPress={() => share.csv(`rummy-games-${csvDate(now())}`, filter)}
@@ -73,15 +75,19 @@ export function HistoryScreen() {
               <TextField
                 hideLabel
                 icon={Search}
-                label="Search by player"
-                placeholder="Search by player"
+                label={t`Search by player`}
+                placeholder={t`Search by player`}
                 enterKeyHint="search"
                 testID="search"
                 value={search}
                 onChangeText={setSearch}
                 action={
                   search !== '' && (
-                    <IconButton icon={X} label="Clear the search" onPress={() => setSearch('')} />
+                    <IconButton
+                      icon={X}
+                      label={t`Clear the search`}
+                      onPress={() => setSearch('')}
+                    />
                   )
                 }
               />
@@ -91,7 +97,7 @@ export function HistoryScreen() {
           empty={
             <NoGames
               icon={found ? Search : Spade}
-              message="Each game is kept here once it is settled or discarded."
+              message={t`Each game is kept here once it is settled or discarded.`}
               onClear={found || filters.isSet ? clear : undefined}
             />
           }

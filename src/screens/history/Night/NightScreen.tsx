@@ -1,11 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 
+import { gamesText } from '../../../text/counts';
 import { fullDateText } from '../../../text/dates';
 import { isUnfinished } from '../../../domain/game/revise';
+import { factLine } from '../../../text/lists';
 import { leftOutText, nightText } from '../../../text/reports/games';
 import { totalsOver, type PlayedGame } from '../../../domain/stats/totals';
 import { settledTonight } from '../../../domain/tonight';
-import { plural } from '../../../domain/words';
 import { now } from '../../../state/clock';
 import { useNight } from '../../../state/queries/history';
 import { useMoney } from '../../../state/queries/settings';
@@ -39,9 +41,9 @@ export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
     else others.current = games.map(({ game }) => game.id).filter((id) => id !== gameId);
   }, [gameId, games, navigation]);
 
-  if (end === 'neverWas') return <Missing title="Card night" what="night" />;
-  if (end === 'emptied') return <Departing title="Card night" />;
-  if (!games?.[0]) return <Screen title="Card night" />;
+  if (end === 'neverWas') return <Missing title={t`Card night`} what="night" />;
+  if (end === 'emptied') return <Departing title={t`Card night`} />;
+  if (!games?.[0]) return <Screen title={t`Card night`} />;
   return <Night games={games} began={games[0].game.startedAt} />;
 }
 
@@ -51,15 +53,15 @@ function Night({ games, began }: { games: PlayedGame[]; began: number }) {
   const { tallies, welfare } = totalsOver(games);
   const hasTotals = tallies.length > 0;
   const records = games.map(({ game }) => game);
-  const subtitle = `${fullDateText(began)} · ${plural(games.length, 'game')}`;
+  const subtitle = factLine(fullDateText(began), gamesText(games.length));
   const playerIds = tallies.map(({ playerId }) => playerId).join();
   return (
     <Screen
-      title={settledTonight(records, now()) ? 'Tonight' : 'Card night'}
+      title={settledTonight(records, now()) ? t`Tonight` : t`Card night`}
       subtitle={subtitle}
       actions={
         <ShareButton
-          label="Share the night"
+          label={t`Share the night`}
           testID="share-night"
           report={(voice) => nightText(began, games, voice)}
         />
@@ -67,7 +69,7 @@ function Night({ games, began }: { games: PlayedGame[]; began: number }) {
       footer={
         hasTotals && (
           <Button
-            label="Settle up"
+            label={t`Settle up`}
             testID="settle-night"
             onPress={() => navigation.navigate('SettleUp', { playerIds })}
           />
@@ -79,17 +81,17 @@ function Night({ games, began }: { games: PlayedGame[]; began: number }) {
           <Tallies tallies={tallies} testID="night-net" />
           <Rule />
           <Inline wrap justify="space-between">
-            <Text tone="muted">Welfare collected</Text>
+            <Text tone="muted">{t`Welfare collected`}</Text>
             <Text variant="figure" testID="night-welfare">
               {money.format(welfare)}
             </Text>
           </Inline>
         </FeltPanel>
       ) : (
-        <Notice kind="info" message="No game of this night is settled, so it has no totals." />
+        <Notice kind="info" message={t`No game of this night is settled, so it has no totals.`} />
       )}
       {hasTotals && <Notice kind="caution" message={leftOutText(games)} />}
-      <Section title="Games">
+      <Section title={t`Games`}>
         <Paper>
           {games.map(({ game, settlement }) => (
             <GameRow
@@ -109,7 +111,12 @@ function Night({ games, began }: { games: PlayedGame[]; began: number }) {
       </Section>
       {hasTotals && (
         <Paper>
-          <PictureRow title="Card night" subtitle={subtitle} tallies={tallies} welfare={welfare} />
+          <PictureRow
+            title={t`Card night`}
+            subtitle={subtitle}
+            tallies={tallies}
+            welfare={welfare}
+          />
         </Paper>
       )}
     </Screen>
