@@ -2,7 +2,7 @@ import { driverOf, openTestDatabase } from '../../test/database';
 import type { Db } from './database';
 import { readGameLog, readLastGame, readRecentGames, readUnfinishedGames } from './queries/games';
 import { nextLedgerSeq, readAccounts, readBalance, readDatedAccounts } from './queries/ledger';
-import { readWinnings } from './queries/statement';
+import { readWinnings } from './queries/stats';
 import { nextWelfareSeq, readFund } from './queries/welfare';
 import { findByIds, findWhere } from './read';
 

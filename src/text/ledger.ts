@@ -36,12 +36,15 @@ export function lineText(line: StatementLine, nameOf: Voice['nameOf'], i18n = ap
 export const writeOffText = (amount: string, name: string): string =>
   appI18n._(msg`${amount} written off for ${name}`);
 
-export const WELFARE_KIND_NAMES: Record<WelfareEntry['kind'], string> = {
-  collection: 'From a game',
-  deposit: 'Deposit',
-  withdrawal: 'Withdrawal',
-  writeOff: 'Write-off',
+const WELFARE_KINDS = {
+  collection: msg`From a game`,
+  deposit: msg`Deposit`,
+  withdrawal: msg`Withdrawal`,
+  writeOff: msg`Write-off`,
 };
+
+export const welfareKindName = (kind: WelfareEntry['kind']): string =>
+  appI18n._(WELFARE_KINDS[kind]);
 
 /** The reason that was typed, or the game that a collection came from. */
 export const welfareLineText = ({ gameType, reason }: WelfareLine): string =>

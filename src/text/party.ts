@@ -20,9 +20,6 @@ function byDirection(
   return toId === null ? words.in : words.direct;
 }
 
-export const partyName = (playerId: string | null, nameOf: NameOf): string =>
-  playerId === null ? 'the cash box' : nameOf(playerId);
-
 /** One side of a payment, standing alone. A null party is the cash box. */
 export const partyTitle = (playerId: string | null, nameOf: NameOf, i18n = appI18n): string =>
   playerId === null ? i18n._(msg`Cash box`) : nameOf(playerId);

@@ -3,8 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { StatementLine, WelfareLine, WelfareMonth } from '../../domain/ledger/statement';
-import { paise, ZERO, type Paise } from '../../domain/money/paise';
-import type { Standing } from '../../domain/stats/playerStats';
+import { paise } from '../../domain/money/paise';
 import type { Db } from '../database';
 import { findRecord, selectNumber, selectRecords, selectRows } from '../read';
 import { readAgainst } from './against';
@@ -37,18 +36,27 @@ export const readLinesAfter = (db: Db, playerId: string | null, seq: number, lim
     [playerId, seq, limit],
   );
 
-/** A player's entries, or with null everyone's, the latest recorded first. */
-export async function readStatement(db: Db, playerId: string | null, limit: number) {
+const seqAbove = (shown: readonly { seq: number }[]) =>
+  shown.at(-1)?.seq ?? Number.MAX_SAFE_INTEGER;
+
+/** A player's entries, or with null everyone's, the latest recorded first, after those `shown`. */
+export async function readStatement(
+  db: Db,
+  playerId: string | null,
+  count: number,
+  shown: readonly StatementLine[] = [],
+) {
   const lines = await selectRows<StatementLine>(
     db,
-    `${LINES} where ${ofPlayer(playerId)} order by e.seq desc limit ?`,
-    [playerId, limit],
+    `${LINES} where ${ofPlayer(playerId)} and e.seq < ? order by e.seq desc limit ?`,
+    [playerId, seqAbove(shown), count],
   );
   // Every line arrives with today's balance, which is wound back by the lines above it.
-  const before = new Map<string, Paise>();
+  const balanceBefore = (line: StatementLine) => paise(line.balance - line.amount);
+  const before = new Map(shown.map((line) => [line.playerId, balanceBefore(line)]));
   for (const line of lines) {
     line.balance = before.get(line.playerId) ?? line.balance;
-    before.set(line.playerId, paise(line.balance - line.amount));
+    before.set(line.playerId, balanceBefore(line));
   }
   return lines;
 }
@@ -63,16 +71,6 @@ export async function countOpenEntries(db: Db, playerId: string) {
      and seq >= (select min(seq) from ledgerEntries where playerId = ? and date >= ?)`,
     [playerId, playerId, startOfDay(openSince).getTime()],
   );
-}
-
-/** A player's wins and net over every settled game. */
-export async function readWinnings(db: Db, playerId: string) {
-  const [winnings] = await selectRows<Pick<Standing, 'wins' | 'net'>>(
-    db,
-    'select sum(won) as wins, sum(net) as net from results where playerId = ? group by playerId',
-    [playerId],
-  );
-  return winnings ?? { wins: 0, net: ZERO };
 }
 
 /** A payment or an adjustment, with the latest of the games that it counts against. */
@@ -95,14 +93,15 @@ export async function readSource(
   return { record, games, count: gameIds.length };
 }
 
-/** The fund's entries, the latest recorded first. */
-export const readWelfareLines = (db: Db, limit = ALL) =>
+/** The fund's entries, the latest recorded first, after those `shown`. */
+export const readWelfareLines = (db: Db, count = ALL, shown: readonly WelfareLine[] = []) =>
   selectRows<WelfareLine>(
     db,
     `select e.id, e.seq, e.kind, e.gameId, e.adjustmentId, e.amount, e.reason, e.date,
        games.type as gameType
-     from welfareEntries e left join games on games.id = e.gameId order by e.seq desc limit ?`,
-    [limit],
+     from welfareEntries e left join games on games.id = e.gameId
+     where e.seq < ? order by e.seq desc limit ?`,
+    [seqAbove(shown), count],
   );
 
 /** Totals by local month, the latest first. SQLite in a browser does not know the time zone. */

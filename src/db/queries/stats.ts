@@ -1,6 +1,8 @@
-import type { Paise } from '../../domain/money/paise';
+import { ZERO, type Paise } from '../../domain/money/paise';
 import type { GameType } from '../../domain/records/rules';
 import type { Played, Rivalry, Standing } from '../../domain/stats/playerStats';
+import type { Tally } from '../../domain/stats/totals';
+import type { SqlValue } from '../connection';
 import type { Db } from '../database';
 import { selectRows } from '../read';
 
@@ -23,14 +25,24 @@ const paramsOf = ({ from, to, type, groupId }: StatsFilter) => [
   groupId,
 ];
 
-export const readLeaderboard = (db: Db, filter: StatsFilter) =>
+/** Adds up each player's results among those that meet a condition. */
+const readStandings = (db: Db, condition: string, params: readonly SqlValue[]) =>
   selectRows<Standing>(
     db,
     `select playerId, count(*) as games, sum(won) as wins, sum(net) as net,
        sum(roundsPlayed) as rounds, sum(pointsScored) as points, sum(drops) as drops
-     from results r where ${MATCHES} group by playerId`,
-    paramsOf(filter),
+     from results r where ${condition} group by playerId`,
+    params,
   );
+
+export const readLeaderboard = (db: Db, filter: StatsFilter) =>
+  readStandings(db, MATCHES, paramsOf(filter));
+
+/** A player's wins and net over every settled game. */
+export async function readWinnings(db: Db, playerId: string): Promise<Tally> {
+  const [standing] = await readStandings(db, 'playerId = ?', [playerId]);
+  return standing ?? { playerId, wins: 0, net: ZERO };
+}
 
 type PlayedRow = [number, 0 | 1, Paise, number, Paise, Paise];
 

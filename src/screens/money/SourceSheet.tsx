@@ -1,10 +1,12 @@
+import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
+
 import { dateText } from '../../text/dates';
-import { partyName, partyTitle } from '../../text/party';
-import { paymentMethodName } from '../../text/ledger';
+import { partyTitle, paymentText } from '../../text/party';
+import { paymentMethodName, writeOffText } from '../../text/ledger';
 import { magnitude } from '../../domain/money/paise';
 import type { Adjustment, Payment } from '../../domain/records/ledger';
-import { plural } from '../../domain/words';
-import { usePaging, useSource } from '../../state/queries/ledger';
+import { useSource } from '../../state/queries/ledger';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney, type Money } from '../../state/queries/settings';
 import { Button } from '../../ui/Button';
@@ -28,44 +30,47 @@ interface Wording {
   facts: [string, string][];
 }
 
-function wordingOf(
-  record: Payment | Adjustment,
-  nameOf: (id: string) => string,
-  money: Money,
-): Wording {
-  const sum = money.format(magnitude(record.amount));
-  const date: [string, string] = ['Date', dateText(record.date)];
-  if ('method' in record) {
-    const { fromId, toId, method, note } = record;
-    return {
-      title: `Payment of ${sum}`,
-      words: `${sum} from ${partyName(fromId, nameOf)} to ${partyName(toId, nameOf)}`,
-      facts: [
-        ['From', partyTitle(fromId, nameOf)],
-        ['To', partyTitle(toId, nameOf)],
-        ['Paid by', paymentMethodName(method)],
-        date,
-        ['Note', note],
-      ],
-    };
-  }
-  const { kind, playerId, bearerId, amount, reason } = record;
-  const name = nameOf(playerId);
-  if (kind === 'opening') {
-    return {
-      title: 'Opening balance',
-      words: `${name} ${money.balance(amount)}, brought over`,
-      facts: [['Player', name], ['Balance', money.balance(amount)], date, ['Reason', reason]],
-    };
-  }
+type NameOf = (playerId: string) => string;
+
+function paymentWording(payment: Payment, nameOf: NameOf, money: Money): Wording {
+  const amount = money.format(payment.amount);
   return {
-    title: `Write-off of ${sum}`,
-    words: `${sum} written off for ${name}`,
+    title: t`Payment of ${amount}`,
+    words: paymentText(payment, amount, nameOf),
     facts: [
-      [amount < 0 ? 'Owed by' : 'Given up by', name],
-      [amount < 0 ? 'Borne by' : 'Given to', bearerId ? nameOf(bearerId) : 'Welfare fund'],
-      date,
-      ['Reason', reason],
+      [t({ message: 'From', context: 'payer' }), partyTitle(payment.fromId, nameOf)],
+      [t({ message: 'To', context: 'payee' }), partyTitle(payment.toId, nameOf)],
+      [t({ message: 'Paid by', context: 'payment method' }), paymentMethodName(payment.method)],
+      [t`Date`, dateText(payment.date)],
+      [t`Note`, payment.note],
+    ],
+  };
+}
+
+function adjustmentWording(record: Adjustment, nameOf: NameOf, money: Money): Wording {
+  const [name, amount] = [nameOf(record.playerId), money.format(magnitude(record.amount))];
+  const lowers = record.amount < 0;
+  const whenAndWhy: Wording['facts'] = [
+    [t`Date`, dateText(record.date)],
+    [t`Reason`, record.reason],
+  ];
+  if (record.kind === 'opening') {
+    return {
+      title: t`Opening balance`,
+      words: lowers
+        ? t`${name} gets ${amount}, brought over`
+        : t`${name} owes ${amount}, brought over`,
+      facts: [[t`Player`, name], [t`Balance`, money.balance(record.amount)], ...whenAndWhy],
+    };
+  }
+  const bearer = record.bearerId ? nameOf(record.bearerId) : t`Welfare fund`;
+  return {
+    title: t`Write-off of ${amount}`,
+    words: writeOffText(amount, name),
+    facts: [
+      [lowers ? t`Owed by` : t`Given up by`, name],
+      [lowers ? t`Borne by` : t`Given to`, bearer],
+      ...whenAndWhy,
     ],
   };
 }
@@ -73,18 +78,25 @@ function wordingOf(
 /** A payment or an adjustment, leading to each game that it counts against. */
 export function SourceSheet({ source, onClose }: { source: Source; onClose: () => void }) {
   const navigation = useAppNavigation();
-  const { limit, loadMore } = usePaging(FIRST_GAMES);
+  const [limit, setLimit] = useState(FIRST_GAMES);
   const found = useSource(source.kind, source.id, limit);
   const nameOf = useNameOf();
   const money = useMoney();
   if (!found) return null;
 
   const { record, games, count } = found;
-  const { words, ...wording } = wordingOf(record, nameOf, money);
+  const { words, ...wording } =
+    'method' in record
+      ? paymentWording(record, nameOf, money)
+      : adjustmentWording(record, nameOf, money);
+  const against = plural(count, {
+    one: `Counts against ${count} game`,
+    other: `Counts against ${count} games`,
+  });
   return (
     <EntrySheet {...wording} removal={{ ...source, words }} onClose={onClose}>
       {count > 0 && (
-        <Section title={`Counts against ${plural(count, 'game')}`}>
+        <Section title={against}>
           <Paper>
             {games.map((game) => (
               <GameRow
@@ -102,8 +114,8 @@ export function SourceSheet({ source, onClose }: { source: Source; onClose: () =
             <Button
               small
               variant="quiet"
-              label="Show earlier games"
-              onPress={() => loadMore(games.length)}
+              label={t`Show earlier games`}
+              onPress={() => setLimit(games.length * 2)}
             />
           )}
         </Section>

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { OnProgress } from '../../actions/exportGames';
 import { ledgerCsv } from '../../actions/exportLedger';
 import type { Db } from '../../db/database';
@@ -10,24 +8,17 @@ import {
   readStatement,
   readWelfareLines,
   readWelfareMonths,
-  readWinnings,
 } from '../../db/queries/statement';
 import { readFund } from '../../db/queries/welfare';
 import { cashInHand } from '../../domain/ledger/account';
+import type { WelfareLine } from '../../domain/ledger/statement';
 import type { Voice } from '../../text/voice';
 import { shareFile } from '../../platform/sharing';
 import { useActionContext } from '../session/book';
-import { defineRead, useRead } from './useRead';
+import { defineRead, usePages, useRead } from './useRead';
 
-const FIRST_PAGE = 30;
 /** A shared statement has every open entry, and at least this many. */
 const FEWEST_SHARED = 15;
-
-/** Doubling keeps the work of scrolling through a whole list in proportion to its length. */
-export function usePaging(first = FIRST_PAGE) {
-  const [limit, setLimit] = useState(first);
-  return { limit, loadMore: (loaded = 0) => loaded >= limit && setLimit(limit * 2) };
-}
 
 async function readPosition(db: Db) {
   const [fund, accounts] = await Promise.all([readFund(db), readAccounts(db)]);
@@ -37,40 +28,23 @@ async function readPosition(db: Db) {
 const position = defineRead({
   run: (db) => db.snapshot(() => readPosition(db)),
 });
-
-const ledger = defineRead({
-  keepPrevious: true,
-  run: (db, playerId: string | null, limit: number) =>
-    db.snapshot(async () => {
-      const [accounts, lines] = await Promise.all([
-        readDatedAccounts(db, playerId),
-        readStatement(db, playerId, limit),
-      ]);
-      return { accounts, lines };
-    }),
+const datedAccounts = defineRead({ run: readDatedAccounts });
+const statement = defineRead({ run: readStatement });
+const welfareLines = defineRead({
+  run: (db, _: null, count: number, shown?: readonly WelfareLine[]) =>
+    readWelfareLines(db, count, shown),
 });
-
-const welfare = defineRead({
-  keepPrevious: true,
-  run: (db, limit: number) =>
-    db.snapshot(async () => {
-      const [figures, lines] = await Promise.all([readPosition(db), readWelfareLines(db, limit)]);
-      return { ...figures, lines };
-    }),
-});
-
 const source = defineRead({ run: readSource, keepPrevious: true });
-const winnings = defineRead({ run: readWinnings });
 const welfareMonths = defineRead({ run: readWelfareMonths });
 
 /** The fund, every account, and the cash in hand that they imply. */
 export const usePosition = () => useRead(position);
-/** One player's account and a page of their entries or, with null, everyone's. */
-export const useLedger = (playerId: string | null, limit: number) =>
-  useRead(ledger, playerId, limit);
-export const useWelfare = (limit: number) => useRead(welfare, limit);
+/** One player's account, or with null everyone's. Only for screens that show since when it is open. */
+export const useDatedAccounts = (playerId: string | null) => useRead(datedAccounts, playerId);
+/** One player's entries, or with null everyone's. */
+export const useStatement = (playerId: string | null) => usePages(statement, playerId);
+export const useWelfareLines = () => usePages(welfareLines, null);
 export const useWelfareMonths = () => useRead(welfareMonths);
-export const useWinnings = (playerId: string) => useRead(winnings, playerId);
 export const useSource = (kind: 'payment' | 'adjustment', id: string, limit: number) =>
   useRead(source, kind, id, limit);
 

@@ -14,8 +14,6 @@ import { partyTitle, transferText } from '../party';
 import type { Voice } from '../voice';
 import { message } from './message';
 
-export { welfareRows } from './ledgerCsv';
-
 // The texts use WhatsApp's *bold*, but never round what was typed, which may hold a star of its own.
 
 /** The shared welfare statement brings forward whatever is older. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -9,7 +10,7 @@ import { ZERO } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
 import { duesText } from '../../../text/reports/ledger';
 import { now } from '../../../state/clock';
-import { useLedger, usePaging } from '../../../state/queries/ledger';
+import { useDatedAccounts, useStatement } from '../../../state/queries/ledger';
 import { usePlayers } from '../../../state/queries/players';
 import { useMoney, useSettings } from '../../../state/queries/settings';
 import { MenuButton } from '../../../ui/ActionMenu';
@@ -30,13 +31,14 @@ import { useLedgerCsv } from '../useLedgerCsv';
 import { ShareButton } from '../../shared/ShareButton';
 import { AccountRow, type PlayerAccount } from './AccountRow';
 
-const FILTERS = [
-  { value: 'open', label: 'Open' },
-  { value: 'all', label: 'All' },
-] as const;
+const filters = () =>
+  [
+    { value: 'open', label: t({ message: 'Open', context: 'balances' }) },
+    { value: 'all', label: t`All` },
+  ] as const;
 
-type Filter = (typeof FILTERS)[number]['value'];
-type Item = PlayerAccount | StatementLine | 'All square' | 'Entries';
+type Filter = ReturnType<typeof filters>[number]['value'];
+type Item = PlayerAccount | StatementLine | 'allSquare' | 'entries';
 
 /** Who owes most comes first, then who gets most, then those who are settled. */
 function accountsShown(
@@ -57,34 +59,35 @@ function accountsShown(
 
 function itemsOf(accounts: PlayerAccount[], lines: StatementLine[]): Item[] {
   if (lines.length === 0) return accounts;
-  return [...(accounts.length > 0 ? accounts : ['All square' as const]), 'Entries', ...lines];
+  return [...(accounts.length > 0 ? accounts : ['allSquare' as const]), 'entries', ...lines];
 }
 
 function keyOf(item: Item): string {
   if (typeof item === 'string') return item;
-  return 'player' in item ? `account ${item.player.id}` : item.id;
+  return 'player' in item ? `account-${item.player.id}` : item.id;
 }
 
 export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
-  const { limit, loadMore } = usePaging();
-  const ledger = useLedger(null, limit);
+  const accounts = useDatedAccounts(null);
+  const { items: lines, loadMore } = useStatement(null);
   const players = usePlayers();
   const { cashBoxUpiId } = useSettings();
   const [filter, setFilter] = useState<Filter>('open');
   const opener = useLineOpener();
   const money = useMoney();
   const csv = useLedgerCsv(null);
-  if (!ledger) return <Screen title="Ledger" scroll={false} />;
+  if (!accounts || !lines) return <Screen title={t`Ledger`} scroll={false} />;
 
-  const { accounts, lines } = ledger;
   const { toCollect, toPayOut } = outstanding(accounts);
   const enterOpeningBalances = () => navigation.navigate('OpeningBalances');
 
   function renderRow(item: Item) {
-    if (item === 'Entries') return <SectionTitle title={item} />;
-    if (item === 'All square') {
+    if (item === 'entries') return <SectionTitle title={t`Entries`} />;
+    if (item === 'allSquare') {
       const mark = <EntryMark icon={Check} size={36} />;
-      return <Row leading={mark} title={item} subtitle="Nobody owes or gets anything." />;
+      return (
+        <Row leading={mark} title={t`All square`} subtitle={t`Nobody owes or gets anything.`} />
+      );
     }
     if ('player' in item) return <AccountRow {...item} />;
     return <StatementRow named line={item} onPress={opener.open} />;
@@ -95,15 +98,15 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
       <FeltPanel>
         <Figures
           figures={[
-            ['To collect', money.format(toCollect), 'ledger-collect'],
-            ['To pay out', money.format(toPayOut), 'ledger-pay-out'],
+            [t`To collect`, money.format(toCollect), 'ledger-collect'],
+            [t`To pay out`, money.format(toPayOut), 'ledger-pay-out'],
           ]}
         />
       </FeltPanel>
       {players.length > 0 && (
         <Segmented
-          label="Balances shown"
-          options={FILTERS}
+          label={t`Balances shown`}
+          options={filters()}
           value={filter}
           onChange={setFilter}
           testIDPrefix="show"
@@ -114,28 +117,28 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
 
   return (
     <Screen
-      title="Ledger"
+      title={t`Ledger`}
       scroll={false}
       actions={
         <>
           <ShareButton
-            label="Share the dues"
+            label={t`Share the dues`}
             disabled={toCollect + toPayOut === 0}
             testID="share-dues"
             report={(voice) => duesText(accounts, cashBoxUpiId, now(), voice)}
           />
           <MenuButton
-            title="Ledger"
+            title={t`Ledger`}
             items={[
               {
-                label: 'Opening balances',
-                hint: 'Bring dues and the fund over from paper',
+                label: t`Opening balances`,
+                hint: t`Bring dues and the fund over from paper`,
                 icon: NotebookPen,
                 onPress: enterOpeningBalances,
               },
               {
-                label: 'Export as CSV',
-                hint: 'Every entry, for a spreadsheet',
+                label: t`Export as CSV`,
+                hint: t`Every entry, for a spreadsheet`,
                 icon: FileSpreadsheet,
                 testID: 'export-csv',
                 onPress: csv.share,
@@ -149,20 +152,20 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
         (lines.length === 0 ? (
           <Button
             icon={NotebookPen}
-            label="Enter opening balances"
+            label={t`Enter opening balances`}
             onPress={enterOpeningBalances}
           />
         ) : (
           <ButtonRow>
             <Button
               variant="secondary"
-              label="Payment"
-              spokenLabel="Record payment"
+              label={t`Payment`}
+              spokenLabel={t`Record payment`}
               testID="record-payment"
               onPress={() => navigation.navigate('RecordPayment')}
             />
             <Button
-              label="Settle up"
+              label={t`Settle up`}
               testID="settle-up"
               onPress={() => navigation.navigate('SettleUp')}
             />
@@ -173,17 +176,17 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
       <List
         data={itemsOf(accountsShown(players, accounts, filter), lines)}
         keyOf={keyOf}
-        isHeading={(item) => item === 'Entries'}
+        isHeading={(item) => item === 'entries'}
         renderRow={renderRow}
         header={header}
         empty={
           <EmptyState
             icon={NotebookPen}
-            title="Nobody owes anything"
-            message="Settle a game and its dues appear here. Dues on paper can be brought over."
+            title={t`Nobody owes anything`}
+            message={t`Settle a game and its dues appear here. Dues on paper can be brought over.`}
           />
         }
-        onEndReached={() => loadMore(lines.length)}
+        onEndReached={loadMore}
       />
       {opener.sheet}
     </Screen>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -6,7 +7,6 @@ import type { Account } from '../../../domain/ledger/account';
 import { sumPaise } from '../../../domain/money/paise';
 import type { PaymentMethod } from '../../../domain/records/ledger';
 import { settleUpText } from '../../../text/reports/ledger';
-import { plural } from '../../../domain/words';
 import { now } from '../../../state/clock';
 import { useAccountsByPlayer } from '../../../state/queries/accounts';
 import { usePlayers } from '../../../state/queries/players';
@@ -27,15 +27,14 @@ import { TransferRow } from './TransferRow';
 import { isRupees, UpiSheet } from './UpiSheet';
 import { usePlan, type Planned } from './usePlan';
 
-const TITLE = 'Settle up';
-
-const SCOPES = [
-  { value: 'everyone', label: 'Everyone' },
-  { value: 'present', label: 'Players present' },
-] as const;
+const scopes = () =>
+  [
+    { value: 'everyone', label: t`Everyone` },
+    { value: 'present', label: t`Players present` },
+  ] as const;
 
 interface Company {
-  scope: (typeof SCOPES)[number]['value'];
+  scope: ReturnType<typeof scopes>[number]['value'];
   presentIds: string[];
 }
 
@@ -46,7 +45,7 @@ const accountsAt = ({ scope, presentIds }: Company, accounts: Map<string, Accoun
 
 export function SettleUpScreen({ route }: ScreenProps<'SettleUp'>) {
   const accounts = useAccountsByPlayer();
-  if (!accounts) return <Screen title={TITLE} />;
+  if (!accounts) return <Screen title={t`Settle up`} />;
   return <SettleUp accounts={accounts} givenIds={route.params?.playerIds?.split(',')} />;
 }
 
@@ -83,20 +82,21 @@ function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; give
     const isDone = await mark(transfer, method);
     // A slow write must not close a sheet that was opened since, for another transfer.
     setScanning((shown) => (shown?.id === transfer.id ? null : shown));
-    if (isDone) showToast(`${method ? 'Recorded' : 'Took back'} ${money.format(transfer.amount)}`);
+    const amount = money.format(transfer.amount);
+    if (isDone) showToast(method ? t`Recorded ${amount}` : t`Took back ${amount}`);
   }
 
   const header = (
     <>
       <Segmented
-        label="Who settles"
-        options={SCOPES}
+        label={t`Who settles`}
+        options={scopes()}
         value={scope}
         onChange={(chosen) => seat({ scope: chosen, presentIds })}
         testIDPrefix="settle"
       />
       {scope === 'present' && choices.length > 0 && (
-        <Inline wrap role="group" aria-label="Players present">
+        <Inline wrap role="group" aria-label={t`Players present`}>
           {choices.map(({ id, name }) => (
             <Chip
               key={id}
@@ -113,7 +113,12 @@ function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; give
           <Figures
             figures={[
               [
-                unpaid.length > 0 ? `${plural(unpaid.length, 'transfer')} to go` : 'All square',
+                unpaid.length > 0
+                  ? plural(
+                      { count: unpaid.length },
+                      { one: '# transfer to go', other: '# transfers to go' },
+                    )
+                  : t`All square`,
                 money.format(sumPaise(unpaid.map(({ amount }) => amount))),
                 'left-to-move',
               ],
@@ -128,24 +133,28 @@ function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; give
     scope === 'present' && presentIds.length === 0 && choices.length > 0 ? (
       <EmptyState
         icon={Users}
-        title="Who is here?"
-        message="Choose them above. The cash box stands in for the others."
+        title={t`Who is here?`}
+        message={t`Choose them above. The cash box stands in for the others.`}
       />
     ) : (
       <EmptyState
         icon={Check}
-        title="All square"
-        message={`Nobody ${scope === 'present' ? 'here ' : ''}owes or gets anything.`}
+        title={t`All square`}
+        message={
+          scope === 'present'
+            ? t`Nobody here owes or gets anything.`
+            : t`Nobody owes or gets anything.`
+        }
       />
     );
 
   return (
     <Screen
-      title={TITLE}
+      title={t`Settle up`}
       scroll={false}
       actions={
         <ShareButton
-          label="Share the list"
+          label={t`Share the list`}
           disabled={unpaid.length === 0}
           testID="share-transfers"
           report={(voice) => settleUpText(unpaid, upiIdOf, now(), voice)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -6,12 +7,14 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { useState } from 'react';
 
 import { outstanding, type Account } from '../../../domain/ledger/account';
-import { WELFARE_KIND_NAMES, welfareLineText } from '../../../text/ledger';
+import { welfareKindName, welfareLineText } from '../../../text/ledger';
 import { type WelfareLine } from '../../../domain/ledger/statement';
 import { magnitude } from '../../../domain/money/paise';
-import { welfareRows, welfareText } from '../../../text/reports/ledger';
+import { factLine } from '../../../text/lists';
+import { welfareText } from '../../../text/reports/ledger';
+import { welfareRows } from '../../../text/reports/ledgerCsv';
 import { now } from '../../../state/clock';
-import { useLedgerExport, usePaging, useWelfare } from '../../../state/queries/ledger';
+import { useLedgerExport, usePosition, useWelfareLines } from '../../../state/queries/ledger';
 import { useMoney, type Money } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -43,24 +46,25 @@ const ICONS = {
 /** Why the cash differs from the fund, in figures that can be checked against the Ledger. */
 function cashWorking(accounts: Account[], money: Money): string {
   const { toCollect, toPayOut } = outstanding(accounts);
-  const parts = [
-    'Cash in hand is the fund',
-    toCollect > 0 && `less ${money.format(toCollect)} to collect`,
-    toPayOut > 0 && `plus ${money.format(toPayOut)} to pay out`,
-  ].filter(Boolean);
-  return parts.length > 1 ? `${parts.join(', ')}.` : 'No dues are open, so all of it is in hand.';
+  const [dues, winnings] = [money.format(toCollect), money.format(toPayOut)];
+  if (toCollect > 0 && toPayOut > 0) {
+    return t`Cash in hand is the fund, less ${dues} to collect, plus ${winnings} to pay out.`;
+  }
+  if (toCollect > 0) return t`Cash in hand is the fund, less ${dues} to collect.`;
+  if (toPayOut > 0) return t`Cash in hand is the fund, plus ${winnings} to pay out.`;
+  return t`No dues are open, so all of it is in hand.`;
 }
 
 export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
-  const { limit, loadMore } = usePaging();
-  const welfare = useWelfare(limit);
+  const position = usePosition();
+  const { items: lines, loadMore } = useWelfareLines();
   const [open, setOpen] = useState<'deposit' | 'withdrawal' | 'months' | WelfareLine | null>(null);
   const money = useMoney();
   const share = useShare();
   const book = useLedgerExport();
-  if (!welfare) return <Screen title="Welfare" scroll={false} />;
+  if (!position || !lines) return <Screen title={t`Welfare`} scroll={false} />;
 
-  const { fund, cash, accounts, lines } = welfare;
+  const { fund, cash, accounts } = position;
   const isEmpty = lines.length === 0;
   const close = () => setOpen(null);
 
@@ -72,7 +76,7 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
           gameType ? <GameTypeCard type={gameType} size={30} /> : <EntryMark icon={ICONS[kind]} />
         }
         title={welfareLineText(line)}
-        subtitle={`${WELFARE_KIND_NAMES[kind]} · ${dayText(line.date)}`}
+        subtitle={factLine(welfareKindName(kind), dayText(line.date))}
         value={money.net(amount)}
         valueTone={netTone(amount)}
         testID={`welfare-${kind}`}
@@ -86,13 +90,13 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
       <FeltPanel>
         <Figures
           figures={[
-            ['In the fund', money.format(fund), 'fund'],
-            ['Cash in hand', money.format(cash), 'cash-in-hand'],
+            [t`In the fund`, money.format(fund), 'fund'],
+            [t`Cash in hand`, money.format(cash), 'cash-in-hand'],
           ]}
         />
         {cash < 0 && (
           <Text variant="label" tone="caution">
-            You have advanced {money.format(magnitude(cash))} of your own.
+            {t`You have advanced ${{ amount: money.format(magnitude(cash)) }} of your own.`}
           </Text>
         )}
         {(!isEmpty || cash !== 0) && (
@@ -103,12 +107,12 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
       </FeltPanel>
       {!isEmpty && (
         <SectionTitle
-          title="Entries"
+          title={t`Entries`}
           action={
             <Button
               small
               variant="quiet"
-              label="By month"
+              label={t`By month`}
               testID="by-month"
               onPress={() => setOpen('months')}
             />
@@ -120,19 +124,19 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
 
   return (
     <Screen
-      title="Welfare"
+      title={t`Welfare`}
       scroll={false}
       actions={
         <>
           <ShareButton
-            label="Share the statement"
+            label={t`Share the statement`}
             disabled={isEmpty}
             testID="share-statement"
             report={async (voice) => welfareText(await book.welfare(), cash, now(), voice)}
           />
           <IconButton
             icon={FileSpreadsheet}
-            label="Export as CSV"
+            label={t`Export as CSV`}
             disabled={isEmpty}
             testID="export-csv"
             onPress={() =>
@@ -145,13 +149,13 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
         <ButtonRow>
           <Button
             variant={fund > 0 ? 'secondary' : 'primary'}
-            label="Deposit"
+            label={t({ message: 'Deposit', context: 'verb' })}
             testID="deposit"
             onPress={() => setOpen('deposit')}
           />
           <Button
             variant={fund > 0 ? 'primary' : 'secondary'}
-            label="Withdraw"
+            label={t`Withdraw`}
             testID="withdraw"
             onPress={() => setOpen('withdrawal')}
           />
@@ -165,11 +169,11 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
         empty={
           <EmptyState
             icon={HandHeart}
-            title="Nothing in the fund yet"
-            message="Choose welfare when you start a game, or make a deposit."
+            title={t`Nothing in the fund yet`}
+            message={t`Choose welfare when you start a game, or make a deposit.`}
           />
         }
-        onEndReached={() => loadMore(lines.length)}
+        onEndReached={loadMore}
         renderRow={renderRow}
       />
       {open === 'months' && <MonthsSheet onClose={close} />}

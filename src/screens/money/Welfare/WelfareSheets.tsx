@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useState } from 'react';
 
 import { moveFund } from '../../../actions/welfare';
 import { dateText } from '../../../text/dates';
@@ -6,7 +7,7 @@ import { monthYearText } from '../../../text/months';
 import { type WelfareLine } from '../../../domain/ledger/statement';
 import type { FundMovement } from '../../../domain/ledger/welfare';
 import { magnitude, paise, type Paise } from '../../../domain/money/paise';
-import { usePaging, useWelfareMonths } from '../../../state/queries/ledger';
+import { useWelfareMonths } from '../../../state/queries/ledger';
 import { useMoney } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
 import { Paper } from '../../../ui/Paper';
@@ -75,7 +76,7 @@ const inAndOut = (added: string, taken: string) => t`In ${added} · Out ${taken}
 
 export function MonthsSheet({ onClose }: { onClose: () => void }) {
   const months = useWelfareMonths();
-  const { limit, loadMore } = usePaging(FIRST_MONTHS);
+  const [limit, setLimit] = useState(FIRST_MONTHS);
   const money = useMoney();
   if (!months) return null;
   return (
@@ -96,7 +97,7 @@ export function MonthsSheet({ onClose }: { onClose: () => void }) {
           small
           variant="quiet"
           label={t`Show earlier months`}
-          onPress={() => loadMore(limit)}
+          onPress={() => setLimit(limit * 2)}
         />
       )}
     </Sheet>

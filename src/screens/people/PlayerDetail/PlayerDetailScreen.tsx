@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Eraser from 'lucide-react-native/icons/eraser';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -5,7 +6,7 @@ import { useState } from 'react';
 
 import { statementText } from '../../../text/reports/ledger';
 import { now } from '../../../state/clock';
-import { useLedgerExport, useLedger, usePaging } from '../../../state/queries/ledger';
+import { useDatedAccounts, useLedgerExport, useStatement } from '../../../state/queries/ledger';
 import { usePlayer } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -27,17 +28,15 @@ import { WriteOffSheet } from './WriteOffSheet';
 export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDetail'>) {
   const { playerId } = route.params;
   const player = usePlayer(playerId);
-  const { limit, loadMore } = usePaging();
-  const ledger = useLedger(playerId, limit);
+  const account = useDatedAccounts(playerId)?.[0];
+  const { items: lines, loadMore } = useStatement(playerId);
   const [open, setOpen] = useState<'edit' | 'writeOff' | null>(null);
   const opener = useLineOpener();
   const book = useLedgerExport();
   const csv = useLedgerCsv(playerId);
-  const account = ledger?.accounts.find((other) => other.playerId === playerId);
-  if (!player) return <Missing title="Player" what="player" />;
-  if (!ledger || !account) return <Screen title={player.name} scroll={false} />;
+  if (!player) return <Missing title={t`Player`} what="player" />;
+  if (!account || !lines) return <Screen title={player.name} scroll={false} />;
 
-  const { lines } = ledger;
   const { balance } = account;
 
   const header = (
@@ -50,7 +49,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
             small
             variant="secondary"
             icon={Eraser}
-            label="Write off"
+            label={t`Write off`}
             testID="write-off"
             onPress={() => setOpen('writeOff')}
           />
@@ -58,13 +57,13 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
       )}
       {lines.length > 0 && (
         <SectionTitle
-          title="Statement"
+          title={t`Statement`}
           action={
             <Button
               small
               variant="quiet"
-              label="Export"
-              spokenLabel="Export as CSV"
+              label={t`Export`}
+              spokenLabel={t`Export as CSV`}
               testID="export-csv"
               onPress={csv.share}
             />
@@ -77,12 +76,12 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
   return (
     <Screen
       title={player.name}
-      subtitle={player.archived ? 'Archived' : undefined}
+      subtitle={player.archived ? t`Archived` : undefined}
       scroll={false}
       actions={
         <>
           <ShareButton
-            label="Share the statement"
+            label={t`Share the statement`}
             disabled={lines.length === 0}
             testID="share-statement"
             report={async (voice) =>
@@ -91,7 +90,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
           />
           <IconButton
             icon={Pencil}
-            label={player.archived ? 'Edit or restore' : 'Edit or archive'}
+            label={player.archived ? t`Edit or restore` : t`Edit or archive`}
             testID="edit-player"
             onPress={() => setOpen('edit')}
           />
@@ -101,7 +100,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
         csv.progress ||
         (balance !== 0 && (
           <Button
-            label="Record payment"
+            label={t`Record payment`}
             testID="pay-player"
             onPress={() => navigation.navigate('RecordPayment', { playerId })}
           />
@@ -116,11 +115,11 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
         empty={
           <EmptyState
             icon={NotebookPen}
-            title="No entries yet"
-            message="Settle a game with them, and it is listed here with their payments."
+            title={t`No entries yet`}
+            message={t`Settle a game with them, and it is listed here with their payments.`}
           />
         }
-        onEndReached={() => loadMore(lines.length)}
+        onEndReached={loadMore}
       />
       {opener.sheet}
       {open === 'edit' && <PlayerSheet player={player} onClose={() => setOpen(null)} />}

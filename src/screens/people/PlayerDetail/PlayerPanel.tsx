@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { dateText } from '../../../text/dates';
 import type { DatedAccount } from '../../../domain/ledger/account';
-import { useWinnings } from '../../../state/queries/ledger';
+import { useWinnings } from '../../../state/queries/stats';
 import { useMoney } from '../../../state/queries/settings';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { Rule } from '../../../ui/Paper';
