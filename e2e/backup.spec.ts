@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { writeBackup } from '../src/domain/backup/write';
 import { generateSeason } from '../src/domain/sample/season';
+import { writeBackup } from '../test/backups';
 import { valueOf } from '../test/play';
 import { expectAccessible } from './support/axe';
 import { choose, KEPT, readCopies, restore } from './support/backups';

@@ -3,9 +3,9 @@ import { join } from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
 
-import { readBackup } from '../src/domain/backup/read';
 import { emptyBook } from '../src/domain/records/collections';
 import { generateSeason } from '../src/domain/sample/season';
+import { readBackup } from '../test/backups';
 import { valueOf } from '../test/play';
 import { stored } from '../test/storedRecords';
 import { expectAccessible } from './support/axe';

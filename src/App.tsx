@@ -10,6 +10,7 @@ import { SampleStrip } from './screens/home/Sample/SampleStrip';
 import { BackupHost } from './screens/settings/Backup/BackupHost';
 import { NewBookDialog } from './screens/settings/StorageProblem/NewBookDialog';
 import { StorageProblemScreen } from './screens/settings/StorageProblem/StorageProblemScreen';
+import { UpgradeScreen } from './screens/settings/Upgrade/UpgradeScreen';
 import {
   ignoreDamage,
   openAndAttachBook,
@@ -48,7 +49,8 @@ export function App({ navigation }: { navigation?: ComponentProps<typeof Navigat
               />
             </AboveEveryScreen>
           )}
-          {status !== 'open' && status !== 'opening' && (
+          {status === 'upgrading' && <UpgradeScreen />}
+          {status !== 'open' && status !== 'opening' && status !== 'upgrading' && (
             <StorageProblemScreen problem={status} onRetry={openAndAttachBook} />
           )}
         </BackupHost>

@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 
 import type { Driver, Row } from '../src/db/connection';
 import { openDatabase, type Db } from '../src/db/database';
+import { upgradeDatabase } from '../src/db/upgrade';
 
 export interface TestDriver extends Driver {
   sqlite: Sqlite.Database;
@@ -34,9 +35,16 @@ export function openTestDriver(file = ':memory:'): TestDriver {
 
 const drivers = new WeakMap<Db, TestDriver>();
 
-export async function openTestDatabase(file = ':memory:'): Promise<Db> {
+export async function openTestDatabase(file = ':memory:', upgrading = {}): Promise<Db> {
   const driver = openTestDriver(file);
-  const db = await openDatabase(driver);
+  const db = await openDatabase(driver, '', (connection, version) =>
+    upgradeDatabase(connection, version, {
+      now: 1,
+      keep: async () => {},
+      progress: () => {},
+      ...upgrading,
+    }),
+  );
   drivers.set(db, driver);
   return db;
 }

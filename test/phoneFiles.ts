@@ -3,7 +3,7 @@ import { readFileSync, rmSync } from 'node:fs';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { readBackup } from '../src/domain/backup/read';
+import { readBackup } from './backups';
 import { valueOf } from './play';
 import { picker } from './setup/expo-document-picker';
 import { filesOnDisk, resetDisk, ROOT } from './setup/expo-file-system';

@@ -6,8 +6,8 @@ import { readBook } from '../../src/db/bulk';
 import { readAccounts } from '../../src/db/queries/ledger';
 import { readFund } from '../../src/db/queries/welfare';
 import { audit } from '../../src/domain/audit/audit';
-import { writeBackup } from '../../src/domain/backup/write';
 import type { Book } from '../../src/domain/records/collections';
+import { inRecordingOrder, writeBackup } from '../../test/backups';
 import { driverOf, openTestDatabase } from '../../test/database';
 import { valueOf } from '../../test/play';
 import { tap } from './game';
@@ -25,7 +25,7 @@ export async function auditedBook(page: Page): Promise<Book> {
     for (const { playerId, balance } of await readAccounts(db)) {
       assert.equal(balance, sum(book.ledgerEntries.filter((e) => e.playerId === playerId)));
     }
-    return book;
+    return inRecordingOrder(book);
   } finally {
     await db.close();
   }

@@ -1,10 +1,9 @@
 import type { Change } from '../domain/records/changes';
 import { connect, type Connection, type Driver } from './connection';
 import { GameCache } from './gameCache';
-import { migrate } from './migrate';
+import { migrate, type Upgrade } from './migrate';
 import { createWatermelon, validated, writeBatch, type Watermelon } from './watermelon/models';
 import { createQueue, type Queue } from './queue';
-import { MIGRATIONS, SCHEMA } from './watermelon/schema';
 import { toStorageError } from './storageError';
 
 type Commit = (changes: readonly Change[]) => Promise<void>;
@@ -39,11 +38,11 @@ export const PRAGMAS =
   'pragma page_size = 8192; pragma secure_delete = on; pragma temp_store = memory;';
 
 /** Takes the driver over: it is closed with the database, or at once if that cannot be opened. */
-export async function openDatabase(driver: Driver, pragmas = ''): Promise<Db> {
+export async function openDatabase(driver: Driver, pragmas = '', upgrade?: Upgrade): Promise<Db> {
   const connection = connect(driver);
   try {
     await connection.exec(PRAGMAS + pragmas);
-    await migrate(connection, SCHEMA, MIGRATIONS);
+    await migrate(connection, upgrade);
   } catch (error) {
     await connection.close().catch(() => undefined);
     throw error;

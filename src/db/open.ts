@@ -9,8 +9,8 @@ const PRAGMAS =
   'pragma journal_mode = wal; pragma synchronous = full; pragma checkpoint_fullfsync = on';
 
 /** Opening books that are already open gives the same `Db`. */
-export const openBook: (options: OpenOptions) => Promise<Db> = () =>
-  openOnce(() => openExpoDriver(BOOK_FILE), PRAGMAS);
+export const openBook = ({ upgrade }: OpenOptions): Promise<Db> =>
+  openOnce(() => openExpoDriver(BOOK_FILE), PRAGMAS, upgrade);
 
 const folder = () => new Directory(`file://${defaultDatabaseDirectory}`);
 

@@ -13,9 +13,9 @@ const POOL_FOLDER = 'expo-sqlite';
 
 const openDriver = () => guardingLoad(() => openExpoDriver(BOOK_FILE));
 
-export async function openBook({ onBlocked }: OpenOptions): Promise<Db> {
+export async function openBook({ onBlocked, upgrade }: OpenOptions): Promise<Db> {
   await holdTabLock(onBlocked);
-  const db = await openOnce(openDriver, PRAGMAS);
+  const db = await openOnce(openDriver, PRAGMAS, upgrade);
   // Asks the browser not to evict the books when space runs low. It may refuse.
   navigator.storage.persist().catch(() => undefined);
   return db;

@@ -1,11 +1,13 @@
 import type { Driver } from './connection';
 import { openDatabase, type Db } from './database';
+import type { Upgrade } from './migrate';
 import { createQueue } from './queue';
 import { toStorageError } from './storageError';
 
 export interface OpenOptions {
   /** Called when another browser tab has the books. Opening goes on once that tab lets go. */
   onBlocked: () => void;
+  upgrade: Upgrade;
 }
 
 export const BOOK_FILE = 'books.db';
@@ -22,11 +24,11 @@ const inTurn = <T>(work: () => Promise<T>) =>
   });
 
 /** A second connection to the file would have a stale cache, and in a browser no lock either. */
-export const openOnce = (openDriver: () => Promise<Driver>, pragmas: string) =>
+export const openOnce = (openDriver: () => Promise<Driver>, pragmas: string, upgrade: Upgrade) =>
   inTurn(async () => {
     if (opened && !opened.isClosed) return opened;
     await opened?.close();
-    return (opened = await openDatabase(await openDriver(), pragmas));
+    return (opened = await openDatabase(await openDriver(), pragmas, upgrade));
   });
 
 /** Closes the books, and keeps them closed during `work` on their files. */

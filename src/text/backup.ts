@@ -5,11 +5,12 @@ import type { Cause } from '../domain/audit/problem';
 import { MAX_BYTES, type BackupRefusal, type FailsAudit } from '../domain/backup/format';
 import type { BookCollection } from '../domain/records/collections';
 import { momentText } from './dates';
+import { fieldFaultText } from './fieldFault';
 import { appI18n } from './i18n';
 import { factLine } from './lists';
 
 export type FileFailure =
-  | (BackupRefusal & { cause?: string })
+  | BackupRefusal
   /** An export that gave a rescue file in place of a backup. */
   | { code: 'rescued'; fault: FailsAudit };
 
@@ -123,11 +124,11 @@ export function explainFailure(failure: FileFailure): Explanation {
         cause: t`The list “${{ collection: failure.collection }}” has lost or gained records.`,
       };
     case 'badRecord': {
-      const { collection, place, playedAt, field, message: reason } = failure;
+      const { collection, place, playedAt, field, fault } = failure;
       const cause = factLine(
         `${appI18n._(RECORDS[collection])} ${place + 1}`,
         playedAt !== undefined && t`The game of ${{ moment: momentText(playedAt) }}`,
-        t`“${field}” is wrong. ${reason}.`,
+        t`“${field}” is wrong. ${{ reason: fieldFaultText(fault) }}`,
       );
       return { message: altered, cause };
     }

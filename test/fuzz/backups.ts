@@ -4,13 +4,13 @@ import { isDeepStrictEqual } from 'node:util';
 import JSZip from 'jszip';
 
 import { readBook, replaceBook } from '../../src/db/bulk';
+import { backUp } from '../../src/db/bulkBackup';
 import { readAccounts } from '../../src/db/queries/ledger';
 import { readFund } from '../../src/db/queries/welfare';
 import { audit } from '../../src/domain/audit/audit';
-import { readBackup } from '../../src/domain/backup/read';
-import { writeBackup } from '../../src/domain/backup/write';
 import { cashInHand } from '../../src/domain/ledger/account';
 import { dice } from '../../src/domain/sample/dice';
+import { readBackup, writeBackup } from '../backups';
 import { openTestDatabase } from '../database';
 import { valueOf } from '../play';
 import { simulate } from '../simulation/simulate';
@@ -29,14 +29,16 @@ async function checkUsable(db, book) {
   const stored = await readBook(db);
   assert(isDeepStrictEqual(stored, book), 'it was stored as something else');
   assert.equal(audit(stored), null);
+  assert.equal((await backUp(db.connection, 1, quiet)).problem, null);
   cashInHand(await readFund(db), await readAccounts(db));
 }
 
 /** Reads spoilt copies of a simulated backup, and notes each answer in the tally. */
 export async function fuzzBackups(seed, files, tally) {
   const roll = dice(seed);
-  const { book } = await simulate(seed, ACTIONS_IN_BOOK, new Tally());
-  const zip = valueOf(await writeBackup({ createdAt: 1, book }, quiet));
+  const simulated = await simulate(seed, ACTIONS_IN_BOOK, new Tally());
+  const zip = valueOf(await writeBackup({ createdAt: 1, book: simulated.book }, quiet));
+  const { book } = valueOf(await readBackup(zip, quiet));
   const json = await (await JSZip.loadAsync(zip)).file(/\.json$/)[0].async('string');
   // In this one a flipped bit can leave JSON that reads well.
   const uncompressed = await new JSZip().file('a.json', json).generateAsync({ type: 'uint8array' });

@@ -38,6 +38,7 @@ function manglePage(roll, { pages, counts }) {
     rows,
   } = roll.pick(pages.filter((page) => page.rows.length > 0));
   const place = roll.between(0, rows.length - 1);
+  const before = rows.length;
   const way = roll.between(1, 20);
   if (way === 1) rows.splice(place, 1);
   else if (way === 2) rows.push(rows[place].with(fields.indexOf('id'), roll.id()));
@@ -46,8 +47,7 @@ function manglePage(roll, { pages, counts }) {
   else if (way === 5 && fields.includes('amount'))
     rows[place][fields.indexOf('amount')] = 2 ** 53 - 1;
   else mangleRow(roll, rows[place], rows);
-  // These books are small enough for one page to a table.
-  counts[collection] = rows.length;
+  counts[collection] += rows.length - before;
 }
 
 /** The text of a backup with up to three things wrong in what it says, and now and then its frame. */

@@ -7,8 +7,8 @@ import { deleteGame } from '../../src/actions/deleteGame';
 import { recordPayment } from '../../src/actions/payments';
 import { addRound } from '../../src/actions/play';
 import { settleGame } from '../../src/actions/settleGame';
-import { readBackup } from '../../src/domain/backup/read';
 import { LEADER_TAKES_ALL } from '../../src/domain/settlement/outcome';
+import { readBackup } from '../backups';
 import { entries, valueOf } from '../play';
 import { bookAfter, stockedBook } from './stock';
 

@@ -1,13 +1,7 @@
-import { readBackup } from '../../domain/backup/read';
-import { countsOf } from '../../domain/records/collections';
+import { readCounts } from '../../domain/backup/read';
 import type { SafetyCopy } from '../../domain/safetyCopies/copy';
 import { readCopyFile } from '../../platform/safetyCopies';
 import { isEmptyBook, listCopies } from './safetyCopies';
-
-async function readCounts(bytes: Uint8Array) {
-  const backup = await readBackup(bytes, () => undefined);
-  return backup.ok ? countsOf(backup.value.book) : null;
-}
 
 /** Release 1 left the contents out of a copy's name, and copied even an empty book. */
 async function described(copy: SafetyCopy): Promise<SafetyCopy[]> {

@@ -1,67 +1,77 @@
 import { replaceBook } from '../../db/bulk';
-import { partOf, sideBySide, type Backup, type Progress } from '../../domain/backup/format';
-import { readBackup } from '../../domain/backup/read';
+import { backUp } from '../../db/bulkBackup';
+import type { Reader } from '../../db/bulkRead';
+import { readImportLoss } from '../../db/queries/importLoss';
+import {
+  MAX_BYTES,
+  partOf,
+  type BackupRefusal,
+  type Progress,
+  type Stream,
+} from '../../domain/backup/format';
+import type { Loss } from '../../domain/backup/loss';
+import { checkFile } from '../../domain/backup/read';
 import type { Change } from '../../domain/records/changes';
-import { countsOf, type Book, type Counts } from '../../domain/records/collections';
+import type { Book, Counts } from '../../domain/records/collections';
 import type { BackupMark } from '../../domain/records/device';
 import { accept, refuse } from '../../domain/result';
 import type { Context } from '../context';
-import { backUp, type Job } from './export';
+import type { Job } from './export';
 import { storeCopy } from './safetyCopies';
 
 /** A backup that has passed every check, and waits for the scorekeeper's word. */
-export interface Incoming extends Backup {
+export interface Incoming {
+  createdAt: number;
   counts: Counts;
+  currency: string;
+  loss: Loss;
+  parts: Stream<Book>;
 }
 
 export async function checkBackup(
-  _context: Context,
+  { db }: Context,
   file: Uint8Array,
   progress: Progress,
 ): Job<Incoming> {
-  const backup = await readBackup(file, progress);
-  return backup.ok ? accept({ ...backup.value, counts: countsOf(backup.value.book) }) : backup;
+  const checked = await checkFile(file, progress);
+  if (!checked.ok) return checked;
+  const { contents, ...backup } = checked.value;
+  const { counts, currency } = contents;
+  return accept({ ...backup, counts, currency, loss: await readImportLoss(db, contents) });
 }
 
 interface Importing {
   reason: 'import' | 'restore';
-  /** The outgoing book's, which its safety copy records. */
+  /** That of the book that is going. */
   mark?: BackupMark;
   /** Changes to the device's collections, committed with the book. */
   alongside?: Change[];
 }
 
-/** Replaces the book in one transaction, which commits only once its safety copy is written. */
+/** Replaces the book in one transaction, which commits only once its safety copy is stored. */
 export async function importBackup(
-  context: Context,
-  backup: Incoming,
+  { db, now }: Context,
+  { parts }: Incoming,
   progress: Progress,
   { reason, mark, alongside }: Importing,
 ): Job {
-  const progressOf = sideBySide(progress, { copying: 0.4, replacing: 0.6 });
-
-  let hasCopyFailed = false;
-  async function keep(parseOld: (progress: Progress) => Promise<Book>) {
+  let refusal: BackupRefusal | undefined;
+  async function keep(outgoing: Reader) {
+    const copy = await backUp(outgoing, now(), partOf(progress, 0, 0.5));
     try {
-      const book = await parseOld(partOf(progressOf('copying'), 0, 0.3));
-      const copy = await backUp(book, context.now(), partOf(progressOf('copying'), 0.3, 1));
-      if (!copy.ok) throw new Error(copy.refusal.code);
-      await storeCopy(copy.value, reason, mark);
+      if (copy.size > MAX_BYTES) throw new Error('The copy would be too large to restore');
+      await storeCopy(copy, reason, mark);
     } catch (error) {
-      hasCopyFailed = true;
+      refusal = { code: 'safetyCopyFailed', cause: String(error) };
       throw error;
     }
   }
 
   try {
-    await replaceBook(context.db, backup.book, {
-      onProgress: progressOf('replacing'),
-      alongside,
-      keep,
-    });
+    await replaceBook(db, parts, { onProgress: partOf(progress, 0.5, 1), alongside, keep });
     return accept(undefined);
   } catch (error) {
-    if (hasCopyFailed) return refuse({ code: 'safetyCopyFailed' });
+    if (refusal) return refuse(refusal);
     throw error;
   }
 }

@@ -4,3 +4,4 @@ export { deleteAllData } from './deleteAllData';
 export { describeCopies } from './describeCopies';
 export { checkChosen, importChosen, type Chosen } from './restore';
 export { packBook, packCopy, send, type Outgoing } from './share';
+export { upgradeBook } from './upgrade';

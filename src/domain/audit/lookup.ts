@@ -12,24 +12,24 @@ function groupBy<T>(records: readonly T[], keyOf: (record: T) => string | null) 
   return (key: string): T[] => groups.get(key) ?? [];
 }
 
-/** A data set indexed for the audit, so that it takes time in proportion to its size. */
-export function indexBook(book: Book) {
+/** A part indexed for the audit, so that it takes time in proportion to its size. */
+export function indexPart(part: Book, playerIds: ReadonlySet<string>) {
   const byGame = <T extends { gameId: string | null }>(records: T[]) =>
     groupBy(records, (record) => record.gameId);
-  const bySource = groupBy(book.ledgerEntries, (entry) => entry.sourceId);
+  const bySource = groupBy(part.ledgerEntries, (entry) => entry.sourceId);
   const ids = {
-    players: new Set(book.players.map((player) => player.id)),
-    games: new Set(book.games.map((game) => game.id)),
+    players: playerIds,
+    games: new Set(part.games.map((game) => game.id)),
   };
   return {
-    rounds: byGame(book.rounds),
-    seatEvents: byGame(book.seatEvents),
-    settlements: byGame(book.settlements),
-    results: byGame(book.results),
+    rounds: byGame(part.rounds),
+    seatEvents: byGame(part.seatEvents),
+    settlements: byGame(part.settlements),
+    results: byGame(part.results),
     ledgerFrom: (kind: LedgerEntry['kind'], sourceId: string) =>
       bySource(sourceId).filter((entry) => entry.kind === kind),
-    collections: byGame(book.welfareEntries),
-    writeOffs: groupBy(book.welfareEntries, (entry) => entry.adjustmentId),
+    collections: byGame(part.welfareEntries),
+    writeOffs: groupBy(part.welfareEntries, (entry) => entry.adjustmentId),
     missing(collection: keyof typeof ids, named: readonly (string | null)[]): Cause | null {
       const id = named.find((candidate) => candidate !== null && !ids[collection].has(candidate));
       return id ? { code: 'missingReference', collection, id } : null;
@@ -37,7 +37,7 @@ export function indexBook(book: Book) {
   };
 }
 
-export type Lookup = ReturnType<typeof indexBook>;
+export type Lookup = ReturnType<typeof indexPart>;
 
 /** Whether the stored records are the expected ones, in any order, whatever ids they were given. */
 export function areExpected<T extends object>(

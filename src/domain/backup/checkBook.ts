@@ -1,37 +1,41 @@
 import * as v from 'valibot';
 
-import { auditSteps } from '../audit/audit';
-import type { Problem } from '../audit/problem';
-import { SCHEMAS, type Book, type BookCollection, type RecordOf } from '../records/collections';
-import { accept, refuse, type Result } from '../result';
+import { startAudit } from '../audit/audit';
+import { BOOK_COLLECTIONS, emptyBook, SCHEMAS, type Book } from '../records/collections';
+import type { RawPart } from '../records/parts';
+import { addContents, noContents, type Contents } from './contents';
 import { badRecord } from './fault';
-import type { BackupRefusal, FailsAudit, Progress } from './format';
+import { RefusedError } from './format';
 
-/** Checks the record that comes next in its table of `books`. */
-export function parseRecord(
-  book: Book,
-  collection: BookCollection,
-  record: Record<string, unknown>,
-): Result<RecordOf<BookCollection>, BackupRefusal> {
-  const parsed = v.safeParse(SCHEMAS[collection], record, { abortEarly: true });
-  return parsed.success
-    ? accept(parsed.output)
-    : refuse(badRecord(book, collection, record, parsed.issues[0]));
+function parsePart(raw: RawPart, before: Contents): Book {
+  const part = emptyBook();
+  for (const collection of BOOK_COLLECTIONS) {
+    for (const record of raw[collection]) {
+      const parsed = v.safeParse(SCHEMAS[collection], record, { abortEarly: true });
+      if (!parsed.success) {
+        throw new RefusedError(badRecord(before, part, collection, record, parsed.issues[0]));
+      }
+      (part[collection] as unknown[]).push(parsed.output);
+    }
+  }
+  return part;
 }
 
-function hintFor(book: Book, { collection, id }: Problem): string | number | null {
-  const records: RecordOf<BookCollection>[] = book[collection];
-  const record = records.find((candidate) => candidate.id === id);
-  if (!record) return null;
-  if ('name' in record) return record.name;
-  if ('startedAt' in record) return record.startedAt;
-  return 'date' in record ? record.date : null;
+/** Puts every record through its schema and the whole through the audit, or refuses. */
+export async function checkBook(parts: AsyncIterable<RawPart>): Promise<Contents> {
+  const contents = noContents();
+  const auditor = startAudit();
+  for await (const raw of parts) {
+    const part = parsePart(raw, contents);
+    if (auditor.check(part)) break;
+    addContents(contents, part);
+  }
+  const finding = auditor.finish();
+  if (finding) throw new RefusedError({ code: 'failsAudit', ...finding });
+  return contents;
 }
 
-export async function auditBook(book: Book, progress: Progress): Promise<FailsAudit | null> {
-  const steps = auditSteps(book);
-  let step = steps.next();
-  for (; !step.done; step = steps.next()) await progress(step.value);
-  const problem = step.value;
-  return problem && { code: 'failsAudit', problem, hint: hintFor(book, problem) };
+/** A second reading of parts that have been checked, without the keys that no schema knows. */
+export async function* checkedParts(parts: AsyncIterable<RawPart>) {
+  for await (const raw of parts) yield parsePart(raw, noContents());
 }

@@ -3,13 +3,12 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import JSZip from 'jszip';
 
+import { readBackup, writeBackup, writeFormat1 } from '../../../test/backups';
 import { openTestDatabase } from '../../../test/database';
 import { valueOf } from '../../../test/play';
 import { readBook, replaceBook } from '../../db/bulk';
 import { generateSeason } from '../sample/season';
 import { MAX_BYTES } from './format';
-import { readBackup } from './read';
-import { writeBackup } from './write';
 
 const quiet = () => undefined;
 const season = (seed, games) => generateSeason({ seed, games, players: 5, endsAt: 1e12 });
@@ -77,6 +76,10 @@ test.each([
         d.pages.forEach(({ fields, rows }) => [fields, ...rows].forEach((list) => list.reverse())),
       ),
   ],
+  [
+    'a key that no schema knows',
+    () => changed('games', 0, 'rules', (rules) => ({ ...rules, x: 1 })),
+  ],
   ['the zip inside another', () => zipOf({ 'a.zip': file, '__MACOSX/._a.zip': 'x' })],
   ['the zip in a folder with a note', () => zipOf({ 'b/a.zip': file, 'b/notes.txt': 'x' })],
   ['renamed to no extension', () => zipOf({ 'dues/backup': json, 'dues/Thumbs.db': 'x' })],
@@ -107,6 +110,49 @@ test.each([
   ],
 ])('%s imports the same', async (_, variant) => {
   expect(await read(await variant())).toEqual({ ok: true, value: { createdAt: 5, book } });
+});
+
+describe('a book of several parts', () => {
+  const large = { createdAt: 5, book: season(4, 120) };
+  let lines;
+  beforeAll(async () => {
+    const zip = await JSZip.loadAsync(valueOf(await writeBackup(large)));
+    lines = (await zip.file('rummy-backup.json').async('string')).trim().split(/,?\n/);
+  });
+
+  /** Keeps a page to a line. */
+  function withPages(edit) {
+    const pages = lines.slice(1, -1).map((line) => JSON.parse(line));
+    edit(pages);
+    return `${lines[0]}\n${pages.map((page) => JSON.stringify(page)).join(',\n')}\n]}\n`;
+  }
+
+  test.each([
+    ['in format 1', () => writeFormat1(large)],
+    ['with its parts unnumbered', () => withPages((pages) => pages.forEach((p) => delete p.part))],
+    [
+      'with each page as a part',
+      () => withPages((pages) => pages.forEach((p, at) => (p.part = at))),
+    ],
+    ['with its players last', () => withPages((pages) => pages.push(pages.shift()))],
+  ])('imports the same %s', async (_, variant) => {
+    expect(await read(await variant())).toEqual({ ok: true, value: large });
+  });
+
+  test.each([
+    ['rounds', 'id', 'duplicateId'],
+    ['ledgerEntries', 'seq', 'duplicateSeq'],
+  ])(
+    'is refused if the last of its %s has the %s of the first',
+    async (collection, field, code) => {
+      const variant = withPages((pages) => {
+        const [first, ...later] = pages.filter(({ table }) => table === collection);
+        const at = first.fields.indexOf(field);
+        later.at(-1).rows.at(-1)[at] = first.rows[0][at];
+      });
+      expect((await read(variant)).refusal.problem).toMatchObject({ collection, cause: { code } });
+    },
+  );
 });
 
 async function withFlippedDigit() {
@@ -155,9 +201,9 @@ test.each([
   [
     'an unknown game type',
     () => changed('games', 0, 'type', () => 'deals'),
-    { field: 'type', message: 'It cannot be "deals"' },
+    { field: 'type', fault: { code: 'unexpected', received: '"deals"' } },
   ],
-  ['a newer format', () => edited((d) => (d.format = 2)), { code: 'newerFormat' }],
+  ['a newer format', () => edited((d) => (d.format += 1)), { code: 'newerFormat' }],
   [
     'a lost page',
     () => edited((d) => (d.pages = d.pages.filter(({ table }) => table !== 'groups'))),

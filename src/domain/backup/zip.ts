@@ -1,53 +1,51 @@
 import JSZip from 'jszip';
 
 import { concat } from '../bytes';
-import { accept, refuse, type Result } from '../result';
 import { crc32 } from './crc32';
-import { MAX_BYTES, partOf, type BackupRefusal, type Progress } from './format';
+import { RefusedError, type Progress, type Stream } from './format';
 
 const ENTRY = 'rummy-backup.json';
 
-type Stream = JSZip.JSZipStreamHelper<Uint8Array>;
 type Entry = JSZip.JSZipObject & {
   /** JSZip documents this, but its types leave it out. */
-  internalStream: (type: 'uint8array') => Stream;
+  internalStream: (type: 'uint8array') => JSZip.JSZipStreamHelper<Uint8Array>;
   /** Private to JSZip: what the zip's directory says of the entry, unless that is empty. */
   _data: { uncompressedSize?: number; crc32?: number };
+  /** Private to JSZip: the source of the entry's content. */
+  _decompressWorker(): { push(chunk: { data: Uint8Array; meta: object }): void; end(): void };
 };
 
-/** Collects a stream, pausing for `progress`. Gives null as soon as it passes `limit` bytes. */
-const collect = (stream: Stream, limit: number, progress: Progress) =>
-  new Promise<Uint8Array | null>((resolve, reject) => {
-    const chunks: Uint8Array[] = [];
-    let size = 0;
-    stream
-      .on('data', (chunk, { percent }) => {
-        size += chunk.length;
-        if (size > limit) {
-          stream.pause();
-          return resolve(null);
-        }
-        chunks.push(chunk);
-        const turn = progress(percent / 100);
-        if (!turn) return;
-        stream.pause();
-        turn.then(() => size <= limit && stream.resume(), reject);
-      })
-      .on('error', reject)
-      .on('end', () => resolve(concat(chunks)))
-      .resume();
-  });
+/**
+ * Outside Node, JSZip takes an entry only whole, or from a source of its own. This is the source of
+ * an entry whose content never comes, so it gives only what is pushed into it.
+ */
+function createInlet() {
+  const idle = new JSZip().file(ENTRY, new Promise<Uint8Array>(() => undefined));
+  return (idle.file(ENTRY) as Entry)._decompressWorker();
+}
 
-export async function zip(json: Uint8Array, progress: Progress): Promise<Uint8Array | null> {
-  const stream = new JSZip().file(ENTRY, json).generateInternalStream({
+/** Compresses each chunk as it comes, so the JSON is never held whole. */
+export async function zip(json: AsyncIterable<Uint8Array>): Promise<Uint8Array> {
+  const inlet = createInlet();
+  const stream = new JSZip().file(ENTRY, inlet as never).generateInternalStream({
     type: 'uint8array',
-    // Otherwise nothing comes out, and so nothing can pause it, until all is compressed.
     streamFiles: true,
     compression: 'DEFLATE',
     // Higher levels take several times as long on a phone.
     compressionOptions: { level: 1 },
   });
-  return collect(stream, MAX_BYTES, progress);
+  const chunks: Uint8Array[] = [];
+  const ended = new Promise<void>((resolve, reject) =>
+    stream.on('end', resolve).on('error', reject),
+  );
+  // The entry's header comes first, and shows that JSZip is ready for the content.
+  const begun = new Promise((resolve) => stream.on('data', (chunk) => resolve(chunks.push(chunk))));
+  stream.resume();
+  await Promise.race([begun, ended]);
+  for await (const data of json) inlet.push({ data, meta: {} });
+  inlet.end();
+  await ended;
+  return concat(chunks);
 }
 
 /** What macOS and Windows add to a folder that they zip. */
@@ -55,35 +53,61 @@ const METADATA = /(^|[/\\])(__MACOSX[/\\]|\._|(\.DS_Store|desktop\.ini|Thumbs\.d
 
 export const isZip = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b;
 
+/** Inflates no further ahead than its reader has asked. */
+async function* inflate(entry: Entry, progress: Progress) {
+  const chunks: Uint8Array[] = [];
+  let fraction = 0;
+  let outcome: 'end' | 'error' | undefined;
+  let wake: (value?: unknown) => void;
+  const stream = entry.internalStream('uint8array');
+  stream
+    .on('data', (chunk, { percent }) => {
+      stream.pause();
+      fraction = percent / 100;
+      wake(chunks.push(chunk));
+    })
+    .on('error', () => wake((outcome = 'error')))
+    .on('end', () => wake((outcome ??= 'end')));
+
+  while (chunks.length > 0 || !outcome) {
+    const chunk = chunks.shift();
+    if (chunk) {
+      yield chunk;
+      await progress(fraction);
+    } else {
+      stream.resume();
+      await new Promise((resolve) => (wake = resolve));
+    }
+  }
+  if (outcome === 'error') throw new RefusedError({ code: 'zipDamaged' });
+}
+
 /** JSZip's own CRC check inflates everything again, with no limit and no pause for the screen. */
-async function extract(
-  entry: Entry,
-  progress: Progress,
-): Promise<Result<Uint8Array, BackupRefusal>> {
+async function* extract(entry: Entry, limit: number, progress: Progress) {
   const { uncompressedSize = 0, crc32: expected = 0 } = entry._data;
-  // The stated size can lie, so the bytes are counted too.
-  const content =
-    uncompressedSize <= MAX_BYTES &&
-    (await collect(entry.internalStream('uint8array'), MAX_BYTES, partOf(progress, 0, 0.8)));
-  if (!content) return refuse({ code: 'tooLarge' });
-  const isWhole = (await crc32(content, partOf(progress, 0.8, 1))) === expected;
-  return isWhole ? accept(content) : refuse({ code: 'zipDamaged' });
+  let size = 0;
+  let crc = 0;
+  for await (const chunk of inflate(entry, progress)) {
+    // The stated size can lie, so the bytes are counted too.
+    size += chunk.length;
+    if (Math.max(size, uncompressedSize) > limit) throw new RefusedError({ code: 'tooLarge' });
+    crc = crc32(crc, chunk);
+    yield chunk;
+  }
+  if (crc !== expected) throw new RefusedError({ code: 'zipDamaged' });
 }
 
 /** The zip's one JSON file, else its one zip, else its only file. No other is inflated. */
-export async function unzip(
-  bytes: Uint8Array,
-  progress: Progress,
-): Promise<Result<Uint8Array, BackupRefusal>> {
-  try {
-    const entries = Object.values((await JSZip.loadAsync(bytes)).files) as Entry[];
-    const files = entries.filter(({ dir, name }) => !dir && !METADATA.test(name));
-    const jsons = files.filter(({ name }) => /\.json$/i.test(name));
-    const backups = jsons.length > 0 ? jsons : files.filter(({ name }) => /\.zip$/i.test(name));
-    if (backups.length > 1) return refuse({ code: 'severalBackups' });
-    const entry = files.length === 1 ? files[0] : backups[0];
-    return entry ? await extract(entry, progress) : refuse({ code: 'notABackup' });
-  } catch {
-    return refuse({ code: 'zipDamaged' });
-  }
+export async function unzip(bytes: Uint8Array, limit: number): Promise<Stream<Uint8Array>> {
+  const archive = await JSZip.loadAsync(bytes).catch(() => {
+    throw new RefusedError({ code: 'zipDamaged' });
+  });
+  const entries = Object.values(archive.files) as Entry[];
+  const files = entries.filter(({ dir, name }) => !dir && !METADATA.test(name));
+  const jsons = files.filter(({ name }) => /\.json$/i.test(name));
+  const backups = jsons.length > 0 ? jsons : files.filter(({ name }) => /\.zip$/i.test(name));
+  if (backups.length > 1) throw new RefusedError({ code: 'severalBackups' });
+  const entry = files.length === 1 ? files[0] : backups[0];
+  if (!entry) throw new RefusedError({ code: 'notABackup' });
+  return (progress) => extract(entry, limit, progress);
 }

@@ -52,6 +52,3 @@ export type Counts = Record<BookCollection, number>;
 
 export const countsOf = (book: Book) =>
   Object.fromEntries(BOOK_COLLECTIONS.map((name) => [name, book[name].length])) as Counts;
-
-export const countRecords = (book: Book): number =>
-  BOOK_COLLECTIONS.reduce((sum, collection) => sum + book[collection].length, 0);

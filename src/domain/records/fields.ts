@@ -17,10 +17,9 @@ export const wholeNumber = (min: number, max?: number) =>
 const RESERVED_IDS = [...Object.getOwnPropertyNames(Object.prototype), 'prototype'];
 const ID = new RegExp(`^(?!(?:${RESERVED_IDS.join('|')})$)[\\w.-]{1,80}$`);
 
-export const IdSchema = v.custom<string>(
-  (id) => typeof id === 'string' && ID.test(id),
-  failsWith({ code: 'badId' }),
-);
+export const isId = (id: unknown): id is string => typeof id === 'string' && ID.test(id);
+
+export const IdSchema = v.custom<string>(isId, failsWith({ code: 'badId' }));
 
 /** Milliseconds since 1970, up to the end of the year 9999. */
 export const TimeSchema = wholeNumber(0, 253_402_300_799_999);

@@ -11,8 +11,9 @@ import type { StorageFailure } from '../useAction';
 
 type BackupFailure = FileFailure | StorageFailure;
 
-/** Show no dialog while `sharing`: iOS would draw it over the share sheet. */
-export type BackupJob = 'exporting' | 'checking' | 'importing' | 'deleting' | 'sharing';
+/** Show no dialog while `sharing`: iOS would draw it over the share sheet. `upgrading` has a screen. */
+export type BackupJob =
+  'exporting' | 'checking' | 'importing' | 'deleting' | 'sharing' | 'upgrading';
 
 // Held outside the screen, since a browser's Back can close that while a job goes on.
 export const jobAtom = atom<BackupJob | null>(null);

@@ -1,7 +1,10 @@
 import { atom, useAtomValue } from 'jotai';
 
+import type { Upgrade } from '../../db/migrate';
 import { openBook, setAsideDamagedBook } from '../../db/open';
 import { toStorageError, type StorageError } from '../../db/storageError';
+import { loadBackups } from '../backup/jobs';
+import { begin, jobAtom } from '../backup/running';
 import { attachBook, contextAtom, store } from './book';
 import { readHomeEarly } from '../queries/home';
 import { attachPremium } from '../premium/entitlement';
@@ -24,13 +27,28 @@ export const useRestart = () => useAtomValue(restartAtom);
 export const restartScreensAt = (path: string) =>
   store.set(restartAtom, (last) => ({ count: (last?.count ?? 0) + 1, path }));
 
-const statusAtom = atom((get) => get(problemAtom) ?? (get(contextAtom) ? 'open' : 'opening'));
+const statusAtom = atom((get) => {
+  if (get(jobAtom) === 'upgrading') return 'upgrading';
+  return get(problemAtom) ?? (get(contextAtom) ? 'open' : 'opening');
+});
 
 export const useBookStatus = () => useAtomValue(statusAtom);
 
+const upgrade: Upgrade = async (connection, version) => {
+  const progress = begin('upgrading');
+  try {
+    await (await loadBackups()).upgradeBook(connection, version, progress);
+    store.set(problemAtom, null);
+  } catch (error) {
+    throw toStorageError(error);
+  } finally {
+    store.set(jobAtom, null);
+  }
+};
+
 export async function openAndAttachBook(): Promise<void> {
   try {
-    const db = await openBook({ onBlocked: () => store.set(problemAtom, 'blocked') });
+    const db = await openBook({ onBlocked: () => store.set(problemAtom, 'blocked'), upgrade });
     // The books' arrival paints Home, where a subscriber must never glimpse the banner.
     await attachBook(db, attachPremium(db), readHomeEarly(db));
     db.onDamage(() => setDamageMet(true));

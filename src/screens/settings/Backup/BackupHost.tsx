@@ -42,7 +42,7 @@ function JobDialog() {
   const { job } = useBackupJob();
   const unsaved = useUnsavedFile();
   useEffect(() => dropUnsavedFile, []);
-  if (job) return job !== 'sharing' && <ProgressDialog job={job} />;
+  if (job) return job !== 'sharing' && job !== 'upgrading' && <ProgressDialog job={job} />;
   return unsaved && <UnsavedDialog {...unsaved} />;
 }
 

@@ -15,6 +15,7 @@ import {
   told,
 } from '../../../../test/phoneFiles';
 
+import { inRecordingOrder } from '../../../../test/backups';
 import { driverOf, failNextCommit, openTestDatabase } from '../../../../test/database';
 import { renderApp } from '../../../../test/renderApp';
 import { disk, File, filesOnDisk, Paths } from '../../../../test/setup/expo-file-system';
@@ -101,7 +102,7 @@ test('an empty Home restores a backup, and keeps no copy of nothing', async () =
 
   await choose(KEPT, 'restore-backup');
   await confirmPreview('0 → 20');
-  expect([await readBook(db), filesOnDisk()]).toEqual([await bookIn(KEPT), []]);
+  expect([inRecordingOrder(await readBook(db)), filesOnDisk()]).toEqual([await bookIn(KEPT), []]);
   expect([routeName(), screen.queryByTestId('restore-backup')]).toEqual(['Home', null]);
 });
 

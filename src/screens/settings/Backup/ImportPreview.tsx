@@ -1,18 +1,136 @@
-import { plural } from '../../../domain/words';
+import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { Loss, Missing } from '../../../domain/backup/loss';
+import { formatMoney } from '../../../domain/money/format';
 import type { Incoming } from '../../../state/backup/jobs';
-import { useHoldings } from '../../../state/backup/importPreview';
-import { momentText } from '../../../text/dates';
+import { useMoney } from '../../../state/queries/settings';
+import { dateText, momentText } from '../../../text/dates';
+import { factLine } from '../../../text/lists';
+import { formatBalance } from '../../../text/money';
+import { Button } from '../../../ui/Button';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { Notice } from '../../../ui/Notice';
 import { Paper } from '../../../ui/Paper';
-import { Row } from '../../../ui/Row';
+import { RuledBox } from '../../../ui/Row';
+import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 
-const COUNTED = [
-  ['players', 'Players'],
-  ['games', 'Games'],
-  ['payments', 'Payments'],
-] as const;
+const FIRST_BALANCES = 3;
+
+function lossText({ games, payments, others, changedGames }: Loss): string {
+  const line = ({ count, latest }: Missing, what: string) =>
+    count > 0 && factLine(what, t`latest ${{ date: dateText(latest) }}`);
+  const lost = [
+    line(games, plural({ games: games.count }, { one: '# game', other: '# games' })),
+    line(payments, plural({ payments: payments.count }, { one: '# payment', other: '# payments' })),
+    line(
+      others,
+      plural({ entries: others.count }, { one: '# other entry', other: '# other entries' }),
+    ),
+  ];
+  const changed =
+    changedGames > 0 &&
+    plural(changedGames, {
+      one: '# game goes back to how it stood then.',
+      other: '# games go back to how they stood then.',
+    });
+  return [lost.some(Boolean) && t`This removes what is only here:`, ...lost, changed]
+    .filter(Boolean)
+    .join('\n');
+}
+
+interface ChangeProps {
+  name: string;
+  before: string | number;
+  after: string | number;
+  isLoss?: boolean;
+  testID: string;
+}
+
+function Change({ name, before, after, isLoss, testID }: ChangeProps) {
+  return (
+    <Inline wrap style={styles.change}>
+      <Text variant="caption">{name}</Text>
+      <Text
+        variant="label"
+        tone={isLoss ? 'loss' : undefined}
+        align="right"
+        style={styles.figures}
+        testID={testID}
+      >
+        {before} → {after}
+      </Text>
+    </Inline>
+  );
+}
+
+function CountChanges({ backup: { loss, counts } }: { backup: Incoming }) {
+  const counted = [
+    ['players', t`Players`],
+    ['games', t`Games`],
+    ['payments', t`Payments`],
+  ] as const;
+  return (
+    <RuledBox>
+      <Stack gap="xs">
+        {counted.map(([collection, name]) => (
+          <Change
+            key={collection}
+            name={name}
+            before={loss.countsHere[collection]}
+            after={counts[collection]}
+            isLoss={counts[collection] < loss.countsHere[collection]}
+            testID={`preview-${collection}`}
+          />
+        ))}
+      </Stack>
+    </RuledBox>
+  );
+}
+
+function BalanceChanges({ backup: { loss, currency } }: { backup: Incoming }) {
+  const money = useMoney();
+  const [shown, setShown] = useState(FIRST_BALANCES);
+  const { balances, fund } = loss;
+  const more = balances.length - shown;
+  const fundMoves = fund.before !== fund.after;
+  return (
+    <RuledBox>
+      <Stack gap="xs">
+        {fundMoves && (
+          <Change
+            name={t`Welfare fund`}
+            before={money.format(fund.before)}
+            after={formatMoney(fund.after, currency)}
+            testID="preview-fund"
+          />
+        )}
+        {balances.slice(0, shown).map(({ playerId, name, before, after }) => (
+          <Change
+            key={playerId}
+            name={name}
+            before={money.balance(before)}
+            after={formatBalance(after, currency)}
+            testID="preview-balance"
+          />
+        ))}
+        {balances.length === 0 && !fundMoves && (
+          <Text variant="caption">{t`No balance changes.`}</Text>
+        )}
+        {more > 0 && (
+          <Button
+            variant="quiet"
+            label={plural(more, { one: 'Show # more balance', other: 'Show # more balances' })}
+            testID="preview-more"
+            onPress={() => setShown(balances.length)}
+          />
+        )}
+      </Stack>
+    </RuledBox>
+  );
+}
 
 interface Props {
   backup: Incoming;
@@ -22,37 +140,32 @@ interface Props {
 }
 
 export function ImportPreview({ backup, isSafetyCopy, ...answers }: Props) {
-  const here = useHoldings(backup.createdAt);
-  if (!here) return null;
-  const source = isSafetyCopy ? 'safety copy' : 'backup';
+  const moment = momentText(backup.createdAt);
   return (
     <ConfirmDialog
       destructive
-      title="Replace all data?"
-      message={`Everything goes back to the ${source} of ${momentText(backup.createdAt)}.`}
-      confirmLabel="Replace"
+      title={t`Replace all data?`}
+      message={
+        isSafetyCopy
+          ? t`Everything goes back to the safety copy of ${moment}.`
+          : t`Everything goes back to the backup of ${moment}.`
+      }
+      confirmLabel={t`Replace`}
       {...answers}
     >
+      <Notice kind="caution" message={lossText(backup.loss)} testID="preview-loss" />
       <Paper>
-        {COUNTED.map(([collection, title]) => (
-          <Row
-            key={collection}
-            title={title}
-            value={`${here[collection]} → ${backup.book[collection].length}`}
-            valueTone={backup.book[collection].length < here[collection] ? 'loss' : undefined}
-            valueTestID={`preview-${collection}`}
-          />
-        ))}
+        <CountChanges backup={backup} />
+        <BalanceChanges backup={backup} />
       </Paper>
-      {here.newerGames > 0 && (
-        <Notice
-          kind="caution"
-          message={`This removes ${plural(here.newerGames, 'game')} played since then.`}
-        />
-      )}
       <Text variant="caption" tone="muted">
-        What is here now is kept as a safety copy.
+        {t`What is here now is kept as a safety copy.`}
       </Text>
     </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  change: { rowGap: 0 },
+  figures: { marginLeft: 'auto', flexShrink: 1 },
+});

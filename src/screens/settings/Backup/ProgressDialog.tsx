@@ -18,7 +18,7 @@ const TITLES = {
 
 const stayOpen = () => undefined;
 
-function Meter({ label }: { label: string }) {
+export function Meter({ label }: { label: string }) {
   const fraction = useBackupProgress();
   return (
     <>
@@ -31,7 +31,7 @@ function Meter({ label }: { label: string }) {
   );
 }
 
-export function ProgressDialog({ job }: { job: Exclude<BackupJob, 'sharing'> }) {
+export function ProgressDialog({ job }: { job: Exclude<BackupJob, 'sharing' | 'upgrading'> }) {
   useKeepAwake(true);
   const title = appI18n._(TITLES[job]);
   return (

@@ -16,6 +16,7 @@ import {
   told,
 } from '../../../../test/phoneFiles';
 
+import { inRecordingOrder } from '../../../../test/backups';
 import { driverOf, failNextCommit } from '../../../../test/database';
 import { valueOf } from '../../../../test/play';
 import { renderApp } from '../../../../test/renderApp';
@@ -76,7 +77,7 @@ test('the copy that release 1 kept is listed and restores, unless it is of nothi
   expect(copies[0]).toHaveTextContent(/^3 Mar 2024, 9:05.pm20 games · \d+ players/);
   fireEvent.press(copies[0]);
   await confirmPreview('0 → 20', 'Safety copy restored');
-  expect(await readBook(db)).toEqual(await bookIn(KEPT));
+  expect(inRecordingOrder(await readBook(db))).toEqual(await bookIn(KEPT));
 });
 
 test('a half-written copy is never listed, and goes when the next is stored', async () => {

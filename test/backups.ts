@@ -1,0 +1,76 @@
+// Backups of whole books in memory, which the app itself never holds.
+import { APP, quietly } from '../src/domain/backup/format';
+import { toPages } from '../src/domain/backup/pages';
+import { checkFile } from '../src/domain/backup/read';
+import { regroup } from '../src/domain/backup/regroup';
+import { writeFile } from '../src/domain/backup/write';
+import { zip } from '../src/domain/backup/zip';
+import {
+  BOOK_COLLECTIONS,
+  countsOf,
+  emptyBook,
+  type Book,
+} from '../src/domain/records/collections';
+import { accept } from '../src/domain/result';
+import { FORMAT } from '../src/domain/upgrade/upgrade';
+
+interface Backup {
+  createdAt: number;
+  book: Book;
+}
+
+async function* streamOf<T>(items: T[]) {
+  yield* items;
+}
+
+export async function writeBackup({ createdAt, book }: Backup, progress = quietly) {
+  const parts = await regroup(streamOf(toPages(book, 0)));
+  const stored = { format: FORMAT, counts: countsOf(book), parts };
+  return accept((await writeFile(stored, createdAt, progress)).data);
+}
+
+/** As release 1 wrote it, one collection after another, but with the shortest lists that it accepts. */
+export function writeFormat1({ createdAt, book }: Backup) {
+  const payments = book.payments.map((one) => ({
+    ...one,
+    againstGameIds: [one.gameId ?? []].flat(),
+  }));
+  const adjustments = book.adjustments.map((one) => ({ ...one, againstGameIds: [] }));
+  const lines = [];
+  for (const { table, fields, rows } of toPages({ ...book, payments, adjustments }, 0)) {
+    while (rows.length > 0)
+      lines.push(JSON.stringify({ table, fields, rows: rows.splice(0, 1000) }));
+  }
+  const head = JSON.stringify({ app: APP, format: 1, createdAt, counts: countsOf(book) });
+  const json = `${head.slice(0, -1)},"pages":[\n${lines.join(',\n')}\n]}\n`;
+  return zip(streamOf([new TextEncoder().encode(json)]));
+}
+
+/** A backup keeps a game's money with the game. This puts it back in the order of recording. */
+export function inRecordingOrder(book: Book): Book {
+  const seqs = new Map(book.ledgerEntries.map(({ sourceId, seq }) => [sourceId, seq]));
+  const sorted = <T extends { id: string; seq?: number }>(records: T[]) =>
+    records.toSorted((a, b) => (a.seq ?? seqs.get(a.id)!) - (b.seq ?? seqs.get(b.id)!));
+  return {
+    ...book,
+    ledgerEntries: sorted(book.ledgerEntries),
+    payments: sorted(book.payments),
+    welfareEntries: sorted(book.welfareEntries),
+  };
+}
+
+export async function readBackup(file: Uint8Array, progress = quietly) {
+  const checked = await checkFile(file, progress);
+  if (!checked.ok) return checked;
+  const book = emptyBook();
+  for await (const part of checked.value.parts(quietly)) {
+    for (const name of BOOK_COLLECTIONS) (book[name] as unknown[]).push(...part[name]);
+  }
+  return accept({ createdAt: checked.value.createdAt, book: inRecordingOrder(book) });
+}
+
+/** For comparing books whatever the order of their records. */
+export const byId = (book: Book) =>
+  Object.fromEntries(
+    BOOK_COLLECTIONS.map((name) => [name, book[name].toSorted((a, b) => (a.id < b.id ? -1 : 1))]),
+  );
