@@ -25,7 +25,7 @@ export default defineConfig({
     launchOptions: { executablePath: findBrowser(), args: ['--disable-quic'] },
   },
   webServer: {
-    command: `node --import tsx bin/rummy-ledger.ts --port ${port}`,
+    command: `node --import tsx e2e/support/serve.ts "${process.env.E2E_BUILD ?? 'dist'}" ${port}`,
     url: `http://127.0.0.1:${port}`,
   },
 });

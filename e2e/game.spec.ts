@@ -36,7 +36,7 @@ test('check 4: Round validation', async ({ page }) => {
   await expect(at(page, 'error')).toContainText('Enter a score for C');
 });
 
-test('check 5: Pool settlement', async ({ page }) => {
+test('check 5: Pool settlement', { tag: '@phone-libraries' }, async ({ page }) => {
   await eliminateA(page, { welfarePercent: '5' });
   await tap(page, 'reentry', 'confirm');
   await playRounds(page, [80, 0, 80]);
@@ -130,4 +130,47 @@ test('a bad stake is refused beside its field, and a good one is prefilled next 
   await expect(at(page, 'error')).toContainText('not a plain number');
   await expect(at(page, 'buy-in')).toHaveValue('1e3');
   await expectAccessible(page);
+});
+
+test('after a pool’s end, Back, Undo and Add round open the pad', async ({ page }) => {
+  await newGame(page, { type: 'pool51' });
+  await playRounds(page, [0, 60, 60]);
+  await page.goBack();
+  await tap(page, 'undo', 'confirm', 'add-round');
+  await expect(at(page, 'score-0')).toBeFocused();
+});
+
+test('95, 120 and 90 stay in their rows, and six rows fit above the offer', async ({ page }) => {
+  await newGame(page, { players: [...'ABCDEF'] });
+  await tap(page, 'add-round', 'key-9', 'key-5');
+  await expect(at(page, 'score-0')).toHaveValue('95');
+  await expect(at(page, 'score-5')).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  for (const [seat, count] of [
+    [1, '120'],
+    [2, '90'],
+  ]) {
+    await page.getByRole('button', { name: 'Use 80' }).click();
+    await page.keyboard.type(count);
+    await expect(at(page, `score-${seat}`)).toHaveValue(count);
+  }
+  await tap(page, 'use-max', 'key-0', 'drop-4', 'drop-5', 'save-round');
+  await expectSeats(page, 'total', [80, 80, 80, 0, 20, 20]);
+});
+
+test('Back skips the screens of a game that was settled, or deleted', async ({ page }) => {
+  const deleting = ['open-night', 'night-game', 'delete-game', 'confirm', 'open-ledger'];
+  for (const [taps, due] of [
+    [deleting, '₹0'],
+    [[], '₹12,000'],
+  ]) {
+    await newGame(page, { type: 'single' });
+    await playRounds(page, [0, 60, 60]);
+    await tap(page, 'confirm-settlement');
+    await at(page, 'done').click({ trial: true });
+    await tap(page, ...taps);
+    await tap(page, 'back');
+    await expect(at(page, 'to-collect')).toHaveText(due);
+    await expect(page).toHaveURL('/');
+  }
 });

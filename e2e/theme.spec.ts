@@ -13,7 +13,7 @@ async function expectTheme(page: Page, theme: 'light' | 'dark') {
   await expect(page.locator('html')).toHaveCSS('background-color', PAPER[theme]);
 }
 
-test('check 11: Theme', async ({ device }) => {
+test('check 11: Theme', { tag: '@phone-libraries' }, async ({ device }) => {
   test.slow();
   let page = await device.launch();
   await plantTour(page);

@@ -54,12 +54,12 @@
         pointer-events: none;
       }
       [data-touchable]:active {
-        background-image: linear-gradient(var(--pressed), var(--pressed));
+        background-image: linear-gradient(var(--colors-pressed), var(--colors-pressed));
       }
       [data-touchable]:focus-visible {
-        outline: 2px solid var(--text);
+        outline: 2px solid var(--colors-text);
         outline-offset: -2px;
-        box-shadow: inset 0 0 0 4px var(--surface);
+        box-shadow: inset 0 0 0 4px var(--colors-surface);
       }
       /* ui/TapGuard puts this over the spot of a tap, above every sheet. */
       #tap-guard {

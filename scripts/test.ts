@@ -49,14 +49,15 @@ function jest(...projects: string[]): Step {
   };
 }
 
-function playwright(): Step {
-  const file = join(scratch, 'playwright.json');
+/** `build` gives the folder to serve. */
+function playwright(name: string, build: () => Promise<string>, ...args: string[]): Step {
+  const file = join(scratch, `${name}.json`);
   return {
-    name: 'Playwright on the browser build',
+    name: `Playwright on ${name}`,
     async run() {
       const browser = ensureBrowser();
-      await buildWebIfChanged();
-      runTool('playwright', ['test', '--workers', WORKERS, '--reporter', 'list,json'], {
+      runTool('playwright', ['test', '--workers', WORKERS, '--reporter', 'list,json', ...args], {
+        E2E_BUILD: await build(),
         CHROME_PATH: browser,
         E2E_PORT: process.env.E2E_PORT ?? (await freePort()),
         PLAYWRIGHT_JSON_OUTPUT_NAME: file,
@@ -67,6 +68,27 @@ function playwright(): Step {
       return stats && { passed: stats.expected, failed: stats.unexpected, skipped: stats.skipped };
     },
   };
+}
+
+async function shippedBuild() {
+  await buildWebIfChanged();
+  return 'dist';
+}
+
+async function buildWithoutStandIns() {
+  const folder = join(scratch, 'web');
+  runTool('expo', ['export', '--platform', 'web', '--output-dir', folder], {
+    ...OFFLINE,
+    PHONE_LIBRARIES: '1',
+  });
+  if (
+    !filesAt(join(folder, '_expo')).some((file) =>
+      readFileSync(file, 'utf8').includes('unistyles-web'),
+    )
+  ) {
+    throw new Error('The build without stand-ins does not hold the real Unistyles.');
+  }
+  return folder;
 }
 
 function phoneBundle(platform: string): Step {
@@ -102,7 +124,8 @@ const QUICK = [
 const SLOW = [
   tool('knip'),
   jest('ios', 'android'),
-  playwright(),
+  playwright('the browser build', shippedBuild),
+  playwright('the phones’ libraries', buildWithoutStandIns, '--grep', '@phone-libraries'),
   jest('tooling'),
   phoneBundle('android'),
   phoneBundle('ios'),

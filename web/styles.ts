@@ -17,7 +17,8 @@ type Sheet = Record<string, ViewStyle | ((...args: Argument[]) => ViewStyle)>;
 /** A style that is worked out from data would otherwise add a class for each value. */
 const MOST_CLASSES_PER_STYLE = 200;
 
-const variableOf = (color: string) => `--${color}`;
+/** As the package names them, since index.html uses some. */
+const variableOf = (color: string) => `--colors-${color}`;
 
 const themeOfVariables: Theme = {
   ...themes.light,

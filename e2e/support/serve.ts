@@ -1,0 +1,3 @@
+import { serve } from '../../bin/serve';
+
+void serve(process.argv[2], Number(process.argv[3]));
