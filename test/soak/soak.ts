@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { serve } from '../../bin/serve';
@@ -9,8 +10,16 @@ import { fuzzBackups } from '../fuzz/backups';
 import { simulate } from '../simulation/simulate';
 import { Tally } from '../simulation/tally';
 import { killRepeatedly } from './kills';
+import { soakScreens } from './screens';
 
-const IN_FULL = { actions: 1_000_000, backups: 50_000, kills: 200 };
+const IN_FULL = {
+  actions: 1_000_000,
+  backups: 50_000,
+  kills: 200,
+  steps: 50_000,
+  'ios-steps': 10_000,
+  'android-steps': 10_000,
+};
 
 /** Each seed begins with empty books, so that audits and restarts stay quick. */
 const ACTIONS_A_SEED = 2000;
@@ -19,14 +28,18 @@ const SEEDS_A_LINE = 25;
 
 /** Naming any count leaves out the parts that are not named. */
 function readOptions() {
-  const names = ['seed', ...Object.keys(IN_FULL)];
+  const names = ['seed', 'jobs', ...Object.keys(IN_FULL)];
   const options = Object.fromEntries(names.map((name) => [name, { type: 'string' }]));
   const given = Object.entries(parseArgs({ options }).values).map(([name, text]) => {
     if (!/^\d{1,9}$/.test(text)) throw new Error(`--${name} takes a whole number, not "${text}".`);
     return [name, Number(text)];
   });
-  const { seed = Date.now() % 1e9, ...counts } = Object.fromEntries(given);
-  return { seed, ...(Object.keys(counts).length > 0 ? counts : IN_FULL) };
+  const {
+    seed = Date.now() % 1e9,
+    jobs = availableParallelism(),
+    ...counts
+  } = Object.fromEntries(given);
+  return { seed, jobs, ...(Object.keys(counts).length > 0 ? counts : IN_FULL) };
 }
 
 const seconds = (since) => `${Math.round((Date.now() - since) / 1000)} s`;
@@ -90,5 +103,6 @@ main(async () => {
   if (options.actions > 0) await soakActions(options);
   if (options.backups > 0) await soakBackups(options);
   if (options.kills > 0) await soakKills(options);
+  await soakScreens(options);
   console.log('No fault was found.');
 });

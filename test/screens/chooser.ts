@@ -1,0 +1,83 @@
+import type { Dice } from '../../src/domain/sample/dice';
+import type { Coverage } from './coverage';
+import { BACK, ERRANDS, type Scene } from './errands';
+import { textFor } from './typing';
+import { type Item, itemsAt, nameOfItem } from './view';
+
+export type Step =
+  | { gesture: keyof typeof TAPS; item: Item }
+  | { gesture: 'type'; item: Item; text: string; submits: boolean }
+  | { gesture: 'open'; address: string }
+  | { gesture: 'back' | 'forward' | 'reload' | 'wait' };
+
+const TAPS = { tap: 62, doubleTap: 18, tapAndWatch: 19, tapThenBack: 1 };
+const WHIMS = { use: 86, back: 8, forward: 2, wait: 2, reload: 1, open: 1 };
+
+/** Added to an errand's weight until what it is named after has been reached. */
+const FAVOUR = 25;
+const MOST_WHIMS = 10;
+
+function weighted<T>(dice: Dice, choices: [T, number][]): T {
+  const total = choices.reduce((sum, [, weight]) => sum + weight, 0);
+  let left = (total * dice.between(0, 999_999)) / 1e6;
+  return choices.find(([, weight]) => (left -= weight) < 0)![0];
+}
+
+/** The steps of a run, without end: errands, with whims between and within them. */
+export function* chooseSteps(scene: Scene, coverage: Coverage): Generator<Step> {
+  const { dice } = scene;
+  const addresses = new Set<string>();
+  const uses = new Map<string, number>();
+  const kindOf = (item: Item) => `${scene.view.route} ${nameOfItem(item).replace(/\d+/g, '')}`;
+
+  function stepOn(item: Item, isWhim: boolean, text?: string): Step {
+    addresses.add(scene.view.address);
+    uses.set(kindOf(item), (uses.get(kindOf(item)) ?? 0) + 1);
+    if (item.role !== 'textbox') return { gesture: weighted(dice, Object.entries(TAPS)), item };
+    const submits = isWhim ? dice.chance(40) : /^(new-)?player-name/.test(item.testID);
+    return { gesture: 'type', item, text: text ?? textFor(item, dice, isWhim ? 30 : 0), submits };
+  }
+
+  function whim(): Step {
+    const gesture = weighted(dice, Object.entries(WHIMS));
+    if (gesture === 'open') return { gesture, address: dice.pick(['/nowhere', ...addresses]) };
+    if (gesture !== 'use') return { gesture };
+    // The rows of a list count as one control, and the less one has been used the likelier it is.
+    const controls = scene.view.items.filter(({ isInReach }) => isInReach);
+    const kinds = [...new Set(controls.map(kindOf))];
+    const kind = weighted(
+      dice,
+      kinds.map((one) => [one, 1 / (1 + (uses.get(one) ?? 0))]),
+    );
+    return stepOn(dice.pick(controls.filter((item) => kindOf(item) === kind)), true);
+  }
+
+  function stepFor(wish: string): Step | undefined {
+    if (wish === BACK) return { gesture: 'back' };
+    if (wish.startsWith('/')) return { gesture: 'open', address: wish };
+    const [pattern, text] = wish.replace(/\?$/, '').split('=');
+    const found = itemsAt(scene.view, pattern).filter(({ isInReach }) => isInReach);
+    return found.length > 0 ? stepOn(dice.pick(found), false, text) : undefined;
+  }
+
+  function* runErrand() {
+    const errands = Object.entries(ERRANDS).map(([name, [weight, errand]]) => [
+      errand,
+      weight + (coverage[name] === 0 ? FAVOUR : 0),
+    ]);
+    for (const wishes of weighted(dice, errands)(scene)) {
+      for (const wish of wishes.split(' ')) {
+        if (dice.chance(2)) yield whim();
+        const step = stepFor(wish);
+        if (step) yield step;
+        else if (!wish.endsWith('?')) return;
+      }
+    }
+  }
+
+  for (;;) {
+    yield* runErrand();
+    if (dice.chance(50)) continue;
+    for (let left = dice.between(1, MOST_WHIMS); left > 0; left--) yield whim();
+  }
+}

@@ -1,0 +1,28 @@
+import type { Dice } from '../../src/domain/sample/dice';
+import type { Item } from './view';
+
+/** None is part of another, or of the app's own words, since figures are matched to names. */
+const NAMES = [
+  ...['Asha', 'Bhanu', 'Chitra', 'Dinesh', 'Farida', 'Gopal', 'Hema', 'Imran', 'José'],
+  ...['రమేష్', 'Rao, "Anna"', '=SUM(A)', '<b>', 'D’Souza'],
+];
+const NOT_NUMBERS = ['', ' ', '0', '-5', '1e3', '1.2.3', '12.345', '99999999999', 'abc'];
+
+/** The first that matches a field's testID or its keyboard: what fits it, and what does not. */
+const TEXTS: [field: RegExp, fitting: string[], unfit: string[]][] = [
+  [/^score-/, ['2', '9', '15', '24', '37', '48', '66', '80'], ['', '0', '1', '95', '120', 'x']],
+  [/^(rule|default)-/, ['20', '25', '40', '80'], NOT_NUMBERS],
+  [/^(point|welfare)-value/, ['0.25', '1', '2', '5', '10'], NOT_NUMBERS],
+  [/^buy-in/, ['25', '33.33', '100', '1,000'], NOT_NUMBERS],
+  [/decimal|numeric/, ['1', '2.50', '5', '10', '40', '1,000'], NOT_NUMBERS],
+  [/upi/, ['box@bank', 'friday.table@upi'], ['', 'no at sign']],
+  [/^currency/, ['₹', '$', 'Rs', 'AED'], ['', '12', 'too long']],
+  [/^(reason|note)/, ['Snacks', 'From the notebook', "New cards; it's 50%_("], ['', ' ']],
+  [/^group-name/, ['Friday table', 'Office', 'Cousins', 'Club'], ['', ' ']],
+  [/./, NAMES, ['', ' ', 'w'.repeat(300)]],
+];
+
+export function textFor({ testID, inputMode }: Item, dice: Dice, percentUnfit: number): string {
+  const [, fitting, unfit] = TEXTS.find(([field]) => field.test(`${testID} ${inputMode}`))!;
+  return dice.pick(dice.chance(percentUnfit) ? unfit : fitting);
+}
