@@ -14,6 +14,8 @@ export async function serve(folder: string, port: number): Promise<Server> {
     etag: true,
     gzip: true,
     single: true,
+    // A missing part gets 404. The page in its place would be cached for good under the part's name.
+    ignores: ['^/(_expo|assets)/'],
     setHeaders(response, path) {
       response.setHeader('X-Content-Type-Options', 'nosniff');
       if (FINGERPRINTED.test(path)) {

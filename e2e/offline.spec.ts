@@ -72,7 +72,7 @@ test('an update leaves a running game alone, and arrives with the next start', a
   await expectStored(page);
   await startGame(page);
 
-  host.release();
+  await host.release();
   await page.evaluate(() => {
     const replaced = new Promise((resolve) =>
       navigator.serviceWorker.addEventListener('controllerchange', resolve),
@@ -99,6 +99,86 @@ test('an update leaves a running game alone, and arrives with the next start', a
   await expect(next.locator('html')).toHaveAttribute('data-release', 'next');
   await expect(next.getByTestId('total-1')).toHaveText('20');
   await expect.poll(() => cacheCount(next)).toBe(1);
+});
+
+test.describe('a half-uploaded build', () => {
+  test.beforeEach(({ host }) => void (host.isCareless = true));
+
+  /** Has the browser fetch sw.js, and gives the state in which the new worker ends. */
+  const install = (page) =>
+    page.evaluate(async () => {
+      const registration = await navigator.serviceWorker.register('/sw.js');
+      const worker = registration.installing ?? (await registration.update()).installing;
+      while (!/activated|redundant/.test(worker.state)) {
+        await new Promise((resolve) => worker.addEventListener('statechange', resolve));
+      }
+      return worker.state;
+    });
+
+  for (const [fault, holdBack] of Object.entries({
+    'a script missing': (host) => host.holdBack(/laterScreens-/),
+    'half of a script': (host) => host.holdBack(/worker-/, (whole) => whole.subarray(0, 9999)),
+    'the old page': (host) =>
+      host.holdBack(/index\.html$/, (whole) => String(whole).replaceAll('-next-', '-')),
+  })) {
+    test(`with ${fault} leaves the working version, and installs once it is whole`, async ({
+      device,
+      host,
+    }) => {
+      const page = await device.launch(`${host.url}/new`);
+      await expectStored(page);
+      await host.release();
+      const finishUpload = holdBack(host);
+
+      expect(await install(page)).toBe('redundant');
+      await page.reload();
+      await expect(page.getByTestId('start-game')).toBeVisible();
+      await expect(page.locator('html')).not.toHaveAttribute('data-release');
+
+      const replaced = await page.evaluateHandle(() => ({
+        done: new Promise((resolve) => (navigator.serviceWorker.oncontrollerchange = resolve)),
+      }));
+      finishUpload();
+      await replaced.evaluate(async ({ done }) => {
+        // Again and again, since the browser's own attempt may still be under way.
+        setInterval(() => document.dispatchEvent(new Event('visibilitychange')), 500);
+        await done;
+      });
+      await expectStored(page);
+      host.stop();
+      await page.reload();
+      await expect(page.getByTestId('start-game')).toBeVisible();
+      await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
+    });
+  }
+
+  test('that a first visit meets is waited for, and the app then starts', async ({
+    page,
+    host,
+    pageErrors,
+  }) => {
+    const finishUpload = host.holdBack(/__expo-metro-runtime-/);
+    await page.goto(host.url);
+    await expect(page.getByRole('alert')).toContainText('did not load in full');
+    expect(String(pageErrors.splice(0))).toContain("Unexpected token '<'");
+
+    finishUpload();
+    await expect(page.getByTestId('welcome')).toBeVisible({ timeout: 60_000 });
+    await expect(page.getByText('did not load in full')).toBeHidden();
+  });
+
+  test('is not stored by a first visit until it is whole', async ({ page, host }) => {
+    const finishUpload = host.holdBack(/csv-/);
+    await page.goto(host.url);
+    expect(await install(page)).toBe('redundant');
+    // Past the app's own first attempt.
+    await page.waitForTimeout(2000);
+    expect(await install(page)).toBe('redundant');
+
+    finishUpload();
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expectStored(page);
+  });
 });
 
 test('a first visit can be to any address, on a host with no rewrite rule', async ({

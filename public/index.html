@@ -43,6 +43,15 @@
       #root {
         display: flex;
       }
+      #not-loaded {
+        max-width: 320px;
+        margin: 30vh auto 0;
+        padding: 0 16px;
+        font:
+          16px/1.5 system-ui,
+          sans-serif;
+        text-align: center;
+      }
       /* The states of ui/Touchable, kept in CSS so that a press or a focus renders nothing. */
       [data-touchable] {
         cursor: pointer;
@@ -83,10 +92,30 @@
       } catch {
         // Storage is blocked, which the app goes on to explain.
       }
+
+      // With no stored version to fall back on, a half-uploaded site leaves the app unable to start.
+      // The service worker takes over only once it has every file whole, whatever the HTTP cache holds.
+      addEventListener('load', () => {
+        if (document.documentElement.dataset.started) return;
+        document.getElementById('not-loaded').hidden = false;
+        if (!navigator.serviceWorker) return;
+        navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+        const store = () =>
+          navigator.serviceWorker
+            .register('/sw.js')
+            .then((registration) => registration.update())
+            .catch(() => {})
+            .then(() => setTimeout(store, 5000));
+        store();
+      });
     </script>
   </head>
   <body>
     <noscript>Rummy Score Ledger needs JavaScript. Turn it on and reload this page.</noscript>
+    <p id="not-loaded" role="alert" hidden>
+      Rummy Score Ledger did not load in full. Your games are untouched. Check the connection and
+      leave this page open: it keeps trying.
+    </p>
     <div id="root"></div>
     <div id="tap-guard" data-testid="tap-guard" hidden onmousedown="return false;"></div>
   </body>

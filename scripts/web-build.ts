@@ -2,18 +2,16 @@ import { copyFileSync, readFileSync, renameSync, rmSync, writeFileSync } from 'n
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { build } from 'esbuild';
-import { getManifest } from 'workbox-build';
-
 import { updateCatalogs } from './catalogs';
 import { fingerprint, isStamped } from './fingerprint';
+import { writeServiceWorker } from './service-worker';
 import { filesAt, OFFLINE, ROOT, runTool } from './tools';
 
 const DIST = join(ROOT, 'dist');
 const STAMP = join(DIST, 'build-id.txt');
 const SOURCES = [
   ...['index.ts', 'src', 'public', 'web'],
-  ...['babel.config.js', 'metro.config.js', 'scripts/web-build.ts'],
+  ...['babel.config.js', 'metro.config.js', 'scripts/web-build.ts', 'scripts/service-worker.ts'],
 ];
 const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|svg|webmanifest)$/;
 
@@ -31,24 +29,6 @@ function renameVendorAssets(): void {
   }
 }
 
-async function writeServiceWorker(id: string): Promise<void> {
-  const { manifestEntries, warnings } = await getManifest({
-    globDirectory: DIST,
-    globPatterns: ['**/*'],
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
-    maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
-  });
-  // A warning means that a file was left out, and the app would break offline.
-  if (warnings.length > 0) throw new Error(warnings.join('\n'));
-  await build({
-    entryPoints: [join(ROOT, 'web', 'service-worker.ts')],
-    outfile: join(DIST, 'sw.js'),
-    bundle: true,
-    minify: true,
-    define: { BUILD_ID: JSON.stringify(id), BUILD_FILES: JSON.stringify(manifestEntries) },
-  });
-}
-
 export async function buildWeb(): Promise<void> {
   updateCatalogs();
   const id = fingerprint(SOURCES);
@@ -58,8 +38,8 @@ export async function buildWeb(): Promise<void> {
 
   const page = join(DIST, 'index.html');
   const base = process.env.BASE_PATH ?? '';
-  edit(page, (html) => html.replace(/href="\/(?=icons\/|manifest)/g, `href="${base}/`));
-  await writeServiceWorker(id);
+  edit(page, (html) => html.replace(/(?<=["'])\/(?=icons\/|manifest|sw\.js)/g, `${base}/`));
+  await writeServiceWorker(DIST, id);
 
   // Hosts with no rewrite rule answer an address such as /ledger with 404.html.
   copyFileSync(page, join(DIST, '404.html'));

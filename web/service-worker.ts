@@ -1,10 +1,15 @@
 /// <reference lib="webworker" />
 import { cacheNames, clientsClaim, setCacheNameDetails } from 'workbox-core';
-import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import {
+  addPlugins,
+  createHandlerBoundToURL,
+  precacheAndRoute,
+  type PrecacheEntry,
+} from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
 declare const self: ServiceWorkerGlobalScope;
-// scripts/web-build.ts fills these in.
+// scripts/service-worker.ts fills these in. Each file comes with its hash, which the browser checks.
 declare const BUILD_ID: string;
 declare const BUILD_FILES: PrecacheEntry[];
 
@@ -33,6 +38,17 @@ self.addEventListener('fetch', (event) => {
   if (event.request.mode === 'navigate') event.waitUntil(dropOlderBuilds(event.resultingClientId));
 });
 
+/** The HTTP cache may keep for good what a host sent in a file's place, or half of the file. */
+async function pastWrongCopy({ request }: { request: Request }): Promise<Request> {
+  if (!request.integrity || request.cache !== 'default') return request;
+  const isRight = await fetch(request, { cache: 'only-if-cached', mode: 'same-origin' }).then(
+    ({ ok }) => ok,
+    () => false,
+  );
+  return isRight ? request : new Request(request, { cache: 'reload' });
+}
+
+addPlugins([{ requestWillFetch: pastWrongCopy }]);
 precacheAndRoute(BUILD_FILES);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
 

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { filesAt, OFFLINE, runTool } from '../../scripts/tools';
 
 const BACKEND = 'https://premium.example.test';
-const LOCAL_FILES = /billing\/localService|Paywall\/Simulator/;
+const LOCAL_FILES = /billing\/localService|premium\/Simulator/;
 const LOCAL_WORDS = ['simulated_yearly', 'Nothing is charged', 'Simulate a refund'];
 const SERVER_FILES = /^\/server\/|node_modules\/(@?hono|@apple|@googleapis|google-auth)/;
 

@@ -51,8 +51,11 @@ test("the app's addresses get the page, which is never cached, and a missing fil
     expect(response.headers.get('cache-control')).toBe('no-cache');
   }
   expect((await get('sw.js')).headers.get('cache-control')).toBe('no-cache');
-  const missing = await get(`_expo/static/js/web/index-${'0'.repeat(32)}.js`);
-  expect([missing.status, missing.headers.get('cache-control')]).toEqual([404, null]);
+  const hash = '0'.repeat(32);
+  for (const path of [`_expo/static/js/web/index-${hash}.js`, `assets/back.${hash}@2x.png`]) {
+    const missing = await get(path);
+    expect([missing.status, missing.headers.get('cache-control')]).toEqual([404, null]);
+  }
 });
 
 test.each([
