@@ -8,6 +8,7 @@ import { stackAt } from './screens/linking';
 import { Navigator } from './screens/Navigator';
 import { SampleStrip } from './screens/home/Sample/SampleStrip';
 import { BackupHost } from './screens/settings/Backup/BackupHost';
+import { StorageGone } from './screens/settings/StorageGone/StorageGone';
 import { NewBookDialog } from './screens/settings/StorageProblem/NewBookDialog';
 import { StorageProblemScreen } from './screens/settings/StorageProblem/StorageProblemScreen';
 import { UpgradeScreen } from './screens/settings/Upgrade/UpgradeScreen';
@@ -55,6 +56,7 @@ export function App({ navigation }: { navigation?: ComponentProps<typeof Navigat
           )}
         </BackupHost>
         {isDamaged && <NewBookDialog onClose={ignoreDamage} />}
+        {status === 'open' && <StorageGone />}
       </TapGuard>
     </SafeAreaProvider>
   );

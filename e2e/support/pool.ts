@@ -48,6 +48,9 @@ export const prefixWorker = (page: Page, code: string, worker = 'worker') =>
     await route.fulfill({ contentType: 'text/javascript', body });
   });
 
+/** From the next load on, the app neither looks for its file each second nor takes a spare copy. */
+export const stopPolling = (page: Page) => page.addInitScript('window.setInterval = () => 0');
+
 /** Rewrites the pool's file that holds the books, header included. The app must have been left. */
 export async function editBookFile(page: Page, edit: (file: Buffer) => Buffer): Promise<void> {
   const [name, file] = holderOf(await readPool(page), 'books.db')!;

@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import type { Driver, Row } from './connection';
 
@@ -7,10 +7,13 @@ const KEPT_STATEMENTS = 48;
 /** Finalizing a statement that failed repeats the failure, in words that hide its cause. */
 const discard = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => undefined);
 
-export async function openExpoDriver(file: string): Promise<Driver> {
+export type ExpoDriver = Driver & { database: SQLiteDatabase };
+
+export async function openExpoDriver(file: string): Promise<ExpoDriver> {
   const database = await openDatabaseAsync(file, { useNewConnection: true });
   // Least recently used first. A kept statement saves two of a read's five trips to SQLite's thread.
   const statements = new Map<string, SQLiteStatement>();
+  let closing: Promise<void> | undefined;
 
   async function discardBeyond(kept: number) {
     for (const [sql, statement] of statements) {
@@ -21,6 +24,7 @@ export async function openExpoDriver(file: string): Promise<Driver> {
   }
 
   return {
+    database,
     exec: (script) => database.execAsync(script),
     async all(sql, params) {
       // Taken out while it runs, since a statement has a single cursor.
@@ -40,9 +44,7 @@ export async function openExpoDriver(file: string): Promise<Driver> {
       await discardBeyond(KEPT_STATEMENTS);
       return rows;
     },
-    async close() {
-      await discardBeyond(0);
-      await database.closeAsync();
-    },
+    // Closing twice would leave an uncaught error in a browser's worker.
+    close: () => (closing ??= discardBeyond(0).then(() => database.closeAsync())),
   };
 }

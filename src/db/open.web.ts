@@ -1,43 +1,39 @@
+import { openGuardedDriver } from './browser/guardedDriver';
+import { FILE_HELD } from './browser/held';
+import { entriesOf, poolFolder } from './browser/poolFolder';
 import { holdTabLock } from './browser/tabLock';
 import { guardingLoad } from './browser/worker';
-import type { Db } from './database';
+import { PRAGMAS, type Db } from './database';
 import { openExpoDriver } from './expoDriver';
 import { BOOK_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
 
 // In WAL mode a full quota can report failure for a write that did commit.
-const PRAGMAS =
+const FILE_PRAGMAS =
   'pragma locking_mode = exclusive; pragma journal_mode = truncate; pragma synchronous = full';
 
-/** Where expo-sqlite keeps every database, in files with random names. */
-const POOL_FOLDER = 'expo-sqlite';
+const openDriver = () => guardingLoad(() => openGuardedDriver(BOOK_FILE, PRAGMAS + FILE_PRAGMAS));
 
-const openDriver = () => guardingLoad(() => openExpoDriver(BOOK_FILE));
+/** A tab can hold the files after its lock has gone. Each attempt waits a while for them. */
+const openWhenFree = (options: OpenOptions): Promise<Db> =>
+  openOnce(openDriver, FILE_PRAGMAS, options.upgrade).catch((error: unknown) => {
+    if (!String(error).includes(FILE_HELD)) throw error;
+    options.onBlocked();
+    return openWhenFree(options);
+  });
 
-export async function openBook({ onBlocked, upgrade }: OpenOptions): Promise<Db> {
-  await holdTabLock(onBlocked);
-  const db = await openOnce(openDriver, PRAGMAS, upgrade);
+export async function openBook(options: OpenOptions): Promise<Db> {
+  await holdTabLock(options.onBlocked);
+  const db = await openWhenFree(options);
   // Asks the browser not to evict the books when space runs low. It may refuse.
   navigator.storage.persist().catch(() => undefined);
   return db;
-}
-
-interface StoredFile {
-  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-}
-
-/** Listed in full first, since the callers change the folder. */
-async function entriesOf(folder: FileSystemDirectoryHandle) {
-  const entries: [string, StoredFile][] = [];
-  for await (const entry of folder as unknown as AsyncIterable<[string, StoredFile]>)
-    entries.push(entry);
-  return entries;
 }
 
 /** The whole pool moves, since a damaged file may no longer say which database it holds. */
 export const setAsideDamagedBook = (): Promise<void> =>
   whileClosed(async () => {
     const root = await navigator.storage.getDirectory();
-    const pool = await root.getDirectoryHandle(POOL_FOLDER);
+    const pool = await poolFolder();
     const kept = await root.getDirectoryHandle(`${SET_ASIDE}${Date.now()}`, { create: true });
     for (const [name, file] of await entriesOf(pool)) await file.move(kept, name);
   });

@@ -1,4 +1,4 @@
-type Kind = 'full' | 'damaged' | 'newer' | 'unavailable' | 'invalid' | 'failed';
+type Kind = 'full' | 'damaged' | 'newer' | 'unavailable' | 'gone' | 'invalid' | 'failed';
 
 /** What every failure to open, read or write the database becomes. */
 export class StorageError extends Error {

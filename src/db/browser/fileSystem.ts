@@ -30,6 +30,7 @@ export class AccessHandlePoolVFS extends FacadeVFS {
   /** Held only while a database is open, so that a damaged one can be moved. */
   private pool: Pool | undefined;
   private readonly openFiles = new Set<number>();
+  private hasJustEmptied = false;
 
   static async create(name: string, module: SqliteModule) {
     return new AccessHandlePoolVFS(name, module);
@@ -38,15 +39,25 @@ export class AccessHandlePoolVFS extends FacadeVFS {
   constructor(name: string, module: SqliteModule) {
     super(name, module);
     for (const method of PASSED_ON) {
-      (this as unknown as Calls)[method] = (...args) => {
-        try {
-          const code = (this.pool as unknown as Calls)[method](...args);
-          // A short write is how a private window reports that it has no room.
-          return method === 'jWrite' && code === SQLITE_IOERR ? SQLITE_FULL : code;
-        } catch (error) {
-          return (error as Error).name === 'QuotaExceededError' ? SQLITE_FULL : SQLITE_IOERR;
-        }
-      };
+      (this as unknown as Calls)[method] = (...args) => this.passOn(method, args);
+    }
+  }
+
+  private passOn(method: keyof Calls, args: unknown[]): number {
+    const endsCommit = method === 'jSync' && this.hasJustEmptied;
+    this.hasJustEmptied = false;
+    // Once its data is cleared, a private window reads nothing and reports no failure.
+    if (method === 'jRead') (args[1] as Uint8Array).fill(0);
+    try {
+      const code = (this.pool as unknown as Calls)[method](...args);
+      this.hasJustEmptied = method === 'jTruncate' && args[1] === 0;
+      // A short write is how a private window reports that it has no room.
+      return method === 'jWrite' && code === SQLITE_IOERR ? SQLITE_FULL : code;
+    } catch (error) {
+      const { name } = error as Error;
+      // Emptying the journal is the commit. If the handle dies after that, the write still stands.
+      if (endsCommit && name === 'InvalidStateError') return SQLITE_OK;
+      return name === 'QuotaExceededError' ? SQLITE_FULL : SQLITE_IOERR;
     }
   }
 
@@ -67,7 +78,7 @@ export class AccessHandlePoolVFS extends FacadeVFS {
       return SQLITE_IOERR;
     } finally {
       if (this.openFiles.delete(fileId) && this.openFiles.size === 0) {
-        void this.pool?.close();
+        this.pool?.close().catch(() => undefined);
         this.pool = undefined;
       }
     }

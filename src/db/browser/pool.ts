@@ -1,12 +1,16 @@
 import { AccessHandlePoolVFS } from 'expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS';
 import type { SqliteModule } from 'expo-sqlite/web/wa-sqlite/FacadeVFS';
 
+import { FILE_HELD } from './held';
+
 /** A database and its journal take one file each. */
 const POOL_FILES = 6;
 /** Each file of the pool starts with a header that names the database file inside it. */
 const HEADER_BYTES = 4096;
 const RETRY_MS = 50;
-const RETRIES = 200;
+const RETRIES = 60;
+/** How a file that another page holds is refused. The second is Safari's way. */
+const HELD_ERRORS = ['NoModificationAllowedError', 'InvalidStateError'];
 
 interface AccessHandle {
   getSize(): number;
@@ -30,7 +34,9 @@ async function acquire(pool: AccessHandlePoolVFS) {
     return write.apply(this, args);
   };
   FileSystemFileHandle.prototype.createSyncAccessHandle = function () {
-    const handle = createSyncAccessHandle.call(this);
+    const handle = createSyncAccessHandle.call(this).catch((error: Error) => {
+      throw HELD_ERRORS.includes(error.name) ? new Error(FILE_HELD) : error;
+    });
     opening.push(handle);
     return handle;
   };
@@ -55,8 +61,7 @@ export async function openPool(name: string, module: SqliteModule): Promise<Acce
     } catch (error) {
       await pool.close();
       // The worker of a page that has just gone can hold the files for a moment after its lock.
-      const isHeld = (error as Error).name === 'NoModificationAllowedError';
-      if (!isHeld || retries === 0) throw error;
+      if ((error as Error).message !== FILE_HELD || retries === 0) throw error;
       await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
     }
   }

@@ -64,6 +64,7 @@ const PROBLEMS: Record<StorageProblem, Wording> = {
       default: msg`The app cannot reach its storage. Nothing has been erased. Restart the phone, then try again.`,
     }),
   },
+  gone: UNEXPLAINED,
   invalid: UNEXPLAINED,
   failed: UNEXPLAINED,
 };
