@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { outstanding, type DatedAccount } from '../../../domain/ledger/account';
 import type { StatementLine } from '../../../domain/ledger/statement';
@@ -76,6 +76,11 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
   const opener = useLineOpener();
   const money = useMoney();
   const csv = useLedgerCsv(null);
+  // The list reports its end anew for each array that it is given.
+  const items = useMemo(
+    () => itemsOf(accountsShown(players, accounts ?? [], filter), lines ?? []),
+    [players, accounts, filter, lines],
+  );
   if (!accounts || !lines) return <Screen title={t`Ledger`} scroll={false} />;
 
   const { toCollect, toPayOut } = outstanding(accounts);
@@ -174,7 +179,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
       }
     >
       <List
-        data={itemsOf(accountsShown(players, accounts, filter), lines)}
+        data={items}
         keyOf={keyOf}
         isHeading={(item) => item === 'entries'}
         renderRow={renderRow}

@@ -79,11 +79,12 @@ test('each refusal of a payment is shown, and the form keeps what was typed', as
 
 test('a payment leads to the games that it counts against', async () => {
   const { gameId, navigation } = await open('/players/C', async ({ settled, run }) => {
-    for (let game = 0; game < 5; game += 1) await settled({ A: 3, B: 2, C: 0 });
-    await run(recordPayment, payIn('C', 10_00));
+    for (let game = 0; game < 6; game += 1) await settled({ A: 0, B: 2, C: 2 });
+    await run(recordPayment, payIn('C', 49_00));
+    await settled({ A: 3, B: 2, C: 0 });
   });
-  expect(await screen.findByTestId('player-net')).toHaveTextContent('−₹15');
-  expect(screen.getByTestId('player-wins')).toHaveTextContent('5');
+  expect(await screen.findByTestId('player-net')).toHaveTextContent('−₹47');
+  expect(screen.getByTestId('player-wins')).toHaveTextContent('1');
   await tapId('entry-payment');
   expect(await screen.findByTestId('entry-facts')).toHaveTextContent(/FromCToCash boxPaid byUPI/);
   expect(screen.getByText('Counts against 6 games')).toBeOnTheScreen();
