@@ -2,7 +2,7 @@ import { driverOf, openTestDatabase } from '../../test/database';
 import type { Db } from './database';
 import { readGameLog, readLastGame, readRecentGames, readUnfinishedGames } from './queries/games';
 import { nextLedgerSeq, readAccounts, readBalance, readDatedAccounts } from './queries/ledger';
-import { readWinnings } from './queries/stats';
+import { readSummary, readWinnings } from './queries/stats';
 import { nextWelfareSeq, readFund } from './queries/welfare';
 import { findByIds, findWhere } from './read';
 
@@ -49,6 +49,11 @@ test.each<[string, (db) => Promise<unknown>, RegExp]>([
     'finding what is open sorts nothing, so it can stop at the oldest open entry',
     (db) => readDatedAccounts(db, null),
     /^SCAN players\b[\w ]*(,SCAN \(subquery-\d+\))+$/,
+  ],
+  [
+    'a night groups only its own results',
+    (db) => readSummary(db, []),
+    /^USE TEMP B-TREE FOR GROUP BY$/,
   ],
   ['the fund is one row', readFund, /^SCAN fund$/],
   [

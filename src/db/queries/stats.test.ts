@@ -1,8 +1,10 @@
 import { openTestDatabase } from '../../../test/database';
+import { scorekeeper } from '../../../test/scorekeeper';
 import { generateSeason } from '../../domain/sample/season';
 import { formOf, trendOf } from '../../domain/stats/playerStats';
 import { replaceBook } from '../bulk';
-import { readLeaderboard, readPlayerGames, readRivals } from './stats';
+import { readPlayed } from './history';
+import { readLeaderboard, readPlayerGames, readRivals, readSummary, readWinnings } from './stats';
 
 const book = generateSeason({ seed: 9, games: 120, players: 16, endsAt: 1e12 });
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
@@ -77,4 +79,25 @@ test.each([
       ]);
     }
   }
+});
+
+test('wins and net are added up over chosen games, or over all of one player’s', async () => {
+  const { db, settled } = await scorekeeper();
+  expect(await readWinnings(db, 'A')).toMatchObject({ wins: 0, net: 0 });
+  const welfare = { welfareMode: 'fixed', welfareValue: 5_00 };
+  const ids = [
+    await settled({ A: 20, B: 30, C: 0 }, welfare),
+    await settled({ A: 30, B: 20, C: 0 }),
+  ];
+  await settled({ A: 0, B: 2, C: 2 });
+
+  expect(await readSummary(db, await readPlayed(db, ids))).toMatchObject({
+    tallies: [
+      { playerId: 'C', wins: 2, net: 95_00 },
+      { playerId: 'A', wins: 0, net: -50_00 },
+      { playerId: 'B', wins: 0, net: -50_00 },
+    ],
+    welfare: 5_00,
+  });
+  expect(await readWinnings(db, 'A')).toMatchObject({ wins: 1, net: -46_00 });
 });

@@ -1,7 +1,7 @@
-import { ZERO, type Paise } from '../../domain/money/paise';
+import { sumPaise, ZERO, type Paise } from '../../domain/money/paise';
 import type { GameType } from '../../domain/records/rules';
 import type { Played, Rivalry, Standing } from '../../domain/stats/playerStats';
-import type { Tally } from '../../domain/stats/totals';
+import { byNet, type PlayedGame, type Summary, type Tally } from '../../domain/stats/totals';
 import type { SqlValue } from '../connection';
 import type { Db } from '../database';
 import { selectRows } from '../read';
@@ -42,6 +42,16 @@ export const readLeaderboard = (db: Db, filter: StatsFilter) =>
 export async function readWinnings(db: Db, playerId: string): Promise<Tally> {
   const [standing] = await readStandings(db, 'playerId = ?', [playerId]);
   return standing ?? { playerId, wins: 0, net: ZERO };
+}
+
+/** Players who are level stay in the order in which they first sat down. */
+export async function readSummary(db: Db, games: PlayedGame[]): Promise<Summary> {
+  const settlements = games.flatMap(({ settlement }) => settlement ?? []);
+  const gameIds = JSON.stringify(settlements.map(({ gameId }) => gameId));
+  const tallies = await readStandings(db, 'gameId in (select value from json_each(?))', [gameIds]);
+  const seated = settlements.flatMap(({ lines }) => lines.map(({ playerId }) => playerId));
+  tallies.sort((a, b) => byNet(a, b) || seated.indexOf(a.playerId) - seated.indexOf(b.playerId));
+  return { games, tallies, welfare: sumPaise(settlements.map((one) => one.welfareAmount)) };
 }
 
 type PlayedRow = [number, 0 | 1, Paise, number, Paise, Paise];

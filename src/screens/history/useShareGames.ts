@@ -15,8 +15,8 @@ export function useShareGames() {
   return {
     text: (range: string, filter: GameFilter) =>
       run(async (onProgress) => {
-        const played = await games.played(await games.idsOf(filter), onProgress);
-        await share.text((words) => rangeText(range, played, words));
+        const summary = await games.summary(await games.idsOf(filter), onProgress);
+        await share.text((words) => rangeText(range, summary, words));
       }),
     csv: (name: string, chosen: GameFilter | string[]) =>
       run(async (onProgress) => {

@@ -3,7 +3,7 @@ import Moon from 'lucide-react-native/icons/moon';
 
 import type { GameLog } from '../../domain/game/log';
 import type { Settlement } from '../../domain/records/game';
-import { totalsOver } from '../../domain/stats/totals';
+import { totalsOf } from '../../domain/stats/totals';
 import { useNameOf } from '../../state/queries/players';
 import { fullDateText } from '../../text/dates';
 import { gameTypeName } from '../../text/gameTypes';
@@ -55,7 +55,7 @@ export function ResultLinks({
         title={headlineOf(game, nameOf)}
         subtitle={factLine(gameTypeName(game.type), fullDateText(game.startedAt))}
         type={game.type}
-        {...totalsOver([{ game, settlement }])}
+        {...totalsOf(game, settlement)}
       />
     </Paper>
   );

@@ -7,6 +7,7 @@ import {
   type HistoryEntry,
 } from '../../db/queries/history';
 import { readBlockers } from '../../db/queries/against';
+import { readSummary } from '../../db/queries/stats';
 import { findWhere } from '../../db/read';
 import type { Voice } from '../../text/voice';
 import { shareFile } from '../../platform/sharing';
@@ -16,7 +17,9 @@ import { defineRead, usePages, useRead } from './useRead';
 export type { GameFilter, HistoryEntry };
 
 const history = defineRead({ run: readHistory, keepPrevious: true });
-const night = defineRead({ run: readNight });
+const night = defineRead({
+  run: async (db, gameId: string) => readSummary(db, await readNight(db, gameId)),
+});
 const blockers = defineRead({ run: readBlockers });
 const settlement = defineRead({
   run: async (db, gameId: string) => (await findWhere(db, 'settlements', { gameId }))[0],
@@ -33,7 +36,8 @@ export function useGamesExport() {
   const { db } = useActionContext();
   return {
     idsOf: (filter: GameFilter) => readHistoryIds(db, filter),
-    played: (ids: string[], onProgress: OnProgress) => playedGames(db, ids, onProgress),
+    summary: async (ids: string[], onProgress: OnProgress) =>
+      readSummary(db, await playedGames(db, ids, onProgress)),
     async shareCsv(name: string, ids: string[], voice: Voice, onProgress?: OnProgress) {
       const data = await gamesCsv(db, ids, voice, onProgress);
       await shareFile({ name: `${name}.csv`, mimeType: 'text/csv', data });

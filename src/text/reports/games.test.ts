@@ -1,5 +1,6 @@
 import { play, sitDown, valueOf, withTotals } from '../../../test/play';
 import { LEADER_TAKES_ALL, outcomeOf } from '../../domain/settlement/outcome';
+import { totalsOf } from '../../domain/stats/totals';
 import { appI18n } from '../i18n';
 import { nightText, rangeText, resultText, standingsText } from './games';
 
@@ -16,6 +17,7 @@ const points = (rules) =>
 const WELFARE = { pointValue: 10_000, welfareMode: 'percent', welfareValue: 10_00 };
 const forMoney = settled(points(WELFARE), at(5, 23), ['B']);
 const friendly = settled(points({}), at(6, 0), ['B']);
+const summaryOf = (...games) => ({ games, ...totalsOf(games[0].game, games[0].settlement) });
 
 test('a pool’s standings give the pot, the drops left and who is out', () => {
   const log = withTotals('pool101', { A: 110, B: 81, C: 60 }, { buyIn: 100_00 });
@@ -56,7 +58,9 @@ test('a discarded game claims no money', () => {
 });
 
 test('a night gives its totals, then its games', () => {
-  expect(nightText(at(5, 23), [forMoney, friendly], voice)).toBe(`*Card night* · Fri, 5 Mar 2027
+  const night = summaryOf(forMoney, friendly);
+  night.tallies[0].wins = 2;
+  expect(nightText(at(5, 23), night, voice)).toBe(`*Card night* · Fri, 5 Mar 2027
 2 games · welfare ₹15
 
 B: +₹98 (2 wins)
@@ -69,7 +73,7 @@ C: −₹100
 });
 
 test('a range puts games under their days, and counts wins where no money moved', () => {
-  expect(rangeText('All time', [friendly], voice)).toBe(`*Rummy* · All time
+  expect(rangeText('All time', summaryOf(friendly), voice)).toBe(`*Rummy* · All time
 1 game
 
 B: 1 win
@@ -94,7 +98,7 @@ test('a friendly result is in the order of rank, not of totals', () => {
 });
 
 test('shared totals say what they leave out', () => {
-  expect(nightText(0, [forMoney, points({})], voice)).toContain(
+  expect(nightText(0, summaryOf(forMoney, points({})), voice)).toContain(
     '2 games · welfare ₹15\nThe totals leave out 1 game not yet settled.\n',
   );
 });

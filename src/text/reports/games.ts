@@ -11,7 +11,7 @@ import type { Paise } from '../../domain/money/paise';
 import type { Game, Settlement } from '../../domain/records/game';
 import { hasChoiceOfMethod, prizeOf, runningOutcomeOf } from '../../domain/settlement/outcome';
 import { byRankIn, friendlyMargins } from '../../domain/settlement/ranking';
-import { movesMoney, totalsOver, type PlayedGame } from '../../domain/stats/totals';
+import { movesMoney, totalsOf, type PlayedGame, type Summary } from '../../domain/stats/totals';
 import { gamesText, roundsText, winsText } from '../counts';
 import { fullDateText, timeText } from '../dates';
 import { gameTypeName } from '../gameTypes';
@@ -112,7 +112,7 @@ export function resultText(log: GameLog, settlement: Settlement | undefined, voi
   const pot = formatMoney(settlement.pot, currency);
   return message(
     heading,
-    totalsOver([{ game, settlement }]).tallies.map(({ playerId, net }) =>
+    totalsOf(game, settlement).tallies.map(({ playerId, net }) =>
       playerLine(nameOf(playerId), formatNet(net, currency)),
     ),
     [
@@ -136,9 +136,12 @@ export function leftOutText(games: readonly PlayedGame[], i18n = appI18n): strin
   );
 }
 
-function totalsParagraphs(title: string, games: readonly PlayedGame[], voice: Voice): Line[][] {
+function totalsParagraphs(
+  title: string,
+  { games, tallies, welfare }: Summary,
+  voice: Voice,
+): Line[][] {
   const { i18n, nameOf, currency } = voice;
-  const { tallies, welfare } = totalsOver(games);
   const isForMoney = movesMoney(tallies);
   const summary = factLine(gamesText(games.length, i18n), welfareFact(welfare, voice));
   return [
@@ -160,23 +163,23 @@ function gameLine({ game, settlement }: PlayedGame, { i18n, nameOf, currency }: 
   return i18n._(msg`• ${time}, ${type}: ${headline}, pot ${pot}`);
 }
 
-export function nightText(began: number, games: readonly PlayedGame[], voice: Voice): string {
+export function nightText(began: number, summary: Summary, voice: Voice): string {
   const { i18n } = voice;
   const title = factLine(bold(i18n._(msg`Card night`)), fullDateText(began, i18n));
-  return message(...totalsParagraphs(title, games, voice), [
+  return message(...totalsParagraphs(title, summary, voice), [
     bold(i18n._(msg`Games`)),
-    ...games.map((played) => gameLine(played, voice)),
+    ...summary.games.map((played) => gameLine(played, voice)),
   ]);
 }
 
-/** The totals, then the games under their days. They come in the order of play. */
-export function rangeText(range: string, games: readonly PlayedGame[], voice: Voice): string {
+/** The totals, then the games under their days. */
+export function rangeText(range: string, summary: Summary, voice: Voice): string {
   const { i18n } = voice;
   const days = new Map<string, string[]>();
-  for (const played of games) {
+  for (const played of summary.games) {
     const day = bold(fullDateText(played.game.startedAt, i18n));
     days.set(day, [...(days.get(day) ?? [day]), gameLine(played, voice)]);
   }
   const title = factLine(bold(i18n._(msg`Rummy`)), range);
-  return message(...totalsParagraphs(title, games, voice), ...days.values());
+  return message(...totalsParagraphs(title, summary, voice), ...days.values());
 }

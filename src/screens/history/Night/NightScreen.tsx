@@ -6,7 +6,7 @@ import { fullDateText } from '../../../text/dates';
 import { isUnfinished } from '../../../domain/game/revise';
 import { factLine } from '../../../text/lists';
 import { leftOutText, nightText } from '../../../text/reports/games';
-import { totalsOver, type PlayedGame } from '../../../domain/stats/totals';
+import type { Summary } from '../../../domain/stats/totals';
 import { settledTonight } from '../../../domain/tonight';
 import { now } from '../../../state/clock';
 import { useNight } from '../../../state/queries/history';
@@ -28,7 +28,8 @@ import { ShareButton } from '../../shared/ShareButton';
 
 export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
   const { gameId } = route.params;
-  const games = useNight(gameId);
+  const night = useNight(gameId);
+  const games = night?.games;
 
   // The night is found by one of its games. If that one is deleted, another takes its place.
   const others = useRef<string[]>(null);
@@ -43,14 +44,14 @@ export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
 
   if (end === 'neverWas') return <Missing title={t`Card night`} what="night" />;
   if (end === 'emptied') return <Departing title={t`Card night`} />;
-  if (!games?.[0]) return <Screen title={t`Card night`} />;
-  return <Night games={games} began={games[0].game.startedAt} />;
+  if (!night?.games[0]) return <Screen title={t`Card night`} />;
+  return <Night night={night} began={night.games[0].game.startedAt} />;
 }
 
-function Night({ games, began }: { games: PlayedGame[]; began: number }) {
+function Night({ night, began }: { night: Summary; began: number }) {
   const navigation = useAppNavigation();
   const money = useMoney();
-  const { tallies, welfare } = totalsOver(games);
+  const { games, tallies, welfare } = night;
   const hasTotals = tallies.length > 0;
   const records = games.map(({ game }) => game);
   const subtitle = factLine(fullDateText(began), gamesText(games.length));
@@ -63,7 +64,7 @@ function Night({ games, began }: { games: PlayedGame[]; began: number }) {
         <ShareButton
           label={t`Share the night`}
           testID="share-night"
-          report={(voice) => nightText(began, games, voice)}
+          report={(voice) => nightText(began, night, voice)}
         />
       }
       footer={
