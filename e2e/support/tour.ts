@@ -44,3 +44,75 @@ export async function visit(page: Page, { address, testID }: (typeof TOUR)[numbe
   await page.goto(address);
   await expect(at(page, testID).first()).toBeVisible();
 }
+
+/** What the scorekeeper typed into the tour's book. */
+export const TYPED = [
+  ...[...BOOK.players, ...BOOK.groups].map(({ name }) => name),
+  ...BOOK.welfareEntries.map(({ reason }) => reason),
+];
+
+/** An address, then handles to tap in turn. The last is only waited for. */
+type Walk = string;
+
+const IN_A_NEW_BOOK: Walk[] = [
+  '/ open-sample recent-game back open-settings empty-state',
+  '/new start-game error',
+  ...[
+    ...['/players', '/groups', '/ledger', '/ledger/payment', '/ledger/settle-up', '/welfare'],
+    ...['/history', '/stats', '/game/x', '/night/x', '/players/x'],
+  ].map((address) => `${address} empty-state`),
+];
+
+const [game, player] = [`/game/${inPlay.id}`, `/players/${settled.playerIds[0]}`];
+
+/** Into the sheets, dialogs, menus, refusals and shared messages. Some write, so order matters. */
+const IN_THE_TOURS_BOOK: Walk[] = [
+  ...TOUR.map(({ address, testID }) => `${address} ${testID}`),
+  '/new same-as-last welfare-mode-fixed house-rules type-points points-lowestTotal',
+  `${game} share-standings reentry close-sheet undo cancel end-game cancel cell-0-0 cancel`,
+  `${game} menu join close-sheet menu leave close-sheet menu seats close-sheet`,
+  `${game} menu stake close-sheet menu discard-game cancel`,
+  `${game}/round save-round score-1 key-9 key-9 save-round error`,
+  `${game} end-game draft-notice`,
+  `${game}/round/4 full-3 effects`,
+  `${game}/round/99 empty-state`,
+  '/game/ended/settlement split-equal split-manual settlement-menu close-sheet',
+  '/game/ended/settlement split-equal paid-all confirm-settlement share-result rematch',
+  `/night/${settled.id} share-night night-net`,
+  `${player} share-statement edit-player close-sheet write-off confirm error`,
+  '/groups new-group save-group close-sheet group-row delete-group cancel',
+  '/ledger share-dues menu close-sheet entry-payment remove-entry cancel',
+  '/ledger/payment direction-out direction-direct save-payment error',
+  '/ledger/settle-up share-transfers mark-paid-0 undo-0 upi-0 close-sheet settle-present empty-state',
+  '/ledger/opening save-balances error',
+  '/welfare share-statement by-month close-sheet deposit close-sheet withdraw close-sheet',
+  '/welfare welfare-withdrawal remove-entry cancel',
+  '/history period-custom share-games history-game',
+  `/history/${settled.id} view-rounds delete-game close-sheet`,
+  '/stats sort close-sheet group close-sheet standing close-sheet',
+  '/settings edit-currency close-sheet edit-cash-box-upi close-sheet penalties-pool101 close-sheet',
+  '/settings delete-all cancel',
+  '/settings safety-copies close-sheet',
+  '/premium legal-0 close-sheet legal-1 close-sheet buy premium-until',
+  '/stats share-picture close-sheet standing rival',
+];
+
+async function walk(page: Page, walks: Walk[], look: (place: string) => Promise<void>) {
+  for (const [address, ...handles] of walks.map((steps) => steps.split(' '))) {
+    await page.goto(address);
+    for (const [step, handle] of handles.entries()) {
+      const place = [address, ...handles.slice(0, step)].join(' ');
+      const next = at(page, handle).first();
+      await expect(next, `${handle} after ${place}`).toBeVisible();
+      await look(place);
+      if (step < handles.length - 1) await next.click();
+    }
+  }
+}
+
+/** Goes through a new book and then the tour's, and calls `look` at each step. */
+export async function walkEverywhere(page: Page, look: (place: string) => Promise<void>) {
+  await walk(page, IN_A_NEW_BOOK, look);
+  await plantTour(page);
+  await walk(page, IN_THE_TOURS_BOOK, look);
+}
