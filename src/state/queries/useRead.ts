@@ -56,7 +56,7 @@ export function usePages<Filter, Item>(
 ) {
   const { db } = useActionContext();
   const place = placeOf(db, read, [filter]);
-  const { data, fetchNextPage } = useInfiniteQuery(
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery(
     {
       ...place,
       ...useOptions(read),
@@ -70,6 +70,8 @@ export function usePages<Filter, Item>(
   const pages = useUnlessStale(place.queryKey, data)?.pages;
   return {
     items: useMemo(() => pages?.flat(), [pages]),
-    loadMore: useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]),
+    loadMore: useCallback(() => {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    }, [hasNextPage, fetchNextPage]),
   };
 }
