@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Paper } from './Paper';
+import { Text } from './Text';
+import type { Tone } from './tone';
+
+export interface FigureLine {
+  key: string;
+  title: string;
+  /** One for each heading after the first. */
+  cells: { text: string; tone?: Tone; testID?: string }[];
+}
+
+interface Props {
+  label: string;
+  headings: readonly string[];
+  lines: readonly FigureLine[];
+}
+
+/** Close-ruled columns, so that a whole table's figures fit above a button. */
+export function FigureTable({ label, headings, lines }: Props) {
+  return (
+    <Paper role="table" aria-label={label}>
+      <View role="row" style={[styles.line, styles.headings]}>
+        {headings.map((heading, column) => (
+          <View key={heading} role="columnheader" style={styles.cell}>
+            <Text variant="overline" tone="muted" align={column > 0 ? 'right' : undefined}>
+              {heading}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {lines.map(({ key, title, cells }) => (
+        <View key={key} accessible role="row" style={styles.line}>
+          <View role="rowheader" style={styles.cell}>
+            <Text variant="label">{title}</Text>
+          </View>
+          {cells.map(({ text, ...look }, column) => (
+            <View key={headings[column + 1]} role="cell" style={styles.cell}>
+              <Text {...look} variant="figureSmall" align="right">
+                {text}
+              </Text>
+            </View>
+          ))}
+        </View>
+      ))}
+    </Paper>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.xs,
+    minHeight: 34,
+    paddingHorizontal: theme.space.md,
+    paddingVertical: 1,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.rule,
+  },
+  headings: { minHeight: 28, backgroundColor: theme.colors.sunken },
+  cell: { flex: 1 },
+}));
