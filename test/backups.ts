@@ -5,6 +5,7 @@ import { checkFile } from '../src/domain/backup/read';
 import { regroup } from '../src/domain/backup/regroup';
 import { writeFile } from '../src/domain/backup/write';
 import { zip } from '../src/domain/backup/zip';
+import { dateOf } from '../src/domain/days';
 import {
   BOOK_COLLECTIONS,
   countsOf,
@@ -24,24 +25,54 @@ async function* streamOf<T>(items: T[]) {
 }
 
 export async function writeBackup({ createdAt, book }: Backup, progress = quietly) {
-  const parts = await regroup(streamOf(toPages(book, 0)));
+  const parts = await regroup(streamOf(toPages(book, 0)), FORMAT);
   const stored = { format: FORMAT, counts: countsOf(book), parts };
   return accept((await writeFile(stored, createdAt, progress)).data);
 }
 
+/** A book that uses nothing newer than release 1, in that release's records. */
+function asRelease1({ corrections, expenses, fundMovements, ...book }: Book) {
+  const timed = ({ day, ...record }) => ({ ...record, date: dateOf(day).getTime() });
+  const startOf = new Map(book.games.map(({ id, startedAt }) => [id, startedAt]));
+  const fields = `id type state playerIds firstDealerId groupId rules reopened winnerIds startedAt endedAt updatedAt`;
+  return {
+    ...book,
+    players: book.players.map(({ mergedIntoId, ...player }) => player),
+    games: book.games.map((game) => Object.fromEntries(fields.split(' ').map((f) => [f, game[f]]))),
+    results: book.results.map(({ day, gameSeq, ...one }) => ({
+      ...one,
+      playedAt: startOf.get(one.gameId),
+    })),
+    // Release 1 numbered every entry by itself.
+    ledgerEntries: book.ledgerEntries.map(({ gameDay, isOpening, ...one }, at) => ({
+      ...timed(one),
+      seq: at + 1,
+    })),
+    payments: book.payments.map(({ advance, ...one }) => ({
+      ...timed(one),
+      againstGameIds: [one.gameId ?? []].flat(),
+    })),
+    adjustments: book.adjustments.map(({ reversesId, ...one }) => ({
+      ...timed(one),
+      againstGameIds: [],
+    })),
+    welfareEntries: book.welfareEntries.map(({ sourceId, ...one }) => ({
+      ...timed(one),
+      adjustmentId: one.kind === 'writeOff' ? sourceId : null,
+    })),
+  };
+}
+
 /** As release 1 wrote it, one collection after another, but with the shortest lists that it accepts. */
 export function writeFormat1({ createdAt, book }: Backup) {
-  const payments = book.payments.map((one) => ({
-    ...one,
-    againstGameIds: [one.gameId ?? []].flat(),
-  }));
-  const adjustments = book.adjustments.map((one) => ({ ...one, againstGameIds: [] }));
+  const old = asRelease1(book);
+  const counts = Object.fromEntries(Object.entries(old).map(([name, all]) => [name, all.length]));
   const lines = [];
-  for (const { table, fields, rows } of toPages({ ...book, payments, adjustments }, 0)) {
+  for (const { table, fields, rows } of toPages({ ...emptyBook(), ...old }, 0)) {
     while (rows.length > 0)
       lines.push(JSON.stringify({ table, fields, rows: rows.splice(0, 1000) }));
   }
-  const head = JSON.stringify({ app: APP, format: 1, createdAt, counts: countsOf(book) });
+  const head = JSON.stringify({ app: APP, format: 1, createdAt, counts });
   const json = `${head.slice(0, -1)},"pages":[\n${lines.join(',\n')}\n]}\n`;
   return zip(streamOf([new TextEncoder().encode(json)]));
 }

@@ -18,7 +18,7 @@ export const rulesOf = (type, rules = {}) => ({
 export function sitDown(type, players, rules = {}) {
   const playerIds = [...players];
   const setup = { id: 'game', type, playerIds, firstDealerId: playerIds[0], groupId: null };
-  const game = valueOf(newGame({ ...setup, rules: rulesOf(type, rules) }, 0));
+  const game = valueOf(newGame({ ...setup, rules: rulesOf(type, rules) }, 0, 1));
   return { game, rounds: [], seatEvents: [] };
 }
 

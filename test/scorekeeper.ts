@@ -11,7 +11,8 @@ import { entries, rulesOf, valueOf } from './play';
 export async function scorekeeper(players = 'ABC') {
   let made = 0;
   const newId = () => `id${(made += 1)}`;
-  const context = { db: await openTestDatabase(), now: () => 1_000_000 + made, newId };
+  const clock = { time: 1_000_000 };
+  const context = { db: await openTestDatabase(), now: () => clock.time + made, newId };
   const attempt = (action, input) => action(context, input);
   const run = async (action, input) => valueOf(await attempt(action, input));
   for (const id of players) await run(savePlayer, { id, name: id });
@@ -34,7 +35,10 @@ export async function scorekeeper(players = 'ABC') {
 
   return {
     db: context.db,
+    context,
     newId,
+    /** Sets the clock to a local time, such as '2027-03-01T00:30'. */
+    at: (time) => void (clock.time = new Date(time).getTime()),
     run,
     refusal: async (action, input) => (await attempt(action, input)).refusal,
     start,

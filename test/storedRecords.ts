@@ -27,14 +27,16 @@ const rules = {
   largeTable: false,
 };
 const date = 1_700_000_000_000;
+const day = '2023-11-14';
 
 const EXAMPLES: Record<Collection, object> = {
   settings: DEFAULT_SETTINGS,
-  players: { name: 'రమేష్', archived: true, upiId: null, createdAt: date },
+  players: { name: 'రమేష్', archived: true, upiId: null, mergedIntoId: null, createdAt: date },
   groups: { name: `Rao's "50%_(" ?`, playerIds: ['a', 'b'], rules: { pool101: rules } },
   games: {
     ...{ type: 'pool101', state: 'active', playerIds: ['a', 'b'], firstDealerId: 'a', rules },
-    ...{ groupId: null, reopened: false, winnerIds: [] },
+    ...{ kind: 'scored', seq: 1, day, name: null, groupId: null, reopened: false, winnerIds: [] },
+    ...{ backdated: false, alreadyPaid: false, voided: false, correctsId: null, reseated: [] },
     ...{ startedAt: date, endedAt: null, updatedAt: date },
   },
   rounds: {
@@ -51,31 +53,47 @@ const EXAMPLES: Record<Collection, object> = {
     lines: [{ playerId: 'a', invested: 10000, payout: 20000, net: 10000 }],
   },
   results: {
-    ...{ gameId: 'g', playerId: 'a', type: 'pool101', playedAt: date, rank: 1, won: true },
+    ...{ gameId: 'g', playerId: 'a', type: 'pool101', day, gameSeq: 1, rank: 1, won: true },
     ...{ net: 10000, roundsPlayed: 1, pointsScored: 0, drops: 0 },
     ...{ reentries: 0, reentryCost: 0, payout: 20000 },
   },
+  corrections: {
+    ...{ gameId: 'g', order: 0, day, gameDay: day, alterations: [{ what: 'voided' }] },
+    ...{ differences: [{ playerId: 'a', amount: -5 }], welfareDifference: -5 },
+  },
   ledgerEntries: {
     ...{ seq: 1, playerId: 'a', kind: 'settlement', sourceId: 's', gameId: 'g' },
-    ...{ amount: -10000, date, note: '' },
+    ...{ amount: -10000, day, gameDay: null, isOpening: false, note: '' },
   },
   payments: {
-    ...{ fromId: 'b', toId: null, amount: 1, method: 'upi', gameId: null },
-    ...{ date, note: "🂡'); drop table payments; --" },
+    ...{ fromId: 'b', toId: null, amount: 1, advance: 0, method: 'upi', gameId: null },
+    ...{ day, note: "🂡'); drop table payments; --" },
   },
   adjustments: {
     ...{ kind: 'opening', playerId: 'a', amount: Number.MAX_SAFE_INTEGER, bearerId: null },
-    ...{ reason: '007', date },
+    ...{ reversesId: null, reason: '007', day },
   },
+  expenses: {
+    payerId: null,
+    amount: 9,
+    shares: [{ playerId: 'a', amount: 9 }],
+    reason: 'Tea',
+    day,
+  },
+  fundMovements: { kind: 'deposit', amount: 500, reason: 'null', day },
   welfareEntries: {
-    ...{ seq: 1, kind: 'deposit', gameId: null, adjustmentId: null },
-    ...{ amount: 500, reason: 'null', date },
+    ...{ seq: 1, kind: 'deposit', gameId: null, sourceId: 'x' },
+    ...{ amount: 500, reason: 'null', day },
   },
   entitlements: {
     ...{ id: 'entitlement', installId: '3f2b8c1e-7a4d-4e6f-9b0a-5c1d2e3f4a5b', isPremium: true },
     ...{ source: 'store', receipt: null, expiresAt: date, checkedAt: date },
   },
   backupMarks: { id: 'backup', at: date, changes: 3, savedChanges: 2, hasOwnWork: true },
+  settleUpPlans: {
+    transfers: [{ id: 't', fromId: 'a', toId: null, amount: 5 }],
+    balances: [{ playerId: 'a', balance: 5 }],
+  },
 };
 
 /** A record that its schema accepts, for tests of storage alone: it obeys no rule of play. */

@@ -1,7 +1,6 @@
 import type { Db } from '../db/database';
-import { nextLedgerSeq } from '../db/queries/ledger';
-import { nextWelfareSeq } from '../db/queries/welfare';
-import type { Stamp } from '../domain/ledger/postings';
+import { readLastSeq } from '../db/queries/ledger';
+import type { Stamp } from '../domain/ledger/enter';
 import type { Change } from '../domain/records/changes';
 import { accept, refuse, type Result } from '../domain/result';
 
@@ -26,14 +25,24 @@ export const transact = ({ db }: Context, decide: () => Promise<Result<Change[]>
     return accept(undefined);
   });
 
+/** Reads and asks the rules, and gives the batch without writing it. */
+type Decide<Input> = (context: Context, input: Input) => Promise<Result<Change[]>>;
+
+export type Previewable<Input> = Action<Input> & { decide: Decide<Input> };
+
+/** An action whose preview comes from the very batch that it would write. */
+export const previewable = <Input>(decide: Decide<Input>): Previewable<Input> =>
+  Object.assign(
+    (context: Context, input: Input) => transact(context, () => decide(context, input)),
+    { decide },
+  );
+
 /** The answer to a second tap or a retry of something that was written. */
 export const ALREADY_DONE: Result<Change[]> = accept([]);
 
 export const NOT_FOUND = refuse({ code: 'notFound' });
 
-export const nextStamp = async ({ db, now, newId }: Context): Promise<Stamp> => ({
-  now: now(),
-  newId,
-  ledgerSeq: await nextLedgerSeq(db),
-  welfareSeq: await nextWelfareSeq(db),
-});
+export async function nextStamp({ db, now, newId }: Context): Promise<Stamp> {
+  let seq = await readLastSeq(db);
+  return { now: now(), newId, nextSeq: () => ++seq };
+}

@@ -1,48 +1,42 @@
-import { readBlockers } from '../db/queries/against';
-import { readGameLog } from '../db/queries/games';
-import { readFund } from '../db/queries/welfare';
-import { findWhere } from '../db/read';
-import { copyAsEnded } from '../domain/game/lifecycle';
-import { logChanges } from '../domain/game/logChanges';
+import { readPaymentsAgainst } from '../db/queries/against';
+import { readPosted } from '../db/queries/booked';
+import { readGameInBooks } from '../db/queries/gameInBooks';
+import { readCopyOf } from '../db/queries/games';
+import { findRecord } from '../db/read';
+import { entriesOfGame, unsettle } from '../domain/correction/inBooks';
 import { isUnfinished, wrongState } from '../domain/game/revise';
-import { reverse } from '../domain/ledger/reversal';
-import { remove } from '../domain/records/changes';
-import { refuse } from '../domain/result';
-import { ALREADY_DONE, transact, type Action } from './context';
+import { strikeOut } from '../domain/ledger/enter';
+import { accept, refuse } from '../domain/result';
+import { ALREADY_DONE, nextStamp, previewable } from './context';
+import { gameRemoval } from './play';
+import { withReversals } from './reversals';
 
 interface Deletion {
   gameId: string;
-  /** Keeps the rounds as a new ended game with this id. */
-  keepAsId?: string;
+  /** Removes the payments against it too, as payments that never happened. */
+  withPayments?: boolean;
 }
 
-/** Deletes a settled or abandoned game, and reverses all that it put in the books. */
-export const deleteGame: Action<Deletion> = (context, { gameId, keepAsId }) =>
-  transact(context, async () => {
-    const { db, newId, now } = context;
-    const log = await readGameLog(db, gameId);
-    if (!log) return ALREADY_DONE;
-    if (isUnfinished(log.game)) return wrongState(log.game);
+/** Deletes a settled or discarded game, and reverses all that it put in the books. */
+export const deleteGame = previewable<Deletion>(async (context, { gameId, withPayments }) => {
+  const { db } = context;
+  const game = await findRecord(db, 'games', gameId);
+  if (!game) return ALREADY_DONE;
+  if (isUnfinished(game)) return wrongState(game);
+  const [changes, inBooks, payments, copy] = await Promise.all([
+    gameRemoval(db, gameId),
+    readGameInBooks(db, gameId),
+    readPaymentsAgainst(db, gameId),
+    readCopyOf(db, gameId),
+  ]);
+  if (!inBooks) return accept(changes);
+  if (payments.length > 0 && !withPayments) {
+    return refuse({ code: 'gameHasPayments', paymentIds: payments.map(({ id }) => id) });
+  }
 
-    const ids = (records: { id: string }[]) => records.map((record) => record.id);
-    const { payments, adjustments } = await readBlockers(db, gameId);
-    if (payments.length + adjustments.length > 0) {
-      const blockers = { paymentIds: ids(payments), adjustmentIds: ids(adjustments) };
-      return refuse({ code: 'gameHasPayments', ...blockers });
-    }
-
-    const removals = async (collection: 'settlements' | 'results') =>
-      ids(await findWhere(db, collection, { gameId })).map((id) => remove(collection, id));
-    const copy =
-      keepAsId && log.rounds.length > 0 ? copyAsEnded(log, keepAsId, newId, now()) : null;
-    const source = [
-      ...logChanges(log, copy),
-      ...(await removals('settlements')),
-      ...(await removals('results')),
-    ];
-    const posted = {
-      ledger: await findWhere(db, 'ledgerEntries', { gameId }),
-      welfare: await findWhere(db, 'welfareEntries', { gameId }),
-    };
-    return reverse(source, posted, await readFund(db));
-  });
+  changes.push(...unsettle(inBooks), ...(copy ? await gameRemoval(db, copy.id) : []));
+  for (const record of payments) {
+    changes.push(...strikeOut({ kind: 'payment', record, ...(await readPosted(db, record.id)) }));
+  }
+  return withReversals(db, changes, entriesOfGame(inBooks), await nextStamp(context));
+});

@@ -1,6 +1,6 @@
 import type { Db } from '../db/database';
-import { nextLedgerSeq } from '../db/queries/ledger';
-import { readLinesAfter } from '../db/queries/statement';
+import { countLines, readLinesAfter } from '../db/queries/statement';
+import type { Day } from '../domain/days';
 import { paise, type Paise } from '../domain/money/paise';
 import { LEDGER_HEADER, ledgerRow } from '../text/reports/ledgerCsv';
 import type { Voice } from '../text/voice';
@@ -9,7 +9,7 @@ import type { OnProgress } from './exportGames';
 /** The screen has its turn while SQLite reads, so each slice must be a few frames' work at most. */
 const LINES_A_SLICE = 500;
 
-/** A player's entries, or with null everyone's, in the order of recording. */
+/** A player's entries, or with null everyone's, in the order of a statement. */
 export async function ledgerCsv(
   db: Db,
   playerId: string | null,
@@ -17,15 +17,16 @@ export async function ledgerCsv(
   onProgress: OnProgress,
 ): Promise<string> {
   const { csvLines, toCsv } = await import('../text/reports/csv');
-  const end = await nextLedgerSeq(db);
+  const count = await countLines(db, playerId);
+  const read: { day: Day }[] = [];
   const balances = new Map<string, Paise>();
   const slices = [toCsv([LEDGER_HEADER])];
-  for (let seq = 0; ; onProgress(seq / end)) {
-    const lines = await readLinesAfter(db, playerId, seq, LINES_A_SLICE);
+  for (; ; onProgress(read.length / count)) {
+    const lines = await readLinesAfter(db, playerId, read, LINES_A_SLICE);
     const rows = lines.map((line) => {
       const balance = paise((balances.get(line.playerId) ?? 0) + line.amount);
       balances.set(line.playerId, balance);
-      seq = line.seq;
+      read.push({ day: line.day });
       return ledgerRow({ ...line, balance }, nameOf);
     });
     if (rows.length > 0) slices.push(csvLines(rows));

@@ -23,6 +23,10 @@ type GameAction<Input = unknown> = Action<Input & OfGame, GameLog>;
 type Move<Input> = (log: GameLog, input: Input, now: number) => Result<GameLog>;
 type Alongside = (db: Db, before: GameLog, after: GameLog) => Promise<Result<Change[]>>;
 
+/** A discarded game is kept for its rounds, unless it has none or they are a correction's copy. */
+const leavesNoTrace = ({ game, rounds }: GameLog) =>
+  game.state === 'abandoned' && (rounds.length === 0 || game.correctsId !== null);
+
 /** Makes an action of one of the rules' moves. `alongside` may add to its batch, or refuse it. */
 const gameAction =
   <Input>(move: Move<Input>, alongside?: Alongside): GameAction<Input> =>
@@ -34,12 +38,21 @@ const gameAction =
       if (!after.ok || after.value === before) return after;
       const more = (await alongside?.(db, before, after.value)) ?? accept([]);
       if (!more.ok) return more;
-      await commit([...logChanges(before, after.value), ...more.value]);
+      const kept = leavesNoTrace(after.value) ? null : after.value;
+      await commit([...logChanges(before, kept), ...more.value]);
       return after;
     });
 
 export const draftRemoval = async (db: Db, gameId: string): Promise<Change[]> =>
   (await findRecord(db, 'drafts', gameId)) ? [remove('drafts', gameId)] : [];
+
+/** Removes a stored game with its play and its draft. */
+export async function gameRemoval(db: Db, gameId: string): Promise<Change[]> {
+  const log = await readGameLog(db, gameId);
+  return log
+    ? [...logChanges(log, null), ...(await draftRemoval(db, gameId))]
+    : [remove('games', gameId)];
+}
 
 const dropDraft: Alongside = async (db, { game }) => accept(await draftRemoval(db, game.id));
 
@@ -76,6 +89,7 @@ export const addSeatEvent = gameAction(play.addSeatEvent, checkNewcomers);
 export const undo = gameAction(play.undo, dropDraftIfRewound);
 export const arrangeTable = gameAction(lifecycle.arrangeTable, checkNewcomers);
 export const correctStake = gameAction<Stake>(lifecycle.correctStake, correctGroupStake);
+export const relabelGame = gameAction(lifecycle.relabelGame);
 export const endGame = gameAction(
   (log, _, now) => lifecycle.endGame(log, now),
   dropDraftIfFinished,

@@ -16,6 +16,7 @@ const newPlayer = (id: string, name: string, createdAt: number): Player => ({
   name,
   archived: false,
   upiId: null,
+  mergedIntoId: null,
   createdAt,
 });
 
@@ -80,5 +81,7 @@ export const restorePlayer: Action<{ playerId: string }> = (context, { playerId 
     const player = players.find(({ id }) => id === playerId);
     if (!player) return NOT_FOUND;
     const name = uniqueName(player.name, playerId, activePlayers(players));
-    return name.ok ? accept([update('players', { ...player, archived: false })]) : name;
+    return name.ok
+      ? accept([update('players', { ...player, archived: false, mergedIntoId: null })])
+      : name;
   });

@@ -1,14 +1,14 @@
-import { readGameLog } from '../db/queries/games';
+import { nextGameSeq, readGameLog } from '../db/queries/games';
 import { findRecord } from '../db/read';
 import { newGame, rematchSetup, type GameSetup } from '../domain/game/lifecycle';
-import { create, update, type Change } from '../domain/records/changes';
+import { create, update, written, type Change } from '../domain/records/changes';
 import { accept, refuse, type Result } from '../domain/result';
 import { ALREADY_DONE, NOT_FOUND, transact, type Action, type Context } from './context';
 import { checkCanPlay } from './players';
 
 async function start({ db, now }: Context, setup: GameSetup): Promise<Result<Change[]>> {
   if (await findRecord(db, 'games', setup.id)) return ALREADY_DONE;
-  const game = newGame(setup, now());
+  const game = newGame(setup, now(), await nextGameSeq(db));
   if (!game.ok) return game;
   const refusal = await checkCanPlay(db, setup.playerIds);
   return refusal ? refuse(refusal) : accept([create('games', game.value)]);
@@ -30,7 +30,9 @@ async function remember({ db }: Context, { type, rules, groupId }: GameSetup): P
 export const startGame: Action<GameSetup> = (context, setup) =>
   transact(context, async () => {
     const started = await start(context, setup);
-    if (!started.ok || started === ALREADY_DONE) return started;
+    // A game entered after its day is not the last game.
+    if (!started.ok || written(started.value, 'games').every((game) => game.backdated))
+      return started;
     return accept([...started.value, ...(await remember(context, setup))]);
   });
 

@@ -56,7 +56,9 @@ export async function inBulk(connection: Connection, work: (driver: Driver) => P
   }
 }
 
-const DELETE_BOOK = BOOK_COLLECTIONS.map((collection) => `delete from "${collection}";`).join('');
+const DELETE_BOOK = [...BOOK_COLLECTIONS, 'settleUpPlans']
+  .map((collection) => `delete from "${collection}";`)
+  .join('');
 
 interface Replacing {
   onProgress?: Progress;

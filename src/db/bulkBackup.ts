@@ -3,8 +3,8 @@ import { toPages } from '../domain/backup/pages';
 import { regroup } from '../domain/backup/regroup';
 import { writeFile, type Written } from '../domain/backup/write';
 import { countsOf, emptyBook } from '../domain/records/collections';
-import { OWNER_FIELDS, OWNERS_PER_PART } from '../domain/records/parts';
-import { FORMAT } from '../domain/upgrade/upgrade';
+import { OWNERS_PER_PART } from '../domain/records/parts';
+import { FORMAT, ownerFieldsIn } from '../domain/upgrade/upgrade';
 import {
   listSql,
   readParts,
@@ -21,22 +21,20 @@ import { StorageError, toStorageError } from './storageError';
 
 type Found = Omit<StoredBook, 'format'>;
 
-const ownerFieldsOf = ({ collection }: Stored): string[] => OWNER_FIELDS[collection];
-
 /** The plus keeps SQLite from searching an index for its nulls. */
 const areNull = (fields: string[]) =>
   ['true', ...fields.map((field) => `+${field} is null`)].join(' and ');
 
-async function ownersIn(reader: Reader, stored: Stored): Promise<string[]> {
-  const fields = ownerFieldsOf(stored);
+async function ownersIn(reader: Reader, stored: Stored, format: number): Promise<string[]> {
+  const fields = ownerFieldsIn(format, stored.collection);
   if (fields.at(-1) !== 'id') return [];
   const sql = `select json_group_array(id) from (
     select id from "${stored.collection}" where ${areNull(fields.slice(0, -1))} order by rowid)`;
   return parseStored(String(await selectValue(reader, sql))) as string[];
 }
 
-function ownedSql(stored: Stored): string {
-  const searches = ownerFieldsOf(stored).map(
+function ownedSql(stored: Stored, format: number): string {
+  const searches = ownerFieldsIn(format, stored.collection).map(
     (field, at, fields) => `select rowid from "${stored.collection}"
       where ${field} in owners and ${areNull(fields.slice(0, at))}`,
   );
@@ -44,21 +42,22 @@ function ownedSql(stored: Stored): string {
 }
 
 /** Finds each part's records through the indexes. */
-async function byOwner(reader: Reader, collections: Stored[]): Promise<Found> {
+async function byOwner(reader: Reader, collections: Stored[], format: number): Promise<Found> {
   const counts = countsOf(emptyBook());
   const ids = new Set<string>();
   for (const stored of collections) {
     const { collection } = stored;
     counts[collection] = Number(await selectValue(reader, `select count(*) from "${collection}"`));
-    for (const id of await ownersIn(reader, stored)) ids.add(id);
+    for (const id of await ownersIn(reader, stored, format)) ids.add(id);
   }
 
-  const owned = collections.filter((stored) => ownerFieldsOf(stored).length > 0);
+  const owned = collections.filter((stored) => ownerFieldsIn(format, stored.collection).length > 0);
   const shared = collections.filter((stored) => !owned.includes(stored));
   const queries: PartQuery[] = [
     [`select ${shared.map((each) => listSql(each, 'true')).join()}`, []],
   ];
-  const sql = `with owners as (select value from json_each(?)) select ${owned.map(ownedSql).join()}`;
+  const lists = owned.map((stored) => ownedSql(stored, format));
+  const sql = `with owners as (select value from json_each(?)) select ${lists.join()}`;
   for (const owners = [...ids]; owners.length > 0;) {
     queries.push([sql, [JSON.stringify(owners.splice(0, OWNERS_PER_PART))]]);
   }
@@ -75,7 +74,12 @@ async function byOwner(reader: Reader, collections: Stored[]): Promise<Found> {
 }
 
 /** Holds the whole book as text, but misses nothing when an owner is gone or an index is damaged. */
-async function byScan(reader: Reader, collections: Stored[], progress: Progress): Promise<Found> {
+async function byScan(
+  reader: Reader,
+  collections: Stored[],
+  format: number,
+  progress: Progress,
+): Promise<Found> {
   const counts = countsOf(emptyBook());
   async function* pages() {
     for await (const records of scan(reader, collections, progress)) {
@@ -85,7 +89,7 @@ async function byScan(reader: Reader, collections: Stored[], progress: Progress)
       }
     }
   }
-  return { parts: await regroup(pages()), counts };
+  return { parts: await regroup(pages(), format), counts };
 }
 
 /** Writes the backup of a book that must not change meanwhile. An old file gives its own layout. */
@@ -97,13 +101,13 @@ export async function backUp(
 ): Promise<Written> {
   try {
     return await writeFile(
-      { format, ...(await byOwner(reader, collections)) },
+      { format, ...(await byOwner(reader, collections, format)) },
       createdAt,
       progress,
     );
   } catch (error) {
     if (toStorageError(error).kind !== 'damaged') throw error;
-    const found = await byScan(reader, collections, partOf(progress, 0, 0.5));
+    const found = await byScan(reader, collections, format, partOf(progress, 0, 0.5));
     return writeFile({ format, ...found }, createdAt, partOf(progress, 0.5, 1));
   }
 }

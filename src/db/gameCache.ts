@@ -1,5 +1,5 @@
 import type { GameLog } from '../domain/game/log';
-import type { Change } from '../domain/records/changes';
+import { changedId, type Change } from '../domain/records/changes';
 import type { Draft } from '../domain/records/game';
 
 export interface CachedGame {
@@ -15,8 +15,6 @@ export const LOG_COLLECTIONS = Object.values({
   rounds: 'rounds',
   seatEvents: 'seatEvents',
 } satisfies Record<keyof GameLog, Change['collection']>).join();
-
-const changedId = (change: Change) => (change.op === 'remove' ? change.id : change.record.id);
 
 function withRecord<R extends { id: string }>(
   list: readonly R[],
@@ -38,7 +36,7 @@ function afterChange(cached: CachedGame, change: Change): CachedGame | undefined
   switch (change.collection) {
     case 'games':
       if (id !== log.game.id) return cached;
-      return change.op === 'remove'
+      return change.op === 'remove' || change.record.kind !== 'scored'
         ? undefined
         : { ...cached, log: { ...log, game: change.record } };
     case 'drafts':

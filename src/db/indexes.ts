@@ -1,7 +1,10 @@
 /** Watermelon can declare only one-column indexes, so all of ours are listed here. */
 const INDEXES = {
-  gamesByStart: 'games (startedAt)',
-  gamesByType: 'games (type, startedAt)',
+  gamesBySeq: 'games (seq)',
+  gamesByDay: 'games (day, seq)',
+  gamesByType: 'games (type, day, seq)',
+  lastGames: `games (type, backdated, seq desc) where kind = 'scored' and correctsId is null`,
+  copies: 'games (correctsId) where correctsId is not null',
   unfinishedGames: `games (updatedAt) where state in ('active', 'ended')`,
   roundsByGame: 'rounds (gameId, "index")',
   seatEventsByGame: 'seatEvents (gameId, "order")',
@@ -9,17 +12,23 @@ const INDEXES = {
   resultsByGame: 'results (gameId)',
   // Holds all that the leaderboard adds up, already grouped.
   resultsByPlayer:
-    'results (playerId, playedAt, type, won, net, roundsPlayed, pointsScored, drops)',
+    'results (playerId, day, gameSeq, type, won, net, roundsPlayed, pointsScored, drops)',
+  correctionsByGame: 'corrections (gameId, "order")',
   ledgerBySeq: 'ledgerEntries (seq)',
   ledgerByPlayer: 'ledgerEntries (playerId, seq, amount)',
   // Holds all that finding what is open adds up, already grouped.
-  ledgerByDate: 'ledgerEntries (playerId, date, coalesce(gameId, seq), amount)',
+  openEntries: 'ledgerEntries (playerId, coalesce(gameDay, day), coalesce(gameId, seq), amount)',
+  statements: 'ledgerEntries (playerId, day, isOpening desc, seq) where amount <> 0',
+  ledgerByDay: 'ledgerEntries (day, isOpening desc, seq) where amount <> 0',
   ledgerBySource: 'ledgerEntries (sourceId)',
   ledgerByGame: 'ledgerEntries (gameId)',
   paymentsByGame: 'payments (gameId)',
+  adjustmentsByPlayer: 'adjustments (playerId)',
+  reversals: 'adjustments (reversesId) where reversesId is not null',
   welfareBySeq: 'welfareEntries (seq)',
+  welfareByDay: 'welfareEntries (day, seq, amount)',
   welfareByGame: 'welfareEntries (gameId)',
-  welfareByAdjustment: 'welfareEntries (adjustmentId)',
+  welfareBySource: 'welfareEntries (sourceId)',
 };
 
 export const CREATE_INDEXES = Object.entries(INDEXES)

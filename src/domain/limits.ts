@@ -15,7 +15,11 @@ export const LIMITS = {
   largeTable: 10,
   /** Everyone who sat down in one game, counting those who left. */
   seatsInGame: 20,
+  playersInResult: 40,
   roundsInGame: 1000,
   seatEventsInGame: 1000,
+  /** The things that one correction lists as changed. */
+  alterations: 50,
   groupSize: 100,
+  sharesInExpense: 500,
 } as const;

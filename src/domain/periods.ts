@@ -1,34 +1,48 @@
-import { endOfDay } from 'date-fns/endOfDay';
-import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { subDays } from 'date-fns/subDays';
 
-export const PERIODS = ['all', 'week', 'month', 'year', 'custom'] as const;
+import { dayOf, FIRST_DAY, LAST_DAY, type Day } from './days';
+
+export const PERIODS = ['all', 'week', 'month', 'lastMonth', 'year', 'lastYear', 'custom'] as const;
 
 export interface Period {
   preset: (typeof PERIODS)[number];
   /** The days chosen for `custom`, in either order. */
-  days: [number, number];
+  days: [Day, Day];
+}
+
+/** Both ends are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
 }
 
 /** Its days are the last thirty, from which `custom` starts. */
 export const allTime = (now: number): Period => ({
   preset: 'all',
-  days: [subDays(now, 29).getTime(), now],
+  days: [dayOf(subDays(now, 29)), dayOf(now)],
 });
 
-/** Whole local days, with both ends included. */
-export function rangeOf({ preset, days }: Period, now: number): { from: number; to: number } {
-  if (preset === 'all') return { from: 0, to: Number.MAX_SAFE_INTEGER };
-  const first = {
-    week: subDays(now, 6),
-    month: startOfMonth(now),
-    year: startOfYear(now),
-    custom: Math.min(...days),
-  }[preset];
+/** The days by which a period is named. */
+export function daysOf({ preset, days: [one, other] }: Period, now: number): DayRange {
+  const upTo = (last: number | Date, startOf: (last: number | Date) => Date) => ({
+    from: dayOf(startOf(last)),
+    to: dayOf(last),
+  });
   return {
-    from: startOfDay(first).getTime(),
-    to: endOfDay(preset === 'custom' ? Math.max(...days) : now).getTime(),
-  };
+    all: { from: FIRST_DAY, to: LAST_DAY },
+    week: upTo(now, (last) => subDays(last, 6)),
+    month: upTo(now, startOfMonth),
+    lastMonth: upTo(subDays(startOfMonth(now), 1), startOfMonth),
+    year: upTo(now, startOfYear),
+    lastYear: upTo(subDays(startOfYear(now), 1), startOfYear),
+    custom: one < other ? { from: one, to: other } : { from: other, to: one },
+  }[preset];
+}
+
+/** The days to search. A wrong clock can date a record ahead, so today takes in all after it. */
+export function rangeOf(period: Period, now: number): DayRange {
+  const { from, to } = daysOf(period, now);
+  return { from, to: to < dayOf(now) ? to : LAST_DAY };
 }

@@ -1,13 +1,17 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { endOfDay } from 'date-fns/endOfDay';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { dateOf, dayOf, type Day } from '../domain/days';
+
 export interface DatePickerProps {
   label: string;
-  value: number;
+  value: Day;
   /** The calendar offers no later day. One that is typed still comes through, to be refused. */
-  latest?: number;
-  onChange: (day: Date) => void;
+  latest?: Day;
+  testID?: string;
+  onChange: (day: Day) => void;
   look: { scheme: 'light' | 'dark'; text: string; surface: string; edge: string };
   /** Android's picker is a dialog, and this is what opens it. */
   renderButton: (open: () => void) => ReactElement;
@@ -17,6 +21,7 @@ export function DatePicker({
   label,
   value,
   latest,
+  testID,
   onChange,
   look,
   renderButton,
@@ -26,14 +31,15 @@ export function DatePicker({
   const picker = (
     <DateTimePicker
       mode="date"
+      testID={testID}
       accessibilityLabel={label}
       themeVariant={look.scheme}
-      value={new Date(value)}
-      maximumDate={latest === undefined ? undefined : new Date(latest)}
+      value={dateOf(value)}
+      maximumDate={latest === undefined ? undefined : endOfDay(dateOf(latest))}
       onDismiss={() => setDialog(null)}
-      onValueChange={(_, day) => {
+      onValueChange={(_, date) => {
         setDialog(null);
-        onChange(day);
+        onChange(dayOf(date));
       }}
     />
   );

@@ -1,26 +1,22 @@
-import { format } from 'date-fns/format';
+import { useState } from 'react';
 
+import { FIRST_DAY, FIRST_TYPED_DAY, isDay, LAST_DAY } from '../domain/days';
 import type { DatePickerProps } from './DatePicker';
 
-const DAY = 'yyyy-MM-dd';
-
-export function DatePicker({ label, value, latest, onChange, look }: DatePickerProps) {
-  const saved = format(value, DAY);
+export function DatePicker({ label, value, latest, testID, onChange, look }: DatePickerProps) {
+  // The browser holds the text from then on: a value set while it is typed would wipe half of it.
+  const [initial] = useState(value);
   return (
     <input
       type="date"
       required
       aria-label={label}
-      min="1971-01-01"
-      max={latest === undefined ? '9999-12-31' : format(latest, DAY)}
-      // Left to the browser while it is typed, since a half-typed year is no date yet.
-      defaultValue={saved}
-      onChange={({ target }) =>
-        target.value.length === DAY.length &&
-        !target.validity.rangeUnderflow &&
-        onChange(new Date(`${target.value}T00:00`))
-      }
-      onBlur={({ target }) => (target.value = saved)}
+      data-testid={testID}
+      min={FIRST_TYPED_DAY}
+      max={latest ?? LAST_DAY}
+      defaultValue={initial}
+      // Half a date comes through as one that is refused, so that no earlier one is saved for it.
+      onChange={({ target }) => onChange(isDay(target.value) ? target.value : FIRST_DAY)}
       style={{
         boxSizing: 'border-box',
         width: '100%',

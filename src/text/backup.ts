@@ -31,9 +31,12 @@ const RECORDS: Record<BookCollection, MessageDescriptor> = {
   drafts: msg`Unsaved round`,
   settlements: msg`Settlement`,
   results: msg`Game result`,
+  corrections: msg`Correction`,
   ledgerEntries: msg`Ledger entry`,
   payments: msg`Payment`,
   adjustments: msg`Opening balance or write-off`,
+  expenses: msg`Expense`,
+  fundMovements: msg`Deposit or withdrawal`,
   welfareEntries: msg`Welfare entry`,
 };
 
@@ -61,8 +64,6 @@ function causeText(cause: Cause): string {
       return t`Its amounts no longer add up.`;
     case 'orphan':
       return t`It comes from no game, payment or adjustment.`;
-    case 'fundNegative':
-      return t`It leaves the welfare fund below zero.`;
     case 'sumTooLarge':
       return t`It has an amount that is too large to add up.`;
   }

@@ -12,4 +12,6 @@ const NAMES: Record<GameType, MessageDescriptor> = {
   single: msg`Single Game`,
 };
 
-export const gameTypeName = (type: GameType, i18n = appI18n): string => i18n._(NAMES[type]);
+/** A result may have no type. */
+export const gameTypeName = (type: GameType | null, i18n = appI18n): string =>
+  i18n._(type ? NAMES[type] : msg`Game`);

@@ -1,12 +1,12 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 
-import type { Game } from '../domain/records/game';
+import type { AnyGame } from '../domain/records/game';
 import { appI18n } from './i18n';
 import { listOf } from './lists';
 import type { Voice } from './voice';
 
-const WITHOUT_WINNER: Record<Game['state'], MessageDescriptor> = {
+const WITHOUT_WINNER: Record<AnyGame['state'], MessageDescriptor> = {
   active: msg`In play`,
   ended: msg`Not settled yet`,
   settled: msg`Settled`,
@@ -14,7 +14,8 @@ const WITHOUT_WINNER: Record<Game['state'], MessageDescriptor> = {
 };
 
 /** "Asha won", "Asha and Ravi won", or why nobody has. */
-export function headlineOf(game: Game, nameOf: Voice['nameOf'], i18n = appI18n): string {
+export function headlineOf(game: AnyGame, nameOf: Voice['nameOf'], i18n = appI18n): string {
+  if (game.voided) return i18n._(msg({ message: 'Void', context: 'state of a game' }));
   const winners = game.winnerIds.length;
   if (winners === 0) return i18n._(WITHOUT_WINNER[game.state]);
   const names = listOf(game.winnerIds.map(nameOf), i18n);

@@ -20,7 +20,13 @@ export function lineText(line: StatementLine, nameOf: Voice['nameOf'], i18n = ap
   const name = line.otherId ? nameOf(line.otherId) : '';
   switch (line.event) {
     case 'game':
-      return line.gameType ? gameTypeName(line.gameType, i18n) : i18n._(msg`Game`);
+      return gameTypeName(line.gameType, i18n);
+    case 'correction':
+      return i18n._(msg`Correction`);
+    case 'expense':
+      return i18n._(line.amount < 0 ? msg`Paid an expense` : msg`Share of an expense`);
+    case 'reversal':
+      return i18n._(msg`Write-off taken back`);
     case 'payment':
       if (line.amount < 0) return i18n._(name ? msg`Paid ${name}` : msg`Paid in`);
       return i18n._(name ? msg`Got from ${name}` : msg`Paid out`);
@@ -41,11 +47,14 @@ const WELFARE_KINDS = {
   deposit: msg`Deposit`,
   withdrawal: msg`Withdrawal`,
   writeOff: msg`Write-off`,
+  reversal: msg`Write-off taken back`,
+  expense: msg`Expense`,
+  correction: msg`Correction`,
 };
 
 export const welfareKindName = (kind: WelfareEntry['kind']): string =>
   appI18n._(WELFARE_KINDS[kind]);
 
 /** The reason that was typed, or the game that a collection came from. */
-export const welfareLineText = ({ gameType, reason }: WelfareLine): string =>
-  gameType ? gameTypeName(gameType) : reason;
+export const welfareLineText = ({ gameId, gameType, reason }: WelfareLine): string =>
+  gameId ? gameTypeName(gameType) : reason;

@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 
+import { dateOf, type Day } from '../domain/days';
 import { appI18n } from './i18n';
 
 const MONTHS = [
@@ -10,8 +11,8 @@ const MONTHS = [
 ];
 
 /** "March 2024". */
-export function monthYearText(time: number, i18n = appI18n): string {
-  const date = new Date(time);
+export function monthYearText(day: Day, i18n = appI18n): string {
+  const date = dateOf(day);
   const [month, year] = [i18n._(MONTHS[date.getMonth()]!), date.getFullYear()];
   return i18n._(msg`${month} ${year}`);
 }

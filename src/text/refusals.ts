@@ -3,7 +3,7 @@ import { msg, plural } from '@lingui/core/macro';
 
 import { LIMITS } from '../domain/limits';
 import { formatMoney } from '../domain/money/format';
-import { magnitude } from '../domain/money/paise';
+import { magnitude, type Paise } from '../domain/money/paise';
 import type { Game } from '../domain/records/game';
 import type { Refusal } from '../domain/refusal';
 import { listOf } from './lists';
@@ -40,10 +40,17 @@ const ofPlayers =
   ({ playerIds }: { playerIds: string[] }, { nameOf, i18n }: Voice) =>
     word(listOf(playerIds.map(nameOf), i18n), playerIds.length);
 
+type OfAmount = (amount: string) => MessageDescriptor;
+
+const ofGap =
+  (short: OfAmount, over: OfAmount) =>
+  ({ left }: { left: Paise }, { currency }: Voice) =>
+    (left > 0 ? short : over)(formatMoney(magnitude(left), currency));
+
 const inRound = (round: number, reason: string) => msg`Round ${round}: ${reason}`;
 const afterRound = (round: number, reason: string) => msg`After round ${round}: ${reason}`;
 
-const { nameLength, noteLength, groupSize } = LIMITS;
+const { nameLength, noteLength, groupSize, sharesInExpense } = LIMITS;
 
 const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } = {
   storage: ({ kind }) => STORAGE[kind],
@@ -73,6 +80,9 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
   playerArchived: ofPlayer((name) => msg`${name} is archived. Restore them in Players first.`),
   playerInGame: ofPlayer(
     (name) => msg`${name} is in an unfinished game. Settle or discard it first.`,
+  ),
+  satTogether: ofPlayers(
+    (names) => msg`${names} have sat in the same game, so they cannot be one person.`,
   ),
   balanceOpen({ playerId, balance }, { nameOf, currency }) {
     const [name, amount] = [nameOf(playerId), formatMoney(magnitude(balance), currency)];
@@ -133,15 +143,14 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
     inRound(roundIndex + 1, refusalText(cause, voice)),
   winnerNotChosen: msg`The lowest total is a tie. Choose the winner.`,
   splitNotOffered: msg`The prize cannot be split that way in this game.`,
-  splitDoesNotAddUp({ left }, { currency }) {
-    const amount = formatMoney(magnitude(left), currency);
-    return left > 0
-      ? msg`${amount} of the prize is left over.`
-      : msg`That is ${amount} more than the prize.`;
-  },
+  splitDoesNotAddUp: ofGap(
+    (amount) => msg`${amount} of the prize is left over.`,
+    (amount) => msg`That is ${amount} more than the prize.`,
+  ),
 
   amountNotPositive: msg`Enter an amount above zero.`,
-  dateInFuture: msg`A payment cannot be dated after today.`,
+  dateUnreadable: msg`Enter the whole date, with all four digits of the year.`,
+  dateInFuture: msg`The date cannot be after today.`,
   samePartyTwice: msg`Choose two different people.`,
   overpayment({ playerId, side, outstanding }, { nameOf, currency }) {
     const [name, amount] = [nameOf(playerId), formatMoney(outstanding, currency)];
@@ -160,8 +169,21 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
   },
   fundShort: ({ shortfall }, { currency }) =>
     msg`The welfare fund would be ${{ amount: formatMoney(shortfall, currency) }} short.`,
+  writeOffReversed: ({ reversed }, { currency }) =>
+    msg`${{ amount: formatMoney(reversed, currency) }} of this write-off has been taken back, so it cannot be less. You can remove it.`,
+  sharerCount: msg`Choose who shares it: 1 to ${sharesInExpense} players.`,
+  sharesDoNotAddUp: ofGap(
+    (amount) => msg`${amount} is left to share.`,
+    (amount) => msg`The shares come to ${amount} more than was spent.`,
+  ),
+  resultDoesNotAddUp: ofGap(
+    (amount) => msg`${amount} more was lost than won. Give it to welfare, or correct the amounts.`,
+    (amount) => msg`${amount} more was won than lost. Correct the amounts.`,
+  ),
   entryNotManual: msg`This entry goes when its game or write-off is removed.`,
-  gameHasPayments: msg`Payments or write-offs count against this game. Remove them first.`,
+  gameHasPayments: msg`Payments count against this game, so it cannot be deleted while they stand.`,
+  isCorrection: msg`This is a correction of a settled game. Save the correction instead.`,
+  correctionEmpty: msg`A game needs at least one round. To take it out of the books, void it.`,
 };
 
 /** Why the rules said no or a write failed, and what to do next. */

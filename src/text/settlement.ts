@@ -11,6 +11,7 @@ const METHOD_NAMES: Record<Settlement['method'], MessageDescriptor> = {
   manual: msg`Split as agreed`,
   perRound: msg`Each round’s winner collects`,
   lowestTotal: msg`Lowest total takes all`,
+  result: msg`Result only`,
 };
 
 export const settlementMethodName = (method: Settlement['method'], i18n = appI18n): string =>

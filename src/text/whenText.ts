@@ -2,14 +2,13 @@ import { t } from '@lingui/core/macro';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
+import { dateOf, type Day } from '../domain/days';
 import { dateText, monthDayText } from './dates';
 
-export { timeText } from './dates';
-
 /** "Today", "Yesterday", "3 Mar", or "3 Mar 2024" in another year. */
-export function dayText(time: number, now = Date.now()): string {
-  const daysAgo = differenceInCalendarDays(now, time);
+export function dayText(day: Day, now = Date.now()): string {
+  const daysAgo = differenceInCalendarDays(now, dateOf(day));
   if (daysAgo === 0) return t`Today`;
   if (daysAgo === 1) return t`Yesterday`;
-  return isSameYear(time, now) ? monthDayText(time) : dateText(time);
+  return isSameYear(dateOf(day), now) ? monthDayText(day) : dateText(day);
 }

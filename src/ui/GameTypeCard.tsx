@@ -20,17 +20,20 @@ const faces = (): Record<GameType, { mark: string; suit: Suit }> => ({
   single: { mark: '1', suit: 'spade' },
 });
 
+const UNKNOWN = { mark: '±', suit: 'club' } as const;
+
 const { redSuit, blackSuit } = themes.light.colors;
 
 interface Props {
-  type: GameType;
+  /** Null is a result whose type is unknown. */
+  type: GameType | null;
   /** The card's width. */
   size?: number;
 }
 
 /** A game type as a playing card. It is decoration, so the type's name must be beside it. */
 export const GameTypeCard = memo(function GameTypeCard({ type, size = 34 }: Props) {
-  const { mark, suit } = faces()[type];
+  const { mark, suit } = type ? faces()[type] : UNKNOWN;
   const ink = suit === 'heart' || suit === 'diamond' ? redSuit : blackSuit;
   return (
     <View aria-hidden style={styles.card(size)}>

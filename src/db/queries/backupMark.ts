@@ -11,7 +11,7 @@ export const readBackupMark = async (db: Db): Promise<BackupMark> =>
 export async function readFirstUse(db: Db): Promise<number | null> {
   const [row] = await selectRows<{ time: number | null }>(
     db,
-    `select coalesce(min(createdAt), (select date from welfareEntries order by seq limit 1)) as time
+    `select coalesce(min(createdAt), (select unixepoch(min(day)) * 1000 from fundMovements)) as time
      from players`,
   );
   return row?.time ?? null;

@@ -1,7 +1,9 @@
+import type { Day } from '../../domain/days';
 import type { GameLog } from '../../domain/game/log';
 import type { Paise } from '../../domain/money/paise';
-import type { Game } from '../../domain/records/game';
+import type { AnyGame, Game } from '../../domain/records/game';
 import type { GameType } from '../../domain/records/rules';
+import type { SqlValue } from '../connection';
 import type { Db } from '../database';
 import { LOG_COLLECTIONS } from '../gameCache';
 import { findRecord, selectNumber, selectRecords, selectRows } from '../read';
@@ -15,51 +17,68 @@ async function loadGameLog(db: Db, gameId: string): Promise<GameLog | undefined>
       gameId,
     ]),
   ]);
-  if (!game) return undefined;
+  if (game?.kind !== 'scored') return undefined;
   const log = { game, rounds, seatEvents };
   db.games.add({ log, draft });
   return log;
 }
 
-/** Callers share the log that it returns, so they must not change it. */
+/** A result has none. Callers share the log that it returns, so they must not change it. */
 export async function readGameLog(db: Db, gameId: string): Promise<GameLog | undefined> {
   db.onRead?.(LOG_COLLECTIONS);
   const cached = () => db.games.get(gameId)?.log;
   return cached() ?? db.snapshot(async () => cached() ?? loadGameLog(db, gameId));
 }
 
+/** For SQL that can find no result. */
+const selectScored = (db: Db, sql: string, params: SqlValue[]) =>
+  selectRecords(db, 'games', sql, params) as Promise<Game[]>;
+
 const UNFINISHED = `games where state in ('active', 'ended')`;
 
-/** The one played last comes first. With no `limit`, all of them. */
+/** Corrections' copies too. The one played last comes first. With no `limit`, all of them. */
 export const readUnfinishedGames = (db: Db, limit = -1, offset = 0): Promise<Game[]> =>
-  selectRecords(
-    db,
-    'games',
-    `select * from ${UNFINISHED} order by updatedAt desc limit ? offset ?`,
-    [limit, offset],
-  );
+  selectScored(db, `select * from ${UNFINISHED} order by updatedAt desc limit ? offset ?`, [
+    limit,
+    offset,
+  ]);
 
 export const countUnfinishedGames = (db: Db): Promise<number> =>
   selectNumber(db, `select count(*) from ${UNFINISHED}`);
 
-export const readRecentGames = (db: Db, limit: number): Promise<Game[]> =>
+export const readRecentGames = (db: Db, limit: number): Promise<AnyGame[]> =>
   selectRecords(
     db,
     'games',
-    `select * from games where state in ('settled', 'abandoned') order by startedAt desc limit ?`,
+    `select * from games where state in ('settled', 'abandoned') order by day desc, seq desc limit ?`,
     [limit],
   );
 
+/** The last one started. A game entered after its day is offered only where there is no other. */
 export async function readLastGame(db: Db, type: GameType): Promise<Game | undefined> {
-  const sql = 'select * from games where type = ? order by startedAt desc limit 1';
-  return (await selectRecords(db, 'games', sql, [type]))[0];
+  const sql = `select * from games where type = ? and kind = 'scored' and correctsId is null
+    order by backdated, seq desc limit 1`;
+  return (await selectScored(db, sql, [type]))[0];
 }
 
-/** The pot of each of these games that has been settled. */
+export async function readLastSettledOn(db: Db, day: Day): Promise<AnyGame | undefined> {
+  const sql = `select * from games where day = ? and state = 'settled' order by seq desc limit 1`;
+  return (await selectRecords(db, 'games', sql, [day]))[0];
+}
+
+/** The copy on which this settled game is being corrected. */
+export const readCopyOf = async (db: Db, gameId: string): Promise<Game | undefined> =>
+  (await selectScored(db, 'select * from games where correctsId = ?', [gameId]))[0];
+
+export const nextGameSeq = async (db: Db): Promise<number> =>
+  1 + (await selectNumber(db, 'select max(seq) from games'));
+
+/** The pot of each of these games that is settled and not void. */
 export async function readPots(db: Db, gameIds: readonly string[]): Promise<Map<string, Paise>> {
   const rows = await selectRows<{ gameId: string; pot: Paise }>(
     db,
-    'select gameId, pot from settlements where gameId in (select value from json_each(?))',
+    `select gameId, pot from settlements cross join games on games.id = gameId
+     where gameId in (select value from json_each(?)) and not voided`,
     [JSON.stringify(gameIds)],
   );
   return new Map(rows.map(({ gameId, pot }) => [gameId, pot]));

@@ -1,4 +1,4 @@
-import type { Contents } from '../../domain/backup/contents';
+import { OTHER_COLLECTIONS, type Contents } from '../../domain/backup/contents';
 import { lossFrom, type Held, type Loss } from '../../domain/backup/loss';
 import { parseStored } from '../columns';
 import type { Db } from '../database';
@@ -16,18 +16,14 @@ async function selectLists<T>(db: Db, columns: string, from: string): Promise<T>
   return parseStored(String(row?.json)) as T;
 }
 
-const IS_LISTED = `state != 'abandoned' or exists (select 1 from rounds where gameId = games.id)`;
-
-/** A write-off's entry in the fund is counted with its adjustment. */
-const OTHER_ENTRIES = `(select id, date from adjustments union all
-  select id, date from welfareEntries where gameId is null and adjustmentId is null)`;
+const OTHER_ENTRIES = `(${OTHER_COLLECTIONS.map((name) => `select id, day from ${name}`).join(' union all ')})`;
 
 /** What would be lost, and what would move, if a file with these contents replaced the book. */
 export async function readImportLoss(db: Db, incoming: Contents): Promise<Loss> {
   const [games, payments, others, players, accounts, fund] = await Promise.all([
-    selectLists<Held['games']>(db, `id, startedAt, updatedAt, ${IS_LISTED}`, 'games'),
-    selectLists<Held['payments']>(db, 'id, date', 'payments'),
-    selectLists<Held['others']>(db, 'id, date', OTHER_ENTRIES),
+    selectLists<Held['games']>(db, 'id, day, updatedAt', 'games'),
+    selectLists<Held['payments']>(db, 'id, day', 'payments'),
+    selectLists<Held['others']>(db, 'id, day', OTHER_ENTRIES),
     readPlayers(db),
     readAccounts(db),
     readFund(db),

@@ -12,16 +12,17 @@ const ACCOUNTS = `
 
 /**
  * What is open is the newest entries of the balance's sign that add up to it. A game counts once,
- * less its paid-now payment, which has the same date. The order within a day cannot change the day
- * of the oldest. SQLite walks the index `ledgerByDate` backwards, and stops at that entry.
+ * at its day, with its corrections and less its paid-now payment. The order within a day cannot
+ * change the day of the oldest. SQLite walks the index `openEntries` backwards, and stops there.
  */
 const OPEN_SINCE = `
-  select date from (
-    select date, sum(sum(amount)) over (
-      order by date desc, coalesce(gameId, seq) desc rows unbounded preceding
+  select since from (
+    select coalesce(gameDay, day) as since, sum(sum(amount)) over (
+      order by coalesce(gameDay, day) desc, coalesce(gameId, seq) desc rows unbounded preceding
     ) as open
     from ledgerEntries where playerId = account.playerId
-    group by date, coalesce(gameId, seq) having sign(sum(amount)) = sign(account.balance)
+    group by coalesce(gameDay, day), coalesce(gameId, seq)
+    having sign(sum(amount)) = sign(account.balance)
   ) where abs(open) >= abs(account.balance) limit 1`;
 
 /** One for each player, archived ones included. */
@@ -39,5 +40,10 @@ export const readDatedAccounts = (db: Db, playerId: string | null): Promise<Date
 export const readBalance = async (db: Db, playerId: string): Promise<Paise> =>
   paise(await selectNumber(db, 'select balance from balances where playerId = ?', [playerId]));
 
-export const nextLedgerSeq = async (db: Db): Promise<number> =>
-  1 + (await selectNumber(db, 'select max(seq) from ledgerEntries'));
+/** The last place taken in the order of recording. */
+export const readLastSeq = (db: Db): Promise<number> =>
+  selectNumber(
+    db,
+    `select max(coalesce((select max(seq) from ledgerEntries), 0),
+       coalesce((select max(seq) from welfareEntries), 0))`,
+  );

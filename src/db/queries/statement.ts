@@ -1,22 +1,20 @@
-import { addMonths } from 'date-fns/addMonths';
-import { startOfDay } from 'date-fns/startOfDay';
-import { startOfMonth } from 'date-fns/startOfMonth';
-
+import { FIRST_DAY, LAST_DAY, type Day } from '../../domain/days';
 import type { StatementLine, WelfareLine, WelfareMonth } from '../../domain/ledger/statement';
 import { paise } from '../../domain/money/paise';
 import type { Db } from '../database';
-import { findRecord, selectNumber, selectRecords, selectRows } from '../read';
+import { selectNumber, selectRecords, selectRows } from '../read';
 import { readAgainst } from './against';
+import { readBooked } from './booked';
 import { readDatedAccounts } from './ledger';
 
 /** How SQLite spells "no limit". */
 const ALL = -1;
 
 const LINES = `
-  select e.id, e.seq, e.playerId, e.kind, e.sourceId, e.gameId, e.amount, e.date, e.note,
+  select e.id, e.seq, e.playerId, e.kind, e.sourceId, e.gameId, e.amount, e.day, e.note,
     balances.balance, games.type as gameType, p.method,
-    case when e.kind = 'settlement' then 'game' when e.kind = 'payment' then 'payment'
-      when a.playerId = e.playerId then a.kind else 'bearing' end as event,
+    case when e.kind = 'settlement' then 'game' when e.kind <> 'adjustment' then e.kind
+      when a.playerId = e.playerId or a.kind = 'reversal' then a.kind else 'bearing' end as event,
     coalesce(nullif(p.fromId, e.playerId), nullif(p.toId, e.playerId),
       nullif(a.playerId, e.playerId), nullif(a.bearerId, e.playerId)) as otherId
   from ledgerEntries e
@@ -26,20 +24,35 @@ const LINES = `
   left join adjustments a on e.kind = 'adjustment' and a.id = e.sourceId`;
 
 /** Takes the player's id as a parameter either way, and leaves SQLite free to use their index. */
-const ofPlayer = (playerId: string | null) => (playerId === null ? '? is null' : 'e.playerId = ?');
+const seenOf = (playerId: string | null) =>
+  `e.amount <> 0 and ${playerId === null ? '? is null' : 'e.playerId = ?'}`;
 
-/** A slice of a player's entries, or with null of everyone's, in the order of recording. */
-export const readLinesAfter = (db: Db, playerId: string | null, seq: number, limit: number) =>
+/** Where a list goes on: at the day of its last line, past the lines that it has of that day. */
+function placeAfter(shown: readonly { day: Day }[], start: Day): [day: Day, offset: number] {
+  const day = shown.at(-1)?.day ?? start;
+  let offset = 0;
+  while (shown.at(-1 - offset)?.day === day) offset += 1;
+  return [day, offset];
+}
+
+export const countLines = (db: Db, playerId: string | null) =>
+  selectNumber(db, `select count(*) from ledgerEntries e where ${seenOf(playerId)}`, [playerId]);
+
+/** A slice of a player's entries, or with null of everyone's, the earliest first. */
+export const readLinesAfter = (
+  db: Db,
+  playerId: string | null,
+  read: readonly { day: Day }[],
+  limit: number,
+) =>
   selectRows<Omit<StatementLine, 'balance'>>(
     db,
-    `${LINES} where ${ofPlayer(playerId)} and e.seq > ? order by e.seq limit ?`,
-    [playerId, seq, limit],
+    `${LINES} where ${seenOf(playerId)} and e.day >= ?
+     order by e.day, e.isOpening desc, e.seq, e.rowid limit ?, ?`,
+    [playerId, ...placeAfter(read, FIRST_DAY), limit],
   );
 
-const seqAbove = (shown: readonly { seq: number }[]) =>
-  shown.at(-1)?.seq ?? Number.MAX_SAFE_INTEGER;
-
-/** A player's entries, or with null everyone's, the latest recorded first, after those `shown`. */
+/** A player's entries, or with null everyone's, the latest first, after those `shown`. */
 export async function readStatement(
   db: Db,
   playerId: string | null,
@@ -48,8 +61,9 @@ export async function readStatement(
 ) {
   const lines = await selectRows<StatementLine>(
     db,
-    `${LINES} where ${ofPlayer(playerId)} and e.seq < ? order by e.seq desc limit ?`,
-    [playerId, seqAbove(shown), count],
+    `${LINES} where ${seenOf(playerId)} and e.day <= ?
+     order by e.day desc, e.isOpening, e.seq desc, e.rowid desc limit ?, ?`,
+    [playerId, ...placeAfter(shown, LAST_DAY), count],
   );
   // Every line arrives with today's balance, which is wound back by the lines above it.
   const balanceBefore = (line: StatementLine) => paise(line.balance - line.amount);
@@ -67,59 +81,41 @@ export async function countOpenEntries(db: Db, playerId: string) {
   if (openSince === null) return 0;
   return selectNumber(
     db,
-    `select count(*) from ledgerEntries where playerId = ?
-     and seq >= (select min(seq) from ledgerEntries where playerId = ? and date >= ?)`,
-    [playerId, playerId, startOfDay(openSince).getTime()],
+    `select count(*) from ledgerEntries where playerId = ? and amount <> 0 and day >= ?`,
+    [playerId, openSince],
   );
 }
 
-/** A payment or an adjustment, with the latest of the games that it counts against. */
-export async function readSource(
-  db: Db,
-  kind: 'payment' | 'adjustment',
-  id: string,
-  limit: number,
-) {
-  const record = await findRecord(db, `${kind}s`, id);
-  if (!record) return null;
-  const gameIds = await readAgainst(db, record);
+/** A ledger record, with the latest of the games that it counts against. */
+export async function readSource(db: Db, id: string, limit: number) {
+  const booked = await readBooked(db, id);
+  if (!booked) return null;
+  const gameIds = await readAgainst(db, booked);
   const games = await selectRecords(
     db,
     'games',
     `select * from games where id in (select value from json_each(?))
-     order by startedAt desc limit ?`,
+     order by day desc, seq desc limit ?`,
     [JSON.stringify(gameIds), limit],
   );
-  return { record, games, count: gameIds.length };
+  return { ...booked, games, count: gameIds.length };
 }
 
-/** The fund's entries, the latest recorded first, after those `shown`. */
+/** The fund's entries, the latest first, after those `shown`. */
 export const readWelfareLines = (db: Db, count = ALL, shown: readonly WelfareLine[] = []) =>
   selectRows<WelfareLine>(
     db,
-    `select e.id, e.seq, e.kind, e.gameId, e.adjustmentId, e.amount, e.reason, e.date,
+    `select e.id, e.seq, e.kind, e.gameId, e.sourceId, e.amount, e.reason, e.day,
        games.type as gameType
      from welfareEntries e left join games on games.id = e.gameId
-     where e.seq < ? order by e.seq desc limit ?`,
-    [seqAbove(shown), count],
+     where e.day <= ? order by e.day desc, e.seq desc limit ?, ?`,
+    [...placeAfter(shown, LAST_DAY), count],
   );
 
-/** Totals by local month, the latest first. SQLite in a browser does not know the time zone. */
-export async function readWelfareMonths(db: Db): Promise<WelfareMonth[]> {
-  const entries = await selectRows<{ date: number; amount: number }>(
+/** Totals by month, the latest first. */
+export const readWelfareMonths = (db: Db) =>
+  selectRows<WelfareMonth>(
     db,
-    'select date, amount from welfareEntries order by date',
+    `select min(day) as day, sum(max(amount, 0)) as added, sum(max(-amount, 0)) as taken
+     from welfareEntries group by substr(day, 1, 7) order by 1 desc`,
   );
-  const months: WelfareMonth[] = [];
-  let ends = -Infinity;
-  for (const { date, amount } of entries) {
-    if (date >= ends) {
-      months.push({ date, added: paise(0), taken: paise(0) });
-      ends = addMonths(startOfMonth(date), 1).getTime();
-    }
-    const month = months.at(-1);
-    const side = amount > 0 ? 'added' : 'taken';
-    if (month) month[side] = paise(month[side] + Math.abs(amount));
-  }
-  return months.reverse();
-}

@@ -1,4 +1,5 @@
 import { sumPaise, ZERO, type Paise } from '../../domain/money/paise';
+import type { DayRange } from '../../domain/periods';
 import type { GameType } from '../../domain/records/rules';
 import type { Played, Rivalry, Standing } from '../../domain/stats/playerStats';
 import { byNet, type PlayedGame, type Summary, type Tally } from '../../domain/stats/totals';
@@ -6,14 +7,12 @@ import type { SqlValue } from '../connection';
 import type { Db } from '../database';
 import { selectRows } from '../read';
 
-export interface StatsFilter {
+export interface StatsFilter extends DayRange {
   type: GameType | null;
   groupId: string | null;
-  from: number;
-  to: number;
 }
 
-const MATCHES = `r.playedAt between ? and ? and (? is null or r.type = ?)
+const MATCHES = `r.day between ? and ? and (? is null or r.type = ?)
   and (? is null or r.gameId in (select id from games where groupId = ?))`;
 
 const paramsOf = ({ from, to, type, groupId }: StatsFilter) => [
@@ -54,7 +53,7 @@ export async function readSummary(db: Db, games: PlayedGame[]): Promise<Summary>
   return { games, tallies, welfare: sumPaise(settlements.map((one) => one.welfareAmount)) };
 }
 
-type PlayedRow = [number, 0 | 1, Paise, number, Paise, Paise];
+type PlayedRow = [Played['day'], 0 | 1, Paise, number, Paise, Paise];
 
 /** In the order of play. They come as one value, which crosses from SQLite's thread far sooner than rows. */
 export async function readPlayerGames(
@@ -64,13 +63,13 @@ export async function readPlayerGames(
 ): Promise<Played[]> {
   const [row] = await selectRows<{ games: string }>(
     db,
-    `select json_group_array(json_array(playedAt, won, net, reentries, reentryCost, payout)) as games
-     from (select * from results r where playerId = ? and ${MATCHES} order by playedAt)`,
+    `select json_group_array(json_array(day, won, net, reentries, reentryCost, payout)) as games
+     from (select * from results r where playerId = ? and ${MATCHES} order by day, gameSeq)`,
     [playerId, ...paramsOf(filter)],
   );
   return (JSON.parse(row?.games ?? '[]') as PlayedRow[]).map(
-    ([playedAt, won, net, reentries, reentryCost, payout]) => ({
-      playedAt,
+    ([day, won, net, reentries, reentryCost, payout]) => ({
+      day,
       won: won === 1,
       net,
       reentries,

@@ -4,6 +4,3 @@ import { selectNumber } from '../read';
 
 export const readFund = async (db: Db): Promise<Paise> =>
   paise(await selectNumber(db, 'select balance from fund'));
-
-export const nextWelfareSeq = async (db: Db): Promise<number> =>
-  1 + (await selectNumber(db, 'select max(seq) from welfareEntries'));

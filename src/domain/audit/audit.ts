@@ -1,16 +1,19 @@
 import { nameKey } from '../input/text';
+import { LEDGER_COLLECTIONS, LEDGER_KINDS, type LedgerRecord } from '../ledger/postings';
 import {
   BOOK_COLLECTIONS,
+  emptyBook,
   type Book,
   type BookCollection,
   type RecordOf,
 } from '../records/collections';
-import type { WelfareEntry } from '../records/ledger';
 import { checkGame } from './games';
-import { indexPart } from './lookup';
-import { checkAdjustment, checkPayment, checkWelfareEntry } from './money';
+import { groupBy, indexPart } from './lookup';
+import { checkLedgerRecord, checkReversal } from './money';
 import type { Cause, Problem } from './problem';
 import { idsSeen } from './seen';
+
+const ENTRIES = ['ledgerEntries', 'welfareEntries'] as const;
 
 /** One collection, and what to ask of each of its records. */
 interface Pass {
@@ -43,17 +46,24 @@ function summable() {
   };
 }
 
+/** Only the entries of one record, or of one game, can have been recorded at once. */
+function oneOwnerToASeq() {
+  const owners = new Map<number, string>();
+  return ({ seq, gameId, sourceId }: RecordOf<(typeof ENTRIES)[number]>): Cause | null => {
+    const owner = gameId ?? sourceId;
+    if (!owners.has(seq)) owners.set(seq, owner);
+    return owners.get(seq) === owner ? null : { code: 'duplicateSeq' };
+  };
+}
+
 /** These remember what they have met, from one part to the next. */
 const passesOverBook = (): Pass[] => [
   ...BOOK_COLLECTIONS.map((collection) => {
     const isRepeat = idsSeen();
     return pass(collection, ({ id }) => (isRepeat(id) ? { code: 'duplicateId' } : null));
   }),
-  ...(['ledgerEntries', 'welfareEntries'] as const).flatMap((collection) => [
-    pass(
-      collection,
-      unique(({ seq }) => seq, { code: 'duplicateSeq' }),
-    ),
+  ...ENTRIES.flatMap((collection) => [
+    pass(collection, oneOwnerToASeq()),
     pass(collection, summable()),
   ]),
   pass(
@@ -64,38 +74,37 @@ const passesOverBook = (): Pass[] => [
 
 function passesOverPart(part: Book, playerIds: ReadonlySet<string>): Pass[] {
   const lookup = indexPart(part, playerIds);
-  const idsOf = (records: { id: string }[]) => new Set(records.map((record) => record.id));
-  const sourceIds = {
-    settlement: idsOf(part.settlements),
-    payment: idsOf(part.payments),
-    adjustment: idsOf(part.adjustments),
-  };
+  const sources = ['settlements', ...Object.values(LEDGER_COLLECTIONS)] as const;
+  const sourceIds = new Set(sources.flatMap((collection) => part[collection].map(({ id }) => id)));
   return [
+    pass('players', (player) => lookup.missing('players', [player.mergedIntoId])),
     pass('groups', (group) => lookup.missing('players', group.playerIds)),
     pass('drafts', (draft) => lookup.missing('games', [draft.id])),
     ...(['rounds', 'seatEvents', 'settlements', 'results'] as const).map((collection) =>
       pass(collection, ({ gameId }) => lookup.missing('games', [gameId])),
     ),
     pass('games', (game) => checkGame(game, lookup)),
-    pass('payments', (payment) => checkPayment(payment, lookup)),
-    pass('adjustments', (adjustment) => checkAdjustment(adjustment, lookup)),
-    pass('ledgerEntries', ({ kind, sourceId }) =>
-      sourceIds[kind].has(sourceId) ? null : { code: 'orphan' },
+    ...LEDGER_KINDS.map((kind) =>
+      pass(LEDGER_COLLECTIONS[kind], (record) =>
+        checkLedgerRecord({ kind, record } as LedgerRecord, lookup),
+      ),
     ),
-    pass('welfareEntries', (entry) => checkWelfareEntry(entry, lookup, sourceIds.adjustment)),
+    ...ENTRIES.map((collection) =>
+      pass(collection, ({ sourceId }) => (sourceIds.has(sourceId) ? null : { code: 'orphan' })),
+    ),
   ];
 }
 
 export interface Finding {
   problem: Problem;
-  /** A name or a time by which a person can find the record. */
+  /** A name, a day or a time by which a person can find the record. */
   hint: string | number | null;
 }
 
 function hintFor(record: RecordOf<BookCollection>): Finding['hint'] {
+  if ('startedAt' in record) return record.backdated ? record.day : record.startedAt;
   if ('name' in record) return record.name;
-  if ('startedAt' in record) return record.startedAt;
-  return 'date' in record ? record.date : null;
+  return 'day' in record ? record.day : null;
 }
 
 const findingOf = (collection: BookCollection, record: RecordOf<BookCollection>, cause: Cause) => ({
@@ -119,26 +128,38 @@ function firstFinding(part: Book, passes: Pass[]): Finding | null {
 }
 
 /**
- * Checks references, replay, settlements, sums and the final fund, a part at a time. It never checks
- * past balances: whatever legal actions can reach passes.
+ * Checks references, replay, settlements and sums, a part at a time. It never checks the sign of a
+ * balance or of the fund: whatever legal actions can reach passes.
  */
 export function startAudit() {
   const overBook = passesOverBook();
   const playerIds = new Set<string>();
+  const correctable = new Set<string>();
+  // Copies and reversals name records of other parts, so they wait for the end.
+  const waiting = emptyBook();
   let finding: Finding | null = null;
-  let fund = 0;
-  let firstSpent: WelfareEntry | undefined;
   return {
     /** Gives the first thing found wrong so far. */
     check(part: Book): Finding | null {
       for (const { id } of part.players) playerIds.add(id);
-      for (const { amount } of part.welfareEntries) fund += amount;
-      firstSpent ??= part.welfareEntries.find(({ amount }) => amount < 0);
+      for (const game of part.games) {
+        if (game.correctsId) waiting.games.push(game);
+        else if (game.kind === 'scored' && game.state === 'settled') correctable.add(game.id);
+      }
+      for (const adjustment of part.adjustments) waiting.adjustments.push(adjustment);
       return (finding ??= firstFinding(part, [...overBook, ...passesOverPart(part, playerIds)]));
     },
     finish(): Finding | null {
-      if (finding || fund >= 0 || !firstSpent) return finding;
-      return findingOf('welfareEntries', firstSpent, { code: 'fundNegative' });
+      const familyOf = groupBy(waiting.adjustments, ({ id, reversesId }) => reversesId ?? id);
+      return (finding ??= firstFinding(waiting, [
+        // A game has one copy at most.
+        pass('games', ({ correctsId: id }) =>
+          id && !correctable.delete(id)
+            ? { code: 'missingReference', collection: 'games', id }
+            : null,
+        ),
+        pass('adjustments', (adjustment) => checkReversal(adjustment, familyOf)),
+      ]));
     },
   };
 }

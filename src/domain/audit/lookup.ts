@@ -1,8 +1,7 @@
-import type { LedgerEntry } from '../records/ledger';
 import type { Book } from '../records/collections';
 import type { Cause } from './problem';
 
-function groupBy<T>(records: readonly T[], keyOf: (record: T) => string | null) {
+export function groupBy<T>(records: readonly T[], keyOf: (record: T) => string | null) {
   const groups = new Map<string | null, T[]>();
   for (const record of records) {
     const group = groups.get(keyOf(record));
@@ -16,7 +15,6 @@ function groupBy<T>(records: readonly T[], keyOf: (record: T) => string | null) 
 export function indexPart(part: Book, playerIds: ReadonlySet<string>) {
   const byGame = <T extends { gameId: string | null }>(records: T[]) =>
     groupBy(records, (record) => record.gameId);
-  const bySource = groupBy(part.ledgerEntries, (entry) => entry.sourceId);
   const ids = {
     players: playerIds,
     games: new Set(part.games.map((game) => game.id)),
@@ -26,10 +24,10 @@ export function indexPart(part: Book, playerIds: ReadonlySet<string>) {
     seatEvents: byGame(part.seatEvents),
     settlements: byGame(part.settlements),
     results: byGame(part.results),
-    ledgerFrom: (kind: LedgerEntry['kind'], sourceId: string) =>
-      bySource(sourceId).filter((entry) => entry.kind === kind),
-    collections: byGame(part.welfareEntries),
-    writeOffs: groupBy(part.welfareEntries, (entry) => entry.adjustmentId),
+    corrections: byGame(part.corrections),
+    games: groupBy(part.games, (game) => game.id),
+    ledgerFrom: groupBy(part.ledgerEntries, (entry) => entry.sourceId),
+    welfareFrom: groupBy(part.welfareEntries, (entry) => entry.sourceId),
     missing(collection: keyof typeof ids, named: readonly (string | null)[]): Cause | null {
       const id = named.find((candidate) => candidate !== null && !ids[collection].has(candidate));
       return id ? { code: 'missingReference', collection, id } : null;

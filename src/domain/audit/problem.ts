@@ -18,7 +18,7 @@ export type Cause =
   | { code: 'entriesDiffer' }
   /** Nothing wrote it. */
   | { code: 'orphan' }
-  | { code: 'fundNegative' | 'sumTooLarge' };
+  | { code: 'sumTooLarge' };
 
 /** The first thing found wrong with a data set. */
 export interface Problem {

@@ -1,6 +1,12 @@
+import { LEDGER_COLLECTIONS } from '../ledger/postings';
 import { sumPaise, ZERO, type Paise } from '../money/paise';
 import { BOOK_COLLECTIONS, countsOf, emptyBook, type Book } from '../records/collections';
 import { DEFAULT_SETTINGS } from '../records/settings';
+
+/** Every kind of ledger record but payments, which are counted apart. */
+export const OTHER_COLLECTIONS = Object.values(LEDGER_COLLECTIONS).filter(
+  (name) => name !== 'payments',
+);
 
 /** What the preview of an import needs to know of a file. */
 export const noContents = () => ({
@@ -11,7 +17,6 @@ export const noContents = () => ({
   /** When each game was last changed. */
   games: new Map<string, number>(),
   paymentIds: new Set<string>(),
-  /** Adjustments, and the fund's deposits and withdrawals. */
   otherIds: new Set<string>(),
 });
 
@@ -23,13 +28,10 @@ export function addContents(contents: Contents, part: Book): void {
   for (const { id, name } of part.players) contents.accounts.set(id, { name, balance: ZERO });
   for (const { id, updatedAt } of part.games) contents.games.set(id, updatedAt);
   for (const { id } of part.payments) contents.paymentIds.add(id);
-  for (const { id } of part.adjustments) contents.otherIds.add(id);
+  for (const name of OTHER_COLLECTIONS) for (const { id } of part[name]) contents.otherIds.add(id);
   for (const { playerId, amount } of part.ledgerEntries) {
     const account = contents.accounts.get(playerId)!;
     account.balance = sumPaise([account.balance, amount]);
   }
-  for (const { id, gameId, amount } of part.welfareEntries) {
-    if (gameId === null) contents.otherIds.add(id);
-    contents.fund = sumPaise([contents.fund, amount]);
-  }
+  for (const { amount } of part.welfareEntries) contents.fund = sumPaise([contents.fund, amount]);
 }

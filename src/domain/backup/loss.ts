@@ -1,13 +1,14 @@
+import { FIRST_DAY, type Day } from '../days';
 import type { Account } from '../ledger/account';
 import { ZERO, type Paise } from '../money/paise';
 import type { Player } from '../records/people';
 import type { Contents } from './contents';
 
-type Dated = [id: string, date: number, ...more: number[]];
+type Dated = [id: string, day: Day, ...more: number[]];
 
 /** The book on the device, as far as it is compared with a file. */
 export interface Held {
-  games: [id: string, startedAt: number, updatedAt: number, isListed: 0 | 1][];
+  games: [id: string, day: Day, updatedAt: number][];
   payments: Dated[];
   others: Dated[];
   players: Player[];
@@ -17,7 +18,7 @@ export interface Held {
 
 export interface Missing {
   count: number;
-  latest: number;
+  latest: Day;
 }
 
 interface Move {
@@ -40,7 +41,7 @@ export interface Loss {
 
 const tally = (records: Dated[]): Missing => ({
   count: records.length,
-  latest: records.reduce((latest, [, date]) => Math.max(latest, date), 0),
+  latest: records.reduce((latest, [, day]) => (day > latest ? day : latest), FIRST_DAY),
 });
 
 const notIn = (ids: { has(id: string): boolean }, records: Dated[]) =>
@@ -50,7 +51,7 @@ const sizeOf = ({ before, after }: Move) => Math.abs(after - before);
 
 /** Goes by ids, since dates can be typed and clocks can be wrong. */
 export function lossFrom(held: Held, file: Contents): Loss {
-  const games = held.games.filter(([, , , isListed]) => isListed);
+  const { games } = held;
   const here = new Map(held.accounts.map(({ playerId, balance }) => [playerId, balance]));
   const everyone = new Map<string, { name: string }>(file.accounts);
   for (const player of held.players) everyone.set(player.id, player);

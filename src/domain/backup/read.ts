@@ -98,7 +98,7 @@ const openAsWritten = (json: Json, progress: Progress) =>
   open(headOf(json), (reading) => partsAsWritten(json, reading), progress);
 
 const openRegrouped = async (json: Json, progress: Progress) =>
-  open(headOf(json), await regroup(pagesOf(json, progress)), progress);
+  open(headOf(json), await regroup(pagesOf(json, progress), headOf(json).format), progress);
 
 /** No other way of reading the file could end differently. */
 const FINAL: BackupRefusal['code'][] = ['tooLarge', 'zipDamaged', 'newerFormat'];

@@ -1,4 +1,5 @@
-import { OWNER_FIELDS, OWNERS_PER_PART, type RawPart } from '../records/parts';
+import { OWNERS_PER_PART, type RawPart } from '../records/parts';
+import { ownerFieldsIn } from '../upgrade/upgrade';
 import { orRefuse, type Stream } from './format';
 import { fromPages, type Page } from './pages';
 
@@ -6,7 +7,10 @@ import { fromPages, type Page } from './pages';
  * Sorts pages that come in any order into parts. They wait as encoded text, which takes a fraction
  * of the memory that their records would.
  */
-export async function regroup(pages: AsyncIterable<Page>): Promise<Stream<RawPart>> {
+export async function regroup(
+  pages: AsyncIterable<Page>,
+  format: number,
+): Promise<Stream<RawPart>> {
   const [encoder, decoder] = [new TextEncoder(), new TextDecoder()];
   const parts: Uint8Array[][] = [[]];
   const places = new Map<unknown, number>();
@@ -18,7 +22,7 @@ export async function regroup(pages: AsyncIterable<Page>): Promise<Stream<RawPar
   }
 
   for await (const { table, fields, rows: allRows } of pages) {
-    const owners = OWNER_FIELDS[table].map((field) => fields.indexOf(field));
+    const owners = ownerFieldsIn(format, table).map((field) => fields.indexOf(field));
     const shares = new Map<number, unknown[][]>();
     for (const row of allRows) {
       const place = owners.length === 0 ? 0 : placeOf(owners.map((at) => row[at]).find(Boolean));

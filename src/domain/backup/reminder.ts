@@ -1,3 +1,4 @@
+import { LEDGER_COLLECTIONS } from '../ledger/postings';
 import type { Counts } from '../records/collections';
 import type { BackupMark } from '../records/device';
 
@@ -32,7 +33,10 @@ export const markOfReplaced = (mark: BackupMark, at: number | null): BackupMark 
 
 /** A safety copy never left this device, so all that was entered in it waits for a backup. */
 export function markOfRestored(mark: BackupMark, counts: Counts): BackupMark {
-  const { players, games, rounds, seatEvents, settlements, payments, adjustments } = counts;
-  const entered = players + games + rounds + seatEvents + settlements + payments + adjustments;
+  const { players, games, rounds, seatEvents, settlements } = counts;
+  const entered = Object.values(LEDGER_COLLECTIONS).reduce(
+    (sum, name) => sum + counts[name],
+    players + games + rounds + seatEvents + settlements,
+  );
   return { ...markOfReplaced(mark, null), changes: mark.changes + Math.max(entered, 1) };
 }

@@ -1,3 +1,5 @@
+import { checkDay, gameDayOf, type Day } from '../days';
+import { parseGameName } from '../input/text';
 import type { Game } from '../records/game';
 import type { Rules, Stake } from '../records/rules';
 import type { Refusal } from '../refusal';
@@ -9,14 +11,25 @@ import { checkRules, tableSize } from './rules';
 import { nextDealerAmong, seatsHeld } from './table';
 
 export type Seating = Pick<Game, 'playerIds' | 'firstDealerId'>;
-export type GameSetup = Seating & Pick<Game, 'id' | 'type' | 'groupId' | 'rules'>;
+
+/** What may be said of any game. The name is as typed. Left out, each has its default or stays. */
+export interface GameLabel {
+  name?: string;
+  day?: Day;
+}
+
+export type GameSetup = Seating & GameLabel & Pick<Game, 'id' | 'type' | 'groupId' | 'rules'>;
+
+export function checkPlayers(playerIds: readonly string[], max: number): Refusal | null {
+  if (playerIds.length < 2 || playerIds.length > max) return { code: 'playerCount', max };
+  const twice = playerIds.find((playerId, seat) => playerIds.indexOf(playerId) !== seat);
+  return twice ? { code: 'alreadySeated', playerId: twice } : null;
+}
 
 /** Checks those who sit down for the first round. */
 export function checkStarters(rules: Rules, { playerIds, firstDealerId }: Seating): Refusal | null {
-  const max = tableSize(rules);
-  if (playerIds.length < 2 || playerIds.length > max) return { code: 'playerCount', max };
-  const twice = playerIds.find((playerId, seat) => playerIds.indexOf(playerId) !== seat);
-  if (twice) return { code: 'alreadySeated', playerId: twice };
+  const refusal = checkPlayers(playerIds, tableSize(rules));
+  if (refusal) return refusal;
   return playerIds.includes(firstDealerId) ? null : { code: 'notSeated', playerId: firstDealerId };
 }
 
@@ -25,12 +38,20 @@ export function startersOf(log: GameLog): string[] {
   return log.game.playerIds.filter((playerId) => !late.includes(playerId));
 }
 
-export function newGame(setup: GameSetup, now: number): Result<Game> {
-  const { id, type, playerIds, firstDealerId, groupId, rules } = setup;
-  const refusal = checkRules(type, rules) ?? checkStarters(rules, setup);
+export function newGame(setup: GameSetup, now: number, seq: number): Result<Game> {
+  const tonight = gameDayOf(now);
+  const { id, type, playerIds, firstDealerId, groupId, rules, day = tonight } = setup;
+  const refusal =
+    checkRules(type, rules) ?? checkStarters(rules, setup) ?? checkDay(day, now, tonight);
   if (refusal) return refuse(refusal);
+  const name = parseGameName(setup.name ?? '');
+  if (!name.ok) return name;
   return accept({
     id,
+    kind: 'scored',
+    seq,
+    day,
+    name: name.value,
     type,
     state: 'active',
     playerIds,
@@ -38,11 +59,27 @@ export function newGame(setup: GameSetup, now: number): Result<Game> {
     groupId,
     rules,
     reopened: false,
+    backdated: day < tonight,
+    alreadyPaid: false,
+    voided: false,
+    correctsId: null,
+    reseated: [],
     winnerIds: [],
     startedAt: now,
     endedAt: null,
     updatedAt: now,
   });
+}
+
+/** Changes the name or the day of an unfinished game, or of a correction's copy. */
+export function relabelGame(log: GameLog, label: GameLabel, now: number): Result<GameLog> {
+  const { game } = log;
+  if (!isUnfinished(game)) return wrongState(game);
+  const { day = game.day } = label;
+  const refusal = checkDay(day, now, game.day);
+  if (refusal) return refuse(refusal);
+  const name = parseGameName(label.name ?? game.name ?? '');
+  return name.ok ? accept(withGame(log, { name: name.value, day }, now)) : name;
 }
 
 /** The same seats and rules, less anyone who left, with the deal moved on by one. */
@@ -103,14 +140,4 @@ export function endGame(log: GameLog, now: number): Result<GameLog> {
 export function reopenGame(log: GameLog, now: number): Result<GameLog> {
   if (!isUnfinished(log.game)) return wrongState(log.game);
   return accept(withGame(log, { state: 'active', endedAt: null, reopened: true }, now));
-}
-
-/** A settled game's play as a new ended game, so that a mistake can be mended without retyping. */
-export function copyAsEnded(log: GameLog, gameId: string, newId: () => string, now: number) {
-  const copy: GameLog = {
-    game: log.game,
-    rounds: log.rounds.map((round) => ({ ...round, id: newId(), gameId })),
-    seatEvents: log.seatEvents.map((event) => ({ ...event, id: newId(), gameId })),
-  };
-  return withGame(copy, { id: gameId, state: 'ended', winnerIds: [] }, now);
 }

@@ -1,4 +1,4 @@
-import type { Game, Round, SeatEvent } from '../records/game';
+import type { AnyGame, Game, Round, SeatEvent } from '../records/game';
 
 /** A game and all that happened in it, each list in the order of play. */
 export interface GameLog {
@@ -6,6 +6,10 @@ export interface GameLog {
   rounds: readonly Round[];
   seatEvents: readonly SeatEvent[];
 }
+
+/** Tells a game that can be replayed from a result, which has no rounds or rules. */
+export const isScored = <T extends { game: AnyGame }>(one: T): one is T & { game: Game } =>
+  one.game.kind === 'scored';
 
 export type GameEvent = { kind: 'round'; round: Round } | { kind: 'seat'; seatEvent: SeatEvent };
 

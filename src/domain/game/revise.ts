@@ -37,5 +37,5 @@ export function afterPlay(log: GameLog, now: number): GameLog {
 export const isUnfinished = ({ state }: Pick<Game, 'state'>): boolean =>
   state === 'active' || state === 'ended';
 
-export const wrongState = ({ state }: Game) =>
+export const wrongState = ({ state }: Pick<Game, 'state'>) =>
   ({ ok: false, refusal: { code: 'wrongState', state } }) as const;

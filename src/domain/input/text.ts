@@ -34,6 +34,10 @@ export function parseName(typed: string): Result<string> {
   return accept(name);
 }
 
+/** A blank means no name. */
+export const parseGameName = (typed: string): Result<string | null> =>
+  nameKey(typed) === '' ? accept(null) : parseName(typed);
+
 export function parseNote(typed: string): Result<string> {
   const note = tidy(typed);
   return [...note].length > LIMITS.noteLength ? refuse({ code: 'noteTooLong' }) : accept(note);

@@ -1,3 +1,4 @@
+import type { Day } from '../days';
 import { magnitude, paise, sumPaise, type Paise } from '../money/paise';
 
 /** Where a player stands with the group. */
@@ -9,8 +10,8 @@ export interface Account {
 }
 
 export interface DatedAccount extends Account {
-  /** A time on the day of the oldest entry that is still open. Null at zero. */
-  openSince: number | null;
+  /** The day of the oldest entry that is still open. Null at zero. */
+  openSince: Day | null;
 }
 
 /** What is to come in and to go out, kept apart because their sum would hide both. */

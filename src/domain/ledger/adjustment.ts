@@ -1,70 +1,69 @@
 import { parseReason } from '../input/text';
-import { magnitude, negate, type Paise } from '../money/paise';
+import { magnitude, negate } from '../money/paise';
 import type { Adjustment } from '../records/ledger';
-import { create, type Change } from '../records/changes';
 import { accept, refuse, type Result } from '../result';
 import { checkFund, checkPositive, checkWithinLimit } from './bounds';
-import { adjustmentPostings, post, type Stamp } from './postings';
-
-const record = (adjustments: Adjustment[], stamp: Stamp) =>
-  accept([
-    ...adjustments.map((adjustment) => create('adjustments', adjustment)),
-    ...post(stamp, adjustments.map(adjustmentPostings)),
-  ]);
-
-export interface OpeningBalances {
-  /** Positive means that the player owes. Zeros are left out. */
-  balances: { id: string; playerId: string; amount: Paise }[];
-  reason: string;
-  date: number;
-}
-
-export function openBalances(input: OpeningBalances, stamp: Stamp): Result<Change[]> {
-  const reason = parseReason(input.reason);
-  if (!reason.ok) return reason;
-  const balances = input.balances.filter(({ amount }) => amount !== 0);
-  const tooLarge = balances.map(({ amount }) => checkWithinLimit(amount)).find(Boolean);
-  if (tooLarge) return refuse(tooLarge);
-  const adjustments = balances.map(({ id, playerId, amount }): Adjustment => ({
-    id,
-    kind: 'opening',
-    playerId,
-    amount,
-    bearerId: null,
-    reason: reason.value,
-    date: input.date,
-  }));
-  return record(adjustments, stamp);
-}
+import { balanceIn, type Position } from './position';
 
 /** Its amount is positive, whether the player is let off a debt or gives up winnings. */
-export type WriteOff = Omit<Adjustment, 'kind'>;
+type TypedWriteOff = Omit<Adjustment, 'kind' | 'reversesId'>;
 
-export function writeOff(
-  input: WriteOff,
-  balance: Paise,
-  fund: Paise,
-  stamp: Stamp,
-): Result<Change[]> {
-  const { id, playerId, bearerId, date } = input;
-  if (bearerId === playerId) return refuse({ code: 'samePartyTwice' });
-  if (input.amount > magnitude(balance)) {
-    return refuse({ code: 'writeOffTooLarge', playerId, outstanding: magnitude(balance) });
-  }
-  const amount = balance > 0 ? negate(input.amount) : input.amount;
-  const refusal = checkPositive(input.amount) ?? (bearerId ? null : checkFund(fund, amount));
-  if (refusal) return refuse(refusal);
-  const reason = parseReason(input.reason);
+/** A positive amount means that the player owes. */
+type TypedOpening = Omit<TypedWriteOff, 'bearerId'>;
+
+function adjustment(kind: Adjustment['kind'], fields: TypedWriteOff): Result<Adjustment> {
+  const { id, playerId, amount, bearerId, day } = fields;
+  const reason = parseReason(fields.reason);
   if (!reason.ok) return reason;
-
-  const adjustment: Adjustment = {
+  return accept({
     id,
-    kind: 'writeOff',
+    kind,
     playerId,
     amount,
     bearerId,
+    reversesId: null,
     reason: reason.value,
-    date,
-  };
-  return record([adjustment], stamp);
+    day,
+  });
+}
+
+export function openingFrom(
+  input: TypedOpening,
+  _: Position,
+  old?: Adjustment,
+): Result<Adjustment> {
+  if (old && old.kind !== 'opening') return refuse({ code: 'notFound' });
+  const refusal = checkPositive(magnitude(input.amount)) ?? checkWithinLimit(input.amount);
+  return refusal ? refuse(refusal) : adjustment('opening', { ...input, bearerId: null });
+}
+
+/** Whether an edit leaves a write-off with the same people and no larger, so that no bound applies. */
+export const isWithin = (next: TypedWriteOff, old: Adjustment): boolean =>
+  next.playerId === old.playerId &&
+  next.bearerId === old.bearerId &&
+  magnitude(next.amount) <= magnitude(old.amount);
+
+export function writeOffFrom(
+  input: TypedWriteOff,
+  position: Position,
+  old?: Adjustment,
+): Result<Adjustment> {
+  const { playerId, bearerId } = input;
+  if (old && old.kind !== 'writeOff') return refuse({ code: 'notFound' });
+  if (bearerId === playerId) return refuse({ code: 'samePartyTwice' });
+  const notPositive = checkPositive(input.amount);
+  if (notPositive) return refuse(notPositive);
+  const signed = (isDebt: boolean) => ({
+    ...input,
+    amount: isDebt ? negate(input.amount) : input.amount,
+  });
+  if (old && isWithin(input, old)) return adjustment('writeOff', signed(old.amount < 0));
+
+  const balance = balanceIn(position, playerId);
+  if (input.amount > magnitude(balance)) {
+    return refuse({ code: 'writeOffTooLarge', playerId, outstanding: magnitude(balance) });
+  }
+  const fields = signed(balance > 0);
+  const short = bearerId ? null : checkFund(position.fund, fields.amount);
+  return short ? refuse(short) : adjustment('writeOff', fields);
 }

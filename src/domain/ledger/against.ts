@@ -1,33 +1,24 @@
 import type { LedgerEntry } from '../records/ledger';
 
-/** One of a player's entries. A game's is less its paid-now payment, and alone has a `gameId`. */
-export type NetEntry = Pick<LedgerEntry, 'sourceId' | 'gameId' | 'amount'>;
-
-/** A record whose entry cancels some or all of a game's. */
-export interface Cancellation {
-  sourceId: string;
-  gameId: string;
-}
+/**
+ * All that a player has at one place in the order of recording. A game's is less its paid-now
+ * payment. Only a game's and a correction's have a `gameId`.
+ */
+export type NetEntry = Pick<LedgerEntry, 'playerId' | 'seq' | 'sourceId' | 'gameId' | 'amount'>;
 
 /**
- * Takes one player's entries in the order of recording. Each cancels the oldest uncancelled ones
- * of the other sign, so money paid ahead is never against a game that came after it.
+ * Each entry cancels the oldest uncancelled ones of the other sign, so a balance is always the
+ * newest entries of its sign. An entry therefore meets the far end of the `balance` beside it:
+ * it cancels the oldest part of the one before it, and the last part of the one after it cancels it.
+ * `others` are the entries of the other sign, from the nearest on.
  */
-export function cancellationsIn(entries: readonly NetEntry[]): Cancellation[] {
-  const cancellations: Cancellation[] = [];
-  const waiting: { gameId: string | null; left: number }[] = [];
-  let cancelled = 0;
-  for (const { sourceId, gameId, amount } of entries) {
-    let left: number = amount;
-    let oldest = waiting[cancelled];
-    while (oldest && oldest.left * left < 0) {
-      const part = Math.sign(left) * Math.min(Math.abs(left), Math.abs(oldest.left));
-      left -= part;
-      oldest.left += part;
-      if (oldest.gameId && !gameId) cancellations.push({ sourceId, gameId: oldest.gameId });
-      if (oldest.left === 0) oldest = waiting[++cancelled];
-    }
-    if (left !== 0) waiting.push({ gameId, left });
+export function counterparts(entry: NetEntry, balance: number, others: readonly NetEntry[]) {
+  const met: NetEntry[] = [];
+  let left = Math.abs(balance);
+  for (const other of others) {
+    if (left <= 0) break;
+    left -= Math.abs(other.amount);
+    if (left < Math.abs(entry.amount)) met.push(other);
   }
-  return cancellations;
+  return { met, isWhole: left <= 0 };
 }

@@ -9,6 +9,8 @@ export const checkPositive = (amount: Paise): Refusal | null =>
 export const checkWithinLimit = (amount: Paise): Refusal | null =>
   Math.abs(amount) > LIMITS.amount ? { code: 'numberTooLarge', max: LIMITS.amount / 100 } : null;
 
-/** The fund never goes below zero. */
+/** Nothing new may take more than the fund has. Only a change to the past can overspend it. */
 export const checkFund = (fund: Paise, change: number): Refusal | null =>
-  fund + change < 0 ? { code: 'fundShort', shortfall: paise(-(fund + change)) } : null;
+  change < 0 && fund + change < 0
+    ? { code: 'fundShort', shortfall: paise(-(fund + change)) }
+    : null;

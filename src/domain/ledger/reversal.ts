@@ -1,21 +1,81 @@
-import { sumPaise, type Paise } from '../money/paise';
-import type { LedgerEntry, WelfareEntry } from '../records/ledger';
-import { remove, type Change } from '../records/changes';
+import { dayOf } from '../days';
+import { magnitude, paise } from '../money/paise';
+import type { Change } from '../records/changes';
+import type { Adjustment, LedgerEntry } from '../records/ledger';
 import { accept, refuse, type Result } from '../result';
-import { checkFund } from './bounds';
+import { isWithin } from './adjustment';
+import { strikeOut, type Booked, type Stamp } from './enter';
+import { netByPlayer, totalOf, type PlayerAmount } from './position';
+import type { LedgerRecord } from './postings';
 
-interface Posted {
-  ledger: readonly LedgerEntry[];
-  welfare: readonly WelfareEntry[];
+const makesDebt = ({ kind, isOpening }: LedgerEntry) =>
+  isOpening || (kind !== 'payment' && kind !== 'adjustment');
+
+/**
+ * How far a change to games, expenses or opening balances moves each balance. A payment that moves
+ * or goes with them offsets that, since the debt that it paid was never written off.
+ */
+export function debtsMoved(
+  added: readonly LedgerEntry[],
+  taken: readonly LedgerEntry[],
+): PlayerAmount[] {
+  const inAll = new Map(
+    netByPlayer(added, taken).map(({ playerId, amount }) => [playerId, amount]),
+  );
+  return netByPlayer(added.filter(makesDebt), taken.filter(makesDebt)).flatMap(
+    ({ playerId, amount }) => {
+      const sign = Math.sign(amount);
+      const size = Math.min(sign * amount, sign * (inAll.get(playerId) ?? 0));
+      return size > 0 ? [{ playerId, amount: paise(sign * size) }] : [];
+    },
+  );
 }
 
-/** Takes entries out of the books along with their source, unless the fund would go below zero. */
-export function reverse(source: Change[], posted: Posted, fund: Paise): Result<Change[]> {
-  const refusal = checkFund(fund, -sumPaise(posted.welfare.map((entry) => entry.amount)));
-  if (refusal) return refuse(refusal);
-  return accept([
-    ...source,
-    ...posted.ledger.map((entry) => remove('ledgerEntries', entry.id)),
-    ...posted.welfare.map((entry) => remove('welfareEntries', entry.id)),
-  ]);
+/**
+ * Keeps a write-off from turning into money owed to the debtor, and winnings given up from turning
+ * into a debt. `later` are the player's adjustments recorded after what has changed, newest first.
+ */
+export function reversalsFor(
+  moved: PlayerAmount,
+  later: readonly Adjustment[],
+  { now, newId }: Stamp,
+): Adjustment[] {
+  const sign = Math.sign(moved.amount);
+  let left = Math.abs(moved.amount);
+  return later.flatMap((writeOff): Adjustment[] => {
+    if (writeOff.kind !== 'writeOff') return [];
+    const reversed = totalOf(later.filter(({ reversesId }) => reversesId === writeOff.id));
+    const part = Math.min(left, sign * (writeOff.amount + reversed));
+    if (part <= 0) return [];
+    left -= part;
+    const amount = paise(-sign * part);
+    return [
+      {
+        ...writeOff,
+        id: newId(),
+        kind: 'reversal',
+        amount,
+        reversesId: writeOff.id,
+        day: dayOf(now),
+      },
+    ];
+  });
 }
+
+/** An edited write-off keeps its reversals, unless it counts as typed anew. Then they go. */
+export function reversalsAfterEdit(
+  old: LedgerRecord,
+  [edited]: Adjustment[],
+  reversals: Booked<'adjustment'>[],
+): Result<Change[]> {
+  if (old.kind !== 'adjustment' || !edited || !isWithin(edited, old.record))
+    return accept(reversals.flatMap(strikeOut));
+  const reversed = magnitude(totalOf(reversals.map(({ record }) => record)));
+  return magnitude(edited.amount) < reversed
+    ? refuse({ code: 'writeOffReversed', reversed })
+    : accept([]);
+}
+
+/** Whether the record follows from a change to something else, so that only its day can be edited. */
+export const isDerived = ({ kind, record }: LedgerRecord): boolean =>
+  kind === 'correction' || (kind === 'adjustment' && record.kind === 'reversal');

@@ -1,28 +1,21 @@
 import { parseReason } from '../input/text';
-import { negate, type Paise } from '../money/paise';
-import type { WelfareEntry } from '../records/ledger';
-import { create, type Change } from '../records/changes';
+import type { FundMovement } from '../records/ledger';
 import { accept, refuse, type Result } from '../result';
 import { checkFund, checkPositive, checkWithinLimit } from './bounds';
-import type { Stamp } from './postings';
+import type { Position } from './position';
 
-/** Its amount is positive either way. */
-export type FundMovement = Pick<WelfareEntry, 'id' | 'amount' | 'reason' | 'date'> & {
-  kind: 'deposit' | 'withdrawal';
-};
-
-export const isManual = ({ kind }: Pick<WelfareEntry, 'kind'>): boolean =>
-  kind === 'deposit' || kind === 'withdrawal';
-
-export function moveFund(input: FundMovement, fund: Paise, stamp: Stamp): Result<Change[]> {
-  const { id, kind, date } = input;
-  const amount = kind === 'deposit' ? input.amount : negate(input.amount);
+export function fundMovementFrom(
+  input: FundMovement,
+  { fund }: Position,
+  old?: FundMovement,
+): Result<FundMovement> {
+  const { id, kind, amount, day } = input;
+  const takesMore = kind === 'withdrawal' && (old?.kind !== kind || amount > old.amount);
   const refusal =
-    checkPositive(input.amount) ?? checkWithinLimit(amount) ?? checkFund(fund, amount);
+    checkPositive(amount) ??
+    checkWithinLimit(amount) ??
+    (takesMore ? checkFund(fund, -amount) : null);
   if (refusal) return refuse(refusal);
   const reason = parseReason(input.reason);
-  if (!reason.ok) return reason;
-
-  const entry = { id, seq: stamp.welfareSeq, kind, gameId: null, adjustmentId: null, amount, date };
-  return accept([create('welfareEntries', { ...entry, reason: reason.value })]);
+  return reason.ok ? accept({ id, kind, amount, reason: reason.value, day }) : reason;
 }

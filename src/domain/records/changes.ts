@@ -19,3 +19,14 @@ export const remove = (collection: Collection, id: string) =>
 /** Creates the record, or updates it when `existing` was found. */
 export const put = <T extends Collection>(collection: T, record: RecordOf<T>, existing: unknown) =>
   existing ? update(collection, record) : create(collection, record);
+
+/** The records that a batch creates or updates in one collection. */
+export const written = <T extends Collection>(changes: readonly Change[], collection: T) =>
+  changes.flatMap((change) =>
+    change.collection === collection && change.op !== 'remove'
+      ? [change.record as RecordOf<T>]
+      : [],
+  );
+
+export const changedId = (change: Change): string =>
+  change.op === 'remove' ? change.id : change.record.id;

@@ -1,11 +1,19 @@
 import type * as v from 'valibot';
 
-import { AdjustmentSchema, LedgerEntrySchema, PaymentSchema, WelfareEntrySchema } from './ledger';
-import { BackupMarkSchema, EntitlementSchema } from './device';
+import { CorrectionSchema } from './correction';
 import {
+  AdjustmentSchema,
+  ExpenseSchema,
+  FundMovementSchema,
+  LedgerEntrySchema,
+  PaymentSchema,
+  WelfareEntrySchema,
+} from './ledger';
+import { BackupMarkSchema, EntitlementSchema, SettleUpPlanSchema } from './device';
+import {
+  AnyGameSchema,
   DraftSchema,
   GameResultSchema,
-  GameSchema,
   RoundSchema,
   SeatEventSchema,
   SettlementSchema,
@@ -17,23 +25,27 @@ const BOOK_SCHEMAS = {
   settings: SettingsSchema,
   players: PlayerSchema,
   groups: GroupSchema,
-  games: GameSchema,
+  games: AnyGameSchema,
   rounds: RoundSchema,
   seatEvents: SeatEventSchema,
   drafts: DraftSchema,
   settlements: SettlementSchema,
   results: GameResultSchema,
+  corrections: CorrectionSchema,
   ledgerEntries: LedgerEntrySchema,
   payments: PaymentSchema,
   adjustments: AdjustmentSchema,
+  expenses: ExpenseSchema,
+  fundMovements: FundMovementSchema,
   welfareEntries: WelfareEntrySchema,
 };
 
-/** The device's own tables stay out of backups, and outlive an import or "Delete all data". */
+/** The device's own collections stay out of backups. All but the plans outlive the book. */
 export const SCHEMAS = {
   ...BOOK_SCHEMAS,
   entitlements: EntitlementSchema,
   backupMarks: BackupMarkSchema,
+  settleUpPlans: SettleUpPlanSchema,
 };
 
 export type Collection = keyof typeof SCHEMAS;

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
-import { TimeSchema, wholeNumber } from './fields';
+import { PaiseSchema } from '../money/paise';
+import { IdSchema, TimeSchema, wholeNumber } from './fields';
+import { PaymentSchema } from './ledger';
 
 /** The cached premium status of this install. */
 export const EntitlementSchema = v.object({
@@ -29,3 +31,13 @@ export const BackupMarkSchema = v.object({
   hasOwnWork: v.boolean(),
 });
 export type BackupMark = v.InferOutput<typeof BackupMarkSchema>;
+
+/** Settle up's list, kept so that paying one transfer leaves the others as they were. */
+export const SettleUpPlanSchema = v.object({
+  id: IdSchema,
+  /** Each has the id that its payment has or will have. */
+  transfers: v.array(v.pick(PaymentSchema, ['id', 'fromId', 'toId', 'amount'])),
+  /** Those that it was made for. */
+  balances: v.array(v.object({ playerId: IdSchema, balance: PaiseSchema })),
+});
+export type SettleUpPlan = v.InferOutput<typeof SettleUpPlanSchema>;

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { isDay, type Day } from '../days';
 import { LIMITS } from '../limits';
 import { PaiseSchema } from '../money/paise';
 import { failsWith } from './fieldFault';
@@ -23,6 +24,8 @@ export const IdSchema = v.custom<string>(isId, failsWith({ code: 'badId' }));
 
 /** Milliseconds since 1970, up to the end of the year 9999. */
 export const TimeSchema = wholeNumber(0, 253_402_300_799_999);
+
+export const DaySchema = v.custom<Day>(isDay, failsWith({ code: 'badForm' }));
 
 const fitsIn = (characters: number) => (text: string) =>
   text.length <= characters || [...text].length <= characters;

@@ -2,11 +2,40 @@ import * as v from 'valibot';
 
 import { LIMITS } from '../limits';
 import { PaiseSchema } from '../money/paise';
-import { distinctIds, IdSchema, TimeSchema, UnsignedPaiseSchema, wholeNumber } from './fields';
+import {
+  DaySchema,
+  distinctIds,
+  IdSchema,
+  NameSchema,
+  TimeSchema,
+  UnsignedPaiseSchema,
+  wholeNumber,
+} from './fields';
 import { GameTypeSchema, RulesSchema } from './rules';
 
-export const GameSchema = v.object({
+/** The order of starting, which no wrong clock can disturb. */
+const StartOrderSchema = wholeNumber(0);
+
+const OF_EVERY_GAME = {
   id: IdSchema,
+  name: v.nullable(NameSchema),
+  /** Empty until settled. A split prize or a tie gives several. */
+  winnerIds: distinctIds(0, LIMITS.playersInResult),
+  /** Corrected to nothing. It keeps its settlement and winners, which then count nowhere. */
+  voided: v.boolean(),
+  startedAt: TimeSchema,
+  endedAt: v.nullable(TimeSchema),
+  updatedAt: TimeSchema,
+  seq: StartOrderSchema,
+  day: DaySchema,
+};
+
+export const ReseatingSchema = v.object({ fromId: IdSchema, toId: IdSchema });
+export type Reseating = v.InferOutput<typeof ReseatingSchema>;
+
+const GameSchema = v.object({
+  ...OF_EVERY_GAME,
+  kind: v.literal('scored'),
   type: GameTypeSchema,
   state: v.picklist(['active', 'ended', 'settled', 'abandoned']),
   /** In seat order, late joiners and leavers included. */
@@ -16,13 +45,38 @@ export const GameSchema = v.object({
   rules: RulesSchema,
   /** Earlier rounds may be edited once the game has been reopened. */
   reopened: v.boolean(),
-  /** Empty until settled. A split prize or a tie gives several. */
-  winnerIds: distinctIds(0, LIMITS.seatsInGame),
-  startedAt: TimeSchema,
-  endedAt: v.nullable(TimeSchema),
-  updatedAt: TimeSchema,
+  /** Entered after its day, so its times are not those of the play. */
+  backdated: v.boolean(),
+  alreadyPaid: v.literal(false),
+  /** Set on the unfinished copy on which a settled game is being corrected. */
+  correctsId: v.nullable(IdSchema),
+  /** In such a copy, the seats that now have another player than in the settled game. */
+  reseated: v.pipe(v.array(ReseatingSchema), v.maxLength(LIMITS.seatsInGame)),
 });
+/** A game that is scored round by round. */
 export type Game = v.InferOutput<typeof GameSchema>;
+
+const ResultGameSchema = v.object({
+  ...OF_EVERY_GAME,
+  kind: v.literal('result'),
+  type: v.nullable(GameTypeSchema),
+  state: v.literal('settled'),
+  playerIds: distinctIds(2, LIMITS.playersInResult),
+  firstDealerId: v.null(),
+  groupId: v.null(),
+  rules: v.null(),
+  reopened: v.literal(false),
+  backdated: v.literal(true),
+  /** It counts in History and statistics, and posts nothing. */
+  alreadyPaid: v.boolean(),
+  correctsId: v.null(),
+  reseated: v.pipe(v.array(ReseatingSchema), v.empty()),
+});
+/** A game without rounds, known only by the nets in its settlement. */
+export type ResultGame = v.InferOutput<typeof ResultGameSchema>;
+
+export const AnyGameSchema = v.variant('kind', [GameSchema, ResultGameSchema]);
+export type AnyGame = Game | ResultGame;
 
 const ScoreSchema = wholeNumber(0, LIMITS.score);
 const ScoreKindSchema = v.picklist(['win', 'drop', 'middle', 'full', 'count']);
@@ -81,14 +135,15 @@ const SettlementLineSchema = v.object({
 });
 export type SettlementLine = v.InferOutput<typeof SettlementLineSchema>;
 
+/** A settled game's figures as they now stand, after any corrections. */
 export const SettlementSchema = v.object({
   id: IdSchema,
   gameId: IdSchema,
-  method: v.picklist(['winner', 'equal', 'drops', 'manual', 'perRound', 'lowestTotal']),
+  method: v.picklist(['winner', 'equal', 'drops', 'manual', 'perRound', 'lowestTotal', 'result']),
   pot: UnsignedPaiseSchema,
   welfareAmount: UnsignedPaiseSchema,
   /** In seat order. */
-  lines: v.pipe(v.array(SettlementLineSchema), v.maxLength(LIMITS.seatsInGame)),
+  lines: v.pipe(v.array(SettlementLineSchema), v.maxLength(LIMITS.playersInResult)),
   settledAt: TimeSchema,
 });
 export type Settlement = v.InferOutput<typeof SettlementSchema>;
@@ -98,11 +153,11 @@ export const GameResultSchema = v.object({
   id: IdSchema,
   gameId: IdSchema,
   playerId: IdSchema,
-  type: GameTypeSchema,
-  /** When the game started. */
-  playedAt: TimeSchema,
+  type: v.nullable(GameTypeSchema),
+  day: DaySchema,
+  gameSeq: StartOrderSchema,
   /** From 1. Tied players share a rank. */
-  rank: wholeNumber(1, LIMITS.seatsInGame),
+  rank: wholeNumber(1, LIMITS.playersInResult),
   won: v.boolean(),
   net: PaiseSchema,
   roundsPlayed: wholeNumber(0),

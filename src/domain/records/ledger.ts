@@ -1,26 +1,62 @@
 import * as v from 'valibot';
 
+import { LIMITS } from '../limits';
 import { PaiseSchema } from '../money/paise';
-import { IdSchema, NoteSchema, PositivePaiseSchema, TimeSchema, wholeNumber } from './fields';
+import {
+  DaySchema,
+  IdSchema,
+  NoteSchema,
+  PositivePaiseSchema,
+  UnsignedPaiseSchema,
+  wholeNumber,
+} from './fields';
 
-/** The order of recording, which no typed date or change of clock can disturb. */
+/**
+ * The order of recording, which no typed date, change of clock or edit can disturb. A record's
+ * entries share one, and so do a settlement's and those of its paid-now payments.
+ */
 const SequenceSchema = wholeNumber(1);
 
 export const LedgerEntrySchema = v.object({
   id: IdSchema,
   seq: SequenceSchema,
   playerId: IdSchema,
-  kind: v.picklist(['settlement', 'payment', 'adjustment']),
-  /** The settlement, payment or adjustment that posted it. */
+  kind: v.picklist(['settlement', 'correction', 'payment', 'expense', 'adjustment']),
+  /** The record of that kind that posted it. */
   sourceId: IdSchema,
-  /** Set on a game's entry and on its paid-now payment. */
+  /** Set on a game's entry, its corrections and its paid-now payment. */
   gameId: v.nullable(IdSchema),
-  /** Positive means that the player owes the group. */
+  /** Positive means that the player owes the group. Only a settlement posts zero, which is unseen. */
   amount: PaiseSchema,
-  date: TimeSchema,
+  day: DaySchema,
+  /** Set on a correction, which is open from its game's day and not from its own. */
+  gameDay: v.nullable(DaySchema),
+  /** An opening balance, which comes first in its day. */
+  isOpening: v.boolean(),
   note: NoteSchema,
 });
 export type LedgerEntry = v.InferOutput<typeof LedgerEntrySchema>;
+
+export const WelfareEntrySchema = v.object({
+  id: IdSchema,
+  seq: SequenceSchema,
+  kind: v.picklist([
+    'collection',
+    'correction',
+    'deposit',
+    'withdrawal',
+    'expense',
+    'writeOff',
+    'reversal',
+  ]),
+  sourceId: IdSchema,
+  gameId: v.nullable(IdSchema),
+  /** What it adds to the fund. */
+  amount: PaiseSchema,
+  reason: NoteSchema,
+  day: DaySchema,
+});
+export type WelfareEntry = v.InferOutput<typeof WelfareEntrySchema>;
 
 export const PAYMENT_METHODS = ['cash', 'upi', 'other'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
@@ -31,36 +67,51 @@ export const PaymentSchema = v.object({
   fromId: v.nullable(IdSchema),
   toId: v.nullable(IdSchema),
   amount: PositivePaiseSchema,
+  /** The part of it that was not due when it was recorded. */
+  advance: UnsignedPaiseSchema,
   method: v.picklist(PAYMENT_METHODS),
   /** The game on whose Settlement it was marked as paid now. */
   gameId: v.nullable(IdSchema),
-  date: TimeSchema,
+  day: DaySchema,
   note: NoteSchema,
 });
 export type Payment = v.InferOutput<typeof PaymentSchema>;
 
 export const AdjustmentSchema = v.object({
   id: IdSchema,
-  kind: v.picklist(['opening', 'writeOff']),
+  /** A reversal takes back some or all of a write-off whose debt has since shrunk. */
+  kind: v.picklist(['opening', 'writeOff', 'reversal']),
   playerId: IdSchema,
   /** What it adds to the player's balance. */
   amount: PaiseSchema,
   /** The player who bears a write-off. Null is the fund, and is what an opening balance has. */
   bearerId: v.nullable(IdSchema),
+  reversesId: v.nullable(IdSchema),
   reason: NoteSchema,
-  date: TimeSchema,
+  day: DaySchema,
 });
 export type Adjustment = v.InferOutput<typeof AdjustmentSchema>;
 
-export const WelfareEntrySchema = v.object({
+export const ExpenseSchema = v.object({
   id: IdSchema,
-  seq: SequenceSchema,
-  kind: v.picklist(['collection', 'deposit', 'withdrawal', 'writeOff']),
-  gameId: v.nullable(IdSchema),
-  adjustmentId: v.nullable(IdSchema),
-  /** What it adds to the fund. */
-  amount: PaiseSchema,
+  /** Null is the cash box. */
+  payerId: v.nullable(IdSchema),
+  amount: PositivePaiseSchema,
+  /** They add up to the amount. With none, the fund bears it. */
+  shares: v.pipe(
+    v.array(v.object({ playerId: IdSchema, amount: UnsignedPaiseSchema })),
+    v.maxLength(LIMITS.sharesInExpense),
+  ),
   reason: NoteSchema,
-  date: TimeSchema,
+  day: DaySchema,
 });
-export type WelfareEntry = v.InferOutput<typeof WelfareEntrySchema>;
+export type Expense = v.InferOutput<typeof ExpenseSchema>;
+
+export const FundMovementSchema = v.object({
+  id: IdSchema,
+  kind: v.picklist(['deposit', 'withdrawal']),
+  amount: PositivePaiseSchema,
+  reason: NoteSchema,
+  day: DaySchema,
+});
+export type FundMovement = v.InferOutput<typeof FundMovementSchema>;

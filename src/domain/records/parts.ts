@@ -15,10 +15,13 @@ export const OWNER_FIELDS: { [T in BookCollection]: (keyof RecordOf<T>)[] } = {
   drafts: ['id'],
   settlements: ['gameId'],
   results: ['gameId'],
+  corrections: ['gameId'],
   ledgerEntries: ['gameId', 'sourceId'],
   payments: ['gameId', 'id'],
   adjustments: ['id'],
-  welfareEntries: ['gameId', 'adjustmentId', 'id'],
+  expenses: ['id'],
+  fundMovements: ['id'],
+  welfareEntries: ['gameId', 'sourceId'],
 };
 
 export const OWNERS_PER_PART = 50;

@@ -9,6 +9,8 @@ export const PlayerSchema = v.object({
   name: NameSchema,
   archived: v.boolean(),
   upiId: v.nullable(UpiIdSchema),
+  /** The player who took over everything of theirs, and whom their name now suggests. */
+  mergedIntoId: v.nullable(IdSchema),
   createdAt: TimeSchema,
 });
 export type Player = v.InferOutput<typeof PlayerSchema>;

@@ -43,7 +43,7 @@ function sampleEntries(playerIds: string[], roll: Dice): Entries {
 
 /** Plays until the rules end the game or `rounds` have been played. */
 export function playSampleRounds(setup: GameSetup, rounds: number, start: number, roll: Dice) {
-  let log: GameLog = { game: legal(newGame(setup, start)), rounds: [], seatEvents: [] };
+  let log: GameLog = { game: legal(newGame(setup, start, start)), rounds: [], seatEvents: [] };
   while (log.game.state === 'active' && log.rounds.length < rounds) {
     const now = start + (log.rounds.length + 1) * ROUND_MS;
     const entries = sampleEntries(idsIn(replay(log).table), roll);

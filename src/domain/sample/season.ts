@@ -1,11 +1,12 @@
+import { dayOf } from '../days';
 import { logChanges } from '../game/logChanges';
 import { replay } from '../game/replay';
 import { idsIn } from '../game/table';
 import { variantOf } from '../game/variants';
-import { recordPayment } from '../ledger/payment';
-import type { Stamp } from '../ledger/postings';
-import { moveFund } from '../ledger/welfare';
-import { fractionOf, paise, sumPaise, ZERO, type Paise } from '../money/paise';
+import { enter, type Stamp } from '../ledger/enter';
+import { paymentFrom } from '../ledger/payment';
+import { fundMovementFrom } from '../ledger/welfare';
+import { fractionOf, paise, ZERO, type Paise } from '../money/paise';
 import type { Change } from '../records/changes';
 import type { Group } from '../records/people';
 import type { GameType } from '../records/rules';
@@ -37,8 +38,9 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 /** A book being written by the real rules, with no database under them. */
 function notebook(roll: Dice, habit: PaymentHabit) {
   const book = emptyBook();
-  const balances = new Map<string | null, Paise>();
-  const balanceOf = (playerId: string | null) => balances.get(playerId) ?? ZERO;
+  const balances = new Map<string, Paise>();
+  const position = { balances, fund: ZERO };
+  const balanceOf = (playerId: string) => balances.get(playerId) ?? ZERO;
   const payerOf = (playerId: string) =>
     PAYMENT_HABITS[habit](book.players.findIndex(({ id }) => id === playerId));
   function write(changes: Change[]) {
@@ -47,18 +49,16 @@ function notebook(roll: Dice, habit: PaymentHabit) {
       // The only update that the sample makes is to the game that it has just added.
       if (change.op === 'update') book.games.pop();
       (book[change.collection as BookCollection] as unknown[]).push(change.record);
+      if (change.collection === 'welfareEntries')
+        position.fund = paise(position.fund + change.record.amount);
       if (change.collection !== 'ledgerEntries') continue;
       const { playerId, amount } = change.record;
       balances.set(playerId, paise(balanceOf(playerId) + amount));
     }
   }
-  const stamp = (now: number): Stamp => ({
-    now,
-    newId: roll.id,
-    ledgerSeq: book.ledgerEntries.length + 1,
-    welfareSeq: book.welfareEntries.length + 1,
-  });
-  return { book, balanceOf, payerOf, write, stamp, roll };
+  let seq = 0;
+  const stamp = (now: number): Stamp => ({ now, newId: roll.id, nextSeq: () => ++seq });
+  return { book, position, balanceOf, payerOf, write, stamp, roll };
 }
 
 type Notebook = ReturnType<typeof notebook>;
@@ -68,7 +68,7 @@ function addPeople({ book, roll }: Notebook, count: number, createdAt: number) {
     const repeat = Math.floor(place / NAMES.length);
     const initial = repeat === 0 ? '' : ` ${repeat.toString(36).toUpperCase()}`;
     const name = `${NAMES[place % NAMES.length]}${initial}`;
-    return { id: roll.id(), name, archived: false, upiId: null, createdAt };
+    return { id: roll.id(), name, archived: false, upiId: null, mergedIntoId: null, createdAt };
   });
   const ids = book.players.map((player) => player.id);
   const groups = Math.max(1, Math.min(GROUP_NAMES.length, Math.floor(count / NAMES.length)));
@@ -107,29 +107,30 @@ function addGame(keeper: Notebook, group: Group, playerIds: string[], start: num
   return log.game.updatedAt;
 }
 
-function addPayment(keeper: Notebook, playerId: string, date: number) {
+function addPayment(keeper: Notebook, playerId: string, now: number) {
   const { roll, balanceOf } = keeper;
   const balance = balanceOf(playerId);
   const amount = keeper.payerOf(playerId).amountFor(balance, roll);
   if (amount === 0) return;
   const [fromId, toId] = balance > 0 ? [playerId, null] : [null, playerId];
   const method = roll.pick(['cash', 'upi'] as const);
-  const payment = { id: roll.id(), fromId, toId, amount, method, date, note: '' };
-  const balances = { from: balanceOf(fromId), to: balanceOf(toId) };
-  keeper.write(legal(recordPayment(payment, balances, keeper.stamp(date))));
+  const payment = { id: roll.id(), fromId, toId, amount, method, day: dayOf(now), note: '' };
+  const record = legal(paymentFrom(payment, keeper.position));
+  keeper.write(enter({ kind: 'payment', record }, keeper.stamp(now)));
 }
 
-function spendWelfare(keeper: Notebook, date: number) {
-  const fund = sumPaise(keeper.book.welfareEntries.map((entry) => entry.amount));
+function spendWelfare(keeper: Notebook, now: number) {
   const reason = keeper.roll.pick(['New decks', 'Tea and snacks', 'Festival sweets']);
   const movement = {
     id: keeper.roll.id(),
     kind: 'withdrawal',
-    amount: fractionOf(fund, 1, 4),
+    amount: fractionOf(keeper.position.fund, 1, 4),
     reason,
-    date,
+    day: dayOf(now),
   } as const;
-  if (movement.amount > 0) keeper.write(legal(moveFund(movement, fund, keeper.stamp(date))));
+  if (movement.amount === 0) return;
+  const record = legal(fundMovementFrom(movement, keeper.position));
+  keeper.write(enter({ kind: 'fundMovement', record }, keeper.stamp(now)));
 }
 
 interface Season {

@@ -30,6 +30,9 @@ function roundsOf({ rounds }: GameLog, playerId: string) {
   };
 }
 
+export const winnersIn = (results: readonly Pick<GameResult, 'playerId' | 'won'>[]): string[] =>
+  results.filter(({ won }) => won).map(({ playerId }) => playerId);
+
 /** Each player's summary of the game, in seat order. */
 export function resultsOf(log: GameLog, split: Split, outcome: Outcome): Omit<GameResult, 'id'>[] {
   const { game } = log;
@@ -44,7 +47,8 @@ export function resultsOf(log: GameLog, split: Split, outcome: Outcome): Omit<Ga
       gameId: game.id,
       playerId,
       type: game.type,
-      playedAt: game.startedAt,
+      day: game.day,
+      gameSeq: game.seq,
       rank,
       won: variant.isWin(ranked[seat]!, rank),
       net,

@@ -2,14 +2,15 @@ import type { GameLog } from '../game/log';
 import { logChanges } from '../game/logChanges';
 import type { Split } from '../game/pay/prize';
 import { withGame, wrongState } from '../game/revise';
-import { paymentPostings, post, settlementPostings, type Stamp } from '../ledger/postings';
-import { magnitude } from '../money/paise';
+import { enter, post, type Stamp } from '../ledger/enter';
+import { gamePostings } from '../ledger/postings';
+import { magnitude, ZERO } from '../money/paise';
 import type { Payment, PaymentMethod } from '../records/ledger';
 import { create, type Change } from '../records/changes';
 import type { Settlement, SettlementLine } from '../records/game';
-import { accept, type Result } from '../result';
+import { accept, refuse, type Result } from '../result';
 import { outcomeOf } from './outcome';
-import { resultsOf } from './results';
+import { resultsOf, winnersIn } from './results';
 
 export interface Confirmation {
   settlementId: string;
@@ -19,19 +20,21 @@ export interface Confirmation {
 }
 
 /** The payment that clears one player's net for a game, through the cash box. */
-export const clearingOf = ({ playerId, net }: SettlementLine) => ({
+const clearingOf = ({ playerId, net }: SettlementLine) => ({
   fromId: net < 0 ? playerId : null,
   toId: net < 0 ? null : playerId,
   amount: magnitude(net),
+  advance: ZERO,
 });
 
 /** Everything that confirming a settlement writes. */
 export function settleGame(log: GameLog, input: Confirmation, stamp: Stamp): Result<Change[]> {
+  if (log.game.correctsId) return refuse({ code: 'isCorrection' });
   if (log.game.state !== 'ended') return wrongState(log.game);
   const outcome = outcomeOf(log, input.split);
   if (!outcome.ok) return outcome;
 
-  const gameId = log.game.id;
+  const { id: gameId, day } = log.game;
   const { now, newId } = stamp;
   const settlement: Settlement = {
     id: input.settlementId,
@@ -40,18 +43,20 @@ export function settleGame(log: GameLog, input: Confirmation, stamp: Stamp): Res
     settledAt: now,
   };
   const results = resultsOf(log, input.split, outcome.value);
-  const winnerIds = results.filter((result) => result.won).map((result) => result.playerId);
+  const winnerIds = winnersIn(results);
   const payments = settlement.lines.flatMap((line): Payment[] => {
     const method = input.paidNow[line.playerId];
     if (!method || line.net === 0) return [];
-    return [{ id: newId(), ...clearingOf(line), method, gameId, date: now, note: '' }];
+    return [{ id: newId(), ...clearingOf(line), method, gameId, day, note: '' }];
   });
+  const seq = stamp.nextSeq();
+  const together = { ...stamp, nextSeq: () => seq };
 
   return accept([
     ...logChanges(log, withGame(log, { state: 'settled', winnerIds }, now)),
     create('settlements', settlement),
     ...results.map((result) => create('results', { id: newId(), ...result })),
-    ...payments.map((payment) => create('payments', payment)),
-    ...post(stamp, [settlementPostings(settlement), ...payments.map(paymentPostings)]),
+    ...post(gamePostings(log.game, settlement), together),
+    ...payments.flatMap((record) => enter({ kind: 'payment', record }, together)),
   ]);
 }

@@ -20,7 +20,7 @@ export interface Rivalry {
 
 export type Played = Pick<
   GameResult,
-  'playedAt' | 'won' | 'net' | 'reentries' | 'reentryCost' | 'payout'
+  'day' | 'won' | 'net' | 'reentries' | 'reentryCost' | 'payout'
 >;
 
 const ratio = (part: number, whole: number) => (whole === 0 ? 0 : part / whole);

@@ -1,8 +1,9 @@
 import { ZERO, type Paise } from '../money/paise';
-import type { Game, Settlement } from '../records/game';
+import type { AnyGame, Settlement } from '../records/game';
 
 export interface PlayedGame {
-  game: Game;
+  game: AnyGame;
+  /** A void game's is left out. */
   settlement?: Settlement;
 }
 
@@ -30,7 +31,7 @@ export const movesMoney = (tallies: readonly Tally[]): boolean =>
   tallies.some(({ net }) => net !== 0);
 
 /** One game's result in the form of totals. Those of several are added up by `readSummary`. */
-export const totalsOf = ({ winnerIds }: Game, settlement: Settlement | undefined): Totals => ({
+export const totalsOf = ({ winnerIds }: AnyGame, settlement: Settlement | undefined): Totals => ({
   tallies: (settlement?.lines ?? [])
     .map(({ playerId, net }) => ({ playerId, net, wins: Number(winnerIds.includes(playerId)) }))
     .sort(byNet),

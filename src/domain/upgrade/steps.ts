@@ -1,5 +1,6 @@
 import type { BookCollection } from '../records/collections';
 import type { RawPart } from '../records/parts';
+import { toFormat2 } from './format2';
 
 /** Must not change what it is given, and may meet a part twice. Part 0 has settings and people. */
 export type UpgradePart = (part: RawPart, place: number) => RawPart;
@@ -13,6 +14,8 @@ interface Step {
   adds: BookCollection[];
   /** Fields that nothing needs any more. They are never read, not even into the safety copy. */
   drops: Partial<Record<BookCollection, string[]>>;
+  /** Where the format before found a record's owner by other fields than this one does. */
+  ownersBefore: Partial<Record<BookCollection, string[]>>;
   /**
    * For records that change. It runs once for a book, so this is where to mint an id, or to read
    * through the old parts for what only the whole book can tell.
@@ -25,7 +28,9 @@ export const STEPS: Step[] = [
   {
     format: 2,
     schema: 3,
-    adds: [],
+    adds: ['corrections', 'expenses', 'fundMovements'],
     drops: { payments: ['againstGameIds'], adjustments: ['againstGameIds'] },
+    ownersBefore: { welfareEntries: ['gameId', 'adjustmentId', 'id'] },
+    prepare: async () => toFormat2,
   },
 ];

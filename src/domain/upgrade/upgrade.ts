@@ -1,6 +1,6 @@
 import type { Progress, Stream } from '../backup/format';
 import { BOOK_COLLECTIONS, type BookCollection } from '../records/collections';
-import type { RawPart } from '../records/parts';
+import { OWNER_FIELDS, type RawPart } from '../records/parts';
 import { STEPS, type UpgradePart } from './steps';
 
 export const FORMAT = STEPS.length + 1;
@@ -15,6 +15,11 @@ export const collectionsIn = (format: number): BookCollection[] =>
 
 export const isDropped = (format: number, collection: BookCollection, field: string): boolean =>
   stepsAfter(format).some(({ drops }) => drops[collection]?.includes(field));
+
+export const ownerFieldsIn = (format: number, collection: BookCollection): string[] =>
+  stepsAfter(format)
+    .map(({ ownersBefore }) => ownersBefore[collection])
+    .find(Boolean) ?? OWNER_FIELDS[collection];
 
 export async function* upgraded(parts: AsyncIterable<RawPart>, upgrade: UpgradePart) {
   let place = 0;

@@ -31,11 +31,13 @@ const PeriodChoice = memo(function PeriodChoice({ value, onChange }: ChoiceProps
       {value.preset === 'custom' && (
         <Inline wrap align="flex-start">
           <DateField
+            allowsFuture
             label={t({ message: 'From', context: 'first day' })}
             value={first}
             onChange={(day) => setDays(day, last)}
           />
           <DateField
+            allowsFuture
             label={t({ message: 'To', context: 'last day' })}
             value={last}
             onChange={(day) => setDays(first, day)}

@@ -18,7 +18,6 @@ interface Movement {
   id: string;
   amount: Paise;
   reason: string;
-  date: number;
 }
 
 interface Props {
@@ -54,7 +53,7 @@ export function AmountSheet(props: Props) {
     async (context, typed: { text: string; reason: string }): Promise<Result<Paise>> => {
       const amount = money.parse(typed.text);
       if (!amount.ok) return amount;
-      const movement = { id, amount: amount.value, reason: typed.reason, date: context.now() };
+      const movement = { id, amount: amount.value, reason: typed.reason };
       const saved = await save(context, movement);
       return saved.ok ? amount : saved;
     },

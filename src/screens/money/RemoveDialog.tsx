@@ -1,9 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import { removeAdjustment } from '../../actions/adjustments';
-import type { Context } from '../../actions/context';
-import { removePayment } from '../../actions/payments';
-import { removeWelfareEntry } from '../../actions/welfare';
+import { removeRecord } from '../../actions/ledgerRecords';
 import { useAction } from '../../state/useAction';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { useRefusalText } from '../shared/useRefusalText';
@@ -12,13 +9,6 @@ export interface Removal {
   kind: 'payment' | 'adjustment' | 'entry';
   id: string;
   words: string;
-}
-
-function removeRecord(context: Context, { kind, id }: Removal) {
-  if (kind === 'payment') return removePayment(context, { paymentId: id });
-  return kind === 'adjustment'
-    ? removeAdjustment(context, { adjustmentId: id })
-    : removeWelfareEntry(context, { entryId: id });
 }
 
 interface Props {

@@ -18,12 +18,6 @@ import { GameRow } from '../shared/GameRow';
 
 const FIRST_GAMES = 5;
 
-/** The record that posted a line of a statement. */
-export interface Source {
-  kind: 'payment' | 'adjustment';
-  id: string;
-}
-
 interface Wording {
   title: string;
   words: string;
@@ -41,7 +35,7 @@ function paymentWording(payment: Payment, nameOf: NameOf, money: Money): Wording
       [t({ message: 'From', context: 'payer' }), partyTitle(payment.fromId, nameOf)],
       [t({ message: 'To', context: 'payee' }), partyTitle(payment.toId, nameOf)],
       [t({ message: 'Paid by', context: 'payment method' }), paymentMethodName(payment.method)],
-      [t`Date`, dateText(payment.date)],
+      [t`Date`, dateText(payment.day)],
       [t`Note`, payment.note],
     ],
   };
@@ -51,7 +45,7 @@ function adjustmentWording(record: Adjustment, nameOf: NameOf, money: Money): Wo
   const [name, amount] = [nameOf(record.playerId), money.format(magnitude(record.amount))];
   const lowers = record.amount < 0;
   const whenAndWhy: Wording['facts'] = [
-    [t`Date`, dateText(record.date)],
+    [t`Date`, dateText(record.day)],
     [t`Reason`, record.reason],
   ];
   if (record.kind === 'opening') {
@@ -76,13 +70,13 @@ function adjustmentWording(record: Adjustment, nameOf: NameOf, money: Money): Wo
 }
 
 /** A payment or an adjustment, leading to each game that it counts against. */
-export function SourceSheet({ source, onClose }: { source: Source; onClose: () => void }) {
+export function SourceSheet({ id, onClose }: { id: string; onClose: () => void }) {
   const navigation = useAppNavigation();
   const [limit, setLimit] = useState(FIRST_GAMES);
-  const found = useSource(source.kind, source.id, limit);
+  const found = useSource(id, limit);
   const nameOf = useNameOf();
   const money = useMoney();
-  if (!found) return null;
+  if (found?.kind !== 'payment' && found?.kind !== 'adjustment') return null;
 
   const { record, games, count } = found;
   const { words, ...wording } =
@@ -94,7 +88,7 @@ export function SourceSheet({ source, onClose }: { source: Source; onClose: () =
     other: `Counts against ${count} games`,
   });
   return (
-    <EntrySheet {...wording} removal={{ ...source, words }} onClose={onClose}>
+    <EntrySheet {...wording} removal={{ kind: found.kind, id, words }} onClose={onClose}>
       {count > 0 && (
         <Section title={against}>
           <Paper>

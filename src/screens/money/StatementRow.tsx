@@ -17,19 +17,19 @@ import { Row } from '../../ui/Row';
 import { balanceTone } from '../../ui/tone';
 import { useAppNavigation } from '../routes';
 import { EntryMark } from './EntryMark';
-import { SourceSheet, type Source } from './SourceSheet';
+import { SourceSheet } from './SourceSheet';
 import { dayText } from '../../text/whenText';
 
 /** Opens a game's line in Game Detail, and any other in `sheet`, which the screen renders. */
 export function useLineOpener() {
   const navigation = useAppNavigation();
-  const [source, setSource] = useState<Source | null>(null);
+  const [shownId, show] = useState<string | null>(null);
   return {
     open({ kind, sourceId, gameId }: Pick<StatementLine, 'kind' | 'sourceId' | 'gameId'>) {
-      if (kind !== 'settlement') setSource({ kind, id: sourceId });
-      else if (gameId) navigation.navigate('GameDetail', { gameId });
+      if (gameId && kind !== 'payment') navigation.navigate('GameDetail', { gameId });
+      else show(sourceId);
     },
-    sheet: source && <SourceSheet source={source} onClose={() => setSource(null)} />,
+    sheet: shownId && <SourceSheet id={shownId} onClose={() => show(null)} />,
   };
 }
 
@@ -68,7 +68,7 @@ export function StatementRow({ line, named, onPress }: Props) {
   const details = factLine(
     named && what,
     line.method && paymentMethodName(line.method),
-    dayText(line.date),
+    dayText(line.day),
     line.note,
   );
   return (

@@ -53,7 +53,7 @@ export function ResultLinks({
       />
       <PictureRow
         title={headlineOf(game, nameOf)}
-        subtitle={factLine(gameTypeName(game.type), fullDateText(game.startedAt))}
+        subtitle={factLine(gameTypeName(game.type), fullDateText(game.day))}
         type={game.type}
         {...totalsOf(game, settlement)}
       />

@@ -1,22 +1,29 @@
 import { useUnistyles } from 'react-native-unistyles';
 
+import { checkDay, dayOf, type Day } from '../../domain/days';
 import { dateText } from '../../text/dates';
+import { now } from '../../state/clock';
 import { DatePicker } from '../../state/datePicker';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { FieldLabel } from '../../ui/TextField';
+import { useRefusalText } from './useRefusalText';
 
 interface Props {
   label: string;
-  value: number;
-  latest?: number;
-  error?: string;
-  onChange: (time: number) => void;
+  value: Day;
+  /** For the end of a range, which is not saved. */
+  allowsFuture?: boolean;
+  testID?: string;
+  onChange: (day: Day) => void;
 }
 
-/** Chooses a local day, and keeps the time of day. */
-export function DateField({ label, value, latest, error, onChange }: Props) {
+/** Chooses a day. One that every action would refuse still comes through, and the field says why. */
+export function DateField({ label, value, allowsFuture, testID, onChange }: Props) {
+  const describe = useRefusalText();
+  const refusal = checkDay(value, now());
+  const isAllowed = allowsFuture && refusal?.code === 'dateInFuture';
   const { theme, rt } = useUnistyles();
   return (
     <Stack gap="xs">
@@ -25,16 +32,10 @@ export function DateField({ label, value, latest, error, onChange }: Props) {
         <DatePicker
           label={label}
           value={value}
-          latest={latest}
+          latest={allowsFuture ? undefined : dayOf(now())}
+          testID={testID}
           look={{ ...theme.colors, scheme: rt.themeName === 'dark' ? 'dark' : 'light' }}
-          onChange={(day) =>
-            onChange(
-              Math.max(
-                0,
-                new Date(value).setFullYear(day.getFullYear(), day.getMonth(), day.getDate()),
-              ),
-            )
-          }
+          onChange={onChange}
           renderButton={(open) => (
             <Button
               small
@@ -46,7 +47,7 @@ export function DateField({ label, value, latest, error, onChange }: Props) {
           )}
         />
       </Stack>
-      <Notice bare message={error} />
+      <Notice bare message={describe(isAllowed ? null : refusal)} />
     </Stack>
   );
 }

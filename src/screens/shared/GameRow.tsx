@@ -2,16 +2,17 @@ import { plural, t } from '@lingui/core/macro';
 
 import { headlineOf } from '../../text/headline';
 import type { Paise } from '../../domain/money/paise';
-import type { Game } from '../../domain/records/game';
+import type { AnyGame } from '../../domain/records/game';
 import { gameTypeName } from '../../text/gameTypes';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney } from '../../state/queries/settings';
 import { GameTypeCard } from '../../ui/GameTypeCard';
 import { FigureRow } from '../../ui/FigureRow';
-import { dayText, timeText } from '../../text/whenText';
+import { startText } from '../../text/dates';
+import { dayText } from '../../text/whenText';
 
 interface Props {
-  game: Game;
+  game: AnyGame;
   /** From its settlement. A friendly or a discarded game shows none. */
   pot?: Paise | null;
   /** `time` suits a list that is already grouped by night. */
@@ -31,10 +32,10 @@ export function GameRow({ game, pot, when = 'day', ...row }: Props) {
       title={headlineOf(game, nameOf)}
       titleTone={game.winnerIds.length > 0 ? 'text' : 'muted'}
       details={[
-        gameTypeName(game.type),
+        game.name ?? gameTypeName(game.type),
         plural(players, { one: '# player', other: '# players' }),
-        (when === 'day' ? dayText : timeText)(game.startedAt),
-      ]}
+        when === 'day' ? dayText(game.day) : startText(game),
+      ].filter((detail) => detail !== undefined)}
       figure={pot ? money.format(pot) : undefined}
       unit={t({ message: 'pot', comment: 'Follows an amount' })}
     />

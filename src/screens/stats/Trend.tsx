@@ -19,7 +19,7 @@ export const Trend = memo(function Trend({ games = [] }: { games?: readonly Play
   const money = useMoney();
   const [width, setWidth] = useState(0);
   const trend = trendOf(games);
-  const [from, to] = [games[0]?.playedAt, games.at(-1)?.playedAt];
+  const [from, to] = [games[0]?.day, games.at(-1)?.day];
   const hasGames = from !== undefined && to !== undefined;
 
   function inWords(first: string, last: string) {

@@ -2,6 +2,7 @@ import type { Db } from '../../db/database';
 import {
   countUnfinishedGames,
   readGameLog,
+  readLastSettledOn,
   readPots,
   readRecentGames,
   readUnfinishedGames,
@@ -9,10 +10,10 @@ import {
 import { readPlayedLogs } from '../../db/queries/history';
 import { readAccounts } from '../../db/queries/ledger';
 import { readFund } from '../../db/queries/welfare';
-import type { GameLog } from '../../domain/game/log';
+import { gameDayOf } from '../../domain/days';
+import { isScored, type GameLog } from '../../domain/game/log';
 import { outstanding } from '../../domain/ledger/account';
-import type { Game } from '../../domain/records/game';
-import { settledTonight } from '../../domain/tonight';
+import type { AnyGame, Game } from '../../domain/records/game';
 import { now } from '../../platform/clock';
 import { queryClient } from './client';
 import { queryOf } from './read';
@@ -21,17 +22,18 @@ import { defineRead, usePages, useRead } from './useRead';
 const RECENT_GAMES = 5;
 const UNFINISHED_GAMES = 5;
 
-const idsOf = (games: readonly Game[]) => games.map((game) => game.id);
+const idsOf = (games: readonly AnyGame[]) => games.map((game) => game.id);
 
 const readLogs = async (db: Db, games: readonly Game[]): Promise<GameLog[]> =>
-  games.length > 0 ? readPlayedLogs(db, idsOf(games)) : [];
+  games.length > 0 ? (await readPlayedLogs(db, idsOf(games))).filter(isScored) : [];
 
 async function readHome(db: Db) {
-  const [unfinished, recent, accounts, fund] = await Promise.all([
+  const [unfinished, recent, accounts, fund, tonight] = await Promise.all([
     readUnfinishedGames(db, UNFINISHED_GAMES),
     readRecentGames(db, RECENT_GAMES),
     readAccounts(db),
     readFund(db),
+    readLastSettledOn(db, gameDayOf(now())),
   ]);
   const [latest, ...others] = unfinished;
   const [latestLog, otherLogs, unfinishedCount, pots] = await Promise.all([
@@ -46,7 +48,7 @@ async function readHome(db: Db) {
     olderUnfinished: unfinishedCount - unfinished.length,
     recent: recent.map((game) => ({ game, pot: pots.get(game.id) })),
     balances: { ...outstanding(accounts), fund },
-    tonight: settledTonight([...recent, ...unfinished], now()),
+    tonight,
   };
 }
 

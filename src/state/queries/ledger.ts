@@ -45,8 +45,7 @@ export const useDatedAccounts = (playerId: string | null) => useRead(datedAccoun
 export const useStatement = (playerId: string | null) => usePages(statement, playerId);
 export const useWelfareLines = () => usePages(welfareLines, null);
 export const useWelfareMonths = () => useRead(welfareMonths);
-export const useSource = (kind: 'payment' | 'adjustment', id: string, limit: number) =>
-  useRead(source, kind, id, limit);
+export const useSource = (id: string, limit: number) => useRead(source, id, limit);
 
 /** Reads that run only when something is shared. Each gives the earliest line first. */
 export function useLedgerExport() {

@@ -5,7 +5,9 @@ import { defineRead, useRead } from './useRead';
 const lastGames = defineRead({
   async run(db) {
     const games = await Promise.all(GAME_TYPES.map((type) => readLastGame(db, type)));
-    return games.filter((game) => game !== undefined).sort((a, b) => b.startedAt - a.startedAt);
+    return games
+      .filter((game) => game !== undefined)
+      .sort((a, b) => Number(a.backdated) - Number(b.backdated) || b.seq - a.seq);
   },
 });
 

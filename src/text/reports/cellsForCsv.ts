@@ -44,4 +44,5 @@ export const CSV_SETTLEMENT_METHODS: Record<Settlement['method'], string> = {
   manual: 'Split as agreed',
   perRound: 'Each round’s winner collects',
   lowestTotal: 'Lowest total takes all',
+  result: 'Result only',
 };

@@ -1,5 +1,6 @@
 import { msg, plural } from '@lingui/core/macro';
 
+import type { Day } from '../../domain/days';
 import type { GameLog } from '../../domain/game/log';
 import { replay } from '../../domain/game/replay';
 import { isUnfinished } from '../../domain/game/revise';
@@ -13,7 +14,7 @@ import { hasChoiceOfMethod, prizeOf, runningOutcomeOf } from '../../domain/settl
 import { byRankIn, friendlyMargins } from '../../domain/settlement/ranking';
 import { movesMoney, totalsOf, type PlayedGame, type Summary } from '../../domain/stats/totals';
 import { gamesText, roundsText, winsText } from '../counts';
-import { fullDateText, timeText } from '../dates';
+import { fullDateText, startText } from '../dates';
 import { gameTypeName } from '../gameTypes';
 import { headlineOf } from '../headline';
 import { appI18n } from '../i18n';
@@ -103,7 +104,7 @@ export function resultText(log: GameLog, settlement: Settlement | undefined, voi
   const { game, rounds } = log;
   const { i18n, nameOf, currency } = voice;
   const heading = [
-    factLine(bold(gameTypeName(game.type, i18n)), fullDateText(game.startedAt, i18n)),
+    factLine(bold(gameTypeName(game.type, i18n)), fullDateText(game.day, i18n)),
     factLine(headlineOf(game, nameOf, i18n), roundsText(rounds.length, i18n)),
   ];
   if (!settlement?.pot) return message(heading, standingLines(log, voice, settlement));
@@ -155,17 +156,16 @@ function totalsParagraphs(
 }
 
 function gameLine({ game, settlement }: PlayedGame, { i18n, nameOf, currency }: Voice): string {
-  const time = timeText(game.startedAt, i18n);
-  const type = gameTypeName(game.type, i18n);
+  const about = [startText(game, i18n), gameTypeName(game.type, i18n)].filter(Boolean).join(', ');
   const headline = headlineOf(game, nameOf, i18n);
-  if (!settlement?.pot) return i18n._(msg`• ${time}, ${type}: ${headline}`);
+  if (!settlement?.pot) return `• ${about}: ${headline}`;
   const pot = formatMoney(settlement.pot, currency);
-  return i18n._(msg`• ${time}, ${type}: ${headline}, pot ${pot}`);
+  return i18n._(msg`• ${about}: ${headline}, pot ${pot}`);
 }
 
-export function nightText(began: number, summary: Summary, voice: Voice): string {
+export function nightText(day: Day, summary: Summary, voice: Voice): string {
   const { i18n } = voice;
-  const title = factLine(bold(i18n._(msg`Card night`)), fullDateText(began, i18n));
+  const title = factLine(bold(i18n._(msg`Card night`)), fullDateText(day, i18n));
   return message(...totalsParagraphs(title, summary, voice), [
     bold(i18n._(msg`Games`)),
     ...summary.games.map((played) => gameLine(played, voice)),
@@ -177,7 +177,7 @@ export function rangeText(range: string, summary: Summary, voice: Voice): string
   const { i18n } = voice;
   const days = new Map<string, string[]>();
   for (const played of summary.games) {
-    const day = bold(fullDateText(played.game.startedAt, i18n));
+    const day = bold(fullDateText(played.game.day, i18n));
     days.set(day, [...(days.get(day) ?? [day]), gameLine(played, voice)]);
   }
   const title = factLine(bold(i18n._(msg`Rummy`)), range);

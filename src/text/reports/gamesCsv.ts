@@ -1,7 +1,8 @@
 import type { GameLog } from '../../domain/game/log';
-import type { Game, Round, SeatEvent, Settlement } from '../../domain/records/game';
+import type { AnyGame, Round, SeatEvent, Settlement } from '../../domain/records/game';
+import { differenceIn } from '../../domain/settlement/resultGame';
 import type { PlayedGame } from '../../domain/stats/totals';
-import { csvDate, csvTime } from '../dates';
+import { csvTime } from '../dates';
 import type { Voice } from '../voice';
 import type { Rows } from './csv';
 import {
@@ -16,12 +17,12 @@ import {
 export const GAMES_HEADER = [
   ...['Date', 'Time', 'Type', 'State'],
   ...['Row', 'Round', 'Player', 'Score', 'Detail', 'Invested', 'Payout', 'Net'],
-  'Game id',
+  ...['Game id', 'Name'],
 ];
 
 const NO_MONEY = [null, null, null];
 
-const roundRows = ({ index, scores, kinds }: Round, game: Game, { nameOf }: Voice): Rows =>
+const roundRows = ({ index, scores, kinds }: Round, game: AnyGame, { nameOf }: Voice): Rows =>
   game.playerIds.flatMap((id) => {
     const kind = kinds[id];
     if (!kind) return [];
@@ -36,20 +37,28 @@ const eventRow = ({ kind, roundIndex, playerId, newScore }: SeatEvent, { nameOf 
   ...NO_MONEY,
 ];
 
-/** Welfare has a row of its own, so that each game's Net sums to zero. */
-function settlementRows({ lines, method, welfareAmount }: Settlement, { nameOf }: Voice): Rows {
-  const welfare = rupees(welfareAmount);
+/** Welfare and a result's difference have rows of their own, so that each game's Net sums to zero. */
+function settlementRows(settlement: Settlement, { nameOf }: Voice): Rows {
+  const { lines, method, welfareAmount } = settlement;
+  const rest = { Welfare: rupees(welfareAmount), Difference: rupees(differenceIn(settlement)) };
   return [
     ...lines.map(({ playerId, invested, payout, net }) => [
       ...['Settlement', null, nameOf(playerId), null, CSV_SETTLEMENT_METHODS[method]],
       ...[invested, payout, net].map(rupees),
     ]),
-    ...(welfare > 0 ? [['Welfare', null, null, null, null, 0, welfare, welfare]] : []),
+    ...Object.entries(rest)
+      .filter(([, amount]) => amount !== 0)
+      .map(([row, amount]) => [row, null, null, null, null, 0, amount, amount]),
   ];
 }
 
+function stateOf({ state, voided, alreadyPaid }: AnyGame): string {
+  if (voided) return 'Void';
+  return alreadyPaid ? 'Already paid' : CSV_GAME_STATES[state];
+}
+
 /** One game's rows under `GAMES_HEADER`, in the order of play. */
-export function gameRows(played: GameLog & PlayedGame, voice: Voice): Rows {
+export function gameRows(played: Omit<GameLog, 'game'> & PlayedGame, voice: Voice): Rows {
   const { game, rounds, seatEvents, settlement } = played;
   const rows = [
     ...rounds.flatMap((round) => [
@@ -60,12 +69,12 @@ export function gameRows(played: GameLog & PlayedGame, voice: Voice): Rows {
     ]),
     ...(settlement ? settlementRows(settlement, voice) : []),
   ];
-  const { id, type, state, startedAt } = game;
+  const { id, day, name, type, startedAt, backdated } = game;
   const about = [
-    csvDate(startedAt),
-    csvTime(startedAt),
-    CSV_GAME_TYPES[type],
-    CSV_GAME_STATES[state],
+    day,
+    backdated ? null : csvTime(startedAt),
+    type && CSV_GAME_TYPES[type],
+    stateOf(game),
   ];
-  return rows.map((row) => [...about, ...row, id]);
+  return rows.map((row) => [...about, ...row, id, name]);
 }

@@ -80,7 +80,6 @@ function sentence(line: StatementLine, { i18n, nameOf, currency }: Voice): strin
   if (event === 'opening') return `${what}: ${formatBalance(line.amount, currency, i18n)}`;
   if (event !== 'game') return `${what}: ${amount}`;
   const game = what;
-  if (line.amount === 0) return i18n._(msg`${game}: even`);
   return i18n._(line.amount < 0 ? msg`${game}: won ${amount}` : msg`${game}: lost ${amount}`);
 }
 
@@ -108,7 +107,7 @@ export function statementText(
       standing(nameOf(playerId), closing(lines), voice),
     ],
     [earlier !== 0 && i18n._(msg`Brought forward: ${{ balance: inWords(earlier) }}`)],
-    ...runsOf(lines, ({ date }) => dateText(date, i18n)).map(({ key, items }) => [
+    ...runsOf(lines, ({ day }) => dateText(day, i18n)).map(({ key, items }) => [
       `*${key}*`,
       ...items.map((line) => `• ${sentence(line, voice)}${line.note && ` (${line.note})`}`),
       i18n._(msg`Balance: ${{ balance: inWords(closing(items)) }}`),
@@ -183,9 +182,9 @@ function fundLines(lines: readonly WelfareLine[], { i18n, currency }: Voice) {
   });
   return [
     games > 0 && `• ${i18n._(fromGames)}`,
-    ...others.map(({ kind, date, reason, amount }) => {
+    ...others.map(({ kind, day, reason, amount }) => {
       const why = kind === 'writeOff' ? i18n._(msg`Write-off (${reason})`) : reason;
-      return `• ${monthDayText(date, i18n)}, ${why}: ${formatNet(amount, currency)}`;
+      return `• ${monthDayText(day, i18n)}, ${why}: ${formatNet(amount, currency)}`;
     }),
   ];
 }
@@ -198,8 +197,7 @@ export function welfareText(
   voice: Voice,
 ): string {
   const { i18n, currency } = voice;
-  const byDate = [...lines].sort((a, b) => a.date - b.date);
-  const months = runsOf(byDate, ({ date }) => monthYearText(date, i18n));
+  const months = runsOf(lines, ({ day }) => monthYearText(day, i18n));
   const earlier = months.slice(0, -MONTHS_SHARED).flatMap(({ items }) => items);
   const total = (run: readonly WelfareLine[]) => formatMoney(sumOf(run), currency);
   const amount = formatMoney(magnitude(cash), currency);

@@ -1,27 +1,38 @@
 import type { StatementLine, WelfareLine } from '../../domain/ledger/statement';
 import { paise, ZERO } from '../../domain/money/paise';
-import { csvDate } from '../dates';
 import type { Voice } from '../voice';
 import type { Rows } from './csv';
 import { CSV_GAME_TYPES, rupees } from './cellsForCsv';
 
-const KINDS = { settlement: 'Game', payment: 'Payment', adjustment: 'Adjustment' };
+const KINDS = {
+  settlement: 'Game',
+  correction: 'Correction',
+  payment: 'Payment',
+  expense: 'Expense',
+  adjustment: 'Adjustment',
+};
 const METHODS = { cash: 'Cash', upi: 'UPI', other: 'Other' };
 const FUND_KINDS = {
   collection: 'From a game',
   deposit: 'Deposit',
   withdrawal: 'Withdrawal',
   writeOff: 'Write-off',
+  reversal: 'Write-off taken back',
+  expense: 'Expense',
+  correction: 'Correction',
 };
 
 function detailsOf({ event, amount, gameType, otherId }: StatementLine, nameOf: Voice['nameOf']) {
-  if (event === 'game') return gameType ? CSV_GAME_TYPES[gameType] : 'Game';
+  if (event === 'game' || event === 'correction')
+    return gameType ? CSV_GAME_TYPES[gameType] : 'Game';
   if (event === 'opening') return 'Opening balance';
+  if (event === 'reversal') return FUND_KINDS.reversal;
   const other = otherId && nameOf(otherId);
   const { less, more } = {
     payment: other
       ? { less: `Paid ${other}`, more: `Got from ${other}` }
       : { less: 'Paid in', more: 'Paid out' },
+    expense: { less: 'Paid for it', more: 'Share' },
     writeOff: { less: 'Dues written off', more: 'Winnings given up' },
     bearing: { less: `Given ${other}’s winnings`, more: `Took on ${other}’s dues` },
   }[event];
@@ -41,7 +52,7 @@ export const LEDGER_HEADER = [
 ];
 
 export const ledgerRow = (line: StatementLine, nameOf: Voice['nameOf']): Rows[number] => [
-  csvDate(line.date),
+  line.day,
   nameOf(line.playerId),
   KINDS[line.kind],
   detailsOf(line, nameOf),
@@ -60,7 +71,7 @@ export function welfareRows(lines: readonly WelfareLine[]): Rows {
     ...lines.map((line) => {
       fund = paise(fund + line.amount);
       return [
-        csvDate(line.date),
+        line.day,
         FUND_KINDS[line.kind],
         line.gameType ? CSV_GAME_TYPES[line.gameType] : line.reason,
         rupees(line.amount),

@@ -2,18 +2,17 @@ import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { deleteGame } from '../../../actions/deleteGame';
+import type { Day } from '../../../domain/days';
 import type { GameLog } from '../../../domain/game/log';
 import { paymentText } from '../../../text/party';
-import { paymentMethodName, writeOffText } from '../../../text/ledger';
+import { paymentMethodName } from '../../../text/ledger';
 import { factLine } from '../../../text/lists';
-import { magnitude } from '../../../domain/money/paise';
 import type { Settlement } from '../../../domain/records/game';
 import { useBlockers } from '../../../state/queries/history';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
-import { useAction, useFormId } from '../../../state/useAction';
+import { useAction } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
-import { CheckRow } from '../../../ui/ChoiceRow';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { Notice } from '../../../ui/Notice';
 import { Paper } from '../../../ui/Paper';
@@ -32,13 +31,13 @@ interface Props {
 
 type Blockers = NonNullable<ReturnType<typeof useBlockers>>;
 
-function detailOf(kind: string, date: number, games: number): string {
+function detailOf(kind: string, day: Day, games: number): string {
   const others = games - 1;
   const also = plural(others, {
     one: `also for ${others} other game`,
     other: `also for ${others} other games`,
   });
-  return factLine(dayText(date), kind, others > 0 && also);
+  return factLine(dayText(day), kind, others > 0 && also);
 }
 
 const removeText = (record: string) => t`Remove ${record}`;
@@ -49,25 +48,17 @@ function BlockerSheet({ blockers, onClose }: { blockers: Blockers; onClose: () =
   const nameOf = useNameOf();
   const money = useMoney();
   const describe = useRefusalText();
-  const items = [
-    ...blockers.payments.map(({ id, fromId, toId, amount, method, date, games }) => ({
-      kind: 'payment' as const,
-      id,
-      words: paymentText({ fromId, toId }, money.format(amount), nameOf),
-      detail: detailOf(paymentMethodName(method), date, games),
-    })),
-    ...blockers.adjustments.map(({ id, playerId, amount, date, games }) => ({
-      kind: 'adjustment' as const,
-      id,
-      words: writeOffText(money.format(magnitude(amount)), nameOf(playerId)),
-      detail: detailOf(t`Write-off`, date, games),
-    })),
-  ];
+  const items = blockers.map(({ id, fromId, toId, amount, method, day, games }) => ({
+    kind: 'payment' as const,
+    id,
+    words: paymentText({ fromId, toId }, money.format(amount), nameOf),
+    detail: detailOf(paymentMethodName(method), day, games),
+  }));
 
   if (removal) return <RemoveDialog removal={removal} onClose={() => setRemoval(null)} />;
   return (
     <Sheet title={t`It cannot be deleted yet`} onClose={onClose}>
-      <Notice message={describe({ code: 'gameHasPayments', paymentIds: [], adjustmentIds: [] })} />
+      <Notice message={describe({ code: 'gameHasPayments', paymentIds: [] })} />
       <Paper>
         {items.map(({ detail, ...item }) => (
           <Row
@@ -95,20 +86,16 @@ export function DeleteDialog({ log, settlement, onClose }: Props) {
   const gameId = log.game.id;
   const navigation = useAppNavigation();
   const blockers = useBlockers(gameId);
-  const [keptId] = useFormId();
-  const [keeps, setKeeps] = useState(false);
   const remove = useAction(deleteGame);
   const money = useMoney();
   const describe = useRefusalText();
   if (!blockers) return null;
-  if (blockers.payments.length + blockers.adjustments.length > 0) {
+  if (blockers.length > 0) {
     return <BlockerSheet blockers={blockers} onClose={onClose} />;
   }
 
   async function confirm() {
-    if (!(await remove.run({ gameId, keepAsId: keeps ? keptId : undefined }))?.ok) return;
-    if (keeps) navigation.replace('Scoreboard', { gameId: keptId });
-    else navigation.goBack();
+    if ((await remove.run({ gameId }))?.ok) navigation.goBack();
   }
 
   const amount = settlement?.welfareAmount && money.format(settlement.welfareAmount);
@@ -127,17 +114,6 @@ export function DeleteDialog({ log, settlement, onClose }: Props) {
       error={describe(remove.failure)}
       onConfirm={confirm}
       onCancel={onClose}
-    >
-      {log.rounds.length > 0 && (
-        <Paper>
-          <CheckRow
-            title={t`Keep its rounds`}
-            subtitle={t`As a new game to correct and settle again`}
-            checked={keeps}
-            onChange={setKeeps}
-          />
-        </Paper>
-      )}
-    </ConfirmDialog>
+    />
   );
 }

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { csvDate, dateText, timeText } from '../../../text/dates';
+import { dateText, startText } from '../../../text/dates';
 import type { GameLog } from '../../../domain/game/log';
 import { gameTypeName } from '../../../text/gameTypes';
 import { useSettlement } from '../../../state/queries/history';
@@ -42,8 +42,8 @@ function GameDetail({ log }: { log: GameLog }) {
       bleed
       title={gameTypeName(game.type)}
       subtitle={factLine(
-        dateText(game.startedAt),
-        game.state === 'abandoned' ? t`Discarded` : timeText(game.startedAt),
+        dateText(game.day),
+        game.state === 'abandoned' ? t`Discarded` : startText(game),
       )}
       scroll={view === 'result'}
       footer={
@@ -67,7 +67,7 @@ function GameDetail({ log }: { log: GameLog }) {
             icon={FileSpreadsheet}
             label={t`Export as CSV`}
             testID="export-game"
-            onPress={() => share.csv(`rummy-game-${csvDate(game.startedAt)}`, [game.id])}
+            onPress={() => share.csv(`rummy-game-${game.day}`, [game.id])}
           />
           <IconButton
             icon={Trash}

@@ -18,13 +18,13 @@ interface Line {
 const linesOf = (entries: readonly HistoryEntry[]): Line[] =>
   entries.flatMap((entry, place) => {
     const row = { entry, isHeading: false };
-    const opensNight = entry.nightBegan !== entries[place - 1]?.nightBegan;
+    const opensNight = entry.game.day !== entries[place - 1]?.game.day;
     return opensNight ? [{ entry, isHeading: true }, row] : [row];
   });
 
 const HistoryLine = memo(function HistoryLine({ entry, isHeading }: Line) {
   const navigation = useAppNavigation();
-  const { game, pot, nightBegan } = entry;
+  const { game, pot } = entry;
   const gameId = game.id;
   if (!isHeading) {
     return (
@@ -37,7 +37,7 @@ const HistoryLine = memo(function HistoryLine({ entry, isHeading }: Line) {
       />
     );
   }
-  const day = dayText(nightBegan);
+  const day = dayText(game.day);
   return (
     <SectionTitle
       title={day}

@@ -6,7 +6,7 @@ import Spade from 'lucide-react-native/icons/spade';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
-import { csvDate } from '../../../text/dates';
+import { dayOf } from '../../../domain/days';
 import { matchesSearch } from '../../../domain/input/text';
 import { now } from '../../../state/clock';
 import { useHistory } from '../../../state/queries/history';
@@ -61,7 +61,7 @@ export function HistoryScreen() {
             label={t`Export these games as CSV`}
             testID="export-games"
             disabled={isEmpty}
-            onPress={() => share.csv(`rummy-games-${csvDate(now())}`, filter)}
+            onPress={() => share.csv(`rummy-games-${dayOf(now())}`, filter)}
           />
         </>
       }

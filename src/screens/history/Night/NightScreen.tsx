@@ -7,7 +7,7 @@ import { isUnfinished } from '../../../domain/game/revise';
 import { factLine } from '../../../text/lists';
 import { leftOutText, nightText } from '../../../text/reports/games';
 import type { Summary } from '../../../domain/stats/totals';
-import { settledTonight } from '../../../domain/tonight';
+import { gameDayOf, type Day } from '../../../domain/days';
 import { now } from '../../../state/clock';
 import { useNight } from '../../../state/queries/history';
 import { useMoney } from '../../../state/queries/settings';
@@ -45,26 +45,25 @@ export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
   if (end === 'neverWas') return <Missing title={t`Card night`} what="night" />;
   if (end === 'emptied') return <Departing title={t`Card night`} />;
   if (!night?.games[0]) return <Screen title={t`Card night`} />;
-  return <Night night={night} began={night.games[0].game.startedAt} />;
+  return <Night night={night} day={night.games[0].game.day} />;
 }
 
-function Night({ night, began }: { night: Summary; began: number }) {
+function Night({ night, day }: { night: Summary; day: Day }) {
   const navigation = useAppNavigation();
   const money = useMoney();
   const { games, tallies, welfare } = night;
   const hasTotals = tallies.length > 0;
-  const records = games.map(({ game }) => game);
-  const subtitle = factLine(fullDateText(began), gamesText(games.length));
+  const subtitle = factLine(fullDateText(day), gamesText(games.length));
   const playerIds = tallies.map(({ playerId }) => playerId).join();
   return (
     <Screen
-      title={settledTonight(records, now()) ? t`Tonight` : t`Card night`}
+      title={day === gameDayOf(now()) ? t`Tonight` : t`Card night`}
       subtitle={subtitle}
       actions={
         <ShareButton
           label={t`Share the night`}
           testID="share-night"
-          report={(voice) => nightText(began, night, voice)}
+          report={(voice) => nightText(day, night, voice)}
         />
       }
       footer={

@@ -5,7 +5,7 @@ import { replay } from '../../../domain/game/replay';
 import { stillInFirst, type Seat } from '../../../domain/game/table';
 import { variantOf } from '../../../domain/game/variants';
 import { roundsText } from '../../../text/counts';
-import { timeText } from '../../../text/dates';
+import { startText } from '../../../text/dates';
 import { factLine } from '../../../text/lists';
 import { dayText } from '../../../text/whenText';
 
@@ -18,7 +18,7 @@ export function standingsOf(log: GameLog): Seat[] {
 /** "4 rounds · Today, 9:05 pm". */
 export function progressText({ game, rounds }: GameLog): string {
   const played = rounds.length === 0 ? t`No rounds yet` : roundsText(rounds.length);
-  const day = dayText(game.startedAt);
-  const time = timeText(game.startedAt);
-  return factLine(played, t`${day}, ${time}`);
+  const day = dayText(game.day);
+  const time = startText(game);
+  return factLine(played, time ? t`${day}, ${time}` : day);
 }

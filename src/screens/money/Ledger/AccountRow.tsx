@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+import { dateOf, type Day } from '../../../domain/days';
 import type { DatedAccount } from '../../../domain/ledger/account';
 import type { Player } from '../../../domain/records/people';
 import { now } from '../../../state/clock';
@@ -15,8 +16,8 @@ export interface PlayerAccount extends Pick<DatedAccount, 'balance' | 'openSince
   player: Player;
 }
 
-function openFor(since: number): string {
-  const days = differenceInCalendarDays(now(), since);
+function openFor(since: Day): string {
+  const days = differenceInCalendarDays(now(), dateOf(since));
   return days > 0
     ? plural(days, { one: `Open for ${days} day`, other: `Open for ${days} days` })
     : t`Since today`;

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
 
 import { recordOpeningBalances } from '../../../actions/adjustments';
-import type { Context } from '../../../actions/context';
 import { findOrAddPlayer } from '../../../actions/players';
 import { cashInHand, type Account } from '../../../domain/ledger/account';
 import { magnitude, negate, paise, ZERO, type Paise } from '../../../domain/money/paise';
@@ -34,11 +33,6 @@ const usualReason = () => t`Brought over from paper`;
 /** The footer is pinned above the keyboard, and must leave room for the field being typed in. */
 const FOOTER_SCALE = 1.4;
 
-const recordToday = (
-  context: Context,
-  input: Omit<Parameters<typeof recordOpeningBalances>[1], 'date'>,
-) => recordOpeningBalances(context, { ...input, date: context.now() });
-
 function unreadableText(players: string[], isFundAmongThem: boolean): string | undefined {
   if (players.length === 0)
     return isFundAmongThem ? t`Correct the amount for the fund.` : undefined;
@@ -64,7 +58,7 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
   /** Those added here stay under the rest, where they were typed, and not in their place by name. */
   const [addedIds, setAddedIds] = useState<string[]>([]);
   const [tried, setTried] = useState(false);
-  const save = useAction(recordToday);
+  const save = useAction(recordOpeningBalances);
   const add = useAction(findOrAddPlayer);
   const money = useMoney();
   const describe = useRefusalText();

@@ -1,11 +1,10 @@
 import { t } from '@lingui/core/macro';
-import { endOfDay } from 'date-fns/endOfDay';
 import Check from 'lucide-react-native/icons/check';
 import { useRef, useState, type ComponentRef } from 'react';
 
 import { recordPayment } from '../../../actions/payments';
 import type { Account } from '../../../domain/ledger/account';
-import { checkPaymentDate } from '../../../domain/ledger/payment';
+import { dayOf } from '../../../domain/days';
 import { magnitude, paise, ZERO, type Paise } from '../../../domain/money/paise';
 import type { PaymentMethod } from '../../../domain/records/ledger';
 import { listOf } from '../../../text/lists';
@@ -95,7 +94,7 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
   /** Null stands for the full amount, whoever is chosen. */
   const [text, setText] = useState<string | null>(null);
   const [method, setMethod] = useState<PaymentMethod>('cash');
-  const [date, setDate] = useState(now);
+  const [day, setDay] = useState(() => dayOf(now()));
   const [note, setNote] = useState('');
   const [tried, setTried] = useState(false);
   const amountField = useRef<ComponentRef<typeof TextField>>(null);
@@ -117,8 +116,6 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
   const amountFailure = failure && isAboutAmount(failure) ? failure : null;
   const noteFailure = failure?.code === 'noteTooLong' ? failure : null;
   const otherFailure = amountFailure || noteFailure ? null : failure;
-  // Once Save is refused the footer says it, since the date may be out of view.
-  const dateFailure = otherFailure ? null : checkPaymentDate(date, now());
 
   /** A refusal is about what was submitted, so any change withdraws it. */
   const edit =
@@ -135,7 +132,7 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
     // Focus brings a field's error into view.
     if (!amount.ok) return amountField.current?.focus();
     const [fromId, toId] = [payer?.player.id ?? null, payee?.player.id ?? null];
-    const saved = await record.run({ id, fromId, toId, amount: amount.value, method, date, note });
+    const saved = await record.run({ id, fromId, toId, amount: amount.value, method, day, note });
     if (saved?.ok) {
       guard.allowLeaving();
       showToast(recordedText(money.format(amount.value)));
@@ -205,13 +202,7 @@ function PaymentForm(props: { accounts: Map<string, Account>; playerId: string |
         onSubmitEditing={submit}
       />
       <MethodChoice value={method} onChange={setMethod} />
-      <DateField
-        label={t`Date`}
-        value={date}
-        latest={endOfDay(now()).getTime()}
-        error={describe(dateFailure)}
-        onChange={edit(setDate)}
-      />
+      <DateField label={t`Date`} value={day} onChange={edit(setDay)} />
       <TextField
         ref={noteField}
         label={t`Note (optional)`}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import type { Context } from '../../../actions/context';
-import { recordPayment, removePayment } from '../../../actions/payments';
+import { removeRecord } from '../../../actions/ledgerRecords';
+import { recordPayment } from '../../../actions/payments';
 import type { Account } from '../../../domain/ledger/account';
 import { planTransfers, type Transfer } from '../../../domain/ledger/settleUp';
 import type { PaymentMethod } from '../../../domain/records/ledger';
@@ -16,8 +17,8 @@ export interface Planned extends Transfer {
 
 const writeTransfer = (context: Context, { method, ...transfer }: Planned) =>
   method
-    ? recordPayment(context, { ...transfer, method, date: context.now(), note: '' })
-    : removePayment(context, { paymentId: transfer.id });
+    ? recordPayment(context, { ...transfer, method, note: '' })
+    : removeRecord(context, transfer);
 
 /** A plan is made only when asked for, so recording one transfer leaves the others as they were. */
 export function usePlan(firstAccounts: readonly Account[]) {

@@ -40,7 +40,10 @@ const ICONS = {
   collection: HandHeart,
   deposit: ArrowDownLeft,
   withdrawal: ArrowUpRight,
+  expense: ArrowUpRight,
   writeOff: Eraser,
+  reversal: Eraser,
+  correction: Eraser,
 };
 
 /** Why the cash differs from the fund, in figures that can be checked against the Ledger. */
@@ -76,7 +79,7 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
           gameType ? <GameTypeCard type={gameType} size={30} /> : <EntryMark icon={ICONS[kind]} />
         }
         title={welfareLineText(line)}
-        subtitle={factLine(welfareKindName(kind), dayText(line.date))}
+        subtitle={factLine(welfareKindName(kind), dayText(line.day))}
         value={money.net(amount)}
         valueTone={netTone(amount)}
         testID={`welfare-${kind}`}

@@ -5,7 +5,7 @@ import { moveFund } from '../../../actions/welfare';
 import { dateText } from '../../../text/dates';
 import { monthYearText } from '../../../text/months';
 import { type WelfareLine } from '../../../domain/ledger/statement';
-import type { FundMovement } from '../../../domain/ledger/welfare';
+import type { FundMovement } from '../../../domain/records/ledger';
 import { magnitude, paise, type Paise } from '../../../domain/money/paise';
 import { useWelfareMonths } from '../../../state/queries/ledger';
 import { useMoney } from '../../../state/queries/settings';
@@ -53,17 +53,17 @@ export function MovementSheet({ kind, fund, onClose }: MovementProps) {
 
 /** A deposit, a withdrawal or a write-off. */
 export function WelfareLineSheet({ line, onClose }: { line: WelfareLine; onClose: () => void }) {
-  const { id, kind, adjustmentId, date, reason } = line;
+  const { sourceId: id, kind, day, reason } = line;
   const amount = useMoney().format(magnitude(line.amount));
-  if (adjustmentId) {
-    return <SourceSheet source={{ kind: 'adjustment', id: adjustmentId }} onClose={onClose} />;
+  if (kind !== 'deposit' && kind !== 'withdrawal') {
+    return <SourceSheet id={id} onClose={onClose} />;
   }
   const title = kind === 'deposit' ? t`Deposit of ${amount}` : t`Withdrawal of ${amount}`;
   return (
     <EntrySheet
       title={title}
       facts={[
-        [t`Date`, dateText(date)],
+        [t`Date`, dateText(day)],
         [t`Reason`, reason],
       ]}
       removal={{ kind: 'entry', id, words: `${title} (${reason})` }}
@@ -82,10 +82,10 @@ export function MonthsSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title={t`Totals by month`} onClose={onClose}>
       <Paper>
-        {months.slice(0, limit).map(({ date, added, taken }) => (
+        {months.slice(0, limit).map(({ day, added, taken }) => (
           <Row
-            key={date}
-            title={monthYearText(date)}
+            key={day}
+            title={monthYearText(day)}
             subtitle={inAndOut(money.format(added), money.format(taken))}
             value={money.net(paise(added - taken))}
             valueTone={netTone(added - taken)}

@@ -1,0 +1,79 @@
+import type { Booked, Posted } from '../../domain/ledger/enter';
+import type { Position } from '../../domain/ledger/position';
+import {
+  LEDGER_COLLECTIONS,
+  LEDGER_KINDS,
+  type LedgerKind,
+  type RecordOfKind,
+} from '../../domain/ledger/postings';
+import type { Moves } from '../../domain/ledger/preview';
+import { changedId, written, type Change } from '../../domain/records/changes';
+import type { Db } from '../database';
+import { findByIds, selectRecords } from '../read';
+import { readAccounts } from './ledger';
+import { readFund } from './welfare';
+
+export async function readBalances(db: Db): Promise<Position> {
+  const [accounts, fund] = await Promise.all([readAccounts(db), readFund(db)]);
+  return { balances: new Map(accounts.map(({ playerId, balance }) => [playerId, balance])), fund };
+}
+
+export async function readPosted(db: Db, sourceId: string): Promise<Posted> {
+  const from = <T extends 'ledgerEntries' | 'welfareEntries'>(collection: T) =>
+    selectRecords(db, collection, `select * from ${collection} where sourceId = ? order by rowid`, [
+      sourceId,
+    ]);
+  const [ledger, welfare] = await Promise.all([from('ledgerEntries'), from('welfareEntries')]);
+  return { ledger, welfare };
+}
+
+/** The records of one kind in which a field has this value, each with its entries. */
+export async function readBookedBy<K extends LedgerKind>(
+  db: Db,
+  kind: K,
+  field: keyof RecordOfKind<K> & string,
+  value: string,
+): Promise<Booked<K>[]> {
+  const collection = LEDGER_COLLECTIONS[kind];
+  const sql = `select * from ${collection} where ${field} = ?`;
+  const records = await selectRecords(db, collection, sql, [value]);
+  return Promise.all(
+    records.map(async (record) => ({ kind, record, ...(await readPosted(db, record.id)) })),
+  );
+}
+
+/** A ledger record of any kind, with its entries. */
+export async function readBooked(db: Db, id: string): Promise<Booked | undefined> {
+  const found = await Promise.all(LEDGER_KINDS.map((kind) => readBookedBy(db, kind, 'id', id)));
+  return found.flat()[0];
+}
+
+/** A player's adjustments that were recorded after this place, the newest first. */
+export const readAdjustmentsAfter = (db: Db, playerId: string, seq: number) =>
+  selectRecords(
+    db,
+    'adjustments',
+    `select a.* from adjustments a cross join ledgerEntries e on e.sourceId = a.id
+     where a.playerId = ? and +e.playerId = a.playerId and +e.seq > ? order by e.seq desc`,
+    [playerId, seq],
+  );
+
+export async function readMoves(db: Db, changes: readonly Change[]): Promise<Moves> {
+  function replaced<T extends 'ledgerEntries' | 'welfareEntries'>(collection: T) {
+    const stored = changes.filter(
+      (change) => change.collection === collection && change.op !== 'create',
+    );
+    return findByIds(db, collection, stored.map(changedId));
+  }
+  const [ledger, welfare] = await Promise.all([
+    replaced('ledgerEntries'),
+    replaced('welfareEntries'),
+  ]);
+  return {
+    added: {
+      ledger: written(changes, 'ledgerEntries'),
+      welfare: written(changes, 'welfareEntries'),
+    },
+    taken: { ledger, welfare },
+  };
+}

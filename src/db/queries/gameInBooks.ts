@@ -1,0 +1,24 @@
+import type { GameInBooks } from '../../domain/correction/inBooks';
+import type { Db } from '../database';
+import { findRecord, findWhere } from '../read';
+import { readBookedBy, readPosted } from './booked';
+
+/** A settled game and all that it has in the books. */
+export async function readGameInBooks(db: Db, gameId: string): Promise<GameInBooks | undefined> {
+  const [game, [settlement], results, corrections, payments] = await Promise.all([
+    findRecord(db, 'games', gameId),
+    findWhere(db, 'settlements', { gameId }),
+    findWhere(db, 'results', { gameId }),
+    readBookedBy(db, 'correction', 'gameId', gameId),
+    readBookedBy(db, 'payment', 'gameId', gameId),
+  ]);
+  if (!game || !settlement) return undefined;
+  return {
+    game,
+    settlement,
+    results,
+    corrections,
+    payments,
+    posted: await readPosted(db, settlement.id),
+  };
+}

@@ -1,0 +1,27 @@
+import { strikeOut, unpost, type Booked, type Posted } from '../ledger/enter';
+import { remove, type Change } from '../records/changes';
+import type { AnyGame, GameResult, Settlement } from '../records/game';
+
+/** A settled game, with all that it has written apart from its play. */
+export interface GameInBooks {
+  game: AnyGame;
+  settlement: Settlement;
+  results: GameResult[];
+  /** As it was first settled. */
+  posted: Posted;
+  corrections: Booked<'correction'>[];
+  /** Those that were paid now. */
+  payments: Booked<'payment'>[];
+}
+
+/** The ledger entries of its settlement and its corrections. */
+export const entriesOfGame = ({ posted, corrections }: GameInBooks) =>
+  [posted, ...corrections].flatMap(({ ledger }) => ledger);
+
+/** Takes a game's money and statistics out of the books. Its payments are left to the caller. */
+export const unsettle = ({ settlement, results, posted, corrections }: GameInBooks): Change[] => [
+  remove('settlements', settlement.id),
+  ...results.map(({ id }) => remove('results', id)),
+  ...unpost(posted),
+  ...corrections.flatMap(strikeOut),
+];
