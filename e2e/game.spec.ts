@@ -109,7 +109,8 @@ test('a correction that later play contradicts asks what to keep', async ({ page
   await tap(page, 'cell-0-0', 'confirm', 'key-6', 'save-round');
   await expect(at(page, 'error')).toContainText('Round 2: Enter a score for A');
   await tap(page, 'keep-later', 'key-9', 'save-round');
-  await expect(at(page, 'effects')).toContainText('A’s total 60 → 15, now in');
+  await expect(at(page, 'new-total-0')).toHaveText('60 → 15');
+  await expect(at(page, 'effects')).toContainText('A is now in');
   await tap(page, 'confirm');
   await expectSeats(page, 'total', [15, 3, 4]);
 

@@ -53,7 +53,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await tap(page, 'split-manual');
     await expectAccessible(page);
     await tap(page, 'settlement-menu');
-    await page.getByRole('button', { name: 'Stake and welfare' }).click();
+    await page.getByRole('button', { name: 'Stake and rules' }).click();
     await expectAccessible(page);
     await tap(page, 'close-sheet', 'split-equal', 'confirm-settlement');
     await expect(at(page, 'rematch')).toBeVisible();

@@ -4,7 +4,7 @@ import { readPlayers } from '../db/queries/people';
 import { readSettings } from '../db/queries/settings';
 import { findRecord } from '../db/read';
 import { saveGroup } from './groups';
-import { addSeatEvent, correctStake } from './play';
+import { addSeatEvent, changeRules } from './play';
 import { archivePlayer, findOrAddPlayer, restorePlayer, savePlayer } from './players';
 import { setDefaultPenalties } from './settings';
 
@@ -54,7 +54,11 @@ test('a group remembers its rules, and a corrected stake', async () => {
   const { db, run, start } = await scorekeeper();
   await run(saveGroup, { id: 'friday', name: 'Friday', playerIds: ['A', 'B'] });
   const gameId = await start('pool201', { buyIn: 500_00, limit: 251 }, { groupId: 'friday' });
-  await run(correctStake, { gameId, ...rulesOf('pool201', { buyIn: 50_00 }) });
+  await run(changeRules, {
+    gameId,
+    type: 'pool201',
+    rules: rulesOf('pool201', { buyIn: 50_00, limit: 251 }),
+  });
   await run(saveGroup, { id: 'friday', name: 'Saturday', playerIds: ['A', 'C'] });
   expect((await findRecord(db, 'groups', 'friday')).rules.pool201).toMatchObject({
     buyIn: 50_00,

@@ -7,8 +7,8 @@ import type { GameLog } from '../domain/game/log';
 import { logChanges } from '../domain/game/logChanges';
 import * as play from '../domain/game/play';
 import { isUnfinished } from '../domain/game/revise';
+import { sameRules } from '../domain/game/rules';
 import { put, remove, update, type Change } from '../domain/records/changes';
-import type { Stake } from '../domain/records/rules';
 import { accept, refuse, type Result } from '../domain/result';
 import { ALREADY_DONE, NOT_FOUND, transact, type Action } from './context';
 import { checkCanPlay } from './players';
@@ -69,14 +69,11 @@ const checkNewcomers: Alongside = async (db, before, after) => {
   return refusal ? refuse(refusal) : accept([]);
 };
 
-/** A group that took its stake from this game takes the corrected one too. */
-const correctGroupStake: Alongside = async (db, before, { game }) => {
-  const group = game.groupId === null ? undefined : await findRecord(db, 'groups', game.groupId);
-  const remembered = group?.rules[game.type];
-  const fromThisGame = Object.entries(before.game.rules).every(
-    ([rule, value]) => remembered?.[rule as keyof typeof remembered] === value,
-  );
-  if (!group || !fromThisGame) return accept([]);
+/** A group that took its rules from this game takes the new ones too, but not a mere copy's. */
+const changeGroupRules: Alongside = async (db, before, { game }) => {
+  if (game.groupId === null || game.correctsId !== null) return accept([]);
+  const group = await findRecord(db, 'groups', game.groupId);
+  if (!group || !sameRules(before.game.rules, group.rules[game.type])) return accept([]);
   return accept([
     update('groups', { ...group, rules: { ...group.rules, [game.type]: game.rules } }),
   ]);
@@ -88,7 +85,7 @@ export const correctRound = gameAction(correction.correctRound, dropDraftIfRewou
 export const addSeatEvent = gameAction(play.addSeatEvent, checkNewcomers);
 export const undo = gameAction(play.undo, dropDraftIfRewound);
 export const arrangeTable = gameAction(lifecycle.arrangeTable, checkNewcomers);
-export const correctStake = gameAction<Stake>(lifecycle.correctStake, correctGroupStake);
+export const changeRules = gameAction(correction.changeRules, changeGroupRules);
 export const relabelGame = gameAction(lifecycle.relabelGame);
 export const endGame = gameAction(
   (log, _, now) => lifecycle.endGame(log, now),

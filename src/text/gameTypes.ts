@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
+import type { AnyGame } from '../domain/records/game';
 import type { GameType } from '../domain/records/rules';
 import { appI18n } from './i18n';
 
@@ -15,3 +16,11 @@ const NAMES: Record<GameType, MessageDescriptor> = {
 /** A result may have no type. */
 export const gameTypeName = (type: GameType | null, i18n = appI18n): string =>
   i18n._(type ? NAMES[type] : msg`Game`);
+
+/** What a game is called: its name, or else its type. */
+export const gameTitle = (game: Pick<AnyGame, 'name' | 'type'>, i18n = appI18n): string =>
+  game.name ?? gameTypeName(game.type, i18n);
+
+/** The type of a game whose title does not say it. */
+export const typeBesideName = ({ name, type }: Pick<AnyGame, 'name' | 'type'>, i18n = appI18n) =>
+  name !== null && type !== null && gameTypeName(type, i18n);

@@ -135,6 +135,15 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
   wrongState: ({ state }) => STATES[state],
   gameChanged: msg`The game has moved on since this was opened. Check the scoreboard and try again.`,
   notReopened: msg`Reopen the game to correct an earlier round.`,
+  typeFixed: msg`Only a pool can change its type, and only to another pool.`,
+  roundsMissed: ofPlayers((names, players) =>
+    msg({
+      message: plural(players, {
+        one: `${names} missed a round, so the lowest total cannot take all.`,
+        other: `${names} missed rounds, so the lowest total cannot take all.`,
+      }),
+    }),
+  ),
   correctionConflict({ conflict: { roundIndex, seatEventId, cause } }, voice) {
     const reason = refusalText(cause, voice);
     return seatEventId ? afterRound(roundIndex, reason) : inRound(roundIndex + 1, reason);
@@ -181,7 +190,7 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
     (amount) => msg`${amount} more was won than lost. Correct the amounts.`,
   ),
   entryNotManual: msg`This entry goes when its game or write-off is removed.`,
-  gameHasPayments: msg`Payments count against this game, so it cannot be deleted while they stand.`,
+  gameHasPayments: msg`Payments count against this game. Void it, or remove them too.`,
   isCorrection: msg`This is a correction of a settled game. Save the correction instead.`,
   correctionEmpty: msg`A game needs at least one round. To take it out of the books, void it.`,
 };

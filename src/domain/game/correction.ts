@@ -1,64 +1,25 @@
-import type { Entries, Round } from '../records/game';
+import type { Entries, Game, Round } from '../records/game';
+import type { Rules } from '../records/rules';
+import type { Refusal } from '../refusal';
 import { accept, refuse, type Result } from '../result';
-import { eventsOf, idOf, withEvents, type GameEvent, type GameLog } from './log';
-import { openingTable, playEvent, roundStep, tryReplay } from './replay';
-import { afterPlay, wrongState } from './revise';
-import { checkRoundCanStart, entriesOf, readEntries, type Scores } from './round';
+import { mendLaterPlay, rescored, type Remedy } from './laterPlay';
+import { checkStarters, startersOf } from './lifecycle';
+import type { GameLog } from './log';
+import { roundStep } from './replay';
+import { afterPlay, isOver, isUnfinished, stampedSeatEvents, withGame, wrongState } from './revise';
+import { readEntries, scoreOf } from './round';
+import { checkRules, sameRules } from './rules';
+import { allows, typesLike } from './variants';
 
-/** What to do about later play that a correction makes impossible. */
-export type Resolution =
-  | { mode: 'rollBack' }
-  /** `answers` holds, by round index, the rounds that had to be filled in again. */
-  | { mode: 'keepLater'; answers: Record<number, Entries> };
-
-export interface Correction {
+export interface RoundEdit extends Remedy {
   roundIndex: number;
   entries: Entries;
-  resolution?: Resolution;
-}
-
-/** The round with these scores, marked as edited if they are not the ones that it had. */
-function rescored(round: Round, { scores, kinds }: Scores): Round {
-  const same = Object.keys({ ...round.scores, ...scores }).every(
-    (id) => round.scores[id] === scores[id] && round.kinds[id] === kinds[id],
-  );
-  return same ? round : { ...round, scores, kinds, edited: true };
-}
-
-/** Replays the log, dropping what no longer stands and asking for what is now missing. */
-function keepLater(log: GameLog, answers: Record<number, Entries>): Result<GameLog> {
-  const { game } = log;
-  const kept: GameEvent[] = [];
-  let table = openingTable(log);
-  for (let event of eventsOf(log)) {
-    if (event.kind === 'round') {
-      if (checkRoundCanStart(game, table)) break;
-      const roundIndex = event.round.index;
-      const entries = answers[roundIndex] ?? entriesOf(game, table, event.round);
-      const scores = readEntries(game, table, entries);
-      if (!scores.ok) {
-        const cause = scores.refusal;
-        return refuse({ code: 'roundNeedsScores', roundIndex, table, entries, cause });
-      }
-      event = { kind: 'round', round: rescored(event.round, scores.value) };
-    }
-    const played = playEvent(game, table, event);
-    if (!played.ok) continue;
-    table = played.value;
-    kept.push(event);
-  }
-  return accept(withEvents(log, kept));
-}
-
-function rollBack(log: GameLog, roundId: string): GameLog {
-  const events = eventsOf(log);
-  return withEvents(log, events.slice(0, events.findIndex((e) => idOf(e) === roundId) + 1));
 }
 
 /** Gives the game as it would be after the correction, so it serves the preview and the save. */
-export function correctRound(log: GameLog, correction: Correction, now: number): Result<GameLog> {
+export function correctRound(log: GameLog, edit: RoundEdit, now: number): Result<GameLog> {
   const { game, rounds } = log;
-  const { roundIndex, entries, resolution } = correction;
+  const { roundIndex, entries } = edit;
   const step = roundStep(log, roundIndex);
   if (!step) return refuse({ code: 'notFound' });
   const scores = readEntries(game, step.before, entries);
@@ -69,13 +30,51 @@ export function correctRound(log: GameLog, correction: Correction, now: number):
   if (roundIndex < rounds.length - 1 && !game.reopened) return refuse({ code: 'notReopened' });
 
   const edited = { ...log, rounds: rounds.map((other) => (other === step.round ? round : other)) };
-  const replayed = tryReplay(edited);
-  if (replayed.ok) return accept(afterPlay(edited, now));
-  if (!resolution) return refuse({ code: 'correctionConflict', conflict: replayed.refusal });
+  const mended = mendLaterPlay(edited, edit, now, () => roundIndex + 1);
+  return mended.ok ? accept(afterPlay(mended.value, now)) : mended;
+}
 
-  const resolved =
-    resolution.mode === 'rollBack'
-      ? accept(rollBack(edited, round.id))
-      : keepLater(edited, resolution.answers);
-  return resolved.ok ? accept(afterPlay(resolved.value, now)) : resolved;
+export type RulesEdit = Remedy & Pick<Game, 'type' | 'rules'>;
+
+/** Penalties take their new values, and a count is capped at the new maximum. */
+function underRules(round: Round, rules: Rules): Round {
+  const scores = Object.entries(round.kinds).map(([playerId, kind]) => {
+    const score = Math.min(round.scores[playerId] ?? 0, rules.maxCount);
+    return [playerId, scoreOf(rules, { kind, score }) ?? score] as const;
+  });
+  return rescored(round, { kinds: round.kinds, scores: Object.fromEntries(scores) });
+}
+
+function checkRulesEdit(log: GameLog, edit: RulesEdit): Refusal | null {
+  const { game, rounds } = log;
+  if (!typesLike(game.type).includes(edit.type)) return { code: 'typeFixed' };
+  if (allows(game, 'sitOut') && !allows(edit, 'sitOut')) {
+    const playerIds = game.playerIds.filter((id) => rounds.some(({ scores }) => !(id in scores)));
+    if (playerIds.length > 0) return { code: 'roundsMissed', playerIds };
+  }
+  return (
+    checkRules(edit.type, edit.rules) ??
+    checkStarters(edit.rules, { ...game, playerIds: startersOf(log) })
+  );
+}
+
+/** The game as if it had been played by these rules from the start. */
+export function changeRules(log: GameLog, edit: RulesEdit, now: number): Result<GameLog> {
+  const { game } = log;
+  const { type, rules } = edit;
+  if (!isUnfinished(game)) return wrongState(game);
+  if (type === game.type && sameRules(rules, game.rules)) return accept(log);
+  const refusal = checkRulesEdit(log, edit);
+  if (refusal) return refuse(refusal);
+
+  const rounds = log.rounds.map((round) => underRules(round, rules));
+  const edited = withGame({ ...log, rounds }, { type, rules }, now);
+  const mended = mendLaterPlay(edited, edit, now, (conflict) => conflict.roundIndex);
+  if (!mended.ok) return mended;
+  const next = mended.value;
+  // A game that was ended or reopened by choice stays so, unless the change moves its end.
+  const endsAsBefore = isOver(next) === isOver(log) && next.rounds.length === rounds.length;
+  return accept(
+    endsAsBefore ? { ...next, seatEvents: stampedSeatEvents(next) } : afterPlay(next, now),
+  );
 }

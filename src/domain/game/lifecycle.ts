@@ -1,12 +1,12 @@
 import { checkDay, gameDayOf, type Day } from '../days';
 import { parseGameName } from '../input/text';
 import type { Game } from '../records/game';
-import type { Rules, Stake } from '../records/rules';
+import type { Rules } from '../records/rules';
 import type { Refusal } from '../refusal';
 import { accept, refuse, type Result } from '../result';
 import { lateJoiners, type GameLog } from './log';
 import { replay } from './replay';
-import { isUnfinished, stampedSeatEvents, withGame, wrongState } from './revise';
+import { isUnfinished, withGame, wrongState } from './revise';
 import { checkRules, tableSize } from './rules';
 import { nextDealerAmong, seatsHeld } from './table';
 
@@ -111,16 +111,6 @@ export function arrangeTable(log: GameLog, seating: Seating, now: number): Resul
   const next = withGame(log, { playerIds, firstDealerId }, now);
   const refusal = checkStarters(game.rules, { playerIds: startersOf(next), firstDealerId });
   return refusal ? refuse(refusal) : accept(next);
-}
-
-export function correctStake(log: GameLog, stake: Stake, now: number): Result<GameLog> {
-  if (!isUnfinished(log.game)) return wrongState(log.game);
-  const { buyIn, pointValue, welfareMode, welfareValue } = stake;
-  const rules = { ...log.game.rules, buyIn, pointValue, welfareMode, welfareValue };
-  const refusal = checkRules(log.game.type, rules);
-  if (refusal) return refuse(refusal);
-  const next = withGame(log, { rules }, now);
-  return accept({ ...next, seatEvents: stampedSeatEvents(next) });
 }
 
 export function discardGame(log: GameLog, now: number): Result<GameLog> {

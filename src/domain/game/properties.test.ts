@@ -4,12 +4,13 @@ import { sitDown, valueOf } from '../../../test/play';
 import { GAME_TYPES } from '../records/rules';
 import { outcomeOf, prizeOf } from '../settlement/outcome';
 import { resultsOf } from '../settlement/results';
-import { correctRound } from './correction';
-import { reopenGame } from './lifecycle';
+import { changeRules, correctRound } from './correction';
+import { reopenGame, startersOf } from './lifecycle';
 import { eventsOf, idOf } from './log';
 import { addRound, addSeatEvent, undo } from './play';
 import { replay, roundStep } from './replay';
 import { stampedSeatEvents } from './revise';
+import { entriesOf } from './round';
 import { idsIn, seatsHeld } from './table';
 import { variantOf } from './variants';
 
@@ -31,6 +32,14 @@ const houseRules = fc.record({
   pointsMethod: fc.constantFrom('perRound', 'lowestTotal'),
   largeTable: fc.boolean(),
 });
+const newRules = fc
+  .tuple(houseRules, fc.array(fc.integer({ min: 1, max: 50 }), { minLength: 3, maxLength: 3 }))
+  .map(([rules, [drop, middle, full]]) => ({
+    ...rules,
+    dropPenalty: drop,
+    middleDropPenalty: drop + middle,
+    maxCount: drop + middle + full,
+  }));
 const entry = fc.oneof(
   {
     weight: 6,
@@ -51,31 +60,54 @@ const move = fc.record({
     'keepLater',
     'rollBack',
   ),
+  newRules: fc.option(newRules, { freq: 2 }),
+  takesOffers: fc.boolean(),
   pick: fc.nat(1000),
   sitsOut: fc.boolean(),
   losers: fc.array(entry, { minLength: 10, maxLength: 10 }),
 });
 
-function fill(log, table, { pick, losers, sitsOut }) {
+const capped = (one, { maxCount }) => (one.score > maxCount ? { ...one, score: maxCount } : one);
+
+function fill({ game: { type, rules } }, table, { pick, losers, sitsOut }) {
   const playerIds = idsIn(table);
-  const entries = Object.fromEntries(playerIds.map((id, seat) => [id, losers[seat]]));
-  const { type, rules } = log.game;
+  const entries = Object.fromEntries(
+    playerIds.map((id, seat) => [id, capped(losers[seat], rules)]),
+  );
   if (sitsOut && type === 'points' && rules.pointsMethod === 'perRound' && playerIds.length > 2) {
     entries[playerIds[(pick + 1) % playerIds.length]] = { kind: 'sitOut' };
   }
   return { ...entries, [playerIds[pick % playerIds.length]]: { kind: 'win' } };
 }
 
+/** Takes an edit through its conflicts, as the screens do. */
+function resolve(edit, step) {
+  const remedy = { reentries: [] };
+  for (;;) {
+    const result = edit(remedy);
+    const { code, offers, roundIndex, table } = result.refusal ?? {};
+    if (code === 'roundNeedsScores') {
+      remedy.resolution.answers[roundIndex] = fill(result.refusal, table, step);
+    } else if (code !== 'correctionConflict') {
+      return result;
+    } else if (step.takesOffers && offers.length > 0) {
+      remedy.reentries.push({ ...offers[0], eventId: `${step.id}-${remedy.reentries.length}` });
+    } else {
+      remedy.resolution = { mode: step.kind, answers: {} };
+    }
+  }
+}
+
+const withRules = (log, rules, remedy) =>
+  changeRules(log, { type: log.game.type, rules: { ...log.game.rules, ...rules }, ...remedy }, 1);
+
 function correct(log, step) {
+  if (step.newRules) return resolve((remedy) => withRules(log, step.newRules, remedy), step);
   const roundIndex = step.pick % log.rounds.length;
   const entries = fill(log, roundStep(log, roundIndex).before, step);
   const open = valueOf(reopenGame(log, 1));
-  const resolution = { mode: step.kind, answers: {} };
-  for (;;) {
-    const result = correctRound(open, { roundIndex, entries, resolution }, 1);
-    if (result.refusal?.code !== 'roundNeedsScores') return { ok: true, value: valueOf(result) };
-    resolution.answers[result.refusal.roundIndex] = fill(log, result.refusal.table, step);
-  }
+  const edit = (remedy) => correctRound(open, { roundIndex, entries, ...remedy }, 1);
+  return { ok: true, value: valueOf(resolve(edit, step)) };
 }
 
 function attempt(log, step, id) {
@@ -85,7 +117,7 @@ function attempt(log, step, id) {
     return addRound(log, { roundId: id, entries: fill(log, table, step) }, 1);
   }
   if (kind === 'undo') return undo(log, { eventId: idOf(eventsOf(log).at(-1)) }, 1);
-  if (kind === 'keepLater' || kind === 'rollBack') return correct(log, step);
+  if (kind === 'keepLater' || kind === 'rollBack') return correct(log, { ...step, id });
   const out = table.seats.filter((seat) => seat.status === 'out').map((seat) => seat.playerId);
   const candidates = kind === 'reentry' && out.length > 0 ? out : PLAYERS;
   return addSeatEvent(
@@ -184,4 +216,59 @@ test('every settlement adds up to the paisa, however the prize is split', () => 
       });
     }
   });
+});
+
+/** Checks the last state of each game against other rules. Gives how many checks applied. */
+function forAllNewRules(check) {
+  let applied = 0;
+  const property = fc.property(histories, newRules, (logs, rules) => {
+    applied += Number(check(logs.at(-1), rules));
+  });
+  fc.assert(property, { seed: 201, numRuns: 300 });
+  return applied;
+}
+
+test('a game whose rules change is the game that those rules would have given', () => {
+  const applied = forAllNewRules((log, rules) => {
+    const changed = withRules(log, rules, { resolution: { mode: 'rollBack' } });
+    if (!changed.ok) return false;
+    let fresh = sitDown(log.game.type, startersOf(log), changed.value.game.rules);
+    for (const { before, round, seatEvent } of replay(log).steps) {
+      if ((round?.index ?? seatEvent.roundIndex) >= changed.value.rounds.length) break;
+      const typed = Object.entries(round ? entriesOf(log.game, before, round) : {});
+      const entries = Object.fromEntries(typed.map(([id, one]) => [id, capped(one, rules)]));
+      fresh = valueOf(
+        round
+          ? addRound(fresh, { roundId: round.id, entries }, 1)
+          : addSeatEvent(fresh, { ...seatEvent, eventId: seatEvent.id }, 1),
+      );
+    }
+    const scoresOf = ({ rounds }) => rounds.map(({ scores, kinds }) => ({ scores, kinds }));
+    const entrants = ({ seatEvents }) => seatEvents.map((e) => [e.id, e.newScore, e.amount]);
+    expect(scoresOf(changed.value)).toEqual(scoresOf(fresh));
+    expect(entrants(changed.value).slice(0, fresh.seatEvents.length)).toEqual(entrants(fresh));
+    return true;
+  });
+  expect(applied).toBeGreaterThan(100);
+});
+
+test('a re-entry that is offered stands, on the score that was offered', () => {
+  const applied = forAllNewRules((log) => {
+    const rules = {
+      limit: Math.ceil(log.game.rules.limit / 2),
+      dropPenalty: 1,
+      reentryAllowed: true,
+    };
+    const offer = withRules(log, rules).refusal?.offers?.[0];
+    if (!offer) return false;
+    const reentries = [{ ...offer, eventId: 'offered' }];
+    const step = { kind: 'keepLater', pick: 0, losers: Array(10).fill({ kind: 'drop' }) };
+    const after = valueOf(
+      resolve((remedy) => withRules(log, rules, { ...remedy, reentries }), step),
+    );
+    expect(after.seatEvents.find(({ id }) => id === 'offered').newScore).toBe(offer.score);
+    expect(after.rounds[offer.roundIndex].scores).toHaveProperty(offer.playerId);
+    return true;
+  });
+  expect(applied).toBeGreaterThan(20);
 });

@@ -25,6 +25,13 @@ export interface IllegalMove {
   cause: RoundRefusal | SeatRefusal;
 }
 
+/** A re-entry before this round, by which a player whom an edit puts out keeps their scores. */
+export interface ReentryOffer {
+  playerId: string;
+  roundIndex: number;
+  score: number;
+}
+
 export type RulesRefusal =
   | { code: 'dropNotPositive' | 'middleBelowDrop' | 'maxCountBelowMiddle' | 'limitNotAboveDrop' }
   | { code: 'welfarePercentTooHigh' | 'maxReentriesNotPositive' };
@@ -35,11 +42,20 @@ export type GameRefusal =
   | RulesRefusal
   | { code: 'playerCount'; max: number }
   | { code: 'wrongState'; state: Game['state'] }
-  | { code: 'gameTooLong' | 'gameChanged' | 'notReopened' }
-  | { code: 'correctionConflict'; conflict: IllegalMove }
+  | { code: 'gameTooLong' | 'gameChanged' | 'notReopened' | 'typeFixed' }
+  | { code: 'roundsMissed'; playerIds: string[] }
+  /** `game` has the rules as edited, and `rollBackTo` is the last round that rolling back keeps. */
+  | {
+      code: 'correctionConflict';
+      game: Game;
+      conflict: IllegalMove;
+      offers: ReentryOffer[];
+      rollBackTo: number;
+    }
   /** Keeping the later rounds needs this one filled in again, for the table as it now stands. */
   | {
       code: 'roundNeedsScores';
+      game: Game;
       roundIndex: number;
       table: Table;
       entries: Entries;

@@ -24,12 +24,14 @@ export const withGame = (log: GameLog, fields: Partial<Game>, now: number): Game
   game: { ...log.game, ...fields, updatedAt: now },
 });
 
+export const isOver = (log: GameLog): boolean =>
+  variantOf(log.game.type).isOver(log.game.rules, replay(log).table);
+
 /** Brings the stored figures and the state in line with play that has just changed. */
 export function afterPlay(log: GameLog, now: number): GameLog {
-  const over = variantOf(log.game.type).isOver(log.game.rules, replay(log).table);
   return withGame(
     { ...log, seatEvents: stampedSeatEvents(log) },
-    over ? { state: 'ended', endedAt: now } : { state: 'active', endedAt: null },
+    isOver(log) ? { state: 'ended', endedAt: now } : { state: 'active', endedAt: null },
     now,
   );
 }

@@ -32,6 +32,9 @@ export function checkRules(type: GameType, rules: Rules): RulesRefusal | null {
   return variantOf(type).checkRules(rules);
 }
 
+export const sameRules = (rules: Rules, other: Rules | undefined): boolean =>
+  Object.entries(rules).every(([rule, value]) => other?.[rule as keyof Rules] === value);
+
 export const tableSize = (rules: Pick<Rules, 'largeTable'>): number =>
   rules.largeTable ? LIMITS.largeTable : LIMITS.table;
 

@@ -1,5 +1,6 @@
 import { play, seatsOf, sitDown, tryMove, valueOf, withTotals } from '../../../test/play';
-import { correctStake, rematchSetup } from './lifecycle';
+import { changeRules } from './correction';
+import { rematchSetup } from './lifecycle';
 import { eventsOf, idOf } from './log';
 import { undo } from './play';
 
@@ -50,7 +51,9 @@ describe('re-entry', () => {
   test('it costs the buy-in, and follows a corrected one', () => {
     const log = play(aIsOut(), 'reentry A');
     expect(log.seatEvents[0]).toMatchObject({ newScore: 60, amount: 100_00 });
-    const corrected = valueOf(correctStake(log, { ...log.game.rules, buyIn: 50_00 }, 2));
+    const corrected = valueOf(
+      changeRules(log, { type: log.game.type, rules: { ...log.game.rules, buyIn: 50_00 } }, 2),
+    );
     expect(corrected.seatEvents[0].amount).toBe(50_00);
   });
 });

@@ -12,8 +12,8 @@ export const PENALTIES = ['dropPenalty', 'middleDropPenalty', 'maxCount'] as con
 export const PenaltiesSchema = v.object(v.entriesFromList(PENALTIES, wholeNumber(1, LIMITS.score)));
 export type Penalties = v.InferOutput<typeof PenaltiesSchema>;
 
-/** The part of the rules that can be corrected until the game is settled. */
-const StakeSchema = v.object({
+/** The part of the rules that moves money and no score. */
+export const StakeSchema = v.object({
   buyIn: v.pipe(
     UnsignedPaiseSchema,
     v.check((amount) => amount <= LIMITS.amount, failsWith({ code: 'buyInTooLarge' })),

@@ -4,7 +4,7 @@ import { variantOf } from '../../domain/game/variants';
 import { parseWelfarePercent, parseWholeNumber } from '../../domain/input/numbers';
 import { LIMITS } from '../../domain/limits';
 import { toDecimalText } from '../../domain/money/format';
-import type { GameType, Rules } from '../../domain/records/rules';
+import { StakeSchema, type GameType, type Rules } from '../../domain/records/rules';
 import type { Refusal } from '../../domain/refusal';
 import { accept, refuse, type Result } from '../../domain/result';
 import type { Money } from '../../state/queries/settings';
@@ -29,6 +29,10 @@ export interface RulesFormProps {
   errors: RulesErrors;
   onChange: (edit: Partial<RulesForm>) => void;
 }
+
+export const isStakeField = (field: string): boolean => field in StakeSchema.entries;
+
+export const isStakeAtFault = (errors: RulesErrors) => Object.keys(errors).some(isStakeField);
 
 const amountText = (scaled: number, decimals: number) =>
   scaled === 0 ? '' : toDecimalText(scaled, decimals);

@@ -175,9 +175,14 @@ async function arrangeTable(world, game) {
 }
 
 async function correctStake({ roll, act, model }, game) {
-  const stake = anyStake(roll);
-  const rules = { ...game.rules, ...stake };
-  if (!(await act('correctStake', stake, isUnfinished(game) && areSoundRules({ ...game, rules }))))
+  const rules = { ...game.rules, ...anyStake(roll) };
+  if (
+    !(await act(
+      'changeRules',
+      { type: game.type, rules },
+      isUnfinished(game) && areSoundRules({ ...game, rules }),
+    ))
+  )
     return;
   const remembered = model.groups.get(game.groupId)?.rules;
   if (isDeepStrictEqual(remembered?.[game.type], game.rules)) remembered[game.type] = rules;

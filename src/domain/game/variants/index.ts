@@ -1,5 +1,5 @@
 import type { Game } from '../../records/game';
-import type { GameType } from '../../records/rules';
+import { GAME_TYPES, type GameType } from '../../records/rules';
 import { points } from './points';
 import { pool } from './pool';
 import { single } from './single';
@@ -17,6 +17,10 @@ export const variantOf = (type: GameType): Variant => VARIANTS[type];
 
 export const hasHouseRule = (type: GameType, rule: HouseRule): boolean =>
   VARIANTS[type].houseRules.includes(rule);
+
+/** The types that a game can change to: those that differ only in their limit. */
+export const typesLike = (type: GameType): GameType[] =>
+  hasHouseRule(type, 'limit') ? GAME_TYPES.filter((other) => hasHouseRule(other, 'limit')) : [type];
 
 export const allows = ({ type, rules }: Pick<Game, 'type' | 'rules'>, liberty: Liberty): boolean =>
   VARIANTS[type].liberties(rules).includes(liberty);

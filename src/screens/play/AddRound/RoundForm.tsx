@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { atom, useAtomValue, useStore, type Atom } from 'jotai';
 import { useState, type Dispatch, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import useLatestCallback from 'use-latest-callback';
 
 import { previewRound } from '../../../domain/game/round';
@@ -9,6 +11,7 @@ import type { Entries, Game, Round } from '../../../domain/records/game';
 import { useNameOf } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
+import { Sheet } from '../../../ui/Sheet';
 import { Keypad } from './Keypad';
 import { openPad, press, type Pad, type PadEvent } from './pad';
 import { PadNotice } from './PadNotice';
@@ -23,8 +26,10 @@ interface Props {
   saved?: Round;
   cursorId?: string;
   error?: string;
-  onChange: (entries: Entries) => void;
+  onChange?: (entries: Entries) => void;
   onSave: (entries: Entries) => void;
+  /** Makes it a sheet, and not a screen. */
+  onClose?: () => void;
   children?: ReactNode;
 }
 
@@ -36,6 +41,7 @@ export function RoundForm({
   children,
   onChange,
   onSave,
+  onClose,
   ...round
 }: Props) {
   const store = useStore();
@@ -47,7 +53,7 @@ export function RoundForm({
     const before = store.get(padAtom);
     const after = press(before, event);
     store.set(padAtom, after);
-    if (after.entries !== before.entries) onChange(after.entries);
+    if (after.entries !== before.entries) onChange?.(after.entries);
   });
   const save = () => onSave(store.get(padAtom).entries);
   const onEnter = useLatestCallback(() => {
@@ -56,20 +62,21 @@ export function RoundForm({
     else dispatch({ type: 'next' });
   });
 
-  return (
-    <Screen
-      bleed
-      noToasts
-      title={title}
-      footer={
-        <>
-          <PadNotice padAtom={padAtom} error={error} dispatch={dispatch} />
-          <Keypad dispatch={dispatch} />
-          <Button label={t`Save round`} testID="save-round" onPress={save} />
-        </>
-      }
-    >
-      <Rows {...round} padAtom={padAtom} dispatch={dispatch} onEnter={onEnter} />
+  const rows = <Rows {...round} padAtom={padAtom} dispatch={dispatch} onEnter={onEnter} />;
+  const footer = (
+    <>
+      <PadNotice padAtom={padAtom} error={error} dispatch={dispatch} />
+      <Keypad dispatch={dispatch} />
+      <Button label={t`Save round`} testID="save-round" onPress={save} />
+    </>
+  );
+  return onClose ? (
+    <Sheet dirty title={title} footer={footer} onClose={onClose}>
+      <View style={styles.bleed}>{rows}</View>
+    </Sheet>
+  ) : (
+    <Screen bleed noToasts title={title} footer={footer}>
+      {rows}
       {children}
     </Screen>
   );
@@ -100,3 +107,7 @@ function Rows({ table, saved, padAtom, ...row }: RowsProps) {
       />
     ));
 }
+
+const styles = StyleSheet.create((theme) => ({
+  bleed: { marginHorizontal: -theme.space.lg, marginBottom: -theme.space.lg },
+}));

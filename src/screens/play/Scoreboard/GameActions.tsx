@@ -50,7 +50,7 @@ export const GameActions = memo(function GameActions({
           canJoin && { label: t`Add a player`, icon: UserPlus, ...opens('join') },
           canLeave && { label: t`A player leaves`, icon: UserMinus, ...opens('leave') },
           isActive && { label: t`Seats and dealer`, icon: ListOrdered, ...opens('seats') },
-          { label: t`Stake and welfare`, icon: Banknote, ...opens('stake') },
+          { label: t`Stake and rules`, icon: Banknote, ...opens('stake') },
           { label: t`Discard game`, icon: Trash, destructive: true, ...opens('discard-game') },
         ]}
       />

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { GameLog } from '../../../domain/game/log';
 import { DiscardGameDialog } from '../DiscardGameDialog';
-import { StakeSheet } from '../StakeSheet';
+import { RulesSheet } from '../Edit/RulesSheet';
 import { EndDialog, UndoDialog } from './GameDialogs';
 import { ReentrySheet } from './ReentrySheet';
 import { JoinSheet, LeaveSheet, SeatsSheet } from './TableSheets';
@@ -19,7 +19,7 @@ export const OVERLAYS = {
   leave: LeaveSheet,
   seats: SeatsSheet,
   undo: UndoDialog,
-  stake: ({ log, onClose }: Props) => <StakeSheet game={log.game} onClose={onClose} />,
+  stake: RulesSheet,
   'end-game': EndDialog,
   'discard-game': DiscardGameDialog,
 } satisfies Record<string, ComponentType<Props>>;

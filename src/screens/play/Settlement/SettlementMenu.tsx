@@ -23,7 +23,12 @@ export function SettlementMenu({ onReopen, onOpen }: Props) {
           testID: 'reopen-game',
           onPress: onReopen,
         },
-        { label: t`Stake and welfare`, icon: Banknote, onPress: () => onOpen('stake') },
+        {
+          label: t`Stake and rules`,
+          icon: Banknote,
+          testID: 'stake',
+          onPress: () => onOpen('stake'),
+        },
         {
           label: t`Discard game`,
           icon: Trash,

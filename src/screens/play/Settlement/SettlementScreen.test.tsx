@@ -59,7 +59,7 @@ test('the stake is corrected on Settlement, which names the Points method', asyn
   const rules = { pointValue: 5000, pointsMethod: 'lowestTotal' };
   await gameAfter('points', rules, { A: 0, B: 40, C: 80 }, { A: 10, B: 0, C: 20 });
   await tapAll('end-game confirm settlement-menu');
-  await tapButton('Stake and welfare');
+  await tapButton('Stake and rules');
   typeInto('point-value', '1');
   await tapId('save-stake');
   expect(screen.getByText('Lowest total takes all')).toBeOnTheScreen();
@@ -108,7 +108,7 @@ test('a dirty sheet holds its screen, with one question even if both are dirty',
   );
   async function leaveFromSheet() {
     await tapId('settlement-menu');
-    await tapButton('Stake and welfare');
+    await tapButton('Stake and rules');
     typeInto('point-value', '3');
     await act(async () => navigation.goBack());
   }

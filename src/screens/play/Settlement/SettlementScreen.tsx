@@ -19,11 +19,11 @@ import { Screen } from '../../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { DiscardGameDialog } from '../DiscardGameDialog';
 import { DraftNotice } from '../DraftNotice';
+import { RulesSheet } from '../Edit/RulesSheet';
 import { GameGate } from '../GameGate';
 import { ResultLinks, ShareResult } from '../GameResult';
 import { useRefusalText } from '../../shared/useRefusalText';
 import { PotPanel, SettlementLines } from '../SettlementSummary';
-import { StakeSheet } from '../StakeSheet';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { PaidNow, type Paid } from './PaidNow';
 import { Rematch } from './Rematch';
@@ -132,7 +132,7 @@ function Settlement({ log }: { log: GameLog }) {
       {outcome && !isSettled && <PaidNow lines={outcome.lines} paid={paid} onChange={setPaid} />}
       {!isSettled && <DraftNotice log={log} onLeave={guard.allowLeaving} />}
       {isSettled && <ResultLinks log={log} settlement={settlement} nightTitle={t`Tonight`} />}
-      {open === 'stake' && <StakeSheet game={game} onClose={() => setOpen(null)} />}
+      {open === 'stake' && <RulesSheet log={log} onClose={() => setOpen(null)} />}
       {open === 'discard' && <DiscardGameDialog log={log} onClose={() => setOpen(null)} />}
       {guard.dialog}
     </Screen>
