@@ -25,6 +25,9 @@ test.each([
   ['２５０', 250_00],
   ['\u200e 007\u00a0', 7_00],
   ['0.70', 70],
+  ['120+80', 200_00],
+  ['₹1,000 + Rs. 250/- + .5', 1250_50],
+  ['0.70+0.10', 80],
   ['1,00,00,000', 1_00_00_000_00],
 ])('the amount %j is %i paise', (typed, value) => {
   expect(parseAmount(typed)).toEqual({ ok: true, value });
@@ -44,6 +47,13 @@ test.each([
   ['-5', 'numberNegative'],
   ['₹ −5', 'numberNegative'],
   ['-₹5', 'numberNegative'],
+  ['120+', 'numberUnreadable'],
+  ['120++80', 'numberUnreadable'],
+  ['120-80', 'numberUnreadable'],
+  ['1e+3', 'numberUnreadable'],
+  ['120+-80', 'numberNegative'],
+  ['5+12,00', 'numberCommaUnclear'],
+  ['1,00,00,000+1', 'numberTooLarge'],
   ['12.345', 'numberTooPrecise'],
   ['1,0000', 'numberTooPrecise'],
   ['1,00,00,000.01', 'numberTooLarge'],
@@ -57,10 +67,43 @@ test('the chosen currency symbol is read too', () => {
   expect(parseAmount('Rs. 50', 'Rs')).toEqual({ ok: true, value: 50_00 });
 });
 
+test.each([
+  ['12,00', 12_00, '12', 1200],
+  ['12,50', 12_50, '12.50', 1250],
+  ['1,05', 1_05, '1.05', 105],
+  ['₹ १००,००', 100_00, '100', 10000],
+])('%j is %i paise with decimal commas, and elsewhere asks', (typed, value, ...readings) => {
+  const [asDecimals, asThousands] = readings;
+  expect(parseAmount(typed, '₹', ',')).toEqual({ ok: true, value });
+  expect(parseAmount(typed, '₹', '.').refusal).toEqual({
+    code: 'numberCommaUnclear',
+    asDecimals,
+    asThousands,
+  });
+});
+
+test('a stored symbol that looks like part of a number changes no amount', () => {
+  expect(parseAmount('.5', '.').value).toBe(50);
+  expect(parsePointValue('.25', '.').value).toBe(2500);
+  expect(parseAmount('२५०', '२').value).toBe(250_00);
+  expect(parseAmount('–5', '–').refusal.code).toBe('numberNegative');
+});
+
+test('a sum is its parts added, to the paisa', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(9999_99), { minLength: 1, maxLength: 6 }), (parts) => {
+      const typed = parts.map((part) => toDecimalText(part, 2)).join('+');
+      expect(parseAmount(typed).value).toBe(parts.reduce((sum, part) => sum + part));
+    }),
+    { seed: 4 },
+  );
+});
+
 test('a point value has four decimals, so a comma before three digits is unclear', () => {
   expect(parsePointValue('0.0625')).toEqual({ ok: true, value: 625 });
   expect(parsePointValue('0,125')).toEqual({ ok: true, value: 1250 });
   expect(parsePointValue('1,250').refusal.code).toBe('numberCommaUnclear');
+  expect(parsePointValue('1,250', '€', ',').value).toBe(12500);
   expect(parsePointValue('0.00001').refusal).toEqual({ code: 'numberTooPrecise', decimals: 4 });
 });
 
@@ -72,11 +115,13 @@ test('welfare is 0 to 20 percent, and a count is whole', () => {
 });
 
 test('whatever the app shows or prefills reads back as the same amount', () => {
-  const symbols = fc.constantFrom('₹', '$', 'AED', 'Rs.', 'kr');
+  const symbols = fc.constantFrom('₹', '$', 'AED', 'Rs.', 'kr', '.', '/');
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 1_00_00_000_00 }), symbols, (value, symbol) => {
-      expect(parseAmount(formatMoney(value, symbol), symbol)).toEqual({ ok: true, value });
-      expect(parseAmount(toDecimalText(value, 2), symbol)).toEqual({ ok: true, value });
+      for (const mark of ['.', ',']) {
+        expect(parseAmount(formatMoney(value, symbol), symbol, mark).value).toBe(value);
+        expect(parseAmount(toDecimalText(value, 2), symbol, mark).value).toBe(value);
+      }
     }),
     { seed: 1, numRuns: 1000 },
   );
@@ -144,9 +189,10 @@ test.each([
       const { ok, value, refusal } = parse(typed);
       if (!ok) return refusal.code.startsWith('number');
       const inAscii = typed.replaceAll('२', '2').replaceAll('౫', '5');
-      const isSigned = /[-−]/.test(typed.replace(/\/\u200b*-/, ''));
+      const isSigned = /[-−]/.test(typed.replace(/\/\u200b*-/g, ''));
       const isBounded = Number.isInteger(value) && value >= 0 && value <= max;
-      return isBounded && !isSigned && significant(String(value)) === significant(inAscii);
+      const hasDigits = typed.includes('+') || significant(String(value)) === significant(inAscii);
+      return isBounded && !isSigned && hasDigits;
     }),
     { seed: 2, numRuns: 20_000, examples: HUGE },
   );

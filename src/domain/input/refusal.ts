@@ -1,5 +1,7 @@
 export type NumberRefusal =
-  | { code: 'numberBlank' | 'numberNegative' | 'numberUnreadable' | 'numberCommaUnclear' }
+  | { code: 'numberBlank' | 'numberNegative' | 'numberUnreadable' }
+  /** The two readings, in whole units. */
+  | { code: 'numberCommaUnclear'; asDecimals: string; asThousands: number }
   | { code: 'numberTooPrecise'; decimals: number }
   /** `max` is in whole units, as it would be typed. */
   | { code: 'numberTooLarge'; max: number };

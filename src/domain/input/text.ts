@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { LIMITS } from '../limits';
+import { isPlainSymbol } from '../money/currency';
 import { UpiIdSchema } from '../records/fields';
 import { CurrencySchema } from '../records/settings';
 import { accept, refuse, type Result } from '../result';
@@ -24,8 +25,38 @@ const tidy = (typed: string) =>
 export const nameKey = (name: string): string =>
   tidy(name.replace(JOINERS, '')).normalize('NFKC').toLowerCase();
 
-export const matchesSearch = (name: string, search: string): boolean =>
-  nameKey(name).includes(nameKey(search));
+const LATIN_ACCENTS = /[\u0300-\u036f]/g;
+/** Letters whose mark Unicode does not take apart, and what a keyboard makes of " and -. */
+const PLAIN: Record<string, string> = {
+  ...{ ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' },
+  ...{ '“': '"', '”': '"', '‐': '-', '–': '-', '—': '-' },
+};
+
+/** As a plain keyboard would type it. The vowel signs of Indian scripts are not accents, and stay. */
+export const searchKey = (text: string): string =>
+  nameKey(text.replace(/[‘’ʼ`´]/g, "'"))
+    .normalize('NFD')
+    .replace(LATIN_ACCENTS, '')
+    .normalize('NFC')
+    .replace(/[^ -~]/g, (character) => PLAIN[character] ?? character);
+
+export function matchesSearch(text: string, search: string): boolean {
+  const [key, sought] = [searchKey(text), searchKey(search)];
+  return key.includes(sought) || key.replaceAll("'", '').includes(sought);
+}
+
+const BULLET = /^(?:\d+[.)]|[-*•]) /;
+
+/** The different names in a list that was typed with commas, or pasted from a chat. */
+export function splitNames(typed: string): string[] {
+  const names = new Map<string, string>();
+  for (const part of typed.split(/[,，،\r\n\u2028]/)) {
+    const name = tidy(part).replace(BULLET, '');
+    const key = nameKey(name);
+    if (key !== '' && !names.has(key)) names.set(key, name);
+  }
+  return [...names.values()];
+}
 
 export function parseName(typed: string): Result<string> {
   const name = tidy(typed);
@@ -55,7 +86,10 @@ export function parseUpiId(typed: string): Result<string | null> {
   return v.is(UpiIdSchema, id) ? accept(id) : refuse({ code: 'upiIdUnreadable' });
 }
 
+/** Stricter than the schema, which must go on opening a book that holds ".". */
 export function parseCurrency(typed: string): Result<string> {
   const symbol = tidy(typed);
-  return v.is(CurrencySchema, symbol) ? accept(symbol) : refuse({ code: 'currencyUnreadable' });
+  return v.is(CurrencySchema, symbol) && isPlainSymbol(symbol)
+    ? accept(symbol)
+    : refuse({ code: 'currencyUnreadable' });
 }

@@ -1,3 +1,4 @@
+import { isRupee, touchesDigits } from './currency';
 import type { Paise } from './paise';
 
 const MINUS = '−';
@@ -9,13 +10,14 @@ function splitScaled(scaled: number, decimals: number): [whole: string, fraction
 
 function withSymbol(scaled: number, decimals: number, currency: string): string {
   const [whole, fraction] = splitScaled(scaled, decimals);
-  const groups = currency === '₹' ? /\B(?=(?:\d{2})*\d{3}$)/g : /\B(?=(?:\d{3})+$)/g;
+  const groups = isRupee(currency) ? /\B(?=(?:\d{2})*\d{3}$)/g : /\B(?=(?:\d{3})+$)/g;
   const significant = fraction.replace(/0+$/, '');
   const tail = significant === '' ? '' : `.${significant.padEnd(2, '0')}`;
-  return `${scaled < 0 ? MINUS : ''}${currency}${whole.replace(groups, ',')}${tail}`;
+  const symbol = touchesDigits(currency) ? currency : `${currency} `;
+  return `${scaled < 0 ? MINUS : ''}${symbol}${whole.replace(groups, ',')}${tail}`;
 }
 
-/** ₹1,00,000, ₹280 or ₹12.50. */
+/** ₹1,00,000, ₹280, ₹12.50 or AED 40. */
 export const formatMoney = (amount: Paise, currency: string): string =>
   withSymbol(amount, 2, currency);
 

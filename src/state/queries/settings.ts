@@ -4,6 +4,7 @@ import { formatBalance } from '../../text/money';
 import { formatMoney, formatNet, formatPointValue } from '../../domain/money/format';
 import type { Paise } from '../../domain/money/paise';
 import { DEFAULT_SETTINGS, type Settings } from '../../domain/records/settings';
+import { decimalMark } from '../../platform/decimalMark';
 import { holdRead, useHeld } from './heldRead';
 
 const moneyIn = (currency: string) => ({
@@ -12,8 +13,8 @@ const moneyIn = (currency: string) => ({
   net: (amount: Paise) => formatNet(amount, currency),
   balance: (amount: Paise) => formatBalance(amount, currency),
   pointValue: (scaled: number) => formatPointValue(scaled, currency),
-  parse: (typed: string) => parseAmount(typed, currency),
-  parsePointValue: (typed: string) => parsePointValue(typed, currency),
+  parse: (typed: string) => parseAmount(typed, currency, decimalMark),
+  parsePointValue: (typed: string) => parsePointValue(typed, currency, decimalMark),
 });
 
 const withMoney = (settings: Settings) => ({ settings, money: moneyIn(settings.currency) });
