@@ -12,16 +12,16 @@ export interface StatsFilter extends DayRange {
   groupId: string | null;
 }
 
+const MEMBERS = '(select value from json_each((select playerIds from "groups" where id = ?)))';
+
+/** A group has its members' results in the games started from it, and in those where only they sat. */
 const MATCHES = `r.day between ? and ? and (? is null or r.type = ?)
-  and (? is null or r.gameId in (select id from games where groupId = ?))`;
+  and (? is null or r.playerId in ${MEMBERS} and r.gameId in (select id from games where groupId = ?
+    or not exists (select 1 from json_each(games.playerIds) where value not in ${MEMBERS})))`;
 
 const paramsOf = ({ from, to, type, groupId }: StatsFilter) => [
-  from,
-  to,
-  type,
-  type,
-  groupId,
-  groupId,
+  ...[from, to, type, type],
+  ...[groupId, groupId, groupId, groupId],
 ];
 
 /** Adds up each player's results among those that meet a condition. */
@@ -84,6 +84,7 @@ export const readRivals = (db: Db, filter: StatsFilter, playerId: string) =>
     db,
     `select other.playerId, count(*) as games, sum(r.rank < other.rank) as ahead, sum(r.rank > other.rank) as behind
      from results r cross join results other on other.gameId = r.gameId and other.playerId != r.playerId
-     where r.playerId = ? and ${MATCHES} group by other.playerId order by games desc`,
-    [playerId, ...paramsOf(filter)],
+     where r.playerId = ? and ${MATCHES} and (? is null or other.playerId in ${MEMBERS})
+     group by other.playerId order by games desc`,
+    [playerId, ...paramsOf(filter), filter.groupId, filter.groupId],
   );

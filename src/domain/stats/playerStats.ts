@@ -35,7 +35,7 @@ const MERITS = {
   games: ({ games }: Standing) => games,
   wins: ({ wins }: Standing) => wins,
   winRate,
-  // A late joiner who never played a round has no average, which is not the best one.
+  // One who never played a round has no average, which is not the best one.
   average: (standing: Standing) => (standing.rounds > 0 ? -averageScore(standing) : -Infinity),
 };
 
@@ -44,6 +44,12 @@ export type Order = keyof typeof MERITS;
 /** The best first. Net, and then wins, settle a tie. */
 export const ranked = (standings: readonly Standing[], order: Order): Standing[] =>
   [...standings].sort((a, b) => MERITS[order](b) - MERITS[order](a) || byNet(a, b));
+
+/** All who share the best figure, whatever would settle their places in the table. */
+export function leadersOf(standings: readonly Standing[], order: Order): Standing[] {
+  const best = Math.max(...standings.map(MERITS[order]));
+  return standings.filter((standing) => Number.isFinite(best) && MERITS[order](standing) === best);
+}
 
 function longestRun(games: readonly Played[], won: boolean): number {
   let [run, longest] = [0, 0];

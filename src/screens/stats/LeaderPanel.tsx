@@ -1,8 +1,11 @@
+import { t } from '@lingui/core/macro';
+
 import type { Order, Standing } from '../../domain/stats/playerStats';
 import { useNameOf } from '../../state/queries/players';
 import { usePremium } from '../../state/premium/entitlement';
 import { useMoney } from '../../state/queries/settings';
 import { usePlayerGames, type StatsFilter } from '../../state/queries/stats';
+import { factLine, listOf } from '../../text/lists';
 import { FeltPanel } from '../../ui/FeltPanel';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -12,14 +15,17 @@ import { Trend } from './Trend';
 
 interface Props {
   leader: Standing;
+  /** Those who are level with them. */
+  tied: readonly Standing[];
   order: Order;
   filter: StatsFilter;
 }
 
 /** Who tops the table, and with Premium how they got there. */
-export function LeaderPanel({ leader, order, filter }: Props) {
-  const isPremium = usePremium();
-  const games = usePlayerGames(filter, isPremium ? leader.playerId : null);
+export function LeaderPanel({ leader, tied, order, filter }: Props) {
+  // One player's line would pass for that of all who are level.
+  const hasTrend = usePremium() && tied.length === 0;
+  const games = usePlayerGames(filter, hasTrend ? leader.playerId : null);
   const nameOf = useNameOf();
   const isCramped = useCramped();
   const figures = figuresOf(leader, useMoney());
@@ -27,16 +33,19 @@ export function LeaderPanel({ leader, order, filter }: Props) {
     <FeltPanel testID="leader">
       <Stack gap="none">
         <Text variant="overline" tone="muted">
-          {orders().find(({ value }) => value === order)?.leader}
+          {factLine(
+            orders().find(({ value }) => value === order)?.leader,
+            tied.length > 0 && t`Tied`,
+          )}
         </Text>
         <Inline wrap justify="space-between" align="baseline">
-          <Text variant="title" tone="brass" style={SHRINK}>
-            {nameOf(leader.playerId)}
+          <Text variant={tied.length > 2 ? 'heading' : 'title'} tone="brass" style={SHRINK}>
+            {listOf([leader, ...tied].map(({ playerId }) => nameOf(playerId)))}
           </Text>
           <Text variant={isCramped ? 'figure' : 'figureLarge'}>{figures[order].figure}</Text>
         </Inline>
       </Stack>
-      {isPremium && <Trend games={games} />}
+      {hasTrend && <Trend games={games} />}
     </FeltPanel>
   );
 }

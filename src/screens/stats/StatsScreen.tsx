@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useCallback, useMemo, useState } from 'react';
 
-import { ranked, type Order } from '../../domain/stats/playerStats';
+import { leadersOf, ranked, type Order } from '../../domain/stats/playerStats';
 import { useGroups } from '../../state/queries/groups';
 import { usePremium } from '../../state/premium/entitlement';
 import { useLeaderboard } from '../../state/queries/stats';
@@ -35,7 +35,7 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
   const isPremium = usePremium();
 
   const sorted = useMemo(() => ranked(standings ?? [], order), [standings, order]);
-  const [leader] = sorted;
+  const [leader, ...tied] = leadersOf(sorted, order);
   const opened = sorted.find(({ playerId }) => playerId === openId);
   const subtitle = factLine(...filters.words, group?.name);
 
@@ -75,8 +75,8 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
           onClear={filters.isSet || group ? clear : undefined}
         />
       )}
-      {leader && <LeaderPanel leader={leader} order={order} filter={filter} />}
-      {leader && (
+      {leader && <LeaderPanel leader={leader} tied={tied} order={order} filter={filter} />}
+      {sorted.length > 0 && (
         <Section
           title={t`Leaderboard`}
           hint={isPremium ? t`Tap a player for their trend, streaks and head to head.` : undefined}
