@@ -12,6 +12,7 @@ import type { Tally } from '../../domain/stats/totals';
 import { sharePicture } from '../../actions/sharePicture';
 import { usePremium } from '../../state/premium/entitlement';
 import { useMoney } from '../../state/queries/settings';
+import { useIsSample } from '../../state/session/sample';
 import { Button } from '../../ui/Button';
 import { FeltPanel } from '../../ui/FeltPanel';
 import { GameTypeCard } from '../../ui/GameTypeCard';
@@ -19,6 +20,7 @@ import { Rule } from '../../ui/Paper';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Inline, Stack } from '../../ui/Stack';
+import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { useAppNavigation } from '../routes';
@@ -38,6 +40,7 @@ interface Props {
 function Picture({ title, subtitle, type, tallies, welfare, ref }: Props & { ref: Ref<View> }) {
   const money = useMoney();
   const isCramped = useCramped();
+  const isSample = useIsSample();
   return (
     <View ref={ref} collapsable={false} style={styles.frame} testID="picture">
       <FeltPanel style={styles.card}>
@@ -52,6 +55,9 @@ function Picture({ title, subtitle, type, tallies, welfare, ref }: Props & { ref
           </Stack>
           {type && !isCramped && <GameTypeCard type={type} />}
         </Inline>
+        {isSample && (
+          <Tag tone="brass" label={t`Sample · These players and amounts are made up.`} />
+        )}
         <Rule />
         <Tallies tallies={tallies} />
         <Rule />

@@ -1,11 +1,14 @@
-import { t } from '@lingui/core/macro';
+import { msg, t } from '@lingui/core/macro';
 import { useRef } from 'react';
 
-import { shareCsv, shareText } from '../../actions/share';
+import { shareText } from '../../actions/share';
 import type { Rows } from '../../text/reports/csv';
+import { message } from '../../text/reports/message';
 import type { Voice } from '../../text/voice';
 import { useWhenFresh } from '../../state/queries/useWhenFresh';
 import { useVoice } from '../../state/queries/voice';
+import { useIsSample } from '../../state/session/sample';
+import { shareCsv } from '../../state/shareCsv';
 import { showToast } from '../../ui/toast';
 
 export type Report<T> = (voice: Voice) => T | Promise<T>;
@@ -13,6 +16,7 @@ export type Report<T> = (voice: Voice) => T | Promise<T>;
 /** Writes a report and hands it to the share sheet, saying so if it was copied or failed. */
 export function useShare() {
   const voice = useVoice();
+  const isSample = useIsSample();
   const isSharing = useRef(false);
   async function attempt(share: () => Promise<void>) {
     if (isSharing.current) return;
@@ -23,11 +27,16 @@ export function useShare() {
   return {
     text: (report: Report<string>) =>
       attempt(async () => {
-        if ((await shareText(await report(voice))) === 'copied')
+        const mark =
+          isSample && voice.i18n._(msg`*Sample* · These players and amounts are made up.`);
+        if ((await shareText(message([mark], [await report(voice)]))) === 'copied')
           showToast(t`Copied, ready to paste`);
       }),
     csv: (name: string, report: Report<Rows>) =>
-      attempt(async () => shareCsv(name, await report(voice))),
+      attempt(async () => {
+        const { toCsv } = await import('../../text/reports/csv');
+        await shareCsv(name, toCsv(await report(voice)));
+      }),
   };
 }
 

@@ -10,8 +10,8 @@ import { readBlockers } from '../../db/queries/against';
 import { readSummary } from '../../db/queries/stats';
 import { findWhere } from '../../db/read';
 import type { Voice } from '../../text/voice';
-import { shareFile } from '../../platform/sharing';
 import { useActionContext } from '../session/book';
+import { shareCsv } from '../shareCsv';
 import { defineRead, usePages, useRead } from './useRead';
 
 export type { GameFilter, HistoryEntry };
@@ -40,7 +40,7 @@ export function useGamesExport() {
       readSummary(db, await playedGames(db, ids, onProgress)),
     async shareCsv(name: string, ids: string[], voice: Voice, onProgress?: OnProgress) {
       const data = await gamesCsv(db, ids, voice, onProgress);
-      await shareFile({ name: `${name}.csv`, mimeType: 'text/csv', data });
+      await shareCsv(name, data);
     },
   };
 }

@@ -13,7 +13,7 @@ import { readFund } from '../../db/queries/welfare';
 import { cashInHand } from '../../domain/ledger/account';
 import type { WelfareLine } from '../../domain/ledger/statement';
 import type { Voice } from '../../text/voice';
-import { shareFile } from '../../platform/sharing';
+import { shareCsv } from '../shareCsv';
 import { useActionContext } from '../session/book';
 import { defineRead, usePages, useRead } from './useRead';
 
@@ -52,9 +52,9 @@ export function useLedgerExport() {
   const { db } = useActionContext();
   return {
     async shareLedgerCsv(playerId: string | null, nameOf: Voice['nameOf'], onProgress: OnProgress) {
-      const name = playerId === null ? 'rummy-ledger.csv' : 'rummy-statement.csv';
+      const name = playerId === null ? 'rummy-ledger' : 'rummy-statement';
       const data = await ledgerCsv(db, playerId, nameOf, onProgress);
-      await shareFile({ name, mimeType: 'text/csv', data });
+      await shareCsv(name, data);
     },
     async recentStatement(playerId: string) {
       const limit = Math.max(FEWEST_SHARED, await countOpenEntries(db, playerId));
