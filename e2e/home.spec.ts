@@ -68,6 +68,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
     for (const name of ['Asha', 'Rao, "Anna"', '<b>']) {
       await page.keyboard.type(name);
       await page.keyboard.press('Enter');
+      if (name.includes(',')) await page.getByTestId('one-name').press('Enter');
+      await expect(page.getByTestId('new-player-name')).toBeFocused();
       await expect(page.getByTestId('new-player-name')).toHaveValue('');
     }
     await expect(page.getByTestId('player-row')).toContainText(['<b>', 'Asha', 'Rao, "Anna"']);

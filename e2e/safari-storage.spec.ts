@@ -89,7 +89,7 @@ test('a save is made once, at whichever of its steps the handles die', async ({ 
   for (let step = 0; (await safari(page, { callsLeft: step })).deaths.length === step; step++) {
     names.push(`Player ${step}`);
     await addPlayer(page, `Player ${step}`);
-    await expect(at(page, 'new-player-name')).toHaveValue('');
+    await expect(page.getByText(`Player ${step} added`)).toBeVisible();
     await expect(at(page, 'error')).toBeHidden();
   }
   expect((await safari(page)).deaths.slice(-2)).toEqual(['truncate', 'flush']);

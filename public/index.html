@@ -84,6 +84,9 @@
         touch-action: manipulation;
         -webkit-tap-highlight-color: transparent;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
     <script>
       // The database opens too late for the first paint, so the app leaves a copy of the choice here.

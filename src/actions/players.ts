@@ -2,13 +2,13 @@ import type { Db } from '../db/database';
 import { readUnfinishedGames } from '../db/queries/games';
 import { readBalance } from '../db/queries/ledger';
 import { readPlayers } from '../db/queries/people';
-import { findRecord } from '../db/read';
 import { parseName, parseUpiId } from '../domain/input/text';
-import { activePlayers, findByName, uniqueName } from '../domain/people';
-import { create, put, update } from '../domain/records/changes';
+import { LIMITS } from '../domain/limits';
+import { playerName, playerNamed } from '../domain/people';
+import { create, put, update, type Change } from '../domain/records/changes';
 import type { Player } from '../domain/records/people';
 import type { Refusal } from '../domain/refusal';
-import { accept, refuse } from '../domain/result';
+import { accept, refuse, type Result } from '../domain/result';
 import { ALREADY_DONE, NOT_FOUND, transact, type Action } from './context';
 
 const newPlayer = (id: string, name: string, createdAt: number): Player => ({
@@ -19,6 +19,8 @@ const newPlayer = (id: string, name: string, createdAt: number): Player => ({
   mergedIntoId: null,
   createdAt,
 });
+
+const restored = (player: Player): Player => ({ ...player, archived: false, mergedIntoId: null });
 
 /** Checks that all of these players exist and may sit down. */
 export async function checkCanPlay(db: Db, playerIds: readonly string[]): Promise<Refusal | null> {
@@ -31,39 +33,70 @@ export async function checkCanPlay(db: Db, playerIds: readonly string[]): Promis
   return null;
 }
 
-/** Adds a player, or edits the one with this id. The name and UPI id are as typed. */
-export const savePlayer: Action<{ id: string; name: string; upiId?: string }> = (context, input) =>
+/** As typed. What is left out stays. */
+interface Edits {
+  name?: string;
+  upiId?: string;
+}
+
+function edited(player: Player, edits: Edits, players: readonly Player[]): Result<Player> {
+  const name = playerName(edits.name ?? player.name, player, players);
+  if (!name.ok) return name;
+  const upiId = parseUpiId(edits.upiId ?? player.upiId ?? '');
+  return upiId.ok ? accept({ ...player, name: name.value, upiId: upiId.value }) : upiId;
+}
+
+/** Adds a player, or edits the one with this id. */
+export const savePlayer: Action<{ id: string } & Edits> = (context, input) =>
   transact(context, async () => {
     const players = await readPlayers(context.db);
     const existing = players.find(({ id }) => id === input.id);
-    const name = uniqueName(input.name, input.id, existing?.archived ? [] : activePlayers(players));
-    if (!name.ok) return name;
-    const upiId = parseUpiId(input.upiId ?? existing?.upiId ?? '');
-    if (!upiId.ok) return upiId;
-    const player = existing ?? newPlayer(input.id, name.value, context.now());
-    return accept([put('players', { ...player, name: name.value, upiId: upiId.value }, existing)]);
+    const player = edited(existing ?? newPlayer(input.id, '', context.now()), input, players);
+    return player.ok ? accept([put('players', player.value, existing)]) : player;
   });
 
-/** The active player with this name, added first if there is none. */
+/** The active player whom this name means, added first if it is new. */
 export const findOrAddPlayer: Action<{ name: string }, Player> = ({ db, now, newId }, input) =>
   db.write(async (commit) => {
-    const name = parseName(input.name);
-    if (!name.ok) return name;
     const players = await readPlayers(db);
-    const existing = findByName(activePlayers(players), name.value);
-    if (existing) return accept(existing);
-    // It is most likely the same person, whose history a second record would split.
-    const archived = findByName(players, name.value);
-    if (archived) return refuse({ code: 'nameArchived', name: archived.name });
-    const player = newPlayer(newId(), name.value, now());
-    await commit([create('players', player)]);
-    return accept(player);
+    const existing = playerNamed(players, input.name);
+    if (existing && !existing.archived) return accept(existing);
+    const player = edited(newPlayer(newId(), '', now()), input, players);
+    if (player.ok) await commit([create('players', player.value)]);
+    return player;
   });
 
-export const archivePlayer: Action<{ playerId: string }> = (context, { playerId }) =>
+/** The ids of the players whom these names mean, each restored or added first as they need. */
+export const admitPlayers: Action<{ names: string[] }, string[]> = (
+  { db, now, newId },
+  { names },
+) =>
+  db.write(async (commit) => {
+    if (names.length > LIMITS.groupSize) return refuse({ code: 'groupSize' });
+    const players = await readPlayers(db);
+    const changesById = new Map<string, Change[]>();
+    for (const typed of names) {
+      const name = parseName(typed);
+      if (!name.ok) return name;
+      const known = playerNamed(players, name.value);
+      const player = known ? restored(known) : newPlayer(newId(), name.value, now());
+      if (changesById.has(player.id)) continue;
+      changesById.set(player.id, known?.archived === false ? [] : [put('players', player, known)]);
+      if (!known) players.push(player);
+    }
+    await commit([...changesById.values()].flat());
+    return accept([...changesById.keys()]);
+  });
+
+/** Any edits are saved with it, or not at all. */
+export const archivePlayer: Action<{ playerId: string } & Edits> = (
+  context,
+  { playerId, ...edits },
+) =>
   transact(context, async () => {
     const { db } = context;
-    const player = await findRecord(db, 'players', playerId);
+    const players = await readPlayers(db);
+    const player = players.find(({ id }) => id === playerId);
     if (!player) return NOT_FOUND;
     if (player.archived) return ALREADY_DONE;
     const balance = await readBalance(db, playerId);
@@ -72,16 +105,19 @@ export const archivePlayer: Action<{ playerId: string }> = (context, { playerId 
     if (games.some((game) => game.playerIds.includes(playerId))) {
       return refuse({ code: 'playerInGame', playerId });
     }
-    return accept([update('players', { ...player, archived: true })]);
+    const archived = edited({ ...player, archived: true }, edits, players);
+    return archived.ok ? accept([update('players', archived.value)]) : archived;
   });
 
-export const restorePlayer: Action<{ playerId: string }> = (context, { playerId }) =>
+/** With a new name among the edits, if theirs has been taken. */
+export const restorePlayer: Action<{ playerId: string } & Edits> = (
+  context,
+  { playerId, ...edits },
+) =>
   transact(context, async () => {
     const players = await readPlayers(context.db);
     const player = players.find(({ id }) => id === playerId);
     if (!player) return NOT_FOUND;
-    const name = uniqueName(player.name, playerId, activePlayers(players));
-    return name.ok
-      ? accept([update('players', { ...player, archived: false, mergedIntoId: null })])
-      : name;
+    const active = edited(restored(player), edits, players);
+    return active.ok ? accept([update('players', active.value)]) : active;
   });

@@ -1,3 +1,4 @@
+import { closeNames } from './input/closeNames';
 import { nameKey, parseName } from './input/text';
 import type { Player } from './records/people';
 import { refuse, type Result } from './result';
@@ -25,3 +26,36 @@ export const activePlayers = (players: readonly Player[]): Player[] =>
   players.filter((player) => !player.archived);
 
 export const byName = (a: Named, b: Named): number => a.name.localeCompare(b.name);
+
+/** Whom a name means: the active player who has it, else an archived one or whoever took them over. */
+export function playerNamed(players: readonly Player[], name: string): Player | undefined {
+  let player = findByName(activePlayers(players), name) ?? findByName(players, name);
+  // Bounded, since an imported book could hold merges that run in a ring.
+  for (let steps = players.length; player?.mergedIntoId && steps > 0; steps -= 1) {
+    const keptId: string = player.mergedIntoId;
+    player = players.find(({ id }) => id === keptId);
+  }
+  return player;
+}
+
+/** The name for a new or edited player. An archived namesake is most likely the same person. */
+export function playerName(
+  typed: string,
+  player: Player,
+  players: readonly Player[],
+): Result<string> {
+  const name = uniqueName(typed, player.id, player.archived ? [] : activePlayers(players));
+  if (!name.ok || player.archived || nameKey(name.value) === nameKey(player.name)) return name;
+  const holder = playerNamed(players, name.value);
+  return holder?.archived && holder.id !== player.id
+    ? refuse({ code: 'nameArchived', name: holder.name })
+    : name;
+}
+
+/** Those whom a half-typed name may mean, the likeliest first. */
+export function suggestedPlayers(players: readonly Player[], typed: string): Player[] {
+  const meant = closeNames(players, typed).flatMap((player) =>
+    player.archived ? (playerNamed(players, player.name) ?? []) : player,
+  );
+  return [...new Set(meant)];
+}

@@ -59,7 +59,8 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
   numberBlank: msg`Enter a number.`,
   numberNegative: msg`Enter it without a minus sign.`,
   numberUnreadable: msg`That is not a plain number. Use digits, with one decimal point at most.`,
-  numberCommaUnclear: msg`That comma could mean thousands or decimals. Drop it, or use a point.`,
+  numberCommaUnclear: ({ asDecimals, asThousands }, { i18n }) =>
+    msg`Is that ${asDecimals} or ${{ asThousands: i18n.number(asThousands) }}? Type it without the comma.`,
   numberTooPrecise: ({ decimals }) =>
     decimals === 0
       ? msg`Enter a whole number.`

@@ -15,7 +15,8 @@ import { Notice } from './Notice';
 import { Text } from './Text';
 import type { ColorName } from './theme';
 
-interface Props extends Omit<TextInputProps, 'style'> {
+interface Props extends Omit<TextInputProps, 'style' | 'onSubmitEditing'> {
+  onSubmitEditing?: () => void;
   label: string;
   /** Keeps the label for screen readers only, as in a search box or beside a name. */
   hideLabel?: boolean;
@@ -26,6 +27,8 @@ interface Props extends Omit<TextInputProps, 'style'> {
   suffix?: string;
   /** A control inside the field's right end. */
   action?: ReactNode;
+  /** A field of one line would turn a pasted list's line breaks into spaces. Enter still submits. */
+  keepsPastedLines?: boolean;
   /** Shares a row equally with its neighbours. */
   fill?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -34,6 +37,21 @@ interface Props extends Omit<TextInputProps, 'style'> {
 
 /** Android's selectTextOnFocus selects again when the field is first resized, mid-typing. */
 const SELECTS_BY_ITSELF = Platform.OS !== 'android';
+
+/** In a browser, a field of several lines submits by itself only if it also gives up the focus. */
+const submittingOnEnter = (submit?: () => void): TextInputProps => ({
+  multiline: true,
+  submitBehavior: 'submit',
+  ...(Platform.OS === 'web' && {
+    numberOfLines: 1,
+    onKeyPress(event) {
+      const { key, isComposing } = event.nativeEvent as { key: string; isComposing?: boolean };
+      if (key !== 'Enter' || isComposing) return;
+      event.preventDefault();
+      submit?.();
+    },
+  }),
+});
 
 /** With `inputMode` set to `decimal` or `numeric`, what is typed shows as a figure. */
 export function TextField({
@@ -45,6 +63,7 @@ export function TextField({
   prefix,
   suffix,
   action,
+  keepsPastedLines,
   fill,
   style,
   onFocus,
@@ -83,6 +102,7 @@ export function TextField({
           placeholderTextColor={theme.colors.muted}
           cursorColor={theme.colors.primary}
           {...input}
+          {...(keepsPastedLines && submittingOnEnter(input.onSubmitEditing))}
           onFocus={(event) => {
             setFocused(true);
             if (isFigure && !SELECTS_BY_ITSELF)
@@ -93,7 +113,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, isFigure && styles.figure]}
+          style={[styles.input, isFigure && styles.figure, keepsPastedLines && styles.lines]}
         />
         {affix(suffix)}
         {action}
@@ -144,5 +164,6 @@ const styles = StyleSheet.create((theme) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  lines: { maxHeight: 112, paddingVertical: theme.space.md, lineHeight: 22 },
   figure: { ...displayFace, fontSize: 20, fontVariant: ['tabular-nums'] },
 }));

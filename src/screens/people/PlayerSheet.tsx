@@ -27,30 +27,30 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
   const describe = useRefusalText();
   const dirty = name !== player.name || upiId !== (player.upiId ?? '');
 
-  const code = save.failure?.code;
-  const isNameAtFault = code?.startsWith('name');
-  const isUpiAtFault = code === 'upiIdUnreadable';
+  const failure = save.failure ?? shelve.failure;
+  const isNameAtFault = failure?.code.startsWith('name');
+  const isUpiAtFault = failure?.code === 'upiIdUnreadable';
 
-  async function saveEdits() {
+  function clearFailures() {
+    save.clearFailure();
     shelve.clearFailure();
-    return (await save.run({ id: player.id, name, upiId }))?.ok;
   }
 
   async function submit() {
-    if (await saveEdits()) onClose();
+    clearFailures();
+    if ((await save.run({ id: player.id, name, upiId }))?.ok) onClose();
   }
 
-  // Edits go first, so that a player whose name has been taken can be renamed and restored at once.
   async function archiveOrRestore() {
-    if (dirty && !(await saveEdits())) return;
-    if (!(await shelve.run({ playerId: player.id }))?.ok) return;
+    clearFailures();
+    if (!(await shelve.run({ playerId: player.id, name, upiId }))?.ok) return;
     onClose();
     showToast(shelvedText(name.trim(), player.archived));
   }
 
   const edit = (set: (text: string) => void) => (text: string) => {
     set(text);
-    save.clearFailure();
+    clearFailures();
   };
 
   return (
@@ -60,11 +60,7 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
       onClose={onClose}
       footer={
         <>
-          <Notice
-            message={describe(
-              isNameAtFault || isUpiAtFault ? null : (save.failure ?? shelve.failure),
-            )}
-          />
+          <Notice message={describe(isNameAtFault || isUpiAtFault ? null : failure)} />
           <ButtonRow>
             <Button
               variant="secondary"
@@ -85,7 +81,7 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
         onChangeText={edit(setName)}
         onSubmitEditing={submit}
         autoCapitalize="words"
-        error={isNameAtFault ? describe(save.failure) : null}
+        error={isNameAtFault ? describe(failure) : null}
         testID="edit-player-name"
       />
       <UpiIdField
@@ -94,7 +90,7 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
         value={upiId}
         onChangeText={edit(setUpiId)}
         onSubmitEditing={submit}
-        error={isUpiAtFault ? describe(save.failure) : null}
+        error={isUpiAtFault ? describe(failure) : null}
         testID="edit-player-upi"
       />
     </Sheet>

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
 
 import { recordOpeningBalances } from '../../../actions/adjustments';
-import { findOrAddPlayer } from '../../../actions/players';
 import { cashInHand, type Account } from '../../../domain/ledger/account';
 import { magnitude, negate, paise, ZERO, type Paise } from '../../../domain/money/paise';
 import { activePlayers } from '../../../domain/people';
@@ -23,7 +22,8 @@ import { TextField } from '../../../ui/TextField';
 import { showToast } from '../../../ui/toast';
 import { useAppNavigation } from '../../routes';
 import { AmountField } from '../AmountField';
-import { NameEntry } from '../../shared/NameEntry';
+import { NameEntry } from '../../shared/NameEntry/NameEntry';
+import { useTypedPlayer } from '../../shared/NameEntry/useTypedPlayer';
 import { useRefusalText } from '../../shared/useRefusalText';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { BalanceField, type TypedBalance } from './BalanceField';
@@ -54,12 +54,11 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
   const [typed, setTyped] = useState<Record<string, TypedBalance>>({});
   const [fundText, setFundText] = useState('');
   const [reason, setReason] = useState(usualReason);
-  const [name, setName] = useState('');
+  const newcomer = useTypedPlayer();
   /** Those added here stay under the rest, where they were typed, and not in their place by name. */
   const [addedIds, setAddedIds] = useState<string[]>([]);
   const [tried, setTried] = useState(false);
   const save = useAction(recordOpeningBalances);
-  const add = useAction(findOrAddPlayer);
   const money = useMoney();
   const describe = useRefusalText();
   const setBalance = useCallback(
@@ -89,7 +88,7 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
     players.filter((player) => !read(typed[player.id]?.text).ok).map((player) => player.name),
     !read(fundText).ok,
   );
-  const texts = [name, fundText, ...Object.values(typed).map(({ text }) => text)];
+  const texts = [newcomer.name, fundText, ...Object.values(typed).map(({ text }) => text)];
   const guard = useLeaveGuard(texts.some((text) => text !== '') || reason !== usualReason());
   const isAboutReason =
     save.failure?.code === 'reasonBlank' || save.failure?.code === 'noteTooLong';
@@ -108,13 +107,6 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
     guard.allowLeaving();
     showToast(t`Opening balances saved`);
     navigation.goBack();
-  }
-
-  async function addPlayer() {
-    const added = await add.run({ name });
-    if (!added?.ok) return;
-    setAddedIds((ids) => [...ids, added.value.id]);
-    setName((now) => (now === name ? '' : now));
   }
 
   const rows = [...players].sort((a, b) => addedIds.indexOf(a.id) - addedIds.indexOf(b.id));
@@ -161,13 +153,8 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
           </Paper>
         )}
         <NameEntry
-          value={name}
-          onChangeText={(text) => {
-            setName(text);
-            add.clearFailure();
-          }}
-          onAdd={addPlayer}
-          error={describe(add.failure)}
+          typed={newcomer}
+          onPick={(playerId) => setAddedIds((ids) => [...ids, playerId])}
         />
       </Section>
       <AmountField

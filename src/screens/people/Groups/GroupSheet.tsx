@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ComponentRef } from 'react';
 
 import { deleteGroup, saveGroup } from '../../../actions/groups';
-import { findOrAddPlayer } from '../../../actions/players';
 import type { Group, Player } from '../../../domain/records/people';
 import { usePlayers } from '../../../state/queries/players';
 import { useAction, useFormId } from '../../../state/useAction';
@@ -16,7 +15,8 @@ import { Sheet } from '../../../ui/Sheet';
 import { Inline, Stack } from '../../../ui/Stack';
 import { FieldLabel, TextField } from '../../../ui/TextField';
 import { ButtonRow } from '../../../ui/ButtonRow';
-import { NameEntry } from '../../shared/NameEntry';
+import { NameEntry } from '../../shared/NameEntry/NameEntry';
+import { useTypedPlayer } from '../../shared/NameEntry/useTypedPlayer';
 import { useRefusalText } from '../../shared/useRefusalText';
 
 const chosenText = (count: number) =>
@@ -58,13 +58,12 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
   const [newId] = useFormId();
   const [name, setName] = useState(saved.name);
   const [playerIds, setPlayerIds] = useState(saved.playerIds);
-  const [newcomer, setNewcomer] = useState('');
+  const newcomer = useTypedPlayer();
   const nameField = useRef<ComponentRef<typeof TextField>>(null);
   const choices = usePlayers().filter(
     ({ id, archived }) => !archived || saved.playerIds.includes(id),
   );
   const save = useAction(saveGroup);
-  const add = useAction(findOrAddPlayer);
   const describe = useRefusalText();
   const isNameAtFault = save.failure?.code.startsWith('name');
 
@@ -73,22 +72,12 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
     save.clearFailure();
   }
 
-  async function addNewcomer() {
-    const added = await add.run({ name: newcomer });
-    if (!added?.ok) return undefined;
-    choose(added.value.id, true);
-    setNewcomer((typed) => (typed === newcomer ? '' : typed));
-    return added.value.id;
-  }
-
   async function submit() {
-    const members = [...playerIds];
     // A name that was typed and not yet added is meant to be in the group.
-    if (newcomer.trim() !== '') {
-      const addedId = await addNewcomer();
-      if (!addedId) return;
-      members.push(addedId);
-    }
+    const lastIds = await newcomer.finish();
+    if (!lastIds.every((playerId) => playerId !== undefined)) return;
+    for (const playerId of lastIds) choose(playerId, true);
+    const members = [...playerIds, ...lastIds];
     const result = await save.run({ id: group?.id ?? newId, name, playerIds: members });
     if (result?.ok) onClose();
     // A long list of players may have scrolled the name's error out of view.
@@ -98,7 +87,9 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
   return (
     <Sheet
       title={group ? t`Edit group` : t`New group`}
-      dirty={name !== saved.name || playerIds.join() !== saved.playerIds.join() || newcomer !== ''}
+      dirty={
+        name !== saved.name || playerIds.join() !== saved.playerIds.join() || newcomer.name !== ''
+      }
       onClose={onClose}
       footer={
         <>
@@ -137,15 +128,7 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
             />
           ))}
         </Inline>
-        <NameEntry
-          value={newcomer}
-          onChangeText={(text) => {
-            setNewcomer(text);
-            add.clearFailure();
-          }}
-          onAdd={addNewcomer}
-          error={describe(add.failure)}
-        />
+        <NameEntry typed={newcomer} chosenIds={playerIds} onPick={(id) => choose(id, true)} />
       </Stack>
     </Sheet>
   );

@@ -1,43 +1,38 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
 
+import type { Action } from '../../../actions/context';
 import { savePlayer } from '../../../actions/players';
-import { useAction, useFormId } from '../../../state/useAction';
+import { accept } from '../../../domain/result';
+import { heldPlayers } from '../../../state/queries/players';
 import { showToast } from '../../../ui/toast';
-import { NameEntry } from '../../shared/NameEntry';
-import { useRefusalText } from '../../shared/useRefusalText';
+import { useAppNavigation } from '../../routes';
+import { NameEntry } from '../../shared/NameEntry/NameEntry';
+import { useTypedPlayer } from '../../shared/NameEntry/useTypedPlayer';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 
-const addedText = (name: string) => t`${name} added`;
+/** Here a name that is taken is a mistake, and not a way to choose that player. */
+const addNew: Action<{ name: string }, { id: string }> = async (context, { name }) => {
+  const id = context.newId();
+  const saved = await savePlayer(context, { id, name });
+  return saved.ok ? accept({ id }) : saved;
+};
+
+function announce(playerId: string) {
+  const name = heldPlayers.get().nameOf(playerId);
+  showToast(t`${name} added`);
+}
 
 export function AddPlayer({ autoFocus }: { autoFocus: boolean }) {
-  const [name, setName] = useState('');
-  const [id, renewId] = useFormId();
-  const save = useAction(savePlayer);
-  const describe = useRefusalText();
-  const guard = useLeaveGuard(name.trim() !== '');
-
-  function type(text: string) {
-    setName(text);
-    // An id stands for one name. Kept, a fast second entry would rename the first player.
-    renewId();
-    save.clearFailure();
-  }
-
-  async function add() {
-    if (!(await save.run({ id, name }))?.ok) return;
-    setName((typed) => (typed === name ? '' : typed));
-    showToast(addedText(name.trim()));
-  }
-
+  const navigation = useAppNavigation();
+  const typed = useTypedPlayer(addNew);
+  const guard = useLeaveGuard(typed.name.trim() !== '');
   return (
     <>
       <NameEntry
-        value={name}
-        onChangeText={type}
-        onAdd={add}
-        error={describe(save.failure)}
+        typed={typed}
         autoFocus={autoFocus}
+        onPick={announce}
+        onOpen={(playerId) => navigation.navigate('PlayerDetail', { playerId })}
       />
       {guard.dialog}
     </>

@@ -5,7 +5,7 @@ import { activePlayers } from '../../../domain/people';
 import type { Game } from '../../../domain/records/game';
 import type { Group } from '../../../domain/records/people';
 import { usePlayers } from '../../../state/queries/players';
-import { useTypedPlayer } from '../PlayerPicker';
+import { useTypedPlayer } from '../../shared/NameEntry/useTypedPlayer';
 
 /** Who sits down for a new game: their group, their order and the first dealer. */
 export function useSeating(

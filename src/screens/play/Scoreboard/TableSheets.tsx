@@ -18,7 +18,8 @@ import { Notice } from '../../../ui/Notice';
 import { Paper } from '../../../ui/Paper';
 import { Sheet } from '../../../ui/Sheet';
 import { useAppNavigation } from '../../routes';
-import { PlayerPicker, useTypedPlayer } from '../PlayerPicker';
+import { PlayerPicker } from '../PlayerPicker';
+import { useTypedPlayer } from '../../shared/NameEntry/useTypedPlayer';
 import { useRefusalText } from '../../shared/useRefusalText';
 import { SeatOrder } from '../SeatOrder';
 
@@ -56,6 +57,7 @@ export function JoinSheet({ log, onClose }: Props) {
     >
       {score.ok || log.rounds.length === 0 ? (
         <PlayerPicker
+          single
           typed={typed}
           seatedIds={allows(game, 'return') ? heldIds(log) : game.playerIds}
           error={describe(join.failure)}
