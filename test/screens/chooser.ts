@@ -1,6 +1,6 @@
 import type { Dice } from '../../src/domain/sample/dice';
 import type { Coverage } from './coverage';
-import { BACK, ERRANDS, type Scene } from './errands';
+import { ERRANDS, type Scene } from './errands';
 import { textFor } from './typing';
 import { type Item, itemsAt, nameOfItem } from './view';
 
@@ -14,7 +14,7 @@ const TAPS = { tap: 62, doubleTap: 18, tapAndWatch: 19, tapThenBack: 1 };
 const WHIMS = { use: 86, back: 8, forward: 2, wait: 2, reload: 1, open: 1 };
 
 /** Added to an errand's weight until what it is named after has been reached. */
-const FAVOUR = 25;
+const FAVOUR = 100;
 const MOST_WHIMS = 10;
 
 function weighted<T>(dice: Dice, choices: [T, number][]): T {
@@ -29,10 +29,16 @@ export function* chooseSteps(scene: Scene, coverage: Coverage): Generator<Step> 
   const addresses = new Set<string>();
   const uses = new Map<string, number>();
   const kindOf = (item: Item) => `${scene.view.route} ${nameOfItem(item).replace(/\d+/g, '')}`;
+  const novelty = (name: string) => 1 / (1 + (uses.get(name) ?? 0));
+
+  function used(name: string) {
+    uses.set(name, (uses.get(name) ?? 0) + 1);
+    return name;
+  }
 
   function stepOn(item: Item, isWhim: boolean, text?: string): Step {
     addresses.add(scene.view.address);
-    uses.set(kindOf(item), (uses.get(kindOf(item)) ?? 0) + 1);
+    used(kindOf(item));
     if (item.role !== 'textbox') return { gesture: weighted(dice, Object.entries(TAPS)), item };
     const submits = isWhim ? dice.chance(40) : /^(new-)?player-name/.test(item.testID);
     return { gesture: 'type', item, text: text ?? textFor(item, dice, isWhim ? 30 : 0), submits };
@@ -47,13 +53,13 @@ export function* chooseSteps(scene: Scene, coverage: Coverage): Generator<Step> 
     const kinds = [...new Set(controls.map(kindOf))];
     const kind = weighted(
       dice,
-      kinds.map((one) => [one, 1 / (1 + (uses.get(one) ?? 0))]),
+      kinds.map((one) => [one, novelty(one)]),
     );
     return stepOn(dice.pick(controls.filter((item) => kindOf(item) === kind)), true);
   }
 
   function stepFor(wish: string): Step | undefined {
-    if (wish === BACK) return { gesture: 'back' };
+    if (wish.startsWith('!')) return { gesture: wish.slice(1) };
     if (wish.startsWith('/')) return { gesture: 'open', address: wish };
     const [pattern, text] = wish.replace(/\?$/, '').split('=');
     const found = itemsAt(scene.view, pattern).filter(({ isInReach }) => isInReach);
@@ -61,11 +67,12 @@ export function* chooseSteps(scene: Scene, coverage: Coverage): Generator<Step> 
   }
 
   function* runErrand() {
-    const errands = Object.entries(ERRANDS).map(([name, [weight, errand]]) => [
-      errand,
-      weight + (coverage[name] === 0 ? FAVOUR : 0),
+    const errands = Object.entries(ERRANDS).map(([name, [weight]]) => [
+      name,
+      weight + (coverage[name] === 0 ? FAVOUR * novelty(name) : 0),
     ]);
-    for (const wishes of weighted(dice, errands)(scene)) {
+    const [, errand] = ERRANDS[used(weighted(dice, errands))];
+    for (const wishes of errand(scene)) {
       for (const wish of wishes.split(' ')) {
         if (dice.chance(2)) yield whim();
         const step = stepFor(wish);

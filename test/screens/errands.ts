@@ -9,11 +9,9 @@ export interface Scene {
 
 /**
  * Yields wishes, separated by spaces: a pattern for `itemsAt`, with `=text` for what to type and `?`
- * if it may be absent; an address; or BACK. An errand is dropped when a wish cannot be met.
+ * if it may be absent; an address; or a gesture after a `!`. It is dropped when one cannot be met.
  */
-export type Errand = (scene: Scene) => Generator<string>;
-
-export const BACK = '<';
+type Errand = (scene: Scene) => Generator<string>;
 
 const MOST_BACKS = 8;
 const MOST_ROUNDS = 8;
@@ -37,7 +35,7 @@ const on = (route: string, ...fromHome: (Errand | string)[]): Errand =>
       const { overlay } = scene.view;
       if (backs === MOST_BACKS) yield '/';
       else if (overlay) yield 'cancel|close-sheet';
-      else yield shows(scene, 'back') && scene.dice.chance(70) ? 'back' : BACK;
+      else yield shows(scene, 'back') && scene.dice.chance(70) ? 'back' : '!back';
       // It asks whether to drop what was typed.
       if (scene.view.overlay > overlay) yield 'confirm?';
     }
@@ -47,12 +45,9 @@ const on = (route: string, ...fromHome: (Errand | string)[]): Errand =>
   };
 
 const opened = (route: string) => on(route, `open-${route.toLowerCase()}`);
-const [home, ledger, welfare, settings] = [
-  on('Home'),
-  ...['Ledger', 'Welfare', 'Settings'].map(opened),
-];
-const account = on('PlayerDetail', 'open-ledger account');
-const pastGame = on('GameDetail', 'recent-game');
+const home = on('Home');
+const welfare = opened('Welfare');
+const settings = opened('Settings');
 
 function* startGame(scene: Scene) {
   yield* on('NewGame', 'new-game')(scene);
@@ -110,9 +105,17 @@ const settle = inTurn(
   endedGame,
   'split-(winner|equal|drops)? winner-\\d+? paid-[01]? confirm-settlement',
 );
+
+/** On Home, with a settled game and something still to be paid. */
+const indebted = inTurn(home, function* (scene) {
+  const owed = itemsAt(scene.view, 'to-collect')[0]?.texts.join();
+  if (!shows(scene, 'recent-game') || !/[1-9]/.test(owed)) yield* inTurn(settle, home)(scene);
+});
+const account = on('PlayerDetail', indebted, 'open-ledger account');
+const pastGame = on('GameDetail', indebted, 'recent-game');
 const pay = inTurn(account, 'pay-player amount=1 save-payment');
-const writeOff = inTurn(account, 'write-off amount=1 reason confirm');
 const deposit = inTurn(welfare, 'deposit amount reason confirm');
+const writeOff = inTurn(deposit, account, 'write-off amount=1 reason confirm');
 const newGroup = inTurn(
   opened('Groups'),
   'new-group group-name new-player-name new-player-name save-group',
@@ -140,29 +143,35 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   settleGame: [6, settle],
   startRematch: [1, inTurn(settle, 'rematch')],
   Night: [1, inTurn(pastGame, 'open-night share-night settle-night')],
-  sharePicture: [1, inTurn(pastGame, 'share-picture confirm')],
+  sharePicture: [1, inTurn(pastGame, 'share-picture buy? paywall-done? share-picture? confirm')],
   deleteGame: [1, inTurn(pastGame, 'delete-game remove-blocker? confirm confirm?')],
 
   recordPayment: [4, pay],
   payInFull: [2, inTurn(account, 'pay-player save-payment')],
-  SettleUp: [4, inTurn(ledger, 'settle-up mark-paid-\\d+ share-transfers upi-\\d+ confirm')],
+  SettleUp: [
+    4,
+    inTurn(
+      indebted,
+      'open-ledger share-dues settle-up mark-paid-\\d+ share-transfers upi-\\d+ confirm',
+    ),
+  ],
   removePayment: [1, inTurn(pay, 'entry-payment remove-entry confirm')],
-  writeOff: [1, inTurn(deposit, writeOff)],
+  writeOff: [1, writeOff],
   recordOpeningBalances: [1, inTurn('/ledger/opening opening-amount-\\d+ save-balances')],
-  removeAdjustment: [1, inTurn(ledger, 'entry-adjustment remove-entry confirm')],
+  removeAdjustment: [1, inTurn(writeOff, 'entry-adjustment remove-entry confirm')],
   moveFund: [1, deposit],
   withdraw: [1, inTurn(welfare, 'withdraw amount reason confirm')],
   removeWelfareEntry: [1, inTurn(deposit, 'welfare-deposit remove-entry confirm')],
-  shareCsv: [1, inTurn(welfare, 'share-statement export-csv')],
+  shareCsv: [1, inTurn(deposit, 'share-statement export-csv')],
   ledgerCsv: [1, inTurn(account, 'share-statement export-csv')],
 
   savePlayer: [1, inTurn(account, 'edit-player edit-player-(name|upi) save-player?')],
   archivePlayer: [1, archive],
   restorePlayer: [1, inTurn(archive, 'edit-player restore-player')],
   saveGroup: [1, newGroup],
-  deleteGroup: [1, inTurn(opened('Groups'), 'group-row delete-group confirm')],
+  deleteGroup: [1, inTurn(newGroup, 'group-row delete-group confirm')],
 
-  gamesCsv: [1, inTurn(opened('History'), 'share-games export-games history-game')],
+  gamesCsv: [1, inTurn(indebted, 'open-history share-games export-games history-game')],
   Stats: [1, opened('Stats')],
   Paywall: [1, inTurn(settings, 'premium-status buy')],
   setTheme: [1, inTurn(settings, 'theme-.*')],
@@ -170,7 +179,8 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   setCashBoxUpiId: [1, inTurn(settings, 'edit-cash-box-upi cash-box-upi save-setting')],
   setDefaultPenalties: [1, inTurn(settings, 'penalties-.* default-middle.* save-penalties')],
   importBackup: [1, inTurn(settings, 'backup-export confirm? backup-import confirm')],
-  packCopy: [0.5, inTurn(settings, 'safety-copies export-safety-copy')],
+  keepDailyCopy: [0, inTurn('!wait')],
+  packCopy: [0, inTurn(settings, 'safety-copies export-safety-copy')],
   restoreCopy: [0.5, inTurn(settings, 'safety-copies restore-safety-copy confirm')],
   deleteAllData: [0, inTurn(settings, 'delete-all confirm', home, 'open-sample')],
 };

@@ -33,8 +33,7 @@ function outcomeOn(r: Reckoning, view: View) {
 }
 
 export function nightOn({ book }: Reckoning, { params }: View) {
-  const played = book.games.filter(({ id }) => book.rounds.some(({ gameId }) => gameId === id));
-  const night = nightsOf(played).find((games) => games.some(({ id }) => id === params.gameId));
+  const night = nightsOf(book.games).find((games) => games.some(({ id }) => id === params.gameId));
   return book.settlements.filter(({ gameId }) => night?.some(({ id }) => id === gameId));
 }
 

@@ -32,6 +32,10 @@ const clock = install({
   now,
   toFake: ['Date', 'setTimeout', 'clearTimeout', 'requestAnimationFrame', 'cancelAnimationFrame'],
 });
+// The picture library polls for real work, so only slow intervals go by the held clock.
+const { setInterval: poll, clearInterval: stopPolling } = window;
+window.setInterval = (work, ms) => (ms < 1000 ? poll : clock.setInterval)(work, ms);
+window.clearInterval = (id) => (clock.timers?.[id] ? clock.clearInterval : stopPolling)(id);
 performance.now = () => clock.now - now;
 crypto.getRandomValues = seededBytes(SEED * 10_000 + loads);
 addEventListener('pagehide', () => {
@@ -44,7 +48,8 @@ const probe = new Probe({
     postTask();
     await nextEvent(port1, 'message');
   },
-  advanceClock: clock.tick,
+  // Hours pass as on a sleeping device, where an interval fires once.
+  advanceClock: (ms) => (ms > 60_000 ? clock.jump(ms) : clock.tick(ms)),
   countTimers: clock.countTimers,
 });
 
@@ -58,30 +63,40 @@ function watchErrors() {
 
 /** Follows expo-sqlite's messages to its worker. */
 function watchSqlite() {
-  const files = new Map<number, string>();
+  const connections = new Map<number, { file: string; isNew: boolean }>();
   const calls = new Map<number, (answer: MessageEvent) => void>();
+
+  function follow({ type, data }) {
+    const { nativeDatabaseId: id, databasePath: file, source: script } = data;
+    if (type === 'open') connections.set(id, { file, isNew: true });
+    // That is the spare copy, which no screen reads.
+    if (type === 'backupDatabase') connections.delete(data.destNativeDatabaseId);
+    const connection = connections.get(id);
+    if (type !== 'exec' || !connection) return;
+    if (connection.isNew) probe.note({ kind: 'opened', file: connection.file });
+    connection.isNew = false;
+    probe.note({ kind: 'executed', file: connection.file, script });
+  }
+
   window.Worker = class extends Worker {
     addEventListener(type, listener, options) {
-      if (type !== 'message' || options?.once)
-        return super.addEventListener(type, listener, options);
+      if (options?.once) return super.addEventListener(type, listener, options);
       this.onAnswer = listener;
       super.addEventListener(type, (answer) => calls.get(answer.data.id)(answer));
     }
 
     postMessage(call) {
-      const { nativeDatabaseId, databasePath, source: script } = call.data;
-      if (call.type === 'open') files.set(nativeDatabaseId, databasePath);
-      const file = files.get(nativeDatabaseId);
+      super.postMessage(call);
+      // Any other worker is an action's, which is waited for as a whole.
+      if (!this.onAnswer) return;
       let answer;
       probe.waitFor(new Promise((heard) => calls.set(call.id, heard)).then((it) => (answer = it)));
       probe.holdAnswer(() => {
         calls.delete(call.id);
-        if (call.type === 'open') probe.note({ kind: 'opened', file });
-        if (call.type === 'exec') probe.note({ kind: 'executed', file, script });
         if (answer.data.error) console.error(answer.data.error);
+        else follow(call);
         this.onAnswer(answer);
       });
-      super.postMessage(call);
     }
   };
 }
@@ -173,6 +188,8 @@ const DOM = {
   },
 };
 
+const STARTING = { ms: 1, answers: Infinity };
+
 let shown: HTMLElement[] = [];
 
 const simulator = {
@@ -209,11 +226,10 @@ const simulator = {
   travel(steps: number) {
     const entry = entryAt(steps);
     if (entry?.sameDocument) history.go(steps);
-    return { needsLoad: entry?.sameDocument === false };
+    // A write whose answer is still held would be lost to the mirror.
+    return { needsLoad: entry?.sameDocument === false && !probe.isWaiting() };
   },
 };
-
-const STARTING = { ms: 1, answers: Infinity };
 
 watchErrors();
 watchSqlite();

@@ -46,6 +46,8 @@ export function phoneDriver(seed: number): Driver {
   });
   // A promise may settle between two turns, which is no fault of the app's.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // React takes a stack trace for each element, and Jest makes those ten times as long.
+  Error.stackTraceLimit = 10;
   const probe = new Probe({
     turn: (work) =>
       act(async () => {
@@ -128,6 +130,8 @@ export function phoneDriver(seed: number): Driver {
     async lookAfter(pause) {
       await probe.run(pause);
       renders = 0;
+      // They would keep the arguments of every call in the run.
+      jest.clearAllMocks();
       const { nodes, ...tree } = readTree(screen.UNSAFE_root, HOSTS);
       shown = nodes;
       const inReach = nodes[tree.items.findIndex(({ isInReach }) => isInReach)];

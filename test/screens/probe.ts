@@ -67,8 +67,10 @@ export class Probe {
     if (outcome?.ok !== undefined) return outcome;
     this.note({ kind: 'started', action });
     this.actionsRunning += 1;
-    void Promise.allSettled([outcome]).then(([{ status, value }]) => {
+    void Promise.allSettled([outcome]).then(([{ status, value, reason }]) => {
       this.actionsRunning -= 1;
+      // A screen would show this as a failing disk, which no run has.
+      if (reason?.name === 'StorageError') this.note({ kind: 'threw', text: reason.stack });
       if (status === 'fulfilled' && value?.ok !== false) this.note({ kind: 'accepted', action });
     });
     return outcome;
@@ -79,7 +81,7 @@ export class Probe {
     for (const wait of ms > 0 ? [0, FRAME_MS, ms, FRAME_MS] : [0]) {
       if (wait > 0) await this.host.turn(() => this.host.advanceClock(wait));
       await this.comeToRest();
-      for (; answers > 0 && this.answers.length > 0; answers -= 1) {
+      for (; answers > 0 && this.isWaiting(); answers -= 1) {
         await this.host.turn(() => this.answers.splice(0).forEach((handOver) => handOver()));
         await this.comeToRest();
       }
@@ -96,13 +98,15 @@ export class Probe {
         advanceClock(0);
         if (countTimers() !== timers) this.stir();
       });
-      const isWorking = this.actionsRunning > 0 && this.answers.length === 0;
+      const isWorking = this.actionsRunning > 0 && !this.isWaiting();
       quiet = this.hasStirred || isWorking || this.underWay.size > 0 ? 0 : quiet + 1;
     }
   }
 
+  isWaiting = () => this.answers.length > 0;
+
   /** What has happened since the last report. */
-  report = () => ({ happenings: this.happenings.splice(0), isWaiting: this.answers.length > 0 });
+  report = () => ({ happenings: this.happenings.splice(0), isWaiting: this.isWaiting() });
 }
 
 /** In place of `crypto.getRandomValues`, so that a replay mints the same ids. */

@@ -27,8 +27,8 @@ export interface Driver {
   readBook(): Promise<Book>;
 }
 
-/** In real time. It only bounds a failure. */
-export const FROZEN_AFTER_MS = 60_000;
+/** In real time. Generous, since Jest compiles a module during the step that first needs it. */
+export const FROZEN_AFTER_MS = 120_000;
 export const FROZEN = 'The app has stopped answering.';
 
 /** Long enough that the next tap is not the second of a double tap. */
