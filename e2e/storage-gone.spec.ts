@@ -57,7 +57,7 @@ test('a save finds the loss by itself, and is not acknowledged', async ({ device
   const saved = await auditedBook(page);
 
   await clearSiteData(page);
-  // Not a real tap: the daily copy's own write may have raised the notice by now.
+  // Not a real tap: a write in the background, as of premium's status, may have raised the notice.
   await at(page, 'add-player').dispatchEvent('click');
   await expect(at(page, 'error')).toContainText('Not saved: this site’s data was cleared');
   const players = expect.arrayContaining([...saved.players]);
