@@ -6,7 +6,7 @@ import type { LedgerRefusal } from './ledger/refusal';
 import type { Paise } from './money/paise';
 
 type PeopleRefusal =
-  | { code: 'groupSize' }
+  | { code: 'groupSize' | 'noSafetyCopy' }
   | { code: 'nameTaken' | 'nameArchived'; name: string }
   | { code: 'playerArchived' | 'playerInGame'; playerId: string }
   | { code: 'satTogether'; playerIds: string[]; gameId: string }

@@ -82,6 +82,7 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
   playerInGame: ofPlayer(
     (name) => msg`${name} is in an unfinished game. Settle or discard it first.`,
   ),
+  noSafetyCopy: msg`A safety copy could not be kept, so nothing was changed. Free some space.`,
   satTogether: ofPlayers(
     (names) => msg`${names} have sat in the same game, so they cannot be one person.`,
   ),

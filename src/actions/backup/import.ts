@@ -16,7 +16,7 @@ import type { Book, Counts } from '../../domain/records/collections';
 import type { BackupMark } from '../../domain/records/device';
 import { accept, refuse } from '../../domain/result';
 import type { Context } from '../context';
-import type { Job } from './export';
+import type { Job, Made } from './export';
 import { storeCopy } from './safetyCopies';
 
 /** A backup that has passed every check, and waits for the scorekeeper's word. */
@@ -41,7 +41,7 @@ export async function checkBackup(
 }
 
 interface Importing {
-  reason: 'import' | 'restore';
+  reason: 'import' | 'restore' | 'merge';
   /** That of the book that is going. */
   mark?: BackupMark;
   /** Changes to the device's collections, committed with the book. */
@@ -49,13 +49,15 @@ interface Importing {
 }
 
 /** Replaces the book in one transaction, which commits only once its safety copy is stored. */
-export async function importBackup(
+export async function replaceAfterCopy(
   { db, now }: Context,
-  { parts }: Incoming,
+  nextBook: (copy: Made) => Promise<Stream<Book>>,
   progress: Progress,
   { reason, mark, alongside }: Importing,
 ): Job {
   let refusal: BackupRefusal | undefined;
+  let next: Stream<Book>;
+  const parts: Stream<Book> = (reading) => next(reading);
   async function keep(outgoing: Reader) {
     const copy = await backUp(outgoing, now(), partOf(progress, 0, 0.5));
     try {
@@ -65,6 +67,7 @@ export async function importBackup(
       refusal = { code: 'safetyCopyFailed', cause: String(error) };
       throw error;
     }
+    next = await nextBook(copy);
   }
 
   try {
@@ -75,3 +78,10 @@ export async function importBackup(
     throw error;
   }
 }
+
+export const importBackup = (
+  context: Context,
+  { parts }: Incoming,
+  progress: Progress,
+  importing: Importing,
+): Job => replaceAfterCopy(context, async () => parts, progress, importing);

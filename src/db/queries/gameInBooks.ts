@@ -13,6 +13,7 @@ export async function readGameInBooks(db: Db, gameId: string): Promise<GameInBoo
     readBookedBy(db, 'payment', 'gameId', gameId),
   ]);
   if (!game || !settlement) return undefined;
+  corrections.sort((a, b) => a.record.order - b.record.order);
   return {
     game,
     settlement,

@@ -1,15 +1,15 @@
 import { checkStarters, startersOf } from '../game/lifecycle';
 import type { GameLog } from '../game/log';
-import type { Outcome } from '../game/pay/payout';
 import { tryReplay } from '../game/replay';
 import { isUnfinished, stampedSeatEvents } from '../game/revise';
 import { checkRules } from '../game/rules';
 import { netByPlayer, totalOf } from '../ledger/position';
 import { gamePostings } from '../ledger/postings';
-import type { AnyGame, Game, GameResult, ResultGame, Settlement } from '../records/game';
-import { outcomeOf, splitOf } from '../settlement/outcome';
-import { outcomeOfNets, resultsOfNets } from '../settlement/resultGame';
-import { resultsOf, winnersIn } from '../settlement/results';
+import type { AnyGame, Game, Settlement } from '../records/game';
+import type { Result } from '../result';
+import { splitOf } from '../settlement/outcome';
+import { figuresOfNets } from '../settlement/resultGame';
+import { figuresOf, winnersIn, type Figures } from '../settlement/results';
 import { areExpected, type Lookup } from './lookup';
 import type { Cause } from './problem';
 
@@ -32,25 +32,6 @@ function checkPlay(log: GameLog): Cause | null {
   if (!replayed.ok) return { code: 'illegalMove', move: replayed.refusal };
   const stamped = stampedSeatEvents(log).every((event, index) => event === seatEvents[index]);
   return stamped ? null : { code: 'figuresDiffer' };
-}
-
-/** A settled game's figures, worked out afresh. */
-type Recomputed = { outcome: Outcome; results: Omit<GameResult, 'id'>[] } | null;
-
-function fromRounds(log: GameLog, settlement: Settlement): Recomputed {
-  const split = splitOf(log.game, settlement);
-  const outcome = outcomeOf(log, split);
-  return outcome.ok
-    ? { outcome: outcome.value, results: resultsOf(log, split, outcome.value) }
-    : null;
-}
-
-function fromNets(game: ResultGame, { lines, welfareAmount }: Settlement): Recomputed {
-  const { alreadyPaid } = game;
-  const outcome = outcomeOfNets({ nets: lines, alreadyPaid, restToWelfare: welfareAmount > 0 });
-  return outcome.ok
-    ? { outcome: outcome.value, results: resultsOfNets(game, outcome.value) }
-    : null;
 }
 
 /** A game's own entries are as it was first settled. With its corrections they give its figures. */
@@ -88,19 +69,20 @@ function isPosted(game: AnyGame, settlement: Settlement, lookup: Lookup): boolea
 function checkSettlement(
   game: AnyGame,
   settlement: Settlement,
-  recomputed: Recomputed,
+  recomputed: Result<Figures>,
   lookup: Lookup,
 ): Cause | null {
-  if (!recomputed) return { code: 'figuresDiffer' };
-  const { lines, ...totals } = recomputed.outcome;
+  if (!recomputed.ok) return { code: 'figuresDiffer' };
+  const { outcome, results } = recomputed.value;
+  const { lines, ...totals } = outcome;
   const recomputes =
     areExpected([settlement], [totals]) &&
     areExpected(settlement.lines, lines) &&
     settlement.lines.map(({ playerId }) => playerId).join() === game.playerIds.join() &&
-    winnersIn(recomputed.results).join() === game.winnerIds.join();
+    winnersIn(results).join() === game.winnerIds.join();
   if (!recomputes) return { code: 'figuresDiffer' };
   const isInBooks =
-    areExpected(lookup.results(game.id), game.voided ? [] : recomputed.results) &&
+    areExpected(lookup.results(game.id), game.voided ? [] : results) &&
     isPosted(game, settlement, lookup);
   return isInBooks ? null : { code: 'entriesDiffer' };
 }
@@ -126,14 +108,16 @@ const logOf = (game: Game, lookup: Lookup): GameLog => ({
 
 /** A game's `groupId` is not checked: it outlives a deleted group. */
 export function checkGame(game: AnyGame, lookup: Lookup): Cause | null {
-  function checkEnd(recompute: (settlement: Settlement) => Recomputed): Cause | null {
+  function checkEnd(recompute: (settlement: Settlement) => Result<Figures>): Cause | null {
     if (!fitsState(game, lookup)) return { code: 'stateMismatch' };
     const [settlement] = lookup.settlements(game.id);
     return settlement ? checkSettlement(game, settlement, recompute(settlement), lookup) : null;
   }
   const cause = lookup.missing('players', game.playerIds);
   if (cause) return cause;
-  if (game.kind === 'result') return checkEnd((settlement) => fromNets(game, settlement));
+  if (game.kind === 'result') {
+    return checkEnd(({ lines, welfareAmount }) => figuresOfNets(game, lines, welfareAmount > 0));
+  }
   const log = logOf(game, lookup);
-  return checkPlay(log) ?? checkEnd((settlement) => fromRounds(log, settlement));
+  return checkPlay(log) ?? checkEnd((settlement) => figuresOf(log, splitOf(game, settlement)));
 }

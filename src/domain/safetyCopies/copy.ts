@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 export const COPIES_MAX_BYTES = 100 * 2 ** 20;
 
-const ReasonSchema = v.picklist(['import', 'restore', 'upgrade', 'daily']);
+const ReasonSchema = v.picklist(['import', 'restore', 'merge', 'upgrade', 'daily']);
 
 /** What was about to happen to the book, or `daily`. */
 export type CopyReason = v.InferOutput<typeof ReasonSchema>;

@@ -39,7 +39,7 @@ export function copiesToKeep(all: Copies, maxBytes = COPIES_MAX_BYTES): SafetyCo
   const own = copies.filter((copy) => copy.hasOwnWork);
   const imported = copies.filter((copy) => !copy.hasOwnWork);
   // No later copy need hold what these do, since their book was replaced.
-  const replaced = own.filter(({ reason }) => reason === 'import' || reason === 'restore');
+  const replaced = own.filter(({ reason }) => reason !== 'daily' && reason !== 'upgrade');
 
   const neverThinned = [
     ...[copies[0], copies.find(passesAudit)],

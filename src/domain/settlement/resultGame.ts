@@ -5,10 +5,10 @@ import { parseGameName } from '../input/text';
 import { checkWithinLimit } from '../ledger/bounds';
 import { LIMITS } from '../limits';
 import { negate, paise, sumPaise, ZERO, type Paise } from '../money/paise';
-import type { GameResult, ResultGame, SettlementLine } from '../records/game';
+import type { ResultGame, SettlementLine } from '../records/game';
 import type { GameType } from '../records/rules';
 import { accept, refuse, type Result } from '../result';
-import { winnersIn } from './results';
+import { winnersIn, type Figures } from './results';
 
 type Net = Pick<SettlementLine, 'playerId' | 'net'>;
 
@@ -34,11 +34,13 @@ export const leftToAccountFor = (nets: readonly Pick<Net, 'net'>[]): Paise =>
 export const differenceIn = ({ lines, welfareAmount }: Outcome): Paise =>
   paise(leftToAccountFor(lines) - welfareAmount);
 
-export function outcomeOfNets({
-  nets,
-  alreadyPaid,
-  restToWelfare,
-}: Pick<TypedResult, 'nets' | 'alreadyPaid' | 'restToWelfare'>): Result<Outcome> {
+type Summarised = Pick<ResultGame, 'id' | 'type' | 'day' | 'seq' | 'alreadyPaid'>;
+
+export function figuresOfNets(
+  game: Summarised,
+  nets: readonly Net[],
+  restToWelfare: boolean,
+): Result<Figures> {
   const tooLarge = nets.map(({ net }) => checkWithinLimit(net)).find(Boolean);
   if (tooLarge) return refuse(tooLarge);
   const lines = nets.map(({ playerId, net }) => ({
@@ -55,14 +57,12 @@ export function outcomeOfNets({
     lines,
   };
   const left = differenceIn(outcome);
-  return left === 0 || alreadyPaid ? accept(outcome) : refuse({ code: 'resultDoesNotAddUp', left });
+  if (left !== 0 && !game.alreadyPaid) return refuse({ code: 'resultDoesNotAddUp', left });
+  return accept({ outcome, results: resultsOfNets(game, outcome) });
 }
 
 /** Each player's summary. The highest net wins. */
-export const resultsOfNets = (
-  game: Pick<ResultGame, 'id' | 'type' | 'day' | 'seq'>,
-  { lines }: Outcome,
-): Omit<GameResult, 'id'>[] =>
+const resultsOfNets = (game: Summarised, { lines }: Outcome): Figures['results'] =>
   lines.map(({ playerId, net, payout }) => {
     const rank = 1 + lines.filter((other) => other.net > net).length;
     return {
@@ -96,10 +96,9 @@ export function resultFrom(
   if (refusal) return refuse(refusal);
   const name = parseGameName(input.name);
   if (!name.ok) return name;
-  const outcome = outcomeOfNets(input);
-  if (!outcome.ok) return outcome;
+  const figures = figuresOfNets({ ...input, seq }, nets, input.restToWelfare);
+  if (!figures.ok) return figures;
 
-  const results = resultsOfNets({ id, type, day, seq }, outcome.value);
   const game: ResultGame = {
     id,
     kind: 'result',
@@ -118,10 +117,10 @@ export function resultFrom(
     voided: false,
     correctsId: null,
     reseated: [],
-    winnerIds: winnersIn(results),
+    winnerIds: winnersIn(figures.value.results),
     startedAt,
     endedAt: startedAt,
     updatedAt: now,
   };
-  return accept({ game, outcome: outcome.value, results });
+  return accept({ game, ...figures.value });
 }

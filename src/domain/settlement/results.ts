@@ -6,7 +6,8 @@ import { isFriendly } from '../game/rules';
 import { variantOf } from '../game/variants';
 import { paise } from '../money/paise';
 import type { GameResult, SettlementLine } from '../records/game';
-import { prizeOf } from './outcome';
+import { accept, type Result } from '../result';
+import { outcomeOf, prizeOf } from './outcome';
 
 function linesToRankBy(log: GameLog, split: Split, outcome: Outcome): SettlementLine[] {
   const nothingToWin = isFriendly(log.game) || prizeOf(log)?.amount === 0;
@@ -58,4 +59,16 @@ export function resultsOf(log: GameLog, split: Split, outcome: Outcome): Omit<Ga
       reentryCost: paise(reentries * game.rules.buyIn),
     };
   });
+}
+
+/** All that settling a game works out. */
+export interface Figures {
+  outcome: Outcome;
+  results: Omit<GameResult, 'id'>[];
+}
+
+export function figuresOf(log: GameLog, split: Split): Result<Figures> {
+  const outcome = outcomeOf(log, split);
+  if (!outcome.ok) return outcome;
+  return accept({ outcome: outcome.value, results: resultsOf(log, split, outcome.value) });
 }

@@ -7,10 +7,9 @@ import { gamePostings } from '../ledger/postings';
 import { magnitude, ZERO } from '../money/paise';
 import type { Payment, PaymentMethod } from '../records/ledger';
 import { create, type Change } from '../records/changes';
-import type { Settlement, SettlementLine } from '../records/game';
+import type { AnyGame, Settlement, SettlementLine } from '../records/game';
 import { accept, refuse, type Result } from '../result';
-import { outcomeOf } from './outcome';
-import { resultsOf, winnersIn } from './results';
+import { figuresOf, winnersIn, type Figures } from './results';
 
 export interface Confirmation {
   settlementId: string;
@@ -27,36 +26,40 @@ const clearingOf = ({ playerId, net }: SettlementLine) => ({
   advance: ZERO,
 });
 
-/** Everything that confirming a settlement writes. */
-export function settleGame(log: GameLog, input: Confirmation, stamp: Stamp): Result<Change[]> {
-  if (log.game.correctsId) return refuse({ code: 'isCorrection' });
-  if (log.game.state !== 'ended') return wrongState(log.game);
-  const outcome = outcomeOf(log, input.split);
-  if (!outcome.ok) return outcome;
-
-  const { id: gameId, day } = log.game;
+/** Puts a game's figures in the books, with the payments that are made on the spot. */
+export function enterSettlement(
+  game: AnyGame,
+  { outcome, results }: Figures,
+  { settlementId, paidNow }: Omit<Confirmation, 'split'>,
+  stamp: Stamp,
+): Change[] {
+  const { id: gameId, day } = game;
   const { now, newId } = stamp;
-  const settlement: Settlement = {
-    id: input.settlementId,
-    gameId,
-    ...outcome.value,
-    settledAt: now,
-  };
-  const results = resultsOf(log, input.split, outcome.value);
-  const winnerIds = winnersIn(results);
+  const settlement: Settlement = { id: settlementId, gameId, ...outcome, settledAt: now };
   const payments = settlement.lines.flatMap((line): Payment[] => {
-    const method = input.paidNow[line.playerId];
+    const method = paidNow[line.playerId];
     if (!method || line.net === 0) return [];
     return [{ id: newId(), ...clearingOf(line), method, gameId, day, note: '' }];
   });
   const seq = stamp.nextSeq();
   const together = { ...stamp, nextSeq: () => seq };
-
-  return accept([
-    ...logChanges(log, withGame(log, { state: 'settled', winnerIds }, now)),
+  return [
     create('settlements', settlement),
     ...results.map((result) => create('results', { id: newId(), ...result })),
-    ...post(gamePostings(log.game, settlement), together),
+    ...post(gamePostings(game, settlement), together),
     ...payments.flatMap((record) => enter({ kind: 'payment', record }, together)),
+  ];
+}
+
+/** Everything that confirming a settlement writes. */
+export function settleGame(log: GameLog, input: Confirmation, stamp: Stamp): Result<Change[]> {
+  if (log.game.correctsId) return refuse({ code: 'isCorrection' });
+  if (log.game.state !== 'ended') return wrongState(log.game);
+  const figures = figuresOf(log, input.split);
+  if (!figures.ok) return figures;
+  const winnerIds = winnersIn(figures.value.results);
+  return accept([
+    ...logChanges(log, withGame(log, { state: 'settled', winnerIds }, stamp.now)),
+    ...enterSettlement(log.game, figures.value, input, stamp),
   ]);
 }

@@ -13,6 +13,7 @@ const TITLES = {
   exporting: msg`Making the backup`,
   checking: msg`Checking the backup`,
   importing: msg`Restoring your data`,
+  merging: msg`Merging the players`,
   deleting: msg`Deleting all data`,
 };
 

@@ -28,6 +28,7 @@ import { Text } from '../../../ui/Text';
 const REASONS: Record<CopyReason, MessageDescriptor> = {
   import: msg`Before an import`,
   restore: msg`Before a restore`,
+  merge: msg`Before merging players`,
   upgrade: msg`Before an app update`,
   daily: msg`Daily copy`,
 };
