@@ -108,16 +108,11 @@ export function saveCopy(
   ];
   if (differ(figures, asBefore)) alterations.push({ what: 'split' });
 
-  const { name, day, playerIds, firstDealerId, rules } = copy.game;
-  const winnerIds = winnersIn(figures.value.results);
+  const { name, day, backdated, type, rules, playerIds, firstDealerId } = copy.game;
   const game = {
     ...settled.game,
-    name,
-    day,
-    playerIds,
-    firstDealerId,
-    rules,
-    winnerIds,
+    ...{ name, day, backdated, type, rules, playerIds, firstDealerId },
+    winnerIds: winnersIn(figures.value.results),
     voided: false,
   };
   const payer = renameBy(moves.filter(({ fromId }) => !paymentsStayWith.includes(fromId)));
