@@ -69,10 +69,9 @@ const checkNewcomers: Alongside = async (db, before, after) => {
   return refusal ? refuse(refusal) : accept([]);
 };
 
-/** A group that took its rules from this game takes the new ones too, but not a mere copy's. */
+/** A group that took its rules from this game takes the new ones too. */
 const changeGroupRules: Alongside = async (db, before, { game }) => {
-  if (game.groupId === null || game.correctsId !== null) return accept([]);
-  const group = await findRecord(db, 'groups', game.groupId);
+  const group = game.groupId === null ? undefined : await findRecord(db, 'groups', game.groupId);
   if (!group || !sameRules(before.game.rules, group.rules[game.type])) return accept([]);
   return accept([
     update('groups', { ...group, rules: { ...group.rules, [game.type]: game.rules } }),

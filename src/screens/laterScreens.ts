@@ -4,6 +4,7 @@ import '@shopify/flash-list';
 import { AddRoundScreen } from './play/AddRound/AddRoundScreen';
 import { EditRoundScreen } from './play/AddRound/EditRoundScreen';
 import { GameDetailScreen } from './history/GameDetail/GameDetailScreen';
+import { GameLabelScreen } from './play/GameLabelScreen';
 import { GroupsScreen } from './people/Groups/GroupsScreen';
 import { HistoryScreen } from './history/History/HistoryScreen';
 import { LedgerScreen } from './money/Ledger/LedgerScreen';
@@ -34,6 +35,7 @@ export const LATER_SCREENS = {
   Scoreboard: ScoreboardScreen,
   AddRound: AddRoundScreen,
   EditRound: EditRoundScreen,
+  GameLabel: GameLabelScreen,
   Settlement: SettlementScreen,
   Night: NightScreen,
   Players: PlayersScreen,

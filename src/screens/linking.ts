@@ -11,6 +11,7 @@ const screens = {
     path: 'game/:gameId/round/:roundIndex',
     parse: { roundIndex: Number, seat: Number },
   },
+  GameLabel: 'game/:gameId/name',
   Settlement: 'game/:gameId/settlement',
   Night: 'night/:gameId',
   Players: 'players',
@@ -38,6 +39,7 @@ export const ROUTE_NAMES = Object.keys(screens) as RouteName[];
 const PARENTS: Partial<Record<string, RouteName>> = {
   AddRound: 'Scoreboard',
   EditRound: 'Scoreboard',
+  GameLabel: 'Scoreboard',
   PlayerDetail: 'Players',
   RecordPayment: 'Ledger',
   SettleUp: 'Ledger',

@@ -11,6 +11,7 @@ export type Routes = {
   Scoreboard: { gameId: string };
   AddRound: { gameId: string };
   EditRound: { gameId: string; roundIndex: number; seat?: number };
+  GameLabel: { gameId: string };
   Settlement: { gameId: string };
   Night: { gameId: string };
   Players: undefined;

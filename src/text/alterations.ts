@@ -21,7 +21,7 @@ function renaming(was: string | null, name: string | null) {
 }
 
 const PLAIN = {
-  voided: msg`The game was voided`,
+  voided: msg`The game no longer counts`,
   restored: msg`The game counts again`,
   type: msg`The type of game changed`,
   players: msg`The players changed`,

@@ -24,3 +24,9 @@ export const gameTitle = (game: Pick<AnyGame, 'name' | 'type'>, i18n = appI18n):
 /** The type of a game whose title does not say it. */
 export const typeBesideName = ({ name, type }: Pick<AnyGame, 'name' | 'type'>, i18n = appI18n) =>
   name !== null && type !== null && gameTypeName(type, i18n);
+
+/** The title of an unfinished game, which may be a correction's copy. */
+export function playTitle(game: AnyGame, i18n = appI18n): string {
+  const title = gameTitle(game, i18n);
+  return game.correctsId === null ? title : i18n._(msg`Correcting ${title}`);
+}

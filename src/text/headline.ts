@@ -2,8 +2,10 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 
 import type { AnyGame } from '../domain/records/game';
+import { fullDateText } from './dates';
+import { gameTitle } from './gameTypes';
 import { appI18n } from './i18n';
-import { listOf } from './lists';
+import { factLine, listOf } from './lists';
 import type { Voice } from './voice';
 
 const WITHOUT_WINNER: Record<AnyGame['state'], MessageDescriptor> = {
@@ -21,3 +23,7 @@ export function headlineOf(game: AnyGame, nameOf: Voice['nameOf'], i18n = appI18
   const names = listOf(game.winnerIds.map(nameOf), i18n);
   return i18n._(msg({ message: plural(winners, { one: `${names} won`, other: `${names} won` }) }));
 }
+
+/** "Pool 101 · Sun, 3 Mar 2024". */
+export const gameAndDay = (game: AnyGame, i18n = appI18n): string =>
+  factLine(gameTitle(game, i18n), fullDateText(game.day, i18n));

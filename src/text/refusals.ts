@@ -192,7 +192,7 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
     (amount) => msg`${amount} more was won than lost. Correct the amounts.`,
   ),
   entryNotManual: msg`This entry goes when its game or write-off is removed.`,
-  gameHasPayments: msg`Payments count against this game. Void it, or remove them too.`,
+  gameHasPayments: msg`Payments count against this game. It can be deleted only with them.`,
   isCorrection: msg`This is a correction of a settled game. Save the correction instead.`,
   correctionEmpty: msg`A game needs at least one round. To take it out of the books, void it.`,
 };

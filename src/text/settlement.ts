@@ -1,8 +1,11 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 
+import { formatMoney } from '../domain/money/format';
+import { magnitude, type Paise } from '../domain/money/paise';
 import type { Settlement } from '../domain/records/game';
 import { appI18n } from './i18n';
+import type { Voice } from './voice';
 
 const METHOD_NAMES: Record<Settlement['method'], MessageDescriptor> = {
   winner: msg`One winner`,
@@ -27,5 +30,16 @@ export function marginText(margin: number, i18n = appI18n): string {
       : msg({
           message: plural(count, { one: `${count} point down`, other: `${count} points down` }),
         }),
+  );
+}
+
+/** What a result leaves unexplained, if anything. */
+export function differenceText(difference: Paise, { i18n, currency }: Voice): string | undefined {
+  if (difference === 0) return undefined;
+  const amount = formatMoney(magnitude(difference), currency);
+  return i18n._(
+    difference > 0
+      ? msg`It does not add up: ${amount} more was lost than won.`
+      : msg`It does not add up: ${amount} more was won than lost.`,
   );
 }

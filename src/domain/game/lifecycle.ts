@@ -79,7 +79,8 @@ export function relabelGame(log: GameLog, label: GameLabel, now: number): Result
   const refusal = checkDay(day, now, game.day);
   if (refusal) return refuse(refusal);
   const name = parseGameName(label.name ?? game.name ?? '');
-  return name.ok ? accept(withGame(log, { name: name.value, day }, now)) : name;
+  const backdated = day === game.day ? game.backdated : day < gameDayOf(game.startedAt);
+  return name.ok ? accept(withGame(log, { name: name.value, day, backdated }, now)) : name;
 }
 
 /** The same seats and rules, less anyone who left, with the deal moved on by one. */

@@ -24,8 +24,12 @@ export const withGame = (log: GameLog, fields: Partial<Game>, now: number): Game
   game: { ...log.game, ...fields, updatedAt: now },
 });
 
+/** Whether it is the copy on which a settled game is being corrected. */
+export const isCopy = ({ correctsId }: Pick<Game, 'correctsId'>): boolean => correctsId !== null;
+
+/** A copy never ends by itself: it is saved or dropped. */
 export const isOver = (log: GameLog): boolean =>
-  variantOf(log.game.type).isOver(log.game.rules, replay(log).table);
+  !isCopy(log.game) && variantOf(log.game.type).isOver(log.game.rules, replay(log).table);
 
 /** Brings the stored figures and the state in line with play that has just changed. */
 export function afterPlay(log: GameLog, now: number): GameLog {

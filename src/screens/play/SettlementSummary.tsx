@@ -64,6 +64,7 @@ interface LineProps extends SettlementLine {
   seat: number;
   total: number;
   margin?: number;
+  isVoid: boolean;
 }
 
 const Line = memo(function Line({
@@ -74,6 +75,7 @@ const Line = memo(function Line({
   seat,
   total,
   margin,
+  isVoid,
 }: LineProps) {
   const money = useMoney();
   const name = useNameOf()(id);
@@ -91,7 +93,7 @@ const Line = memo(function Line({
       details={working}
       leading={<PlayerChip player={{ id, name }} />}
       figure={money.net(net)}
-      figureTone={netTone(net)}
+      figureTone={isVoid ? 'muted' : netTone(net)}
       figureTestID={`net-${seat}`}
     />
   );
@@ -115,7 +117,7 @@ export function SettlementLines({ log, outcome }: { log: GameLog; outcome: Outco
   return (
     <Paper>
       {rows.map((row) => (
-        <Line key={row.playerId} {...row} />
+        <Line key={row.playerId} {...row} isVoid={log.game.voided} />
       ))}
     </Paper>
   );

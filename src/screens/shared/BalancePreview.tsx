@@ -3,30 +3,31 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { magnitude } from '../../domain/money/paise';
-import { useNameOf, usePlayers } from '../../state/queries/players';
+import { useNameOf } from '../../state/queries/players';
 import { useMoney } from '../../state/queries/settings';
+import { useVoice } from '../../state/queries/voice';
 import { useWhenFresh } from '../../state/queries/useWhenFresh';
 import { listOf } from '../../text/lists';
-import { balanceChangesText, type Preview } from '../../text/reports/balanceChanges';
+import {
+  balanceChangesText,
+  causesOf,
+  type BalanceChanges,
+} from '../../text/reports/balanceChanges';
 import type { Voice } from '../../text/voice';
 import { Button } from '../../ui/Button';
 import { FigureTable, type FigureLine } from '../../ui/FigureTable';
+import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Inline, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { balanceTone } from '../../ui/tone';
 import { useShare } from './useShare';
 
-function BalanceChanges({ balances, fund }: Preview) {
+function Balances({ balances, fund, overspent, archivedIds = [] }: BalanceChanges) {
   const nameOf = useNameOf();
   const money = useMoney();
-  const archived = usePlayers().filter(
-    (player) =>
-      player.archived &&
-      balances.some(({ playerId, after }) => playerId === player.id && after !== 0),
-  );
-  const names = listOf(archived.map(({ name }) => name));
+  const names = listOf(archivedIds.map(nameOf));
   const lines = balances.map(({ playerId, before, after }, place): FigureLine => ({
     key: playerId,
     title: nameOf(playerId),
@@ -60,18 +61,18 @@ function BalanceChanges({ balances, fund }: Preview) {
         headings={[t`Balance`, t`Before`, t`After`]}
         lines={lines}
       />
-      {fund.after < 0 && (
+      {!!overspent && (
         <Notice
           kind="caution"
           testID="fund-overspent"
-          message={t`This leaves the fund overspent by ${{ amount: money.format(magnitude(fund.after)) }}.`}
+          message={t`This leaves the fund overspent by ${{ amount: money.format(overspent) }}.`}
         />
       )}
-      {archived.length > 0 && (
+      {archivedIds.length > 0 && (
         <Notice
           kind="caution"
           testID="archived-with-balance"
-          message={plural(archived.length, {
+          message={plural(archivedIds.length, {
             one: `${names} is archived, and is left with a balance.`,
             other: `${names} are archived, and are left with balances.`,
           })}
@@ -85,7 +86,7 @@ interface Props {
   title: string;
   subtitle?: string;
   /** Undefined while it is read or the change is refused, and then nothing can be confirmed. */
-  preview: Preview | undefined;
+  preview: BalanceChanges | undefined;
   /** The first line of the shared message. */
   heading: (voice: Voice) => string;
   confirmLabel: string;
@@ -101,6 +102,8 @@ interface Props {
 /** Asks before the past is changed, with each balance and the fund before and after. */
 export function BalancePreview({ preview, heading, children, ...props }: Props) {
   const share = useShare();
+  const ownVoice = useVoice();
+  const causes = preview ? causesOf(preview, ownVoice) : [];
   const [isSharing, setSharing] = useState(false);
   const shareChanges = useWhenFresh(async () => {
     if (!preview) return;
@@ -120,14 +123,14 @@ export function BalancePreview({ preview, heading, children, ...props }: Props) 
         <>
           <Notice message={props.error} />
           <Inline>
-            <Button
-              variant="secondary"
-              label={t`Share`}
+            <IconButton
               icon={Share2}
+              label={t`Share with the group`}
               disabled={!preview}
               testID="share-preview"
               onPress={shareChanges}
             />
+            <Button variant="secondary" label={t`Cancel`} testID="cancel" onPress={props.onClose} />
             <Button
               fill
               variant={props.destructive ? 'danger' : 'primary'}
@@ -141,7 +144,16 @@ export function BalancePreview({ preview, heading, children, ...props }: Props) 
         </>
       }
     >
-      {preview && <BalanceChanges {...preview} />}
+      {preview && (
+        <Stack gap="sm">
+          <Balances {...preview} />
+          {causes.length > 0 && (
+            <Text variant="caption" tone="muted" testID="causes">
+              {causes.join('\n')}
+            </Text>
+          )}
+        </Stack>
+      )}
       {children}
     </Sheet>
   );

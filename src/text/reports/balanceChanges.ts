@@ -1,18 +1,31 @@
 import { msg } from '@lingui/core/macro';
 
+import type { Preview } from '../../domain/ledger/preview';
 import { formatMoney } from '../../domain/money/format';
-import type { Paise } from '../../domain/money/paise';
+import { magnitude } from '../../domain/money/paise';
+import { alterationText } from '../alterations';
 import { formatBalance } from '../money';
 import type { Voice } from '../voice';
 import { message } from './message';
 
-export interface Preview {
-  balances: readonly { playerId: string; before: Paise; after: Paise }[];
-  fund: { before: Paise; after: Paise };
-}
+export type BalanceChanges = Pick<Preview, 'balances' | 'fund'> & Partial<Preview>;
+
+/** What lies behind the figures: the changes to a game, and the write-offs taken back. */
+export const causesOf = (
+  { correction, reversals = [] }: BalanceChanges,
+  voice: Voice,
+): string[] => [
+  ...(correction?.alterations ?? []).map((alteration) => alterationText(alteration, voice)),
+  ...reversals.map((reversal) => {
+    const name = voice.nameOf(reversal.playerId);
+    const amount = formatMoney(magnitude(reversal.amount), voice.currency);
+    return voice.i18n._(msg`${amount} of ${name}’s write-off is taken back`);
+  }),
+];
 
 /** What a change to the past does to each balance and the fund, for the group to check. */
-export function balanceChangesText(heading: string, { balances, fund }: Preview, voice: Voice) {
+export function balanceChangesText(heading: string, changes: BalanceChanges, voice: Voice) {
+  const { balances, fund } = changes;
   const { i18n, nameOf, currency } = voice;
   const lines = balances
     .filter(({ before, after }) => before !== after)
@@ -22,7 +35,9 @@ export function balanceChangesText(heading: string, { balances, fund }: Preview,
     });
   const before = formatMoney(fund.before, currency);
   const after = formatMoney(fund.after, currency);
-  return message([`*${heading}*`], lines.length > 0 ? lines : [i18n._(msg`No balance changes.`)], [
-    before !== after && i18n._(msg`Welfare fund: ${before} → ${after}`),
-  ]);
+  return message(
+    [`*${heading}*`, ...causesOf(changes, voice)],
+    lines.length > 0 ? lines : [i18n._(msg`No balance changes.`)],
+    [before !== after && i18n._(msg`Welfare fund: ${before} → ${after}`)],
+  );
 }

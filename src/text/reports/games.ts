@@ -9,18 +9,19 @@ import { dropsLeft, stillInFirst, type Seat } from '../../domain/game/table';
 import { variantOf } from '../../domain/game/variants';
 import { formatMoney, formatNet } from '../../domain/money/format';
 import type { Paise } from '../../domain/money/paise';
-import type { Game, Settlement } from '../../domain/records/game';
+import type { Game, ResultGame, Settlement } from '../../domain/records/game';
 import { hasChoiceOfMethod, prizeOf, runningOutcomeOf } from '../../domain/settlement/outcome';
 import { byRankIn, friendlyMargins } from '../../domain/settlement/ranking';
+import { differenceIn } from '../../domain/settlement/resultGame';
 import { movesMoney, totalsOf, type PlayedGame, type Summary } from '../../domain/stats/totals';
 import { gamesText, roundsText, winsText } from '../counts';
 import { fullDateText, startText } from '../dates';
-import { gameTypeName } from '../gameTypes';
+import { gameTitle, playTitle, typeBesideName } from '../gameTypes';
 import { headlineOf } from '../headline';
 import { appI18n } from '../i18n';
 import { factLine } from '../lists';
 import { limitText } from '../rules';
-import { marginText, settlementMethodName } from '../settlement';
+import { differenceText, marginText, settlementMethodName } from '../settlement';
 import type { Voice } from '../voice';
 import { message, type Line } from './message';
 
@@ -92,22 +93,32 @@ export function standingsText(log: GameLog, voice: Voice): string {
   const pot = prize && formatMoney(prize.pot, currency);
   return message(
     [
-      factLine(bold(gameTypeName(game.type, i18n)), i18n._(played)),
+      factLine(bold(playTitle(game, i18n)), typeBesideName(game, i18n), i18n._(played)),
       factLine(limitText(game, i18n), pot && i18n._(msg`pot ${pot}`)),
     ],
     standingLines(log, voice),
   );
 }
 
+/** A game that is over, with its play unless it is a result. */
+export type PastGame = GameLog | { game: ResultGame; rounds?: undefined };
+
 /** The nets, or the scores of a game in which no money moved. */
-export function resultText(log: GameLog, settlement: Settlement | undefined, voice: Voice): string {
-  const { game, rounds } = log;
+export function resultText(
+  past: PastGame,
+  settlement: Settlement | undefined,
+  voice: Voice,
+): string {
+  const { game, rounds } = past;
   const { i18n, nameOf, currency } = voice;
   const heading = [
-    factLine(bold(gameTypeName(game.type, i18n)), fullDateText(game.day, i18n)),
-    factLine(headlineOf(game, nameOf, i18n), roundsText(rounds.length, i18n)),
+    factLine(bold(gameTitle(game, i18n)), typeBesideName(game, i18n), fullDateText(game.day, i18n)),
+    factLine(headlineOf(game, nameOf, i18n), rounds && roundsText(rounds.length, i18n)),
   ];
-  if (!settlement?.pot) return message(heading, standingLines(log, voice, settlement));
+  if (game.voided) return message(heading, [i18n._(msg`It counts in no balance.`)]);
+  if (!settlement?.pot) {
+    return message(heading, past.rounds ? standingLines(past, voice, settlement) : []);
+  }
 
   const { welfareAmount, method } = settlement;
   const pot = formatMoney(settlement.pot, currency);
@@ -118,7 +129,12 @@ export function resultText(log: GameLog, settlement: Settlement | undefined, voi
     ),
     [
       factLine(i18n._(msg`Pot ${pot}`), welfareFact(welfareAmount, voice)),
-      method !== 'winner' && hasChoiceOfMethod(game) && settlementMethodName(method, i18n),
+      game.kind === 'scored' &&
+        method !== 'winner' &&
+        hasChoiceOfMethod(game) &&
+        settlementMethodName(method, i18n),
+      game.alreadyPaid && i18n._(msg`Already paid`),
+      differenceText(differenceIn(settlement), voice),
     ],
   );
 }
@@ -156,7 +172,7 @@ function totalsParagraphs(
 }
 
 function gameLine({ game, settlement }: PlayedGame, { i18n, nameOf, currency }: Voice): string {
-  const about = [startText(game, i18n), gameTypeName(game.type, i18n)].filter(Boolean).join(', ');
+  const about = [startText(game, i18n), gameTitle(game, i18n)].filter(Boolean).join(', ');
   const headline = headlineOf(game, nameOf, i18n);
   if (!settlement?.pot) return `• ${about}: ${headline}`;
   const pot = formatMoney(settlement.pot, currency);

@@ -1,94 +1,132 @@
 import { t } from '@lingui/core/macro';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { AnyGame } from '../../../domain/records/game';
+import { useGameLog } from '../../../state/queries/game';
+import { useGameInBooks } from '../../../state/queries/gameInBooks';
 import { dateText, startText } from '../../../text/dates';
-import type { GameLog } from '../../../domain/game/log';
-import { gameTypeName } from '../../../text/gameTypes';
-import { useSettlement } from '../../../state/queries/history';
+import { gameTitle, typeBesideName } from '../../../text/gameTypes';
 import { factLine } from '../../../text/lists';
+import type { PastGame } from '../../../text/reports/games';
 import { Segmented } from '../../../ui/Choice';
 import { IconButton } from '../../../ui/IconButton';
+import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
-import type { ScreenProps } from '../../routes';
 import { GameGate } from '../../play/GameGate';
 import { ResultLinks, ShareResult } from '../../play/GameResult';
 import { ScoreGrid } from '../../play/ScoreGrid/ScoreGrid';
 import { PotPanel, SettlementLines } from '../../play/SettlementSummary';
+import type { ScreenProps } from '../../routes';
 import { useShareGames } from '../useShareGames';
-import { DeleteDialog } from './DeleteDialog';
+import { ChangeButtons } from './ChangeButtons';
+import { Corrections } from './Corrections';
 import { GameFacts } from './GameFacts';
+import { ResultSummary } from './ResultSummary';
 
 export function GameDetailScreen({ route }: ScreenProps<'GameDetail'>) {
+  const { gameId } = route.params;
+  const inBooks = useGameInBooks(gameId);
+  const isLoading = useGameLog(gameId) === undefined || inBooks === undefined;
+  if (isLoading) return <Screen title={t`Game`} />;
+  if (inBooks?.game.kind === 'result') {
+    return <GameDetail past={{ game: inBooks.game }} inBooks={inBooks} />;
+  }
   return (
-    <GameGate title={t`Game`} gameId={route.params.gameId} states={['settled', 'abandoned']}>
-      {(log) => <GameDetail log={log} />}
+    <GameGate title={t`Game`} gameId={gameId} states={['settled', 'abandoned']}>
+      {(log) => <GameDetail past={log} inBooks={inBooks} />}
     </GameGate>
   );
 }
 
-function GameDetail({ log }: { log: GameLog }) {
-  const { game } = log;
-  const settlement = useSettlement(game.id);
-  const isSettled = game.state === 'settled';
-  const [view, setView] = useState<'result' | 'rounds'>(isSettled ? 'result' : 'rounds');
-  const [isDeleting, setDeleting] = useState(false);
+function markOf(game: AnyGame, isCorrected: boolean): string | undefined {
+  if (game.state === 'abandoned') return t`Discarded`;
+  if (game.voided) return t({ message: 'Void', context: 'state of a game' });
+  return isCorrected ? t`Corrected` : startText(game);
+}
+
+interface Props {
+  past: PastGame;
+  /** Null for a discarded game. */
+  inBooks: ReturnType<typeof useGameInBooks>;
+}
+
+function GameDetail({ past, inBooks }: Props) {
+  const { game } = past;
+  const settlement = inBooks?.settlement;
+  const corrections = inBooks?.corrections.map(({ record }) => record) ?? [];
+  const [view, setView] = useState<'result' | 'rounds'>(settlement ? 'result' : 'rounds');
   const share = useShareGames();
   return (
     <Screen
       bleed
-      title={gameTypeName(game.type)}
+      title={gameTitle(game)}
       subtitle={factLine(
+        typeBesideName(game),
         dateText(game.day),
-        game.state === 'abandoned' ? t`Discarded` : startText(game),
+        markOf(game, corrections.length > 0),
       )}
       scroll={view === 'result'}
       footer={
-        isSettled && (
-          <Segmented
-            label={t`View`}
-            options={[
-              { value: 'result', label: t`Result` },
-              { value: 'rounds', label: t`Rounds` },
-            ]}
-            value={view}
-            onChange={setView}
-            testIDPrefix="view"
-          />
-        )
+        <>
+          {settlement && past.rounds && (
+            <Segmented
+              label={t`View`}
+              options={[
+                { value: 'result', label: t`Result` },
+                { value: 'rounds', label: t`Rounds` },
+              ]}
+              value={view}
+              onChange={setView}
+              testIDPrefix="view"
+            />
+          )}
+          <ChangeButtons game={game} />
+        </>
       }
       actions={
         <>
-          <ShareResult log={log} settlement={settlement} />
+          <ShareResult past={past} settlement={settlement} />
           <IconButton
             icon={FileSpreadsheet}
             label={t`Export as CSV`}
             testID="export-game"
             onPress={() => share.csv(`rummy-game-${game.day}`, [game.id])}
           />
-          <IconButton
-            icon={Trash}
-            label={t`Delete`}
-            testID="delete-game"
-            onPress={() => setDeleting(true)}
-          />
         </>
       }
     >
-      {view === 'rounds' && <ScoreGrid log={log} />}
+      {view === 'rounds' && past.rounds && <ScoreGrid log={past} />}
       {view === 'result' && settlement && (
         <Stack gap="lg" style={styles.result}>
-          <PotPanel game={game} {...settlement} />
-          <SettlementLines log={log} outcome={settlement} />
-          <GameFacts game={game} />
-          <ResultLinks log={log} settlement={settlement} nightTitle={t`Card night`} />
+          {game.voided && (
+            <Notice
+              kind="caution"
+              testID="void-notice"
+              message={t`This game counts in no balance or statistic. Its payments stand, and Correct brings it back.`}
+            />
+          )}
+          {inBooks.copy && (
+            <Notice
+              kind="info"
+              testID="copy-notice"
+              message={t`A correction is begun but not saved. Tap Correct to go on with it.`}
+            />
+          )}
+          {past.rounds ? (
+            <>
+              <PotPanel game={past.game} {...settlement} />
+              <SettlementLines log={past} outcome={settlement} />
+            </>
+          ) : (
+            <ResultSummary game={past.game} settlement={settlement} />
+          )}
+          <Corrections corrections={corrections} />
+          {past.rounds && <GameFacts game={past.game} />}
+          <ResultLinks game={game} settlement={settlement} nightTitle={t`Card night`} />
         </Stack>
-      )}
-      {isDeleting && (
-        <DeleteDialog log={log} settlement={settlement} onClose={() => setDeleting(false)} />
       )}
     </Screen>
   );

@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import Scale from 'lucide-react-native/icons/scale';
 
 import type { Game } from '../../../domain/records/game';
-import { gameTypeName } from '../../../text/gameTypes';
+import { playTitle } from '../../../text/gameTypes';
 import { Button } from '../../../ui/Button';
 import { useAppNavigation } from '../../routes';
 
@@ -16,12 +16,12 @@ interface Props {
 export function ResumeButton({ game, onFelt, onLeave }: Props) {
   const navigation = useAppNavigation();
   const hasEnded = game.state === 'ended';
-  const gameType = gameTypeName(game.type);
+  const title = playTitle(game);
   const icon = hasEnded ? Scale : Play;
   return (
     <Button
       label={hasEnded ? t`Settle` : t`Resume`}
-      spokenLabel={hasEnded ? t`Settle ${gameType}` : t`Resume ${gameType}`}
+      spokenLabel={hasEnded ? t`Settle ${title}` : t`Resume ${title}`}
       icon={onFelt ? icon : undefined}
       variant={onFelt ? 'brass' : 'quiet'}
       small={!onFelt}

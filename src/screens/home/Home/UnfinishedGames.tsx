@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { GameLog } from '../../../domain/game/log';
+import { isCopy } from '../../../domain/game/revise';
 import { isAtRisk } from '../../../domain/game/rules';
 import type { Seat } from '../../../domain/game/table';
 import type { Game } from '../../../domain/records/game';
-import { gameTypeName } from '../../../text/gameTypes';
+import { playTitle } from '../../../text/gameTypes';
 import { useNameOf } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
 import { FeltPanel } from '../../../ui/FeltPanel';
@@ -63,6 +64,7 @@ function Standing({ game, seat, across }: { game: Game; seat: Seat; across: numb
 export function LatestGame({ log }: { log: GameLog }) {
   const { game } = log;
   const seats = standingsOf(log);
+  const progress = game.state === 'ended' ? t`Ended` : t`In play`;
   const across = seats.length === 2 || seats.length === 4 ? 2 : 3;
   return (
     <FeltPanel>
@@ -71,9 +73,9 @@ export function LatestGame({ log }: { log: GameLog }) {
         <Stack fill gap="none">
           <Inline wrap justify="space-between">
             <Text role="heading" aria-level={2} variant="heading">
-              {gameTypeName(game.type)}
+              {playTitle(game)}
             </Text>
-            <Tag tone="caution" label={game.state === 'ended' ? t`Ended` : t`In play`} />
+            <Tag tone="caution" label={isCopy(game) ? t`Not saved yet` : progress} />
           </Inline>
           <Text variant="caption" tone="muted">
             {progressText(log)}

@@ -1,6 +1,6 @@
 import type { GameLog } from '../../../domain/game/log';
 import { useNameOf } from '../../../state/queries/players';
-import { gameTypeName } from '../../../text/gameTypes';
+import { playTitle } from '../../../text/gameTypes';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
 import { Paper } from '../../../ui/Paper';
 import { Row } from '../../../ui/Row';
@@ -24,7 +24,7 @@ export function UnfinishedRows({ logs, onLeave }: Props) {
         <Row
           key={log.game.id}
           leading={<GameTypeCard type={log.game.type} />}
-          title={gameTypeName(log.game.type)}
+          title={playTitle(log.game)}
           subtitle={`${progressText(log)}\n${totalsOf(log)}`}
           action={<ResumeButton game={log.game} onLeave={onLeave} />}
         />

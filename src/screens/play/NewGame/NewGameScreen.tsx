@@ -1,33 +1,36 @@
 import { t } from '@lingui/core/macro';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 
 import { startGame } from '../../../actions/startGame';
+import { gameDayOf, isDay } from '../../../domain/days';
+import type { GameLabel } from '../../../domain/game/lifecycle';
 import { prefillRules } from '../../../domain/game/prefill';
 import { tableSize } from '../../../domain/game/rules';
 import { hasHouseRule } from '../../../domain/game/variants';
 import type { Game } from '../../../domain/records/game';
 import type { Group } from '../../../domain/records/people';
 import { GAME_TYPES, type GameType } from '../../../domain/records/rules';
+import { now } from '../../../state/clock';
 import { useLastGames } from '../../../state/queries/newGame';
 import { useGroups } from '../../../state/queries/groups';
 import { useMoney, useSettings } from '../../../state/queries/settings';
 import { useAction, useFormId } from '../../../state/useAction';
+import { factLine } from '../../../text/lists';
 import { describeRules } from '../../../text/rules';
+import { dayText } from '../../../text/whenText';
 import { Button } from '../../../ui/Button';
-import { Icon } from '../../../ui/Icon';
 import { Notice } from '../../../ui/Notice';
-import { Paper } from '../../../ui/Paper';
-import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { useRefusalText } from '../../shared/useRefusalText';
-import { readForm, toForm, type RulesForm } from '../rulesForm';
+import { LabelFields } from '../LabelFields';
+import { isStakeAtFault, readForm, toForm, type RulesForm } from '../rulesForm';
 import { StakeFields } from '../StakeFields';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
+import { Fold } from './Fold';
 import { HouseRules } from './HouseRules';
 import { PlayersSection } from './PlayersSection';
 import { PointsMethodChoice } from './PointsMethodChoice';
@@ -67,11 +70,16 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
   const [type, setType] = useState<GameType>(lastGame?.type ?? GAME_TYPES[0]);
   const [edits, setEdits] = useState<Partial<Record<GameType, Partial<RulesForm>>>>({});
   const [showsRules, setShowsRules] = useState(false);
+  const [showsLabel, setShowsLabel] = useState(false);
+  const [label, setLabel] = useState<GameLabel>({});
+  const { name = '', day = gameDayOf(now()) } = label;
   const [tried, setTried] = useState(false);
   const start = useAction(startGame);
   const players = useSeating(groups, firstGroupId, start.clearFailure);
-  const guard = useLeaveGuard(Object.keys(edits).length > 0 || players.isChanged);
-  const { scrollRef, formProps, partProps, reveal } = useReveal<'players' | 'stake' | 'rules'>();
+  const guard = useLeaveGuard(Object.keys({ ...edits, ...label }).length > 0 || players.isChanged);
+  const { scrollRef, formProps, partProps, reveal } = useReveal<
+    'players' | 'stake' | 'rules' | 'label'
+  >();
 
   const prefilled = prefillRules(type, {
     settings,
@@ -93,14 +101,11 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
 
   async function submit() {
     setTried(true);
-    if (!rules.ok) {
-      const { buyIn, pointValue, welfareValue } = rules.refusal;
-      return (buyIn ?? pointValue ?? welfareValue) ? reveal('stake') : openRules();
-    }
+    if (!rules.ok) return isStakeAtFault(rules.refusal) ? reveal('stake') : openRules();
     const seating = await players.finish();
     if (!seating) return reveal('players');
     const setup = { id, type, rules: rules.value, groupId: players.group?.id ?? null, ...seating };
-    if (!(await start.run(setup))?.ok) return;
+    if (!(await start.run({ ...setup, ...label }))?.ok) return;
     guard.allowLeaving();
     navigation.replace('Scoreboard', { gameId: id });
   }
@@ -134,18 +139,38 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
         </Stack>
         {hasHouseRule(type, 'pointsMethod') && <PointsMethodChoice {...fields} />}
         <Stack gap="lg" {...partProps('rules')}>
-          <Paper>
-            <Row
-              trailing={<Icon icon={showsRules ? ChevronUp : ChevronDown} tone="muted" size={18} />}
-              icon={SlidersHorizontal}
-              title={t`House rules`}
-              subtitle={rules.ok ? describeRules({ type, rules: rules.value }) : undefined}
-              aria-expanded={showsRules}
-              testID="house-rules"
-              onPress={() => (showsRules ? setShowsRules(false) : openRules())}
+          <Fold
+            icon={SlidersHorizontal}
+            title={t`House rules`}
+            subtitle={rules.ok ? describeRules({ type, rules: rules.value }) : undefined}
+            isOpen={showsRules}
+            testID="house-rules"
+            onToggle={(isOpen) => (isOpen ? openRules() : setShowsRules(false))}
+          >
+            <HouseRules {...fields} />
+          </Fold>
+        </Stack>
+        <Stack gap="lg" {...partProps('label')}>
+          <Fold
+            icon={CalendarDays}
+            title={t`Name and day`}
+            subtitle={factLine(name.trim(), isDay(day) && dayText(day))}
+            isOpen={showsLabel}
+            testID="name-and-day"
+            onToggle={(isOpen) => {
+              setShowsLabel(isOpen);
+              if (isOpen) reveal('label');
+            }}
+          >
+            <LabelFields
+              name={name}
+              day={day}
+              onChange={(edit) => {
+                start.clearFailure();
+                setLabel({ ...label, ...edit });
+              }}
             />
-          </Paper>
-          {showsRules && <HouseRules {...fields} />}
+          </Fold>
         </Stack>
       </Stack>
       {guard.dialog}

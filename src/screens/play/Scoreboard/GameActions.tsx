@@ -1,11 +1,13 @@
 import { t } from '@lingui/core/macro';
 import Banknote from 'lucide-react-native/icons/banknote';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPen from 'lucide-react-native/icons/user-pen';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo } from 'react';
 
@@ -15,22 +17,26 @@ import type { OverlayName } from './overlays';
 
 interface Props {
   isActive: boolean;
+  isCopy: boolean;
   hasRounds: boolean;
   canJoin: boolean;
   canLeave: boolean;
   onShare: () => void;
   onEditLast: () => void;
+  onRelabel: () => void;
   onOpen: (overlay: OverlayName) => void;
 }
 
 /** The header's buttons. They take plain values, so that saving a round leaves them alone. */
 export const GameActions = memo(function GameActions({
   isActive,
+  isCopy,
   hasRounds,
   canJoin,
   canLeave,
   onShare,
   onEditLast,
+  onRelabel,
   onOpen,
 }: Props) {
   const opens = (overlay: OverlayName) => ({ testID: overlay, onPress: () => onOpen(overlay) });
@@ -46,12 +52,25 @@ export const GameActions = memo(function GameActions({
       <MenuButton
         title={t`This game`}
         items={[
-          hasRounds && { label: t`Edit the last round`, icon: Pencil, onPress: onEditLast },
+          hasRounds &&
+            !isCopy && { label: t`Edit the last round`, icon: Pencil, onPress: onEditLast },
+          isCopy && { label: t`Who sat in a seat`, icon: UserPen, ...opens('reseat') },
           canJoin && { label: t`Add a player`, icon: UserPlus, ...opens('join') },
           canLeave && { label: t`A player leaves`, icon: UserMinus, ...opens('leave') },
           isActive && { label: t`Seats and dealer`, icon: ListOrdered, ...opens('seats') },
           { label: t`Stake and rules`, icon: Banknote, ...opens('stake') },
-          { label: t`Discard game`, icon: Trash, destructive: true, ...opens('discard-game') },
+          {
+            label: t`Name and day`,
+            icon: CalendarDays,
+            testID: 'name-and-day',
+            onPress: onRelabel,
+          },
+          !isCopy && {
+            label: t`Discard game`,
+            icon: Trash,
+            destructive: true,
+            ...opens('discard-game'),
+          },
         ]}
       />
     </>

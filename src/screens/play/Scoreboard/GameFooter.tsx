@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
+import { isCopy } from '../../../domain/game/revise';
 import { checkRoundCanStart } from '../../../domain/game/round';
 import { allows } from '../../../domain/game/variants';
 import { useDraft } from '../../../state/queries/game';
@@ -27,7 +28,7 @@ export function GameFooter({ log, onOpen }: Props) {
   const navigation = useAppNavigation();
   const nameOf = useNameOf();
   const isShort = useShort();
-  if (game.state !== 'active') {
+  if (game.state !== 'active' && !isCopy(game)) {
     return (
       <Button
         label={t`Settle`}
@@ -38,30 +39,56 @@ export function GameFooter({ log, onOpen }: Props) {
   }
 
   const line = [styles.line, isShort && styles.fill];
+  const canPlay = !checkRoundCanStart(game, replay(log).table);
   return (
     <View style={[styles.lines, isShort && styles.line]}>
+      {(canPlay || !isCopy(game)) && (
+        <View style={line}>
+          {isCopy(game) ? (
+            <AddRoundButton gameId={game.id} isAside />
+          ) : (
+            <Text
+              variant="label"
+              tone="muted"
+              style={styles.fill}
+              maxFontSizeMultiplier={1.2}
+              testID="table-talk"
+            >
+              {tableTalk(log, nameOf)}
+            </Text>
+          )}
+          {allows(game, 'reentry') && (
+            <ReentryButton isOffered={whoMayReenter(log).length > 0} onOpen={onOpen} />
+          )}
+        </View>
+      )}
       <View style={line}>
-        <Text
-          variant="label"
-          tone="muted"
-          style={styles.fill}
-          maxFontSizeMultiplier={1.2}
-          testID="table-talk"
-        >
-          {tableTalk(log, nameOf)}
-        </Text>
-        {allows(game, 'reentry') && (
-          <ReentryButton isOffered={whoMayReenter(log).length > 0} onOpen={onOpen} />
+        {isCopy(game) ? (
+          <CopyButtons onOpen={onOpen} />
+        ) : (
+          <PlayButtons gameId={game.id} canPlay={canPlay} onOpen={onOpen} />
         )}
       </View>
-      <View style={line}>
-        <PlayButtons
-          gameId={game.id}
-          canPlay={!checkRoundCanStart(game, replay(log).table)}
-          onOpen={onOpen}
-        />
-      </View>
     </View>
+  );
+}
+
+function CopyButtons({ onOpen }: Pick<Props, 'onOpen'>) {
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t`Discard`}
+        testID="drop-correction"
+        onPress={() => onOpen('drop-correction')}
+      />
+      <Button
+        fill
+        label={t`Save correction`}
+        testID="save-correction"
+        onPress={() => onOpen('save-correction')}
+      />
+    </>
   );
 }
 
@@ -99,11 +126,13 @@ const PlayButtons = memo(function PlayButtons({
   );
 });
 
-function AddRoundButton({ gameId }: { gameId: string }) {
+function AddRoundButton({ gameId, isAside }: { gameId: string; isAside?: boolean }) {
   const navigation = useAppNavigation();
   return (
     <Button
       fill
+      small={isAside}
+      variant={isAside ? 'quiet' : 'primary'}
       label={useDraft(gameId) ? t`Continue round` : t`Add round`}
       icon={Plus}
       testID="add-round"

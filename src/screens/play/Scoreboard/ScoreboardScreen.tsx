@@ -3,17 +3,20 @@ import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type { GameLog } from '../../../domain/game/log';
+import { isCopy } from '../../../domain/game/revise';
 import { isFriendly } from '../../../domain/game/rules';
 import { allows } from '../../../domain/game/variants';
 import { prizeOf } from '../../../domain/settlement/outcome';
 import { useKeepAwake } from '../../../state/feel';
 import { useMoney, type Money } from '../../../state/queries/settings';
-import { gameTypeName } from '../../../text/gameTypes';
+import { dateText } from '../../../text/dates';
+import { playTitle, typeBesideName } from '../../../text/gameTypes';
 import { factLine } from '../../../text/lists';
 import { standingsText } from '../../../text/reports/games';
 import { limitText, stakeText } from '../../../text/rules';
 import { Screen } from '../../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../../routes';
+import { CopyStrip } from '../Correction/CopyStrip';
 import { GameGate } from '../GameGate';
 import { ScoreGrid } from '../ScoreGrid/ScoreGrid';
 import { useShareText } from '../../shared/useShare';
@@ -36,6 +39,8 @@ function subtitleOf(log: GameLog, money: Money): string {
   const pot = prize && money.format(prize.pot);
   const stake = pot ? t`Pot ${pot}` : stakeText(game, money.currency);
   return factLine(
+    typeBesideName(game),
+    (game.backdated || isCopy(game)) && dateText(game.day),
     isFriendly(game) ? t`Friendly` : stake,
     limitText(game),
     game.state === 'ended' && t`Ended`,
@@ -58,6 +63,7 @@ function Scoreboard({ log }: { log: GameLog }) {
     else setLocked({ roundIndex, seat });
   });
   const editLast = useLatestCallback(() => edit(rounds.length - 1, 0));
+  const relabel = useLatestCallback(() => navigation.navigate('GameLabel', { gameId }));
   const shareStandings = useShareText((voice) => standingsText(log, voice));
   const Overlay = open && OVERLAYS[open];
 
@@ -66,21 +72,24 @@ function Scoreboard({ log }: { log: GameLog }) {
       wide
       bleed
       scroll={false}
-      title={gameTypeName(game.type)}
+      title={playTitle(game)}
       subtitle={subtitleOf(log, money)}
       actions={
         <GameActions
           isActive={isActive}
+          isCopy={isCopy(game)}
           hasRounds={rounds.length > 0}
           canJoin={isActive && (rounds.length === 0 || allows(game, 'join'))}
           canLeave={isActive && (rounds.length === 0 || allows(game, 'leave'))}
           onShare={shareStandings}
           onEditLast={editLast}
+          onRelabel={relabel}
           onOpen={setOpen}
         />
       }
       footer={<GameFooter log={log} onOpen={setOpen} />}
     >
+      {isCopy(game) && <CopyStrip copyId={gameId} />}
       <ScoreGrid log={log} onCellPress={edit} />
       {Overlay && <Overlay log={log} onClose={() => setOpen(null)} />}
       {locked && (

@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 
 import type { GameLog } from '../../../domain/game/log';
+import { DropDialog } from '../Correction/DropDialog';
+import { ReseatSheet } from '../Correction/ReseatSheet';
+import { SaveSheet } from '../Correction/SaveSheet';
 import { DiscardGameDialog } from '../DiscardGameDialog';
 import { RulesSheet } from '../Edit/RulesSheet';
 import { EndDialog, UndoDialog } from './GameDialogs';
@@ -22,6 +25,9 @@ export const OVERLAYS = {
   stake: RulesSheet,
   'end-game': EndDialog,
   'discard-game': DiscardGameDialog,
+  reseat: ReseatSheet,
+  'save-correction': SaveSheet,
+  'drop-correction': DropDialog,
 } satisfies Record<string, ComponentType<Props>>;
 
 export type OverlayName = keyof typeof OVERLAYS;

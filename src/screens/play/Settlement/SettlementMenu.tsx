@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import Banknote from 'lucide-react-native/icons/banknote';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -7,10 +8,11 @@ import { MenuButton } from '../../../ui/ActionMenu';
 
 interface Props {
   onReopen: () => void;
+  onRelabel: () => void;
   onOpen: (sheet: 'stake' | 'discard') => void;
 }
 
-export function SettlementMenu({ onReopen, onOpen }: Props) {
+export function SettlementMenu({ onReopen, onRelabel, onOpen }: Props) {
   return (
     <MenuButton
       title={t`This game`}
@@ -29,6 +31,7 @@ export function SettlementMenu({ onReopen, onOpen }: Props) {
           testID: 'stake',
           onPress: () => onOpen('stake'),
         },
+        { label: t`Name and day`, icon: CalendarDays, testID: 'name-and-day', onPress: onRelabel },
         {
           label: t`Discard game`,
           icon: Trash,

@@ -11,7 +11,7 @@ import { outcomeOf, prizeOf } from '../../../domain/settlement/outcome';
 import { useSettlement } from '../../../state/queries/history';
 import { useAction, useFormId } from '../../../state/useAction';
 import { roundsText } from '../../../text/counts';
-import { gameTypeName } from '../../../text/gameTypes';
+import { gameTitle } from '../../../text/gameTypes';
 import { factLine } from '../../../text/lists';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
@@ -25,10 +25,11 @@ import { ResultLinks, ShareResult } from '../GameResult';
 import { useRefusalText } from '../../shared/useRefusalText';
 import { PotPanel, SettlementLines } from '../SettlementSummary';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
-import { PaidNow, type Paid } from './PaidNow';
+import { PaidNow } from './PaidNow';
 import { Rematch } from './Rematch';
 import { SettlementMenu } from './SettlementMenu';
 import { SplitChoice } from './SplitChoice';
+import { usePaidNow } from './usePaidNow';
 import { useSplitForm } from './useSplitForm';
 
 export function SettlementScreen({ route }: ScreenProps<'Settlement'>) {
@@ -56,18 +57,18 @@ function Settlement({ log }: { log: GameLog }) {
   const body = useRef<ScrollView>(null);
   const [settlementId] = useFormId();
   const [isPreviewed] = useState(!isSettled);
-  const [paid, setPaid] = useState<Paid>({});
   const [wasRefused, setRefused] = useState(false);
   const [open, setOpen] = useState<'stake' | 'discard' | null>(null);
   const prize = prizeOf(log);
   const form = useSplitForm(prize);
+  const preview = outcomeOf(log, form.split);
+  const [paid, setPaid] = usePaidNow(preview.ok ? preview.value.lines : []);
   const settle = useAction(settleGame);
   const reopen = useAction(reopenGame);
   const isFilled = form.isTyped || Object.keys(paid).length > 0;
   const guard = useLeaveGuard(!isSettled && isFilled && open !== 'discard');
 
   const settlement = useSettlement(gameId);
-  const preview = outcomeOf(log, form.split);
   const outcome = settlement ?? (isPreviewed && preview.ok ? preview.value : undefined);
   const figures = outcome ?? (isPreviewed && prize ? unsplit(prize) : undefined);
   const obstacle = form.isReadable
@@ -89,13 +90,17 @@ function Settlement({ log }: { log: GameLog }) {
   return (
     <Screen
       title={isSettled ? t`Settled` : t`Settlement`}
-      subtitle={factLine(gameTypeName(game.type), roundsText(log.rounds.length))}
+      subtitle={factLine(gameTitle(game), roundsText(log.rounds.length))}
       scrollRef={body}
       actions={
         isSettled ? (
-          <ShareResult log={log} settlement={settlement} />
+          <ShareResult past={log} settlement={settlement} />
         ) : (
-          <SettlementMenu onReopen={backToGame} onOpen={setOpen} />
+          <SettlementMenu
+            onReopen={backToGame}
+            onRelabel={() => navigation.navigate('GameLabel', { gameId })}
+            onOpen={setOpen}
+          />
         )
       }
       footer={
@@ -131,7 +136,7 @@ function Settlement({ log }: { log: GameLog }) {
       {outcome && <SettlementLines log={log} outcome={outcome} />}
       {outcome && !isSettled && <PaidNow lines={outcome.lines} paid={paid} onChange={setPaid} />}
       {!isSettled && <DraftNotice log={log} onLeave={guard.allowLeaving} />}
-      {isSettled && <ResultLinks log={log} settlement={settlement} nightTitle={t`Tonight`} />}
+      {isSettled && <ResultLinks game={game} settlement={settlement} nightTitle={t`Tonight`} />}
       {open === 'stake' && <RulesSheet log={log} onClose={() => setOpen(null)} />}
       {open === 'discard' && <DiscardGameDialog log={log} onClose={() => setOpen(null)} />}
       {guard.dialog}

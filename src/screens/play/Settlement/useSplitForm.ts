@@ -1,21 +1,27 @@
 import { useState } from 'react';
 
 import { leaderOf, type Prize, type Split } from '../../../domain/game/pay/prize';
+import { toDecimalText } from '../../../domain/money/format';
 import type { Paise } from '../../../domain/money/paise';
 import type { Refusal } from '../../../domain/refusal';
+import { LEADER_TAKES_ALL } from '../../../domain/settlement/outcome';
 import { useMoney } from '../../../state/queries/settings';
 
-/** How a prize is to be paid, with any amounts as they were typed. */
-export function useSplitForm(prize: Prize | null) {
-  const money = useMoney();
-  const [chosen, setMethod] = useState<Split['method']>('winner');
-  const [chosenId, setWinnerId] = useState<string | null>(null);
-  const [texts, setTexts] = useState<Record<string, string>>({});
-  // A corrected stake can take away the split that was chosen.
-  const method = prize?.splits.includes(chosen) ? chosen : 'winner';
-  const winnerId = chosenId ?? (prize && leaderOf(prize));
+const textsOf = (amounts: Record<string, Paise>) =>
+  Object.fromEntries(Object.entries(amounts).map(([id, amount]) => [id, toDecimalText(amount, 2)]));
 
-  const typed = Object.entries(texts).filter(([, text]) => text.trim() !== '');
+/** How a prize is to be paid, with any amounts as they were typed. */
+export function useSplitForm(prize: Prize | null, first: Split = LEADER_TAKES_ALL) {
+  const money = useMoney();
+  const [chosen, setMethod] = useState(first.method);
+  const [chosenId, setWinnerId] = useState(first.method === 'winner' ? first.winnerId : null);
+  const [texts, setTexts] = useState(textsOf(first.method === 'manual' ? first.amounts : {}));
+  // A change of rules can take away the split that was chosen, or put a player out.
+  const method = prize?.splits.includes(chosen) ? chosen : 'winner';
+  const contends = (id: string | null) => prize?.contenders.some(({ playerId }) => playerId === id);
+  const winnerId = contends(chosenId) ? chosenId : prize && leaderOf(prize);
+
+  const typed = Object.entries(texts).filter(([id, text]) => contends(id) && text.trim() !== '');
   const amounts: Record<string, Paise> = {};
   const errors: Record<string, Refusal> = {};
   for (const [playerId, text] of typed) {

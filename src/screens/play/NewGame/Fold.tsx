@@ -2,9 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 
-import { Icon, type Glyph } from '../../ui/Icon';
-import { Paper } from '../../ui/Paper';
-import { Row } from '../../ui/Row';
+import { Icon, type Glyph } from '../../../ui/Icon';
+import { Paper } from '../../../ui/Paper';
+import { Row } from '../../../ui/Row';
 
 interface Props {
   icon: Glyph;

@@ -1,0 +1,112 @@
+import { msg, t } from '@lingui/core/macro';
+import { useState } from 'react';
+
+import { saveCorrection } from '../../../actions/correctGame';
+import { seatsMoved, splitToKeep } from '../../../domain/correction/copy';
+import type { GameInBooks } from '../../../domain/correction/inBooks';
+import type { GameLog } from '../../../domain/game/log';
+import { outcomeOf, prizeOf } from '../../../domain/settlement/outcome';
+import { useGameLog } from '../../../state/queries/game';
+import { useGameInBooks } from '../../../state/queries/gameInBooks';
+import { useNameOf } from '../../../state/queries/players';
+import { usePreview } from '../../../state/queries/preview';
+import { useMoney } from '../../../state/queries/settings';
+import { useAction } from '../../../state/useAction';
+import { gameAndDay } from '../../../text/headline';
+import { paymentText } from '../../../text/party';
+import { CheckRow } from '../../../ui/ChoiceRow';
+import { Paper } from '../../../ui/Paper';
+import { showToast } from '../../../ui/toast';
+import { useAppNavigation } from '../../routes';
+import { BalancePreview } from '../../shared/BalancePreview';
+import { useRefusalText } from '../../shared/useRefusalText';
+import { DraftNotice } from '../DraftNotice';
+import { SplitChoice } from '../Settlement/SplitChoice';
+import { useSplitForm } from '../Settlement/useSplitForm';
+
+interface Props {
+  /** The copy. */
+  log: GameLog;
+  onClose: () => void;
+}
+
+export function SaveSheet(props: Props) {
+  const settledId = props.log.game.correctsId ?? '';
+  const settled = useGameLog(settledId);
+  const inBooks = useGameInBooks(settledId);
+  return settled && inBooks ? <Saving {...props} settled={settled} inBooks={inBooks} /> : null;
+}
+
+function Saving({
+  log,
+  settled,
+  inBooks,
+  onClose,
+}: Props & { settled: GameLog; inBooks: GameInBooks }) {
+  const navigation = useAppNavigation();
+  const nameOf = useNameOf();
+  const money = useMoney();
+  const describe = useRefusalText();
+  const prize = prizeOf(log);
+  const form = useSplitForm(prize, splitToKeep(settled, inBooks.settlement, log));
+  const [paymentsStayWith, setStayWith] = useState<string[]>([]);
+  const input = { copyId: log.game.id, split: form.split, paymentsStayWith };
+  const preview = usePreview(saveCorrection, form.isReadable ? input : null);
+  const save = useAction(saveCorrection);
+  const outcome = outcomeOf(log, form.split);
+  const paidSeats = seatsMoved(settled.game, log.game).flatMap((move) =>
+    inBooks.payments
+      .filter(({ record }) => (record.fromId ?? record.toId) === move.fromId)
+      .map(({ record }) => ({ ...move, payment: record })),
+  );
+
+  async function confirm() {
+    const cameFrom = navigation.getState().routes.at(-2)?.name;
+    if (!(await save.run(input))?.ok) return;
+    navigation.popTo(cameFrom === 'Settlement' ? cameFrom : 'GameDetail', {
+      gameId: settled.game.id,
+    });
+    showToast(preview?.ok && preview.value.correction ? t`Game corrected` : t`Nothing was changed`);
+  }
+
+  return (
+    <BalancePreview
+      title={t`Save this correction?`}
+      subtitle={t`Every payment stands`}
+      preview={preview?.ok ? preview.value : undefined}
+      heading={({ i18n }) => i18n._(msg`Correction to ${{ game: gameAndDay(settled.game, i18n) }}`)}
+      confirmLabel={t`Save`}
+      busy={save.busy}
+      error={
+        form.isReadable
+          ? describe(preview?.ok === false ? preview.refusal : save.failure)
+          : t`Correct the marked amount.`
+      }
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      {paidSeats.length > 0 && (
+        <Paper>
+          {paidSeats.map(({ fromId, toId, payment }, place) => (
+            <CheckRow
+              key={payment.id}
+              title={t`The payment was ${{ name: nameOf(toId) }}’s too`}
+              subtitle={t`Recorded as ${{ payment: paymentText(payment, money.format(payment.amount), nameOf) }}`}
+              testID={`follows-${place}`}
+              checked={!paymentsStayWith.includes(fromId)}
+              onChange={(follows) =>
+                setStayWith((ids) =>
+                  follows ? ids.filter((id) => id !== fromId) : [...ids, fromId],
+                )
+              }
+            />
+          ))}
+        </Paper>
+      )}
+      {prize && prize.splits.length > 1 && (
+        <SplitChoice prize={prize} form={form} outcome={outcome.ok ? outcome.value : undefined} />
+      )}
+      <DraftNotice log={log} onLeave={onClose} />
+    </BalancePreview>
+  );
+}
