@@ -4,7 +4,6 @@ import { entriesOf, poolFolder } from './browser/poolFolder';
 import { holdTabLock } from './browser/tabLock';
 import { guardingLoad } from './browser/worker';
 import { PRAGMAS, type Db } from './database';
-import { openExpoDriver } from './expoDriver';
 import { BOOK_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
 
 // In WAL mode a full quota can report failure for a write that did commit.
