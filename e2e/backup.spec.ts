@@ -9,6 +9,11 @@ import { at, expectSeats, newGame, playRounds, tap } from './support/game';
 import { editBookFile, leaveApp, POOL_HEADER } from './support/pool';
 import { expect, test } from './support/test';
 
+async function chooseLatestCopy(page) {
+  await tap(page, 'safety-copies');
+  await at(page, 'restore-safety-copy').first().click();
+}
+
 test('a backup survives Delete all data, and a damaged one changes nothing', async ({ page }) => {
   await page.goto('/settings');
   await restore(page, KEPT);
@@ -47,8 +52,7 @@ test('the daily copy brings a damaged book back, and exports without it', async 
   const [{ bytes }] = (await readCopies(page)).copies;
   expect(readFileSync(await (await download).path())).toEqual(bytes);
 
-  await tap(page, 'safety-copies');
-  await at(page, 'restore-safety-copy').first().click();
+  await chooseLatestCopy(page);
   await tap(page, 'confirm');
   await expect(page.getByText('Safety copy restored')).toBeVisible();
   await tap(page, 'back', 'resume-game');
@@ -58,6 +62,7 @@ test('the daily copy brings a damaged book back, and exports without it', async 
 test('an empty Home restores an old backup, and the next change puts the reminder in view', async ({
   page,
 }) => {
+  await page.clock.setFixedTime('2040-01-01');
   await page.goto('/');
   await expect(at(page, 'restore-backup')).toBeInViewport({ ratio: 1 });
   await restore(page, KEPT, 'restore-backup');
@@ -93,14 +98,14 @@ for (const theme of ['light', 'dark']) {
       await expect(page.getByRole('dialog')).toBeHidden();
     }
 
-    await tap(page, 'safety-copies', 'restore-safety-copy');
+    await chooseLatestCopy(page);
     await expect(at(page, 'preview-games')).toBeVisible();
     await expectAccessible(page);
     await tap(page, 'cancel');
 
     // A file that never opens holds the progress dialog on screen.
     await page.evaluate(() => (File.prototype.arrayBuffer = () => new Promise(() => undefined)));
-    await tap(page, 'safety-copies', 'restore-safety-copy');
+    await chooseLatestCopy(page);
     await page.keyboard.press('Escape');
     await expect(at(page, 'backup-progress')).toBeVisible();
     await expectAccessible(page);

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import Upload from 'lucide-react-native/icons/upload';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useBackupStanding } from '../../../state/backup/reminder';
 import { Paper } from '../../../ui/Paper';
@@ -11,7 +12,7 @@ export function BackupReminder() {
   const changes = useBackupStanding()?.unsavedChanges;
   if (!changes) return null;
   return (
-    <Paper>
+    <Paper style={styles.tinted}>
       <Row
         chevron
         icon={Upload}
@@ -27,3 +28,7 @@ export function BackupReminder() {
     </Paper>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  tinted: { backgroundColor: theme.colors.cautionTint },
+}));

@@ -39,12 +39,18 @@ const contentsText = ({ games, players, payments }: Contents) =>
     plural(payments, { one: '# payment', other: '# payments' }),
   );
 
-function CopyRow(props: { copy: SafetyCopy; onRestore: () => void; onExport: () => void }) {
-  const { createdAt, contents, reason, passesAudit } = props.copy;
+interface RowProps {
+  copy: SafetyCopy;
+  onRestore?: () => void;
+  onExport: () => void;
+}
+
+function CopyRow({ copy, onRestore, onExport }: RowProps) {
+  const { createdAt, contents, reason, passesAudit } = copy;
   const moment = momentText(createdAt);
   return (
     <Row
-      icon={passesAudit ? RotateCcw : TriangleAlert}
+      icon={passesAudit ? onRestore && RotateCcw : TriangleAlert}
       title={moment}
       titleTone={passesAudit ? undefined : 'caution'}
       subtitle={
@@ -64,17 +70,18 @@ function CopyRow(props: { copy: SafetyCopy; onRestore: () => void; onExport: () 
           tone="primary"
           label={t`Export the copy of ${moment}`}
           testID="export-safety-copy"
-          onPress={props.onExport}
+          onPress={onExport}
         />
       }
       testID={passesAudit ? 'restore-safety-copy' : 'faulty-safety-copy'}
-      onPress={passesAudit ? props.onRestore : undefined}
+      onPress={passesAudit ? onRestore : undefined}
     />
   );
 }
 
 interface Props {
-  onRestore: (copy: SafetyCopy) => void;
+  /** Without it, copies can only be exported. */
+  onRestore?: (copy: SafetyCopy) => void;
   /** Also called as a copy is chosen: iOS would draw this sheet over its own. */
   onClose: () => void;
 }
@@ -84,7 +91,7 @@ export function SafetyCopiesSheet({ onRestore, onClose }: Props) {
   const { data: copies, error, refetch } = useSafetyCopies();
   const megabytes = COPIES_MAX_BYTES / 2 ** 20;
 
-  function choose(deed: Props['onRestore'], copy: SafetyCopy) {
+  function choose(deed: (copy: SafetyCopy) => void, copy: SafetyCopy) {
     onClose();
     deed(copy);
   }
@@ -92,7 +99,11 @@ export function SafetyCopiesSheet({ onRestore, onClose }: Props) {
   return (
     <Sheet
       title={t`Safety copies`}
-      subtitle={copies?.length ? t`Tap a copy to restore it, or its arrow to export it` : undefined}
+      subtitle={
+        onRestore && copies?.length
+          ? t`Tap a copy to restore it, or its arrow to export it`
+          : undefined
+      }
       onClose={onClose}
     >
       {error && (
@@ -109,7 +120,7 @@ export function SafetyCopiesSheet({ onRestore, onClose }: Props) {
             <CopyRow
               key={copy.name}
               copy={copy}
-              onRestore={() => choose(onRestore, copy)}
+              onRestore={onRestore && (() => choose(onRestore, copy))}
               onExport={() => choose(exportCopy, copy)}
             />
           ))}

@@ -39,7 +39,7 @@ export function NewBookDialog({ copy, onClose }: Props) {
           ? t`It will be kept on this device, but the app will stop using it. Your books go back to the safety copy of ${{ moment: momentText(copy.createdAt) }}, without whatever was entered after that.`
           : t`Part of the file that holds your books cannot be read. It will be kept on this device, but the app will stop using it and begin empty books. Then import your latest backup, or restore a safety copy.`
       }
-      confirmLabel={copy ? t`Restore the copy` : t`Set aside`}
+      confirmLabel={copy ? t({ message: 'Restore', context: 'a safety copy' }) : t`Set aside`}
       cancelLabel={t`Not now`}
       destructive
       busy={state === 'working'}

@@ -4,13 +4,19 @@ import { dirname } from 'node:path';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import { bookIn, KEPT, shown, takeShared, told } from '../../../../test/phoneFiles';
+
+import { inRecordingOrder } from '../../../../test/backups';
 import { driverOf, openTestDatabase, openTestDriver } from '../../../../test/database';
 import { save, stored, temporaryFile } from '../../../../test/storedRecords';
 import { App } from '../../../App';
+import { readBook } from '../../../db/bulk';
 import type { Db } from '../../../db/database';
 import { openBook, setAsideDamagedBook } from '../../../db/open';
 import { readGroups } from '../../../db/queries/people';
+import { StorageError } from '../../../db/storageError';
 import { create } from '../../../domain/records/changes';
+import { writeCopyFile } from '../../../platform/safetyCopies';
 import { ignoreDamage, openAndAttachBook } from '../../../state/session/opening';
 import { hideToast } from '../../../ui/toast';
 import { loadLaterScreens } from '../../lazyScreen';
@@ -96,4 +102,37 @@ test('a damaged file is set aside only after asking, and Settings opens for the 
   await press('Set aside');
   await expectRoute('Settings');
   expect(files()).toEqual(['books.db', 'books.db.kept']);
+});
+
+async function restoreCopyOverDamage(bytes) {
+  await writeCopyFile('1', bytes);
+  writeFileSync(file(), 'not a database. '.repeat(500));
+  await launch();
+  await press('Safety copies');
+  fireEvent.press(await shown('restore-safety-copy'));
+  fireEvent.press(await shown('confirm'));
+}
+
+test('a safety copy takes the place of a damaged file, which is kept', async () => {
+  await restoreCopyOverDamage(KEPT);
+  await told('Safety copy restored');
+  expect(inRecordingOrder(await readBook(db))).toEqual(await bookIn(KEPT));
+  expect(files()).toEqual(['books.db', 'books.db.kept']);
+});
+
+test('if that copy is damaged too, Settings says so and offers the list again', async () => {
+  await restoreCopyOverDamage(KEPT.subarray(0, -30));
+  await shown('backup-import');
+  expect(await shown('error')).toHaveTextContent(/damaged or incomplete/);
+  expect(screen.getByTestId('safety-copies')).toBeOnTheScreen();
+});
+
+test('a copy can still leave a device that is too full to open the book', async () => {
+  await writeCopyFile('1', KEPT);
+  jest.mocked(openBook).mockRejectedValueOnce(new StorageError('full', 'disk is full'));
+  await launch();
+  await press('Safety copies');
+  fireEvent.press(await shown('restore-safety-copy'));
+  fireEvent.press(await shown('export-safety-copy'));
+  expect(Buffer.from((await takeShared()).bytes)).toEqual(KEPT);
 });

@@ -92,15 +92,16 @@ export function StorageProblemScreen({ problem, onRetry }: Props) {
       {retry !== 'running' && retry?.met === problem && (
         <Notice message={t`Tried again, with the same result.`} />
       )}
+      {problem !== 'unavailable' && (
+        <Button
+          variant={isDamaged ? 'primary' : 'secondary'}
+          label={t`Safety copies`}
+          testID="safety-copies"
+          onPress={() => setShowsCopies(true)}
+        />
+      )}
       {isDamaged && (
-        <>
-          <Button
-            label={t`Safety copies`}
-            testID="safety-copies"
-            onPress={() => setShowsCopies(true)}
-          />
-          <Button variant="secondary" label={t`Restore a backup`} onPress={() => setNewBook({})} />
-        </>
+        <Button variant="secondary" label={t`Restore a backup`} onPress={() => setNewBook({})} />
       )}
       <Button
         label={t`Try again`}
@@ -113,7 +114,7 @@ export function StorageProblemScreen({ problem, onRetry }: Props) {
 
   return (
     <Screen title={t`Rummy Score Ledger`} footer={problem !== 'blocked' && footer}>
-      {isDamaged && <BackupFailureNotice />}
+      <BackupFailureNotice />
       <View style={styles.middle}>
         <EmptyState
           icon={icon}
@@ -124,7 +125,7 @@ export function StorageProblemScreen({ problem, onRetry }: Props) {
       </View>
       {showsCopies && (
         <SafetyCopiesSheet
-          onRestore={(copy) => setNewBook({ copy })}
+          onRestore={isDamaged ? (copy) => setNewBook({ copy }) : undefined}
           onClose={() => setShowsCopies(false)}
         />
       )}
