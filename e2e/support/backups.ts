@@ -16,7 +16,10 @@ export async function readCopies(page: Page) {
 /** As when the scorekeeper switches to another app. */
 export const hidePage = (page: Page) =>
   page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    Object.defineProperties(document, {
+      hidden: { value: true },
+      visibilityState: { value: 'hidden' },
+    });
     document.dispatchEvent(new Event('visibilitychange'));
   });
 

@@ -5,9 +5,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { expect } from '@playwright/test';
 
 import { auditedBook } from '../../e2e/support/book';
+import { readCopies } from '../../e2e/support/backups';
 import { at } from '../../e2e/support/game';
 import { leaveApp, plantBook, prefixWorker, readSqliteFile } from '../../e2e/support/pool';
 import { dice } from '../../src/domain/sample/dice';
+import { copiesToKeep } from '../../src/domain/safetyCopies/policy';
+import { bookIn, isOfRelease1 } from './bookWrites';
 import { stockedBook, STOCKED_AT } from './stock';
 import { WRITES } from './writes';
 
@@ -18,6 +21,20 @@ const SLOW_DISK = `{
     const until = performance.now() + bytes.byteLength / 2000;
     while (performance.now() < until);
     return write.call(this, bytes, options);
+  };
+}`;
+
+/** A safety copy is one call to the disk. Here it goes in parts, so that a kill can cut it short. */
+const SLOW_COPY = `{
+  const { write } = FileSystemSyncAccessHandle.prototype;
+  FileSystemSyncAccessHandle.prototype.write = function (bytes) {
+    let at = 0;
+    while (at < bytes.length) {
+      at += write.call(this, bytes.subarray(at, at + Math.ceil(bytes.length / 20)), { at });
+      const until = performance.now() + 10;
+      while (performance.now() < until);
+    }
+    return at;
   };
 }`;
 
@@ -46,60 +63,114 @@ function report({ testID, text, isGone = false }) {
     if (isShown === isGone) return;
     observer.disconnect();
     console.log('acknowledged');
-  }).observe(document.body, { subtree: true, childList: true, characterData: true });
+  }).observe(document, { subtree: true, childList: true, characterData: true });
 }
 
-/** Kills the browser `delay` ms after the tap, or at the sign if that is sooner. Gives the sign's time. */
-async function tapAndKill(device, page, { button, sign }, delay) {
-  const heard = (word) =>
-    new Promise((resolve) =>
-      page.on('console', (message) => message.text() === word && resolve(performance.now())),
-    );
-  const [tapped, acknowledged] = [heard('tapped'), heard('acknowledged')];
+const heard = (page, word) =>
+  new Promise((resolve) =>
+    page.on('console', (message) => message.text() === word && resolve(performance.now())),
+  );
+
+async function press(page, button) {
+  const tapped = heard(page, 'tapped');
   await at(page, button).hover();
-  await page.evaluate(report, sign);
   await page.mouse.down();
   // The browser may be gone before it answers.
   page.mouse.up().catch(() => undefined);
+  await tapped;
+}
 
-  const tappedAt = await tapped;
+/** Kills the browser `delay` ms into the write, or at its sign if that is sooner. Gives the sign's time. */
+async function beginAndKill(device, page, { button, begin, sign }, delay) {
+  const acknowledged = heard(page, 'acknowledged');
+  if (button) await at(page, button).waitFor();
+  // An upgrade's sign comes in the page that is loaded next.
+  await Promise.all([page.evaluate(report, sign), page.addInitScript(report, sign)]);
+  await (button ? press(page, button) : begin());
+
+  const begunAt = performance.now();
   let took;
-  const signed = acknowledged.then((time) => (took = time - tappedAt));
+  const signed = acknowledged.then((time) => (took = Math.max(time - begunAt, 1)));
   await Promise.race([signed, sleep(delay ?? PATIENCE_MS, undefined, { ref: false })]);
   await device.kill();
   assert(delay !== undefined || took !== undefined, 'the write was never acknowledged');
   return took;
 }
 
-/** Starts the browser and lets the app recover. A journal that is not empty is an open transaction. */
-async function reopen(device) {
-  const page = await device.launch('about:blank');
-  await leaveApp(page);
-  const wasInTransaction = (await readSqliteFile(page, 'books.db-journal')).length > 0;
-  await page.goto('/');
-  await expect(at(page, 'to-collect'), 'the books did not open').toBeVisible({
+/** A first try may catch the file in the middle of a write of the app's own, such as a draft's. */
+async function bookAtRest(page, isReady = () => true) {
+  let book;
+  await expect(async () => assert(isReady((book = await auditedBook(page))))).toPass({
     timeout: PATIENCE_MS,
   });
-  return { page, wasInTransaction, book: await auditedBook(page) };
+  return book;
+}
+
+async function restock(page, roll) {
+  await plantBook(page, await stockedBook(roll));
+  await at(page, 'to-collect').waitFor();
+  return bookAtRest(page);
+}
+
+/** Where SQLite's header keeps `user_version`. */
+const SCHEMA_AT = 60;
+
+/**
+ * Starts the browser, looks at what the kill left, and lets the app recover. A journal that is not
+ * empty is an open transaction. Each copy that would be listed must pass an import's checks.
+ */
+async function reopen(device, earlierCopies) {
+  const page = await device.launch('about:blank');
+  await leaveApp(page);
+  const { copies, hasHalfWritten } = await readCopies(page);
+  for (const copy of copies) {
+    copy.book = earlierCopies.find(({ name }) => name === copy.name)?.book;
+    copy.book ??= await bookIn(copy.bytes);
+  }
+  const isInTransaction = (await readSqliteFile(page, 'books.db-journal')).length > 0;
+  const schema = (await readSqliteFile(page)).readInt32BE(SCHEMA_AT);
+  await page.goto('/');
+  await expect(at(page, 'to-collect'), 'the book did not open').toBeVisible({
+    timeout: PATIENCE_MS,
+  });
+  return { page, copies, hasHalfWritten, isInTransaction, schema, book: await bookAtRest(page) };
+}
+
+const namesOf = (copies) => copies.map(({ name }) => name);
+
+/** Throws if the kill lost anything, and otherwise names what became of the write. */
+function judge(write, isAcknowledged, earlierCopies, found) {
+  const { before, after = before, leavesCopy } = write;
+  const added = found.copies.filter(({ name }) => !namesOf(earlierCopies).includes(name));
+  for (const name of namesOf(copiesToKeep([...added, ...earlierCopies]))) {
+    assert(namesOf(found.copies).includes(name), `the safety copy ${name} was lost`);
+  }
+
+  const newCopy = added.find(({ reason }) => reason === leavesCopy);
+  const isDone = write.isDone?.({ ...found, newCopy }) ?? !isDeepStrictEqual(found.book, before);
+  assert(isDone || !isAcknowledged, 'an acknowledged write was lost');
+  assert.deepEqual(comparable(found.book, before), comparable(isDone ? after : before, before));
+  if (after === before) assert.deepEqual(found.book, before);
+  if (isDone && leavesCopy) assert.deepEqual(newCopy?.book, before, 'the book has no safety copy');
+
+  if (isAcknowledged) return 'acknowledged';
+  if (isDone) return 'kept';
+  const wasCopying = leavesCopy && (found.hasHalfWritten || newCopy);
+  return found.isInTransaction || wasCopying ? 'rolledBack' : 'notBegun';
 }
 
 /** The next write in turn, or an import, which restocks, when the books offer it no target. */
 async function prepare(kind, scene) {
   const write = await WRITES[kind](scene);
   if (!write) return prepare('import', scene);
-  let before = scene.book;
-  if (write.isReady) {
-    // The file can be read in the middle of one of the draft's own writes.
-    await expect(async () =>
-      assert(write.isReady((before = await auditedBook(scene.page)))),
-    ).toPass({ timeout: PATIENCE_MS });
-  }
-  return { ...write, kind, before };
+  const before = write.isReady ? await bookAtRest(scene.page, write.isReady) : scene.book;
+  return { kind, before, ...write };
 }
 
 /**
  * Kills a real browser in the middle of writes. After each kill the file must hold exactly the books
  * before the write or exactly those after it, and the latter if the screen had acknowledged it.
+ * No safety copy may be lost or broken, and a book that was replaced must have one.
  */
 export async function killRepeatedly(device, { seed, kills, onKill = () => undefined }) {
   const roll = dice(seed);
@@ -107,39 +178,30 @@ export async function killRepeatedly(device, { seed, kills, onKill = () => undef
   const tally = {};
   const signTimes = new Map();
   let page = await device.launch();
-  await plantBook(page, await stockedBook(roll));
-  await at(page, 'to-collect').waitFor();
-  let book = await auditedBook(page);
+  let book = await restock(page, roll);
+  let copies = [];
 
   for (let kill = 0; kill < kills; kill += 1) {
+    const kind = kinds[kill % kinds.length];
+    if (kind !== 'import' && (await isOfRelease1(book))) book = await restock(page, roll);
     const isSlow = roll.chance(70);
     if (isSlow) await prefixWorker(page, SLOW_DISK);
-    const write = await prepare(kinds[kill % kinds.length], { page, book, roll });
+    if (isSlow) await prefixWorker(page, SLOW_COPY, 'fileWriter');
+    const write = await prepare(kind, { page, book, copies, roll });
     // The first of a kind runs to its sign, which measures the span that later kills are spread over.
     const timing = `${write.kind} ${isSlow}`;
     const [span, fraction] = [signTimes.get(timing), roll.between(0, 1100) / 1000];
     const delay = roll.chance(15) || !span ? undefined : span * fraction;
-    const took = await tapAndKill(device, page, write, delay);
+    const took = await beginAndKill(device, page, write, delay);
     if (took) signTimes.set(timing, took);
 
     try {
-      const reopened = await reopen(device);
-      ({ page, book } = reopened);
-      const isDone = !isDeepStrictEqual(book, write.before);
-      assert(isDone || !took, 'an acknowledged write was lost');
-      if (isDone) {
-        assert.deepEqual(comparable(book, write.before), comparable(write.after, write.before));
-        await write.checkDone?.(page);
-      }
-      const unacknowledged = isDone
-        ? 'kept'
-        : reopened.wasInTransaction
-          ? 'rolledBack'
-          : 'notBegun';
+      const found = await reopen(device, copies);
       tally[write.kind] ??= { notBegun: 0, rolledBack: 0, kept: 0, acknowledged: 0 };
-      tally[write.kind][took ? 'acknowledged' : unacknowledged] += 1;
+      tally[write.kind][judge(write, took !== undefined, copies, found)] += 1;
+      ({ page, book, copies } = found);
     } catch (error) {
-      const when = delay === undefined ? 'at its sign' : `${Math.round(delay)} ms after its tap`;
+      const when = delay === undefined ? 'at its sign' : `${Math.round(delay)} ms into it`;
       const replay = `npm run soak -- --seed ${seed} --kills ${kill + 1}`;
       throw new Error(
         `Seed ${seed} fails at kill ${kill + 1} (${write.kind}, ${when}). Run it again with: ${replay}\n${error.message}`,
