@@ -87,14 +87,16 @@ test('a winner is paid out in two parts, and 00:30 on 1 March in India stays 1 M
   await expect(at(page, 'player-balance')).toHaveText('gets ₹49.50');
   await tap(page, 'pay-player');
   await page.getByLabel('Date').fill('2027-03-02');
-  await expect(at(page, 'error')).toHaveText('A payment cannot be dated after today.');
+  await expect(at(page, 'error')).toHaveText('The date cannot be after today.');
+  await page.getByLabel('Date').fill('0026-02-28');
+  await expect(at(page, 'error')).toContainText('four digits of the year');
   await page.getByLabel('Date').fill('2027-02-28');
   await tap(page, 'save-payment');
   await expect(at(page, 'player-balance')).toHaveText('settled');
   await page.goto('/ledger');
   const csv = await downloaded(page, 'menu', 'export-csv');
-  expect(csv).toContain('2027-03-01,A,Payment,Paid out,Cash,10.5,-49.5,');
-  expect(csv).toContain('2027-02-28,A,Payment,Paid out,Cash,49.5,0,');
+  expect(csv).toContain('2027-02-28,A,Payment,Paid out,Cash,49.5,-10.5,');
+  expect(csv).toContain('2027-03-01,A,Payment,Paid out,Cash,10.5,0,');
 });
 
 test('a direct payment is recorded and removed by keyboard alone', async ({ page }) => {

@@ -1,167 +1,229 @@
-import { scorekeeper } from '../../test/scorekeeper';
+import { bookkeeper } from '../../test/bookkeeper';
 import { readBook } from '../db/bulk';
-import { readGameLog } from '../db/queries/games';
-import { readFund } from '../db/queries/welfare';
-import { findRecord, findWhere } from '../db/read';
-import { audit } from '../domain/audit/audit';
-import { recordOpeningBalances, removeAdjustment, writeOff } from './adjustments';
+import { editOpeningBalance, recordOpeningBalances, writeOff } from './adjustments';
 import { deleteGame } from './deleteGame';
-import { recordPayment, removePayment } from './payments';
-import { moveFund, removeWelfareEntry } from './welfare';
+import { editExpense, recordExpense } from './expenses';
+import { removeRecord } from './ledgerRecords';
+import { editPayment, recordPayment } from './payments';
+import { editFundMovement, moveFund } from './welfare';
 
-const ROUND = { A: 0, B: 20, C: 40 };
+const ROUND = [0, 20, 40];
 const TEN_PERCENT = { welfareMode: 'percent', welfareValue: 10_00 };
 
-let keeper;
-beforeEach(async () => {
-  keeper = await scorekeeper();
-});
-afterEach(async () => expect(audit(await readBook(keeper.db))).toBeNull());
+let books;
+beforeEach(async () => void (books = await bookkeeper()));
 
-const payment = (fromId, toId, amount) => ({
-  id: keeper.newId(),
-  fromId,
-  toId,
-  amount,
-  method: 'cash',
-  date: 5,
-  note: '',
-});
-const movement = (kind, amount, reason = 'Tea') => ({
-  id: keeper.newId(),
-  kind,
-  amount,
-  reason,
-  date: 5,
-});
-const letOff = (playerId, amount, bearerId) => ({
-  id: keeper.newId(),
-  playerId,
-  amount,
-  bearerId,
-  reason: 'Moved away',
-  date: 5,
-});
-
-async function pay(fromId, toId, amount) {
-  const input = payment(fromId, toId, amount);
-  await keeper.run(recordPayment, input);
-  return findRecord(keeper.db, 'payments', input.id);
-}
+const typed = (fields) => ({ id: 'form', method: 'cash', note: '', reason: 'Why', ...fields });
+const edited = async (id, fields) => ({ ...(await books.stored(id)), ...fields });
+const edit = async (action, id, fields) => books.run(action, await edited(id, fields));
 
 test('settling posts each net and the welfare, and paid now clears that game alone', async () => {
-  await keeper.settled(ROUND, TEN_PERCENT);
-  expect([await keeper.balances(), await readFund(keeper.db)]).toEqual([[-54, 20, 40], 6_00]);
-  await keeper.settled({ A: 30, B: 0, C: 5 }, {}, { A: 'cash', B: 'upi' });
-  expect(await keeper.balances()).toEqual([-54, 20, 45]);
-});
-
-test('owing 0.70 and 0.10 and paying 0.80 leaves nothing', async () => {
-  await keeper.settled({ A: 0, B: 70, C: 2 }, { pointValue: 100 });
-  await keeper.settled({ A: 0, B: 10, C: 2 }, { pointValue: 100 });
-  await pay('B', null, 80);
-  expect((await keeper.balances())[1]).toBe(0);
+  await books.game([ROUND], TEN_PERCENT);
+  expect([await books.balances(), await books.fund()]).toEqual([[-54, 20, 40], 6]);
+  await books.game([[30, 0, 5]], { paid: 'AB' });
+  expect(await books.balances()).toEqual([-54, 20, 45]);
 });
 
 test.each([
-  ['C', null, 40_01, { code: 'overpayment', playerId: 'C', side: 'owes', outstanding: 40_00 }],
-  [null, 'A', 60_01, { code: 'overpayment', playerId: 'A', side: 'gets', outstanding: 60_00 }],
-  ['A', null, 1, { code: 'overpayment', playerId: 'A', side: 'owes', outstanding: 0 }],
-  ['C', 'B', 1, { code: 'overpayment', playerId: 'B', side: 'gets', outstanding: 0 }],
-  ['C', null, 0, { code: 'amountNotPositive' }],
-  ['C', 'C', 1, { code: 'samePartyTwice' }],
-])('a payment from %s to %s of %i paise is refused', async (from, to, amount, refusal) => {
-  await keeper.settled(ROUND);
-  expect(await keeper.refusal(recordPayment, payment(from, to, amount))).toEqual(refusal);
-});
+  [recordPayment, { fromId: 'A', toId: null, amount: 5, asAdvance: true }],
+  [recordExpense, { payerId: 'A', amount: 5, borne: { by: 'equal', playerIds: ['B'] } }],
+  [moveFund, { kind: 'deposit', amount: 5 }],
+  [writeOff, { playerId: 'C', bearerId: 'A', amount: 5 }],
+  [recordOpeningBalances, { balances: [{ playerId: 'A', amount: 5 }], fund: 0 }],
+  [recordOpeningBalances, { balances: [], fund: 5 }],
+])(
+  'a record is written once, on a real day that is not in the future (%#)',
+  async (action, fields) => {
+    await books.game([ROUND]);
+    const refusalOn = async (day) => (await books.refusal(action, typed({ ...fields, day }))).code;
+    expect(await refusalOn('2026-05-21')).toBe('dateInFuture');
+    for (const day of ['0026-05-01', '2026-02-30', ''])
+      expect(await refusalOn(day)).toBe('dateUnreadable');
 
-test('both sides of a direct payment come and go together', async () => {
-  await keeper.settled(ROUND);
-  const { id } = await pay('C', 'A', 25_00);
-  expect(await keeper.balances()).toEqual([-35, 20, 15]);
-  await keeper.run(removePayment, { paymentId: id });
-  expect(await keeper.balances()).toEqual([-60, 20, 40]);
-});
+    await books.run(action, typed({ ...fields, day: '2026-05-01' }));
+    const once = await readBook(books.db);
+    await books.run(action, typed(fields));
+    expect(await readBook(books.db)).toEqual(once);
+    expect([...once.ledgerEntries, ...once.welfareEntries].at(-1).day).toBe('2026-05-01');
+  },
+);
 
-test('a payment blocks only the oldest games that it pays for', async () => {
-  const games = [
-    await keeper.settled(ROUND),
-    await keeper.settled(ROUND),
-    await keeper.settled(ROUND),
-  ];
-  const { id } = await pay('C', null, 40_01);
-  for (const gameId of games.slice(0, 2)) {
-    expect((await keeper.refusal(deleteGame, { gameId })).paymentIds).toEqual([id]);
-  }
-  await keeper.run(deleteGame, { gameId: games[2] });
-  expect(await keeper.balances()).toEqual([-120, 40, 39.99]);
-});
-
-test('a game is deleted once the payments against it are removed', async () => {
-  const gameId = await keeper.settled(ROUND, TEN_PERCENT);
-  const { id } = await pay('B', null, 5_00);
-  expect(await keeper.refusal(deleteGame, { gameId })).toEqual({
-    code: 'gameHasPayments',
-    paymentIds: [id],
-    adjustmentIds: [],
+describe('payments', () => {
+  test('owing 0.70 and 0.10 and paying 0.80 leaves nothing', async () => {
+    await books.game([[0, 70, 2]], { pointValue: 100 });
+    await books.game([[0, 10, 2]], { pointValue: 100 });
+    await books.pay('B', null, 0.8);
+    expect((await books.balances())[1]).toBe(0);
   });
-  await keeper.run(removePayment, { paymentId: id });
-  await keeper.run(deleteGame, { gameId, keepAsId: 'kept' });
-  expect([await keeper.balances(), await readFund(keeper.db)]).toEqual([[0, 0, 0], 0]);
-  expect(await readGameLog(keeper.db, 'kept')).toMatchObject({
-    game: { state: 'ended' },
-    rounds: [{ scores: ROUND }],
-  });
-});
 
-test('nothing takes the fund below zero', async () => {
-  const gameId = await keeper.settled(ROUND, TEN_PERCENT);
-  const deposit = movement('deposit', 10_00);
-  await keeper.run(moveFund, deposit);
-  await keeper.run(moveFund, movement('withdrawal', 15_00));
-  const shortfalls = [
-    await keeper.refusal(moveFund, movement('withdrawal', 1_01)),
-    await keeper.refusal(writeOff, letOff('B', 20_00, null)),
-    await keeper.refusal(deleteGame, { gameId }),
-    await keeper.refusal(removeWelfareEntry, { entryId: deposit.id }),
-  ];
-  expect(shortfalls).toEqual(
-    [1, 19_00, 5_00, 9_00].map((shortfall) => ({ code: 'fundShort', shortfall })),
+  test.each([
+    ['C', null, 40_01, { playerId: 'C', side: 'owes', outstanding: 40_00, advance: 1 }],
+    [null, 'A', 60_01, { playerId: 'A', side: 'gets', outstanding: 60_00, advance: 1 }],
+    ['A', null, 1, { code: 'overpayment', playerId: 'A', side: 'owes', outstanding: 0 }],
+    ['C', 'B', 50_00, { playerId: 'B', side: 'gets', outstanding: 0, advance: 50_00 }],
+    ['C', null, 0, { code: 'amountNotPositive' }],
+    ['C', 'C', 1, { code: 'samePartyTwice' }],
+  ])('one from %s to %s of %i paise is refused', async (fromId, toId, amount, refusal) => {
+    await books.game([ROUND]);
+    expect(await books.refusal(recordPayment, typed({ fromId, toId, amount }))).toMatchObject(
+      refusal,
+    );
+  });
+
+  test('500 for 460 is refused; as an advance C gets 40, and after losing 100 owes 60', async () => {
+    await books.open('C', 460);
+    const input = typed({ fromId: 'C', toId: null, amount: 500_00 });
+    expect(await books.refusal(recordPayment, input)).toMatchObject({
+      code: 'overpayment',
+      advance: 40_00,
+    });
+    await books.run(recordPayment, { ...input, asAdvance: true });
+    expect(await books.stored('form')).toMatchObject({ amount: 500_00, advance: 40_00 });
+    expect((await books.balances())[2]).toBe(-40);
+    await books.game([
+      [0, 2, 80],
+      [0, 2, 20],
+    ]);
+    expect((await books.balances())[2]).toBe(60);
+
+    await edit(editPayment, 'form', { amount: 470_00 });
+    expect(await books.stored('form')).toMatchObject({ advance: 10_00 });
+  });
+
+  test.each([
+    ['nobody', 1, 'notFound'],
+    ['C', 1_00_00_000_01, 'numberTooLarge'],
+  ])('an advance from %s of %i paise is refused', async (fromId, amount, code) => {
+    const input = typed({ fromId, toId: null, amount, asAdvance: true });
+    expect(await books.refusal(recordPayment, input)).toMatchObject({ code });
+  });
+
+  test.each([
+    [120, 30, 2],
+    [100, 50, 1],
+  ])(
+    'paying %i of 100 and 50 leaves %i open since the second game',
+    async (paid, open, against) => {
+      const lose = (score, day) => books.game([[0, 2, score]], { pointValue: 20_000, day });
+      const games = [await lose(50, '2026-05-03'), await lose(25, '2026-05-10')];
+      const id = await books.pay('C', null, paid);
+      expect([(await books.balances())[2], await books.openSince('C')]).toEqual([
+        open,
+        '2026-05-10',
+      ]);
+      expect(await books.against(id)).toEqual(games.slice(0, against));
+    },
   );
-});
 
-test('a movement needs a reason, and a collection goes only with its game', async () => {
-  const gameId = await keeper.settled(ROUND, TEN_PERCENT);
-  const [collection] = await findWhere(keeper.db, 'welfareEntries', { gameId });
-  expect(await keeper.refusal(moveFund, movement('deposit', 1, ' '))).toEqual({
-    code: 'reasonBlank',
+  test('an edit moves all sides, and meets the bound only if it asks for more', async () => {
+    await books.game([ROUND]);
+    const id = await books.pay('C', null, 25);
+    await edit(editPayment, id, { toId: 'A', amount: 40_00 });
+    expect(await books.balances()).toEqual([-20, 20, 0]);
+    for (const [fields, outstanding] of [
+      [{ amount: 40_01 }, 40_00],
+      [{ fromId: 'B' }, 20_00],
+    ]) {
+      expect(await books.refusal(editPayment, await edited(id, fields))).toMatchObject({
+        outstanding,
+      });
+    }
+
+    await books.game([[30, 30, 0]]);
+    await edit(editPayment, id, { amount: 39_00, method: 'upi', day: '2026-05-01' });
+    expect((await books.statement('A'))[0]).toBe('05-01 payment 39 = 39');
+    await books.run(removeRecord, { id });
+    expect(await books.balances()).toEqual([-30, 50, -20]);
+    expect(await books.refusal(editPayment, typed({ id }))).toEqual({ code: 'notFound' });
   });
-  expect(await keeper.refusal(removeWelfareEntry, { entryId: collection.id })).toEqual({
-    code: 'entryNotManual',
+
+  test('an edit keeps its place in the order of recording', async () => {
+    const id = await books.pay('C', null, 40, { asAdvance: true });
+    const gameId = await books.game([ROUND]);
+    await edit(editPayment, id, { note: 'For next time' });
+    expect(await books.against(id)).toEqual([]);
+    await books.run(deleteGame, { gameId });
+  });
+
+  test('a paid-now payment stays with its game until its day or its people change', async () => {
+    const gameId = await books.game([ROUND], { paid: 'C', day: '2026-05-03' });
+    const [{ id }] = (await readBook(books.db)).payments;
+    await edit(editPayment, id, { amount: 30_00, method: 'upi' });
+    expect(await books.stored(id)).toMatchObject({ gameId });
+    await edit(editPayment, id, { day: '2026-05-04' });
+    expect(await books.stored(id)).toMatchObject({ gameId: null });
+    expect(await books.against(id)).toEqual([gameId]);
+    expect((await books.refusal(deleteGame, { gameId })).paymentIds).toEqual([id]);
   });
 });
 
-test('a write-off is borne by the fund or a player, blocks its game and can be removed', async () => {
-  const gameId = await keeper.settled(ROUND, TEN_PERCENT);
-  const [byFund, byWinner] = [letOff('B', 5_00, null), letOff('C', 40_00, 'A')];
-  await keeper.run(writeOff, byFund);
-  await keeper.run(writeOff, byWinner);
-  expect([await keeper.balances(), await readFund(keeper.db)]).toEqual([[-14, 15, 0], 1_00]);
-  expect((await keeper.refusal(writeOff, letOff('B', 15_01, 'A'))).code).toBe('writeOffTooLarge');
-  expect((await keeper.refusal(deleteGame, { gameId })).adjustmentIds).toHaveLength(2);
+describe('expenses', () => {
+  const equal = (players) => ({ by: 'equal', playerIds: [...players] });
+  const shares = (amounts) => ({
+    by: 'shares',
+    shares: Object.entries(amounts).map(([playerId, amount]) => ({ playerId, amount })),
+  });
 
-  await keeper.run(removeAdjustment, { adjustmentId: byFund.id });
-  await keeper.run(removeAdjustment, { adjustmentId: byWinner.id });
-  expect([await keeper.balances(), await readFund(keeper.db)]).toEqual([[-54, 20, 40], 6_00]);
+  test.each([
+    ['A', 1000_00, equal('ABC'), [-666.66, 333.33, 333.33], 50],
+    ['C', 1000_01, equal('BAC'), [333.33, 333.34, -666.67], 50],
+    ['A', 3, equal('CB'), [-0.03, 0.01, 0.02], 50],
+    [null, 1, equal('ABC'), [0.01, 0, 0], 50],
+    ['A', 30_00, shares({ A: 10_00, C: 20_00 }), [-20, 0, 20], 50],
+    ['A', 30_00, { by: 'fund' }, [-30, 0, 0], 20],
+    [null, 50_00, { by: 'fund' }, [0, 0, 0], 0],
+  ])('%s pays %i paise, borne as %j', async (payerId, amount, borne, balances, fund) => {
+    await books.deposit(50);
+    const id = await books.record(recordExpense, { payerId, amount, borne });
+    expect([await books.balances(), await books.fund()]).toEqual([balances, fund]);
+    await edit(editExpense, id, { payerId: 'B', amount: 50_00, borne: { by: 'fund' } });
+    expect([await books.balances(), await books.fund()]).toEqual([[0, -50, 0], 0]);
+    await books.run(removeRecord, { id });
+    expect([await books.balances(), await books.fund()]).toEqual([[0, 0, 0], 50]);
+  });
+
+  test.each([
+    [{ borne: { by: 'fund' } }, { code: 'fundShort', shortfall: 30 }],
+    [{ borne: equal('') }, { code: 'sharerCount' }],
+    [{ borne: equal('AA') }, { code: 'samePartyTwice' }],
+    [{ borne: shares({ A: 30, Z: 0 }) }, { code: 'notFound' }],
+    [{ borne: shares({ A: 10, B: 19 }) }, { code: 'sharesDoNotAddUp', left: 1 }],
+    [{ borne: shares({ A: 31, B: -1 }) }, { code: 'numberNegative' }],
+    [{ reason: ' ' }, { code: 'reasonBlank' }],
+  ])('%j is refused', async (fields, refusal) => {
+    const input = typed({ payerId: 'A', amount: 30, borne: equal('AB'), ...fields });
+    expect(await books.refusal(recordExpense, input)).toEqual(refusal);
+  });
 });
 
-test('opening balances and the paper fund are booked together, once', async () => {
-  const balances = [
-    { playerId: 'A', amount: 0 },
-    { playerId: 'B', amount: 30_00 },
-    { playerId: 'C', amount: -12_50 },
+test('nothing new may exceed the fund, but a change to the past may overspend it', async () => {
+  await books.game([ROUND], TEN_PERCENT);
+  const deposit = await books.deposit(10);
+  const withdrawal = await books.record(moveFund, { kind: 'withdrawal', amount: 15_00 });
+  const refusals = [
+    await books.refusal(moveFund, typed({ kind: 'withdrawal', amount: 1_01 })),
+    await books.refusal(writeOff, typed({ playerId: 'B', bearerId: null, amount: 20_00 })),
+    await books.refusal(editFundMovement, await edited(withdrawal, { amount: 16_02 })),
+    await books.refusal(editFundMovement, await edited(deposit, { kind: 'withdrawal' })),
   ];
-  const paper = { id: 'form', balances, fund: 100_00, reason: 'From the notebook', date: 5 };
-  await Promise.all([1, 2].map(() => keeper.run(recordOpeningBalances, paper)));
-  expect([await keeper.balances(), await readFund(keeper.db)]).toEqual([[0, 30, -12.5], 100_00]);
+  expect(refusals).toEqual(
+    [1, 19_00, 2, 19_00].map((shortfall) => ({ code: 'fundShort', shortfall })),
+  );
+
+  expect(await books.preview(removeRecord, { id: deposit })).toMatchObject({ overspent: 9_00 });
+  await books.run(removeRecord, { id: deposit });
+  await edit(editFundMovement, withdrawal, { amount: 14_00 });
+  expect(await books.fund()).toBe(-8);
+});
+
+test('opening balances and the paper fund are booked together, and come first in their day', async () => {
+  await books.game([ROUND]);
+  const balances = Object.entries({ A: 0, B: 30_00, C: -12_50 }).map(([playerId, amount]) => ({
+    playerId,
+    amount,
+  }));
+  await books.run(recordOpeningBalances, typed({ balances, fund: 100_00 }));
+  expect([await books.balances(), await books.fund()]).toEqual([[-60, 50, 27.5], 100]);
+  await edit(editOpeningBalance, 'form.0', { amount: -5_00 });
+  expect(await books.statement('B')).toEqual(['05-20 opening -5 = -5', '05-20 game 20 = 15']);
 });

@@ -1,14 +1,21 @@
 import { driverOf, openTestDatabase } from '../../test/database';
+import { bookOfEveryKind } from '../../test/everyKind';
+import { saveCorrection, voidGame } from '../actions/correctGame';
+import { deleteGame } from '../actions/deleteGame';
+import { removeRecord } from '../actions/ledgerRecords';
+import { editPayment, recordPayment } from '../actions/payments';
+import { preview } from '../actions/preview';
+import { readBook } from './bulk';
 import type { Db } from './database';
 import { readGameLog, readLastGame, readRecentGames, readUnfinishedGames } from './queries/games';
-import { nextLedgerSeq, readAccounts, readBalance, readDatedAccounts } from './queries/ledger';
+import { readAccounts, readBalance, readDatedAccounts } from './queries/ledger';
 import { readSummary, readWinnings } from './queries/stats';
-import { nextWelfareSeq, readFund } from './queries/welfare';
+import { readFund } from './queries/welfare';
 import { findByIds, findWhere } from './read';
 
 /** The steps in the plans of a read's queries that walk a table or sort a result. */
-async function passesOf(read: (db: Db) => Promise<unknown>) {
-  const db = await openTestDatabase();
+async function passesOf(read: (db: Db) => Promise<unknown>, db?: Db) {
+  db ??= await openTestDatabase();
   const driver = driverOf(db);
   const all = jest.spyOn(driver, 'all');
   await read(db);
@@ -30,11 +37,9 @@ test.each<[string, (db) => Promise<unknown>]>([
   ['games by id', (db) => findByIds(db, 'games', ['g'])],
   ['a balance', (db) => readBalance(db, 'a')],
   ["a player's winnings", (db) => readWinnings(db, 'a')],
-  ['the next ledger number', nextLedgerSeq],
-  ['the next welfare number', nextWelfareSeq],
   ["a player's entries", (db) => findWhere(db, 'ledgerEntries', { playerId: 'a' })],
   ["a source's entries", (db) => findWhere(db, 'ledgerEntries', { sourceId: 's' })],
-  ["a write-off's welfare", (db) => findWhere(db, 'welfareEntries', { adjustmentId: 'w' })],
+  ["a write-off's welfare", (db) => findWhere(db, 'welfareEntries', { sourceId: 'w' })],
   ...OF_A_GAME.map((collection): [string, (db) => Promise<unknown>] => [
     `a game's ${collection}`,
     (db) => findWhere(db, collection as 'rounds', { gameId: 'g' }),
@@ -64,8 +69,27 @@ test.each<[string, (db) => Promise<unknown>, RegExp]>([
   [
     'recent games stop at the limit',
     (db) => readRecentGames(db, 5),
-    /^SCAN games USING INDEX gamesByStart$/,
+    /^SCAN games USING INDEX gamesByDay$/,
   ],
 ])('%s', async (_, read, plan) => {
   expect((await passesOf(read)).join()).toMatch(plan);
+});
+
+test('no change to the books walks a collection that grows with them', async () => {
+  const { db, context } = await bookOfEveryKind();
+  const { games, payments, expenses } = await readBook(db);
+  async function previewAll() {
+    for (const [action, input] of [
+      [saveCorrection, { copyId: games.at(-1).id }],
+      [voidGame, { gameId: games[0].id }],
+      [deleteGame, { gameId: games[1].id, withPayments: true }],
+      [recordPayment, { ...payments[0], id: 'new', asAdvance: true }],
+      [editPayment, payments[0]],
+      [removeRecord, expenses[0]],
+    ]) {
+      expect((await preview(context, action, input)).ok).toBe(true);
+    }
+  }
+  const passes = await passesOf(previewAll, db);
+  expect(passes.filter((pass) => !/^SCAN (players|fund|CONSTANT)\b|TEMP/.test(pass))).toEqual([]);
 });

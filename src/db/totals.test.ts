@@ -6,13 +6,13 @@ import { put, remove } from '../domain/records/changes';
 import { emptyBook, type Book } from '../domain/records/collections';
 import { readBook, replaceBook } from './bulk';
 import type { Db } from './database';
-import { nextLedgerSeq, readAccounts, readBalance } from './queries/ledger';
-import { nextWelfareSeq, readFund } from './queries/welfare';
+import { readAccounts, readBalance, readLastSeq } from './queries/ledger';
+import { readFund } from './queries/welfare';
 import { findRecord } from './read';
 
 const PLAYERS = ['a', 'b'];
 const sum = (entries) => entries.reduce((total, { amount }) => total + amount, 0);
-const after = (entries) => 1 + Math.max(0, ...entries.map(({ seq }) => seq));
+const lastSeq = (...entries) => Math.max(0, ...entries.map(({ seq }) => seq));
 
 async function expectNaiveRecount(db: Db, book: Book) {
   const accounts = await readAccounts(db);
@@ -27,8 +27,7 @@ async function expectNaiveRecount(db: Db, book: Book) {
     expect(await readBalance(db, playerId)).toBe(sum(entries));
   }
   expect(await readFund(db)).toBe(sum(book.welfareEntries));
-  expect(await nextLedgerSeq(db)).toBe(after(book.ledgerEntries));
-  expect(await nextWelfareSeq(db)).toBe(after(book.welfareEntries));
+  expect(await readLastSeq(db)).toBe(lastSeq(...book.ledgerEntries, ...book.welfareEntries));
 }
 
 // Few ids and small amounts, so that records are often changed and balances often pass zero.

@@ -2,7 +2,7 @@ import { insightsOf } from './insights';
 
 const played = (count, payout) =>
   Array.from({ length: count }, (_, place) => ({
-    ...{ playedAt: place, won: place % 4 === 0, net: 0 },
+    ...{ won: place % 4 === 0, net: 0 },
     ...{ reentries: 1, reentryCost: 100, payout },
   }));
 const rival = (playerId, games, behind) => ({ playerId, games, behind, ahead: games - behind });

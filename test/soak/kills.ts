@@ -45,7 +45,7 @@ function comparable(book, before) {
   const known = new Set(Object.values(before).flatMap((records) => records.map(({ id }) => id)));
   const mask = (key, value) => {
     if (key === 'id' || key === 'sourceId') return known.has(value) ? value : 'new';
-    return /^date$|At$/.test(key) && value > STOCKED_AT ? 'now' : value;
+    return key.endsWith('At') && value > STOCKED_AT ? 'now' : value;
   };
   return Object.entries(book)
     .flatMap(([table, records]) => records.map((record) => table + JSON.stringify(record, mask)))

@@ -75,7 +75,7 @@ async function payment(scene) {
   await page.goto(`/players/${player.id}`);
   await tap(page, 'pay-player');
   await at(page, 'amount').fill((amount / 100).toFixed(2));
-  const paid = { id: roll.id(), fromId, toId, amount, method: 'cash', date: Date.now(), note: '' };
+  const paid = { id: roll.id(), fromId, toId, amount, method: 'cash', note: '' };
   return {
     button: 'save-payment',
     sign: { testID: 'save-payment', isGone: true },

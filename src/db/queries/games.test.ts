@@ -13,11 +13,11 @@ const ids = (games) => games.map(({ id }) => id);
 test('lists of games pick by state and type, latest first', async () => {
   const db = await openTestDatabase();
   const games = [
-    game('active', { state: 'active', startedAt: 9, updatedAt: 1 }),
-    game('ended', { state: 'ended', startedAt: 1, updatedAt: 2 }),
-    game('settled', { state: 'settled', startedAt: 3 }),
-    game('abandoned', { state: 'abandoned', startedAt: 4, type: 'points' }),
-    game('oldest', { state: 'settled', startedAt: 2, type: 'points' }),
+    game('active', { state: 'active', seq: 9, updatedAt: 1 }),
+    game('ended', { state: 'ended', seq: 1, updatedAt: 2 }),
+    game('settled', { state: 'settled', seq: 3 }),
+    game('abandoned', { state: 'abandoned', seq: 4, type: 'points' }),
+    game('oldest', { state: 'settled', seq: 2, type: 'points' }),
   ];
   await save(db, ...games.map((record) => create('games', record)));
   expect(ids(await readUnfinishedGames(db))).toEqual(['ended', 'active']);

@@ -9,8 +9,8 @@ import { readDatedAccounts } from './ledger';
 import { countOpenEntries, readStatement } from './statement';
 
 const PLAYERS = ['a', 'b'];
-const may = (day, hour = 12) => new Date(2027, 4, day, hour).getTime();
-const dayOf = (time) => new Date(time).getDate();
+const may = (day) => `2027-05-${String(day).padStart(2, '0')}`;
+const dayOf = (day) => Number(day.slice(8));
 const sum = (entries) => entries.reduce((total, { amount }) => total + amount, 0);
 
 let db;
@@ -21,34 +21,36 @@ beforeAll(async () => {
 /** Stores deeds in this order. Each adds `a` and `b` to those players' balances. */
 async function record(deeds) {
   const book = { ...emptyBook(), players: PLAYERS.map((id) => stored('players', { id })) };
-  function post(fields) {
-    const seq = book.ledgerEntries.length + 1;
-    book.ledgerEntries.push(stored('ledgerEntries', { id: `e${seq}`, seq, ...fields }));
-  }
-  for (const { id, kind, date, paidNow = [], ...adds } of deeds) {
-    const gameId = kind === 'game' ? id : null;
-    const posts = { game: 'settlement', payment: 'payment' }[kind] ?? 'adjustment';
-    if (posts === 'payment') book.payments.push(stored('payments', { id, date }));
-    if (posts === 'adjustment') book.adjustments.push(stored('adjustments', { id, kind, date }));
-    for (const playerId of PLAYERS.filter((player) => player in adds)) {
-      post({ kind: posts, sourceId: id, gameId, playerId, amount: adds[playerId], date });
+  for (const [place, { id, kind, day, game, paidNow = [], ...adds }] of deeds.entries()) {
+    const gameId = kind === 'game' ? id : (game?.id ?? null);
+    const posts = { game: 'settlement', payment: kind, correction: kind }[kind] ?? 'adjustment';
+    function post(fields) {
+      const shared = { id: `e${book.ledgerEntries.length}`, seq: place + 1, gameId, day };
+      const marks = { gameDay: game?.day ?? null, isOpening: kind === 'opening' };
+      book.ledgerEntries.push(stored('ledgerEntries', { ...shared, ...marks, ...fields }));
     }
-    for (const playerId of gameId ? paidNow.filter((player) => adds[player]) : []) {
+    if (posts === 'payment') book.payments.push(stored('payments', { id, day }));
+    if (posts === 'adjustment') book.adjustments.push(stored('adjustments', { id, kind, day }));
+    for (const playerId of PLAYERS.filter((player) => player in adds)) {
+      post({ kind: posts, sourceId: id, playerId, amount: adds[playerId] });
+    }
+    for (const playerId of kind === 'game' ? paidNow.filter((player) => adds[player]) : []) {
       const sourceId = `${id}.${playerId}`;
-      book.payments.push(stored('payments', { id: sourceId, gameId, date }));
-      post({ kind: 'payment', sourceId, gameId, playerId, amount: -adds[playerId], date });
+      book.payments.push(stored('payments', { id: sourceId, gameId, day }));
+      post({ kind: 'payment', sourceId, playerId, amount: -adds[playerId] });
     }
   }
   await replaceBook(db, book);
   const against = {};
-  for (const one of [...book.payments, ...book.adjustments]) {
-    against[one.id] = (await readAgainst(db, one)).sort();
+  for (const kind of ['payment', 'adjustment']) {
+    for (const one of book[`${kind}s`])
+      against[one.id] = (await readAgainst(db, { kind, record: one })).sort();
   }
   const [{ balance, openSince }] = await readDatedAccounts(db, 'a');
   return { balance, since: openSince && dayOf(openSince), against };
 }
 
-const deed = (kind, id, day, a, more = {}) => ({ kind, id, date: may(day), a, ...more });
+const deed = (kind, id, day, a, more = {}) => ({ kind, id, day: may(day), a, ...more });
 const LOSSES = [deed('game', 'g1', 3, 100_00), deed('game', 'g2', 10, 50_00)];
 
 test.each([
@@ -86,22 +88,49 @@ test.each([
   expect(await record(deeds)).toEqual({ balance, since, against });
 });
 
+test('one payment can be against more games than are read at first', async () => {
+  const games = Array.from({ length: 40 }, (_, place) => deed('game', `g${place}`, 3, 2));
+  const { against } = await record([
+    ...games,
+    deed('payment', 'p', 4, -3),
+    deed('payment', 'q', 4, -70),
+  ]);
+  expect([against.p, against.q.length]).toEqual([['g0', 'g1'], 36]);
+});
+
 // Small amounts and few days, so that balances often pass zero and entries often share a day.
 const amount = fc.integer({ min: -4, max: 4 });
 const anyDeeds = fc
   .array(
     fc.record({
-      kind: fc.constantFrom('game', 'game', 'game', 'payment', 'payment', 'writeOff', 'opening'),
-      date: fc
-        .tuple(fc.integer({ min: 1, max: 6 }), fc.constantFrom(0, 23))
-        .map(([day, hour]) => may(day, hour)),
+      kind: fc.constantFrom(
+        'game',
+        'game',
+        'game',
+        'payment',
+        'payment',
+        'writeOff',
+        'opening',
+        'correction',
+      ),
+      day: fc.integer({ min: 1, max: 6 }).map(may),
+      of: fc.nat(),
       a: amount,
       b: amount,
       paidNow: fc.subarray(PLAYERS),
     }),
-    { maxLength: 25, size: 'max' },
+    { maxLength: 40, size: 'max' },
   )
-  .map((deeds) => deeds.map((one, place) => ({ ...one, id: `d${place}` })));
+  .map((deeds) => {
+    const games = [];
+    return deeds.flatMap((one, place) => {
+      const numbered = { ...one, id: `d${place}` };
+      if (one.kind === 'game') games.push(numbered);
+      if (one.kind !== 'correction') return numbered;
+      const game = games[one.of % games.length];
+      return game?.day <= one.day ? { ...numbered, game } : [];
+    });
+  });
 
 const forAnyDeeds = (check) =>
   fc.assert(fc.asyncProperty(anyDeeds, check), { seed: 14, numRuns: 100 });
@@ -112,8 +141,11 @@ const entriesOf = (deeds, playerId) =>
     .map((one) => ({ ...one, amount: one[playerId] }));
 
 /** The newest first. */
-function openAmong(entries) {
-  const place = ({ date, kind }) => 2 * dayOf(date) + Number(kind !== 'opening');
+function openAmong(all) {
+  const entries = all
+    .filter(({ game }) => !game)
+    .map((one) => ({ ...one, amount: sum(all.filter((e) => (e.game ?? e).id === one.id)) }));
+  const place = ({ day, kind }) => 2 * dayOf(day) + Number(kind !== 'opening');
   const open = [];
   for (const entry of [...entries].sort((x, y) => place(x) - place(y)).reverse()) {
     const rest = sum(entries) - sum(open);
@@ -131,9 +163,11 @@ test('what is open adds up to the balance, gives its day and is all in a shared 
     for (const { playerId, balance, openSince } of accounts) {
       const open = openAmong(entriesOf(deeds, playerId));
       expect(sum(open)).toBe(balance);
-      expect(openSince && dayOf(openSince)).toBe(balance ? dayOf(open.at(-1).date) : null);
+      expect(openSince && dayOf(openSince)).toBe(balance ? dayOf(open.at(-1).day) : null);
       const shared = await readStatement(db, playerId, await countOpenEntries(db, playerId));
-      expect(open.filter(({ id }) => !shared.some(({ sourceId }) => sourceId === id))).toEqual([]);
+      expect(
+        open.filter(({ id }) => !shared.some((line) => (line.gameId ?? line.sourceId) === id)),
+      ).toEqual([]);
     }
   }));
 
@@ -142,8 +176,10 @@ function pairsIn(deeds, playerId) {
   const [waiting, pairs] = [[], []];
   for (const entry of entriesOf(deeds, playerId)) {
     for (let paisa = 0; paisa < Math.abs(entry.amount); paisa += 1) {
-      if (waiting[0]?.amount * entry.amount < 0) pairs.push([entry, waiting.shift()]);
-      else waiting.push(entry);
+      if (waiting[0]?.amount * entry.amount < 0) {
+        const met = waiting.shift();
+        pairs.push([entry, met.game ?? met]);
+      } else waiting.push(entry);
     }
   }
   const paidNow = deeds.filter((one) => one[playerId] && one.paidNow.includes(playerId));
@@ -155,7 +191,7 @@ function pairsIn(deeds, playerId) {
     .map((pair) => pair.map(({ id }) => id).join());
 }
 
-test('a record is against the games that it cancels, and blocks just those', () =>
+test('a record is against the games that it cancels, and a payment blocks just those', () =>
   forAnyDeeds(async (deeds) => {
     const { against } = await record(deeds);
     const expected = [...new Set(PLAYERS.flatMap((playerId) => pairsIn(deeds, playerId)))].sort();
@@ -164,10 +200,13 @@ test('a record is against the games that it cancels, and blocks just those', () 
 
     const blocking = [];
     for (const game of deeds.filter(({ kind }) => kind === 'game')) {
-      for (const { id, games } of Object.values(await readBlockers(db, game.id)).flat()) {
+      for (const { id, games } of await readBlockers(db, game.id)) {
         expect(games).toBe(against[id].length);
         blocking.push(`${id},${game.id}`);
       }
     }
-    expect(blocking.sort()).toEqual(expected);
+    const writeOffs = deeds.flatMap(({ kind, id }) => (kind === 'writeOff' ? id : []));
+    expect(blocking.sort()).toEqual(
+      expected.filter((pair) => !writeOffs.includes(pair.split(',')[0])),
+    );
   }));

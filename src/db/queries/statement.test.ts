@@ -8,8 +8,9 @@ import { replaceBook } from '../bulk';
 import { readLinesAfter, readStatement, readWelfareLines } from './statement';
 
 test('each side of each record has its own words and running balance', async () => {
-  const { db, run, settled } = await scorekeeper();
-  const when = { date: 5, reason: 'Why', note: '', method: 'cash' };
+  const { db, at, run, settled } = await scorekeeper();
+  at('2026-05-20T12:00');
+  const when = { reason: 'Why', note: '', method: 'cash' };
   const balances = [{ playerId: 'B', amount: 5_00 }];
   await run(recordOpeningBalances, { ...when, id: 'o', balances, fund: 0 });
   await settled({ A: 0, B: 20, C: 40 });
@@ -57,8 +58,8 @@ test('pages join up to the whole list, running balances included', async () => {
 test.each([
   ['everyone’s entries', (db) => readStatement(db, null, 30)],
   ['a player’s entries', (db) => readStatement(db, 'a', 30)],
-  ['a player’s export', (db) => readLinesAfter(db, 'a', 9, 30)],
-  ['everyone’s export', (db) => readLinesAfter(db, null, 9, 30)],
+  ['a player’s export', (db) => readLinesAfter(db, 'a', [], 30)],
+  ['everyone’s export', (db) => readLinesAfter(db, null, [], 30)],
   ['the fund’s entries', (db) => readWelfareLines(db, 30)],
 ])('a page of %s is read in index order, and so stops at its limit', async (_, read) => {
   const db = await openTestDatabase();

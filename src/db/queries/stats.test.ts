@@ -19,15 +19,15 @@ test.each([
   {},
   { type: 'pool101' },
   { groupId: book.groups[1].id },
-  { from: book.games[20].startedAt, to: book.games[70].startedAt },
+  { from: book.games[20].day, to: book.games[70].day },
 ])('every statistic matches a recount from rounds and settlements under %j', async (chosen) => {
-  const filter = { type: null, groupId: null, from: 0, to: 2e12, ...chosen };
+  const filter = { type: null, groupId: null, from: '1990-01-01', to: '2030-01-01', ...chosen };
   const db = await openTestDatabase();
   await replaceBook(db, book);
   const matching = book.games.filter(
     (game) =>
-      game.startedAt >= filter.from &&
-      game.startedAt <= filter.to &&
+      game.day >= filter.from &&
+      game.day <= filter.to &&
       game.type === (filter.type ?? game.type) &&
       game.groupId === (filter.groupId ?? game.groupId),
   );

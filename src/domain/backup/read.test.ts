@@ -127,8 +127,13 @@ describe('a book of several parts', () => {
     return `${lines[0]}\n${pages.map((page) => JSON.stringify(page)).join(',\n')}\n]}\n`;
   }
 
+  test('imports the same in format 1, which numbers entries in its own way', async () => {
+    const { book: upgraded } = valueOf(await read(await writeFormat1(large)));
+    const ledgerEntries = large.book.ledgerEntries.map((e) => ({ ...e, seq: expect.any(Number) }));
+    expect(upgraded).toEqual({ ...large.book, ledgerEntries });
+  });
+
   test.each([
-    ['in format 1', () => writeFormat1(large)],
     ['with its parts unnumbered', () => withPages((pages) => pages.forEach((p) => delete p.part))],
     [
       'with each page as a part',

@@ -47,8 +47,11 @@ export function post(
       ...stored.slice(wanted.length).map(({ id }) => remove(collection, id)),
     ];
   }
+  const first = old.ledger[0] ?? old.welfare[0];
+  // A payment that is no longer paid now cannot go on sharing its game's place.
+  const leavesGame = first?.gameId && !postings.ledger[0]?.gameId;
   return [
-    ...over('ledgerEntries', old.ledger, postings.ledger, (old.ledger[0] ?? old.welfare[0])?.seq),
+    ...over('ledgerEntries', old.ledger, postings.ledger, leavesGame ? fresh : first?.seq),
     ...over('welfareEntries', old.welfare, postings.welfare, old.welfare[0]?.seq),
   ];
 }

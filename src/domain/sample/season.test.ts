@@ -15,7 +15,7 @@ test('a season is valid, passes the audit and ends before the time asked', () =>
   expect(audit(book)).toBeNull();
   expect(book.games).toHaveLength(203);
   expect(book.rounds.length / 203).toBeCloseTo(12, 0);
-  expect(Math.max(...book.ledgerEntries.map((entry) => entry.date))).toBeLessThan(season.endsAt);
+  expect(Math.max(...book.games.map((game) => game.endedAt))).toBeLessThan(season.endsAt);
 });
 
 test('the seed decides the season', () => {

@@ -19,7 +19,6 @@ async function withDues(path) {
     toId: null,
     amount: 25_00,
     method: 'cash',
-    date: 1,
     note: '',
   };
   return {

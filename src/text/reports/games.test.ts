@@ -1,4 +1,5 @@
 import { play, sitDown, valueOf, withTotals } from '../../../test/play';
+import { gameDayOf } from '../../domain/days';
 import { LEADER_TAKES_ALL, outcomeOf } from '../../domain/settlement/outcome';
 import { totalsOf } from '../../domain/stats/totals';
 import { appI18n } from '../i18n';
@@ -8,7 +9,7 @@ const voice = { i18n: appI18n, nameOf: (id) => id, currency: '₹' };
 const at = (day, hour) => new Date(2027, 2, day, hour, 5).getTime();
 
 function settled(log, startedAt, winnerIds) {
-  const game = { ...log.game, state: 'settled', startedAt, winnerIds };
+  const game = { ...log.game, state: 'settled', startedAt, day: gameDayOf(startedAt), winnerIds };
   return { ...log, game, settlement: valueOf(outcomeOf(log, LEADER_TAKES_ALL)) };
 }
 
@@ -60,7 +61,7 @@ test('a discarded game claims no money', () => {
 test('a night gives its totals, then its games', () => {
   const night = summaryOf(forMoney, friendly);
   night.tallies[0].wins = 2;
-  expect(nightText(at(5, 23), night, voice)).toBe(`*Card night* · Fri, 5 Mar 2027
+  expect(nightText('2027-03-05', night, voice)).toBe(`*Card night* · Fri, 5 Mar 2027
 2 games · welfare ₹15
 
 B: +₹98 (2 wins)
@@ -80,7 +81,7 @@ B: 1 win
 A: 0 wins
 C: 0 wins
 
-*Sat, 6 Mar 2027*
+*Fri, 5 Mar 2027*
 • 12:05 am, Points: B won`);
 });
 
@@ -98,7 +99,7 @@ test('a friendly result is in the order of rank, not of totals', () => {
 });
 
 test('shared totals say what they leave out', () => {
-  expect(nightText(0, summaryOf(forMoney, points({})), voice)).toContain(
+  expect(nightText('2027-03-05', summaryOf(forMoney, points({})), voice)).toContain(
     '2 games · welfare ₹15\nThe totals leave out 1 game not yet settled.\n',
   );
 });

@@ -5,12 +5,12 @@ import { ledgerRow, welfareRows } from './ledgerCsv';
 
 const NAMES = { r: 'రమేష్', a: 'Rao, "Anna"', s: '=SUM(A1)' };
 const voice = { i18n: appI18n, nameOf: (id) => NAMES[id], currency: '₹' };
-const on = (month, day) => new Date(2027, month - 1, day, 0, 30).getTime();
-const TODAY = on(8, 9);
+const on = (month, day) => `2027-0${month}-0${day}`;
+const TODAY = new Date(2027, 7, 9, 0, 30).getTime();
 
-const line = (date, amount, balance, fields) => ({
+const line = (day, amount, balance, fields) => ({
   ...{ playerId: 'r', kind: 'payment', event: 'payment', gameId: null, gameType: null },
-  ...{ method: null, otherId: null, note: '', date, amount, balance, ...fields },
+  ...{ method: null, otherId: null, note: '', day, amount, balance, ...fields },
 });
 const game = { kind: 'settlement', event: 'game', gameId: 'g' };
 const LINES = [
@@ -19,8 +19,8 @@ const LINES = [
   line(on(3, 2), -100_00, 115_75, { method: 'upi', otherId: 'a', note: 'Half;=1+1' }),
 ];
 
-const fundLine = (date, kind, amount, reason = '') => ({
-  ...{ date, kind, amount, reason, gameId: null },
+const fundLine = (day, kind, amount, reason = '') => ({
+  ...{ day, kind, amount, reason, gameId: null },
   gameType: kind === 'collection' ? 'pool51' : null,
 });
 
@@ -45,7 +45,6 @@ test.each([
   [-1, { method: 'other', otherId: 'r' }, 'Paid ₹1 to రమేష్', 'Paid రమేష్'],
   [1, { method: 'upi' }, 'Got ₹1 by UPI', 'Paid out'],
   [1, { method: 'cash', otherId: 'r' }, 'Got ₹1 from రమేష్ in cash', 'Got from రమేష్'],
-  [0, { ...game, gameType: 'single' }, 'Single Game: even', 'Single Game'],
   [-1, { event: 'opening' }, 'Opening balance: gets ₹1', 'Opening balance'],
   [-1, { event: 'writeOff' }, 'Dues written off: ₹1', 'Dues written off'],
   [1, { event: 'writeOff' }, 'Winnings given up: ₹1', 'Winnings given up'],
@@ -54,7 +53,7 @@ test.each([
 ])(
   'a line of %i rupee with %j is worded in a statement and a CSV',
   (rupees, fields, said, cell) => {
-    const only = line(TODAY, rupees * 100, rupees * 100, fields);
+    const only = line(on(8, 9), rupees * 100, rupees * 100, fields);
     expect(statementText('a', [only], TODAY, voice)).toContain(`\n• ${said}\n`);
     expect(ledgerRow(only, voice.nameOf)[3]).toBe(cell);
   },
@@ -120,7 +119,10 @@ test('in a CSV amounts stay numbers, and no text can start a formula', () => {
   expect(ledger).toBe(
     `2027-03-02,"'=SUM(A1)",Payment,"Paid Rao, ""Anna""",UPI,-100,115.75,"Half;=1+1",\r\n`,
   );
-  const fund = [fundLine(TODAY, 'collection', 70), fundLine(TODAY, 'withdrawal', -10, '-tea')];
+  const fund = [
+    fundLine(on(8, 9), 'collection', 70),
+    fundLine(on(8, 9), 'withdrawal', -10, '-tea'),
+  ];
   expect(toCsv(welfareRows(fund))).toBe(
     '\ufeffDate,Kind,Details,Amount,Fund,Game\r\n' +
       '2027-08-09,From a game,Pool 51,0.7,0.7,\r\n' +

@@ -23,7 +23,7 @@ async function backedUp(daysAgo) {
   const gameId = await keeper.settled(SCORES);
   const at = Date.now() - daysAgo * DAY;
   await save(keeper.db, await changeMark(keeper.db, (mark) => markOfReplaced(mark, at)));
-  const payment = { fromId: 'C', toId: null, amount: 100, method: 'cash', date: 1, note: '' };
+  const payment = { fromId: 'C', toId: null, amount: 100, method: 'cash', note: '' };
   const pay = () => keeper.run(recordPayment, { ...payment, id: keeper.newId() });
   return { ...keeper, ...(await renderApp('/', keeper.db)), gameId, pay };
 }

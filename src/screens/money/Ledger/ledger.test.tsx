@@ -33,7 +33,7 @@ const choose = (name) => tap(screen.getByRole('radio', { name }));
 const expectError = (text) => expect(screen.getByTestId('error')).toHaveTextContent(text);
 const payIn = (fromId, amount) => ({
   ...{ id: `paid-${fromId}`, fromId, toId: null, amount },
-  ...{ method: 'upi', date: 5, note: '' },
+  ...{ method: 'upi', note: '' },
 });
 
 test('a direct payment is recorded from the Ledger, and removed again', async () => {
@@ -170,9 +170,9 @@ test('a payment dated after today is refused', async () => {
   const midnight = new Date().setHours(24, 0, 0, 0);
   expect(picker.props.maximumDate).toEqual(new Date(midnight - 1));
   fireEvent(picker, 'valueChange', {}, new Date(midnight));
-  expectError('A payment cannot be dated after today.');
+  expectError('The date cannot be after today.');
   await tapId('save-payment');
-  expectError('A payment cannot be dated after today.');
+  expectError('The date cannot be after today.');
   expect(await balances()).toEqual([-50, 20, 40]);
 });
 

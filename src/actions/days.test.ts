@@ -1,0 +1,106 @@
+import { bookkeeper } from '../../test/bookkeeper';
+import { readBook } from '../db/bulk';
+import { readLastGame, readLastSettledOn } from '../db/queries/games';
+import { readHistoryIds, readNight } from '../db/queries/history';
+import { readWelfareMonths } from '../db/queries/statement';
+import { readLeaderboard } from '../db/queries/stats';
+import { gameDayOf } from '../domain/days';
+import { allTime, rangeOf } from '../domain/periods';
+import { gamesCsv } from './exportGames';
+import { ledgerCsv } from './exportLedger';
+import { editPayment } from './payments';
+import { discardGame, endGame } from './play';
+import { startRematch } from './startGame';
+
+const ROUND = [0, 20, 40];
+
+let books;
+beforeEach(async () => void (books = await bookkeeper()));
+
+function within(preset) {
+  const now = books.context.now();
+  return {
+    ...rangeOf({ ...allTime(now), preset }, now),
+    playerIds: null,
+    type: null,
+    groupId: null,
+  };
+}
+
+test.each([
+  ['2027-03-01T05:59', '2027-02-28'],
+  ['2027-03-01T06:00', '2027-03-01'],
+  ['2027-01-01T00:00', '2026-12-31'],
+])('a game that starts at %s is of %s', (time, day) => {
+  expect(gameDayOf(new Date(time).getTime())).toBe(day);
+});
+
+test.each([
+  ['week', '2028-03-25', '9999-12-31'],
+  ['lastMonth', '2028-02-01', '2028-02-29'],
+  ['lastYear', '2027-01-01', '2027-12-31'],
+])('on 31 March 2028, %s runs from %s to %s', (preset, from, to) => {
+  books.at('2028-03-31T00:30');
+  expect(within(preset)).toMatchObject({ from, to });
+});
+
+test('at 00:30 on 1 March a game is of 28 February and a payment of 1 March, everywhere', async () => {
+  const { db } = books;
+  books.at('2027-03-01T00:30');
+  const gameId = await books.game([ROUND], { paid: 'B', welfareMode: 'fixed', welfareValue: 1_00 });
+  await books.pay('C', null, 10);
+
+  expect(await books.statement('B')).toEqual(['02-28 game 20 = 20', '02-28 payment -20 = 0']);
+  expect(await books.openSince('C')).toBe('2027-02-28');
+  expect(await readWelfareMonths(db)).toEqual([{ day: '2027-02-28', added: 1_00, taken: 0 }]);
+  expect(await readHistoryIds(db, within('lastMonth'))).toEqual([gameId]);
+  expect(await readLeaderboard(db, within('lastMonth'))).toHaveLength(3);
+  expect([
+    await readHistoryIds(db, within('month')),
+    await readLeaderboard(db, within('month')),
+  ]).toEqual([[], []]);
+  expect(await ledgerCsv(db, 'C', String, () => {})).toMatch(
+    /\n2027-02-28,C,Game,.+\r\n2027-03-01,C,Payment,/,
+  );
+  expect(Buffer.from(await gamesCsv(db, [gameId], { nameOf: String })).toString()).toContain(
+    'Game id,Name\r\n2027-02-28,00:30,',
+  );
+});
+
+test('a payment dated last week is in its place, with true running balances', async () => {
+  await books.game([ROUND], { day: '2026-05-10' });
+  await books.game([ROUND]);
+  await books.pay('C', null, 50, { day: '2026-05-13' });
+  expect(await books.statement('C')).toEqual([
+    '05-10 game 40 = 40',
+    '05-13 payment -50 = -10',
+    '05-20 game 40 = 30',
+  ]);
+  expect(await books.openSince('C')).toBe('2026-05-20');
+});
+
+test('neither a wrong clock nor a game entered afterwards takes over tonight or the last game', async () => {
+  const { db } = books;
+  books.at('2099-01-01T12:00');
+  const future = await books.game([ROUND]);
+  const payment = await books.pay('C', null, 10);
+  books.at('2026-05-20T20:00');
+  const tonight = await books.game([ROUND]);
+  await books.game([ROUND], { day: '2026-04-01' });
+
+  expect((await readLastGame(db, 'points')).id).toBe(tonight);
+  expect((await readLastSettledOn(db, '2026-05-20')).id).toBe(tonight);
+  expect(await readHistoryIds(db, within('month'))).toEqual([tonight, future]);
+  await books.run(editPayment, { ...(await books.stored(payment)), note: 'Its day may stay' });
+});
+
+test.each([discardGame, endGame])(
+  'a rematch given up with no rounds is nowhere (%#)',
+  async (action) => {
+    const gameId = await books.game([ROUND]);
+    await books.run(startRematch, { gameId, rematchId: 'again' });
+    expect(await readNight(books.db, gameId)).toHaveLength(2);
+    await books.run(action, { gameId: 'again' });
+    expect((await readBook(books.db)).games).toMatchObject([{ id: gameId }]);
+  },
+);

@@ -1,0 +1,121 @@
+import { bookkeeper } from '../../test/bookkeeper';
+import { readBook } from '../db/bulk';
+import { editOpeningBalance, editWriteOff, writeOff } from './adjustments';
+import { reseat, voidGame } from './correctGame';
+import { deleteGame } from './deleteGame';
+import { editExpense, recordExpense } from './expenses';
+import { removeRecord } from './ledgerRecords';
+
+let books;
+beforeEach(async () => {
+  books = await bookkeeper('ABCD');
+  await books.deposit(100);
+});
+
+const standing = async () => [...(await books.balances()), await books.fund()];
+const edited = async (id, fields) => ({ ...(await books.stored(id)), ...fields });
+
+test('a write-off is at most the balance, is borne by the fund or a player, and can be removed', async () => {
+  await books.game([[0, 20, 40]]);
+  const ids = [await books.writeOff('B', 5), await books.writeOff('C', 40, 'A')];
+  expect(await standing()).toEqual([-20, 15, 0, 0, 95]);
+  const tooMuch = { id: 'form', playerId: 'B', bearerId: 'A', amount: 15_01, reason: 'Why' };
+  expect(await books.refusal(writeOff, tooMuch)).toMatchObject({ code: 'writeOffTooLarge' });
+  for (const id of ids) await books.run(removeRecord, { id });
+  expect(await standing()).toEqual([-60, 20, 40, 0, 100]);
+});
+
+test('an opening balance written off and then removed leaves C square and the fund whole', async () => {
+  const id = await books.open('C', 100);
+  await books.writeOff('C', 100);
+  books.at('2026-05-22T12:00');
+  expect((await books.preview(removeRecord, { id })).reversals).toMatchObject([
+    { playerId: 'C', amount: 100_00 },
+  ]);
+  await books.run(removeRecord, { id });
+  expect(await standing()).toEqual([0, 0, 0, 0, 100]);
+  expect((await books.statement('C')).at(-1)).toBe('05-22 reversal 100 = 0');
+});
+
+test('the newest write-off goes first, and none from before the debt or more than once', async () => {
+  await books.open('C', 7);
+  await books.writeOff('C', 7);
+  const id = await books.open('C', 100);
+  await books.writeOff('C', 50, 'A');
+  await books.writeOff('C', 30, 'B');
+  await books.run(editOpeningBalance, await edited(id, { amount: 60_00 }));
+  expect(await standing()).toEqual([40, 0, 20, 0, 93]);
+  await books.run(removeRecord, { id });
+  expect(await standing()).toEqual([0, 0, 0, 0, 93]);
+});
+
+test.each([voidGame, deleteGame])(
+  'a game takes back dues written off and winnings given up (%#)',
+  async (action) => {
+    const gameId = await books.game([[0, 20, 40]]);
+    await books.writeOff('C', 40);
+    await books.writeOff('A', 25, 'D');
+    await books.run(action, { gameId });
+    expect(await standing()).toEqual([0, 0, 0, 0, 100]);
+  },
+);
+
+test('a smaller share of an expense takes back that much', async () => {
+  const borne = { by: 'equal', playerIds: ['B', 'C'] };
+  const id = await books.record(recordExpense, { payerId: 'A', amount: 100_00, borne });
+  await books.writeOff('C', 50);
+  await books.run(editExpense, await edited(id, { amount: 60_00, borne }));
+  expect(await standing()).toEqual([-60, 30, 0, 0, 70]);
+});
+
+test('a win that turns out to be the debtor’s takes back their write-off too', async () => {
+  await books.open('D', 90);
+  const gameId = await books.game([[0, 20, 40]]);
+  await books.writeOff('D', 90);
+  await books.correct(gameId, [[reseat, { seat: 0, playerId: 'D' }]]);
+  expect(await standing()).toEqual([0, 20, 40, 0, 70]);
+});
+
+test('a game that goes with the payment for it takes back nothing, and nor does a payment', async () => {
+  const gameId = await books.game([[0, 20, 40]]);
+  await books.pay('C', null, 40);
+  await books.open('C', 30);
+  const id = await books.pay(null, 'C', 5, { asAdvance: true });
+  await books.writeOff('C', 30);
+  await books.run(deleteGame, { gameId, withPayments: true });
+  await books.run(removeRecord, { id });
+  expect(await standing()).toEqual([0, 0, 0, 0, 70]);
+});
+
+describe('a write-off of 100 of which 40 was taken back', () => {
+  let id;
+  beforeEach(async () => {
+    const opening = await books.open('C', 100);
+    id = await books.writeOff('C', 100);
+    await books.run(editOpeningBalance, await edited(opening, { amount: 60_00 }));
+  });
+
+  test('goes with its reversal, which cannot go alone', async () => {
+    const reversal = (await readBook(books.db)).adjustments.at(-1);
+    expect(await books.refusal(removeRecord, reversal)).toEqual({ code: 'entryNotManual' });
+    await books.run(removeRecord, { id });
+    expect(await standing()).toEqual([0, 0, 60, 0, 100]);
+  });
+
+  test('can be lowered as far as 40', async () => {
+    const refusal = await books.refusal(editWriteOff, await edited(id, { amount: 39_99 }));
+    expect(refusal).toEqual({ code: 'writeOffReversed', reversed: 40_00 });
+    await books.run(editWriteOff, await edited(id, { amount: 90_00 }));
+    expect(await standing()).toEqual([0, 0, 10, 0, 50]);
+  });
+
+  test('counts as typed anew when its bearer changes', async () => {
+    const refusal = await books.refusal(
+      editWriteOff,
+      await edited(id, { bearerId: 'A', amount: 100_00 }),
+    );
+    expect(refusal).toMatchObject({ code: 'writeOffTooLarge', outstanding: 60_00 });
+    await books.run(editWriteOff, await edited(id, { bearerId: 'A', amount: 60_00 }));
+    expect(await standing()).toEqual([60, 0, 0, 0, 100]);
+  });
+});
