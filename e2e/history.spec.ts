@@ -72,8 +72,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
       [['period-custom'], page.getByLabel('From')],
       [['period-all'], at(page, 'history-game')],
       [['history-game'], at(page, 'net-0')],
-      [['delete-game'], at(page, 'remove-blocker')],
-      [['remove-blocker', 'confirm'], page.getByRole('dialog', { name: 'Delete this game?' })],
+      [['delete-game'], at(page, 'blocker')],
+      [['delete-with-payments'], at(page, 'after-0')],
       [['cancel', 'open-night'], at(page, 'night-welfare')],
     ]) {
       await tap(page, ...taps);

@@ -67,8 +67,8 @@ test('check 12: Deleting a settled game', async ({ page }) => {
   await expectAccessible(page);
   await tap(page, 'delete-game');
   await expect(page.getByText('₹40 from C to the cash box')).toBeVisible();
-  await tap(page, 'remove-blocker', 'confirm');
-  await expect(page.getByText('Delete this game?')).toBeVisible();
+  await tap(page, 'delete-with-payments');
+  await expect(page.getByText('Delete it and 1 payment?')).toBeVisible();
   await tap(page, 'confirm');
   await expect(page.getByText('No games here')).toBeVisible();
   await tap(page, 'back');
