@@ -39,4 +39,7 @@ test('a store bundle holds nothing of the local service, even straight after a l
   expect(store.words([...LOCAL_WORDS, BACKEND])).toEqual([BACKEND]);
   expect(store.files(/billing\/storeService/)).toHaveLength(1);
   expect(store.files(SERVER_FILES)).toEqual([]);
+  // A second copy would have no locale, and crash the app.
+  expect(store.files(/@lingui\/core\//)).toHaveLength(1);
+  expect(store.files(/intl-pluralrules\/polyfill/)).toHaveLength(1);
 }, 1_200_000);
