@@ -7,6 +7,7 @@ import { filesAt, ROOT } from '../../scripts/tools';
 const EXEMPT = {
   transact: 'a part of other actions',
   nextStamp: 'a part of other actions',
+  upgradeBook: 'needs the file of an older release, which no screen can make',
 };
 
 const EXPORT = /^export (?:const|(?:async )?function) (\w+)/gm;

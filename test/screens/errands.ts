@@ -171,7 +171,7 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   saveGroup: [1, newGroup],
   deleteGroup: [1, inTurn(newGroup, 'group-row delete-group confirm')],
 
-  gamesCsv: [1, inTurn(indebted, 'open-history share-games export-games history-game')],
+  playedGames: [1, inTurn(indebted, 'open-history share-games export-games history-game')],
   Stats: [1, opened('Stats')],
   Paywall: [1, inTurn(settings, 'premium-status buy')],
   setTheme: [1, inTurn(settings, 'theme-.*')],
@@ -181,6 +181,6 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   importBackup: [1, inTurn(settings, 'backup-export confirm? backup-import confirm')],
   keepDailyCopy: [0, inTurn('!wait')],
   packCopy: [0, inTurn(settings, 'safety-copies export-safety-copy')],
-  restoreCopy: [0.5, inTurn(settings, 'safety-copies restore-safety-copy confirm')],
+  openCopy: [0.5, inTurn(settings, 'safety-copies restore-safety-copy confirm')],
   deleteAllData: [0, inTurn(settings, 'delete-all confirm', home, 'open-sample')],
 };
