@@ -58,6 +58,7 @@ function asRelease1({ corrections, expenses, fundMovements, ...book }: Book) {
     })),
     welfareEntries: book.welfareEntries.map(({ sourceId, ...one }) => ({
       ...timed(one),
+      id: one.gameId ? one.id : sourceId,
       adjustmentId: one.kind === 'writeOff' ? sourceId : null,
     })),
   };

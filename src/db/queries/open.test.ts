@@ -136,9 +136,10 @@ const forAnyDeeds = (check) =>
   fc.assert(fc.asyncProperty(anyDeeds, check), { seed: 14, numRuns: 100 });
 
 const entriesOf = (deeds, playerId) =>
-  deeds
-    .filter(({ kind, paidNow }) => kind !== 'game' || !paidNow.includes(playerId))
-    .map((one) => ({ ...one, amount: one[playerId] }));
+  deeds.map((one) => ({
+    ...one,
+    amount: one.kind === 'game' && one.paidNow.includes(playerId) ? 0 : one[playerId],
+  }));
 
 /** The newest first. */
 function openAmong(all) {

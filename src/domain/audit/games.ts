@@ -57,10 +57,7 @@ function isPosted(game: AnyGame, settlement: Settlement, lookup: Lookup): boolea
       'players',
       ledger.map(({ playerId }) => playerId),
     ) &&
-    areExpected(
-      ledger,
-      ledger.map(() => ofSettlement),
-    ) &&
+    ledger.every((entry) => areExpected([entry], [ofSettlement])) &&
     areExpected(welfare, amount === 0 ? [] : [{ kind: 'collection', gameId, day, amount }]) &&
     netByPlayer(posted, present.ledger).every((unexplained) => unexplained.amount === 0)
   );
