@@ -1,7 +1,8 @@
 import type { Book } from '../records/collections';
 import { dice } from './dice';
+import { morningAfter } from './morningAfter';
 import { playSampleRounds, ROUND_MS, sampleRules } from './sampleGame';
-import { generateSeason } from './season';
+import { playSeason } from './season';
 
 /** With this one, each player's chip has a colour of its own. */
 const SEASON_SEED = 16;
@@ -11,7 +12,9 @@ const ROUNDS_IN_PLAY = 5;
 /** What a newcomer looks around in: a month of one group's games, and one still in play. */
 export function sampleBook(now: number): Book {
   const evening = new Date(now).setHours(18, 30, 0, 0);
-  const book = generateSeason({ seed: SEASON_SEED, games: 45, players: 6, endsAt: evening });
+  const keeper = playSeason({ seed: SEASON_SEED, games: 45, players: 6, endsAt: evening });
+  morningAfter(keeper, now);
+  const { book } = keeper;
   const roll = dice(GAME_SEED);
   const playerIds = book.players.slice(0, 5).map(({ id }) => id);
   const setup = {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { audit } from '../audit/audit';
+import { netByPlayer } from '../ledger/position';
 import { BOOK_COLLECTIONS, SCHEMAS } from '../records/collections';
 import { sampleBook } from './sampleBook';
 import { generateSeason } from './season';
@@ -39,4 +40,16 @@ test('the sample passes the audit, with one game in play', () => {
   const book = sampleBook(season.endsAt);
   expect(audit(book)).toBeNull();
   expect(book.games.filter(({ state }) => state === 'active')).toHaveLength(1);
+});
+
+test.each([0, 5, 12, 23])('at %i o’clock the sample shows the Ledger at work', (hour) => {
+  const book = sampleBook(new Date(2027, 2, 1, hour, 30).getTime());
+  const sides = netByPlayer(book.ledgerEntries).map(({ amount }) => Math.sign(amount));
+  expect(audit(book)).toBeNull();
+  expect(sides.filter((side) => side > 0).length).toBeGreaterThan(1);
+  expect(sides.filter((side) => side < 0).length).toBeGreaterThan(1);
+  expect(book.payments.filter(({ advance }) => advance > 0)).toHaveLength(1);
+  expect(book.expenses).toHaveLength(1);
+  expect(book.corrections).toMatchObject([{ alterations: [{ what: 'score' }] }]);
+  expect(book.corrections[0].differences).toHaveLength(2);
 });

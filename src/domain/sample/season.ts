@@ -3,18 +3,18 @@ import { logChanges } from '../game/logChanges';
 import { replay } from '../game/replay';
 import { idsIn } from '../game/table';
 import { variantOf } from '../game/variants';
-import { enter, type Stamp } from '../ledger/enter';
+import { enter } from '../ledger/enter';
 import { paymentFrom } from '../ledger/payment';
 import { fundMovementFrom } from '../ledger/welfare';
-import { fractionOf, paise, ZERO, type Paise } from '../money/paise';
-import type { Change } from '../records/changes';
+import { fractionOf } from '../money/paise';
 import type { Group } from '../records/people';
 import type { GameType } from '../records/rules';
-import { emptyBook, type BookCollection, type Book } from '../records/collections';
+import type { Book } from '../records/collections';
 import { LEADER_TAKES_ALL } from '../settlement/outcome';
 import { settleGame } from '../settlement/settle';
-import { dice, type Dice } from './dice';
-import { PAYMENT_HABITS, type PaymentHabit } from './habits';
+import { dice } from './dice';
+import type { PaymentHabit } from './habits';
+import { notebook, type Notebook } from './notebook';
 import { legal, playSampleGame, sampleRules } from './sampleGame';
 
 const NAMES = ['Asha', 'Ravi', 'Meena', 'Kiran', 'Farhan', 'Lakshmi', 'Joseph', 'Harpreet'];
@@ -34,34 +34,6 @@ const ROUNDS_A_GAME = 12;
 const LONGEST_GAME = 30;
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-
-/** A book being written by the real rules, with no database under them. */
-function notebook(roll: Dice, habit: PaymentHabit) {
-  const book = emptyBook();
-  const balances = new Map<string, Paise>();
-  const position = { balances, fund: ZERO };
-  const balanceOf = (playerId: string) => balances.get(playerId) ?? ZERO;
-  const payerOf = (playerId: string) =>
-    PAYMENT_HABITS[habit](book.players.findIndex(({ id }) => id === playerId));
-  function write(changes: Change[]) {
-    for (const change of changes) {
-      if (change.op === 'remove') continue;
-      // The only update that the sample makes is to the game that it has just added.
-      if (change.op === 'update') book.games.pop();
-      (book[change.collection as BookCollection] as unknown[]).push(change.record);
-      if (change.collection === 'welfareEntries')
-        position.fund = paise(position.fund + change.record.amount);
-      if (change.collection !== 'ledgerEntries') continue;
-      const { playerId, amount } = change.record;
-      balances.set(playerId, paise(balanceOf(playerId) + amount));
-    }
-  }
-  let seq = 0;
-  const stamp = (now: number): Stamp => ({ now, newId: roll.id, nextSeq: () => ++seq });
-  return { book, position, balanceOf, payerOf, write, stamp, roll };
-}
-
-type Notebook = ReturnType<typeof notebook>;
 
 function addPeople({ book, roll }: Notebook, count: number, createdAt: number) {
   book.players = Array.from({ length: count }, (_, place) => {
@@ -143,8 +115,8 @@ interface Season {
   habit?: PaymentHabit;
 }
 
-/** A made-up book that passes the audit: five games a night, about two nights a week. */
-export function generateSeason({ seed, games, players, endsAt, habit = 'exact' }: Season): Book {
+/** Five games a night, about two nights a week. */
+export function playSeason({ seed, games, players, endsAt, habit = 'exact' }: Season): Notebook {
   const keeper = notebook(dice(seed), habit);
   const { book, roll } = keeper;
   const nights = Math.ceil(games / GAMES_A_NIGHT);
@@ -165,5 +137,8 @@ export function generateSeason({ seed, games, players, endsAt, habit = 'exact' }
     for (const playerId of present) if (roll.chance(60)) addPayment(keeper, playerId, now);
     if (night % 4 === 3) spendWelfare(keeper, now);
   }
-  return book;
+  return keeper;
 }
+
+/** A made-up book that passes the audit. */
+export const generateSeason = (season: Season): Book => playSeason(season).book;

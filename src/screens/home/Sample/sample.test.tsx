@@ -1,7 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { shareSheet } from 'expo-sharing';
+import { Share } from 'react-native';
 
-import { openTestDriver } from '../../../../test/database';
+import { openTestDatabase, openTestDriver } from '../../../../test/database';
 import { tapAll } from '../../../../test/gestures';
+import { cachePremium } from '../../../../test/premium';
 import { renderApp } from '../../../../test/renderApp';
 import { readBook, replaceBook } from '../../../db/bulk';
 import { openExpoDriver } from '../../../db/expoDriver';
@@ -30,4 +33,19 @@ test('an emptied sample does not offer another inside it', async () => {
   await act(() => replaceBook(store.get(contextAtom).db, emptyBook()));
   await screen.findByTestId('welcome');
   expect(screen.queryByTestId('open-sample')).toBeNull();
+});
+
+test('every message, file and picture from the sample says that it is one', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const db = await openTestDatabase();
+  await cachePremium(db);
+  await renderApp('/', db);
+  await tapAll('open-sample');
+  await screen.findByTestId('leave-sample');
+  await tapAll('open-history filter-single share-games export-games');
+  expect(share.mock.lastCall[0].message).toMatch(/^\*Sample\* · .*made up/);
+  await waitFor(() => expect(shareSheet.open.file.uri).toMatch(/\/sample-rummy-games-.*\.csv$/));
+  await act(async () => shareSheet.open.close());
+  await tapAll('back open-stats share-picture');
+  expect(screen.getByTestId('picture')).toHaveTextContent(/Sample · .*made up/);
 });
