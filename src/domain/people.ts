@@ -59,3 +59,11 @@ export function suggestedPlayers(players: readonly Player[], typed: string): Pla
   );
   return [...new Set(meant)];
 }
+
+/** Those who could be the same person as this player, the closest names first. One must be active. */
+export function mergeCandidates(player: Player, players: readonly Player[]): Player[] {
+  const others = (player.archived ? activePlayers(players) : players).filter(
+    ({ id, mergedIntoId }) => id !== player.id && !mergedIntoId && !player.mergedIntoId,
+  );
+  return [...new Set([...closeNames(others, player.name), ...others])];
+}

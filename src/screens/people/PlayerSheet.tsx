@@ -1,10 +1,15 @@
 import { t } from '@lingui/core/macro';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
 
 import { archivePlayer, restorePlayer, savePlayer } from '../../actions/players';
+import { closeNames } from '../../domain/input/closeNames';
+import { mergeCandidates } from '../../domain/people';
 import type { Player } from '../../domain/records/people';
+import { usePlayers } from '../../state/queries/players';
+import { useIsSample } from '../../state/session/sample';
 import { useAction } from '../../state/useAction';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -14,12 +19,19 @@ import { showToast } from '../../ui/toast';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { useRefusalText } from '../shared/useRefusalText';
 import { UpiIdField } from '../money/UpiIdField';
+import { useAppNavigation } from '../routes';
+import { MergeSheet } from './Merge/MergeSheet';
 
 const shelvedText = (name: string, wasArchived: boolean) =>
   wasArchived ? t`${name} restored` : t`${name} archived`;
 
-/** Edits a player's name and UPI id, and archives or restores them. Shown while it is rendered. */
+/** Edits a player's name and UPI id, and archives, restores or merges them. Shown while it is rendered. */
 export function PlayerSheet({ player, onClose }: { player: Player; onClose: () => void }) {
+  const navigation = useAppNavigation();
+  const players = usePlayers();
+  // A merge's safety copy would put the sample among the real book's.
+  const others = mergeCandidates(player, useIsSample() ? [] : players);
+  const [isMerging, setMerging] = useState(false);
   const [name, setName] = useState(player.name);
   const [upiId, setUpiId] = useState(player.upiId ?? '');
   const save = useAction(savePlayer);
@@ -53,6 +65,15 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
     clearFailures();
   };
 
+  function showKept(playerId: string) {
+    onClose();
+    navigation.navigate('PlayerDetail', { playerId });
+  }
+
+  if (isMerging)
+    return <MergeSheet player={player} onMerged={showKept} onClose={() => setMerging(false)} />;
+
+  const [alike] = name === player.name || name.trim() === '' ? [] : closeNames(others, name);
   return (
     <Sheet
       title={t`Edit player`}
@@ -82,6 +103,9 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
         onSubmitEditing={submit}
         autoCapitalize="words"
         error={isNameAtFault ? describe(failure) : null}
+        hint={
+          alike && t`Close to ${{ name: alike.name }}. If they are one person, merge them below.`
+        }
         testID="edit-player-name"
       />
       <UpiIdField
@@ -93,6 +117,16 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
         error={isUpiAtFault ? describe(failure) : null}
         testID="edit-player-upi"
       />
+      {others.length > 0 && (
+        <Button
+          small
+          variant="quiet"
+          icon={Merge}
+          label={t`Merge with another player`}
+          testID="merge-player"
+          onPress={() => setMerging(true)}
+        />
+      )}
     </Sheet>
   );
 }

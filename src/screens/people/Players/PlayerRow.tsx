@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { Account } from '../../../domain/ledger/account';
 import { ZERO } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
+import { usePlayer } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { gamesText } from '../../../text/counts';
 import { IconButton } from '../../../ui/IconButton';
@@ -24,17 +25,22 @@ export function PlayerRow({ player, account, onEdit }: Props) {
   const money = useMoney();
   const { balance, settledGames } = account ?? { balance: ZERO, settledGames: 0 };
   const { name } = player;
+  const kept = usePlayer(player.mergedIntoId ?? '');
   return (
     <Row
       leading={<PlayerChip player={player} size={40} faded={player.archived} />}
       title={name}
       subtitle={
-        <Text variant="caption" tone="muted">
-          <Text variant={balance === 0 ? 'caption' : 'label'} tone={balanceTone(balance)}>
-            {money.balance(balance)}
+        kept && balance === 0 ? (
+          t`Merged into ${{ name: kept.name }}`
+        ) : (
+          <Text variant="caption" tone="muted">
+            <Text variant={balance === 0 ? 'caption' : 'label'} tone={balanceTone(balance)}>
+              {money.balance(balance)}
+            </Text>
+            {` · ${gamesText(settledGames)}`}
           </Text>
-          {` · ${gamesText(settledGames)}`}
-        </Text>
+        )
       }
       testID="player-row"
       onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}

@@ -57,10 +57,11 @@ test('a player who owes shows it, can be edited, and cannot be archived', async 
   await screen.findByText('gets ₹100 · 1 game');
 
   await tapButton('Edit B');
+  typeInto('edit-player-name', 'Bala');
   await tapButton('Archive');
   expect(await screen.findByTestId('error')).toHaveTextContent(/B still owes ₹40/);
+  expect(await namesIn(keeper.db)).toEqual(['A', 'B', 'C']);
 
-  typeInto('edit-player-name', 'Bala');
   typeInto('edit-player-upi', 'bala');
   await tapButton('Save');
   await screen.findByText(/A UPI id looks like/);
@@ -82,13 +83,15 @@ test('a player in an unfinished game cannot be archived', async () => {
 });
 
 test('an archived player whose name was taken is restored under another', async () => {
-  const { db } = await renderApp('/players', (await scorekeeper('A')).db);
-  await tapButton('Edit A');
+  const { db } = await renderApp('/players', (await scorekeeper('aB')).db);
+  await tapButton('Edit B');
+  typeInto('edit-player-name', 'A');
   await tapButton('Archive');
   await screen.findByText('A archived');
-  add('a');
+  add('A');
+  expect(await screen.findByTestId('error')).toHaveTextContent(/The name a is taken/);
+  fireEvent.changeText(field(), '');
 
-  await screen.findByText('a added');
   await tapButton(/^Edit A$/);
   await tapButton('Restore');
   expect(await screen.findByTestId('error')).toHaveTextContent(/is taken/);
