@@ -34,6 +34,7 @@ export const TOUR = Object.entries({
   '/welfare': 'deposit',
   '/history': 'history-game',
   [`/history/${settled.id}`]: 'net-0',
+  '/result': 'save-result',
   '/stats': 'standing',
   '/premium': 'plan-year',
   '/settings': 'backup-export',
@@ -49,7 +50,7 @@ export async function visit(page: Page, { address, testID }: (typeof TOUR)[numbe
 /** What the scorekeeper typed into the tour's book. */
 export const TYPED = [
   ...[...BOOK.players, ...BOOK.groups].map(({ name }) => name),
-  ...BOOK.welfareEntries.map(({ reason }) => reason),
+  ...[...BOOK.welfareEntries, ...BOOK.expenses].map(({ reason }) => reason),
 ];
 
 /** An address, then handles to tap in turn. The last is only waited for. */
@@ -92,6 +93,8 @@ const IN_THE_TOURS_BOOK: Walk[] = [
   '/history period-custom share-games history-game',
   `/history/${settled.id} view-rounds void-game cancel delete-game delete-with-payments confirm`,
   `/history/${settled.id} correct-game menu reseat reseat-0 close-sheet save-correction cancel drop-correction confirm net-0`,
+  '/result result-type close-sheet result-group result-side-0 save-result error',
+  `${player} edit-player merge-player merge-with error`,
   '/stats sort close-sheet group close-sheet standing close-sheet',
   '/settings edit-currency close-sheet edit-cash-box-upi close-sheet penalties-pool101 close-sheet',
   '/settings delete-all cancel',

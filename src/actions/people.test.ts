@@ -5,7 +5,7 @@ import { readSettings } from '../db/queries/settings';
 import { findRecord } from '../db/read';
 import { saveGroup } from './groups';
 import { addSeatEvent, changeRules } from './play';
-import { archivePlayer, findOrAddPlayer, restorePlayer, savePlayer } from './players';
+import { admitPlayers, archivePlayer, findOrAddPlayer, restorePlayer, savePlayer } from './players';
 import { setDefaultPenalties } from './settings';
 
 test('a name typed another way is the same player', async () => {
@@ -44,10 +44,25 @@ test('an archived player cannot sit down, and is restored unless their name was 
   const join = { gameId, eventId: 'join', kind: 'join', playerId: 'C' };
   expect((await refusal(addSeatEvent, join)).code).toBe('playerArchived');
 
-  await run(savePlayer, { id: 'namesake', name: 'c' });
+  expect((await refusal(savePlayer, { id: 'twin', name: 'c' })).code).toBe('nameArchived');
+  expect((await refusal(savePlayer, { id: 'A', name: 'c' })).code).toBe('nameArchived');
+  await run(savePlayer, { id: 'C', name: 'a' });
   expect((await refusal(restorePlayer, { playerId: 'C' })).code).toBe('nameTaken');
   await run(savePlayer, { id: 'C', name: 'C senior' });
   expect(await refusal(restorePlayer, { playerId: 'C' })).toBeUndefined();
+});
+
+test('a list of names is found, restored and added together, or not at all', async () => {
+  const { db, run, refusal } = await scorekeeper();
+  await run(archivePlayer, { playerId: 'C' });
+  const before = await readPlayers(db);
+  const names = ['c', 'Dev', 'a', 'dev'];
+  expect((await refusal(admitPlayers, { names: [...names, 'x'.repeat(31)] })).code).toBe(
+    'nameTooLong',
+  );
+  expect(await readPlayers(db)).toEqual(before);
+  expect(await run(admitPlayers, { names })).toEqual(['C', expect.any(String), 'A']);
+  expect((await readPlayers(db)).filter(({ archived }) => !archived)).toHaveLength(4);
 });
 
 test('a group remembers its rules, and a corrected stake', async () => {

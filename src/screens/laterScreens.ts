@@ -16,6 +16,7 @@ import { PlayerDetailScreen } from './people/PlayerDetail/PlayerDetailScreen';
 import { PlayersScreen } from './people/Players/PlayersScreen';
 import { RecordPaymentScreen } from './money/RecordPayment/RecordPaymentScreen';
 import { notInSample } from './home/Sample/notInSample';
+import { ResultScreen } from './history/Result/ResultScreen';
 import { ScoreboardScreen } from './play/Scoreboard/ScoreboardScreen';
 import { SettingsScreen } from './settings/Settings/SettingsScreen';
 import { SettleUpScreen } from './money/SettleUp/SettleUpScreen';
@@ -48,6 +49,7 @@ export const LATER_SCREENS = {
   Welfare: WelfareScreen,
   History: HistoryScreen,
   GameDetail: GameDetailScreen,
+  Result: ResultScreen,
   Stats: StatsScreen,
   Paywall: PaywallScreen,
   Settings: notInSample(SettingsScreen),

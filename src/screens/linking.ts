@@ -24,6 +24,7 @@ const screens = {
   Welfare: 'welfare',
   History: 'history',
   GameDetail: 'history/:gameId',
+  Result: 'result',
   Stats: 'stats',
   Paywall: 'premium',
   Settings: 'settings',
@@ -45,6 +46,7 @@ const PARENTS: Partial<Record<string, RouteName>> = {
   SettleUp: 'Ledger',
   OpeningBalances: 'Ledger',
   GameDetail: 'History',
+  Result: 'History',
 };
 
 function routeAt(path: string) {

@@ -25,6 +25,8 @@ export type Routes = {
   Welfare: undefined;
   History: undefined;
   GameDetail: { gameId: string };
+  /** Enters a past game, with the table of the result `afterId` if given, or corrects `gameId`. */
+  Result: { gameId?: string; afterId?: string } | undefined;
   Stats: undefined;
   Paywall: undefined;
   Settings: undefined;

@@ -9,10 +9,6 @@ export function listOf(items: readonly string[], i18n = appI18n): string {
   return items.length < 2 ? last : i18n._(msg`${others} and ${last}`);
 }
 
-/** "Asha or Ravi or Meena". */
-export const anyOf = ([first = '', ...rest]: readonly string[], i18n = appI18n): string =>
-  rest.reduce((others, last) => i18n._(msg`${others} or ${last}`), first);
-
 /** Whole phrases on one line, leaving out those that do not apply. */
 export const factLine = (...facts: (string | false | null | undefined)[]): string =>
   facts.filter(Boolean).join(' · ');

@@ -1,4 +1,5 @@
 import type { GameLog } from '../../domain/game/log';
+import { matchesSearch } from '../../domain/input/text';
 import type { Paise } from '../../domain/money/paise';
 import type { DayRange } from '../../domain/periods';
 import type { AnyGame } from '../../domain/records/game';
@@ -7,22 +8,42 @@ import type { PlayedGame } from '../../domain/stats/totals';
 import type { Db } from '../database';
 import { findByIds, selectRecords, selectRows } from '../read';
 import { readPots } from './games';
+import { readPlayers } from './people';
 
 export interface GameFilter extends DayRange {
-  /** Games with any of these players. Null is everyone. */
-  playerIds: string[] | null;
   type: GameType | null;
+  /** One who sat in each game. */
+  playerId?: string;
+  /** Part of a game's name, or of the name of anyone who sat in it. */
+  search?: string;
+}
+
+const ANY_OF = 'in (select value from json_each(?))';
+const SEATS_ANY_OF = `exists (select 1 from json_each(games.playerIds) where value ${ANY_OF})`;
+
+/** The players and the games' names that a search finds. SQLite knows no accents, so it cannot. */
+async function readFound(db: Db, search: string): Promise<string[]> {
+  const [players, games] = await Promise.all([
+    readPlayers(db),
+    selectRows<{ name: string }>(db, 'select distinct name from games where name is not null', []),
+  ]);
+  const isFound = ({ name }: { name: string }) => matchesSearch(name, search);
+  return [
+    JSON.stringify(players.filter(isFound).map(({ id }) => id)),
+    JSON.stringify(games.filter(isFound).map(({ name }) => name)),
+  ];
 }
 
 /** The games that History shows. A condition is written only when it is set, so that its index serves. */
-function matching({ playerIds, type, from, to }: GameFilter) {
-  const ofType = type ? 'and type = ?' : '';
-  const ofPlayers = playerIds
-    ? 'and exists (select 1 from json_each(games.playerIds) where value in (select value from json_each(?)))'
-    : '';
+async function matching(db: Db, { type, playerId, search, from, to }: GameFilter) {
+  const conditions: [sql: string, ...params: string[]][] = [['day between ? and ?', from, to]];
+  if (type) conditions.push(['type = ?', type]);
+  if (playerId) conditions.push([SEATS_ANY_OF, JSON.stringify([playerId])]);
+  if (search)
+    conditions.push([`(${SEATS_ANY_OF} or name ${ANY_OF})`, ...(await readFound(db, search))]);
   return {
-    sql: `from games where state in ('settled', 'abandoned') and day between ? and ? ${ofType} ${ofPlayers}`,
-    params: [from, to, ...(type ? [type] : []), ...(playerIds ? [JSON.stringify(playerIds)] : [])],
+    sql: `from games where state in ('settled', 'abandoned') and ${conditions.map(([sql]) => sql).join(' and ')}`,
+    params: conditions.flatMap(([, ...params]) => params),
   };
 }
 
@@ -38,10 +59,9 @@ export async function readHistory(
   count: number,
   shown: readonly HistoryEntry[] = [],
 ): Promise<HistoryEntry[]> {
-  if (filter.playerIds?.length === 0) return [];
   const to = shown.at(-1)?.game.day ?? filter.to;
   const tied = shown.filter(({ game }) => game.day === to).length;
-  const { sql, params } = matching({ ...filter, to });
+  const { sql, params } = await matching(db, { ...filter, to });
   const games = await selectRecords(
     db,
     'games',
@@ -55,7 +75,7 @@ export async function readHistory(
 
 /** Every matching game, the earliest first. */
 export async function readHistoryIds(db: Db, filter: GameFilter): Promise<string[]> {
-  const { sql, params } = matching(filter);
+  const { sql, params } = await matching(db, filter);
   const [row] = await selectRows<{ ids: string }>(
     db,
     `select json_group_array(id) as ids from (select id ${sql} order by day, seq, rowid)`,

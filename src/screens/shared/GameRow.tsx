@@ -3,7 +3,7 @@ import { plural, t } from '@lingui/core/macro';
 import { headlineOf } from '../../text/headline';
 import type { Paise } from '../../domain/money/paise';
 import type { AnyGame } from '../../domain/records/game';
-import { gameTypeName } from '../../text/gameTypes';
+import { gameTitle, typeBesideName } from '../../text/gameTypes';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney } from '../../state/queries/settings';
 import { GameTypeCard } from '../../ui/GameTypeCard';
@@ -13,7 +13,7 @@ import { dayText } from '../../text/whenText';
 
 interface Props {
   game: AnyGame;
-  /** From its settlement. A friendly or a discarded game shows none. */
+  /** From its settlement. A friendly, void or discarded game shows none. */
   pot?: Paise | null;
   /** `time` suits a list that is already grouped by night. */
   when?: 'day' | 'time';
@@ -30,12 +30,14 @@ export function GameRow({ game, pot, when = 'day', ...row }: Props) {
       {...row}
       leading={<GameTypeCard type={game.type} />}
       title={headlineOf(game, nameOf)}
-      titleTone={game.winnerIds.length > 0 ? 'text' : 'muted'}
+      titleTone={game.winnerIds.length > 0 && !game.voided ? 'text' : 'muted'}
       details={[
-        game.name ?? gameTypeName(game.type),
+        (game.name !== null || game.type !== null) && gameTitle(game),
+        typeBesideName(game),
+        game.kind === 'result' && t`Result only`,
         plural(players, { one: '# player', other: '# players' }),
-        when === 'day' ? dayText(game.day) : startText(game),
-      ].filter((detail) => detail !== undefined)}
+        when === 'day' ? dayText(game.day) : (startText(game) ?? false),
+      ]}
       figure={pot ? money.format(pot) : undefined}
       unit={t({ message: 'pot', comment: 'Follows an amount' })}
     />

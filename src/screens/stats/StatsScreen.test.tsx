@@ -23,6 +23,8 @@ test('the leaderboard is sorted and filtered, and a locked item leads to the Pay
   expect(await first('standing')).toHaveTextContent(/A\+₹56.*3.games.*1.win.*33%.won.*1\.3.avg/);
   await tapAll('sort sort-wins');
   expect(screen.getByTestId('leader')).toHaveTextContent('Most winsB2');
+  await tapAll('sort sort-games');
+  expect(screen.getByTestId('leader')).toHaveTextContent('Most games · TiedA, B and C3');
   await tapAll('filter-pool51');
   expect(screen.getByText('No games here')).toBeOnTheScreen();
   expect(screen.queryByTestId('trend-chart')).toBeNull();

@@ -1,44 +1,36 @@
 import { t } from '@lingui/core/macro';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Spade from 'lucide-react-native/icons/spade';
-import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 
 import { dayOf } from '../../../domain/days';
-import { matchesSearch } from '../../../domain/input/text';
 import { now } from '../../../state/clock';
 import { useHistory } from '../../../state/queries/history';
-import { usePlayers } from '../../../state/queries/players';
-import { anyOf, factLine } from '../../../text/lists';
+import { factLine } from '../../../text/lists';
+import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
-import { TextField } from '../../../ui/TextField';
+import { useAppNavigation } from '../../routes';
 import { useGameFilters } from '../GameFilters';
 import { NoGames } from '../NoGames';
 import { useShareGames } from '../useShareGames';
 import { GameList } from './GameList';
+import { useGameSearch } from './useGameSearch';
 
 export function HistoryScreen() {
-  const players = usePlayers();
-  const [search, setSearch] = useState('');
+  const navigation = useAppNavigation();
+  const search = useGameSearch();
   const filters = useGameFilters();
-  const found =
-    search.trim() === '' ? null : players.filter(({ name }) => matchesSearch(name, search));
-  const filter = { ...filters.filter, playerIds: found && found.map(({ id }) => id) };
+  const filter = { ...filters.filter, ...search.filter };
   const { items: entries, loadMore } = useHistory(filter);
   const share = useShareGames();
   const isEmpty = entries?.length === 0;
 
-  function shareText() {
-    const names = found && anyOf(found.map(({ name }) => name));
-    void share.text(factLine(...filters.words, names && t`with ${names}`), filter);
-  }
-
   function clear() {
-    setSearch('');
+    search.clear();
     filters.clear();
   }
 
@@ -46,7 +38,18 @@ export function HistoryScreen() {
     <Screen
       title={t`History`}
       scroll={false}
-      footer={share.progress}
+      footer={
+        share.progress || (
+          <Button
+            small
+            variant="secondary"
+            icon={Plus}
+            label={t`Add a past game`}
+            testID="add-result"
+            onPress={() => navigation.navigate('Result')}
+          />
+        )
+      }
       actions={
         <>
           <IconButton
@@ -54,7 +57,7 @@ export function HistoryScreen() {
             label={t`Share these games`}
             testID="share-games"
             disabled={isEmpty}
-            onPress={shareText}
+            onPress={() => share.text(factLine(...filters.words, ...search.words), filter)}
           />
           <IconButton
             icon={FileSpreadsheet}
@@ -72,33 +75,15 @@ export function HistoryScreen() {
           onEndReached={loadMore}
           header={
             <Stack gap="sm">
-              <TextField
-                hideLabel
-                icon={Search}
-                label={t`Search by player`}
-                placeholder={t`Search by player`}
-                enterKeyHint="search"
-                testID="search"
-                value={search}
-                onChangeText={setSearch}
-                action={
-                  search !== '' && (
-                    <IconButton
-                      icon={X}
-                      label={t`Clear the search`}
-                      onPress={() => setSearch('')}
-                    />
-                  )
-                }
-              />
+              {search.controls}
               {filters.controls}
             </Stack>
           }
           empty={
             <NoGames
-              icon={found ? Search : Spade}
+              icon={search.isSet ? Search : Spade}
               message={t`Each game is kept here once it is settled or discarded.`}
-              onClear={found || filters.isSet ? clear : undefined}
+              onClear={search.isSet || filters.isSet ? clear : undefined}
             />
           }
         />

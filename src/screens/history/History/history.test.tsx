@@ -15,7 +15,7 @@ test('History is searched and filtered, and shares what it shows', async () => {
   await act(async () => typeInto('search', ' b'));
   await tapAll('filter-points share-games');
   expect(share.mock.calls[0][0].message).toMatch(
-    /^\*Rummy\* · All time · Points · with B\n1 game\n\nA: \+₹60 \(1 win\)/,
+    /^\*Rummy\* · All time · Points · matching “b”\n1 game\n\nA: \+₹60 \(1 win\)/,
   );
 });
 
