@@ -25,5 +25,5 @@ export function headlineOf(game: AnyGame, nameOf: Voice['nameOf'], i18n = appI18
 }
 
 /** "Pool 101 · Sun, 3 Mar 2024". */
-export const gameAndDay = (game: AnyGame, i18n = appI18n): string =>
+export const gameAndDay = (game: Pick<AnyGame, 'name' | 'type' | 'day'>, i18n = appI18n): string =>
   factLine(gameTitle(game, i18n), fullDateText(game.day, i18n));

@@ -2,7 +2,7 @@ import { sumPaise, ZERO, type Paise } from '../../domain/money/paise';
 import type { DayRange } from '../../domain/periods';
 import type { GameType } from '../../domain/records/rules';
 import type { Played, Rivalry, Standing } from '../../domain/stats/playerStats';
-import { byNet, type PlayedGame, type Summary, type Tally } from '../../domain/stats/totals';
+import { byNet, type PlayedGame, type Summary } from '../../domain/stats/totals';
 import type { SqlValue } from '../connection';
 import type { Db } from '../database';
 import { selectRows } from '../read';
@@ -37,10 +37,10 @@ const readStandings = (db: Db, condition: string, params: readonly SqlValue[]) =
 export const readLeaderboard = (db: Db, filter: StatsFilter) =>
   readStandings(db, MATCHES, paramsOf(filter));
 
-/** A player's wins and net over every settled game. */
-export async function readWinnings(db: Db, playerId: string): Promise<Tally> {
+/** A player's figures over every settled game. */
+export async function readWinnings(db: Db, playerId: string): Promise<Standing> {
   const [standing] = await readStandings(db, 'playerId = ?', [playerId]);
-  return standing ?? { playerId, wins: 0, net: ZERO };
+  return standing ?? { playerId, games: 0, wins: 0, net: ZERO, rounds: 0, points: 0, drops: 0 };
 }
 
 /** Players who are level stay in the order in which they first sat down. */

@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { shareSheet } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { openTestDatabase, openTestDriver } from '../../../../test/database';
 import { tapAll } from '../../../../test/gestures';
 import { cachePremium } from '../../../../test/premium';
 import { renderApp } from '../../../../test/renderApp';
+import { shareSheet } from '../../../../test/setup/expo-sharing';
 import { readBook, replaceBook } from '../../../db/bulk';
 import { openExpoDriver } from '../../../db/expoDriver';
 import { emptyBook } from '../../../domain/records/collections';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { tapAll, tapButton, tapId, typeInto } from '../../../../test/gestures';
+import { tap, tapAll, tapButton, tapId, typeInto } from '../../../../test/gestures';
 import { renderApp } from '../../../../test/renderApp';
 import { scorekeeper } from '../../../../test/scorekeeper';
 import { recordOpeningBalances } from '../../../actions/adjustments';
@@ -21,7 +21,7 @@ async function openRavi() {
 
 test('two who shared a game cannot be merged', async () => {
   await openRavi();
-  await tapButton(/^B/);
+  await tap(screen.getAllByTestId('merge-with')[1]);
   expect(await screen.findByTestId('error')).toHaveTextContent(/have sat in the same game/);
   expect(screen.getByTestId('confirm')).toBeDisabled();
 });

@@ -170,6 +170,13 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
                 setLabel({ ...label, ...edit });
               }}
             />
+            <Button
+              small
+              variant="quiet"
+              label={t`Already played? Type only its result`}
+              testID="enter-result"
+              onPress={() => navigation.navigate('Result')}
+            />
           </Fold>
         </Stack>
       </Stack>
