@@ -3,6 +3,7 @@ import '@shopify/flash-list';
 
 import { AddRoundScreen } from './play/AddRound/AddRoundScreen';
 import { EditRoundScreen } from './play/AddRound/EditRoundScreen';
+import { ExpenseScreen } from './money/Expense/ExpenseScreen';
 import { GameDetailScreen } from './history/GameDetail/GameDetailScreen';
 import { GameLabelScreen } from './play/GameLabelScreen';
 import { GroupsScreen } from './people/Groups/GroupsScreen';
@@ -44,6 +45,7 @@ export const LATER_SCREENS = {
   Groups: GroupsScreen,
   Ledger: LedgerScreen,
   RecordPayment: RecordPaymentScreen,
+  Expense: ExpenseScreen,
   SettleUp: SettleUpScreen,
   OpeningBalances: OpeningBalancesScreen,
   Welfare: WelfareScreen,

@@ -18,8 +18,10 @@ export type Routes = {
   PlayerDetail: { playerId: string };
   Groups: undefined;
   Ledger: undefined;
-  RecordPayment: { playerId?: string } | undefined;
+  /** `editId` is a record to edit. */
+  RecordPayment: { playerId?: string; editId?: string } | undefined;
   /** `playerIds` is joined with commas. */
+  Expense: { playerIds?: string; day?: string; editId?: string } | undefined;
   SettleUp: { playerIds?: string } | undefined;
   OpeningBalances: undefined;
   Welfare: undefined;

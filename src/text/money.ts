@@ -33,3 +33,10 @@ export const namedBalance = (name: string, balance: Paise, currency: string): st
     gets: msg`${name} gets ${amount}`,
     settled: msg`${name} is settled`,
   }));
+
+export function fundText(fund: Paise, currency: string): string {
+  const amount = formatMoney(magnitude(fund), currency);
+  return appI18n._(
+    fund < 0 ? msg`The fund is overspent by ${amount}.` : msg`The fund has ${amount}.`,
+  );
+}

@@ -45,8 +45,8 @@ export const transferText = (parties: Parties, amount: string, nameOf: NameOf, i
   );
 
 /** "₹40 from Ravi to the cash box". */
-export const paymentText = (parties: Parties, amount: string, nameOf: NameOf): string =>
-  appI18n._(
+export const paymentText = (parties: Parties, amount: string, nameOf: NameOf, i18n = appI18n) =>
+  i18n._(
     byDirection(parties, nameOf, (payer, payee) => ({
       in: msg`${amount} from ${payer} to the cash box`,
       out: msg`${amount} from the cash box to ${payee}`,

@@ -1,5 +1,10 @@
 import { FIRST_DAY, LAST_DAY, type Day } from '../../domain/days';
-import type { StatementLine, WelfareLine, WelfareMonth } from '../../domain/ledger/statement';
+import type {
+  EntryLine,
+  StatementLine,
+  WelfareLine,
+  WelfareMonth,
+} from '../../domain/ledger/statement';
 import { paise } from '../../domain/money/paise';
 import type { Db } from '../database';
 import { selectNumber, selectRecords, selectRows } from '../read';
@@ -10,25 +15,36 @@ import { readDatedAccounts } from './ledger';
 /** How SQLite spells "no limit". */
 const ALL = -1;
 
-const LINES = `
-  select e.id, e.seq, e.playerId, e.kind, e.sourceId, e.gameId, e.amount, e.day, e.note,
-    balances.balance, games.type as gameType, p.method,
-    case when e.kind = 'settlement' then 'game' when e.kind <> 'adjustment' then e.kind
-      when a.playerId = e.playerId or a.kind = 'reversal' then a.kind else 'bearing' end as event,
-    coalesce(nullif(p.fromId, e.playerId), nullif(p.toId, e.playerId),
-      nullif(a.playerId, e.playerId), nullif(a.bearerId, e.playerId)) as otherId
-  from ledgerEntries e
-  left join balances on balances.playerId = e.playerId
-  left join games on games.id = e.gameId
+/** A quote in a typed name is escaped, so only an alteration itself can match these. */
+const GAME_OF_LINE = `games.type as gameType, games.name as gameName, games.kind as gameKind,
+  case when instr(c.alterations, '"what":"voided"') then 'voided'
+    when instr(c.alterations, '"what":"restored"') then 'restored' end as turn`;
+
+const JOIN_GAME = `left join games on games.id = e.gameId
+  left join corrections c on e.kind = 'correction' and c.id = e.sourceId`;
+
+/** An EntryLine, from `ledgerEntries e` and JOIN_SOURCES. */
+export const ENTRY_LINE = `
+  e.id, e.seq, e.playerId, e.kind, e.sourceId, e.gameId, e.amount, e.day, e.note,
+  ${GAME_OF_LINE}, p.method, coalesce(p.advance, 0) as advance,
+  case when e.kind = 'settlement' then 'game' when e.kind <> 'adjustment' then e.kind
+    when a.playerId = e.playerId then a.kind
+    when a.kind = 'reversal' then 'bearingReversal' else 'bearing' end as event,
+  coalesce(nullif(p.fromId, e.playerId), nullif(p.toId, e.playerId),
+    nullif(a.playerId, e.playerId), nullif(a.bearerId, e.playerId)) as otherId`;
+
+export const JOIN_SOURCES = `${JOIN_GAME}
   left join payments p on e.kind = 'payment' and p.id = e.sourceId
   left join adjustments a on e.kind = 'adjustment' and a.id = e.sourceId`;
+
+export const LATEST_FIRST = 'order by e.day desc, e.isOpening, e.seq desc, e.rowid desc';
 
 /** Takes the player's id as a parameter either way, and leaves SQLite free to use their index. */
 const seenOf = (playerId: string | null) =>
   `e.amount <> 0 and ${playerId === null ? '? is null' : 'e.playerId = ?'}`;
 
 /** Where a list goes on: at the day of its last line, past the lines that it has of that day. */
-function placeAfter(shown: readonly { day: Day }[], start: Day): [day: Day, offset: number] {
+export function placeAfter(shown: readonly { day: Day }[], start: Day): [day: Day, offset: number] {
   const day = shown.at(-1)?.day ?? start;
   let offset = 0;
   while (shown.at(-1 - offset)?.day === day) offset += 1;
@@ -45,32 +61,33 @@ export const readLinesAfter = (
   read: readonly { day: Day }[],
   limit: number,
 ) =>
-  selectRows<Omit<StatementLine, 'balance'>>(
+  selectRows<EntryLine>(
     db,
-    `${LINES} where ${seenOf(playerId)} and e.day >= ?
+    `select ${ENTRY_LINE} from ledgerEntries e ${JOIN_SOURCES}
+     where ${seenOf(playerId)} and e.day >= ?
      order by e.day, e.isOpening desc, e.seq, e.rowid limit ?, ?`,
     [playerId, ...placeAfter(read, FIRST_DAY), limit],
   );
 
-/** A player's entries, or with null everyone's, the latest first, after those `shown`. */
+/** A player's entries, the latest first, after those `shown`. */
 export async function readStatement(
   db: Db,
-  playerId: string | null,
+  playerId: string,
   count: number,
   shown: readonly StatementLine[] = [],
 ) {
   const lines = await selectRows<StatementLine>(
     db,
-    `${LINES} where ${seenOf(playerId)} and e.day <= ?
-     order by e.day desc, e.isOpening, e.seq desc, e.rowid desc limit ?, ?`,
+    `select ${ENTRY_LINE}, balances.balance from ledgerEntries e ${JOIN_SOURCES}
+     left join balances on balances.playerId = e.playerId
+     where ${seenOf(playerId)} and e.day <= ? ${LATEST_FIRST} limit ?, ?`,
     [playerId, ...placeAfter(shown, LAST_DAY), count],
   );
   // Every line arrives with today's balance, which is wound back by the lines above it.
-  const balanceBefore = (line: StatementLine) => paise(line.balance - line.amount);
-  const before = new Map(shown.map((line) => [line.playerId, balanceBefore(line)]));
+  let above = shown.at(-1);
   for (const line of lines) {
-    line.balance = before.get(line.playerId) ?? line.balance;
-    before.set(line.playerId, balanceBefore(line));
+    if (above) line.balance = paise(above.balance - above.amount);
+    above = line;
   }
   return lines;
 }
@@ -86,11 +103,12 @@ export async function countOpenEntries(db: Db, playerId: string) {
   );
 }
 
-/** A ledger record, with the latest of the games that it counts against. */
+/** A ledger record, with the latest of the games that it counts against or corrects. */
 export async function readSource(db: Db, id: string, limit: number) {
   const booked = await readBooked(db, id);
   if (!booked) return null;
-  const gameIds = await readAgainst(db, booked);
+  const gameIds =
+    booked.kind === 'correction' ? [booked.record.gameId] : await readAgainst(db, booked);
   const games = await selectRecords(
     db,
     'games',
@@ -106,8 +124,8 @@ export const readWelfareLines = (db: Db, count = ALL, shown: readonly WelfareLin
   selectRows<WelfareLine>(
     db,
     `select e.id, e.seq, e.kind, e.gameId, e.sourceId, e.amount, e.reason, e.day,
-       games.type as gameType
-     from welfareEntries e left join games on games.id = e.gameId
+       ${GAME_OF_LINE}
+     from welfareEntries e ${JOIN_GAME}
      where e.day <= ? order by e.day desc, e.seq desc limit ?, ?`,
     [...placeAfter(shown, LAST_DAY), count],
   );

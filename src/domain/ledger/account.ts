@@ -23,6 +23,6 @@ export function outstanding(accounts: readonly Pick<Account, 'balance'>[]) {
   };
 }
 
-/** What should be in the cash box. Below zero, the scorekeeper has advanced that much. */
+/** What should be in the cash box. Below zero, it is short by that much. */
 export const cashInHand = (fund: Paise, accounts: readonly Pick<Account, 'balance'>[]): Paise =>
   paise(fund - sumPaise(accounts.map((account) => account.balance)));

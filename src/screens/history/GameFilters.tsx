@@ -15,7 +15,7 @@ interface ChoiceProps<T> {
   onChange: (value: T) => void;
 }
 
-const PeriodChoice = memo(function PeriodChoice({ value, onChange }: ChoiceProps<Period>) {
+export const PeriodChoice = memo(function PeriodChoice({ value, onChange }: ChoiceProps<Period>) {
   const [first, last] = value.days;
   const setDays = (...days: Period['days']) => onChange({ ...value, days });
   return (

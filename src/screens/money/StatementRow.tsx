@@ -3,12 +3,15 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Eraser from 'lucide-react-native/icons/eraser';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
-import { lineText, paymentMethodName } from '../../text/ledger';
+import { lineRemarks, lineText, paymentMethodName } from '../../text/ledger';
 import { factLine } from '../../text/lists';
 import { balanceText } from '../../text/money';
-import { type StatementLine } from '../../domain/ledger/statement';
+import type { EntryLine, StatementLine, WelfareLine } from '../../domain/ledger/statement';
 import { magnitude, negate } from '../../domain/money/paise';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney, type Money } from '../../state/queries/settings';
@@ -17,7 +20,7 @@ import { Row } from '../../ui/Row';
 import { balanceTone } from '../../ui/tone';
 import { useAppNavigation } from '../routes';
 import { EntryMark } from './EntryMark';
-import { SourceSheet } from './SourceSheet';
+import { SourceSheet } from './Entry/SourceSheet';
 import { dayText } from '../../text/whenText';
 
 /** Opens a game's line in Game Detail, and any other in `sheet`, which the screen renders. */
@@ -25,24 +28,36 @@ export function useLineOpener() {
   const navigation = useAppNavigation();
   const [shownId, show] = useState<string | null>(null);
   return {
-    open({ kind, sourceId, gameId }: Pick<StatementLine, 'kind' | 'sourceId' | 'gameId'>) {
-      if (gameId && kind !== 'payment') navigation.navigate('GameDetail', { gameId });
+    open({ kind, sourceId, gameId }: EntryLine | WelfareLine) {
+      if (gameId && (kind === 'settlement' || kind === 'collection'))
+        navigation.navigate('GameDetail', { gameId });
       else show(sourceId);
     },
     sheet: shownId && <SourceSheet id={shownId} onClose={() => show(null)} />,
   };
 }
 
-function markOf({ event, gameType, amount }: StatementLine) {
-  if (event === 'game' && gameType) return <GameTypeCard type={gameType} size={30} />;
+export const ENTRY_ICONS = {
+  correction: PencilLine,
+  expense: ReceiptText,
+  opening: NotebookPen,
+  writeOff: Eraser,
+  bearing: Eraser,
+  reversal: Undo2,
+  bearingReversal: Undo2,
+};
+
+function markOf({ event, gameType, amount }: EntryLine) {
+  if (event === 'game') return <GameTypeCard type={gameType} size={30} />;
   if (event === 'payment') return <EntryMark icon={amount < 0 ? ArrowDownLeft : ArrowUpRight} />;
-  return <EntryMark icon={event === 'opening' ? NotebookPen : Eraser} />;
+  return <EntryMark icon={ENTRY_ICONS[event]} />;
 }
 
-/** Only a game's net is signed. The words beside any other amount say which way it went. */
-function figureOf({ event, amount }: StatementLine, money: Money) {
+/** Only a game's net, or a change to it, is signed. The words beside any other amount say its way. */
+function figureOf({ event, amount }: EntryLine, money: Money) {
   const valueTone = balanceTone(amount);
-  if (event === 'game') return { value: money.net(negate(amount)), valueTone };
+  if (event === 'game' || event === 'correction')
+    return { value: money.net(negate(amount)), valueTone };
   if (event === 'opening') return { value: money.balance(amount), valueTone };
   return { value: money.format(magnitude(amount)) };
 }
@@ -55,13 +70,13 @@ const balanceAfter = ({ balance }: StatementLine, money: Money) =>
   }));
 
 interface Props {
-  line: StatementLine;
   /** In a list of everyone's entries, the name takes the place of the running balance. */
-  named?: boolean;
-  onPress: (line: StatementLine) => void;
+  line: EntryLine | StatementLine;
+  onPress: (line: EntryLine) => void;
 }
 
-export function StatementRow({ line, named, onPress }: Props) {
+export function StatementRow({ line, onPress }: Props) {
+  const named = !('balance' in line);
   const nameOf = useNameOf();
   const money = useMoney();
   const what = lineText(line, nameOf);
@@ -69,7 +84,7 @@ export function StatementRow({ line, named, onPress }: Props) {
     named && what,
     line.method && paymentMethodName(line.method),
     dayText(line.day),
-    line.note,
+    lineRemarks(line, money.currency),
   );
   return (
     <Row

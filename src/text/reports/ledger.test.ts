@@ -13,6 +13,7 @@ const line = (day, amount, balance, fields) => ({
   ...{ method: null, otherId: null, note: '', day, amount, balance, ...fields },
 });
 const game = { kind: 'settlement', event: 'game', gameId: 'g' };
+const diwali = { event: 'correction', gameName: 'Diwali', gameType: 'pool101' };
 const LINES = [
   line(on(3, 1), 200_00, 230_00, { ...game, gameType: 'pool101' }),
   line(on(3, 1), -14_25, 215_75, { ...game, gameType: 'points' }),
@@ -50,6 +51,38 @@ test.each([
   [1, { event: 'writeOff' }, 'Winnings given up: ₹1', 'Winnings given up'],
   [1, { event: 'bearing', otherId: 'r' }, 'Took on రమేష్’s dues: ₹1', 'Took on రమేష్’s dues'],
   [-1, { event: 'bearing', otherId: 'r' }, 'Given రమేష్’s winnings: ₹1', 'Given రమేష్’s winnings'],
+  [1, { event: 'reversal' }, 'Write-off taken back: ₹1', 'Write-off taken back'],
+  [-1, { event: 'reversal' }, 'Winnings given back: ₹1', 'Winnings given back'],
+  [
+    -1,
+    { event: 'bearingReversal', otherId: 'r' },
+    'Freed of రమేష్’s dues: ₹1',
+    'Freed of రమేష్’s dues',
+  ],
+  [
+    1,
+    { event: 'bearingReversal', otherId: 'r' },
+    'Gave back రమేష్’s winnings: ₹1',
+    'Gave back రమేష్’s winnings',
+  ],
+  [
+    -500,
+    { method: 'cash', advance: 40_00, note: 'No change' },
+    'Paid ₹500 in cash (₹40 as an advance · No change)',
+    'Paid in (40 as an advance)',
+  ],
+  [-9, { event: 'expense', note: 'Tea' }, 'Paid for Tea: ₹9', 'Paid for an expense'],
+  [3, { event: 'expense', note: 'Tea' }, 'Share of Tea: ₹3', 'Share of an expense'],
+  [1, { ...diwali, event: 'game' }, 'Diwali: lost ₹1', 'Diwali (Pool 101)'],
+  [-1, { event: 'game', gameKind: 'result' }, 'Game (result only): won ₹1', 'Game (result only)'],
+  [-1, diwali, 'Diwali corrected: ₹1 in your favour', 'Diwali (Pool 101)'],
+  [1, { ...diwali, turn: 'voided' }, 'Diwali voided: ₹1 against you', 'Diwali (Pool 101, voided)'],
+  [
+    1,
+    { ...diwali, turn: 'restored' },
+    'Diwali brought back: ₹1 against you',
+    'Diwali (Pool 101, brought back)',
+  ],
 ])(
   'a line of %i rupee with %j is worded in a statement and a CSV',
   (rupees, fields, said, cell) => {
@@ -104,13 +137,38 @@ test('the welfare statement has six months, with each month’s games as one lin
   const paragraphs = welfareText(lines, -5_00, TODAY, voice).split('\n\n');
   expect(paragraphs).toHaveLength(8);
   expect([...paragraphs.slice(0, 3), paragraphs[7]]).toEqual([
-    '*Welfare fund*, 9 Aug 2027\nIn the fund: *₹70*\nAdvanced by the scorekeeper: ₹5',
+    '*Welfare fund*, 9 Aug 2027\nIn the fund: *₹70*\nThe cash box is short by ₹5',
     'Brought forward: ₹20',
     '*March 2027*\n• From 1 game: +₹10',
     `*August 2027*
 • From 2 games: +₹20
 • 2 Aug, New decks: −₹15.50
 • 3 Aug, Write-off (Moved away): −₹4.50`,
+  ]);
+});
+
+test('the fund’s statement and CSV word expenses, reversals and voids, and say when it is overspent', () => {
+  const lines = [
+    fundLine(on(8, 1), 'expense', -9_00, 'Tea'),
+    fundLine(on(8, 2), 'reversal', 4_00, 'Moved away'),
+    { ...fundLine(on(8, 3), 'correction', -5_00), ...diwali, turn: 'voided' },
+  ];
+  expect(welfareText(lines, 0, TODAY, voice)).toBe(`*Welfare fund*, 9 Aug 2027
+Overspent by *₹10*
+Cash in hand: ₹0
+
+*August 2027*
+• 1 Aug, Expense (Tea): −₹9
+• 2 Aug, Write-off taken back (Moved away): +₹4
+• 3 Aug, Diwali voided: −₹5`);
+  expect(
+    welfareRows(lines)
+      .slice(1)
+      .map(([, kind, details]) => `${kind}: ${details}`),
+  ).toEqual([
+    'Expense: Tea',
+    'Write-off taken back: Moved away',
+    'Correction: Diwali (Pool 101, voided)',
   ]);
 });
 

@@ -7,7 +7,7 @@ import { formatMoney, formatNet } from '../../domain/money/format';
 import { magnitude, paise, sumPaise, ZERO, type Paise } from '../../domain/money/paise';
 import type { PaymentMethod } from '../../domain/records/ledger';
 import { dateText, monthDayText } from '../dates';
-import { lineText } from '../ledger';
+import { correctionText, lineRemarks, lineText } from '../ledger';
 import { balanceText, formatBalance } from '../money';
 import { monthYearText } from '../months';
 import { partyTitle, transferText } from '../party';
@@ -78,9 +78,18 @@ function sentence(line: StatementLine, { i18n, nameOf, currency }: Voice): strin
     return i18n._((line.amount < 0 ? paid : got)(amount, method, otherId && nameOf(otherId)));
   const what = lineText(line, nameOf, i18n);
   if (event === 'opening') return `${what}: ${formatBalance(line.amount, currency, i18n)}`;
+  if (event === 'correction') {
+    const way = line.amount < 0 ? msg`${amount} in your favour` : msg`${amount} against you`;
+    return `${what}: ${i18n._(way)}`;
+  }
   if (event !== 'game') return `${what}: ${amount}`;
   const game = what;
   return i18n._(line.amount < 0 ? msg`${game}: won ${amount}` : msg`${game}: lost ${amount}`);
+}
+
+function statementLine(line: StatementLine, voice: Voice): string {
+  const remarks = lineRemarks(line, voice.currency, voice.i18n);
+  return `• ${sentence(line, voice)}${remarks && ` (${remarks})`}`;
 }
 
 const standing = (name: string, balance: Paise, voice: Voice) =>
@@ -109,7 +118,7 @@ export function statementText(
     [earlier !== 0 && i18n._(msg`Brought forward: ${{ balance: inWords(earlier) }}`)],
     ...runsOf(lines, ({ day }) => dateText(day, i18n)).map(({ key, items }) => [
       `*${key}*`,
-      ...items.map((line) => `• ${sentence(line, voice)}${line.note && ` (${line.note})`}`),
+      ...items.map((line) => statementLine(line, voice)),
       i18n._(msg`Balance: ${{ balance: inWords(closing(items)) }}`),
     ]),
   );
@@ -169,6 +178,14 @@ export function settleUpText(
   );
 }
 
+function fundCause(line: WelfareLine, i18n: Voice['i18n']): string {
+  const { kind, reason } = line;
+  if (kind === 'correction') return correctionText(line, i18n);
+  if (kind === 'writeOff') return i18n._(msg`Write-off (${reason})`);
+  if (kind === 'reversal') return i18n._(msg`Write-off taken back (${reason})`);
+  return kind === 'expense' ? i18n._(msg`Expense (${reason})`) : reason;
+}
+
 /** A month's games are one line, and every other entry has its own. */
 function fundLines(lines: readonly WelfareLine[], { i18n, currency }: Voice) {
   const collected = lines.filter(({ kind }) => kind === 'collection');
@@ -182,9 +199,9 @@ function fundLines(lines: readonly WelfareLine[], { i18n, currency }: Voice) {
   });
   return [
     games > 0 && `• ${i18n._(fromGames)}`,
-    ...others.map(({ kind, day, reason, amount }) => {
-      const why = kind === 'writeOff' ? i18n._(msg`Write-off (${reason})`) : reason;
-      return `• ${monthDayText(day, i18n)}, ${why}: ${formatNet(amount, currency)}`;
+    ...others.map((line) => {
+      const why = fundCause(line, i18n);
+      return `• ${monthDayText(line.day, i18n)}, ${why}: ${formatNet(line.amount, currency)}`;
     }),
   ];
 }
@@ -199,15 +216,18 @@ export function welfareText(
   const { i18n, currency } = voice;
   const months = runsOf(lines, ({ day }) => monthYearText(day, i18n));
   const earlier = months.slice(0, -MONTHS_SHARED).flatMap(({ items }) => items);
-  const total = (run: readonly WelfareLine[]) => formatMoney(sumOf(run), currency);
   const amount = formatMoney(magnitude(cash), currency);
+  const fund = formatMoney(magnitude(sumOf(lines)), currency);
   return message(
     [
       i18n._(msg`*Welfare fund*, ${{ date: dateText(now, i18n) }}`),
-      i18n._(msg`In the fund: *${{ amount: total(lines) }}*`),
-      i18n._(cash < 0 ? msg`Advanced by the scorekeeper: ${amount}` : msg`Cash in hand: ${amount}`),
+      i18n._(sumOf(lines) < 0 ? msg`Overspent by *${fund}*` : msg`In the fund: *${fund}*`),
+      i18n._(cash < 0 ? msg`The cash box is short by ${amount}` : msg`Cash in hand: ${amount}`),
     ],
-    [earlier.length > 0 && i18n._(msg`Brought forward: ${{ amount: total(earlier) }}`)],
+    [
+      earlier.length > 0 &&
+        i18n._(msg`Brought forward: ${{ amount: formatMoney(sumOf(earlier), currency) }}`),
+    ],
     ...months
       .slice(-MONTHS_SHARED)
       .map(({ key, items }) => [`*${key}*`, ...fundLines(items, voice)]),

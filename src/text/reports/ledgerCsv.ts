@@ -1,4 +1,4 @@
-import type { StatementLine, WelfareLine } from '../../domain/ledger/statement';
+import type { GameOfLine, StatementLine, WelfareLine } from '../../domain/ledger/statement';
 import { paise, ZERO } from '../../domain/money/paise';
 import type { Voice } from '../voice';
 import type { Rows } from './csv';
@@ -22,21 +22,34 @@ const FUND_KINDS = {
   correction: 'Correction',
 };
 
-function detailsOf({ event, amount, gameType, otherId }: StatementLine, nameOf: Voice['nameOf']) {
-  if (event === 'game' || event === 'correction')
-    return gameType ? CSV_GAME_TYPES[gameType] : 'Game';
+const TURNS = { voided: 'voided', restored: 'brought back' };
+
+/** "Pool 101", or "Diwali (Pool 101, voided)". */
+function gameDetails({ gameName, gameType, gameKind, turn }: GameOfLine): string {
+  const type = gameType && CSV_GAME_TYPES[gameType];
+  const facts = [gameName && type, gameKind === 'result' && 'result only', turn && TURNS[turn]]
+    .filter(Boolean)
+    .join(', ');
+  return `${gameName ?? type ?? 'Game'}${facts && ` (${facts})`}`;
+}
+
+function detailsOf(line: StatementLine, nameOf: Voice['nameOf']): string {
+  const { event, amount, advance, otherId } = line;
+  if (event === 'game' || event === 'correction') return gameDetails(line);
   if (event === 'opening') return 'Opening balance';
-  if (event === 'reversal') return FUND_KINDS.reversal;
   const other = otherId && nameOf(otherId);
   const { less, more } = {
     payment: other
       ? { less: `Paid ${other}`, more: `Got from ${other}` }
       : { less: 'Paid in', more: 'Paid out' },
-    expense: { less: 'Paid for it', more: 'Share' },
+    expense: { less: 'Paid for an expense', more: 'Share of an expense' },
     writeOff: { less: 'Dues written off', more: 'Winnings given up' },
     bearing: { less: `Given ${other}’s winnings`, more: `Took on ${other}’s dues` },
+    reversal: { less: 'Winnings given back', more: FUND_KINDS.reversal },
+    bearingReversal: { less: `Freed of ${other}’s dues`, more: `Gave back ${other}’s winnings` },
   }[event];
-  return amount < 0 ? less : more;
+  const what = amount < 0 ? less : more;
+  return advance > 0 ? `${what} (${rupees(advance)} as an advance)` : what;
 }
 
 export const LEDGER_HEADER = [
@@ -73,7 +86,7 @@ export function welfareRows(lines: readonly WelfareLine[]): Rows {
       return [
         line.day,
         FUND_KINDS[line.kind],
-        line.gameType ? CSV_GAME_TYPES[line.gameType] : line.reason,
+        line.kind === 'collection' || line.kind === 'correction' ? gameDetails(line) : line.reason,
         rupees(line.amount),
         rupees(fund),
         line.gameId,

@@ -7,11 +7,12 @@ import { isUnfinished } from '../../../domain/game/revise';
 import { factLine } from '../../../text/lists';
 import { leftOutText, nightText } from '../../../text/reports/games';
 import type { Summary } from '../../../domain/stats/totals';
-import { gameDayOf, type Day } from '../../../domain/days';
+import { dayOf, gameDayOf, type Day } from '../../../domain/days';
 import { now } from '../../../state/clock';
 import { useNight } from '../../../state/queries/history';
 import { useMoney } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { Notice } from '../../../ui/Notice';
 import { Paper, Rule } from '../../../ui/Paper';
@@ -25,6 +26,7 @@ import { GameRow } from '../../shared/GameRow';
 import { PictureRow } from '../../shared/PictureRow';
 import { Tallies } from '../../shared/Tallies';
 import { ShareButton } from '../../shared/ShareButton';
+import { NightExpenses } from './NightExpenses';
 
 export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
   const { gameId } = route.params;
@@ -55,9 +57,15 @@ function Night({ night, day }: { night: Summary; day: Day }) {
   const hasTotals = tallies.length > 0;
   const subtitle = factLine(fullDateText(day), gamesText(games.length));
   const playerIds = tallies.map(({ playerId }) => playerId).join();
+  const isTonight = day === gameDayOf(now());
+  // After midnight, tonight's expenses take the calendar's date, as every typed entry does.
+  const lastDay = isTonight ? dayOf(now()) : day;
+  const seated = games.flatMap(({ game }) => (game.state === 'abandoned' ? [] : game.playerIds));
+  const addExpense = () =>
+    navigation.navigate('Expense', { playerIds: [...new Set(seated)].join(), day: lastDay });
   return (
     <Screen
-      title={day === gameDayOf(now()) ? t`Tonight` : t`Card night`}
+      title={isTonight ? t`Tonight` : t`Card night`}
       subtitle={subtitle}
       actions={
         <ShareButton
@@ -67,13 +75,21 @@ function Night({ night, day }: { night: Summary; day: Day }) {
         />
       }
       footer={
-        hasTotals && (
+        <ButtonRow>
           <Button
-            label={t`Settle up`}
-            testID="settle-night"
-            onPress={() => navigation.navigate('SettleUp', { playerIds })}
+            variant="secondary"
+            label={t`Add expense`}
+            testID="add-expense"
+            onPress={addExpense}
           />
-        )
+          {hasTotals && (
+            <Button
+              label={t`Settle up`}
+              testID="settle-night"
+              onPress={() => navigation.navigate('SettleUp', { playerIds })}
+            />
+          )}
+        </ButtonRow>
       }
     >
       {hasTotals ? (
@@ -109,6 +125,7 @@ function Night({ night, day }: { night: Summary; day: Day }) {
           ))}
         </Paper>
       </Section>
+      <NightExpenses from={day} to={lastDay} />
       {hasTotals && (
         <Paper>
           <PictureRow

@@ -1,16 +1,20 @@
 import { t } from '@lingui/core/macro';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { useMemo, useState } from 'react';
 
 import { outstanding, type DatedAccount } from '../../../domain/ledger/account';
-import type { StatementLine } from '../../../domain/ledger/statement';
+import type { EntryLine } from '../../../domain/ledger/statement';
 import { ZERO } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
 import { duesText } from '../../../text/reports/ledger';
 import { now } from '../../../state/clock';
-import { useDatedAccounts, useStatement } from '../../../state/queries/ledger';
+import { useDatedAccounts, useEntries } from '../../../state/queries/ledger';
 import { usePlayers } from '../../../state/queries/players';
 import { useMoney, useSettings } from '../../../state/queries/settings';
 import { MenuButton } from '../../../ui/ActionMenu';
@@ -18,6 +22,7 @@ import { Button } from '../../../ui/Button';
 import { Segmented } from '../../../ui/Choice';
 import { EmptyState } from '../../../ui/EmptyState';
 import { FeltPanel } from '../../../ui/FeltPanel';
+import { IconButton } from '../../../ui/IconButton';
 import { List } from '../../../ui/List';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
@@ -30,6 +35,7 @@ import { StatementRow, useLineOpener } from '../StatementRow';
 import { useLedgerCsv } from '../useLedgerCsv';
 import { ShareButton } from '../../shared/ShareButton';
 import { AccountRow, type PlayerAccount } from './AccountRow';
+import { EVERY_ENTRY, useEntrySearch } from './useEntrySearch';
 
 const filters = () =>
   [
@@ -38,7 +44,7 @@ const filters = () =>
   ] as const;
 
 type Filter = ReturnType<typeof filters>[number]['value'];
-type Item = PlayerAccount | StatementLine | 'allSquare' | 'entries';
+type Item = PlayerAccount | EntryLine | 'allSquare' | 'entries';
 
 /** Who owes most comes first, then who gets most, then those who are settled. */
 function accountsShown(
@@ -57,7 +63,7 @@ function accountsShown(
   ];
 }
 
-function itemsOf(accounts: PlayerAccount[], lines: StatementLine[]): Item[] {
+function itemsOf(accounts: PlayerAccount[], lines: EntryLine[]): Item[] {
   if (lines.length === 0) return accounts;
   return [...(accounts.length > 0 ? accounts : ['allSquare' as const]), 'entries', ...lines];
 }
@@ -69,7 +75,9 @@ function keyOf(item: Item): string {
 
 export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
   const accounts = useDatedAccounts(null);
-  const { items: lines, loadMore } = useStatement(null);
+  const search = useEntrySearch();
+  const { items: lines } = useEntries(EVERY_ENTRY);
+  const { items: found, loadMore } = useEntries(search.filter);
   const players = usePlayers();
   const { cashBoxUpiId } = useSettings();
   const [filter, setFilter] = useState<Filter>('open');
@@ -78,8 +86,11 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
   const csv = useLedgerCsv(null);
   // The list reports its end anew for each array that it is given.
   const items = useMemo(
-    () => itemsOf(accountsShown(players, accounts ?? [], filter), lines ?? []),
-    [players, accounts, filter, lines],
+    () =>
+      search.isOpen
+        ? (found ?? [])
+        : itemsOf(accountsShown(players, accounts ?? [], filter), lines ?? []),
+    [players, accounts, filter, lines, found, search.isOpen],
   );
   if (!accounts || !lines) return <Screen title={t`Ledger`} scroll={false} />;
 
@@ -95,7 +106,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
       );
     }
     if ('player' in item) return <AccountRow {...item} />;
-    return <StatementRow named line={item} onPress={opener.open} />;
+    return <StatementRow line={item} onPress={opener.open} />;
   }
 
   const header = (
@@ -126,6 +137,14 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
       scroll={false}
       actions={
         <>
+          {(search.isOpen || lines.length > 0) && (
+            <IconButton
+              icon={search.isOpen ? X : Search}
+              label={search.isOpen ? t`Close the search` : t`Find entries`}
+              testID="find-entries"
+              onPress={search.toggle}
+            />
+          )}
           <ShareButton
             label={t`Share the dues`}
             disabled={toCollect + toPayOut === 0}
@@ -136,9 +155,24 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
             title={t`Ledger`}
             items={[
               {
+                label: t`Add an expense`,
+                hint: t`Share a dinner, or spend from the fund`,
+                icon: ReceiptText,
+                testID: 'add-expense',
+                onPress: () => navigation.navigate('Expense'),
+              },
+              {
+                label: t`Add a past game`,
+                hint: t`Type its result from paper`,
+                icon: CalendarPlus,
+                testID: 'add-result',
+                onPress: () => navigation.navigate('Result'),
+              },
+              {
                 label: t`Opening balances`,
                 hint: t`Bring dues and the fund over from paper`,
                 icon: NotebookPen,
+                testID: 'opening-balances',
                 onPress: enterOpeningBalances,
               },
               {
@@ -154,42 +188,56 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
       }
       footer={
         csv.progress ||
-        (lines.length === 0 ? (
-          <Button
-            icon={NotebookPen}
-            label={t`Enter opening balances`}
-            onPress={enterOpeningBalances}
-          />
-        ) : (
-          <ButtonRow>
+        (!search.isOpen &&
+          (lines.length === 0 ? (
             <Button
-              variant="secondary"
-              label={t`Payment`}
-              spokenLabel={t`Record payment`}
-              testID="record-payment"
-              onPress={() => navigation.navigate('RecordPayment')}
+              icon={NotebookPen}
+              label={t`Enter opening balances`}
+              onPress={enterOpeningBalances}
             />
-            <Button
-              label={t`Settle up`}
-              testID="settle-up"
-              onPress={() => navigation.navigate('SettleUp')}
-            />
-          </ButtonRow>
-        ))
+          ) : (
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label={t`Payment`}
+                spokenLabel={t`Record payment`}
+                testID="record-payment"
+                onPress={() => navigation.navigate('RecordPayment')}
+              />
+              <Button
+                label={t`Settle up`}
+                testID="settle-up"
+                onPress={() => navigation.navigate('SettleUp')}
+              />
+            </ButtonRow>
+          )))
       }
     >
       <List
+        // Each of the two lists starts at its top.
+        key={String(search.isOpen)}
         data={items}
         keyOf={keyOf}
         isHeading={(item) => item === 'entries'}
         renderRow={renderRow}
-        header={header}
+        header={search.isOpen ? search.controls : header}
         empty={
-          <EmptyState
-            icon={NotebookPen}
-            title={t`Nobody owes anything`}
-            message={t`Settle a game and its dues appear here. Dues on paper can be brought over.`}
-          />
+          search.isOpen ? (
+            <EmptyState icon={Search} title={t`No entries match`}>
+              <Button
+                variant="secondary"
+                label={t`Clear the filters`}
+                testID="clear-filters"
+                onPress={search.clear}
+              />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              icon={NotebookPen}
+              title={t`Nobody owes anything`}
+              message={t`Settle a game and its dues appear here. Dues on paper can be brought over.`}
+            />
+          )
         }
         onEndReached={loadMore}
       />

@@ -1,11 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Share, TextInput } from 'react-native';
 
 import { failNextCommit } from '../../../../test/database';
 import { tap, tapAll, tapButton, tapId, typeInto } from '../../../../test/gestures';
 import { renderApp } from '../../../../test/renderApp';
 import { scorekeeper } from '../../../../test/scorekeeper';
+import { removeRecord } from '../../../actions/ledgerRecords';
 import { recordPayment } from '../../../actions/payments';
+import { archivePlayer, savePlayer } from '../../../actions/players';
 import { readFund } from '../../../db/queries/welfare';
 
 /** A gets ₹50, B owes ₹20, C owes ₹40, and the fund has ₹10. */
@@ -77,6 +79,65 @@ test('each refusal of a payment is shown, and the form keeps what was typed', as
   expect(await balances()).toEqual([-45, 15, 40]);
 });
 
+test('an overpayment is rejected, and one more tap keeps it as an advance', async () => {
+  const { balances } = await open('/players/C');
+  await tapId('pay-player');
+  await pay('50');
+  expectError('That is more than the ₹40 that C owes.');
+  expect(await balances()).toEqual([-50, 20, 40]);
+  expect(screen.getByTestId('advance-outcome')).toHaveTextContent('After this, C gets ₹10.');
+  await tapButton('Keep the ₹10 as an advance');
+  expect(await screen.findByTestId('entry-payment')).toHaveTextContent(
+    /₹10 as an advance₹50then gets ₹10/,
+  );
+});
+
+test('one who owes nothing can hand over an advance, and the offer goes with any change', async () => {
+  const { balances } = await open('/ledger/payment');
+  await tapId('any-payer');
+  await choose('A gets ₹50');
+  await pay('500');
+  typeInto('amount', '5');
+  expect(screen.queryByTestId('keep-advance')).toBeNull();
+  await tapAll('save-payment keep-advance');
+  expect(await balances()).toEqual([-55, 20, 40]);
+});
+
+test('entries are found by name, kind and date, and closing the search brings all back', async () => {
+  await open('/ledger', async ({ run }) => {
+    await run(savePlayer, { id: 'B', name: 'José' });
+    await run(recordPayment, payIn('B', 5_00));
+  });
+  const expectEntries = (count) =>
+    waitFor(() => expect(screen.queryAllByTestId(/^entry-/)).toHaveLength(count));
+  expect(screen.queryByTestId('search')).toBeNull();
+  await tapId('find-entries');
+  typeInto('search', 'jose');
+  await expectEntries(2);
+  await tapId('kind-payment');
+  await expectEntries(1);
+  await tapId('period-week');
+  expect(await screen.findByText('No entries match')).toBeOnTheScreen();
+  await tapId('find-entries');
+  await expectEntries(4);
+});
+
+test('an archived player is listed while their balance is not zero', async () => {
+  await open('/ledger', async ({ run }) => {
+    await run(recordPayment, payIn('C', 40_00));
+    await run(archivePlayer, { playerId: 'C' });
+    await run(removeRecord, { id: 'paid-C' });
+  });
+  expect((await screen.findAllByTestId('account'))[0]).toHaveTextContent(/Archivedowes ₹40/);
+});
+
+test('a player’s page has the five free figures', async () => {
+  await open('/players/C', ({ settled }) => settled({ A: 3, B: 2, C: 0 }));
+  const figures = { games: '2', wins: '1', 'win-rate': '50%', average: '20.0', net: '−₹35' };
+  for (const [name, figure] of Object.entries(figures))
+    expect(await screen.findByTestId(`player-${name}`)).toHaveTextContent(figure);
+});
+
 test('a payment leads to the games that it counts against', async () => {
   const { gameId, navigation } = await open('/players/C', async ({ settled, run }) => {
     for (let game = 0; game < 6; game += 1) await settled({ A: 0, B: 2, C: 2 });
@@ -118,7 +179,7 @@ test('a write-off cannot pass the balance or the fund, and another player can be
   expect(await balances()).toEqual([-50, 20, 40]);
 });
 
-test('a withdrawal needs a reason and the money, and shows as advanced while dues are unpaid', async () => {
+test('a withdrawal needs a reason and the money, and leaves the box short while dues are unpaid', async () => {
   const { db } = await open('/welfare');
   await tapId('withdraw');
   await saveAmount('4', '');
@@ -129,7 +190,7 @@ test('a withdrawal needs a reason and the money, and shows as advanced while due
   await saveAmount('4', 'Tea');
   expectError(/out of space/);
   await tapId('confirm');
-  expect(await screen.findByText('You have advanced ₹4 of your own.')).toBeOnTheScreen();
+  expect(await screen.findByText('The cash box is short by ₹4.')).toBeOnTheScreen();
   await tapAll('welfare-withdrawal remove-entry confirm');
   await tapButton('By month');
   expect(await screen.findByText('In ₹10 · Out ₹0')).toBeOnTheScreen();

@@ -20,7 +20,7 @@ export interface TypedBalance {
   text: string;
 }
 
-const sides = () =>
+export const sides = () =>
   [
     { value: 'owes', label: t`Owes` },
     { value: 'gets', label: t`Gets` },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { tapButton, tapId, typeInto } from '../../../../test/gestures';
+import { tapAll, tapButton, tapId, typeInto } from '../../../../test/gestures';
 import { renderApp } from '../../../../test/renderApp';
 import { scorekeeper } from '../../../../test/scorekeeper';
 
@@ -40,4 +40,29 @@ test('a new player gets the last row, and saving needs an amount and a reason', 
   await tapId('save-balances');
   expect(routeName()).toBe('Ledger');
   expect(await screen.findByTestId('account')).toHaveTextContent(/Asha.*owes ₹30/);
+});
+
+test('Save adds a name that was only typed, and waits for its amount', async () => {
+  await renderApp('/ledger/opening', (await scorekeeper('B')).db);
+  await screen.findByTestId('opening-amount-0');
+  typeInto('opening-amount-0', '10');
+  typeInto('new-player-name', 'Asha');
+  await tapId('save-balances');
+  expect(screen.getByTestId('added-late')).toHaveTextContent(/^Added Asha\./);
+  typeInto('opening-amount-1', '30');
+  await tapId('save-balances');
+  expect((await screen.findAllByTestId('account'))[0]).toHaveTextContent(/Asha.*owes ₹30/);
+});
+
+test('Welfare names opening balances that do not cancel, less the fund that came with them', async () => {
+  await renderApp('/ledger/opening', (await scorekeeper()).db);
+  await screen.findByTestId('opening-amount-0');
+  typeInto('opening-amount-0', '100');
+  typeInto('opening-fund', '30');
+  await tapAll('save-balances back open-welfare withdraw');
+  typeInto('amount', '5');
+  typeInto('reason', 'Tea');
+  await tapId('confirm');
+  expect(screen.getByTestId('box-short')).toHaveTextContent('The cash box is short by ₹75.');
+  expect(screen.getByTestId('opening-gap')).toHaveTextContent(/account for ₹70 of that/);
 });

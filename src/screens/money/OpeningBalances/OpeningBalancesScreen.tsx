@@ -2,11 +2,13 @@ import { t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
 
 import { recordOpeningBalances } from '../../../actions/adjustments';
+import { checkDay, dayOf } from '../../../domain/days';
 import { cashInHand, type Account } from '../../../domain/ledger/account';
 import { magnitude, negate, paise, ZERO, type Paise } from '../../../domain/money/paise';
 import { activePlayers } from '../../../domain/people';
 import { accept } from '../../../domain/result';
 import { listOf } from '../../../text/lists';
+import { now } from '../../../state/clock';
 import { usePosition } from '../../../state/queries/ledger';
 import { usePlayers } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
@@ -22,6 +24,7 @@ import { TextField } from '../../../ui/TextField';
 import { showToast } from '../../../ui/toast';
 import { useAppNavigation } from '../../routes';
 import { AmountField } from '../AmountField';
+import { DateField } from '../../shared/DateField';
 import { NameEntry } from '../../shared/NameEntry/NameEntry';
 import { useTypedPlayer } from '../../shared/NameEntry/useTypedPlayer';
 import { useRefusalText } from '../../shared/useRefusalText';
@@ -54,9 +57,12 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
   const [typed, setTyped] = useState<Record<string, TypedBalance>>({});
   const [fundText, setFundText] = useState('');
   const [reason, setReason] = useState(usualReason);
+  const [day, setDay] = useState(() => dayOf(now()));
   const newcomer = useTypedPlayer();
   /** Those added here stay under the rest, where they were typed, and not in their place by name. */
   const [addedIds, setAddedIds] = useState<string[]>([]);
+  /** Those whom Save found typed but not added. They have had no chance of an amount yet. */
+  const [lateIds, setLateIds] = useState<string[]>([]);
   const [tried, setTried] = useState(false);
   const save = useAction(recordOpeningBalances);
   const money = useMoney();
@@ -95,20 +101,29 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
 
   /** It is said beside the button, because the field at fault may be a long scroll away. */
   function problem() {
+    if (tried && (newcomer.failure || newcomer.question))
+      return t`Finish adding the name under the list, or clear it.`;
     if (tried && unreadable) return unreadable;
     if (tried && isEmpty) return t`Enter at least one amount.`;
+    if (tried && checkDay(day, now())) return t`Correct the date.`;
     return isAboutReason ? t`Correct the reason, at the foot of the form.` : describe(save.failure);
   }
 
   async function submit() {
-    setTried(true);
-    if (unreadable || isEmpty) return;
-    if (!(await save.run({ id, balances, fund, reason }))?.ok) return;
+    const pending = await newcomer.finish();
+    const late = pending.filter((playerId) => playerId !== undefined);
+    setAddedIds((ids) => [...ids, ...late]);
+    setLateIds(late);
+    setTried(late.length === 0);
+    if (pending.length > 0 || unreadable || isEmpty || checkDay(day, now())) return;
+    if (!(await save.run({ id, balances, fund, reason, day }))?.ok) return;
     guard.allowLeaving();
     showToast(t`Opening balances saved`);
     navigation.goBack();
   }
 
+  const awaited = players.filter((one) => lateIds.includes(one.id) && !typed[one.id]?.text);
+  const names = listOf(awaited.map(({ name }) => name));
   const rows = [...players].sort((a, b) => addedIds.indexOf(a.id) - addedIds.indexOf(b.id));
   return (
     <Screen
@@ -116,9 +131,14 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
       footer={
         <>
           <Notice message={problem()} />
+          <Notice
+            kind="info"
+            testID="added-late"
+            message={names && t`Added ${names}. Enter their amount, or save without one.`}
+          />
           <Inline wrap justify="space-between">
             <Text variant="label" tone="muted" maxFontSizeMultiplier={FOOTER_SCALE}>
-              {cash < 0 ? t`You will have advanced` : t`Cash in hand will be`}
+              {cash < 0 ? t`The cash box will be short by` : t`Cash in hand will be`}
             </Text>
             <Text variant="figure" maxFontSizeMultiplier={FOOTER_SCALE} testID="implied-cash">
               {money.format(magnitude(cash))}
@@ -166,6 +186,7 @@ function PaperForm({ accounts, cash: cashNow }: { accounts: Account[]; cash: Pai
         onChangeText={setFundText}
         error={errorOf(fundText)}
       />
+      <DateField label={t`Date`} testID="entry-day" value={day} onChange={setDay} />
       <TextField
         label={t`Reason`}
         testID="reason"

@@ -24,31 +24,47 @@ interface Props {
   /** What a screen reader calls the button that unfolds the list. */
   changeLabel: string;
   parties: Party[];
-  /** What is said when there is nobody to choose. */
+  /** The others could only give or take an advance, and are listed when asked for. */
+  isLikely: (party: Party) => boolean;
+  /** What is said when nobody is likely. */
   nobody: string;
   chosen: Party | undefined;
+  testID: string;
   onChoose: (playerId: string) => void;
 }
 
 /** A list that folds down to the chosen player, which brings the amount into view. */
-export function PartyChoice({ label, changeLabel, parties, nobody, chosen, onChoose }: Props) {
+export function PartyChoice(props: Props) {
+  const { label, changeLabel, parties, isLikely, nobody, chosen, testID, onChoose } = props;
   const [isChanging, setChanging] = useState(false);
+  const [showsAll, setShowsAll] = useState(() => parties.every(({ balance }) => balance === 0));
   const money = useMoney();
   const isFolded = chosen !== undefined && !isChanging && parties.length > 1;
+  const listed = parties.filter((party) => showsAll || isLikely(party) || party === chosen);
   const change = (
     <Button
       small
       variant="quiet"
       label={t({ message: 'Change', context: 'verb' })}
       spokenLabel={changeLabel}
+      testID={`change-${testID}`}
       onPress={() => setChanging(true)}
     />
   );
-  if (parties.length === 0) return <Notice kind="info" message={nobody} />;
+  const showAll = listed.length < parties.length && (
+    <Button
+      small
+      variant="quiet"
+      label={t`Show all`}
+      testID={`any-${testID}`}
+      onPress={() => setShowsAll(true)}
+    />
+  );
+  if (listed.length === 0) return <Notice kind="info" message={nobody} action={showAll} />;
   return (
-    <Section title={label} action={isFolded && change}>
+    <Section title={label} action={isFolded ? change : showAll}>
       <Paper role="radiogroup" aria-label={label}>
-        {(isFolded ? [chosen] : parties).map(({ player, balance }) => (
+        {(isFolded ? [chosen] : listed).map(({ player, balance }) => (
           <RadioRow
             key={player.id}
             aria-label={namedBalance(player.name, balance, money.currency)}

@@ -1,113 +1,89 @@
 import { t } from '@lingui/core/macro';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Eraser from 'lucide-react-native/icons/eraser';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { useState } from 'react';
 
-import { outstanding, type Account } from '../../../domain/ledger/account';
 import { welfareKindName, welfareLineText } from '../../../text/ledger';
 import { type WelfareLine } from '../../../domain/ledger/statement';
-import { magnitude } from '../../../domain/money/paise';
 import { factLine } from '../../../text/lists';
+import { fundText } from '../../../text/money';
 import { welfareText } from '../../../text/reports/ledger';
 import { welfareRows } from '../../../text/reports/ledgerCsv';
 import { now } from '../../../state/clock';
-import { useLedgerExport, usePosition, useWelfareLines } from '../../../state/queries/ledger';
-import { useMoney, type Money } from '../../../state/queries/settings';
+import {
+  useLedgerExport,
+  useOpeningGap,
+  usePosition,
+  useWelfareLines,
+} from '../../../state/queries/ledger';
+import { useMoney } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
-import { FeltPanel } from '../../../ui/FeltPanel';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
 import { IconButton } from '../../../ui/IconButton';
 import { List } from '../../../ui/List';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { SectionTitle } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
 import { netTone } from '../../../ui/tone';
-import type { ScreenProps } from '../../routes';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { EntryMark } from '../EntryMark';
-import { Figures } from '../../../ui/Figures';
+import { MovementSheet } from '../Entry/MovementSheet';
+import { ENTRY_ICONS, useLineOpener } from '../StatementRow';
 import { ShareButton } from '../../shared/ShareButton';
 import { useShare } from '../../shared/useShare';
 import { dayText } from '../../../text/whenText';
-import { MonthsSheet, MovementSheet, WelfareLineSheet } from './WelfareSheets';
+import { FundPanel } from './FundPanel';
+import { MonthsSheet } from './MonthsSheet';
 
 const ICONS = {
-  collection: HandHeart,
+  ...ENTRY_ICONS,
   deposit: ArrowDownLeft,
   withdrawal: ArrowUpRight,
-  expense: ArrowUpRight,
-  writeOff: Eraser,
-  reversal: Eraser,
-  correction: Eraser,
 };
 
-/** Why the cash differs from the fund, in figures that can be checked against the Ledger. */
-function cashWorking(accounts: Account[], money: Money): string {
-  const { toCollect, toPayOut } = outstanding(accounts);
-  const [dues, winnings] = [money.format(toCollect), money.format(toPayOut)];
-  if (toCollect > 0 && toPayOut > 0) {
-    return t`Cash in hand is the fund, less ${dues} to collect, plus ${winnings} to pay out.`;
-  }
-  if (toCollect > 0) return t`Cash in hand is the fund, less ${dues} to collect.`;
-  if (toPayOut > 0) return t`Cash in hand is the fund, plus ${winnings} to pay out.`;
-  return t`No dues are open, so all of it is in hand.`;
-}
-
-export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
+export function WelfareScreen() {
   const position = usePosition();
+  const openingGap = useOpeningGap();
   const { items: lines, loadMore } = useWelfareLines();
-  const [open, setOpen] = useState<'deposit' | 'withdrawal' | 'months' | WelfareLine | null>(null);
+  const [open, setOpen] = useState<'deposit' | 'withdrawal' | 'months' | null>(null);
+  const opener = useLineOpener();
   const money = useMoney();
   const share = useShare();
   const book = useLedgerExport();
-  if (!position || !lines) return <Screen title={t`Welfare`} scroll={false} />;
+  if (!position || !lines || openingGap === undefined)
+    return <Screen title={t`Welfare`} scroll={false} />;
 
-  const { fund, cash, accounts } = position;
+  const { fund, cash } = position;
   const isEmpty = lines.length === 0;
   const close = () => setOpen(null);
 
   function renderRow(line: WelfareLine) {
-    const { kind, gameId, gameType, amount } = line;
+    const { kind, gameType, amount } = line;
     return (
       <Row
         leading={
-          gameType ? <GameTypeCard type={gameType} size={30} /> : <EntryMark icon={ICONS[kind]} />
+          kind === 'collection' ? (
+            <GameTypeCard type={gameType} size={30} />
+          ) : (
+            <EntryMark icon={ICONS[kind]} />
+          )
         }
         title={welfareLineText(line)}
         subtitle={factLine(welfareKindName(kind), dayText(line.day))}
         value={money.net(amount)}
         valueTone={netTone(amount)}
         testID={`welfare-${kind}`}
-        onPress={() => (gameId ? navigation.navigate('GameDetail', { gameId }) : setOpen(line))}
+        onPress={() => opener.open(line)}
       />
     );
   }
 
   const header = (
     <>
-      <FeltPanel>
-        <Figures
-          figures={[
-            [t`In the fund`, money.format(fund), 'fund'],
-            [t`Cash in hand`, money.format(cash), 'cash-in-hand'],
-          ]}
-        />
-        {cash < 0 && (
-          <Text variant="label" tone="caution">
-            {t`You have advanced ${{ amount: money.format(magnitude(cash)) }} of your own.`}
-          </Text>
-        )}
-        {(!isEmpty || cash !== 0) && (
-          <Text variant="caption" tone="muted">
-            {cashWorking(accounts, money)}
-          </Text>
-        )}
-      </FeltPanel>
+      <FundPanel {...position} openingGap={openingGap} hasEntries={!isEmpty} />
       {!isEmpty && (
         <SectionTitle
           title={t`Entries`}
@@ -181,11 +157,9 @@ export function WelfareScreen({ navigation }: ScreenProps<'Welfare'>) {
       />
       {open === 'months' && <MonthsSheet onClose={close} />}
       {(open === 'deposit' || open === 'withdrawal') && (
-        <MovementSheet kind={open} fund={fund} onClose={close} />
+        <MovementSheet kind={open} subtitle={fundText(fund, money.currency)} onClose={close} />
       )}
-      {open !== null && typeof open === 'object' && (
-        <WelfareLineSheet line={open} onClose={close} />
-      )}
+      {opener.sheet}
     </Screen>
   );
 }

@@ -18,12 +18,12 @@ import type { ScreenProps } from '../../routes';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Missing } from '../../shared/Missing';
 import { PlayerSheet } from '../PlayerSheet';
+import { WriteOffSheet } from '../../money/Entry/WriteOffSheet';
 import { StatementRow, useLineOpener } from '../../money/StatementRow';
 import { useLedgerCsv } from '../../money/useLedgerCsv';
 import { ShareButton } from '../../shared/ShareButton';
 import { PlayerPanel } from './PlayerPanel';
 import { RemindButton } from './RemindButton';
-import { WriteOffSheet } from './WriteOffSheet';
 
 export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDetail'>) {
   const { playerId } = route.params;
@@ -123,7 +123,9 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
       />
       {opener.sheet}
       {open === 'edit' && <PlayerSheet player={player} onClose={() => setOpen(null)} />}
-      {open === 'writeOff' && <WriteOffSheet account={account} onClose={() => setOpen(null)} />}
+      {open === 'writeOff' && (
+        <WriteOffSheet playerId={playerId} balance={balance} onClose={() => setOpen(null)} />
+      )}
     </Screen>
   );
 }

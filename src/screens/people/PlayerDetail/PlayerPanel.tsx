@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { dateText } from '../../../text/dates';
 import type { DatedAccount } from '../../../domain/ledger/account';
+import type { Order } from '../../../domain/stats/playerStats';
 import { useWinnings } from '../../../state/queries/stats';
 import { useMoney } from '../../../state/queries/settings';
 import { FeltPanel } from '../../../ui/FeltPanel';
@@ -9,29 +10,19 @@ import { Rule } from '../../../ui/Paper';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { Figures } from '../../../ui/Figures';
-
-/** Adds up a lifetime of games, so it arrives by itself and holds nothing else back. */
-function GameFigures({ playerId, games }: { playerId: string; games: number }) {
-  const winnings = useWinnings(playerId);
-  const money = useMoney();
-  return (
-    <Figures
-      figures={[
-        [t`Games`, String(games), 'player-games'],
-        [t`Wins`, winnings ? String(winnings.wins) : '…', 'player-wins'],
-        [t`Net winnings`, winnings ? money.net(winnings.net) : '…', 'player-net'],
-      ]}
-    />
-  );
-}
+import { figuresOf } from '../../stats/figures';
 
 export function PlayerPanel({ account }: { account: DatedAccount }) {
   const { playerId, balance, openSince, settledGames } = account;
+  const money = useMoney();
+  // It adds up a lifetime of games, so it arrives by itself and holds nothing else back.
+  const standing = useWinnings(playerId);
+  const figure = (name: Order) => (standing ? figuresOf(standing, money)[name].figure : '…');
   const date = openSince !== null && dateText(openSince);
   return (
     <FeltPanel>
       <Stack gap="none">
-        <Figures figures={[[t`Balance`, useMoney().balance(balance), 'player-balance']]} />
+        <Figures figures={[[t`Balance`, money.balance(balance), 'player-balance']]} />
         {date && (
           <Text variant="caption" tone="muted">
             {t`Open since ${date}`}
@@ -39,7 +30,15 @@ export function PlayerPanel({ account }: { account: DatedAccount }) {
         )}
       </Stack>
       <Rule />
-      <GameFigures playerId={playerId} games={settledGames} />
+      <Figures
+        figures={[
+          [t`Games`, String(settledGames), 'player-games'],
+          [t`Wins`, figure('wins'), 'player-wins'],
+          [t`Win %`, figure('winRate'), 'player-win-rate'],
+          [t`Average score`, figure('average'), 'player-average'],
+          [t`Net winnings`, figure('net'), 'player-net'],
+        ]}
+      />
     </FeltPanel>
   );
 }
