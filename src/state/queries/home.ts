@@ -14,7 +14,7 @@ import { outstanding } from '../../domain/ledger/account';
 import type { Game } from '../../domain/records/game';
 import { settledTonight } from '../../domain/tonight';
 import { now } from '../../platform/clock';
-import { queryClient } from './client';
+import { forgetFailedReads, queryClient } from './client';
 import { queryOf } from './read';
 import { defineRead, usePages, useRead } from './useRead';
 
@@ -61,7 +61,11 @@ const homeRead = defineRead({
 export const useHome = () => useRead(homeRead);
 
 /** Before Home mounts, so that it is drawn once, with its data. */
-export const readHomeEarly = (db: Db) => queryClient.prefetchQuery(queryOf(db, homeRead));
+export async function readHomeEarly(db: Db): Promise<void> {
+  await queryClient.prefetchQuery(queryOf(db, homeRead));
+  // Home's own read then meets the failure again, once there is someone to report damage to.
+  forgetFailedReads();
+}
 
 const olderUnfinished = defineRead({
   run: async (db, skipped: number, count: number, shown: readonly GameLog[] = []) =>
