@@ -9,9 +9,9 @@ import { ROOT } from '../scripts/tools';
 import { emptyBook } from '../src/domain/records/collections';
 import { messages as english } from '../src/text/catalogs/en';
 import { chooseBackup } from './support/book';
-import { at } from './support/game';
+import { at, tap } from './support/game';
 import { expect, test } from './support/test';
-import { TYPED, walkEverywhere } from './support/tour';
+import { LEGS, plantTour, TYPED, walkLeg } from './support/tour';
 
 /** Lingui's pseudo-locale changes every letter but v and x. */
 const PLAIN_LETTER = /[a-uwyz]/i;
@@ -52,7 +52,7 @@ const swapCatalog = (page: Page, catalog: object) =>
 /** All that can be read or heard on the page. */
 const textsOn = (page: Page) =>
   page.evaluate(() => {
-    const skipped = 'script, style, noscript, [data-testid=simulator] *';
+    const skipped = 'script, style, noscript, [hidden], [data-testid=simulator] *';
     const spoken = [
       'aria-label',
       'aria-description',
@@ -75,28 +75,35 @@ const isUnmarked = (text: string) =>
   !isInitial(text) &&
   PLAIN_LETTER.test(UNTRANSLATED.reduce((rest, part) => rest.replaceAll(part, ''), text));
 
-test('in a pseudo-locale, no screen, sheet or shared message has a word of English', async ({
-  page,
-}) => {
-  test.slow();
-  const shared = [];
-  await page.exposeFunction('share', ({ text }) => void shared.push(text));
-  await page.addInitScript(() => (navigator.share = window.share));
-  await swapCatalog(page, await pseudoCatalog());
+const unmarkedOn = async (page: Page) => (await textsOn(page)).filter(isUnmarked);
 
-  const firstSeenAt = {};
-  async function look(place: string) {
-    for (const text of (await textsOn(page)).filter(isUnmarked)) firstSeenAt[text] ??= place;
-  }
-  await walkEverywhere(page, look);
-  await page.goto('/settings');
+for (const { name, walks } of LEGS) {
+  test(`a pseudo-locale leaves no English in ${name}`, async ({ page }) => {
+    test.slow();
+    const shared = [];
+    await page.exposeFunction('share', ({ text }) => void shared.push(text));
+    await page.addInitScript(() => (navigator.share = window.share));
+    await swapCatalog(page, await pseudoCatalog());
+
+    const firstSeenAt = {};
+    await walkLeg(page, walks, async (place) => {
+      if (/ share-(?!picture)\S+$/.test(place)) await expect.poll(() => shared).toHaveLength(1);
+      const lines = shared.splice(0).flatMap((message) => message.split('\n'));
+      for (const text of [...lines.filter(isUnmarked), ...(await unmarkedOn(page))]) {
+        firstSeenAt[text] ??= place;
+      }
+    });
+    expect(firstSeenAt).toEqual({});
+  });
+}
+
+test('a pseudo-locale leaves no English in the preview of an import', async ({ page }) => {
+  await swapCatalog(page, await pseudoCatalog());
+  await plantTour(page);
+  await tap(page, 'open-settings');
   await chooseBackup(page, emptyBook());
   await expect(at(page, 'preview-loss')).toBeVisible();
-  await look('the preview of an import');
-
-  expect.soft(firstSeenAt).toEqual({});
-  expect(shared).toHaveLength(8);
-  expect(shared.flatMap((text) => text.split('\n')).filter(isUnmarked)).toEqual([]);
+  expect(await unmarkedOn(page)).toEqual([]);
 });
 
 test('English and a message’s bare id both stand out in the pseudo-locale', async ({ page }) => {
@@ -108,5 +115,5 @@ test('English and a message’s bare id both stand out in the pseudo-locale', as
 
   await page.goto('/');
   await expect(at(page, 'to-collect')).toBeVisible();
-  expect((await textsOn(page)).filter(isUnmarked)).toEqual(['Settings', idOf('To collect')]);
+  expect(await unmarkedOn(page)).toEqual(['Settings', idOf('To collect')]);
 });

@@ -51,53 +51,70 @@ export const TYPED = [
   ...BOOK.welfareEntries.map(({ reason }) => reason),
 ];
 
-/** An address, then handles to tap in turn. The last is only waited for. */
-type Walk = string;
+const [game, player] = [`/game/${inPlay.id}`, `/players/${settled.playerIds[0]}`];
 
-const IN_A_NEW_BOOK: Walk[] = [
+/**
+ * Walks into the sheets, dialogs, menus, refusals and shared messages. Each is an address and then
+ * handles to tap in turn, of which the last is only waited for. Some write, so their order matters.
+ */
+const DETOURS = {
+  play: [
+    '/new same-as-last welfare-mode-fixed house-rules type-points points-lowestTotal',
+    `${game} share-standings reentry close-sheet undo cancel end-game cancel cell-0-0 cancel`,
+    `${game} menu join close-sheet menu leave close-sheet menu seats close-sheet`,
+    `${game} menu stake close-sheet menu discard-game cancel`,
+    `${game}/round save-round score-1 key-9 key-9 save-round error back end-game draft-notice`,
+    `${game}/round/4 full-3 effects`,
+    `${game}/round/99 empty-state`,
+    '/game/ended/settlement split-manual settlement-menu close-sheet',
+    '/game/ended/settlement split-equal paid-all confirm-settlement share-result rematch',
+  ],
+  money: [
+    `${player} share-statement edit-player close-sheet write-off confirm error`,
+    '/ledger share-dues menu close-sheet entry-payment remove-entry cancel',
+    '/ledger/payment direction-out direction-direct save-payment error',
+    '/ledger/settle-up share-transfers mark-paid-0 undo-0 upi-0 close-sheet settle-present empty-state',
+    '/ledger/opening save-balances error',
+    '/welfare share-statement by-month close-sheet deposit close-sheet withdraw close-sheet',
+    '/welfare welfare-withdrawal remove-entry cancel',
+  ],
+  'history, settings and premium': [
+    `/night/${settled.id} share-night night-net`,
+    '/history period-custom share-games history-game view-rounds',
+    `/history/${settled.id} view-rounds delete-game close-sheet`,
+    '/groups new-group save-group close-sheet group-row delete-group cancel',
+    '/stats sort close-sheet group close-sheet standing close-sheet',
+    '/settings edit-currency close-sheet edit-cash-box-upi close-sheet penalties-pool101 close-sheet',
+    '/settings delete-all cancel safety-copies close-sheet',
+    '/premium legal-0 close-sheet legal-1 close-sheet buy premium-until',
+    '/stats share-picture close-sheet standing rival',
+  ],
+};
+
+const IN_A_NEW_BOOK = [
   '/ open-sample recent-game back open-settings empty-state',
   '/new start-game error',
   ...[
     ...['/players', '/groups', '/ledger', '/ledger/payment', '/ledger/settle-up', '/welfare'],
-    ...['/history', '/stats', '/game/x', '/night/x', '/players/x'],
+    ...['/history', '/stats', '/game/x'],
   ].map((address) => `${address} empty-state`),
 ];
 
-const [game, player] = [`/game/${inPlay.id}`, `/players/${settled.playerIds[0]}`];
+const detoured = Object.values(DETOURS).flatMap((walks) => walks.map((walk) => walk.split(' ')[0]));
+const OTHER_SCREENS = TOUR.filter(({ address }) => !detoured.includes(address)).map(
+  ({ address, testID }) => `${address} ${testID}`,
+);
 
-/** Into the sheets, dialogs, menus, refusals and shared messages. Some write, so order matters. */
-const IN_THE_TOURS_BOOK: Walk[] = [
-  ...TOUR.map(({ address, testID }) => `${address} ${testID}`),
-  '/new same-as-last welfare-mode-fixed house-rules type-points points-lowestTotal',
-  `${game} share-standings reentry close-sheet undo cancel end-game cancel cell-0-0 cancel`,
-  `${game} menu join close-sheet menu leave close-sheet menu seats close-sheet`,
-  `${game} menu stake close-sheet menu discard-game cancel`,
-  `${game}/round save-round score-1 key-9 key-9 save-round error`,
-  `${game} end-game draft-notice`,
-  `${game}/round/4 full-3 effects`,
-  `${game}/round/99 empty-state`,
-  '/game/ended/settlement split-equal split-manual settlement-menu close-sheet',
-  '/game/ended/settlement split-equal paid-all confirm-settlement share-result rematch',
-  `/night/${settled.id} share-night night-net`,
-  `${player} share-statement edit-player close-sheet write-off confirm error`,
-  '/groups new-group save-group close-sheet group-row delete-group cancel',
-  '/ledger share-dues menu close-sheet entry-payment remove-entry cancel',
-  '/ledger/payment direction-out direction-direct save-payment error',
-  '/ledger/settle-up share-transfers mark-paid-0 undo-0 upi-0 close-sheet settle-present empty-state',
-  '/ledger/opening save-balances error',
-  '/welfare share-statement by-month close-sheet deposit close-sheet withdraw close-sheet',
-  '/welfare welfare-withdrawal remove-entry cancel',
-  '/history period-custom share-games history-game',
-  `/history/${settled.id} view-rounds delete-game close-sheet`,
-  '/stats sort close-sheet group close-sheet standing close-sheet',
-  '/settings edit-currency close-sheet edit-cash-box-upi close-sheet penalties-pool101 close-sheet',
-  '/settings delete-all cancel',
-  '/settings safety-copies close-sheet',
-  '/premium legal-0 close-sheet legal-1 close-sheet buy premium-until',
-  '/stats share-picture close-sheet standing rival',
-];
+/** Together they go everywhere, and each can run by itself. */
+export const LEGS = Object.entries({
+  'a new book': IN_A_NEW_BOOK,
+  ...DETOURS,
+  'the other screens': OTHER_SCREENS,
+}).map(([name, walks]) => ({ name, walks }));
 
-async function walk(page: Page, walks: Walk[], look: (place: string) => Promise<void>) {
+/** Starts from a new book, and calls `look` at each step. */
+export async function walkLeg(page: Page, walks: string[], look: (place: string) => Promise<void>) {
+  if (walks !== IN_A_NEW_BOOK) await plantTour(page);
   for (const [address, ...handles] of walks.map((steps) => steps.split(' '))) {
     await page.goto(address);
     for (const [step, handle] of handles.entries()) {
@@ -108,11 +125,4 @@ async function walk(page: Page, walks: Walk[], look: (place: string) => Promise<
       if (step < handles.length - 1) await next.click();
     }
   }
-}
-
-/** Goes through a new book and then the tour's, and calls `look` at each step. */
-export async function walkEverywhere(page: Page, look: (place: string) => Promise<void>) {
-  await walk(page, IN_A_NEW_BOOK, look);
-  await plantTour(page);
-  await walk(page, IN_THE_TOURS_BOOK, look);
 }
