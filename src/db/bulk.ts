@@ -39,22 +39,23 @@ export async function fillBook(driver: Driver, parts: Stream<RawPart>, progress:
   await driver.exec(CREATE_TOTALS);
 }
 
-const LARGER_CACHE = 'pragma cache_size = -16000';
-/** On a phone the old records would linger in the write-ahead log. */
-const TIDY_UP = 'pragma cache_size = -2000; pragma shrink_memory; pragma wal_checkpoint(truncate)';
+/** Long jobs go through the indexes in no order, which the usual 2 MB cannot hold. */
+export async function withLargerCache<T>(connection: Connection, work: () => Promise<T>) {
+  // Whether these succeed has no bearing on the job.
+  const setCache = (kilobytes: number) =>
+    connection
+      .exec(`pragma cache_size = -${kilobytes}; pragma shrink_memory`)
+      .catch(() => undefined);
+  await setCache(8000);
+  return work().finally(() => setCache(2000));
+}
 
 /** A transaction that rewrites most of the file. */
-export async function inBulk(connection: Connection, work: (driver: Driver) => Promise<void>) {
-  try {
-    await connection.transaction(async (driver) => {
-      await driver.exec(LARGER_CACHE);
-      await work(driver);
-    });
-  } finally {
-    // Whether this succeeds has no bearing on which book the file holds.
-    await connection.exec(TIDY_UP).catch(() => undefined);
-  }
-}
+export const inBulk = (connection: Connection, work: (driver: Driver) => Promise<void>) =>
+  withLargerCache(connection, () => connection.transaction(work)).finally(() =>
+    // On a phone the old records would linger in the write-ahead log.
+    connection.exec('pragma wal_checkpoint(truncate)').catch(() => undefined),
+  );
 
 const DELETE_BOOK = BOOK_COLLECTIONS.map((collection) => `delete from "${collection}";`).join('');
 

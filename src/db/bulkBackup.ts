@@ -5,6 +5,7 @@ import { writeFile, type Written } from '../domain/backup/write';
 import { countsOf, emptyBook } from '../domain/records/collections';
 import { OWNER_FIELDS, OWNERS_PER_PART } from '../domain/records/parts';
 import { FORMAT } from '../domain/upgrade/upgrade';
+import { withLargerCache } from './bulk';
 import {
   listSql,
   readParts,
@@ -65,7 +66,7 @@ async function byOwner(reader: Reader, collections: Stored[]): Promise<Found> {
 
   async function* parts(progress: Progress) {
     let unread = Object.values(counts).reduce((sum, count) => sum + count);
-    for await (const part of readParts(reader, queries, progress)) {
+    for await (const part of readParts(reader, collections, queries, progress)) {
       for (const records of Object.values(part)) unread -= records.length;
       yield part;
     }
@@ -119,7 +120,7 @@ export async function backUpLive(db: Db, now: () => number, progress: Progress):
     await progress(fraction);
     if (isStale) throw new BookChangedError();
   };
-  try {
+  return withLargerCache(db.connection, async () => {
     for (;;) {
       isStale = false;
       const changes = await countChanges();
@@ -129,7 +130,5 @@ export async function backUpLive(db: Db, now: () => number, progress: Progress):
       // Listeners hear of a commit some time after reads can see it, so SQLite has the last word.
       if (written && changes === (await countChanges())) return written;
     }
-  } finally {
-    stopListening();
-  }
+  }).finally(stopListening);
 }

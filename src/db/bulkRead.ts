@@ -1,8 +1,8 @@
 import type { Progress } from '../domain/backup/format';
 import { BOOK_COLLECTIONS, emptyBook, type BookCollection } from '../domain/records/collections';
-import type { Fields, RawPart } from '../domain/records/parts';
+import { recordOf, type RawPart } from '../domain/records/parts';
 import { COLUMNS_OF, parseStored, type Column } from './columns';
-import type { Driver, SqlValue } from './connection';
+import type { Driver, Row, SqlValue } from './connection';
 
 export type Reader = Pick<Driver, 'all'>;
 
@@ -17,44 +17,51 @@ export const STORED_TODAY: Stored[] = BOOK_COLLECTIONS.map((collection) => ({
   columns: COLUMNS_OF[collection],
 }));
 
-/** Records as the text of a JSON list, which crosses to JavaScript far quicker than value by value. */
+/** Rows as the text of a JSON list, which crosses to JavaScript far quicker than value by value. */
 export function listSql({ collection, columns }: Stored, condition: string): string {
-  const fields = columns.map(({ name, type }) => {
-    if (type === 'boolean') return `'${name}', json(iif("${name}", 'true', 'false'))`;
-    return type === 'json' ? `'${name}', json("${name}")` : `'${name}', "${name}"`;
+  const values = columns.map(({ name, type }) => {
+    if (type === 'boolean') return `json(iif("${name}", 'true', 'false'))`;
+    return type === 'json' ? `json("${name}")` : `"${name}"`;
   });
-  return `(select json_group_array(json_object(${fields.join()})) from (
+  return `(select json_group_array(json_array(${values.join()})) from (
     select * from "${collection}" where ${condition} order by rowid)) as "${collection}"`;
 }
 
 /** A query that selects lists from `listSql`. */
 export type PartQuery = [sql: string, params: SqlValue[]];
 
-/** A read is several trips, so with fewer than this SQLite's thread would wait for ours. */
-const READS_AHEAD = 4;
-
-export async function* readParts(reader: Reader, queries: PartQuery[], progress: Progress) {
-  const waiting = [...queries];
-  const reading: ReturnType<Reader['all']>[] = [];
-  function next() {
-    for (const query of waiting.splice(0, READS_AHEAD - reading.length)) {
-      const rows = reader.all(...query);
-      // Its failure is met when its turn comes.
-      rows.catch(() => undefined);
-      reading.push(rows);
-    }
-    return reading.shift();
+function partFrom(lists: Row, collections: Stored[]): RawPart {
+  const part: RawPart = emptyBook();
+  for (const { collection, columns } of collections) {
+    const fields = columns.map(({ name }) => name);
+    const rows = parseStored(String(lists[collection] ?? '[]')) as unknown[][];
+    part[collection] = rows.map((row) => recordOf(fields, row));
   }
+  return part;
+}
 
+/** A read is several trips, so with fewer than this SQLite's thread would wait for ours. */
+const READS_AT_ONCE = 3;
+
+export async function* readParts(
+  reader: Reader,
+  collections: Stored[],
+  queries: PartQuery[],
+  progress: Progress,
+) {
+  const reading: Promise<Row[]>[] = [];
   try {
-    for (let rows = next(); rows; rows = next()) {
-      const [lists = {}] = await rows;
-      const part: RawPart = emptyBook();
-      for (const [collection, json] of Object.entries(lists)) {
-        part[collection as BookCollection] = parseStored(String(json)) as Fields[];
+    for (let done = 0; done < queries.length; done += 1) {
+      for (const [sql, params] of queries.slice(done + reading.length, done + READS_AT_ONCE)) {
+        // The driver keeps one prepared statement for a text, so reads that overlap get their own.
+        const rows = reader.all(`/* ${(done + reading.length) % READS_AT_ONCE} */ ${sql}`, params);
+        // Its failure is met when its turn comes.
+        rows.catch(() => undefined);
+        reading.push(rows);
       }
-      yield part;
-      await progress(1 - (waiting.length + reading.length) / queries.length);
+      const [lists = {}] = await reading.shift()!;
+      yield partFrom(lists, collections);
+      await progress((done + 1) / queries.length);
     }
   } finally {
     // No read may overlap the rollback that follows a failure.
@@ -77,5 +84,5 @@ export async function* scan(reader: Reader, collections: Stored[], progress: Pro
       queries.push([sql, [after, after + ROWS_PER_READ]]);
     }
   }
-  yield* readParts(reader, queries, progress);
+  yield* readParts(reader, collections, queries, progress);
 }

@@ -1,6 +1,6 @@
 import { checkStarters, startersOf } from '../game/lifecycle';
 import type { GameLog } from '../game/log';
-import { tryReplay } from '../game/replay';
+import { forgetReplay, tryReplay } from '../game/replay';
 import { stampedSeatEvents } from '../game/revise';
 import { checkRules } from '../game/rules';
 import { settlementPostings } from '../ledger/postings';
@@ -54,13 +54,8 @@ function checkSettlement(log: GameLog, settlement: Settlement, lookup: Lookup): 
   return posted ? null : { code: 'entriesDiffer' };
 }
 
-/** A game's `groupId` is not checked: it outlives a deleted group. */
-export function checkGame(game: Game, lookup: Lookup): Cause | null {
-  const log: GameLog = {
-    game,
-    rounds: [...lookup.rounds(game.id)].sort((a, b) => a.index - b.index),
-    seatEvents: [...lookup.seatEvents(game.id)].sort((a, b) => a.order - b.order),
-  };
+function checkLog(log: GameLog, lookup: Lookup): Cause | null {
+  const { game } = log;
   const cause = lookup.missing('players', game.playerIds) ?? checkPlay(log);
   if (cause) return cause;
 
@@ -73,4 +68,16 @@ export function checkGame(game: Game, lookup: Lookup): Cause | null {
     (state === 'settled' || game.winnerIds.length + lookup.results(game.id).length === 0);
   if (!fitsState) return { code: 'stateMismatch' };
   return settlements[0] ? checkSettlement(log, settlements[0], lookup) : null;
+}
+
+/** A game's `groupId` is not checked: it outlives a deleted group. */
+export function checkGame(game: Game, lookup: Lookup): Cause | null {
+  const log: GameLog = {
+    game,
+    rounds: [...lookup.rounds(game.id)].sort((a, b) => a.index - b.index),
+    seatEvents: [...lookup.seatEvents(game.id)].sort((a, b) => a.order - b.order),
+  };
+  const cause = checkLog(log, lookup);
+  forgetReplay(log);
+  return cause;
 }

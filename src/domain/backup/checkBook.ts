@@ -1,15 +1,16 @@
 import * as v from 'valibot';
 
 import { startAudit } from '../audit/audit';
-import { BOOK_COLLECTIONS, emptyBook, SCHEMAS, type Book } from '../records/collections';
+import { BOOK_COLLECTIONS, SCHEMAS, type Book, type BookCollection } from '../records/collections';
 import type { RawPart } from '../records/parts';
 import { addContents, noContents, type Contents } from './contents';
 import { badRecord } from './fault';
 import { RefusedError } from './format';
 
-function parsePart(raw: RawPart, before: Contents): Book {
-  const part = emptyBook();
-  for (const collection of BOOK_COLLECTIONS) {
+function parsePart(raw: RawPart, collections: BookCollection[], before: Contents): Book {
+  const part = { ...raw } as Book;
+  for (const collection of collections) part[collection] = [];
+  for (const collection of collections) {
     for (const record of raw[collection]) {
       const parsed = v.safeParse(SCHEMAS[collection], record, { abortEarly: true });
       if (!parsed.success) {
@@ -26,7 +27,7 @@ export async function checkBook(parts: AsyncIterable<RawPart>): Promise<Contents
   const contents = noContents();
   const auditor = startAudit();
   for await (const raw of parts) {
-    const part = parsePart(raw, contents);
+    const part = parsePart(raw, BOOK_COLLECTIONS, contents);
     if (auditor.check(part)) break;
     addContents(contents, part);
   }
@@ -35,7 +36,11 @@ export async function checkBook(parts: AsyncIterable<RawPart>): Promise<Contents
   return contents;
 }
 
-/** A second reading of parts that have been checked, without the keys that no schema knows. */
+/** Most of a book. Their schemas change nothing that is stored. */
+const STORED_AS_READ = ['rounds', 'results', 'ledgerEntries'];
+
+/** A second reading of parts that have been checked. Schemas strip the nested keys that they lack. */
 export async function* checkedParts(parts: AsyncIterable<RawPart>) {
-  for await (const raw of parts) yield parsePart(raw, noContents());
+  const collections = BOOK_COLLECTIONS.filter((name) => !STORED_AS_READ.includes(name));
+  for await (const raw of parts) yield parsePart(raw, collections, noContents());
 }

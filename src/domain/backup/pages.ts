@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { BOOK_COLLECTIONS, emptyBook } from '../records/collections';
 import { isId } from '../records/fields';
-import type { Fields, RawPart } from '../records/parts';
+import { recordOf, type Fields, type RawPart } from '../records/parts';
 
 /**
  * Some of a collection's records, each as a list of values. Naming fields once a page, and players
@@ -17,44 +17,42 @@ export const PageSchema = v.object({
 });
 export type Page = v.InferOutput<typeof PageSchema>;
 
-type Convert = (values: unknown, seats: readonly string[]) => unknown;
-
-function withRounds(part: RawPart, convert: Convert): RawPart {
-  const seatsOf = new Map(
-    part.games.map(({ id, playerIds }) => [
-      id,
-      Array.isArray(playerIds) ? playerIds.filter(isId) : [],
-    ]),
-  );
-  const rounds = part.rounds.map((round) => {
-    const seats = seatsOf.get(round.gameId) ?? [];
-    return { ...round, scores: convert(round.scores, seats), kinds: convert(round.kinds, seats) };
-  });
-  return { ...part, rounds };
+/** Each game's players, in seat order. */
+function seatsIn({ games }: RawPart): (round: Fields) => string[] {
+  const seats = new Map(games.map(({ id, playerIds }) => [id, [playerIds].flat().filter(isId)]));
+  return ({ gameId }) => seats.get(gameId) ?? [];
 }
 
 /** A map that names someone with no seat stays a map, so that a rescue file loses nothing. */
-const bySeat: Convert = (values, seats) => {
+function bySeat(values: unknown, seats: string[]): unknown {
   const map: Fields = Object(values);
-  const fits = Object.keys(map).every((playerId) => seats.includes(playerId));
-  return fits ? seats.map((playerId) => map[playerId] ?? null) : values;
-};
+  const list = seats.map((playerId) => map[playerId] ?? null);
+  const seated = list.reduce((count: number, value) => (value === null ? count : count + 1), 0);
+  return seated === Object.keys(map).length ? list : values;
+}
 
 /** A value that has no seat is kept, so that it is refused. */
-const byPlayer: Convert = (values, seats) => {
+function byPlayer(values: unknown, seats: string[]): unknown {
   if (!Array.isArray(values)) return Object.keys(values ?? {}).every(isId) ? values : null;
   const map: Fields = {};
   values.forEach((value, seat) => {
     if (value !== null) map[seats[seat] ?? `seat-${seat}`] = value;
   });
   return map;
-};
+}
+
+const SEATED = ['scores', 'kinds'];
 
 export function toPages(part: RawPart, place: number): Page[] {
-  const seated = withRounds(part, bySeat);
+  const seatsOf = seatsIn(part);
   return BOOK_COLLECTIONS.flatMap((table) => {
-    const fields = Object.keys(seated[table][0] ?? {});
-    const rows = seated[table].map((record) => fields.map((field) => record[field]));
+    const fields = Object.keys(part[table][0] ?? {});
+    const isSeated = fields.map((field) => table === 'rounds' && SEATED.includes(field));
+    const rows = part[table].map((record) =>
+      fields.map((field, at) =>
+        isSeated[at] ? bySeat(record[field], seatsOf(record)) : record[field],
+      ),
+    );
     return rows.length > 0 ? [{ part: place, table, fields, rows }] : [];
   });
 }
@@ -64,12 +62,11 @@ export function fromPages(pages: readonly Page[]): RawPart {
   for (const { table, fields, rows } of pages) {
     // A name such as `__proto__` must not reach an object.
     const names = fields.map((field) => (isId(field) ? field : ''));
-    for (const row of rows) {
-      const record: Fields = {};
-      const length = Math.min(row.length, names.length);
-      for (let at = 0; at < length; at += 1) record[names[at]!] = row[at];
-      part[table].push(record);
-    }
+    for (const row of rows) part[table].push(recordOf(names, row));
   }
-  return withRounds(part, byPlayer);
+  const seatsOf = seatsIn(part);
+  for (const round of part.rounds) {
+    for (const field of SEATED) round[field] = byPlayer(round[field], seatsOf(round));
+  }
+  return part;
 }

@@ -113,7 +113,7 @@ test.each([
 });
 
 describe('a book of several parts', () => {
-  const large = { createdAt: 5, book: season(4, 120) };
+  const large = { createdAt: 5, book: season(4, 70) };
   let lines;
   beforeAll(async () => {
     const zip = await JSZip.loadAsync(valueOf(await writeBackup(large)));

@@ -41,8 +41,9 @@ export async function writeFile(
     let separator = '\n';
     for await (const part of parts(progress)) {
       auditor.check(upgrade(part, place) as Book);
-      for (const page of toPages(part, place)) {
-        yield encode(separator + JSON.stringify(page));
+      const lines = toPages(part, place).map((page) => JSON.stringify(page));
+      if (lines.length > 0) {
+        yield encode(separator + lines.join(',\n'));
         separator = ',\n';
       }
       place += 1;

@@ -83,6 +83,9 @@ export function tryReplay(log: GameLog): Result<Replay, IllegalMove> {
   return accept(replayed);
 }
 
+/** Only a full collection empties a WeakMap, so a pass over every game would swell the heap. */
+export const forgetReplay = (log: GameLog): void => void replays.delete(log);
+
 /** Replays a log that is known to be legal, as every stored one is. */
 export function replay(log: GameLog): Replay {
   const replayed = tryReplay(log);

@@ -27,3 +27,10 @@ export type Fields = Record<string, unknown>;
 
 /** A part whose records are unchecked, or of an older format. */
 export type RawPart = Record<BookCollection, Fields[]>;
+
+export function recordOf(fields: readonly string[], values: readonly unknown[]): Fields {
+  const record: Fields = {};
+  const length = Math.min(fields.length, values.length);
+  for (let at = 0; at < length; at += 1) record[fields[at]!] = values[at];
+  return record;
+}
