@@ -1,6 +1,6 @@
 import { checkStarters, startersOf } from '../game/lifecycle';
 import type { GameLog } from '../game/log';
-import { tryReplay } from '../game/replay';
+import { forgetReplay, tryReplay } from '../game/replay';
 import { isUnfinished, stampedSeatEvents } from '../game/revise';
 import { checkRules } from '../game/rules';
 import { netByPlayer, totalOf } from '../ledger/position';
@@ -116,5 +116,8 @@ export function checkGame(game: AnyGame, lookup: Lookup): Cause | null {
     return checkEnd(({ lines, welfareAmount }) => figuresOfNets(game, lines, welfareAmount > 0));
   }
   const log = logOf(game, lookup);
-  return checkPlay(log) ?? checkEnd((settlement) => figuresOf(log, splitOf(game, settlement)));
+  const fault =
+    checkPlay(log) ?? checkEnd((settlement) => figuresOf(log, splitOf(game, settlement)));
+  forgetReplay(log);
+  return fault;
 }
