@@ -91,8 +91,9 @@ const EXAMPLES: Record<Collection, object> = {
   },
   backupMarks: { id: 'backup', at: date, changes: 3, savedChanges: 2, hasOwnWork: true },
   settleUpPlans: {
-    transfers: [{ id: 't', fromId: 'a', toId: null, amount: 5 }],
-    balances: [{ playerId: 'a', balance: 5 }],
+    playerIds: ['a'],
+    afterSeq: 1,
+    transfers: [{ fromId: 'a', toId: null, amount: 5 }],
   },
 };
 

@@ -162,7 +162,7 @@ const COLUMNS = {
     checkedAt: 'number',
   },
   backupMarks: { at: 'number?', changes: 'number', savedChanges: 'number', hasOwnWork: 'boolean' },
-  settleUpPlans: { transfers: 'json', balances: 'json' },
+  settleUpPlans: { playerIds: 'json', afterSeq: 'number', transfers: 'json' },
 } satisfies Columns;
 
 export interface Column {

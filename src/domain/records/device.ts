@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 
-import { PaiseSchema } from '../money/paise';
 import { IdSchema, TimeSchema, wholeNumber } from './fields';
 import { PaymentSchema } from './ledger';
 
@@ -35,9 +34,10 @@ export type BackupMark = v.InferOutput<typeof BackupMarkSchema>;
 /** Settle up's list, kept so that paying one transfer leaves the others as they were. */
 export const SettleUpPlanSchema = v.object({
   id: IdSchema,
-  /** Each has the id that its payment has or will have. */
-  transfers: v.array(v.pick(PaymentSchema, ['id', 'fromId', 'toId', 'amount'])),
-  /** Those that it was made for. */
-  balances: v.array(v.object({ playerId: IdSchema, balance: PaiseSchema })),
+  /** Those whom it was made for. */
+  playerIds: v.array(IdSchema),
+  /** Only payments recorded after this place count toward it. */
+  afterSeq: wholeNumber(0),
+  transfers: v.array(v.pick(PaymentSchema, ['fromId', 'toId', 'amount'])),
 });
 export type SettleUpPlan = v.InferOutput<typeof SettleUpPlanSchema>;

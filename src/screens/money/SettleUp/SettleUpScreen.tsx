@@ -1,31 +1,32 @@
 import { plural, t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 
-import type { Account } from '../../../domain/ledger/account';
+import type { Planned, Settling } from '../../../domain/ledger/plan';
 import { sumPaise } from '../../../domain/money/paise';
-import type { PaymentMethod } from '../../../domain/records/ledger';
 import { settleUpText } from '../../../text/reports/ledger';
 import { now } from '../../../state/clock';
-import { useAccountsByPlayer } from '../../../state/queries/accounts';
 import { usePlayers } from '../../../state/queries/players';
 import { useMoney, useSettings } from '../../../state/queries/settings';
+import { useSettling } from '../../../state/queries/settling';
 import { Chip, Segmented } from '../../../ui/Choice';
 import { EmptyState } from '../../../ui/EmptyState';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { List } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
+import { Paper } from '../../../ui/Paper';
 import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
 import { Inline } from '../../../ui/Stack';
-import { showToast } from '../../../ui/toast';
 import type { ScreenProps } from '../../routes';
 import { Figures } from '../../../ui/Figures';
 import { useRefusalText } from '../../shared/useRefusalText';
 import { ShareButton } from '../../shared/ShareButton';
+import { MethodSheet } from './MethodSheet';
 import { TransferRow } from './TransferRow';
 import { isRupees, UpiSheet } from './UpiSheet';
-import { usePlan, type Planned } from './usePlan';
+import { keyOf, usePlan } from './usePlan';
 
 const scopes = () =>
   [
@@ -33,58 +34,55 @@ const scopes = () =>
     { value: 'present', label: t`Players present` },
   ] as const;
 
-interface Company {
-  scope: ReturnType<typeof scopes>[number]['value'];
-  presentIds: string[];
-}
+type Scope = ReturnType<typeof scopes>[number]['value'];
 
-const accountsAt = ({ scope, presentIds }: Company, accounts: Map<string, Account>) =>
-  [...accounts.values()].filter(
-    ({ playerId }) => scope === 'everyone' || presentIds.includes(playerId),
-  );
+const whatIsLeft = (transfer: Planned) => ({ ...transfer, amount: transfer.left });
 
 export function SettleUpScreen({ route }: ScreenProps<'SettleUp'>) {
-  const accounts = useAccountsByPlayer();
-  if (!accounts) return <Screen title={t`Settle up`} />;
-  return <SettleUp accounts={accounts} givenIds={route.params?.playerIds?.split(',')} />;
+  const settling = useSettling();
+  if (!settling) return <Screen title={t`Settle up`} />;
+  return <SettleUp settling={settling} givenIds={route.params?.playerIds?.split(',')} />;
 }
 
-function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; givenIds?: string[] }) {
-  const [company, setCompany] = useState<Company>({
-    scope: givenIds ? 'present' : 'everyone',
-    presentIds: givenIds ?? [],
-  });
-  const { transfers, mark, replan, failure } = usePlan(accountsAt(company, accounts));
-  const [scanning, setScanning] = useState<Planned | null>(null);
+function SettleUp({ settling, givenIds }: { settling: Settling; givenIds?: string[] }) {
   const players = usePlayers();
+  const [scope, setScope] = useState<Scope>(givenIds ? 'present' : 'everyone');
+  const [presentIds, setPresentIds] = useState(givenIds ?? []);
+  const everyone = useMemo(() => players.map(({ id }) => id), [players]);
+  const plan = usePlan(settling, scope === 'everyone' ? everyone : presentIds);
+  const [open, setOpen] = useState<{ sheet: 'upi' | 'method'; transfer: Planned } | null>(null);
   const { cashBoxUpiId } = useSettings();
   const money = useMoney();
   const describe = useRefusalText();
 
-  const { scope, presentIds } = company;
-  const choices = players.filter(({ id }) => presentIds.includes(id) || accounts.get(id)?.balance);
-  const unpaid = transfers.filter(({ method }) => method === null);
+  const { transfers, alsoPaid, failure } = plan;
+  const openIds = settling.accounts.flatMap(({ playerId, balance }) => (balance ? playerId : []));
+  const choices = players.filter(({ id }) => presentIds.includes(id) || openIds.includes(id));
+  const unpaid = transfers.filter(({ left }) => left > 0).map(whatIsLeft);
   const upiIdOf = (party: string | null) =>
     party === null ? cashBoxUpiId : (players.find(({ id }) => id === party)?.upiId ?? null);
 
-  function seat(next: Company) {
-    if (next.scope === scope && next.presentIds === presentIds) return;
-    setCompany(next);
-    replan(accountsAt(next, accounts));
-  }
-
   function toggle(playerId: string) {
     const others = presentIds.filter((id) => id !== playerId);
-    seat({ scope, presentIds: presentIds.includes(playerId) ? others : [...others, playerId] });
+    setPresentIds(presentIds.includes(playerId) ? others : [...others, playerId]);
+    plan.clearFailure();
   }
 
-  async function record(transfer: Planned, method: PaymentMethod | null) {
-    const isDone = await mark(transfer, method);
-    // A slow write must not close a sheet that was opened since, for another transfer.
-    setScanning((shown) => (shown?.id === transfer.id ? null : shown));
-    const amount = money.format(transfer.amount);
-    if (isDone) showToast(method ? t`Recorded ${amount}` : t`Took back ${amount}`);
-  }
+  const rowOf = (transfer: Planned, place: number) => (
+    <TransferRow
+      transfer={transfer}
+      place={place}
+      method={plan.methodOf(transfer)}
+      onPaid={() => plan.pay(transfer)}
+      onUndo={() => plan.undo(transfer)}
+      onMethod={() => setOpen({ sheet: 'method', transfer })}
+      onUpi={
+        isRupees(money.currency) || upiIdOf(transfer.toId)
+          ? () => setOpen({ sheet: 'upi', transfer })
+          : undefined
+      }
+    />
+  );
 
   const header = (
     <>
@@ -92,7 +90,10 @@ function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; give
         label={t`Who settles`}
         options={scopes()}
         value={scope}
-        onChange={(chosen) => seat({ scope: chosen, presentIds })}
+        onChange={(chosen) => {
+          setScope(chosen);
+          plan.clearFailure();
+        }}
         testIDPrefix="settle"
       />
       {scope === 'present' && choices.length > 0 && (
@@ -164,29 +165,40 @@ function SettleUp({ accounts, givenIds }: { accounts: Map<string, Account>; give
     >
       <List
         data={transfers}
-        keyOf={(transfer) => transfer.id}
+        keyOf={keyOf}
         header={header}
         empty={empty}
-        renderRow={(transfer, place) => (
-          <TransferRow
-            transfer={transfer}
-            place={place}
-            onPaid={() => record(transfer, 'cash')}
-            onUndo={() => record(transfer, null)}
-            onUpi={
-              isRupees(money.currency) || upiIdOf(transfer.toId)
-                ? () => setScanning(transfer)
-                : undefined
-            }
-          />
-        )}
+        renderRow={rowOf}
+        footer={
+          alsoPaid.length > 0 ? (
+            <Section title={t`Also paid just now`}>
+              <Paper>
+                {alsoPaid.map((paid, place) => (
+                  <Fragment key={paid.id}>{rowOf(paid, transfers.length + place)}</Fragment>
+                ))}
+              </Paper>
+            </Section>
+          ) : null
+        }
       />
-      {scanning && (
+      {open?.sheet === 'method' && (
+        <MethodSheet
+          transfer={open.transfer}
+          value={plan.methodOf(open.transfer)}
+          onChange={(method) => plan.setMethod(open.transfer, method)}
+          onClose={() => setOpen(null)}
+        />
+      )}
+      {open?.sheet === 'upi' && (
         <UpiSheet
-          transfer={scanning}
-          upiId={upiIdOf(scanning.toId)}
-          onPaid={() => record(scanning, 'upi')}
-          onClose={() => setScanning(null)}
+          transfer={whatIsLeft(open.transfer)}
+          upiId={upiIdOf(open.transfer.toId)}
+          onPaid={async () => {
+            await plan.pay(open.transfer, 'upi');
+            // A slow write must not close a sheet that was opened since, for another transfer.
+            setOpen((shown) => (shown === open ? null : shown));
+          }}
+          onClose={() => setOpen(null)}
         />
       )}
     </Screen>

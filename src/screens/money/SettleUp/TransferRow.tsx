@@ -1,11 +1,16 @@
 import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Vault from 'lucide-react-native/icons/vault';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { Planned } from '../../../domain/ledger/plan';
+import { totalOf } from '../../../domain/ledger/position';
+import type { PaymentMethod } from '../../../domain/records/ledger';
+import { paymentMethodName } from '../../../text/ledger';
 import { transferText, whoPaysWhom } from '../../../text/party';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
@@ -18,7 +23,7 @@ import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { EntryMark } from '../EntryMark';
 import { textWidth } from '../../../ui/textWidth';
-import type { Planned } from './usePlan';
+import { space } from '../../../ui/theme';
 
 /** The same before and after, so that the second tap of a double one cannot land on Undo. */
 const STATUS_WIDTH = 104;
@@ -26,50 +31,82 @@ const STATUS_WIDTH = 104;
 interface Props {
   transfer: Planned;
   place: number;
+  /** How it was paid, or how Mark paid will record it. */
+  method: PaymentMethod;
   onPaid: () => void;
   onUndo: () => void;
+  onMethod: () => void;
   onUpi?: () => void;
 }
 
-export function TransferRow({ transfer, place, onPaid, onUndo, onUpi }: Props) {
-  const { fromId, method } = transfer;
+export function TransferRow({ transfer, place, method, onPaid, onUndo, onMethod, onUpi }: Props) {
+  const { fromId, left, payments } = transfer;
   const nameOf = useNameOf();
-  const amount = useMoney().format(transfer.amount);
+  const money = useMoney();
+  const isPaid = left === 0;
+  const [paid, whole] = [money.format(totalOf(payments)), money.format(transfer.amount)];
+  const amount = isPaid ? whole : money.format(left);
   const payment = transferText(transfer, amount, nameOf);
-  const isPaid = method !== null;
+  const methodName = paymentMethodName(method);
   const tone = isPaid ? 'muted' : 'text';
-  const second = isPaid
-    ? { icon: Undo2, label: t`Undo: ${payment}`, testID: `undo-${place}`, onPress: onUndo }
-    : onUpi && {
-        icon: QrCode,
-        label: t`Pay by UPI: ${payment}`,
-        testID: `upi-${place}`,
-        onPress: onUpi,
-      };
+  const latest = payments.at(-1);
+  const undo = latest && (
+    <IconButton
+      tone="primary"
+      icon={Undo2}
+      label={t`Undo: ${{ payment: transferText(latest, money.format(latest.amount), nameOf) }}`}
+      testID={`undo-${place}`}
+      onPress={onUndo}
+    />
+  );
   return (
     <RuledBox>
-      <Stack gap="none" testID={`transfer-${place}`}>
-        <Inline>
+      <Stack gap="xs" testID={`transfer-${place}`}>
+        <Inline wrap>
           {fromId ? (
             <PlayerChip player={{ id: fromId, name: nameOf(fromId) }} size={26} faded={isPaid} />
           ) : (
             <EntryMark icon={Vault} size={26} />
           )}
-          <Stack fill>
+          <Stack gap="none" style={styles.words}>
             <Text variant="strong" tone={tone}>
               {whoPaysWhom(transfer, nameOf)}
             </Text>
+            {latest && !isPaid && (
+              <Text variant="caption" tone="muted" testID={`part-paid-${place}`}>
+                {t`${paid} of ${whole} is paid`}
+              </Text>
+            )}
           </Stack>
-        </Inline>
-        <Inline wrap gap="xs" justify="flex-end">
           <Text variant="figure" tone={tone} style={styles.amount}>
             {amount}
           </Text>
+        </Inline>
+        <Inline wrap gap="xs" justify="space-between">
+          <Button
+            small
+            variant="quiet"
+            icon={ChevronDown}
+            label={methodName}
+            spokenLabel={t`${methodName}. Change the method: ${payment}`}
+            style={styles.method}
+            testID={`paid-by-${place}`}
+            onPress={onMethod}
+          />
           <Inline gap="xs" style={styles.buttons}>
-            {second && <IconButton tone="primary" {...second} />}
+            {undo}
+            {!isPaid && onUpi && (
+              <IconButton
+                tone="primary"
+                icon={QrCode}
+                label={t`Pay by UPI: ${payment}`}
+                testID={`upi-${place}`}
+                onPress={onUpi}
+              />
+            )}
             <View style={styles.status(isPaid)}>
               {isPaid ? (
-                <Tag tone="gain" icon={Check} label={method === 'upi' ? t`Paid by UPI` : t`Paid`} />
+                <Tag tone="gain" icon={Check} label={t`Paid`} />
               ) : (
                 <Button
                   small
@@ -89,8 +126,10 @@ export function TransferRow({ transfer, place, onPaid, onUndo, onUpi }: Props) {
 }
 
 const styles = StyleSheet.create({
-  amount: { flexGrow: 1, maxWidth: '100%' },
-  buttons: { maxWidth: '100%', flexWrap: 'wrap' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(140) },
+  amount: { maxWidth: '100%', marginLeft: 'auto' },
+  method: { marginLeft: -space.sm },
+  buttons: { maxWidth: '100%', flexWrap: 'wrap', marginLeft: 'auto' },
   status: (isPaid: boolean) => ({
     minWidth: textWidth(STATUS_WIDTH),
     alignItems: isPaid ? 'center' : 'stretch',

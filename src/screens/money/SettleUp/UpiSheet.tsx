@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
@@ -17,7 +18,7 @@ import { useMoney } from '../../../state/queries/settings';
 import { useAction } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
-import { Stack } from '../../../ui/Stack';
+import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { useRefusalText } from '../../shared/useRefusalText';
@@ -28,17 +29,13 @@ const CODE_SIZE = 232;
 /** A UPI amount is always rupees. */
 export const isRupees = (currency: string) => /^(₹|rs\.?|inr)$/i.test(currency);
 
-async function saveUpiId(
-  context: Context,
-  { id, name, upiId }: { id: string | null; name: string; upiId: string },
-) {
+async function saveUpiId(context: Context, { id, upiId }: { id: string | null; upiId: string }) {
   if (upiId.trim() === '') return refuse({ code: 'upiIdUnreadable' } as const);
-  return id === null
-    ? setCashBoxUpiId(context, { upiId })
-    : savePlayer(context, { id, name, upiId });
+  return id === null ? setCashBoxUpiId(context, { upiId }) : savePlayer(context, { id, upiId });
 }
 
-function PayeeCode({ transfer, upiId }: { transfer: Transfer; upiId: string }) {
+function PayeeCode(props: { transfer: Transfer; upiId: string; onChange: () => void }) {
+  const { transfer, upiId, onChange } = props;
   const [copied, setCopied] = useState(false);
   const { width, height } = useWindowDimensions();
   const size = Math.min(CODE_SIZE, width - 2 * space.lg, height / 2);
@@ -60,13 +57,23 @@ function PayeeCode({ transfer, upiId }: { transfer: Transfer; upiId: string }) {
         <Text selectable variant="strong" align="center">
           {upiId}
         </Text>
-        <Button
-          small
-          variant="quiet"
-          icon={copied ? Check : Copy}
-          label={copied ? t`Copied` : t`Copy UPI id`}
-          onPress={async () => setCopied(await copyText(upiId))}
-        />
+        <Inline wrap gap="none" justify="center">
+          <Button
+            small
+            variant="quiet"
+            icon={copied ? Check : Copy}
+            label={copied ? t`Copied` : t`Copy UPI id`}
+            onPress={async () => setCopied(await copyText(upiId))}
+          />
+          <Button
+            small
+            variant="quiet"
+            icon={Pencil}
+            label={t`Change id`}
+            testID="change-upi"
+            onPress={onChange}
+          />
+        </Inline>
         <Text variant="caption" tone="muted" align="center">
           {t`Mark it paid once the money has arrived.`}
         </Text>
@@ -86,13 +93,16 @@ interface Props {
 export function UpiSheet({ transfer, upiId, onPaid, onClose }: Props) {
   const { toId } = transfer;
   const amount = useMoney().format(transfer.amount);
-  const [typed, setTyped] = useState('');
+  /** Null while the saved id is shown. */
+  const [typed, setTyped] = useState(upiId === null ? '' : null);
   const save = useAction(saveUpiId);
   const nameOf = useNameOf();
   const describe = useRefusalText();
-  const isTyping = upiId === null && typed.trim() !== '';
+  const isTyping = typed !== null && typed.trim() !== (upiId ?? '');
   const name = partyTitle(toId, nameOf);
-  const submit = () => save.run({ id: toId, name, upiId: typed });
+  async function submit() {
+    if ((await save.run({ id: toId, upiId: typed ?? '' }))?.ok) setTyped(null);
+  }
   return (
     <Sheet
       title={t`${amount} by UPI`}
@@ -103,11 +113,11 @@ export function UpiSheet({ transfer, upiId, onPaid, onClose }: Props) {
         <Button label={t`Mark paid by UPI`} disabled={isTyping} testID="confirm" onPress={onPaid} />
       }
     >
-      {upiId === null ? (
+      {typed !== null || upiId === null ? (
         <UpiIdField
           label={toId === null ? t`UPI id of the cash box` : t`UPI id of ${name}`}
           hint={t`Save it once to get a QR code, with the amount, for every payment.`}
-          value={typed}
+          value={typed ?? ''}
           error={describe(save.failure)}
           testID="payee-upi"
           action={
@@ -120,7 +130,7 @@ export function UpiSheet({ transfer, upiId, onPaid, onClose }: Props) {
           onSubmitEditing={submit}
         />
       ) : (
-        <PayeeCode transfer={transfer} upiId={upiId} />
+        <PayeeCode transfer={transfer} upiId={upiId} onChange={() => setTyped(upiId)} />
       )}
     </Sheet>
   );

@@ -1,54 +1,77 @@
-import { useState } from 'react';
+import { t } from '@lingui/core/macro';
+import { useEffect, useMemo, useState } from 'react';
 
-import type { Context } from '../../../actions/context';
 import { removeRecord } from '../../../actions/ledgerRecords';
-import { recordPayment } from '../../../actions/payments';
-import type { Account } from '../../../domain/ledger/account';
-import { planTransfers, type Transfer } from '../../../domain/ledger/settleUp';
+import { editPayment } from '../../../actions/payments';
+import { keepPlan, payTransfer } from '../../../actions/settleUp';
+import { planFor, usualMethod, type Planned, type Settling } from '../../../domain/ledger/plan';
+import type { Transfer } from '../../../domain/ledger/settleUp';
+import { ZERO } from '../../../domain/money/paise';
 import type { PaymentMethod } from '../../../domain/records/ledger';
-import { useAction, useFormId } from '../../../state/useAction';
+import { useMoney } from '../../../state/queries/settings';
+import { useAction } from '../../../state/useAction';
+import { showToast } from '../../../ui/toast';
 
-export interface Planned extends Transfer {
-  /** The id that its payment has or will have. */
-  id: string;
-  /** Null until it is marked paid. */
-  method: PaymentMethod | null;
-}
+/** No list has two transfers between the same two parties. */
+export const keyOf = ({ fromId, toId }: Transfer) => [fromId, toId].join();
 
-const writeTransfer = (context: Context, { method, ...transfer }: Planned) =>
-  method
-    ? recordPayment(context, { ...transfer, method, note: '' })
-    : removeRecord(context, transfer);
+/** The payment that finished a transfer. */
+const closingPayment = ({ left, payments }: Planned) => (left === 0 ? payments.at(-1) : undefined);
 
-/** A plan is made only when asked for, so recording one transfer leaves the others as they were. */
-export function usePlan(firstAccounts: readonly Account[]) {
-  const [formId] = useFormId();
-  const planOf = (accounts: readonly Account[], serial: number) => ({
-    serial,
-    transfers: planTransfers(accounts).map((transfer, place): Planned => ({
-      ...transfer,
-      id: `${formId}.${serial}.${place}`,
-      method: null,
-    })),
-  });
-  const [{ serial, transfers }, setPlan] = useState(() => planOf(firstAccounts, 0));
-  const { run, failure, clearFailure } = useAction(writeTransfer);
+/** These players' list, which is stored as soon as it is shown, and all that can be done to it. */
+export function usePlan(settling: Settling, playerIds: readonly string[]) {
+  const money = useMoney();
+  const plan = useMemo(() => planFor(settling, playerIds), [settling, playerIds]);
+  const [markedIds, setMarkedIds] = useState<string[]>([]);
+  const [chosen, setChosen] = useState<Record<string, PaymentMethod>>({});
+  const { run: keep, failure: keepFailure } = useAction(keepPlan);
+  const paying = useAction(payTransfer);
+  const removing = useAction(removeRecord);
+  const editing = useAction(editPayment);
+  const clearFailure = () => [paying, removing, editing].forEach((one) => one.clearFailure());
 
-  /** Records a transfer as paid by this method, or with null takes it back. */
-  async function mark(transfer: Planned, method: PaymentMethod | null) {
-    const marked = { ...transfer, method };
-    if (!(await run(marked))?.ok) return false;
-    setPlan((plan) => ({
-      ...plan,
-      transfers: plan.transfers.map((other) => (other.id === marked.id ? marked : other)),
-    }));
-    return true;
-  }
+  useEffect(() => {
+    if (plan.isNew) void keep({ playerIds });
+  }, [plan, playerIds, keep]);
 
-  function replan(accounts: readonly Account[]) {
-    setPlan(planOf(accounts, serial + 1));
-    clearFailure();
-  }
+  const listed = plan.transfers.flatMap(({ payments }) => payments);
+  const methodOf = (transfer: Planned) =>
+    closingPayment(transfer)?.method ?? chosen[keyOf(transfer)] ?? usualMethod(settling, transfer);
 
-  return { transfers, mark, replan, failure };
+  return {
+    transfers: plan.transfers,
+    /** Those marked paid on this visit from some other list, so that they can still be undone. */
+    alsoPaid: settling.payments
+      .filter((payment) => markedIds.includes(payment.id) && !listed.includes(payment))
+      .map((payment) => ({ ...payment, left: ZERO, payments: [payment] })),
+    failure:
+      paying.failure ?? removing.failure ?? editing.failure ?? (plan.isNew ? keepFailure : null),
+    clearFailure,
+    methodOf,
+
+    async pay(transfer: Planned, method = methodOf(transfer)) {
+      const { fromId, toId, left } = transfer;
+      clearFailure();
+      const paid = await paying.run({ playerIds, fromId, toId, amount: left, method });
+      if (!paid?.ok) return;
+      setMarkedIds((ids) => [...ids, paid.value]);
+      showToast(t`Recorded ${{ amount: money.format(left) }}`);
+    },
+
+    /** Takes back its latest payment. */
+    async undo({ payments }: Planned) {
+      const payment = payments.at(-1);
+      clearFailure();
+      if (payment && (await removing.run({ id: payment.id }))?.ok)
+        showToast(t`Took back ${{ amount: money.format(payment.amount) }}`);
+    },
+
+    /** Sets how it will be recorded, or mends its payment if it is paid. */
+    setMethod(transfer: Planned, method: PaymentMethod) {
+      const payment = closingPayment(transfer);
+      clearFailure();
+      if (payment) void editing.run({ ...payment, method });
+      else setChosen((all) => ({ ...all, [keyOf(transfer)]: method }));
+    },
+  };
 }
