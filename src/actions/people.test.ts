@@ -1,8 +1,10 @@
 import { rulesOf } from '../../test/play';
 import { scorekeeper } from '../../test/scorekeeper';
+import { save } from '../../test/storedRecords';
 import { readPlayers } from '../db/queries/people';
 import { readSettings } from '../db/queries/settings';
 import { findRecord } from '../db/read';
+import { update } from '../domain/records/changes';
 import { saveGroup } from './groups';
 import { addSeatEvent, changeRules } from './play';
 import { admitPlayers, archivePlayer, findOrAddPlayer, restorePlayer, savePlayer } from './players';
@@ -63,6 +65,14 @@ test('a list of names is found, restored and added together, or not at all', asy
   expect(await readPlayers(db)).toEqual(before);
   expect(await run(admitPlayers, { names })).toEqual(['C', expect.any(String), 'A']);
   expect((await readPlayers(db)).filter(({ archived }) => !archived)).toHaveLength(4);
+});
+
+test('a merged name does not restore a player whose own name has been taken', async () => {
+  const { db, run, refusal } = await scorekeeper();
+  await run(archivePlayer, { playerId: 'B', name: 'a' });
+  const merged = { ...(await findRecord(db, 'players', 'C')), archived: true, mergedIntoId: 'B' };
+  await save(db, update('players', merged));
+  expect(await refusal(admitPlayers, { names: ['C'] })).toEqual({ code: 'nameTaken', name: 'A' });
 });
 
 test('a group remembers its rules, and a corrected stake', async () => {

@@ -81,8 +81,11 @@ export const admitPlayers: Action<{ names: string[] }, string[]> = (
       const known = playerNamed(players, name.value);
       const player = known ? restored(known) : newPlayer(newId(), name.value, now());
       if (changesById.has(player.id)) continue;
+      // A merged name leads to a player with another, which may have been taken since.
+      const free = playerName(player.name, player, players);
+      if (!free.ok) return free;
       changesById.set(player.id, known?.archived === false ? [] : [put('players', player, known)]);
-      if (!known) players.push(player);
+      players.push(player);
     }
     await commit([...changesById.values()].flat());
     return accept([...changesById.keys()]);
