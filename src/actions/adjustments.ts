@@ -1,15 +1,21 @@
 import { readBalances, readBooked } from '../db/queries/booked';
 import type { Day } from '../domain/days';
-import { openingFrom, writeOffFrom } from '../domain/ledger/adjustment';
+import { isWithin, openingFrom, writeOffFrom } from '../domain/ledger/adjustment';
 import type { PlayerAmount } from '../domain/ledger/position';
 import { fundMovementFrom } from '../domain/ledger/welfare';
 import type { Paise } from '../domain/money/paise';
+import type { Adjustment } from '../domain/records/ledger';
 import { accept } from '../domain/result';
 import { ALREADY_DONE, nextStamp, previewable } from './context';
 import { changesFor, editing, recording } from './ledgerRecords';
 
 const openingForm = { kind: 'adjustment', from: openingFrom } as const;
-const writeOffForm = { kind: 'adjustment', from: writeOffFrom } as const;
+const writeOffForm = {
+  kind: 'adjustment',
+  from: writeOffFrom,
+  // It may now cover later debts, and a change to those reverses only what was recorded after them.
+  losesPlace: (edited: Adjustment, old: Adjustment) => !isWithin(edited, old),
+} as const;
 
 interface PaperBalances {
   /** The form's id, from which each record's is derived. */

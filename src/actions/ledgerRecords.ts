@@ -1,6 +1,6 @@
 import { readBalances, readBooked, readBookedBy } from '../db/queries/booked';
 import { checkDay, dayOf, type Day } from '../domain/days';
-import { enter, strikeOut, type Booked, type Stamp } from '../domain/ledger/enter';
+import { enter, enterAnew, strikeOut, type Booked, type Stamp } from '../domain/ledger/enter';
 import { without, type Position } from '../domain/ledger/position';
 import { playersIn, type LedgerKind, type RecordOfKind } from '../domain/ledger/postings';
 import { isDerived, reversalsAfterEdit } from '../domain/ledger/reversal';
@@ -22,10 +22,12 @@ interface Form<K extends LedgerKind, Input> {
   kind: K;
   /** In an edit, `position` is as it would be without the `old` record. */
   from: (input: Input, position: Position, old?: RecordOfKind<K>) => Result<RecordOfKind<K>>;
+  /** Whether an edit goes to the end of the order of recording. Otherwise it keeps its place. */
+  losesPlace?: (edited: RecordOfKind<K>, old: RecordOfKind<K>) => boolean;
 }
 
 export function changesFor<K extends LedgerKind, Input extends Dated>(
-  { kind, from }: Form<K, Input>,
+  { kind, from, losesPlace }: Form<K, Input>,
   input: Typed<Input>,
   position: Position,
   stamp: Stamp,
@@ -38,7 +40,9 @@ export function changesFor<K extends LedgerKind, Input extends Dated>(
   if (refusal) return refuse(refusal);
   const entered = { kind, record: record.value };
   const areKnown = playersIn<K>(entered).every((playerId) => position.balances.has(playerId));
-  return areKnown ? accept(enter<K>(entered, stamp, old)) : NOT_FOUND;
+  if (!areKnown) return NOT_FOUND;
+  const isAnew = old && losesPlace?.(record.value, old.record);
+  return accept(isAnew ? enterAnew<K>(entered, stamp, old) : enter<K>(entered, stamp, old));
 }
 
 export const recording = <K extends LedgerKind, Input extends Dated>(form: Form<K, Input>) =>

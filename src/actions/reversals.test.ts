@@ -87,6 +87,58 @@ test('a game that goes with the payment for it takes back nothing, and nor does 
   expect(await standing()).toEqual([0, 0, 0, 0, 70]);
 });
 
+describe('winnings of 60 that were paid, mended to 25, and the other 35 written off', () => {
+  let gameId;
+  beforeEach(async () => {
+    gameId = await books.game([[0, 20, 40]], { paid: 'A' });
+    await books.correct(gameId, [books.rescore(0, [0, 20, 5])]);
+    await books.writeOff('A', 35);
+  });
+
+  test('leave A square when the game goes with its payment', async () => {
+    await books.run(deleteGame, { gameId, withPayments: true });
+    expect(await standing()).toEqual([0, 0, 0, 0, 100]);
+  });
+
+  test('leave A square when the seat and its payment were D’s', async () => {
+    await books.correct(gameId, [[reseat, { seat: 0, playerId: 'D' }]]);
+    expect(await standing()).toEqual([0, 20, 5, 35, 100]);
+  });
+});
+
+test('a debt that was passed from player to player and then to the fund is taken back from all', async () => {
+  const id = await books.open('C', 100);
+  await books.writeOff('C', 100, 'B');
+  await books.writeOff('B', 100, 'C');
+  await books.writeOff('C', 100, 'A');
+  await books.writeOff('A', 100);
+  await books.run(editOpeningBalance, await edited(id, { amount: 60_00 }));
+  expect(await standing()).toEqual([0, 0, 0, 0, 40]);
+  await books.run(removeRecord, { id });
+  expect(await standing()).toEqual([0, 0, 0, 0, 100]);
+});
+
+test('a bearer who owes no less for the change keeps their own write-off', async () => {
+  const gameId = await books.game([[0, 40]], { seats: 'AC' });
+  await books.writeOff('C', 40, 'A');
+  await books.open('A', 30);
+  await books.writeOff('A', 30);
+  await books.run(voidGame, { gameId });
+  expect(await standing()).toEqual([0, 0, 0, 0, 70]);
+});
+
+test.each([{ amount: 40_00 }, { amount: 10_00, playerId: 'B' }])(
+  'a write-off edited to cover a later game goes back with it (%#)',
+  async (fields) => {
+    await books.open('C', 10);
+    const id = await books.writeOff('C', 10);
+    const gameId = await books.game([[0, 20, 40]]);
+    await books.run(editWriteOff, await edited(id, fields));
+    await books.run(voidGame, { gameId });
+    expect(await standing()).toEqual([0, 0, 10, 0, 100]);
+  },
+);
+
 describe('a write-off of 100 of which 40 was taken back', () => {
   let id;
   beforeEach(async () => {

@@ -1,7 +1,7 @@
 import type { Db } from '../db/database';
 import { readAdjustmentsAfter, readMoves } from '../db/queries/booked';
 import { enter, type Stamp } from '../domain/ledger/enter';
-import { debtsMoved, reversalsFor } from '../domain/ledger/reversal';
+import { reversalsFor } from '../domain/ledger/reversal';
 import type { Change } from '../domain/records/changes';
 import { accept } from '../domain/result';
 
@@ -17,12 +17,13 @@ export async function withReversals(
 ) {
   if (entries.length === 0) return accept(changes);
   const recordedAt = Math.min(...entries.map(({ seq }) => seq));
-  const { added, taken } = await readMoves(db, changes);
-  const all = [...changes];
-  for (const moved of debtsMoved(added.ledger, taken.ledger)) {
-    const later = await readAdjustmentsAfter(db, moved.playerId, recordedAt);
-    for (const record of reversalsFor(moved, later, stamp))
-      all.push(...enter({ kind: 'adjustment', record }, stamp));
-  }
-  return accept(all);
+  const [moves, later] = await Promise.all([
+    readMoves(db, changes),
+    readAdjustmentsAfter(db, recordedAt),
+  ]);
+  const reversals = reversalsFor(moves, later, stamp);
+  return accept([
+    ...changes,
+    ...reversals.flatMap((record) => enter({ kind: 'adjustment', record }, stamp)),
+  ]);
 }

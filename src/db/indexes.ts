@@ -23,7 +23,7 @@ const INDEXES = {
   ledgerBySource: 'ledgerEntries (sourceId)',
   ledgerByGame: 'ledgerEntries (gameId)',
   paymentsByGame: 'payments (gameId)',
-  adjustmentsByPlayer: 'adjustments (playerId)',
+  adjustmentsBySeq: `ledgerEntries (seq) where kind = 'adjustment'`,
   reversals: 'adjustments (reversesId) where reversesId is not null',
   welfareBySeq: 'welfareEntries (seq)',
   welfareByDay: 'welfareEntries (day, seq, amount)',

@@ -48,14 +48,14 @@ export async function readBooked(db: Db, id: string): Promise<Booked | undefined
   return found.flat()[0];
 }
 
-/** A player's adjustments that were recorded after this place, the newest first. */
-export const readAdjustmentsAfter = (db: Db, playerId: string, seq: number) =>
+/** The adjustments that were recorded after this place, the oldest first. */
+export const readAdjustmentsAfter = (db: Db, seq: number) =>
   selectRecords(
     db,
     'adjustments',
-    `select a.* from adjustments a cross join ledgerEntries e on e.sourceId = a.id
-     where a.playerId = ? and +e.playerId = a.playerId and +e.seq > ? order by e.seq desc`,
-    [playerId, seq],
+    `select a.* from ledgerEntries e cross join adjustments a on a.id = e.sourceId
+     where e.kind = 'adjustment' and e.seq > ? and e.playerId = a.playerId order by e.seq`,
+    [seq],
   );
 
 export async function readMoves(db: Db, changes: readonly Change[]): Promise<Moves> {

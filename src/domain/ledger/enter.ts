@@ -48,10 +48,8 @@ export function post(
     ];
   }
   const first = old.ledger[0] ?? old.welfare[0];
-  // A payment that is no longer paid now cannot go on sharing its game's place.
-  const leavesGame = first?.gameId && !postings.ledger[0]?.gameId;
   return [
-    ...over('ledgerEntries', old.ledger, postings.ledger, leavesGame ? fresh : first?.seq),
+    ...over('ledgerEntries', old.ledger, postings.ledger, first?.seq),
     ...over('welfareEntries', old.welfare, postings.welfare, old.welfare[0]?.seq),
   ];
 }
@@ -70,6 +68,13 @@ export const enter = <K extends LedgerKind>(
   put(LEDGER_COLLECTIONS[entered.kind], entered.record, old),
   ...post(postingsOf(entered), stamp, old),
 ];
+
+/** An edit that also moves the record to the end of the order of recording. */
+export const enterAnew = <K extends LedgerKind>(
+  entered: LedgerRecord<K>,
+  stamp: Stamp,
+  old: Posted,
+): Change[] => [...unpost(old), ...enter(entered, stamp, NOTHING)];
 
 /** Removes a record with all its sides. */
 export const strikeOut = (booked: Booked): Change[] => [

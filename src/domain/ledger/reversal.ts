@@ -5,61 +5,65 @@ import type { Adjustment, LedgerEntry } from '../records/ledger';
 import { accept, refuse, type Result } from '../result';
 import { isWithin } from './adjustment';
 import { strikeOut, type Booked, type Stamp } from './enter';
-import { netByPlayer, totalOf, type PlayerAmount } from './position';
-import type { LedgerRecord } from './postings';
+import { netByPlayer, totalOf } from './position';
+import { postingsOf, type LedgerRecord } from './postings';
+import type { Moves } from './preview';
 
+/** Whether a game, an expense or an opening balance posted it. */
 const makesDebt = ({ kind, isOpening }: LedgerEntry) =>
   isOpening || (kind !== 'payment' && kind !== 'adjustment');
 
-/**
- * How far a change to games, expenses or opening balances moves each balance. A payment that moves
- * or goes with them offsets that, since the debt that it paid was never written off.
- */
-export function debtsMoved(
-  added: readonly LedgerEntry[],
-  taken: readonly LedgerEntry[],
-): PlayerAmount[] {
-  const inAll = new Map(
-    netByPlayer(added, taken).map(({ playerId, amount }) => [playerId, amount]),
-  );
-  return netByPlayer(added.filter(makesDebt), taken.filter(makesDebt)).flatMap(
-    ({ playerId, amount }) => {
-      const sign = Math.sign(amount);
-      const size = Math.min(sign * amount, sign * (inAll.get(playerId) ?? 0));
-      return size > 0 ? [{ playerId, amount: paise(sign * size) }] : [];
-    },
-  );
-}
+/** The one that is nearer to zero, or zero if their signs differ. */
+const overlap = (a: number, b: number) =>
+  Math.sign(a) === Math.sign(b) ? Math.sign(a) * Math.min(Math.abs(a), Math.abs(b)) : 0;
+
+const reversedOf = ({ id }: Adjustment, adjustments: readonly Adjustment[]) =>
+  totalOf(adjustments.filter(({ reversesId }) => reversesId === id));
 
 /**
  * Keeps a write-off from turning into money owed to the debtor, and winnings given up from turning
- * into a debt. `later` are the player's adjustments recorded after what has changed, newest first.
+ * into a debt. Payments that move or go with a game count as part of its change. `later` are the
+ * adjustments recorded after what has changed, the oldest first.
  */
 export function reversalsFor(
-  moved: PlayerAmount,
+  { added, taken }: Moves,
   later: readonly Adjustment[],
   { now, newId }: Stamp,
 ): Adjustment[] {
-  const sign = Math.sign(moved.amount);
-  let left = Math.abs(moved.amount);
-  return later.flatMap((writeOff): Adjustment[] => {
-    if (writeOff.kind !== 'writeOff') return [];
-    const reversed = totalOf(later.filter(({ reversesId }) => reversesId === writeOff.id));
-    const part = Math.min(left, sign * (writeOff.amount + reversed));
-    if (part <= 0) return [];
-    left -= part;
-    const amount = paise(-sign * part);
-    return [
-      {
+  if (![...added.ledger, ...taken.ledger].some(makesDebt)) return [];
+  const writeOffs = later.filter(({ kind }) => kind === 'writeOff');
+  const moved = netByPlayer(added.ledger, taken.ledger);
+  const reversals: Adjustment[] = [];
+
+  function reverse(playerId: string, left: number, among: Adjustment[]) {
+    for (const writeOff of among.filter((one) => one.playerId === playerId).reverse()) {
+      const part = overlap(left, writeOff.amount + reversedOf(writeOff, [...later, ...reversals]));
+      if (part === 0) continue;
+      left -= part;
+      const record: Adjustment = {
         ...writeOff,
         id: newId(),
         kind: 'reversal',
-        amount,
+        amount: paise(-part),
         reversesId: writeOff.id,
         day: dayOf(now),
-      },
-    ];
-  });
+      };
+      reversals.push(record);
+      moved.push(...postingsOf({ kind: 'adjustment', record }).ledger);
+    }
+  }
+
+  for (const { playerId, amount } of [...moved]) reverse(playerId, amount, writeOffs);
+  // What a bearer took over may have been written off in its turn.
+  for (const [place, writeOff] of writeOffs.entries()) {
+    const { bearerId } = writeOff;
+    const relief = overlap(
+      -reversedOf(writeOff, reversals),
+      totalOf(moved.filter(({ playerId }) => playerId === bearerId)),
+    );
+    if (bearerId && relief !== 0) reverse(bearerId, relief, writeOffs.slice(place + 1));
+  }
+  return reversals;
 }
 
 /** An edited write-off keeps its reversals, unless it counts as typed anew. Then they go. */
