@@ -1,12 +1,13 @@
 import { MONEY_STEPS } from './steps/money';
 import { PEOPLE_STEPS, savePlayer } from './steps/people';
 import { PLAY_STEPS } from './steps/play';
+import { SETTLED_STEPS } from './steps/settled';
 import { World } from './world';
 
 const FIRST_PLAYERS = 8;
 const STEPS_BETWEEN_AUDITS = 400;
 
-const STEPS = [...PEOPLE_STEPS, ...PLAY_STEPS, ...MONEY_STEPS].flatMap(([step, weight]) =>
+const STEPS = [...PEOPLE_STEPS, ...PLAY_STEPS, ...SETTLED_STEPS, ...MONEY_STEPS].flatMap(([step, weight]) =>
   Array(weight).fill(step),
 );
 

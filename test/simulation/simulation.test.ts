@@ -1,6 +1,6 @@
+import { ACTIONS } from './actions';
 import { simulate } from './simulate';
 import { Tally } from './tally';
-import { ACTIONS } from './world';
 
 test('the books match an independent model through every action, split and mishap', async () => {
   const tally = new Tally();
@@ -10,7 +10,9 @@ test('the books match an independent model through every action, split and misha
   expect(neverDone).toEqual([]);
   expect(Object.keys(tally.events)).toEqual(
     expect.arrayContaining([
-      ...['reentry', 'join', 'leave', 'rollBack', 'keepLater', 'keptAsEnded'],
+      ...['reentry', 'join', 'leave', 'rollBack', 'keepLater', 'offerTaken'],
+...['advance', 'reversal', 'seatCorrected', 'dayCorrected', 'broughtBack'],
+...['deletedWithPayments', 'preview'],
       ...['winner', 'equal', 'drops', 'manual', 'perRound', 'lowestTotal'],
       ...[
         'doubleSubmit',

@@ -1,36 +1,24 @@
 import assert from 'node:assert/strict';
 import { runInThisContext } from 'node:vm';
 
-import * as adjustments from '../../src/actions/adjustments';
-import * as deleteGame from '../../src/actions/deleteGame';
-import * as groups from '../../src/actions/groups';
-import * as payments from '../../src/actions/payments';
-import * as play from '../../src/actions/play';
-import * as players from '../../src/actions/players';
-import * as settings from '../../src/actions/settings';
-import * as settleGame from '../../src/actions/settleGame';
-import * as startGame from '../../src/actions/startGame';
-import * as welfare from '../../src/actions/welfare';
+import { preview } from '../../src/actions/preview';
 import { readBook, replaceBook } from '../../src/db/bulk';
 import { readGameLog } from '../../src/db/queries/games';
-import { findWhere } from '../../src/db/read';
+import { findWhere, selectRows } from '../../src/db/read';
 import { eventsOf, idOf } from '../../src/domain/game/log';
 import { emptyBook } from '../../src/domain/records/collections';
 import { dice } from '../../src/domain/sample/dice';
 import { readBackup, writeBackup } from '../backups';
 import { driverOf, failNextCommit, openTestDatabase } from '../database';
 import { valueOf } from '../play';
-import { compareBook, compareDay, compareGame, compareMoney } from './compare';
+import { ACTIONS } from './actions';
+import { compareBook, compareDay, compareGame, compareMoney, comparePreview, compareStatements } from './compare';
+import { dayAt } from './model/days';
 import { Model } from './model/ledger';
+import { changePast } from './model/past';
 
-const { checkCanPlay, ...playerActions } = players;
-const { draftRemoval, ...playActions } = play;
-
-/** Every action that needs no device. */
-export const ACTIONS = {
-  ...{ ...adjustments, ...deleteGame, ...groups, ...payments, ...playActions },
-  ...{ ...playerActions, ...settings, ...settleGame, ...startGame, ...welfare },
-};
+/** These remove a game that has no rounds, so that their repeat finds none. */
+const DISCARDING = ['discardGame', 'endGame'];
 
 /** Both ends of the date line, half and quarter hours, and a summer time that skips midnight. */
 const ZONES = [
@@ -96,17 +84,21 @@ export class World {
   }
 
   /** Checks the app's answer against `isAllowed`. Gives that answer if the action was done. */
-  act = async (name, input, isAllowed) => {
+  act = async (name, input, isAllowed, checkRefusal = quiet) => {
     const { roll, context, tally } = this;
     const submit = () => ACTIONS[name](context, input);
     this.actionsRun += 1;
     this.latest = `${name} ${JSON.stringify(input)}`;
-    if (input.gameId) this.touchedGames.add(input.gameId);
+    for (const id of [input.gameId, input.copyId]) if (id) this.touchedGames.add(id);
     if (roll.chance(5) && (await this.onFullDisk(submit)) && roll.chance(50)) {
       assert(isAllowed, 'it tried to commit what the model refuses');
       return tally.count(name, 'givenUp');
     }
 
+    if (isAllowed && ACTIONS[name].decide && roll.chance(25)) {
+      this.foreseen = [valueOf(await preview(context, ACTIONS[name], input)), this.model.standing()];
+      this.note('preview');
+    }
     const [commitsBefore, taps] = [this.commits, roll.chance(10) ? [submit, submit] : [submit]];
     const answers = await Promise.all(taps.map((tap) => tap()));
     assert(this.commits - commitsBefore <= taps.length, 'it took more than one commit');
@@ -116,9 +108,11 @@ export class World {
       await this.restart();
       answers.push(await submit());
     }
-    for (const { ok, refusal } of answers) {
+    for (const [tap, { ok, refusal }] of answers.entries()) {
+      if (tap > 0 && DISCARDING.includes(name) && refusal?.code === 'notFound') continue;
       assert.equal(ok, isAllowed, ok ? 'it was accepted' : `refused: ${JSON.stringify(refusal)}`);
     }
+    if (!isAllowed) checkRefusal(answers[0].refusal);
     tally.count(name, isAllowed ? 'accepted' : 'refused');
     return isAllowed ? answers[0] : undefined;
   };
@@ -128,6 +122,27 @@ export class World {
   paymentOf = async (gameId, playerId) => {
     const paidNow = await findWhere(this.context.db, 'payments', { gameId });
     return paidNow.find(({ fromId, toId }) => (fromId ?? toId) === playerId).id;
+  };
+
+  latestCorrectionOf = async (gameId) => {
+    const corrections = await findWhere(this.context.db, 'corrections', { gameId });
+    return corrections.find(({ order }) => order === corrections.length - 1)?.id;
+  };
+
+  /** Makes a change in the model, with its reversals. The rules give those no order among players. */
+  changePast = async (facts, change) => {
+    const { model, context } = this;
+    const reversals = changePast(model, facts, change);
+    if (reversals.length === 0) return;
+    const sql = `select id, reversesId from adjustments where kind = 'reversal' order by rowid`;
+    const stored = (await selectRows(context.db, sql)).filter(({ id }) => !model.facts.has(id));
+    assert.equal(stored.length, reversals.length, 'the number of write-offs reversed');
+    for (const { id, reversesId } of stored) {
+      const reversal = reversals.find(({ reverses }) => reverses === reversesId);
+      assert(reversal, `it reversed write-off ${reversesId}`);
+      model.add(id, { ...reversal, day: dayAt(this.time) });
+      this.note('reversal');
+    }
   };
 
   withStoredIds = async (gameId, moves) => {
@@ -148,18 +163,21 @@ export class World {
     await compareMoney(db, this.model);
     for (const gameId of this.touchedGames) await compareGame(db, this.model, gameId);
     this.touchedGames.clear();
+    if (this.foreseen) comparePreview(...this.foreseen, this.model);
+    this.foreseen = undefined;
   }
 
   async changeZone() {
-    const zone = (environment.TZ = this.roll.pick(ZONES));
+    environment.TZ = this.roll.pick(ZONES);
     this.note('zoneChange');
-    await compareDay(this.context.db, this.model, this.time, zone);
+    await compareDay(this.context.db, this.model, dayAt(this.time, -this.roll.between(0, 2)), this.time);
   }
 
   async auditAndRestore() {
     const { db } = this.context;
     const book = await readBook(db);
     compareBook(book, this.model);
+    await compareStatements(db, this.model);
     this.note('audit');
     if (this.roll.chance(50)) await this.roundTrip(book);
     return book;

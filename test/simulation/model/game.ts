@@ -122,6 +122,15 @@ export function tableOf(game, moves = game.moves) {
   return moves.every(table.play) ? table : undefined;
 }
 
+/** A correction's copy is saved or dropped, and never ends by itself. */
+export const endsItself = (game) => !game.corrects && tableOf(game).isOver();
+
+/** The place of the first move that could not have happened, and the table that it meets. */
+export function conflictIn(game, moves) {
+  const table = new Table(game);
+  return { place: moves.findIndex((move) => !table.play(move)), table };
+}
+
 /** Gives the game these moves, seats whoever they bring in, and lets the normal rule end it or not. */
 export function setMoves(game, moves) {
   const present = [...game.starters, ...moves.flatMap(({ playerId }) => playerId ?? [])];
@@ -129,7 +138,7 @@ export function setMoves(game, moves) {
   const played = roundsOf(game).length;
   game.moves = moves;
   if (roundsOf(game).length !== played) game.draft = undefined;
-  game.state = tableOf(game).isOver() ? 'ended' : 'active';
+  game.state = endsItself(game) ? 'ended' : 'active';
 }
 
 /** What stands of `moves` when the later ones are kept. `ask` fills in a round that no longer can. */

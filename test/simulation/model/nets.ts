@@ -19,6 +19,15 @@ function lowestOf(table, ids) {
   return ids.filter((id) => table.totalOf(id) === lowest);
 }
 
+export const LEADER_WINS = { method: 'winner', winnerId: null };
+
+/** The one player still in with the lowest total, or null on a tie. */
+export function leaderOf(game) {
+  const table = tableOf(game);
+  const [leader, tied] = lowestOf(table, table.stillIn());
+  return tied ? null : leader;
+}
+
 const shared = (amount, ids) => each(ids, () => Math.floor(amount / ids.length));
 
 const buyIns = (game, table) =>
@@ -45,8 +54,9 @@ function poolPayouts(game, table, { method, winnerId, amounts }) {
   if (stillIn.length < 2) return false;
   if (method === 'equal') return shared(prize, stillIn);
   if (method === 'manual') {
-    const isWhole = sumOf(amounts) === prize && Math.min(...Object.values(amounts)) >= 0;
-    return prize > 0 && isWhole && amounts;
+    const shares = each(stillIn, (id) => amounts[id] ?? 0);
+    const isWhole = sumOf(shares) === prize && Math.min(...Object.values(shares)) >= 0;
+    return prize > 0 && isWhole && shares;
   }
   // A friendly offers what it would for a stake of ₹1.
   const forARupee = { ...game, rules: { ...game.rules, buyIn: 100, welfareMode: 'none' } };

@@ -1,5 +1,5 @@
-import { holderOf, isFreeName } from '../model/ledger';
 import { areSoundRules } from '../model/game';
+import { isFreeName, meantBy, merge, satTogether } from '../model/people';
 import { anyPenalties, TYPES, usualLimit } from './rules';
 
 const MOST_PLAYERS = 14;
@@ -13,37 +13,75 @@ const tidied = (name) => name.trim().normalize();
 
 export const anyPlayers = ({ roll, model }, count) => roll.some([...model.players.keys()], count);
 
+const ACTIVE = { archived: false, mergedIntoId: null };
+
+const addPlayer = (model, id, name) => model.players.set(id, { id, name: tidied(name), ...ACTIVE });
+
+/** Any name but one that could mean several archived players, which the rules leave open. */
+const anyName = ({ roll, model }) => roll.pick(NAMES.filter((name) => meantBy(model, name).length < 2));
+
+/** An active player may not take an archived one's name either. */
+const mayTake = (model, id, name) =>
+  isFreeName(id, name, model.activePlayers()) &&
+  meantBy(model, name).every((holder) => !holder.archived || holder.id === id);
+
 export async function savePlayer(world, id = world.roll.id()) {
-  const { roll, act, model } = world;
-  const [name, archived] = [roll.pick(NAMES), model.players.get(id)?.archived ?? false];
-  const may = isFreeName(id, name, archived ? [] : model.activePlayers());
-  if (await act('savePlayer', { id, name }, may))
-    model.players.set(id, { id, name: tidied(name), archived });
+  const { act, model } = world;
+  const [name, player] = [anyName(world), model.players.get(id)];
+  const may = player?.archived ? isFreeName(id, name, []) : mayTake(model, id, name);
+  if (!(await act('savePlayer', { id, name }, may))) return;
+  if (player) player.name = tidied(name);
+  else addPlayer(model, id, name);
 }
 
-async function findOrAddPlayer({ roll, act, model }) {
-  const name = roll.pick(NAMES);
-  const holder = holderOf(name, model.activePlayers());
+async function findOrAddPlayer(world) {
+  const { act, model } = world;
+  const name = anyName(world);
+  const [holder] = meantBy(model, name);
   if (!holder && model.players.size >= MOST_PLAYERS) return;
-  const may = isFreeName('', name, holder ? [] : [...model.players.values()]);
-  const done = await act('findOrAddPlayer', { name }, may);
-  if (!done || holder) return;
-  model.players.set(done.value.id, { id: done.value.id, name: tidied(name), archived: false });
+  const done = await act('findOrAddPlayer', { name }, isFreeName('', name, []) && !holder?.archived);
+  if (done && !holder) addPlayer(model, done.value.id, name);
+}
+
+async function admitPlayers(world) {
+  const { act, model } = world;
+  const names = [anyName(world), anyName(world)];
+  const areKnown = names.every((name) => meantBy(model, name).length > 0);
+  if (!areKnown && model.players.size >= MOST_PLAYERS) return;
+  const done = await act('admitPlayers', { names }, names.every((name) => isFreeName('', name, [])));
+  if (!done) return;
+  names.forEach((name, place) => {
+    const [holder] = meantBy(model, name);
+    if (holder) Object.assign(holder, ACTIVE);
+    else addPlayer(model, done.value[place], name);
+  });
 }
 
 async function archivePlayer(world) {
   const { act, model } = world;
   const [playerId] = anyPlayers(world, 1);
   const isSeated = model.gamesIn('active', 'ended').some(({ order }) => order.includes(playerId));
-  const may = !model.canPlay(playerId) || (model.balance(playerId) === 0 && !isSeated);
+  const may = !model.canPlay(playerId) || (model.standing().balance(playerId) === 0 && !isSeated);
   if (await act('archivePlayer', { playerId }, may)) model.players.get(playerId).archived = true;
 }
 
-async function restorePlayer({ roll, act, model }) {
-  const player = [...model.players.values()].find(({ archived }) => archived);
-  if (!player || roll.chance(50)) return;
+async function restorePlayer(world) {
+  const { roll, act, model } = world;
+  const archived = [...model.players.values()].filter((player) => player.archived);
+  if (archived.length === 0) return;
+  const player = roll.pick(archived);
   const may = isFreeName(player.id, player.name, model.activePlayers());
-  if (await act('restorePlayer', { playerId: player.id }, may)) player.archived = false;
+  if (await act('restorePlayer', { playerId: player.id }, may)) Object.assign(player, ACTIVE);
+  else await savePlayer(world, player.id);
+}
+
+async function mergePlayers({ roll, act, model }) {
+  const ids = [...model.players.values()].flatMap(({ id, mergedIntoId }) => (mergedIntoId ? [] : id));
+  if (ids.length < 2) return;
+  const pairs = Array.from({ length: 8 }, () => roll.some(ids, 2));
+  const [keepId, mergedId] = pairs.find((pair) => !satTogether(model, ...pair)) ?? pairs[0];
+  const may = model.canPlay(keepId) && !satTogether(model, keepId, mergedId);
+  if (await act('merge', { keepId, mergedId }, may)) merge(model, keepId, mergedId);
 }
 
 async function changeGroup(world) {
@@ -90,7 +128,9 @@ export const PEOPLE_STEPS = [
   [editPlayer, 1],
   [findOrAddPlayer, 1],
   [archivePlayer, 2],
-  [restorePlayer, 2],
+  [admitPlayers, 1],
+  [restorePlayer, 4],
+  [mergePlayers, 1],
   [changeGroup, 1],
   [changeSetting, 1],
   [changePenalties, 1],

@@ -1,21 +1,33 @@
+import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 
+import { nightAt } from '../model/days';
 import {
   areSoundRules,
   areSoundStarters,
+  conflictIn,
+  endsItself,
+  isPool,
   keepLater,
+  maySitOut,
   mostSeats,
   roundsOf,
   setMoves,
   tableOf,
 } from '../model/game';
+import { anyLabel } from './days';
 import { anyPlayers } from './people';
-import { anyMarks, anyRules, anyStake, entriesOf, soundMarks, TYPES } from './rules';
+import { anyMarks, anyPenalties, anyRules, anyStake, entriesOf, soundMarks, TYPES } from './rules';
 
 /** One more than the app keeps in memory. */
-const MOST_UNFINISHED = 5;
+export const MOST_UNFINISHED = 5;
 
 const isUnfinished = ({ state }) => state === 'active' || state === 'ended';
+
+export function stepOn(world, game, step) {
+  const act = (action, input, ...rest) => world.act(action, { gameId: game.id, ...input }, ...rest);
+  return step({ ...world, act }, game);
+}
 
 /** A step on one game: mostly one in these states, and now and then any, to be refused. */
 export const onGame = (states, step) => (world) => {
@@ -23,9 +35,7 @@ export const onGame = (states, step) => (world) => {
   const games = roll.chance(96) ? model.gamesIn(...states) : [...model.games.values()];
   if (games.length === 0) return undefined;
   // Mostly the oldest, so that games get finished.
-  const game = roll.chance(60) ? games[0] : roll.pick(games);
-  const act = (action, input, may) => world.act(action, { gameId: game.id, ...input }, may);
-  return step({ ...world, act }, game);
+  return stepOn(world, roll.chance(60) ? games[0] : roll.pick(games), step);
 };
 
 const maySitDown = (model, { rules, starters, firstDealer }) =>
@@ -33,7 +43,7 @@ const maySitDown = (model, { rules, starters, firstDealer }) =>
 
 function seatGame({ model, time }, setup) {
   const game = { ...setup, order: setup.starters, moves: [], state: 'active', reopened: false };
-  model.games.set(setup.id, { ...game, startedAt: time, draft: undefined });
+  model.games.set(setup.id, { ...game, startedAt: time, draft: undefined, voided: false });
 }
 
 async function start(world) {
@@ -46,9 +56,13 @@ async function start(world) {
   const groupId = group && roll.chance(50) ? group.id : null;
   const setup = { id, type, rules, groupId, starters, firstDealer: roll.pick(starters) };
   const input = { id, type, rules, groupId, playerIds: starters, firstDealerId: setup.firstDealer };
-  if (!(await act('startGame', input, areSoundRules(setup) && maySitDown(model, setup)))) return;
-  seatGame(world, setup);
-  if (groupId) group.rules[type] = rules;
+  const tonight = nightAt(world.time);
+  const { typed, label, may } = anyLabel(world, { name: null, day: tonight });
+  const isSound = areSoundRules(setup) && maySitDown(model, setup);
+  if (!(await act('startGame', { ...input, ...typed }, may && isSound))) return;
+  seatGame(world, { ...setup, ...label });
+  // A game that is entered afterwards is not the group's last.
+  if (groupId && label.day >= tonight) group.rules[type] = rules;
 }
 
 async function rematch(world, game) {
@@ -56,7 +70,11 @@ async function rematch(world, game) {
   if (model.gamesIn('active', 'ended').length >= MOST_UNFINISHED) return;
   const table = tableOf(game);
   const starters = table.withStatus('in', 'out');
-  const setup = { ...game, id: roll.id(), starters, firstDealer: table.nextDealer(starters) };
+  const { type, rules, groupId } = game;
+  const setup = {
+    ...{ id: roll.id(), type, rules, groupId, name: null, day: nightAt(world.time) },
+    ...{ starters, firstDealer: table.nextDealer(starters) },
+  };
   if (await act('startRematch', { rematchId: setup.id }, maySitDown(model, setup)))
     seatGame(world, setup);
 }
@@ -122,10 +140,15 @@ async function undo({ roll, act }, game) {
 }
 
 /** One of the scorekeeper's answers to a conflict, and the moves that it leaves. */
-function resolve({ roll }, game, moves, place) {
+function resolve({ roll }, game, moves, editedPlace) {
+  if (tableOf(game, moves)) return { moves };
   const mode = roll.pick(['rollBack', 'keepLater', 'keepLater', 'keepLater', undefined]);
-  if (mode !== 'keepLater')
-    return mode && { resolution: { mode }, moves: moves.slice(0, place + 1) };
+  if (!mode) return {};
+  if (mode === 'rollBack') {
+    const sound = moves.slice(0, conflictIn(game, moves).place);
+    const last = editedPlace ?? sound.findLastIndex(({ marks }) => marks);
+    return { resolution: { mode }, moves: moves.slice(0, last + 1) };
+  }
   const answers = {};
   const kept = keepLater(game, moves, (table) => {
     const marks = soundMarks(roll, table);
@@ -135,6 +158,36 @@ function resolve({ roll }, game, moves, place) {
   const unanswered = Object.keys(answers).length > 0 && roll.chance(15);
   if (unanswered) return { resolution: { mode, answers: {} } };
   return { resolution: { mode, answers }, moves: kept };
+}
+
+/** Re-entries for those whom an edit puts out just before a round in which they have scores. */
+function offersIn(game, moves) {
+  const { place, table } = conflictIn(game, moves);
+  const offers = Object.keys(moves[place]?.marks ?? {})
+    .filter((id) => table.seats.get(id)?.outAfter === table.rounds && table.reentry(id))
+    .map((playerId) => ({ playerId, roundIndex: table.rounds, score: table.totalOf(playerId) }));
+  return { place, offers };
+}
+
+/** Sends an edit with a remedy for later play. Gives the moves that it leaves, if it is done. */
+async function editPlay(world, [action, input], game, edited, editedPlace) {
+  const { roll, act, note } = world;
+  const { place, offers } = offersIn(game, edited);
+  if (offers.length > 0) {
+    await act(action, input, false, (refusal) => {
+      const isMade = (offer) => refusal.offers.some((made) => isDeepStrictEqual(made, offer));
+      assert(offers.every(isMade), `it does not offer ${JSON.stringify(offers)}`);
+    });
+  }
+  const reentries = offers
+    .filter(() => roll.chance(80))
+    .map(({ playerId, roundIndex }) => ({ eventId: roll.id(), playerId, roundIndex }));
+  const added = reentries.map(({ eventId: id, playerId }) => ({ id, kind: 'reentry', playerId }));
+  const { resolution, moves } = resolve(world, game, edited.toSpliced(place, 0, ...added), editedPlace);
+  if (!(await act(action, { ...input, reentries, resolution }, moves !== undefined))) return undefined;
+  if (resolution) note(resolution.mode);
+  if (added.some((move) => moves.includes(move))) note('offerTaken');
+  return moves;
 }
 
 async function correctRound(world, game) {
@@ -151,11 +204,8 @@ async function correctRound(world, game) {
   const isOpen = game.state === 'active' && (game.reopened || round === rounds.at(-1));
   if (!isOpen || !table.round(marks)) return void (await act('correctRound', input, false));
   const edited = game.moves.with(place, { ...round, marks });
-  const { resolution, moves } =
-    (tableOf(game, edited) ? { moves: edited } : resolve(world, game, edited, place)) ?? {};
-  if (!(await act('correctRound', { ...input, resolution }, moves !== undefined))) return;
-  if (resolution) world.note(resolution.mode);
-  setMoves(game, moves);
+  const moves = await editPlay(world, ['correctRound', input], game, edited, place);
+  if (moves) setMoves(game, moves);
 }
 
 async function arrangeTable(world, game) {
@@ -174,26 +224,55 @@ async function arrangeTable(world, game) {
     Object.assign(game, { order, starters, firstDealer });
 }
 
-async function correctStake({ roll, act, model }, game) {
-  const rules = { ...game.rules, ...anyStake(roll) };
-  if (
-    !(await act(
-      'changeRules',
-      { type: game.type, rules },
-      isUnfinished(game) && areSoundRules({ ...game, rules }),
-    ))
-  )
-    return;
+function anyNewRules(roll, { type, rules }) {
+  if (roll.chance(60)) return { type, rules: { ...rules, ...roll.pick([anyStake, anyPenalties])(roll) } };
+  const alike = isPool({ type }) ? ['pool51', 'pool101', 'pool201'] : [type];
+  const next = roll.pick(roll.chance(90) ? alike : TYPES);
+  return { type: next, rules: anyRules(roll, next) };
+}
+
+function capped(move, { maxCount }) {
+  if (!move.marks) return move;
+  const cap = ([id, mark]) => [id, mark > maxCount ? maxCount : mark];
+  return { ...move, marks: Object.fromEntries(Object.entries(move.marks).map(cap)) };
+}
+
+async function changeRules(world, game) {
+  const { roll, act, model } = world;
+  const input = anyNewRules(roll, game);
+  const next = { ...game, ...input };
+  const isAnyMissed = roundsOf(game).some(({ marks }) => game.order.some((id) => !(id in marks)));
+  const may =
+    isUnfinished(game) &&
+    (next.type === game.type || (isPool(next) && isPool(game))) &&
+    areSoundRules(next) &&
+    areSoundStarters(next.rules, game.starters, game.firstDealer) &&
+    !(maySitOut(game) && !maySitOut(next) && isAnyMissed);
+  if (!may) return void (await act('changeRules', input, false));
+  const edited = game.moves.map((move) => capped(move, next.rules));
+  const moves = await editPlay(world, ['changeRules', input], next, edited);
+  if (!moves) return;
+
   const remembered = model.groups.get(game.groupId)?.rules;
-  if (isDeepStrictEqual(remembered?.[game.type], game.rules)) remembered[game.type] = rules;
-  game.rules = rules;
+  if (isDeepStrictEqual(remembered?.[next.type], game.rules)) remembered[next.type] = next.rules;
+  const endOf = () => [endsItself(game), roundsOf(game).length].join();
+  const [end, { state }] = [endOf(), game];
+  setMoves(Object.assign(game, input), moves);
+  // A game that was ended or reopened by choice stays so, unless its end has moved.
+  if (endOf() === end) game.state = state;
+}
+
+async function relabel(world, game) {
+  const { typed, label, may } = anyLabel(world, game);
+  if (await world.act('relabelGame', typed, may && isUnfinished(game))) Object.assign(game, label);
 }
 
 const discarding =
   (action) =>
-  async ({ act }, game) => {
-    if (await act(action, {}, game.state !== 'settled'))
-      Object.assign(game, { state: 'abandoned', draft: undefined });
+  async ({ act, model }, game) => {
+    if (!(await act(action, {}, game.state !== 'settled'))) return;
+    if (game.moves.length === 0 || game.corrects) model.games.delete(game.id);
+    else Object.assign(game, { state: 'abandoned', draft: undefined });
   };
 
 async function endGame(world, game) {
@@ -207,10 +286,12 @@ async function reopenGame({ act }, game) {
     Object.assign(game, { state: 'active', reopened: true });
 }
 
+export const EDITS = [correctRound, correctRound, changeRules, relabel];
+
 const [ACTIVE, UNFINISHED] = [['active'], ['active', 'ended']];
 
 export const PLAY_STEPS = [
-  [start, 14],
+  [start, 18],
   [onGame(['settled'], rematch), 1],
   [onGame(ACTIVE, addRound), 48],
   [onGame(ACTIVE, saveDraft), 3],
@@ -220,7 +301,8 @@ export const PLAY_STEPS = [
   [onGame(UNFINISHED, undo), 5],
   [onGame(ACTIVE, correctRound), 11],
   [onGame(ACTIVE, arrangeTable), 2],
-  [onGame(UNFINISHED, correctStake), 2],
+  [onGame(UNFINISHED, changeRules), 5],
+  [onGame(UNFINISHED, relabel), 1],
   [onGame(ACTIVE, endGame), 5],
   [onGame(UNFINISHED, reopenGame), 5],
   [onGame(UNFINISHED, discarding('discardGame')), 1],
