@@ -6,7 +6,7 @@ import * as lifecycle from '../domain/game/lifecycle';
 import type { GameLog } from '../domain/game/log';
 import { logChanges } from '../domain/game/logChanges';
 import * as play from '../domain/game/play';
-import { isUnfinished } from '../domain/game/revise';
+import { isCopy, isUnfinished } from '../domain/game/revise';
 import { sameRules } from '../domain/game/rules';
 import { put, remove, update, type Change } from '../domain/records/changes';
 import { accept, refuse, type Result } from '../domain/result';
@@ -25,7 +25,7 @@ type Alongside = (db: Db, before: GameLog, after: GameLog) => Promise<Result<Cha
 
 /** A discarded game is kept for its rounds, unless it has none or they are a correction's copy. */
 const leavesNoTrace = ({ game, rounds }: GameLog) =>
-  game.state === 'abandoned' && (rounds.length === 0 || game.correctsId !== null);
+  game.state === 'abandoned' && (rounds.length === 0 || isCopy(game));
 
 /** Makes an action of one of the rules' moves. `alongside` may add to its batch, or refuse it. */
 const gameAction =

@@ -26,7 +26,7 @@ export const typeBesideName = ({ name, type }: Pick<AnyGame, 'name' | 'type'>, i
   name !== null && type !== null && gameTypeName(type, i18n);
 
 /** The title of an unfinished game, which may be a correction's copy. */
-export function playTitle(game: AnyGame, i18n = appI18n): string {
-  const title = gameTitle(game, i18n);
-  return game.correctsId === null ? title : i18n._(msg`Correcting ${title}`);
+export function playTitle(game: AnyGame): string {
+  const title = gameTitle(game);
+  return game.correctsId === null ? title : appI18n._(msg`Correcting ${title}`);
 }

@@ -34,7 +34,9 @@ export function FigureTable({ label, headings, lines }: Props) {
       {lines.map(({ key, title, cells }) => (
         <View key={key} accessible role="row" style={styles.line}>
           <View role="rowheader" style={styles.cell}>
-            <Text variant="label">{title}</Text>
+            <Text variant="label" style={styles.title}>
+              {title}
+            </Text>
           </View>
           {cells.map(({ text, ...look }, column) => (
             <View key={headings[column + 1]} role="cell" style={styles.cell}>
@@ -55,11 +57,13 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     gap: theme.space.xs,
     minHeight: 34,
-    paddingHorizontal: theme.space.md,
+    paddingHorizontal: 10,
     paddingVertical: 1,
     borderTopWidth: 1,
     borderTopColor: theme.colors.rule,
   },
   headings: { minHeight: 28, backgroundColor: theme.colors.sunken },
   cell: { flex: 1 },
+  // A name of thirteen letters stays whole in a third of a small phone.
+  title: { fontSize: 13, lineHeight: 17 },
 }));

@@ -11,7 +11,7 @@ import { readEntries, scoreOf } from './round';
 import { checkRules, sameRules } from './rules';
 import { allows, typesLike } from './variants';
 
-export interface RoundEdit extends Remedy {
+interface RoundEdit extends Remedy {
   roundIndex: number;
   entries: Entries;
 }
@@ -34,7 +34,7 @@ export function correctRound(log: GameLog, edit: RoundEdit, now: number): Result
   return mended.ok ? accept(afterPlay(mended.value, now)) : mended;
 }
 
-export type RulesEdit = Remedy & Pick<Game, 'type' | 'rules'>;
+type RulesEdit = Remedy & Pick<Game, 'type' | 'rules'>;
 
 /** Penalties take their new values, and a count is capped at the new maximum. */
 function underRules(round: Round, rules: Rules): Round {

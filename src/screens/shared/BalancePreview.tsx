@@ -27,6 +27,7 @@ import { useShare } from './useShare';
 function Balances({ balances, fund, overspent, archivedIds = [] }: BalanceChanges) {
   const nameOf = useNameOf();
   const money = useMoney();
+  const count = archivedIds.length;
   const names = listOf(archivedIds.map(nameOf));
   const lines = balances.map(({ playerId, before, after }, place): FigureLine => ({
     key: playerId,
@@ -68,11 +69,11 @@ function Balances({ balances, fund, overspent, archivedIds = [] }: BalanceChange
           message={t`This leaves the fund overspent by ${{ amount: money.format(overspent) }}.`}
         />
       )}
-      {archivedIds.length > 0 && (
+      {count > 0 && (
         <Notice
           kind="caution"
           testID="archived-with-balance"
-          message={plural(archivedIds.length, {
+          message={plural(count, {
             one: `${names} is archived, and is left with a balance.`,
             other: `${names} are archived, and are left with balances.`,
           })}

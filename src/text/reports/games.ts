@@ -16,7 +16,7 @@ import { differenceIn } from '../../domain/settlement/resultGame';
 import { movesMoney, totalsOf, type PlayedGame, type Summary } from '../../domain/stats/totals';
 import { gamesText, roundsText, winsText } from '../counts';
 import { fullDateText, startText } from '../dates';
-import { gameTitle, playTitle, typeBesideName } from '../gameTypes';
+import { gameTitle, typeBesideName } from '../gameTypes';
 import { headlineOf } from '../headline';
 import { appI18n } from '../i18n';
 import { factLine } from '../lists';
@@ -93,7 +93,7 @@ export function standingsText(log: GameLog, voice: Voice): string {
   const pot = prize && formatMoney(prize.pot, currency);
   return message(
     [
-      factLine(bold(playTitle(game, i18n)), typeBesideName(game, i18n), i18n._(played)),
+      factLine(bold(gameTitle(game, i18n)), typeBesideName(game, i18n), i18n._(played)),
       factLine(limitText(game, i18n), pot && i18n._(msg`pot ${pot}`)),
     ],
     standingLines(log, voice),

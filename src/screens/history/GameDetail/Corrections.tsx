@@ -6,7 +6,6 @@ import { useMoney } from '../../../state/queries/settings';
 import { useVoice } from '../../../state/queries/voice';
 import { alterationText } from '../../../text/alterations';
 import { dateText } from '../../../text/dates';
-import { factLine } from '../../../text/lists';
 import { Paper } from '../../../ui/Paper';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
@@ -15,13 +14,13 @@ function CorrectionRow({ day, alterations, differences, welfareDifference }: Gam
   const voice = useVoice();
   const money = useMoney();
   const date = dateText(day);
-  const moved = factLine(
+  const lines = [
+    ...alterations.map((alteration) => alterationText(alteration, voice)),
     ...differences.map(
-      ({ playerId, amount }) => `${voice.nameOf(playerId)}\u00a0${money.net(negate(amount))}`,
+      ({ playerId, amount }) => `${voice.nameOf(playerId)} ${money.net(negate(amount))}`,
     ),
     welfareDifference !== 0 && t`Welfare ${{ amount: money.net(welfareDifference) }}`,
-  );
-  const lines = [...alterations.map((alteration) => alterationText(alteration, voice)), moved];
+  ];
   return (
     <Row
       title={

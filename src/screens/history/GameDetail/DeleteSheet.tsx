@@ -66,6 +66,7 @@ export function DeleteSheet({ game, onVoid, onClose }: Props) {
   const remove = useAction(deleteGame);
   if (!payments || !preview) return null;
 
+  const count = payments.length;
   if (!preview.ok) {
     return (
       <Sheet
@@ -82,7 +83,7 @@ export function DeleteSheet({ game, onVoid, onClose }: Props) {
             )}
             <Button
               variant="danger"
-              label={plural(payments.length, {
+              label={plural(count, {
                 one: 'This payment never happened',
                 other: 'These payments never happened',
               })}
@@ -102,8 +103,8 @@ export function DeleteSheet({ game, onVoid, onClose }: Props) {
     <BalancePreview
       destructive
       title={
-        payments.length > 0
-          ? plural(payments.length, {
+        count > 0
+          ? plural(count, {
               one: 'Delete it and # payment?',
               other: 'Delete it and # payments?',
             })
@@ -118,7 +119,7 @@ export function DeleteSheet({ game, onVoid, onClose }: Props) {
       onConfirm={async () => (await remove.run(input))?.ok && navigation.goBack()}
       onClose={onClose}
     >
-      {payments.length > 0 && <Payments payments={payments} />}
+      {count > 0 && <Payments payments={payments} />}
     </BalancePreview>
   );
 }

@@ -67,7 +67,9 @@ test('a result has no rounds, shows the difference that it keeps, and can be del
   expect(await shown('net-1')).toHaveTextContent('+₹50');
   expect(await shown('result-difference')).toHaveTextContent(/₹20 more was lost than won/);
   expect(screen.queryByTestId('view-rounds')).toBeNull();
-  await tapAll('delete-game confirm');
+  await tapId('correct-game');
+  expect(routeName()).toBe('Result');
+  await tapAll('back delete-game confirm');
   expect(routeName()).toBe('History');
   expect(screen.queryByTestId('history-game')).toBeNull();
 });

@@ -7,7 +7,6 @@ import { correctRound } from '../../../domain/game/correction';
 import type { GameLog } from '../../../domain/game/log';
 import { roundStep } from '../../../domain/game/replay';
 import { entriesOf } from '../../../domain/game/round';
-import type { Entries } from '../../../domain/records/game';
 import { Stack } from '../../../ui/Stack';
 import type { Routes, ScreenProps } from '../../routes';
 import { Effects } from '../Edit/Effects';

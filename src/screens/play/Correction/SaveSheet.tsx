@@ -90,7 +90,7 @@ function Saving({
           {paidSeats.map(({ fromId, toId, payment }, place) => (
             <CheckRow
               key={payment.id}
-              title={t`The payment was ${{ name: nameOf(toId) }}’s too`}
+              title={t`Move the payment to ${{ name: nameOf(toId) }}`}
               subtitle={t`Recorded as ${{ payment: paymentText(payment, money.format(payment.amount), nameOf) }}`}
               testID={`follows-${place}`}
               checked={!paymentsStayWith.includes(fromId)}

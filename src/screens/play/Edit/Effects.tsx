@@ -37,14 +37,15 @@ function entryText(name: string, { from, to }: Consequences['entries'][number]):
 function notesOn(consequences: Consequences, nameOf: Voice['nameOf']) {
   const { scores, seats, entries, addedSeatEvents, droppedSeatEvents, droppedRounds } =
     consequences;
+  const count = scores.length;
   const eventText = (event: SeatEvent) => seatEventText(event, nameOf(event.playerId));
   return [
     ...seats.map((change) => statusText(nameOf(change.from.playerId), change)),
     ...addedSeatEvents.map(eventText).map((event) => t`Added: ${event}`),
     ...entries.map((change) => entryText(nameOf(change.from.playerId), change)),
     ...droppedSeatEvents.map(eventText).map((event) => t`Dropped: ${event}`),
-    ...(scores.length > MOST_SCORES_LISTED
-      ? [plural(scores.length, { one: '# score changes', other: '# scores change' })]
+    ...(count > MOST_SCORES_LISTED
+      ? [plural(count, { one: '# score changes', other: '# scores change' })]
       : scores.map((change) => scoreChangeText(nameOf(change.playerId), change))),
     droppedRounds > 0 &&
       plural(droppedRounds, { one: 'Dropped: # later round', other: 'Dropped: # later rounds' }),
@@ -86,6 +87,11 @@ export function Effects({ before, after }: { before: GameLog; after: GameLog }) 
   );
   return (
     <Stack gap="sm">
+      {sums !== '' && (
+        <Text variant="label" testID="new-pot">
+          {sums}
+        </Text>
+      )}
       {(showsTotals || lines.some(({ key }) => amountIn(from, key) !== amountIn(to, key))) && (
         <FigureTable
           label={t`What changes`}
@@ -98,7 +104,7 @@ export function Effects({ before, after }: { before: GameLog; after: GameLog }) 
         />
       )}
       <Text variant="caption" testID="effects">
-        {[sums, ...notesOn(consequences, nameOf)].filter(Boolean).join('\n')}
+        {notesOn(consequences, nameOf).join('\n')}
       </Text>
     </Stack>
   );

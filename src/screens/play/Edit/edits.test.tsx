@@ -54,7 +54,8 @@ test('an edit that puts a player out offers them a re-entry', async () => {
   expect(shown('offer-reentry-0')).toHaveTextContent(/A re-enters after round 2At 30 for ₹100/);
   await tapId('offer-reentry-0');
   expect(shown('new-money-0')).toHaveTextContent('₹100 → ₹200');
-  expect(shown('effects')).toHaveTextContent(/Pot ₹300 → ₹400 Added: A re-entered at 30/);
+  expect(shown('new-pot')).toHaveTextContent('Pot ₹300 → ₹400');
+  expect(shown('effects')).toHaveTextContent(/Added: A re-entered at 30/);
   await tapId('confirm');
   expect(shown('total-0')).toHaveTextContent('35');
 });

@@ -154,7 +154,7 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
           <Fold
             icon={CalendarDays}
             title={t`Name and day`}
-            subtitle={factLine(name.trim(), isDay(day) && dayText(day))}
+            subtitle={factLine(name.trim(), isDay(label.day) && dayText(day)) || t`Optional`}
             isOpen={showsLabel}
             testID="name-and-day"
             onToggle={(isOpen) => {

@@ -42,12 +42,14 @@ export const GameActions = memo(function GameActions({
   const opens = (overlay: OverlayName) => ({ testID: overlay, onPress: () => onOpen(overlay) });
   return (
     <>
-      <IconButton
-        icon={Share2}
-        label={t`Share standings`}
-        testID="share-standings"
-        onPress={onShare}
-      />
+      {!isCopy && (
+        <IconButton
+          icon={Share2}
+          label={t`Share standings`}
+          testID="share-standings"
+          onPress={onShare}
+        />
+      )}
       <IconButton icon={Undo2} label={t`Undo`} disabled={!hasRounds} {...opens('undo')} />
       <MenuButton
         title={t`This game`}

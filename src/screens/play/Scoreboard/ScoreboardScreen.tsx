@@ -42,7 +42,7 @@ function subtitleOf(log: GameLog, money: Money): string {
     typeBesideName(game),
     (game.backdated || isCopy(game)) && dateText(game.day),
     isFriendly(game) ? t`Friendly` : stake,
-    limitText(game),
+    !isCopy(game) && limitText(game),
     game.state === 'ended' && t`Ended`,
   );
 }
