@@ -13,9 +13,7 @@ const STORAGE = JSON.parse(
   String(gunzipSync(readFileSync('test/fixtures/release-1/browser.json.gz'))),
 );
 
-/** Leaves the browser as release 1 did, on a day when its year of premium has yet to run out. */
 async function plantRelease1(page, moreFiles = {}) {
-  await page.clock.setFixedTime(new Date(2027, 0, 8, 12));
   await leaveApp(page);
   await page.evaluate(
     async ({ files, local }) => {
@@ -50,6 +48,8 @@ async function restoreCopy(page, words) {
 test('its storage is upgraded behind a progress bar, and keeps its figures and premium', async ({
   page,
 }) => {
+  // A day on which its year of premium has yet to run out.
+  await page.clock.setFixedTime(new Date(2027, 0, 8, 12));
   await plantRelease1(page);
   let goOn;
   const looked = new Promise((resolve) => (goOn = resolve));

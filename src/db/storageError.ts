@@ -13,7 +13,7 @@ export class StorageError extends Error {
 
 // expo-sqlite passes on SQLite's message but not its code, so the wording is all there is to go by.
 const SIGNS: [Kind, RegExp][] = [
-  ['full', /disk is full|quota|no space/i],
+  ['full', /disk is full|quota|no space|only part of .* was written/i],
   ['damaged', /malformed|not a database|unsupported file format/i],
   ['invalid', /constraint failed|no such record/i],
   ['unavailable', /unable to open|could not open|readonly database/i],

@@ -21,7 +21,7 @@ test('it says what is only here, whatever its date, and how each balance would c
 
   await keeper.run(addRound, {
     gameId,
-    roundId: 'r',
+    roundId: keeper.newId(),
     entries: entries({ A: 0, B: 2, C: 3, D: 4 }),
   });
   await keeper.settled({ A: 0, B: 40, C: 5, D: 70 }, {}, { B: 'cash' });
@@ -40,7 +40,7 @@ test('it says what is only here, whatever its date, and how each balance would c
   await choose(file);
 
   expect(await shown('preview-loss')).toHaveTextContent(
-    /only here: 1 game · latest .+ 2 payments · latest .+ 1 other entry · latest \d+ \w+ 19\d\d 1 game goes back/,
+    /only here:\s1 game · latest .+\s2 payments · latest .+\s1 other entry · latest .+\s1 game goes back/,
   );
   expect(await shown('preview-fund')).toHaveTextContent('₹25 → ₹0');
   await press('preview-more');

@@ -17,11 +17,11 @@ import { RuledBox } from '../../../ui/Row';
 import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 
-const FIRST_BALANCES = 3;
+const FIRST_BALANCES = 2;
 
 function lossText({ games, payments, others, changedGames }: Loss): string {
   const line = ({ count, latest }: Missing, what: string) =>
-    count > 0 && factLine(what, t`latest ${{ date: dateText(latest) }}`);
+    count > 0 && factLine(what, t`latest ${{ date: dateText(latest).replaceAll(' ', '\u00a0') }}`);
   const lost = [
     line(games, plural({ games: games.count }, { one: '# game', other: '# games' })),
     line(payments, plural({ payments: payments.count }, { one: '# payment', other: '# payments' })),
@@ -41,25 +41,16 @@ function lossText({ games, payments, others, changedGames }: Loss): string {
     .join('\n');
 }
 
-interface ChangeProps {
-  name: string;
-  before: string | number;
-  after: string | number;
-  isLoss?: boolean;
-  testID: string;
-}
-
-function Change({ name, before, after, isLoss, testID }: ChangeProps) {
+function Change({
+  name,
+  before,
+  after,
+  testID,
+}: Record<'name' | 'before' | 'after' | 'testID', string>) {
   return (
     <Inline wrap style={styles.change}>
       <Text variant="caption">{name}</Text>
-      <Text
-        variant="label"
-        tone={isLoss ? 'loss' : undefined}
-        align="right"
-        style={styles.figures}
-        testID={testID}
-      >
+      <Text variant="label" align="right" style={styles.figures} testID={testID}>
         {before} → {after}
       </Text>
     </Inline>
@@ -67,6 +58,7 @@ function Change({ name, before, after, isLoss, testID }: ChangeProps) {
 }
 
 function CountChanges({ backup: { loss, counts } }: { backup: Incoming }) {
+  const here = loss.countsHere;
   const counted = [
     ['players', t`Players`],
     ['games', t`Games`],
@@ -74,18 +66,20 @@ function CountChanges({ backup: { loss, counts } }: { backup: Incoming }) {
   ] as const;
   return (
     <RuledBox>
-      <Stack gap="xs">
+      <Inline wrap justify="space-between">
         {counted.map(([collection, name]) => (
-          <Change
-            key={collection}
-            name={name}
-            before={loss.countsHere[collection]}
-            after={counts[collection]}
-            isLoss={counts[collection] < loss.countsHere[collection]}
-            testID={`preview-${collection}`}
-          />
+          <Stack key={collection} gap="none">
+            <Text variant="caption">{name}</Text>
+            <Text
+              variant="label"
+              tone={counts[collection] < here[collection] ? 'loss' : undefined}
+              testID={`preview-${collection}`}
+            >
+              {here[collection]} → {counts[collection]}
+            </Text>
+          </Stack>
         ))}
-      </Stack>
+      </Inline>
     </RuledBox>
   );
 }
