@@ -35,8 +35,20 @@ interface Props extends Omit<TextInputProps, 'style' | 'onSubmitEditing'> {
   ref?: Ref<TextInput>;
 }
 
-/** Android's selectTextOnFocus selects again when the field is first resized, mid-typing. */
-const SELECTS_BY_ITSELF = Platform.OS !== 'android';
+/**
+ * Elsewhere selectTextOnFocus can select mid-typing, which loses the first digits: Android's when the
+ * field is first resized, and a browser's from a timer.
+ */
+const SELECTS_BY_ITSELF = Platform.OS === 'ios';
+
+function selectAll(field: TextInput, length: number) {
+  if (Platform.OS !== 'web') return field.setSelection(0, length);
+  const input = field as unknown as HTMLInputElement;
+  const { value } = input;
+  input.select();
+  // Safari undoes a selection that is made during the tap.
+  setTimeout(() => field.isFocused() && input.value === value && input.select());
+}
 
 /** In a browser, a field of several lines submits by itself only if it also gives up the focus. */
 const submittingOnEnter = (submit?: () => void): TextInputProps => ({
@@ -105,8 +117,8 @@ export function TextField({
           {...(keepsPastedLines && submittingOnEnter(input.onSubmitEditing))}
           onFocus={(event) => {
             setFocused(true);
-            if (isFigure && !SELECTS_BY_ITSELF)
-              field.current?.setSelection(0, input.value?.length ?? 0);
+            if (isFigure && !SELECTS_BY_ITSELF && field.current)
+              selectAll(field.current, input.value?.length ?? 0);
             onFocus?.(event);
           }}
           onBlur={(event) => {
