@@ -12,6 +12,8 @@ import { useRefusalText } from './useRefusalText';
 
 interface Props {
   label: string;
+  /** Keeps the label for screen readers only. */
+  hideLabel?: boolean;
   value: Day;
   /** For the end of a range, which is not saved. */
   allowsFuture?: boolean;
@@ -20,7 +22,7 @@ interface Props {
 }
 
 /** Chooses a day. One that every action would refuse still comes through, and the field says why. */
-export function DateField({ label, value, allowsFuture, testID, onChange }: Props) {
+export function DateField({ label, hideLabel, value, allowsFuture, testID, onChange }: Props) {
   const describe = useRefusalText();
   const refusal = checkDay(value, now());
   const isAllowed = allowsFuture && refusal?.code === 'dateInFuture';
@@ -28,7 +30,7 @@ export function DateField({ label, value, allowsFuture, testID, onChange }: Prop
   return (
     <Stack gap="xs">
       <Stack gap="xs" align="flex-start">
-        <FieldLabel label={label} />
+        {!hideLabel && <FieldLabel label={label} />}
         <DatePicker
           label={label}
           value={value}

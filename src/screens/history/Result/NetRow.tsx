@@ -115,7 +115,7 @@ const styles = StyleSheet.create((theme) => ({
   row: {
     gap: theme.space.xs,
     paddingVertical: 2,
-    paddingLeft: theme.space.md,
+    paddingLeft: 10,
     paddingRight: 2,
     borderTopWidth: 1,
     borderTopColor: theme.colors.rule,
@@ -132,5 +132,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.control,
     backgroundColor: won ? theme.colors.gainTint : theme.colors.lossTint,
   }),
-  amount: { width: textWidth(104), maxWidth: '100%' },
+  amount: { width: textWidth(98), maxWidth: '100%' },
 }));

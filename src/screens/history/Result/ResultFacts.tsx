@@ -42,6 +42,7 @@ export function ResultFacts({ form, onChange }: Props) {
       <Inline wrap align="flex-start">
         <Stack style={styles.half}>
           <DateField
+            hideLabel
             label={t`Played on`}
             value={form.day}
             testID="result-day"
@@ -49,7 +50,9 @@ export function ResultFacts({ form, onChange }: Props) {
           />
         </Stack>
         <TextField
+          hideLabel
           label={t`Name (optional)`}
+          placeholder={t`Name (optional)`}
           style={styles.half}
           value={form.name}
           error={name.ok ? null : describe(name.refusal)}

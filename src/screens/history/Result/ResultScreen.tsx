@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { NavigationContainerRefContext } from '@react-navigation/native';
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { use, useState } from 'react';
 
 import { gameDayOf } from '../../../domain/days';
@@ -25,7 +25,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
     navigation.popTo('History');
     showToast(t`Result saved`, {
       label: t`Add another`,
-      onPress: () => root?.navigate('Result', { afterId: savedId }),
+      onPress: () => root?.dispatch(StackActions.push('Result', { afterId: savedId })),
     });
   }
 

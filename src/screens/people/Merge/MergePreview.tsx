@@ -31,6 +31,7 @@ export function MergePreview({ pair, accounts, onMerged, onClose }: Props) {
   const [keptName, mergedName] = [kept.name, merged.name];
   const merge = { keepId, mergedId: merged.id };
   const check = useMergeCheck(merge);
+  const refusal = check?.ok === false ? check.refusal : undefined;
   const { run, busy, failure } = useMergePlayers();
   const { isBusy } = useBackupJob();
   const describe = useRefusalText();
@@ -52,7 +53,7 @@ export function MergePreview({ pair, accounts, onMerged, onClose }: Props) {
   return (
     <BalancePreview
       title={t`Merge players`}
-      subtitle={t`${mergedName} becomes ${keptName}`}
+      subtitle={refusal ? undefined : t`${mergedName} becomes ${keptName}`}
       preview={
         check?.ok
           ? {
@@ -65,11 +66,11 @@ export function MergePreview({ pair, accounts, onMerged, onClose }: Props) {
       confirmLabel={t`Merge`}
       destructive
       busy={busy}
-      error={describe(check?.ok === false ? check.refusal : failure)}
+      error={describe(refusal ?? failure)}
       onConfirm={confirm}
       onClose={onClose}
     >
-      {check?.ok !== false && (
+      {!refusal && (
         <>
           <Paper role="radiogroup" aria-label={t`The player to keep`}>
             {pair.map((player, place) => (

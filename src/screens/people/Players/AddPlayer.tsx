@@ -29,6 +29,7 @@ export function AddPlayer({ autoFocus }: { autoFocus: boolean }) {
   return (
     <>
       <NameEntry
+        inFooter
         typed={typed}
         autoFocus={autoFocus}
         onPick={announce}

@@ -35,7 +35,7 @@ test.each([
   expect(screen.getByText('Ravi is archived')).toBeOnTheScreen();
   await tapId('confirm');
   await enter(field, 'Dev, gita\nUma');
-  expect(screen.getByText('Dev (new), Gita and Uma (new)')).toBeOnTheScreen();
+  expect(screen.getByText('Dev (new)\nGita\nUma (new)')).toBeOnTheScreen();
   await tapId('confirm');
   await enter(field, 'Rao, "Anna"');
   await tapId('one-name');

@@ -16,6 +16,7 @@ import type { TypedPlayer } from './useTypedPlayer';
 
 const MOST_OFFERED = 12;
 const MOST_SUGGESTED = 3;
+const UPWARD = { flexDirection: 'column-reverse' } as const;
 
 interface Props {
   typed: TypedPlayer;
@@ -29,6 +30,8 @@ interface Props {
   offersAll?: boolean;
   /** Takes no list of names. */
   single?: boolean;
+  /** Suggests above the field, which would otherwise move from under the thumb. */
+  inFooter?: boolean;
   error?: string;
   autoFocus?: boolean;
   label?: string;
@@ -43,6 +46,7 @@ export function NameEntry({
   chosenIds = [],
   offersAll,
   single,
+  inFooter,
   error,
   autoFocus,
   label = t`New player’s name`,
@@ -67,7 +71,7 @@ export function NameEntry({
 
   const icon = onOpen ? User : Plus;
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={inFooter && UPWARD}>
       <TextField
         hideLabel
         keepsPastedLines

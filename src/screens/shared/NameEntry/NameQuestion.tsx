@@ -3,7 +3,6 @@ import { plural, t } from '@lingui/core/macro';
 import { playerNamed } from '../../../domain/people';
 import type { Player } from '../../../domain/records/people';
 import { usePlayers } from '../../../state/queries/players';
-import { listOf } from '../../../text/lists';
 import { Button } from '../../../ui/Button';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import type { Question } from './useTypedPlayer';
@@ -53,7 +52,7 @@ export function NameQuestion({ question, single, onAdmit, onOneName, onCancel }:
   return (
     <ConfirmDialog
       title={plural(count, { one: 'Is that # player?', other: 'Is that # players?' })}
-      message={listOf(question.names.map((name) => fateOf(name, players)))}
+      message={question.names.map((name) => fateOf(name, players)).join('\n')}
       confirmLabel={plural(count, { one: 'Add # player', other: 'Add # players' })}
       onConfirm={() => onAdmit(question.names)}
       onCancel={onCancel}
