@@ -15,9 +15,15 @@ export const listCopyFiles = async (): Promise<StoredFile[]> =>
 export async function writeCopyFile(name: string, bytes: Uint8Array): Promise<void> {
   const file = new File(folder(), name);
   file.create({ intermediates: true, overwrite: true });
-  for (let from = 0; from < bytes.length; from += BYTES_PER_WRITE) {
-    if (from > 0) await giveTurn();
-    file.write(bytes.slice(from, from + BYTES_PER_WRITE), { append: true });
+  // On a full iPhone, `write` with `append` raises a native exception that ends the app.
+  const handle = file.open();
+  try {
+    for (let from = 0; from < bytes.length; from += BYTES_PER_WRITE) {
+      if (from > 0) await giveTurn();
+      handle.writeBytes(bytes.slice(from, from + BYTES_PER_WRITE));
+    }
+  } finally {
+    handle.close();
   }
   checkSize(file, bytes);
 }

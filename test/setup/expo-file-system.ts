@@ -58,9 +58,17 @@ export class File extends Path {
     if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
-  write(data, { append = false } = {}) {
-    const flag = append ? 'a' : 'w';
-    fs.writeFileSync(this.path, Buffer.from(data).subarray(0, disk.room), { flag });
+  write(data) {
+    fs.writeFileSync(this.path, Buffer.from(data).subarray(0, disk.room));
+  }
+  /** Unlike `write`, a handle reports a full disk on both systems. */
+  open() {
+    const writeBytes = (bytes) => {
+      const room = disk.room - this.size;
+      fs.appendFileSync(this.path, bytes.subarray(0, room));
+      if (bytes.length > room) throw new Error('No space left on device');
+    };
+    return { writeBytes, close() {} };
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));

@@ -89,7 +89,7 @@ test('a half-written copy is never listed, and goes when the next is stored', as
   await told('No safety copies yet');
 
   disk.room = 100;
-  await expect(storeCopy(made, 'import')).rejects.toThrow('Only part');
+  await expect(storeCopy(made, 'import')).rejects.toThrow('No space');
   expect(copiesOnDisk()).toEqual([]);
 });
 
