@@ -130,6 +130,23 @@ describe('listeners', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
+  test.each([
+    ['finds it saved', []],
+    ['commits something else', [create('groups', stored('groups'))]],
+  ])('read everything again when the write after a failed batch %s', async (_, changes) => {
+    const driver = driverOf(db);
+    jest.spyOn(driver, 'exec').mockImplementationOnce(async (script) => {
+      driver.sqlite.exec(script);
+      throw new Error('disk I/O error');
+    });
+    const heard: unknown[] = [];
+    db.onCommit(async (changed) => heard.push([changed, await readPlayers(db)]));
+    await expect(save(db, create('players', player('a')))).rejects.toThrow('I/O');
+    await save(db, ...changes);
+    await save(db);
+    expect(heard).toEqual([['everything', [player('a')]]]);
+  });
+
   test('cannot make a saved batch look failed', async () => {
     const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
     const next = jest.fn();

@@ -24,7 +24,7 @@ export interface Db {
   // The rest is for the modules of db/.
   /** Holds commits back, so that several reads see one state. It cannot be nested. */
   snapshot: Queue;
-  /** Joins the writer queue to change tables without models, and then notifies 'everything'. */
+  /** Joins the writer queue to change collections without models, and then notifies 'everything'. */
   rewrite(work: () => Promise<void>): Promise<void>;
   watermelon: Watermelon;
   connection: Connection;
@@ -54,6 +54,21 @@ export async function openDatabase(driver: Driver, pragmas = '', upgrade?: Upgra
   const writers = createQueue();
   const snapshot = createQueue();
   let closing: Promise<void> | undefined;
+  /** A commit has failed since the listeners last heard, and the file may have kept it. */
+  let isInDoubt = false;
+
+  async function announce(committed: Committed) {
+    const changed = isInDoubt ? 'everything' : committed;
+    isInDoubt = false;
+    for (const listener of [...listeners]) {
+      try {
+        await listener(changed);
+      } catch (error) {
+        // The batch is saved, so its commit must not report a failure.
+        console.error(error);
+      }
+    }
+  }
 
   async function change(committed: Committed, work: () => Promise<void>) {
     await snapshot(async () => {
@@ -62,19 +77,13 @@ export async function openDatabase(driver: Driver, pragmas = '', upgrade?: Upgra
       } catch (error) {
         // Only the file knows what a failing disk has kept.
         games.clear();
+        isInDoubt = true;
         throw toStorageError(error);
       }
       if (committed === 'everything') games.clear();
       else games.apply(committed);
     });
-    for (const listener of [...listeners]) {
-      try {
-        await listener(committed);
-      } catch (error) {
-        // The batch is saved, so its commit must not report a failure.
-        console.error(error);
-      }
-    }
+    await announce(committed);
   }
 
   const commit: Commit = async (changes) => {
@@ -84,7 +93,13 @@ export async function openDatabase(driver: Driver, pragmas = '', upgrade?: Upgra
   };
 
   return {
-    write: (work) => writers(() => work(commit)),
+    write: (work) =>
+      writers(async () => {
+        const result = await work(commit);
+        // A retry that finds its batch saved commits nothing. Reading any sooner could cost the form.
+        if (isInDoubt) await announce('everything');
+        return result;
+      }),
     onCommit(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

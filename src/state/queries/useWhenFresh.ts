@@ -11,5 +11,5 @@ export function useWhenFresh(act: () => unknown): () => void {
   useEffect(() => {
     if (requests > 0) latest();
   }, [requests, latest]);
-  return useCallback(() => void db.write(async () => request()), [db]);
+  return useCallback(() => void db.write(async () => undefined).then(request), [db]);
 }
