@@ -112,7 +112,7 @@ for (const theme of ['light', 'dark']) {
   });
 }
 
-test('a browser killed during an import reopens with all of the old books or all of the new', async ({
+test('a browser killed during an import reopens with all of the old book or all of the new', async ({
   device,
 }) => {
   test.slow();
@@ -129,7 +129,7 @@ test('a browser killed during an import reopens with all of the old books or all
   await device.kill();
 
   page = await device.launch('/settings');
-  // An export audits the whole of the books before it writes them.
+  // An export audits the whole book as it writes it.
   const download = page.waitForEvent('download');
   await tap(page, 'backup-export');
   await download;

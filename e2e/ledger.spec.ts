@@ -135,7 +135,7 @@ const TOUR = [
 ];
 
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`axe finds nothing in the books or their sheets, ${colorScheme}`, async ({ page }) => {
+  test(`axe finds nothing in the ledger or its sheets, ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
     await plantBook(page, generateSeason({ seed: 1, games: 60, players: 8, endsAt: Date.now() }));
     for (const [address, filled, ...steps] of TOUR) {

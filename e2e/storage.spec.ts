@@ -117,7 +117,7 @@ test.describe('a full quota', () => {
     expect((await auditedBook(page)).rounds).toHaveLength(3);
   });
 
-  test('halfway through an import leaves the books as they were', async ({ device, baseURL }) => {
+  test('halfway through an import leaves the book as it was', async ({ device, baseURL }) => {
     // Chromium reserves 1 MB for each file that is written: here the book, its journal and the
     // safety copy. That leaves too little for the book to grow.
     const ROOM = 3_000_000;
@@ -158,7 +158,7 @@ test.describe('a full quota', () => {
   }
 });
 
-test('books from a newer version are left untouched', async ({ page }) => {
+test('a book from a newer version is left untouched', async ({ page }) => {
   const USER_VERSION = POOL_HEADER + 60;
   const shiftVersion = (by: number) =>
     editBookFile(page, (file) => {
@@ -184,7 +184,7 @@ for (const [damage, edit] of Object.entries({
   'by being cut short': (file: Buffer) => file.subarray(0, POOL_HEADER + 16_384),
   'from its first byte': (file: Buffer) => file.fill(7, 0, 600),
 })) {
-  test(`a file damaged ${damage} is kept, and new books can be begun`, async ({ device }) => {
+  test(`a file damaged ${damage} is kept, and a new book can be begun`, async ({ device }) => {
     let page = await device.launch();
     await plantGame(page);
     await leaveApp(page);
@@ -207,7 +207,7 @@ for (const [damage, edit] of Object.entries({
   });
 }
 
-test('damaged books are restored from a backup, and the damaged file outlasts that', async ({
+test('a damaged book is restored from a backup, and the damaged file outlasts that', async ({
   device,
 }) => {
   let page = await device.launch();
@@ -241,7 +241,7 @@ test.describe('a screen that crashes', () => {
     await expect(at(page, 'crash')).toContainText('still there');
   });
 
-  test('offers a backup of all the books, and the way Home', async ({ page }) => {
+  test('offers a backup of the whole book, and the way Home', async ({ page }) => {
     await expectAccessible(page);
 
     const download = page.waitForEvent('download');
@@ -335,7 +335,7 @@ test('a tab that navigates away lets go, and waits its turn when it comes back',
   }
 });
 
-test('the books open after any number of hasty reloads', async ({ page }) => {
+test('the book opens after any number of hasty reloads', async ({ page }) => {
   await plantGame(page);
   for (let wait = 0; wait <= 300; wait += 25) {
     await page.goto('/', { waitUntil: 'commit' });

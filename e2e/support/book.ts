@@ -31,7 +31,7 @@ export async function auditedBook(page: Page): Promise<Book> {
   }
 }
 
-/** Picks a backup of these books on Settings, which leaves its confirmation open. */
+/** Picks a backup of this book on Settings, which leaves its confirmation open. */
 export async function chooseBackup(page: Page, book: Book): Promise<void> {
   const buffer = Buffer.from(valueOf(await writeBackup({ createdAt: 1, book }, () => undefined)));
   const chooser = page.waitForEvent('filechooser');

@@ -51,7 +51,7 @@ export const prefixWorker = (page: Page, code: string, worker = 'worker') =>
 /** From the next load on, the app neither looks for its file each second nor takes a spare copy. */
 export const stopPolling = (page: Page) => page.addInitScript('window.setInterval = () => 0');
 
-/** Rewrites the pool's file that holds the books, header included. The app must have been left. */
+/** Rewrites the pool's file that holds the book, header included. The app must have been left. */
 export async function editBookFile(page: Page, edit: (file: Buffer) => Buffer): Promise<void> {
   const [name, file] = holderOf(await readPool(page), 'books.db')!;
   await page.evaluate(
@@ -73,7 +73,7 @@ export async function editBookFile(page: Page, edit: (file: Buffer) => Buffer): 
   );
 }
 
-/** Opens Home on these books, written straight into the browser's file. */
+/** Opens Home on this book, written straight into the browser's file. */
 export async function plantBook(page: Page, book: Book): Promise<void> {
   const db = await openTestDatabase();
   await replaceBook(db, book);

@@ -17,7 +17,7 @@ interface Deletion {
   withPayments?: boolean;
 }
 
-/** Deletes a settled or discarded game, and reverses all that it put in the books. */
+/** Deletes a settled or discarded game, and reverses all that it put in the book. */
 export const deleteGame = previewable<Deletion>(async (context, { gameId, withPayments }) => {
   const { db } = context;
   const game = await findRecord(db, 'games', gameId);

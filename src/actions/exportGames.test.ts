@@ -16,7 +16,7 @@ async function database() {
   return db;
 }
 
-test('slices join into one table, whose scores and money match the books', async () => {
+test('slices join into one table, whose scores and money match the ledger', async () => {
   const steps = [];
   const bytes = await gamesCsv(await database(), ids, voice, (done) => steps.push(done));
   const text = Buffer.from(bytes).toString();

@@ -4,7 +4,7 @@ import { previewOf, type Preview } from '../domain/ledger/preview';
 import { accept, type Result } from '../domain/result';
 import type { Context, Previewable } from './context';
 
-/** What an action would do to the books, or why it would be refused. It writes nothing. */
+/** What an action would do to the book, or why it would be refused. It writes nothing. */
 export async function preview<Input>(
   context: Context,
   action: Previewable<Input>,

@@ -19,7 +19,7 @@ const manyPages = () => ({
   ),
 });
 
-test('books come back as they went in, with progress that rises to 1', async () => {
+test('a book comes back as it went in, with progress that rises to 1', async () => {
   const db = await openTestDatabase();
   const writing: number[] = [];
   const reading: number[] = [];
@@ -32,7 +32,7 @@ test('books come back as they went in, with progress that rises to 1', async () 
   }
 });
 
-test('a commit made while the books are read is not in them', async () => {
+test('a commit made while the book is read is not in it', async () => {
   const db = await openTestDatabase();
   await replaceBook(db, manyPages());
   let saving;
@@ -66,7 +66,7 @@ test.each([
   ['the disk fills', 'full', (db) => driverOf(db).sqlite.pragma('max_page_count = 1')],
   ['its commit fails', 'failed', (db) => failNextCommit(db, 'disk I/O error')],
   ['an id comes twice', 'invalid', (_, book) => book.rounds.push(book.rounds[0])],
-])('the old books and their totals stay whole when %s', async (_, kind, spoil) => {
+])('the old book and its totals stay whole when %s', async (_, kind, spoil) => {
   const db = await openTestDatabase();
   await replaceBook(db, oneOfEach());
   const book = manyPages();

@@ -173,7 +173,7 @@ export interface Column {
 
 export const COLLECTIONS = Object.keys(COLUMNS) as Collection[];
 
-/** Each table's columns, the id first. */
+/** Each collection's columns, the id first. */
 export const COLUMNS_OF = Object.fromEntries(
   COLLECTIONS.map((collection) => [
     collection,

@@ -75,7 +75,7 @@ test.each<[string, (db) => Promise<unknown>, RegExp]>([
   expect((await passesOf(read)).join()).toMatch(plan);
 });
 
-test('no change to the books walks a collection that grows with them', async () => {
+test('no change to the book walks a collection that grows with it', async () => {
   const { db, context } = await bookOfEveryKind();
   const { games, payments, expenses } = await readBook(db);
   async function previewAll() {

@@ -8,7 +8,7 @@ import { BOOK_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from '.
 const PRAGMAS =
   'pragma journal_mode = wal; pragma synchronous = full; pragma checkpoint_fullfsync = on';
 
-/** Opening books that are already open gives the same `Db`. */
+/** Opening a book that is already open gives the same `Db`. */
 export const openBook = ({ upgrade }: OpenOptions): Promise<Db> =>
   openOnce(() => openExpoDriver(BOOK_FILE), PRAGMAS, upgrade);
 
@@ -20,7 +20,7 @@ const storedFiles = (): File[] =>
     .map((suffix) => new File(folder(), BOOK_FILE + suffix))
     .filter((file) => file.exists);
 
-/** Closes the damaged database and keeps it under another name. `openBooks` then starts anew. */
+/** Closes the damaged database and keeps it under another name. `openBook` then starts anew. */
 export const setAsideDamagedBook = (): Promise<void> =>
   whileClosed(async () => {
     const prefix = `${SET_ASIDE}${Date.now()}-`;

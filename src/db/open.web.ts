@@ -23,7 +23,7 @@ const openWhenFree = (options: OpenOptions): Promise<Db> =>
 export async function openBook(options: OpenOptions): Promise<Db> {
   await holdTabLock(options.onBlocked);
   const db = await openWhenFree(options);
-  // Asks the browser not to evict the books when space runs low. It may refuse.
+  // Asks the browser not to evict the book when space runs low. It may refuse.
   navigator.storage.persist().catch(() => undefined);
   return db;
 }

@@ -5,7 +5,7 @@ import { createQueue } from './queue';
 import { toStorageError } from './storageError';
 
 export interface OpenOptions {
-  /** Called when another browser tab has the books. Opening goes on once that tab lets go. */
+  /** Called when another browser tab has the book. Opening goes on once that tab lets go. */
   onBlocked: () => void;
   upgrade: Upgrade;
 }
@@ -31,7 +31,7 @@ export const openOnce = (openDriver: () => Promise<Driver>, pragmas: string, upg
     return (opened = await openDatabase(await openDriver(), pragmas, upgrade));
   });
 
-/** Closes the books, and keeps them closed during `work` on their files. */
+/** Closes the book, and keeps it closed during `work` on its files. */
 export const whileClosed = (work: () => Promise<void>) =>
   inTurn(async () => {
     await opened?.close();

@@ -8,7 +8,7 @@ interface Total {
   columns: string;
   /** Fills the empty table from its sources. */
   recount: string;
-  /** For each source table: what adding the row `new` does, and what taking away `old` does. */
+  /** For each collection: what adding the row `new` does, and what taking away `old` does. */
   sources: Record<string, { add: string; take: string }>;
 }
 

@@ -17,7 +17,7 @@ import { simulate } from '../simulation/simulate';
 import { Tally } from '../simulation/tally';
 import { mangleBytes, mangleJson } from './mangle';
 
-/** Enough for the books to hold most kinds of record, and few enough to read in milliseconds. */
+/** Enough for the book to hold most kinds of record, and few enough to read in milliseconds. */
 const ACTIONS_IN_BOOK = 250;
 
 const quiet = () => undefined;
@@ -53,7 +53,7 @@ export async function fuzzBackups(seed, files, tally) {
           : encode(mangleJson(roll, json));
       const { ok, value, refusal } = await readBackup(bytes, quiet);
       tally.note(ok ? 'accepted' : refusal.code);
-      // A zip has a checksum, so it can give nothing but the books that went in.
+      // A zip has a checksum, so it can give nothing but the book that went in.
       if (ok && isZip) assert(isDeepStrictEqual(value.book, book), 'the books changed');
       if (ok) await checkUsable(db, value.book);
     } catch (error) {

@@ -159,7 +159,7 @@ function judge(write, isAcknowledged, earlierCopies, found) {
   return found.isInTransaction || wasCopying ? 'rolledBack' : 'notBegun';
 }
 
-/** The next write in turn, or an import, which restocks, when the books offer it no target. */
+/** The next write in turn, or an import, which restocks, when the book offers it no target. */
 async function prepare(kind, scene) {
   const write = await WRITES[kind](scene);
   if (!write) return prepare('import', scene);
@@ -168,7 +168,7 @@ async function prepare(kind, scene) {
 }
 
 /**
- * Kills a real browser in the middle of writes. After each kill the file must hold exactly the books
+ * Kills a real browser in the middle of writes. After each kill the file must hold exactly the book
  * before the write or exactly those after it, and the latter if the screen had acknowledged it.
  * No safety copy may be lost or broken, and a book that was replaced must have one.
  */

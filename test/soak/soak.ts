@@ -21,7 +21,7 @@ const IN_FULL = {
   'android-steps': 10_000,
 };
 
-/** Each seed begins with empty books, so that audits and restarts stay quick. */
+/** Each seed begins with an empty book, so that audits and restarts stay quick. */
 const ACTIONS_A_SEED = 2000;
 const BACKUPS_A_SEED = 500;
 const SEEDS_A_LINE = 25;

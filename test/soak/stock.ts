@@ -10,7 +10,7 @@ import { entries, rulesOf, valueOf } from '../play';
 /** All that the stock holds is dated before this, and all that the browser adds is dated after. */
 export const STOCKED_AT = Date.UTC(2024, 0, 1);
 
-/** The books after some real actions, run here and not in the browser. */
+/** The book after some real actions, run here and not in the browser. */
 export async function bookAfter(book, work, { newId, now }) {
   const context = { db: await openTestDatabase(), now, newId };
   await replaceBook(context.db, book);

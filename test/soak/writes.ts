@@ -8,8 +8,8 @@ import { entries } from '../play';
 import { daily, importFile, restore, upgrade } from './bookWrites';
 import { bookAfter } from './stock';
 
-// Each write takes the real screens up to its last tap, or gives nothing if the books offer it no
-// target. It names that `button`, the `sign` that tells a scorekeeper it is done, and the books `after`.
+// Each write takes the real screens up to its last tap, or gives nothing if the book offers it no
+// target. It names that `button`, the `sign` that tells a scorekeeper it is done, and the book `after`.
 
 const quiet = () => undefined;
 const sumOf = (records, figure) => records.reduce((sum, record) => sum + figure(record), 0);

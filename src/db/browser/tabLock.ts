@@ -25,7 +25,7 @@ async function take(onBlocked: () => void) {
   while (isWaiting) isWaiting = !(await ask({ signal: AbortSignal.timeout(ASK_AGAIN_MS) }));
 }
 
-/** Resolves once this is the one tab that has the books. */
+/** Resolves once this is the one tab that has the book. */
 export async function holdTabLock(onBlocked: () => void): Promise<void> {
   if (isWaiting) onBlocked();
   try {

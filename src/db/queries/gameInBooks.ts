@@ -3,7 +3,7 @@ import type { Db } from '../database';
 import { findRecord, findWhere } from '../read';
 import { readBookedBy, readPosted } from './booked';
 
-/** A settled game and all that it has in the books. */
+/** A settled game and all that it has in the book. */
 export async function readGameInBooks(db: Db, gameId: string): Promise<GameInBooks | undefined> {
   const [game, [settlement], results, corrections, payments] = await Promise.all([
     findRecord(db, 'games', gameId),

@@ -8,7 +8,7 @@ const loser = (round) => Object.keys(round.scores).find((id) => round.kinds[id] 
 const countedRound = (book) => book.rounds.find(loser);
 const withdrawal = (book) => book.welfareEntries.find((entry) => entry.kind === 'withdrawal');
 
-test('untouched books pass, whatever the order of their records', () => {
+test('an untouched book passes, whatever the order of its records', () => {
   const book = JSON.parse(season);
   Object.values(book).forEach((records) => records.reverse());
   expect(audit(book)).toBeNull();

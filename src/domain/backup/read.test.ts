@@ -34,7 +34,7 @@ function edited(edit) {
   return JSON.stringify(data);
 }
 
-/** A way to read or set one value of the file, by its table, its row and its field. */
+/** A way to read or set one value of the file, by its collection, its row and its field. */
 function cell(data, collection, row, field) {
   const { fields, rows } = data.pages.find((page) => page.table === collection);
   const place = fields.indexOf(field);
@@ -262,7 +262,7 @@ test('a bad score is placed by its game, round and player', async () => {
   expect(refusal).toMatchObject({ place: 0, playedAt: game.startedAt, field: `scores › ${name}` });
 });
 
-test('a mangled file gives the same books or a refusal, and a mangled value never crashes', async () => {
+test('a mangled file gives the same book or a refusal, and a mangled value never crashes', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.nat(file.length - 1),

@@ -18,7 +18,7 @@ export interface GameInBooks {
 export const entriesOfGame = ({ posted, corrections }: GameInBooks) =>
   [posted, ...corrections].flatMap(({ ledger }) => ledger);
 
-/** Takes a game's money and statistics out of the books. Its payments are left to the caller. */
+/** Takes a game's money and statistics out of the book. Its payments are left to the caller. */
 export const unsettle = ({ settlement, results, posted, corrections }: GameInBooks): Change[] => [
   remove('settlements', settlement.id),
   ...results.map(({ id }) => remove('results', id)),

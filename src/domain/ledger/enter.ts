@@ -9,14 +9,14 @@ import {
   type Postings,
 } from './postings';
 
-/** What is needed to write in the books: the time, fresh ids and the order of recording. */
+/** What is needed to write in the book: the time, fresh ids and the order of recording. */
 export interface Stamp {
   now: number;
   newId: () => string;
   nextSeq: () => number;
 }
 
-/** The entries that a record has in the books. */
+/** The entries that a record has in the book. */
 export interface Posted {
   ledger: readonly LedgerEntry[];
   welfare: readonly WelfareEntry[];

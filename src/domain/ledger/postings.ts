@@ -94,7 +94,7 @@ export const postingsOf = <K extends LedgerKind>({ kind, record }: LedgerRecord<
 export const playersIn = <K extends LedgerKind>({ kind, record }: LedgerRecord<K>): string[] =>
   EFFECTS[kind](record).ledger?.sides.flatMap(([playerId]) => playerId ?? []) ?? [];
 
-/** What a game should have in the books as it now stands. */
+/** What a game should have in the book as it now stands. */
 export function gamePostings(game: AnyGame, { id, lines, welfareAmount }: Settlement): Postings {
   if (game.voided || game.alreadyPaid) return { ledger: [], welfare: [] };
   return entriesFor(

@@ -6,7 +6,7 @@ import type { Player } from '../records/people';
 import type { Posted } from './enter';
 import { balanceIn, netByPlayer, totalOf, type Position } from './position';
 
-/** The entries that a batch puts in the books, and those that it replaces or removes. */
+/** The entries that a batch puts in the book, and those that it replaces or removes. */
 export interface Moves {
   added: Posted;
   taken: Posted;
@@ -17,7 +17,7 @@ interface Move {
   after: Paise;
 }
 
-/** What a batch would do to the books. */
+/** What a batch would do to the book. */
 export interface Preview {
   /** Those that change. */
   balances: (Move & { playerId: string })[];

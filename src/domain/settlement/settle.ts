@@ -26,7 +26,7 @@ const clearingOf = ({ playerId, net }: SettlementLine) => ({
   advance: ZERO,
 });
 
-/** Puts a game's figures in the books, with the payments that are made on the spot. */
+/** Puts a game's figures in the book, with the payments that are made on the spot. */
 export function enterSettlement(
   game: AnyGame,
   { outcome, results }: Figures,

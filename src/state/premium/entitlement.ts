@@ -35,7 +35,7 @@ let attached: { db: Db; billing?: Billing } | undefined;
 
 /**
  * Reads the cached status, before the first screen. Call it once, with the device's own database:
- * premium stays there whichever books are attached later.
+ * premium stays there whichever book is attached later.
  */
 export async function attachPremium(db: Db): Promise<void> {
   const cached = await findRecord(db, 'entitlements', 'entitlement');

@@ -5,7 +5,7 @@ import { heldSettings } from '../queries/settings';
 import { contextAtom, store } from './book';
 import { enterSample } from './sample';
 
-/** Shows made-up books, held in memory, in place of the real ones. Those are not touched. */
+/** Shows a made-up book, held in memory, in place of the real one. That is not touched. */
 export async function openSample(): Promise<void> {
   const real = store.get(contextAtom);
   if (!real) return;

@@ -9,7 +9,7 @@ import { attachBook, contextAtom, store } from './book';
 import { readHomeEarly } from '../queries/home';
 import { attachPremium } from '../premium/entitlement';
 
-/** `blocked` is another browser tab holding the books. Opening goes on when it lets go. */
+/** `blocked` is another browser tab holding the book. Opening goes on when it lets go. */
 export type StorageProblem = StorageError['kind'] | 'blocked';
 
 const problemAtom = atom<StorageProblem | null>(null);
@@ -19,7 +19,7 @@ const damageAtom = atom(false);
 
 const setDamageMet = (isMet: boolean) => store.set(damageAtom, isMet);
 
-/** Where the screens start afresh after other books have been attached, and how often they have. */
+/** Where the screens start afresh after another book has been attached, and how often they have. */
 const restartAtom = atom<{ count: number; path: string } | null>(null);
 
 export const useRestart = () => useAtomValue(restartAtom);
@@ -49,7 +49,7 @@ const upgrade: Upgrade = async (connection, version) => {
 export async function openAndAttachBook(): Promise<void> {
   try {
     const db = await openBook({ onBlocked: () => store.set(problemAtom, 'blocked'), upgrade });
-    // The books' arrival paints Home, where a subscriber must never glimpse the banner.
+    // The book's arrival paints Home, where a subscriber must never glimpse the banner.
     await attachBook(db, attachPremium(db), readHomeEarly(db));
     db.onDamage(() => setDamageMet(true));
     store.set(problemAtom, null);
@@ -62,7 +62,7 @@ export const useDamage = () => useAtomValue(damageAtom);
 
 export const ignoreDamage = () => setDamageMet(false);
 
-/** Keeps the damaged file and opens empty books in its place. Rejects if the file cannot be moved. */
+/** Keeps the damaged file and opens an empty book in its place. Rejects if the file cannot be moved. */
 export async function beginNewBook(): Promise<void> {
   // The screens go first, since their database is about to close.
   store.set(problemAtom, 'damaged');

@@ -5,7 +5,7 @@ import { attachBook, contextAtom, store } from './book';
 import { readHomeEarly } from '../queries/home';
 import { restartScreensAt } from './opening';
 
-/** The sample's database, and the real books that wait behind it. */
+/** The sample's database, and the real book that waits behind it. */
 const visitAtom = atom<{ sample: Db; book: Db } | null>(null);
 
 export const isSampleAtom = atom((get) => {

@@ -7,7 +7,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { Screen } from '../../../ui/Screen';
 import { LeaveSampleButton } from './SampleStrip';
 
-/** A backup made or restored in the sample would mix it with real books, so Settings stays shut. */
+/** A backup made or restored in the sample would mix it with the real book, so Settings stays shut. */
 export function notInSample(SettingsScreen: ComponentType) {
   return function GuardedSettings() {
     if (!useIsSample()) return <SettingsScreen />;

@@ -14,7 +14,7 @@ import { contextAtom, store } from '../../../state/session/book';
 jest.mock('../../../db/expoDriver', () => ({ openExpoDriver: jest.fn() }));
 jest.mocked(openExpoDriver).mockImplementation(async (file) => openTestDriver(file));
 
-test('a round played in the sample never reaches the real books', async () => {
+test('a round played in the sample never reaches the real book', async () => {
   const { db } = await renderApp();
   await tapAll('open-sample resume-game add-round');
   await tapAll('win-4 drop-1 drop-2 drop-3 save-round');

@@ -41,7 +41,7 @@ async function openSettings() {
 
 const storedMark = (db) => db.write(() => findRecord(db, 'backupMarks', 'backup'));
 
-test('an export is shared once, holds all the books, and is remembered', async () => {
+test('an export is shared once, holds the whole book, and is remembered', async () => {
   await openSettings();
   await press('backup-export');
   await press('backup-export');
@@ -145,7 +145,7 @@ test('a closed picker says nothing, and a damaged file is refused and not kept',
 test.each([
   ['the safety copy does not fit', () => (disk.room = 100), /safety copy could not be kept/],
   ['the commit fails', failNextCommit, /out of space/],
-])('the books and the earlier safety copy stay when %s', async (_, spoil, words) => {
+])('the book and the earlier safety copy stay when %s', async (_, spoil, words) => {
   await writeCopyFile('1', KEPT);
   const db = await openSettings();
   await choose(KEPT);

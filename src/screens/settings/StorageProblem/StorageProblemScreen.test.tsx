@@ -52,7 +52,7 @@ async function launch() {
 const press = (name: string) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
-test('books from a newer version ask for an update, and open once they can', async () => {
+test('a book from a newer version asks for an update, and opens once it can', async () => {
   await (await openTestDatabase(file())).close();
   const { sqlite } = openTestDriver(file());
   const version = sqlite.pragma('user_version', { simple: true });
