@@ -5,7 +5,7 @@ import { emptyBook } from '../../domain/records/collections';
 import { replaceBook } from '../bulk';
 import { readHistory, readHistoryIds, readNight } from './history';
 
-const EVERY = { playerIds: null, type: null, from: FIRST_DAY, to: LAST_DAY };
+const EVERY = { type: null, from: FIRST_DAY, to: LAST_DAY };
 
 /** Discarded games, given as [day of March, type, players]. */
 async function gamesAt(...starts) {
@@ -34,7 +34,7 @@ test('filters pick by type, player and day, and a night is all the games of its 
   const ids = async (games) => (await games).map(({ game }) => game.id);
   const found = (filter) => ids(readHistory(db, { ...EVERY, ...filter }, 9));
   expect(await found({ type: 'points' })).toEqual(['g2', 'g0']);
-  expect(await found({ playerIds: ['C'] })).toEqual(['g2']);
+  expect(await found({ playerId: 'C' })).toEqual(['g2']);
   expect(await found({ from: '2027-03-01', to: '2027-03-02' })).toEqual(['g2', 'g0', 'g3']);
   expect(await ids(readNight(db, 'g2'))).toEqual(['g0', 'g2']);
   expect(await readNight(db, 'gone')).toEqual([]);

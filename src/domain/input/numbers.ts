@@ -4,7 +4,7 @@ import { paise, type Paise } from '../money/paise';
 import { accept, refuse, type Result } from '../result';
 import type { NumberRefusal } from './refusal';
 
-export type DecimalMark = '.' | ',';
+type DecimalMark = '.' | ',';
 
 const LONGEST_TEXT = 60;
 

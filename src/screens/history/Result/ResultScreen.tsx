@@ -25,7 +25,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
     navigation.popTo('History');
     showToast(t`Result saved`, {
       label: t`Add another`,
-      onPress: () => root?.dispatch(StackActions.push('Result', { afterId: savedId })),
+      onPress: () => root?.dispatch(StackActions.push(route.name, { afterId: savedId })),
     });
   }
 
