@@ -75,6 +75,7 @@ export function ExpenseForm({ title, old, ...props }: Props) {
   const { shares, unreadable } = readShares(fields, amount, listed, money);
   const left = paise(by === 'shares' ? amount - totalOf(shares) : 0);
   const [wrongShare] = [...unreadable].map(([who, why]) => factLine(nameOf(who), describe(why)));
+  const date = isDay(day) ? dayText(day) : undefined;
   const missing = payerId === undefined ? t`Choose who paid.` : wrongShare;
 
   function submit() {
@@ -86,11 +87,10 @@ export function ExpenseForm({ title, old, ...props }: Props) {
 
   return (
     <Screen
+      noToasts
       title={title}
       // The header stays in view while shares are typed, and takes no room from them.
-      subtitle={
-        left !== 0 ? describe({ code: 'sharesDoNotAddUp', left }) : isDay(day) ? dayText(day) : ' '
-      }
+      subtitle={left === 0 ? date : describe({ code: 'sharesDoNotAddUp', left })}
       footer={
         <>
           {tried && missing ? <Notice message={missing} /> : form.notice}

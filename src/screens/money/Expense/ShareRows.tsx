@@ -1,21 +1,17 @@
 import { t } from '@lingui/core/macro';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Paise } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
 import { useMoney } from '../../../state/queries/settings';
+import { AmountCell } from '../../../ui/AmountCell';
 import { Tick } from '../../../ui/ChoiceRow';
-import { displayFace } from '../../../ui/font';
 import { PlayerChip } from '../../../ui/PlayerChip';
 import { Text } from '../../../ui/Text';
-import { textWidth } from '../../../ui/textWidth';
 import { Touchable } from '../../../ui/Touchable';
 
 // Closer ruled than a Row, so that six shares fit above the button of a small phone.
-
-/** Room for five digits and paise, at the usual text size. */
-const FIELD_WIDTH = 96;
 
 interface Props {
   player: Player;
@@ -61,13 +57,10 @@ export function TypedShareRow(
       <Text variant="figureSmall" tone="muted">
         {useMoney().currency}
       </Text>
-      <TextInput
-        aria-label={t`${{ name: player.name }}’s share`}
-        aria-invalid={isWrong}
-        inputMode="decimal"
-        autoComplete="off"
+      <AmountCell
+        label={t`${{ name: player.name }}’s share`}
+        isWrong={isWrong}
         testID={`typed-portion-${place}`}
-        style={[styles.field, isWrong && styles.wrong]}
         value={text}
         onChangeText={onChange}
       />
@@ -87,17 +80,4 @@ const styles = StyleSheet.create((theme) => ({
   },
   padded: { paddingRight: theme.space.md },
   name: { flex: 1 },
-  field: {
-    ...displayFace,
-    alignSelf: 'stretch',
-    width: textWidth(FIELD_WIDTH),
-    minHeight: theme.size.target,
-    paddingHorizontal: theme.space.md,
-    paddingVertical: 0,
-    fontSize: 20,
-    textAlign: 'right',
-    color: theme.colors.text,
-    backgroundColor: theme.colors.sunken,
-  },
-  wrong: { color: theme.colors.loss, backgroundColor: theme.colors.lossTint },
 }));

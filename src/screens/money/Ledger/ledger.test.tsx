@@ -112,7 +112,7 @@ test('entries are found by name, kind and date, and closing the search brings al
     waitFor(() => expect(screen.queryAllByTestId(/^entry-/)).toHaveLength(count));
   expect(screen.queryByTestId('search')).toBeNull();
   await tapId('find-entries');
-  typeInto('search', 'jose');
+  await act(async () => typeInto('search', 'jose'));
   await expectEntries(2);
   await tapId('kind-payment');
   await expectEntries(1);
@@ -196,7 +196,7 @@ test('a withdrawal needs a reason and the money, and leaves the box short while 
   expect(await screen.findByText('In ₹10 · Out ₹0')).toBeOnTheScreen();
 });
 
-test('money that the fund has spent cannot be taken back out of it', async () => {
+test('removing money that the fund has spent warns first, and leaves it overspent', async () => {
   const { db, navigation } = await open('/players/A');
   await tapId('write-off');
   await saveAmount('5', 'A gift');
@@ -205,11 +205,12 @@ test('money that the fund has spent cannot be taken back out of it', async () =>
   await saveAmount('7', 'Donation');
   await tapId('withdraw');
   await saveAmount('20', 'Sweets');
-  await tapAll('welfare-deposit remove-entry confirm');
-  expectError('The welfare fund would be ₹5 short.');
-  await tapAll('cancel close-sheet welfare-writeOff remove-entry confirm');
-  expectError('The welfare fund would be ₹3 short.');
-  expect(await readFund(db)).toBe(2_00);
+  await tapAll('welfare-deposit remove-entry');
+  expect(await screen.findByTestId('fund-overspent')).toHaveTextContent(/overspent by ₹5\./);
+  await tapAll('confirm welfare-writeOff remove-entry confirm');
+  expect(screen.getByTestId('overspent')).toHaveTextContent('The fund is overspent by ₹10.');
+  expect(screen.queryByTestId('opening-gap')).toBeNull();
+  expect(await readFund(db)).toBe(-10_00);
 });
 
 test('closing a half-filled sheet asks first, and a double tap deposits once', async () => {
