@@ -48,7 +48,7 @@ test('an archived player’s name makes no second person', async () => {
   await renderApp('/new', keeper.db);
   typeInto('player-name', 'c');
   await tapId('add-player');
-  expect(screen.getByTestId('error')).toHaveTextContent(/^C is archived. Restore them/);
+  expect(screen.getByTestId('confirm')).toHaveTextContent('Restore C');
   expect(screen.queryByTestId('seat-0')).toBeNull();
 });
 
