@@ -3,7 +3,7 @@ import { checkDay, dayOf, type Day } from '../domain/days';
 import { enter, enterAnew, strikeOut, type Booked, type Stamp } from '../domain/ledger/enter';
 import { without, type Position } from '../domain/ledger/position';
 import { playersIn, type LedgerKind, type RecordOfKind } from '../domain/ledger/postings';
-import { isDerived, reversalsAfterEdit } from '../domain/ledger/reversal';
+import { isDerived, makesDebt, reversalsAfterEdit } from '../domain/ledger/reversal';
 import { written, type Change } from '../domain/records/changes';
 import { accept, refuse, type Result } from '../domain/result';
 import { ALREADY_DONE, NOT_FOUND, nextStamp, previewable } from './context';
@@ -56,6 +56,8 @@ export const recording = <K extends LedgerKind, Input extends Dated>(form: Form<
     return repeat ? ALREADY_DONE : changesFor(form, input, position, stamp);
   });
 
+const debtOf = (old: Booked) => (makesDebt(old) ? [...old.ledger, ...old.welfare] : []);
+
 /** Takes the whole form again, with the id of the record. */
 export const editing = <K extends LedgerKind, Input extends Dated>(form: Form<K, Input>) =>
   previewable<Typed<Input>>(async (context, input) => {
@@ -75,12 +77,7 @@ export const editing = <K extends LedgerKind, Input extends Dated>(form: Form<K,
       reversals,
     );
     if (!dropped.ok) return dropped;
-    return withReversals(
-      db,
-      [...edit.value, ...dropped.value],
-      [...old.ledger, ...old.welfare],
-      stamp,
-    );
+    return withReversals(db, [...edit.value, ...dropped.value], debtOf(old as Booked), stamp);
   });
 
 /** Removes a payment, an expense, an adjustment or a fund movement, with all its sides. */
@@ -93,7 +90,7 @@ export const removeRecord = previewable<{ id: string }>(async (context, { id }) 
   ]);
   if (!old) return ALREADY_DONE;
   if (isDerived(old)) return refuse({ code: 'entryNotManual' });
-  return withReversals(db, [old, ...reversals].flatMap(strikeOut), old.ledger, stamp);
+  return withReversals(db, [old, ...reversals].flatMap(strikeOut), debtOf(old), stamp);
 });
 
 /** Mends the day of a correction or a reversal, which have no form of their own. */

@@ -1,9 +1,9 @@
 import { failNextCommit } from '../../test/database';
-import { entries } from '../../test/play';
+import { entries, rulesOf } from '../../test/play';
 import { scorekeeper } from '../../test/scorekeeper';
 import { readGameLog } from '../db/queries/games';
 import { findRecord } from '../db/read';
-import { addRound, discardGame, reopenGame, saveDraft, undo } from './play';
+import { addRound, changeRules, discardGame, reopenGame, saveDraft, undo } from './play';
 
 const scores = entries({ A: 0, B: 20, C: 40 });
 
@@ -46,4 +46,15 @@ test('a settled game cannot be reopened or discarded', async () => {
   for (const action of [reopenGame, discardGame]) {
     expect(await refusal(action, { gameId })).toEqual({ code: 'wrongState', state: 'settled' });
   }
+});
+
+test('a change of rules that rolls rounds back drops the draft', async () => {
+  const { db, run, start } = await scorekeeper();
+  const gameId = await start('pool201');
+  for (const roundId of ['1', '2', '3']) await run(addRound, { gameId, roundId, entries: scores });
+  await run(saveDraft, { gameId, roundId: '4', entries: entries({ B: 2 }) });
+  const resolution = { mode: 'rollBack' };
+  await run(changeRules, { gameId, type: 'pool51', rules: rulesOf('pool51'), resolution });
+  expect((await readGameLog(db, gameId)).rounds).toHaveLength(2);
+  expect(await findRecord(db, 'drafts', gameId)).toBeUndefined();
 });

@@ -29,17 +29,20 @@ const leavesNoTrace = ({ game, rounds }: GameLog) =>
 
 /** Makes an action of one of the rules' moves. `alongside` may add to its batch, or refuse it. */
 const gameAction =
-  <Input>(move: Move<Input>, alongside?: Alongside): GameAction<Input> =>
+  <Input>(move: Move<Input>, ...alongside: Alongside[]): GameAction<Input> =>
   ({ db, now }, input) =>
     db.write(async (commit) => {
       const before = await readGameLog(db, input.gameId);
       if (!before) return NOT_FOUND;
       const after = move(before, input, now());
       if (!after.ok || after.value === before) return after;
-      const more = (await alongside?.(db, before, after.value)) ?? accept([]);
-      if (!more.ok) return more;
-      const kept = leavesNoTrace(after.value) ? null : after.value;
-      await commit([...logChanges(before, kept), ...more.value]);
+      const changes = logChanges(before, leavesNoTrace(after.value) ? null : after.value);
+      for (const decide of alongside) {
+        const more = await decide(db, before, after.value);
+        if (!more.ok) return more;
+        changes.push(...more.value);
+      }
+      await commit(changes);
       return after;
     });
 
@@ -84,7 +87,7 @@ export const correctRound = gameAction(correction.correctRound, dropDraftIfRewou
 export const addSeatEvent = gameAction(play.addSeatEvent, checkNewcomers);
 export const undo = gameAction(play.undo, dropDraftIfRewound);
 export const arrangeTable = gameAction(lifecycle.arrangeTable, checkNewcomers);
-export const changeRules = gameAction(correction.changeRules, changeGroupRules);
+export const changeRules = gameAction(correction.changeRules, changeGroupRules, dropDraftIfRewound);
 export const relabelGame = gameAction(lifecycle.relabelGame);
 export const endGame = gameAction(
   (log, _, now) => lifecycle.endGame(log, now),

@@ -171,3 +171,21 @@ describe('a write-off of 100 of which 40 was taken back', () => {
     expect(await standing()).toEqual([60, 0, 0, 0, 100]);
   });
 });
+
+test('a payment that follows its seat takes a write-off back, though no net changes', async () => {
+  const gameId = await books.game([[0, 40, 40]], { paid: 'B' });
+  await books.writeOff('C', 40);
+  await books.correct(gameId, [[reseat, { seat: 1, playerId: 'C' }]]);
+  expect(await standing()).toEqual([-80, 40, 0, 0, 100]);
+});
+
+test('an expense keeps its place while it is wholly the fund’s', async () => {
+  const dinner = { payerId: null, amount: 30_00, reason: 'Dinner' };
+  const borne = { by: 'equal', playerIds: ['B'] };
+  const id = await books.record(recordExpense, { ...dinner, borne });
+  await books.open('C', -30);
+  await books.writeOff('C', 30);
+  await books.run(editExpense, { ...dinner, id, borne: { by: 'fund' } });
+  await books.run(editExpense, { ...dinner, id, borne: { ...borne, playerIds: ['C'] } });
+  expect(await standing()).toEqual([0, 0, 0, 0, 100]);
+});

@@ -50,7 +50,7 @@ export function post(
   const first = old.ledger[0] ?? old.welfare[0];
   return [
     ...over('ledgerEntries', old.ledger, postings.ledger, first?.seq),
-    ...over('welfareEntries', old.welfare, postings.welfare, old.welfare[0]?.seq),
+    ...over('welfareEntries', old.welfare, postings.welfare, (old.welfare[0] ?? first)?.seq),
   ];
 }
 

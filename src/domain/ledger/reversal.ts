@@ -1,7 +1,7 @@
 import { dayOf } from '../days';
 import { magnitude, paise } from '../money/paise';
 import type { Change } from '../records/changes';
-import type { Adjustment, LedgerEntry } from '../records/ledger';
+import type { Adjustment } from '../records/ledger';
 import { accept, refuse, type Result } from '../result';
 import { isWithin } from './adjustment';
 import { strikeOut, type Booked, type Stamp } from './enter';
@@ -9,9 +9,9 @@ import { netByPlayer, totalOf } from './position';
 import { postingsOf, type LedgerRecord } from './postings';
 import type { Moves } from './preview';
 
-/** Whether a game, an expense or an opening balance posted it. */
-const makesDebt = ({ kind, isOpening }: LedgerEntry) =>
-  isOpening || (kind !== 'payment' && kind !== 'adjustment');
+/** Beside games, only a change to one of these takes write-offs back. */
+export const makesDebt = ({ kind, record }: LedgerRecord): boolean =>
+  kind === 'expense' || (kind === 'adjustment' && record.kind === 'opening');
 
 /** The one that is nearer to zero, or zero if their signs differ. */
 const overlap = (a: number, b: number) =>
@@ -30,7 +30,6 @@ export function reversalsFor(
   later: readonly Adjustment[],
   { now, newId }: Stamp,
 ): Adjustment[] {
-  if (![...added.ledger, ...taken.ledger].some(makesDebt)) return [];
   const writeOffs = later.filter(({ kind }) => kind === 'writeOff');
   const moved = netByPlayer(added.ledger, taken.ledger);
   const reversals: Adjustment[] = [];
