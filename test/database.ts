@@ -12,6 +12,8 @@ export interface TestDriver extends Driver {
 
 export function openTestDriver(file = ':memory:'): TestDriver {
   const sqlite = new Sqlite(file);
+  // Preparing takes longer than most reads. A pragma does its work then, so only these are kept.
+  const selects = new Map<string, Sqlite.Statement>();
   const driver: TestDriver = {
     sqlite,
     async exec(script) {
@@ -22,7 +24,8 @@ export function openTestDriver(file = ':memory:'): TestDriver {
       throw new Error(failure);
     },
     async all(sql, params) {
-      const statement = sqlite.prepare(sql);
+      const statement = selects.get(sql) ?? sqlite.prepare(sql);
+      if (/^\s*select/.test(sql)) selects.set(sql, statement);
       // Copied, since Jest's strict matchers tell a native module's objects from a test's own.
       return Array.from(statement.all(params), (row) => ({ ...(row as Row) }));
     },

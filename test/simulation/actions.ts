@@ -28,10 +28,13 @@ async function merge({ db }, input) {
   return checked;
 }
 
+/** Those that can move no money. */
+export const PLAY_ACTIONS = { ...startGame, ...playActions };
+
 /** Every action that changes a book. */
 export const ACTIONS = {
   ...{ ...adjustments, ...expenses, ...payments, ...welfare, redateRecord, removeRecord },
-  ...{ ...startGame, ...playActions, ...settleGame, ...results },
+  ...{ ...PLAY_ACTIONS, ...settleGame, ...results },
   ...{ ...correctionActions, ...dropUntouchedCopy, ...deleteGame },
   ...{ ...groups, ...playerActions, ...settings, merge },
 };

@@ -69,7 +69,11 @@ function closings(entries) {
 export async function compareStatements(db, model) {
   const inModel = (amountOf) =>
     closings([...model.facts.values()].map((fact) => ({ day: fact.day, amount: amountOf(fact) })));
-  same("the fund's statement", closings(await readWelfareLines(db)), inModel(({ fund }) => fund));
+  same(
+    "the fund's statement",
+    closings(await readWelfareLines(db)),
+    inModel(({ fund }) => fund),
+  );
   for (const id of model.players.keys()) {
     const lines = await readStatement(db, id, Number.MAX_SAFE_INTEGER);
     same(
@@ -86,7 +90,13 @@ export async function compareBlockers(db, gameId, payments) {
   same(`what is against game ${gameId}`, idsOf(await readBlockers(db, gameId)), idsOf(payments));
 }
 
-const labelOf = ({ type, day, name, voided, order, playerIds = order }) => [type, day, name, voided, playerIds];
+const labelOf = ({ type, day, name, voided, order, playerIds = order }) => [
+  type,
+  day,
+  name,
+  voided,
+  playerIds,
+];
 
 function moveOf({ round, seatEvent }) {
   if (seatEvent) return [seatEvent.id, seatEvent.kind, seatEvent.playerId];
@@ -99,7 +109,7 @@ function viewInApp(log, draft) {
   const { table } = replay(log);
   return [
     [state, reopened, startedAt, dealerOf(log.game, table), sorted(rules)],
-labelOf(log.game),
+    labelOf(log.game),
     table.seats.map(({ playerId, status, total, reentries }) => [
       playerId,
       status,
@@ -117,7 +127,7 @@ function viewInModel(game) {
   const seatOf = (id) => table.seats.get(id);
   return [
     [state, reopened, startedAt, table.nextDealer(), sorted(rules)],
-labelOf(game),
+    labelOf(game),
     order.map((id) => [id, seatOf(id).status, seatOf(id).total, seatOf(id).reentries]),
     moves.map(({ id, marks, kind, playerId }) =>
       marks ? [id, sorted(marks)] : [id, kind, playerId],
@@ -146,7 +156,13 @@ export function compareBook(book, model) {
   const settings = { ...book.settings[0], ...book.settings[0]?.penalties };
   for (const [name, value] of Object.entries(model.settings)) same(name, settings[name], value);
 
-  const payment = ({ fromId, toId, amount, advance, gameId }) => [fromId, toId, amount, advance, gameId];
+  const payment = ({ fromId, toId, amount, advance, gameId }) => [
+    fromId,
+    toId,
+    amount,
+    advance,
+    gameId,
+  ];
   same('payments', byId(book.payments, payment), byId(model.ofKind('payment'), payment));
 
   same('games', byId(book.games, labelOf), byId(model.allGames(), labelOf));

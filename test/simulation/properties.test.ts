@@ -52,13 +52,16 @@ async function cashIn(books) {
   return fund - total(balances);
 }
 
-test.each(SEEDS)('a corrected game leaves what entering it rightly would (seed %i)', async (seed) => {
-  const { books, correct, enteredRightly } = await withMistake(seed);
-  const right = await figuresOf((await enteredRightly()).books);
-  expect(await figuresOf(books)).not.toEqual(right);
-  await correct();
-  expect(await figuresOf(books)).toEqual(right);
-});
+test.each(SEEDS)(
+  'a corrected game leaves what entering it rightly would (seed %i)',
+  async (seed) => {
+    const { books, correct, enteredRightly } = await withMistake(seed);
+    const right = await figuresOf((await enteredRightly()).books);
+    expect(await figuresOf(books)).not.toEqual(right);
+    await correct();
+    expect(await figuresOf(books)).toEqual(right);
+  },
+);
 
 test.each(SEEDS)('neither correcting nor voiding changes cash in hand (seed %i)', async (seed) => {
   const { books, gameId, correct } = await withMistake(seed);

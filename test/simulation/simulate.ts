@@ -7,8 +7,8 @@ import { World } from './world';
 const FIRST_PLAYERS = 8;
 const STEPS_BETWEEN_AUDITS = 400;
 
-const STEPS = [...PEOPLE_STEPS, ...PLAY_STEPS, ...SETTLED_STEPS, ...MONEY_STEPS].flatMap(([step, weight]) =>
-  Array(weight).fill(step),
+const STEPS = [...PEOPLE_STEPS, ...PLAY_STEPS, ...SETTLED_STEPS, ...MONEY_STEPS].flatMap(
+  ([step, weight]) => Array(weight).fill(step),
 );
 
 /** Runs at least this many real actions beside the model. The seed replays it. */

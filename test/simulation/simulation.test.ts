@@ -11,8 +11,8 @@ test('the books match an independent model through every action, split and misha
   expect(Object.keys(tally.events)).toEqual(
     expect.arrayContaining([
       ...['reentry', 'join', 'leave', 'rollBack', 'keepLater', 'offerTaken'],
-...['advance', 'reversal', 'seatCorrected', 'dayCorrected', 'broughtBack'],
-...['deletedWithPayments', 'preview'],
+      ...['advance', 'reversal', 'seatCorrected', 'dayCorrected', 'broughtBack'],
+      ...['deletedWithPayments', 'preview'],
       ...['winner', 'equal', 'drops', 'manual', 'perRound', 'lowestTotal'],
       ...[
         'doubleSubmit',

@@ -11,8 +11,15 @@ import { dice } from '../../src/domain/sample/dice';
 import { readBackup, writeBackup } from '../backups';
 import { driverOf, failNextCommit, openTestDatabase } from '../database';
 import { valueOf } from '../play';
-import { ACTIONS } from './actions';
-import { compareBook, compareDay, compareGame, compareMoney, comparePreview, compareStatements } from './compare';
+import { ACTIONS, PLAY_ACTIONS } from './actions';
+import {
+  compareBook,
+  compareDay,
+  compareGame,
+  compareMoney,
+  comparePreview,
+  compareStatements,
+} from './compare';
 import { dayAt } from './model/days';
 import { Model } from './model/ledger';
 import { changePast } from './model/past';
@@ -41,6 +48,10 @@ export class World {
   actionsRun = 0;
   latest = '';
   touchedGames = new Set();
+  /** Whatever play did to the money would still show at the next comparison. */
+  touchedMoney = false;
+  /** The last action's preview, and where the model stood before it. */
+  foreseen;
   commits = 0;
   ownZone = environment.TZ;
 
@@ -96,7 +107,10 @@ export class World {
     }
 
     if (isAllowed && ACTIONS[name].decide && roll.chance(25)) {
-      this.foreseen = [valueOf(await preview(context, ACTIONS[name], input)), this.model.standing()];
+      this.foreseen = [
+        valueOf(await preview(context, ACTIONS[name], input)),
+        this.model.standing(),
+      ];
       this.note('preview');
     }
     const [commitsBefore, taps] = [this.commits, roll.chance(10) ? [submit, submit] : [submit]];
@@ -112,6 +126,8 @@ export class World {
       if (tap > 0 && DISCARDING.includes(name) && refusal?.code === 'notFound') continue;
       assert.equal(ok, isAllowed, ok ? 'it was accepted' : `refused: ${JSON.stringify(refusal)}`);
     }
+    assert(isAllowed || this.commits === commitsBefore, 'it was refused, and yet committed');
+    this.touchedMoney ||= isAllowed && !(name in PLAY_ACTIONS);
     if (!isAllowed) checkRefusal(answers[0].refusal);
     tally.count(name, isAllowed ? 'accepted' : 'refused');
     return isAllowed ? answers[0] : undefined;
@@ -138,9 +154,9 @@ export class World {
     const stored = (await selectRows(context.db, sql)).filter(({ id }) => !model.facts.has(id));
     assert.equal(stored.length, reversals.length, 'the number of write-offs reversed');
     for (const { id, reversesId } of stored) {
-      const reversal = reversals.find(({ reverses }) => reverses === reversesId);
-      assert(reversal, `it reversed write-off ${reversesId}`);
-      model.add(id, { ...reversal, day: dayAt(this.time) });
+      const place = reversals.findIndex(({ reverses }) => reverses === reversesId);
+      assert(place >= 0, `it reversed write-off ${reversesId}`);
+      model.add(id, { ...reversals.splice(place, 1)[0], day: dayAt(this.time) });
       this.note('reversal');
     }
   };
@@ -160,7 +176,8 @@ export class World {
 
   async compare() {
     const { db } = this.context;
-    await compareMoney(db, this.model);
+    if (this.touchedMoney) await compareMoney(db, this.model);
+    this.touchedMoney = false;
     for (const gameId of this.touchedGames) await compareGame(db, this.model, gameId);
     this.touchedGames.clear();
     if (this.foreseen) comparePreview(...this.foreseen, this.model);
@@ -170,7 +187,12 @@ export class World {
   async changeZone() {
     environment.TZ = this.roll.pick(ZONES);
     this.note('zoneChange');
-    await compareDay(this.context.db, this.model, dayAt(this.time, -this.roll.between(0, 2)), this.time);
+    await compareDay(
+      this.context.db,
+      this.model,
+      dayAt(this.time, -this.roll.between(0, 2)),
+      this.time,
+    );
   }
 
   async auditAndRestore() {

@@ -15,37 +15,48 @@ export const borne = ({ playerId, bearerId }, change) => ({
 export const reversedOf = (model, { id }) =>
   Math.abs(total(model.reversalsOf(id).map(({ change }) => change)));
 
+const DEBTS = ['game', 'correction', 'expense', 'opening'];
+
 /** Makes a change to these facts, and gives the reversals of write-offs that must follow it. */
 export function changePast(model, facts, change) {
   const recorded = [...model.facts.values()];
   // A game that has posted to nobody is not yet in the books.
   const first = facts.find(({ gameId, owes }) => !gameId || Object.keys(owes).length > 0);
-  const later = first ? recorded.slice(recorded.indexOf(first)) : [];
-  const look = () => [
-    standing(model.ofKind('game', 'correction', 'expense', 'opening')),
-    model.standing(),
-  ];
-  const before = look();
+  const later = DEBTS.includes(first?.kind) ? recorded.slice(recorded.indexOf(first)) : [];
+  const writeOffs = later.filter(({ kind }) => kind === 'writeOff');
+  const before = model.standing();
   change();
-  const after = look();
+  const after = model.standing();
 
-  const taken = {};
-  return later
-    .filter(({ kind }) => kind === 'writeOff')
-    .reverse()
-    .flatMap((writeOff) => {
-      const { playerId: id } = writeOff;
-      const way = Math.sign(writeOff.change);
-      // A payment that moves or goes with the debt leaves that much less to take back.
-      const moved = [0, 1].map((at) => way * (after[at].balance(id) - before[at].balance(id)));
-      const left = Math.min(...moved) - (taken[id] ??= 0);
-      if (left <= 0) return [];
-      const part = Math.min(left, Math.abs(writeOff.change) - reversedOf(model, writeOff));
-      taken[id] += part;
-      return part > 0
-        ? [{ kind: 'reversal', reverses: writeOff.id, ...borne(writeOff, -way * part) }]
-        : [];
-    });
+  const reversals = [];
+  const movedBy = (id) => after.balance(id) - before.balance(id);
+  const justReversed = ({ id }) =>
+    total(reversals.map((one) => (one.reverses === id ? one.change : 0)));
+  function takeBack(playerId, moved, among) {
+    const way = Math.sign(moved);
+    for (const writeOff of among
+      .filter((one) => one.playerId === playerId && one.change * way > 0)
+      .reverse()) {
+      const stands =
+        Math.abs(writeOff.change + justReversed(writeOff)) - reversedOf(model, writeOff);
+      const part = way * Math.min(way * moved, stands);
+      moved -= part;
+      if (part)
+        reversals.push({ kind: 'reversal', reverses: writeOff.id, ...borne(writeOff, -part) });
+    }
+  }
+
+  for (const id of model.players.keys()) takeBack(id, movedBy(id), writeOffs);
+  // A bearer who is relieved may have been let off that burden in their turn.
+  writeOffs.forEach(({ id, bearerId }, place) => {
+    const relief = -justReversed({ id });
+    if (!bearerId || !relief) return;
+    const way = Math.sign(relief);
+    const inAll = movedBy(bearerId) + standing(reversals).balance(bearerId);
+    const size = Math.max(0, Math.min(way * relief, way * inAll));
+    takeBack(bearerId, way * size, writeOffs.slice(place + 1));
+  });
+  return reversals;
 }
 
 /** What must be posted for a game's entries to sum to `owes`. Nothing, if they do. */

@@ -60,7 +60,8 @@ export function merge(model, keepId, mergedId) {
     if (player.id === mergedId || player.mergedIntoId === mergedId)
       Object.assign(player, { archived: true, mergedIntoId: keepId });
   }
-  for (const group of model.groups.values()) group.playerIds = [...new Set(group.playerIds.map(to))];
+  for (const group of model.groups.values())
+    group.playerIds = [...new Set(group.playerIds.map(to))];
   for (const game of model.allGames()) {
     handOverSeats(game, to);
     game.handovers &&= game.handovers.map((pair) => pair.map(to));

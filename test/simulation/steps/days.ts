@@ -18,7 +18,9 @@ export function anyLabel(world, usual) {
   const { roll } = world;
   const { typed, day, may } = anyDayOr(world, usual.day);
   const isTooLong = roll.chance(2);
-  const name = isTooLong ? 'z'.repeat(300) : roll.pick([undefined, undefined, ' ', ' Diwali ', '<b>']);
+  const name = isTooLong
+    ? 'z'.repeat(300)
+    : roll.pick([undefined, undefined, ' ', ' Diwali ', '<b>']);
   return {
     typed: { name, day: typed },
     label: { name: name === undefined ? usual.name : name.trim() || null, day },

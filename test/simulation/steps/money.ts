@@ -30,7 +30,11 @@ function payment(world, books, old, kept) {
   return {
     typed: { fromId, toId, amount, asAdvance, method: 'cash', note: "it's ?" },
     may: fromId !== toId && amount > 0 && isBounded,
-    fact: { ...paid(fromId, toId, amount), advance, gameId: hasSameParties ? old.gameId : undefined },
+    fact: {
+      ...paid(fromId, toId, amount),
+      advance,
+      gameId: hasSameParties ? old.gameId : undefined,
+    },
   };
 }
 
@@ -122,7 +126,7 @@ function writeOff(world, books, old, kept) {
     typed: { playerId, bearerId, amount },
     may: amount > 0 && (isFree ? amount >= reversed : amount <= Math.abs(balance) && isBorne),
     fact: borne({ playerId, bearerId }, change),
-    keepsReversals: isFree,
+    isTypedAnew: !isFree,
   };
 }
 
@@ -150,13 +154,10 @@ async function submit(world, kind, old) {
   const fact = { ...filled.fact, kind, day };
   if (fact.advance > 0) note('advance');
   if (!old) return model.add(id, fact);
+  // Paid by another or on another day, it is an ordinary payment that is recorded now.
+  if (day !== old.day) fact.gameId = undefined;
   await changePast([old], () => {
-    if (!filled.keepsReversals) model.reversalsOf(id).forEach((one) => model.remove(one.id));
-    // Paid by another or on another day, it is an ordinary payment that is recorded now.
-    if (old.gameId && (!fact.gameId || day !== old.day)) {
-      model.remove(id);
-      fact.gameId = undefined;
-    }
+    if (filled.isTypedAnew || fact.gameId !== old.gameId) model.remove(id);
     model.add(id, fact);
   });
 }

@@ -18,7 +18,8 @@ const ACTIVE = { archived: false, mergedIntoId: null };
 const addPlayer = (model, id, name) => model.players.set(id, { id, name: tidied(name), ...ACTIVE });
 
 /** Any name but one that could mean several archived players, which the rules leave open. */
-const anyName = ({ roll, model }) => roll.pick(NAMES.filter((name) => meantBy(model, name).length < 2));
+const anyName = ({ roll, model }) =>
+  roll.pick(NAMES.filter((name) => meantBy(model, name).length < 2));
 
 /** An active player may not take an archived one's name either. */
 const mayTake = (model, id, name) =>
@@ -39,7 +40,11 @@ async function findOrAddPlayer(world) {
   const name = anyName(world);
   const [holder] = meantBy(model, name);
   if (!holder && model.players.size >= MOST_PLAYERS) return;
-  const done = await act('findOrAddPlayer', { name }, isFreeName('', name, []) && !holder?.archived);
+  const done = await act(
+    'findOrAddPlayer',
+    { name },
+    isFreeName('', name, []) && !holder?.archived,
+  );
   if (done && !holder) addPlayer(model, done.value.id, name);
 }
 
@@ -48,7 +53,12 @@ async function admitPlayers(world) {
   const names = [anyName(world), anyName(world)];
   const areKnown = names.every((name) => meantBy(model, name).length > 0);
   if (!areKnown && model.players.size >= MOST_PLAYERS) return;
-  const done = await act('admitPlayers', { names }, names.every((name) => isFreeName('', name, [])));
+  // A merged name leads to a player with another, which may have been taken since.
+  const admitted = names.map((name) => meantBy(model, name)[0] ?? { id: '', name });
+  const may = admitted.every(({ id, name }) =>
+    isFreeName(id, name, [...model.activePlayers(), ...admitted]),
+  );
+  const done = await act('admitPlayers', { names }, may);
   if (!done) return;
   names.forEach((name, place) => {
     const [holder] = meantBy(model, name);
@@ -76,7 +86,9 @@ async function restorePlayer(world) {
 }
 
 async function mergePlayers({ roll, act, model }) {
-  const ids = [...model.players.values()].flatMap(({ id, mergedIntoId }) => (mergedIntoId ? [] : id));
+  const ids = [...model.players.values()].flatMap(({ id, mergedIntoId }) =>
+    mergedIntoId ? [] : id,
+  );
   if (ids.length < 2) return;
   const pairs = Array.from({ length: 8 }, () => roll.some(ids, 2));
   const [keepId, mergedId] = pairs.find((pair) => !satTogether(model, ...pair)) ?? pairs[0];

@@ -183,8 +183,14 @@ async function editPlay(world, [action, input], game, edited, editedPlace) {
     .filter(() => roll.chance(80))
     .map(({ playerId, roundIndex }) => ({ eventId: roll.id(), playerId, roundIndex }));
   const added = reentries.map(({ eventId: id, playerId }) => ({ id, kind: 'reentry', playerId }));
-  const { resolution, moves } = resolve(world, game, edited.toSpliced(place, 0, ...added), editedPlace);
-  if (!(await act(action, { ...input, reentries, resolution }, moves !== undefined))) return undefined;
+  const { resolution, moves } = resolve(
+    world,
+    game,
+    edited.toSpliced(place, 0, ...added),
+    editedPlace,
+  );
+  if (!(await act(action, { ...input, reentries, resolution }, moves !== undefined)))
+    return undefined;
   if (resolution) note(resolution.mode);
   if (added.some((move) => moves.includes(move))) note('offerTaken');
   return moves;
@@ -225,7 +231,8 @@ async function arrangeTable(world, game) {
 }
 
 function anyNewRules(roll, { type, rules }) {
-  if (roll.chance(60)) return { type, rules: { ...rules, ...roll.pick([anyStake, anyPenalties])(roll) } };
+  if (roll.chance(60))
+    return { type, rules: { ...rules, ...roll.pick([anyStake, anyPenalties])(roll) } };
   const alike = isPool({ type }) ? ['pool51', 'pool101', 'pool201'] : [type];
   const next = roll.pick(roll.chance(90) ? alike : TYPES);
   return { type: next, rules: anyRules(roll, next) };
