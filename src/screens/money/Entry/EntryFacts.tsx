@@ -12,11 +12,11 @@ export function EntryFacts({ facts }: { facts: Fact[] }) {
       {facts
         .filter(([, value]) => value !== '')
         .map(([label, value], place) => (
-          <Inline key={place} wrap justify="space-between">
-            <Text tone="muted" style={styles.text}>
+          <Inline key={place} wrap>
+            <Text tone="muted" style={styles.label}>
               {label}
             </Text>
-            <Text variant="strong" style={styles.text}>
+            <Text variant="strong" style={styles.value}>
               {value}
             </Text>
           </Inline>
@@ -25,4 +25,7 @@ export function EntryFacts({ facts }: { facts: Fact[] }) {
   );
 }
 
-const styles = StyleSheet.create({ text: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  label: { maxWidth: '100%' },
+  value: { maxWidth: '100%', marginLeft: 'auto' },
+});

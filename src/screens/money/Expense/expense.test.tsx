@@ -50,7 +50,7 @@ test('typed shares must add up, and an edit shows what it moves before it is sav
   await tap((await screen.findAllByTestId('entry-expense'))[0]);
   expect(await screen.findByTestId('entry-facts')).toHaveTextContent(/B’s share₹70C’s share₹30/);
   await tapId('edit-entry');
-  expect(await screen.findByTestId('typed-portion-1')).toHaveDisplayValue('70');
+  expect(await screen.findByTestId('typed-portion-0')).toHaveDisplayValue('70');
   await tapAll('borne-equal save-expense');
   expect(await screen.findByTestId('after-0')).toHaveTextContent('owes ₹50');
   expect(await balances()).toEqual([0, 70, 30]);

@@ -15,6 +15,7 @@ import { transferText, whoPaysWhom } from '../../../text/party';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
+import { FigureRow } from '../../../ui/FigureRow';
 import { IconButton } from '../../../ui/IconButton';
 import { PlayerChip } from '../../../ui/PlayerChip';
 import { RuledBox } from '../../../ui/Row';
@@ -62,26 +63,25 @@ export function TransferRow({ transfer, place, method, onPaid, onUndo, onMethod,
   return (
     <RuledBox>
       <Stack gap="xs" testID={`transfer-${place}`}>
-        <Inline wrap>
-          {fromId ? (
-            <PlayerChip player={{ id: fromId, name: nameOf(fromId) }} size={26} faded={isPaid} />
-          ) : (
-            <EntryMark icon={Vault} size={26} />
-          )}
-          <Stack gap="none" style={styles.words}>
-            <Text variant="strong" tone={tone}>
-              {whoPaysWhom(transfer, nameOf)}
-            </Text>
-            {latest && !isPaid && (
-              <Text variant="caption" tone="muted" testID={`part-paid-${place}`}>
-                {t`${paid} of ${whole} is paid`}
-              </Text>
-            )}
-          </Stack>
-          <Text variant="figure" tone={tone} style={styles.amount}>
-            {amount}
+        <FigureRow
+          bare
+          leading={
+            fromId ? (
+              <PlayerChip player={{ id: fromId, name: nameOf(fromId) }} size={26} faded={isPaid} />
+            ) : (
+              <EntryMark icon={Vault} size={26} />
+            )
+          }
+          title={whoPaysWhom(transfer, nameOf)}
+          titleTone={tone}
+          figure={amount}
+          figureTone={tone}
+        />
+        {latest && !isPaid && (
+          <Text variant="caption" tone="muted" align="right" testID={`part-paid-${place}`}>
+            {t`${paid} of ${whole} is paid`}
           </Text>
-        </Inline>
+        )}
         <Inline wrap gap="xs" justify="space-between">
           <Button
             small
@@ -126,8 +126,6 @@ export function TransferRow({ transfer, place, method, onPaid, onUndo, onMethod,
 }
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(140) },
-  amount: { maxWidth: '100%', marginLeft: 'auto' },
   method: { marginLeft: -space.sm },
   buttons: { maxWidth: '100%', flexWrap: 'wrap', marginLeft: 'auto' },
   status: (isPaid: boolean) => ({
