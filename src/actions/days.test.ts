@@ -21,7 +21,6 @@ function within(preset) {
   const now = books.context.now();
   return {
     ...rangeOf({ ...allTime(now), preset }, now),
-    playerIds: null,
     type: null,
     groupId: null,
   };

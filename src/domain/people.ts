@@ -8,7 +8,7 @@ interface Named {
   name: string;
 }
 
-export function findByName<T extends Named>(named: readonly T[], name: string): T | undefined {
+function findByName<T extends Named>(named: readonly T[], name: string): T | undefined {
   const key = nameKey(name);
   return named.find((candidate) => nameKey(candidate.name) === key);
 }

@@ -1,16 +1,16 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { openTestDatabase, openTestDriver } from '../../../../test/database';
 import { tapAll } from '../../../../test/gestures';
 import { cachePremium } from '../../../../test/premium';
 import { renderApp } from '../../../../test/renderApp';
-import { shareSheet } from '../../../../test/setup/expo-sharing';
 import { readBook, replaceBook } from '../../../db/bulk';
 import { openExpoDriver } from '../../../db/expoDriver';
 import { emptyBook } from '../../../domain/records/collections';
+import { shareFile, shareText } from '../../../platform/sharing';
 import { contextAtom, store } from '../../../state/session/book';
 
+jest.mock('../../../platform/sharing');
 jest.mock('../../../db/expoDriver', () => ({ openExpoDriver: jest.fn() }));
 jest.mocked(openExpoDriver).mockImplementation(async (file) => openTestDriver(file));
 
@@ -36,16 +36,14 @@ test('an emptied sample does not offer another inside it', async () => {
 });
 
 test('every message, file and picture from the sample says that it is one', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const db = await openTestDatabase();
   await cachePremium(db);
   await renderApp('/', db);
   await tapAll('open-sample');
   await screen.findByTestId('leave-sample');
   await tapAll('open-history filter-single share-games export-games');
-  expect(share.mock.lastCall[0].message).toMatch(/^\*Sample\* · .*made up/);
-  await waitFor(() => expect(shareSheet.open.file.uri).toMatch(/\/sample-rummy-games-.*\.csv$/));
-  await act(async () => shareSheet.open.close());
+  expect(shareText.mock.lastCall[0]).toMatch(/^\*Sample\* · .*made up/);
+  expect(shareFile.mock.lastCall[0].name).toMatch(/^sample-rummy-games-.*\.csv$/);
   await tapAll('back open-stats share-picture');
   expect(screen.getByTestId('picture')).toHaveTextContent(/Sample · .*made up/);
 });
