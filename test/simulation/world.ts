@@ -65,7 +65,12 @@ export class World {
 
   async open(file) {
     this.context.db = await openTestDatabase(file);
-    this.context.db.onCommit(() => (this.commits += 1));
+    const driver = driverOf(this.context.db);
+    const { exec } = driver;
+    driver.exec = (script) => {
+      if (script.endsWith('commit')) this.commits += 1;
+      return exec(script);
+    };
   }
 
   async close() {
