@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { replaceBook } from '../../src/db/bulk';
 import type { Book } from '../../src/domain/records/collections';
@@ -81,7 +81,7 @@ export async function plantBook(page: Page, book: Book): Promise<void> {
   await db.close();
 
   await page.goto('/');
-  await expect(page.getByTestId('to-collect')).toBeVisible();
+  await page.getByTestId('to-collect').waitFor();
   await leaveApp(page);
   await editBookFile(page, (file) => Buffer.concat([file.subarray(0, POOL_HEADER), planted]));
   await page.goto('/');

@@ -45,6 +45,13 @@ export async function restore({ page, book, roll, copies }) {
   return { button: 'confirm', sign, after: copy.book, leavesCopy: 'restore' };
 }
 
+/** Until the worker that writes a copy starts, the app has only read, and a kill proves little. */
+const copyBegun = (page) =>
+  page.waitForEvent('worker', {
+    predicate: (worker) => worker.url().includes('fileWriter'),
+    timeout: 60_000,
+  });
+
 /** Runs in the page. Nothing on screen tells of a daily copy, so its sign is its writer's end. */
 function reportCopy(now) {
   Date.now = () => now;
@@ -60,9 +67,10 @@ export async function daily({ page, book, copies }) {
   await page.goto('/settings');
   await tap(page, `theme-${theme}`);
   const latest = Math.max(Date.now(), ...copies.map(({ createdAt }) => createdAt));
+  const begun = copyBegun(page);
   await page.evaluate(reportCopy, latest + DAY_MS);
   return {
-    begin: () => hidePage(page),
+    begin: () => Promise.all([begun, hidePage(page)]),
     sign: { text: 'Copied' },
     leavesCopy: 'daily',
     isReady: ({ settings }) => settings[0]?.theme === theme,
@@ -76,12 +84,7 @@ export async function upgrade({ page }) {
   await leaveApp(page);
   await editBookFile(page, (file) => Buffer.concat([file.subarray(0, POOL_HEADER), database]));
   return {
-    async begin() {
-      // The upgrade's code is fetched once the old database has been opened.
-      const fetched = page.waitForResponse('**/jobs-*.js');
-      await page.goto('/', { waitUntil: 'commit' });
-      await fetched;
-    },
+    begin: () => Promise.all([copyBegun(page), page.goto('/', { waitUntil: 'commit' })]),
     sign: { testID: 'to-collect' },
     before: await bookOfRelease1(),
     leavesCopy: 'upgrade',

@@ -183,7 +183,9 @@ export async function killRepeatedly(device, { seed, kills, onKill = () => undef
 
   for (let kill = 0; kill < kills; kill += 1) {
     const kind = kinds[kill % kinds.length];
-    if (kind !== 'import' && (await isOfRelease1(book))) book = await restock(page, roll);
+    if (!['import', 'upgrade'].includes(kind) && (await isOfRelease1(book))) {
+      book = await restock(page, roll);
+    }
     const isSlow = roll.chance(70);
     if (isSlow) await prefixWorker(page, SLOW_DISK);
     if (isSlow) await prefixWorker(page, SLOW_COPY, 'fileWriter');
