@@ -1,7 +1,7 @@
 /** @param {import('@babel/core').ConfigAPI} api */
 module.exports = (api) => {
   const isTest = api.env('test');
-  // A browser has web/styles.ts in unistyles' place, which needs no rewriting.
+  // The shipped browser build has web/styles.ts in unistyles' place, which needs no rewriting.
   const isBrowser = api.caller(
     (caller) => caller && 'platform' in caller && caller.platform === 'web',
   );
@@ -9,7 +9,9 @@ module.exports = (api) => {
     presets: ['babel-preset-expo'],
     plugins: [
       '@lingui/babel-plugin-lingui-macro',
-      ...(isBrowser ? [] : [['react-native-unistyles/plugin', { root: 'src' }]]),
+      ...(isBrowser && !process.env.PHONE_LIBRARIES
+        ? []
+        : [['react-native-unistyles/plugin', { root: 'src' }]]),
       ...(isTest ? ['@babel/plugin-transform-dynamic-import'] : []),
     ],
   };
