@@ -2,7 +2,7 @@ import type { Dice } from '../../src/domain/sample/dice';
 import type { Coverage } from './coverage';
 import { ERRANDS, type Scene } from './errands';
 import { textFor } from './typing';
-import { type Item, itemsAt, nameOfItem } from './view';
+import { controlsAt, type Item, nameOfItem } from './view';
 
 export type Step =
   | { gesture: keyof typeof TAPS; item: Item }
@@ -16,6 +16,7 @@ const WHIMS = { use: 86, back: 8, forward: 2, wait: 2, reload: 1, open: 1 };
 /** Added to an errand's weight until what it is named after has been reached. */
 const FAVOUR = 100;
 const MOST_WHIMS = 10;
+const TRIES_IN_A_ROW = 3;
 
 function weighted<T>(dice: Dice, choices: [T, number][]): T {
   const total = choices.reduce((sum, [, weight]) => sum + weight, 0);
@@ -23,8 +24,11 @@ function weighted<T>(dice: Dice, choices: [T, number][]): T {
   return choices.find(([, weight]) => (left -= weight) < 0)![0];
 }
 
-/** The steps of a run, without end: errands, with whims between and within them. */
-export function* chooseSteps(scene: Scene, coverage: Coverage): Generator<Step> {
+/**
+ * The steps of a run, without end: errands, with whims between and within them. One that `steers`
+ * first runs the errand for each thing that is unreached, in their order.
+ */
+export function* chooseSteps(scene: Scene, coverage: Coverage, steers: boolean): Generator<Step> {
   const { dice } = scene;
   const addresses = new Set<string>();
   const uses = new Map<string, number>();
@@ -61,20 +65,16 @@ export function* chooseSteps(scene: Scene, coverage: Coverage): Generator<Step> 
   function stepFor(wish: string): Step | undefined {
     if (wish.startsWith('!')) return { gesture: wish.slice(1) };
     if (wish.startsWith('/')) return { gesture: 'open', address: wish };
-    const [pattern, text] = wish.replace(/\?$/, '').split('=');
-    const found = itemsAt(scene.view, pattern).filter(({ isInReach }) => isInReach);
+    const [target, text] = wish.replace(/\?$/, '').split('=');
+    const found = controlsAt(scene.view, target);
     return found.length > 0 ? stepOn(dice.pick(found), false, text) : undefined;
   }
 
-  function* runErrand() {
-    const errands = Object.entries(ERRANDS).map(([name, [weight]]) => [
-      name,
-      weight + (coverage[name] === 0 ? FAVOUR * novelty(name) : 0),
-    ]);
-    const [, errand] = ERRANDS[used(weighted(dice, errands))];
+  function* run(name: string, percentWhims: number) {
+    const [, errand] = ERRANDS[used(name)];
     for (const wishes of errand(scene)) {
       for (const wish of wishes.split(' ')) {
-        if (dice.chance(2)) yield whim();
+        if (dice.chance(percentWhims)) yield whim();
         const step = stepFor(wish);
         if (step) yield step;
         else if (!wish.endsWith('?')) return;
@@ -82,8 +82,24 @@ export function* chooseSteps(scene: Scene, coverage: Coverage): Generator<Step> 
     }
   }
 
+  const isWanted = (name: string) => name.split(' ').some((goal) => coverage[goal] === 0);
+  const turnsOf = (name: string) => Math.floor((uses.get(name) ?? 0) / TRIES_IN_A_ROW);
+  const nextWanted = () =>
+    Object.keys(ERRANDS)
+      .filter(isWanted)
+      .sort((a, b) => turnsOf(a) - turnsOf(b))[0];
+
+  for (let name; steers && (name = nextWanted());) {
+    // A second try starts from Home, clear of whatever stopped the first.
+    if (uses.has(name)) yield { gesture: 'open', address: '/' };
+    yield* run(name, 0);
+  }
   for (;;) {
-    yield* runErrand();
+    const errands = Object.entries(ERRANDS).map(([name, [weight]]) => [
+      name,
+      weight + (isWanted(name) ? FAVOUR * novelty(name) : 0),
+    ]);
+    yield* run(weighted(dice, errands), 2);
     if (dice.chance(50)) continue;
     for (let left = dice.between(1, MOST_WHIMS); left > 0; left--) yield whim();
   }

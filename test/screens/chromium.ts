@@ -66,7 +66,8 @@ export async function chromiumDriver(page: Page, seed: number): Promise<Driver> 
       await press();
     },
     tapAgain: press,
-    async type({ index }, text, submits) {
+    async type({ index, inputMode }, text, submits) {
+      if (inputMode === 'date') return inPage('pickDay', { index, text });
       await inPage('select', index);
       await send('Input.insertText', { text });
       if (submits) await unlessFrozen(page.keyboard.press('Enter'));

@@ -7,6 +7,11 @@ import { filesAt, ROOT } from '../../scripts/tools';
 const EXEMPT = {
   transact: 'a part of other actions',
   nextStamp: 'a part of other actions',
+  changesFor: 'a part of other actions',
+  isEmptyBook: 'a part of other actions',
+  previewable: 'makes actions',
+  recording: 'makes actions',
+  editing: 'makes actions',
   upgradeBook: 'needs the file of an older release, which no screen can make',
 };
 

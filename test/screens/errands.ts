@@ -1,5 +1,5 @@
 import type { Dice } from '../../src/domain/sample/dice';
-import { itemsAt, type View } from './view';
+import { controlsAt, itemsAt, type View } from './view';
 
 export interface Scene {
   /** Always the latest. */
@@ -8,7 +8,7 @@ export interface Scene {
 }
 
 /**
- * Yields wishes, separated by spaces: a pattern for `itemsAt`, with `=text` for what to type and `?`
+ * Yields wishes, separated by spaces: a target for `controlsAt`, with `=text` for what to type and `?`
  * if it may be absent; an address; or a gesture after a `!`. It is dropped when one cannot be met.
  */
 type Errand = (scene: Scene) => Generator<string>;
@@ -16,8 +16,7 @@ type Errand = (scene: Scene) => Generator<string>;
 const MOST_BACKS = 8;
 const MOST_ROUNDS = 8;
 
-const shows = ({ view }: Scene, pattern: string) =>
-  itemsAt(view, pattern).some(({ isInReach }) => isInReach);
+const shows = ({ view }: Scene, target: string) => controlsAt(view, target).length > 0;
 
 const inTurn = (...parts: (Errand | string)[]): Errand =>
   function* (scene) {
@@ -44,15 +43,38 @@ const on = (route: string, ...fromHome: (Errand | string)[]): Errand =>
     yield* inTurn(...fromHome)(scene);
   };
 
+/** Does these unless the control that they lead to is in reach already. */
+const reaching = (target: string, ...way: (Errand | string)[]): Errand =>
+  function* (scene) {
+    if (!shows(scene, target)) yield* inTurn(...way)(scene);
+  };
+
+const oneOf =
+  (...choices: (Errand | string)[]): Errand =>
+  (scene) =>
+    inTurn(scene.dice.pick(choices))(scene);
+
 const opened = (route: string) => on(route, `open-${route.toLowerCase()}`);
 const home = on('Home');
 const welfare = opened('Welfare');
 const settings = opened('Settings');
+const ledger = opened('Ledger');
+
+/** A name with a comma, or one that was archived or merged, is asked about. */
+const named = (field: string): Errand =>
+  function* (scene) {
+    const { overlay } = scene.view;
+    yield `${field} one-name?`;
+    if (scene.view.overlay > overlay) yield 'confirm';
+  };
+
+const seated = named('player-name');
 
 function* startGame(scene: Scene) {
-  yield* on('NewGame', 'new-game')(scene);
+  yield* on('NewGame', 'leave-sample? new-game')(scene);
   yield 'type-.*';
-  for (let seats = scene.dice.between(3, 5); seats > 0; seats--) yield 'player-name';
+  for (let seats = scene.dice.between(3, 5); seats > 0; seats--) yield* seated(scene);
+  if (scene.dice.chance(20)) yield 'name-and-day game-name? game-day?';
   yield 'buy-in|point-value welfare-mode-.* welfare-value? start-game';
 }
 
@@ -88,11 +110,17 @@ function* playToTheEnd(scene: Scene) {
 
 function* endedGame(scene: Scene) {
   if (!shows(scene, 'confirm-settlement')) yield* playedGame(scene);
-  if (!shows(scene, 'confirm-settlement')) yield 'end-game confirm';
+  if (shows(scene, 'drop-correction')) yield* inTurn('drop-correction confirm', playedGame)(scene);
+  if (!shows(scene, 'confirm-settlement')) yield 'settle-game|end-game confirm?';
 }
 
 const undo = inTurn(playedGame, 'undo confirm');
-const correct = inTurn(playedGame, 'cell-.* confirm?', fillPad, 'keep-later|roll-back? confirm?');
+const REMEDY = 'offer-reentry-\\d+? keep-later|roll-back? confirm?';
+const rescore = inTurn('cell-.* confirm?', fillPad, REMEDY);
+const restake = 'menu stake buy-in|point-value save-stake';
+const changeRules = `menu stake house-rules type-.*|points-.*|rule-.* save-stake ${REMEDY}`;
+const relabel = 'menu name-and-day game-name game-day save-label';
+const correct = inTurn(playedGame, rescore);
 const reenter = inTurn(playedGame, 'reentry reentry-\\d+ confirm');
 const reopen = inTurn(endedGame, 'settlement-menu reopen-game');
 
@@ -111,76 +139,176 @@ const indebted = inTurn(home, function* (scene) {
   const owed = itemsAt(scene.view, 'to-collect')[0]?.texts.join();
   if (!shows(scene, 'recent-game') || !/[1-9]/.test(owed)) yield* inTurn(settle, home)(scene);
 });
-const account = on('PlayerDetail', indebted, 'open-ledger account');
+const account = reaching('pay-player', indebted, 'open-ledger account');
 const pastGame = on('GameDetail', indebted, 'recent-game');
+const night = reaching('share-night', reaching('open-night', pastGame), 'open-night');
 const pay = inTurn(account, 'pay-player amount=1 save-payment');
 const deposit = inTurn(welfare, 'deposit amount reason confirm');
-const writeOff = inTurn(deposit, account, 'write-off amount=1 reason confirm');
-const newGroup = inTurn(
-  opened('Groups'),
-  'new-group group-name new-player-name new-player-name save-group',
+const writeOff = inTurn(account, 'write-off amount=1 reason @radio confirm');
+const openBalances = '/ledger/opening opening-amount-\\d+ entry-day save-balances';
+
+const fillExpense = inTurn('amount reason payer-.*', function* ({ view }) {
+  if (itemsAt(view, 'portion-.*').length === 0) yield 'tick-all|sharer-0';
+});
+const spend = inTurn(night, 'add-expense', fillExpense, 'save-expense');
+
+const copy = reaching(
+  'drop-correction',
+  reaching('rematch|view-rounds', pastGame),
+  reaching('rematch|view-rounds', settle),
+  'correct-game',
 );
-const archive = inTurn(opened('Players'), 'new-player-name player-row edit-player archive-player');
+const reseat = inTurn('menu reseat reseat-\\d+ suggested-player');
+const saveCopy = 'save-correction winner-\\d+? follows-0? share-preview confirm';
+const voidGame = inTurn(
+  reaching('void-game', pastGame),
+  reaching('void-game', settle, pastGame),
+  'void-game confirm',
+);
+
+const result = inTurn(
+  opened('History'),
+  'add-result result-day result-paid-.*',
+  ...Array(4).fill(reaching('result-amount-1', seated)),
+  'result-amount-0=40',
+  oneOf('result-fill', 'result-amount-1=+25 result-to-welfare'),
+  'save-result confirm?',
+);
+
+/** Opens an entry in view, or else one that the Ledger finds, or else one that is made for it. */
+function entry(kind: string, make: Errand | string, words = ''): Errand {
+  const row = `entry-${kind}~${words}`;
+  const find = reaching(row, ledger, reaching('kind-all', 'find-entries?'), `kind-${kind}?`);
+  return inTurn(find, reaching(row, make), find, row);
+}
+
+const payment = entry('payment', pay);
+const fundEntry = inTurn(reaching('welfare-deposit', deposit), 'welfare-deposit');
+const edit = 'edit-entry amount=0.50 save-(entry|payment|expense) confirm?';
+
+const member = named('new-player-name');
+const newGroup = inTurn(opened('Groups'), 'new-group group-name', member, member, 'save-group');
+
+/** In the sheet of a player who is in no game and has no balance. The name sorts first. */
+function* newcomer(scene: Scene) {
+  const name = `Aa${scene.dice.some([...'bcdfghjklm'], 5).join('')}`;
+  yield* opened('Players')(scene);
+  yield `new-player-name=${name} player-row~${name} edit-player`;
+}
 
 /**
  * What a scorekeeper sets out to do, and how often. Chance alone would seldom finish a game. One that
- * is named after a screen or an action is favoured until that has been reached.
+ * is named after screens or actions is favoured until they have been reached. Each comes after those
+ * that make what it needs, which keeps a steered run short.
  */
 export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
-  startGame: [2, startGame],
-  addRound: [6, inTurn(scoreboard, round)],
+  'startGame findOrAddPlayer': [2, startGame],
+  'addRound saveDraft': [6, inTurn(scoreboard, round)],
   playAndSettle: [5, inTurn(playToTheEnd, settle)],
-  thinkAgain: [5, thinkAgain],
-  undo: [3, undo],
+  thinkAgain: [4, thinkAgain],
   correctRound: [2, correct],
   reenter: [2, reenter],
-  addSeatEvent: [1, inTurn(playedGame, 'menu join player-name')],
   leave: [1, inTurn(playedGame, 'menu leave @radio confirm')],
-  arrangeTable: [1, inTurn(scoreboard, 'menu seats seat-\\d+ confirm')],
-  correctStake: [1, inTurn(scoreboard, 'menu stake buy-in|point-value save-stake')],
-  discardGame: [1, inTurn(scoreboard, 'menu discard-game confirm')],
+  changeRules: [1, inTurn(scoreboard, restake)],
+  changeHouseRules: [2, inTurn(playedGame, changeRules)],
+  relabelGame: [1, inTurn(scoreboard, relabel)],
   reopenGame: [1, reopen],
   settleGame: [6, settle],
-  startRematch: [1, inTurn(settle, 'rematch')],
-  Night: [1, inTurn(pastGame, 'open-night share-night settle-night')],
-  sharePicture: [1, inTurn(pastGame, 'share-picture buy? paywall-done? share-picture? confirm')],
-  deleteGame: [1, inTurn(pastGame, 'delete-game remove-blocker? confirm confirm?')],
 
-  recordPayment: [4, pay],
-  payInFull: [2, inTurn(account, 'pay-player save-payment')],
-  SettleUp: [
+  'beginCorrection dropUntouchedCopy': [1, inTurn(copy, 'back')],
+  reseat: [1, inTurn(copy, reseat, saveCopy)],
+  saveCorrection: [
+    4,
+    inTurn(copy, oneOf(rescore, rescore, restake, changeRules, relabel), saveCopy),
+  ],
+  dropCorrection: [0.5, inTurn(copy, restake, 'drop-correction confirm')],
+  startRematch: [1, inTurn(reaching('rematch', settle), 'rematch')],
+  arrangeTable: [1, inTurn(scoreboard, 'menu seats seat-\\d+ confirm')],
+  addSeatEvent: [1, inTurn(scoreboard, 'menu join', seated)],
+  undo: [3, undo],
+  discardGame: [1, inTurn(scoreboard, 'menu discard-game confirm')],
+
+  sharePicture: [1, inTurn(pastGame, 'share-picture buy? paywall-done? share-picture? confirm')],
+  recordExpense: [2, spend],
+  editExpense: [1, inTurn(reaching('night-expense', spend), 'night-expense', edit)],
+  spendOtherwise: [
+    1,
+    inTurn(
+      ledger,
+      'menu add-expense amount=5 reason payer-.*',
+      oneOf('borne-fund', 'borne-shares typed-portion-0=2 typed-portion-1=3'),
+      'entry-day save-expense',
+    ),
+  ],
+  'Night shareText': [1, inTurn(night, 'share-night settle-night share-transfers')],
+
+  recordPayment: [3, pay],
+  payInFull: [2, inTurn(account, 'pay-player entry-day save-payment')],
+  payAhead: [2, inTurn(account, 'pay-player amount=5,000 save-payment keep-advance')],
+  editPayment: [1, inTurn(payment, edit)],
+  removeRecord: [1, inTurn(payment, 'remove-entry confirm')],
+  removeAnother: [
+    2,
+    inTurn(ledger, 'entry-(expense|adjustment) remove-entry share-preview confirm'),
+  ],
+  writeOff: [2, writeOff],
+  editWriteOff: [1, inTurn(entry('adjustment', writeOff, 'written|given.up'), edit)],
+  ledgerCsv: [1, inTurn(account, 'share-statement export-csv')],
+  'keepPlan payTransfer': [
     4,
     inTurn(
       indebted,
-      'open-ledger share-dues settle-up mark-paid-\\d+ share-transfers upi-\\d+ confirm',
+      'open-ledger share-dues settle-up share-transfers mark-paid-\\d+',
+      oneOf('upi-\\d+? confirm?', 'paid-by-\\d+ method-.*', 'undo-\\d+'),
     ),
   ],
-  removePayment: [1, inTurn(pay, 'entry-payment remove-entry confirm')],
-  writeOff: [1, writeOff],
-  recordOpeningBalances: [1, inTurn('/ledger/opening opening-amount-\\d+ save-balances')],
-  removeAdjustment: [1, inTurn(writeOff, 'entry-adjustment remove-entry confirm')],
+  recordOpeningBalances: [1, inTurn(openBalances)],
+  editOpeningBalance: [1, inTurn(entry('adjustment', openBalances, 'Opening'), edit)],
+  findEntries: [1, inTurn(ledger, 'find-entries kind-.* period-.* search')],
   moveFund: [1, deposit],
   withdraw: [1, inTurn(welfare, 'withdraw amount reason confirm')],
-  removeWelfareEntry: [1, inTurn(deposit, 'welfare-deposit remove-entry confirm')],
-  shareCsv: [1, inTurn(deposit, 'share-statement export-csv')],
-  ledgerCsv: [1, inTurn(account, 'share-statement export-csv')],
+  editFundMovement: [1, inTurn(fundEntry, edit)],
+  removeDeposit: [1, inTurn(fundEntry, 'remove-entry confirm')],
+  shareCsv: [1, inTurn(reaching('by-month', deposit), 'share-statement export-csv')],
 
-  savePlayer: [1, inTurn(account, 'edit-player edit-player-(name|upi) save-player?')],
-  archivePlayer: [1, archive],
-  restorePlayer: [1, inTurn(archive, 'edit-player restore-player')],
+  voidGame: [1, voidGame],
+  redateRecord: [1, inTurn(entry('correction', voidGame), 'edit-entry entry-day save-entry')],
+  recordResult: [2, result],
+  'playedGames gamesCsv': [
+    1,
+    inTurn(reaching('share-games', indebted, 'open-history'), 'share-games export-games'),
+  ],
+  findGames: [1, inTurn(opened('History'), 'search with-player? period-.* share-games')],
+  correctResult: [
+    1,
+    inTurn(
+      reaching('history-game~Result', result),
+      'history-game~Result correct-game result-name result-paid-.* save-correction confirm',
+    ),
+  ],
+  deleteGame: [1, inTurn(pastGame, 'delete-game delete-with-payments? confirm')],
+
+  savePlayer: [1, inTurn(newcomer, 'edit-player-(name|upi) save-player?')],
+  'archivePlayer restorePlayer': [1, inTurn(newcomer, 'archive-player edit-player restore-player')],
+  archiveAnyone: [1, inTurn(opened('Players'), 'player-row edit-player archive-player')],
+  'checkMerge mergePlayers': [0.5, inTurn(newcomer, 'merge-player merge-with confirm')],
+  mergeAnyone: [
+    1,
+    inTurn(account, 'edit-player merge-player merge-with keep-\\d share-preview confirm'),
+  ],
+  admitPlayers: [0.5, inTurn(opened('Players'), 'new-player-name=Jaya,Kumar confirm')],
   saveGroup: [1, newGroup],
-  deleteGroup: [1, inTurn(newGroup, 'group-row delete-group confirm')],
+  deleteGroup: [1, inTurn(reaching('group-row', newGroup), 'group-row delete-group confirm')],
 
-  playedGames: [1, inTurn(indebted, 'open-history share-games export-games history-game')],
   Stats: [1, opened('Stats')],
   Paywall: [1, inTurn(settings, 'premium-status buy')],
   setTheme: [1, inTurn(settings, 'theme-.*')],
   setCurrency: [1, inTurn(settings, 'edit-currency currency save-setting')],
   setCashBoxUpiId: [1, inTurn(settings, 'edit-cash-box-upi cash-box-upi save-setting')],
-  setDefaultPenalties: [1, inTurn(settings, 'penalties-.* default-middle.* save-penalties')],
-  importBackup: [1, inTurn(settings, 'backup-export confirm? backup-import confirm')],
+  setDefaultPenalties: [1, inTurn(settings, 'penalties-.* default-middle.*=50 save-penalties')],
+  'packBook importBackup': [1, inTurn(settings, 'backup-export confirm? backup-import confirm')],
   keepDailyCopy: [0, inTurn('!wait')],
   packCopy: [0, inTurn(settings, 'safety-copies export-safety-copy')],
   openCopy: [0.5, inTurn(settings, 'safety-copies restore-safety-copy confirm')],
-  deleteAllData: [0, inTurn(settings, 'delete-all confirm', home, 'open-sample')],
+  'deleteAllData removeAllCopies': [0, inTurn(settings, 'delete-all confirm', home, 'open-sample')],
 };

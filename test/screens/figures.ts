@@ -1,7 +1,6 @@
-import { nightsOf } from '../../src/domain/night';
 import { outcomeOf } from '../../src/domain/settlement/outcome';
 import { type Reckoning, sum } from './reckoning';
-import { itemsAt, type View } from './view';
+import { type Item, itemsAt, type View } from './view';
 
 /** What was shown, and then each value that would be right. */
 export type Comparison = [shown: unknown, ...right: unknown[]];
@@ -13,17 +12,25 @@ const chosen = (view: View, prefix: string) =>
     .find(({ isChecked }) => isChecked)
     ?.testID.slice(prefix.length + 1);
 
+/** In paise. What a field refuses counts as nothing. */
+function typedIn(field?: Item) {
+  const digits = field?.value?.replaceAll(',', '') ?? '';
+  return /^\d{1,7}(\.\d{1,2})?$/.test(digits) ? Math.round(Number(digits) * 100) : 0;
+}
+
+const typedAmount = (view: View) => typedIn(itemsAt(view, 'amount')[0]);
+
 const playerAt = (r: Reckoning, { params }: View, seat: string) =>
-  r.logOf(params.gameId).game?.playerIds[seat];
+  r.gameOf(params.gameId)?.playerIds[seat];
 
 /** The stored settlement, or else what the split that is chosen on screen would pay. */
 function outcomeOn(r: Reckoning, view: View) {
   const stored = r.settlementOf(view.params.gameId);
   const log = r.logOf(view.params.gameId);
   if (stored || !log.game) return stored;
-  const typed = itemsAt(view, 'manual-\\d+').map(({ testID, value }) => [
-    playerAt(r, view, testID.split('-')[1]),
-    Math.round(Number(value.replaceAll(',', '')) * 100),
+  const typed = itemsAt(view, 'manual-\\d+').map((field) => [
+    playerAt(r, view, field.testID.split('-')[1]),
+    typedIn(field),
   ]);
   return outcomeOf(log, {
     method: chosen(view, 'split') ?? 'winner',
@@ -32,9 +39,29 @@ function outcomeOn(r: Reckoning, view: View) {
   }).value;
 }
 
-export function nightOn({ book }: Reckoning, { params }: View) {
-  const night = nightsOf(book.games).find((games) => games.some(({ id }) => id === params.gameId));
-  return book.settlements.filter(({ gameId }) => night?.some(({ id }) => id === gameId));
+export const nightOn = (r: Reckoning, { params }: View) =>
+  r.counted().filter(({ gameId }) => r.gameOf(gameId)?.day === r.gameOf(params.gameId)?.day);
+
+/** The players' rows of the preview that is open. */
+export function previewOn(r: Reckoning, view: View) {
+  const texts = itemsAt(view, 'balance-preview')[0]?.texts ?? [];
+  return texts.flatMap((name, place) => {
+    const cells = texts.slice(place + 1, place + 3);
+    if (cells.filter((cell) => /^(owes|gets|settled)/.test(cell)).length < 2) return [];
+    const [before, after] = cells.map(r.balanceIn);
+    return [{ name, balances: r.called(name).map(r.balanceOf), before, after }];
+  });
+}
+
+/** A form that edits a record shows the books as they would be without it. */
+const withoutEdited = (entries, { params }: View) =>
+  sum(entries.map(({ sourceId, amount }) => (sourceId === params.editId ? 0 : amount)));
+
+function leftOfResult(view: View) {
+  const sides = itemsAt(view, 'result-side-\\d+');
+  const amounts = itemsAt(view, 'result-amount-\\d+').map(typedIn);
+  const left = sum(amounts.map((typed, place) => (sides[place].isChecked ? -typed : typed)));
+  return itemsAt(view, 'result-to-welfare')[0]?.isChecked ? 0 : left;
 }
 
 const amount = (right) => (text, r, view, place) => [r.amountsIn(text)[0], right(r, view, place)];
@@ -53,15 +80,79 @@ const FIGURES: Record<string, Figure> = {
   'to-pay-out|ledger-pay-out': amount((r) => r.toPayOut()),
   'welfare-balance|fund': amount((r) => r.fund()),
   'cash-in-hand': amount((r) => r.cash()),
+  overspent: amount((r) => -r.fund()),
+  'box-short': amount((r) => -r.cash()),
   'account|player-row': (text, r) => [r.balanceIn(text), ...r.namedIn(text).map(r.balanceOf)],
   'player-balance': (text, r, { params }) => [r.balanceIn(text), r.balanceOf(params.playerId)],
   'player-net': (text, r, { params }) =>
     /\d/.test(text) && [r.amountsIn(text)[0], r.netOf(params.playerId)],
+  'player-games': (text, r, { params }) => [
+    Number(text),
+    r.counted().filter(({ lines }) => lines.some((l) => l.playerId === params.playerId)).length,
+  ],
   'left-to-move': (text, r, view) =>
     chosen(view, 'settle') === 'everyone' && [
       r.amountsIn(text)[0],
       Math.max(r.toCollect(), r.toPayOut()),
     ],
+
+  'entry-(settlement|payment|expense|adjustment|correction)'(text, r, { params }, kind) {
+    const ids = params.playerId ? [params.playerId] : r.namedIn(text);
+    const entries = r.book.ledgerEntries.filter((e) => e.kind === kind && ids.includes(e.playerId));
+    const shown = r.amountsIn(text.replace(/then (owes|gets).*/, '')).at(-1);
+    return [shown, ...entries.map((entry) => entry.amount)].map(Math.abs);
+  },
+  'welfare-(collection|deposit|withdrawal|expense|writeOff|reversal|correction)': (
+    text,
+    r,
+    _,
+    kind,
+  ) => [
+    r.amountsIn(text).at(-1),
+    ...r.book.welfareEntries.filter((entry) => entry.kind === kind).map((entry) => entry.amount),
+  ],
+  blocker: (text, r) => [r.amountsIn(text)[0], ...r.book.payments.map((one) => one.amount)],
+  'night-expense': (text, r) => [
+    r.amountsIn(text).at(-1),
+    ...r.book.expenses.map((one) => one.amount),
+  ],
+  correction: (text, r, { params }) => [
+    r.amountsIn(text).join(),
+    ...r.book.corrections
+      .filter(({ gameId }) => gameId === params.gameId)
+      .map((one) => [...one.differences.map((d) => -d.amount), one.welfareDifference])
+      .map((amounts) => amounts.filter(Boolean).join()),
+  ],
+
+  'before-(\\d+)': (text, r, view, place) => [
+    r.balanceIn(text),
+    ...(previewOn(r, view)[place]?.balances ?? []),
+  ],
+  'fund-before': amount((r) => r.fund()),
+  'fund-left': amount((r, view) => Math.abs(withoutEdited(r.book.welfareEntries, view))),
+  'portion-\\d+'(_, r, view) {
+    const portions = itemsAt(view, 'portion-\\d+').flatMap(({ texts }) =>
+      r.amountsIn(texts.join('')),
+    );
+    return [sum(portions), typedAmount(view)];
+  },
+  'advance-outcome'(text, r, view) {
+    const [first] = text.split(' and ');
+    const before = (id) =>
+      withoutEdited(
+        r.book.ledgerEntries.filter(({ playerId }) => playerId === id),
+        view,
+      );
+    const paid = typedAmount(view);
+    return [
+      r.balanceIn(first),
+      ...r.namedIn(first).flatMap((id) => [before(id) - paid, before(id) + paid]),
+    ];
+  },
+  'result-left': (text, r, view) => [
+    r.amountsIn(text)[0] * (/won/.test(text) ? -1 : 1),
+    leftOfResult(view),
+  ],
 
   'total-(\\d+)': (text, r, view, seat) => [
     Number(text),
@@ -104,5 +195,18 @@ export function checkFigures(view: View, r: Reckoning) {
         throw new Error(`${testID} shows "${texts.join(' ')}", but the book gives ${right}.`);
       }
     }
+  }
+}
+
+/** Throws unless the book is now what the preview in this earlier view said it would be. */
+export function checkForeseen(view: View, r: Reckoning) {
+  const funds = itemsAt(view, 'fund-after').map(({ texts }) => ({
+    name: 'the fund',
+    after: r.amountsIn(texts.join(' '))[0],
+    balances: [r.fund()],
+  }));
+  for (const { name, after, balances } of [...previewOn(r, view), ...funds]) {
+    if (!agrees([after, ...balances]))
+      throw new Error(`The preview said ${after} for ${name}, but the book gives ${balances}.`);
   }
 }

@@ -93,8 +93,10 @@ function watchSqlite() {
       probe.waitFor(new Promise((heard) => calls.set(call.id, heard)).then((it) => (answer = it)));
       probe.holdAnswer(() => {
         calls.delete(call.id);
-        if (answer.data.error) console.error(answer.data.error);
-        else follow(call);
+        const sql = call.data.source?.slice(0, 200);
+        if (!answer.data.error) follow(call);
+        // A browser's file has no log, so the app does not mind if a read holds that up.
+        else if (!sql?.startsWith('pragma wal_checkpoint')) console.error(answer.data.error, sql);
         this.onAnswer(answer);
       });
     }
@@ -220,6 +222,12 @@ const simulator = {
   select(index: number) {
     shown[index].focus();
     shown[index].select();
+  },
+
+  /** A date field takes no inserted text. React has a setter of its own, which would hide the change. */
+  pickDay({ index, text }) {
+    Reflect.set(HTMLInputElement.prototype, 'value', text, shown[index]);
+    shown[index].dispatchEvent(new Event('input', { bubbles: true }));
   },
 
   /** Moves through the history, unless that means loading a page, which is the driver's to do. */

@@ -1,4 +1,4 @@
-import { agrees, type Comparison, nightOn } from './figures';
+import { agrees, type Comparison, nightOn, previewOn } from './figures';
 import { type Reckoning, sum } from './reckoning';
 import type { View } from './view';
 
@@ -7,8 +7,8 @@ const tallies = (text: string, r: Reckoning) =>
   text
     .split('\n')
     .map((line) => line.split(': '))
-    .filter(([who, figure]) => figure && r.book.players.some(({ name }) => name === who))
-    .map(([who, figure]) => ({ ids: r.namedIn(who), figure }));
+    .map(([who, figure]) => ({ ids: r.called(who), figure }))
+    .filter(({ ids, figure }) => figure && ids.length > 0);
 
 const nets = (text: string, r: Reckoning, settlements): Comparison[] =>
   tallies(text, r).map(({ ids, figure }) => [
@@ -35,15 +35,27 @@ const MESSAGES: Record<string, (text: string, r: Reckoning, view: View) => Compa
   'share-statement'(text, r, { params }) {
     const [heading] = text.split('\n\n');
     if (params.playerId) return [[r.balanceIn(heading), r.balanceOf(params.playerId)]];
-    return [[r.amountsIn(heading).join(), [r.fund(), Math.abs(r.cash())].join()]];
+    return [[r.amountsIn(heading).join(), [r.fund(), r.cash()].map(Math.abs).join()]];
   },
   'share-transfers'(text, r, { items }) {
     const ticks = items.filter(({ role }) => role === 'checkbox');
-    const present = ticks.filter(({ isChecked }) => isChecked).flatMap(({ texts }) => texts);
-    const ids = ticks.length > 0 ? r.namedIn(present.join()) : r.book.players.map(({ id }) => id);
+    const present = ticks
+      .filter(({ isChecked }) => isChecked)
+      .map(({ texts }) => texts.flatMap(r.called));
+    // A name does not say which of two namesakes is ticked.
+    if (present.some((namesakes) => namesakes.length > 1)) return [];
+    const ids = ticks.length > 0 ? present.flat() : r.book.players.map(({ id }) => id);
     const side = (sign: number) => sum(ids.map((id) => Math.max(0, sign * r.balanceOf(id))));
     // The cash box makes up the difference between the two sides.
     return [[sum(r.amountsIn(text)), Math.max(side(1), side(-1))]];
+  },
+  'share-preview'(text, r, view) {
+    const shared = Array.from(text.matchAll(/^• (.*): (.*) → (.*)$/gm), ([, name, ...cells]) => [
+      name,
+      ...cells.map(r.balanceIn),
+    ]);
+    const moved = previewOn(r, view).filter(({ before, after }) => before !== after);
+    return [[shared.join(), moved.map(({ name, before, after }) => [name, before, after]).join()]];
   },
   'share-standings': totals,
   'share-result'(text, r, view) {
@@ -52,12 +64,14 @@ const MESSAGES: Record<string, (text: string, r: Reckoning, view: View) => Compa
   },
   'share-night': (text, r, view) => nets(text, r, nightOn(r, view)),
   'share-games'(text, r) {
-    const pots = r.book.settlements.map(({ pot }) => pot).filter(Boolean);
-    const listed = r.amountsIn(text.match(/^•.*/gm)?.join('\n') ?? '');
-    const isEveryGame = listed.length === pots.length;
+    const pots = r.counted().map(({ pot }) => pot);
+    const games = text.match(/^•.*/gm) ?? [];
+    const listed = r.amountsIn(games.join('\n'));
+    const isEveryGame =
+      games.length === r.book.games.filter(({ state }) => /settled|abandoned/.test(state)).length;
     return [
       ...listed.map((pot) => [pot, ...pots]),
-      ...(isEveryGame ? nets(text, r, r.book.settlements) : []),
+      ...(isEveryGame ? nets(text, r, r.counted()) : []),
     ];
   },
 };

@@ -20,6 +20,8 @@ const isOverlay = ({ type }) => type === 'Modal' || type === 'RNSFullWindowOverl
 const HOSTS = {
   childrenOf: (node) => node.children,
   describe(node) {
+    if (node.type?.name === 'DatePicker')
+      return { testID: node.props.testID, role: 'textbox', inputMode: 'date' };
     if (typeof node.type !== 'string') return {};
     const { props } = node;
     const isField = node.type === 'TextInput';
@@ -115,7 +117,8 @@ export function phoneDriver(seed: number): Driver {
     },
     tap,
     tapAgain: tap,
-    type({ index }, text, submits) {
+    type({ index, inputMode }, text, submits) {
+      if (inputMode === 'date') return fireEvent(shown[index], 'change', text);
       fireEvent(shown[index], 'focus');
       fireEvent.changeText(shown[index], text);
       if (submits) fireEvent(shown[index], 'submitEditing');

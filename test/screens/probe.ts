@@ -57,7 +57,9 @@ export class Probe {
   watchActions(exports: object, actions: string[]) {
     const watched = { __esModule: true, ...exports };
     for (const action of actions) {
-      watched[action] = (...input) => this.follow(action, exports[action](...input));
+      const followed = (...input) => this.follow(action, exports[action](...input));
+      // An action that can be previewed carries its decision.
+      watched[action] = Object.assign(followed, exports[action]);
     }
     return watched;
   }

@@ -10,8 +10,11 @@ export function reckon(book: Book) {
   const fund = () => sum(book.welfareEntries.map(({ amount }) => amount));
   const ofGame = (records, id: string) => records.filter(({ gameId }) => gameId === id);
 
+  const gameOf = (gameId: string) => book.games.find(({ id }) => id === gameId);
+  const counted = () => book.settlements.filter(({ gameId }) => !gameOf(gameId)?.voided);
+
   const logOf = (gameId: string) => ({
-    game: book.games.find(({ id }) => id === gameId),
+    game: gameOf(gameId),
     rounds: ofGame(book.rounds, gameId).sort((a, b) => a.index - b.index),
     seatEvents: ofGame(book.seatEvents, gameId).sort((a, b) => a.order - b.order),
   });
@@ -36,18 +39,22 @@ export function reckon(book: Book) {
     book,
     balanceOf,
     fund,
+    gameOf,
+    /** The settlements of the games that are not void. */
+    counted,
     logOf,
     totalOf,
     toCollect: () => sum(balances().filter((balance) => balance > 0)),
     toPayOut: () => sum(balances().map((balance) => Math.max(0, -balance))),
     cash: () => fund() - sum(balances()),
     settlementOf: (gameId: string) => ofGame(book.settlements, gameId)[0],
-    netOf: (id: string, settlements = book.settlements) =>
+    netOf: (id: string, settlements = counted()) =>
       sum(settlements.flatMap(({ lines }) => lines.map((l) => (l.playerId === id ? l.net : 0)))),
 
     amountsIn,
     /** A balance has its sign in a word. */
     balanceIn: (text: string) => (amountsIn(text)[0] ?? 0) * (/\bgets\b/.test(text) ? -1 : 1),
+    called: (text: string) => book.players.filter(({ name }) => name === text).map(({ id }) => id),
     /** The ids of those named, in the order of naming. An archived player may have a namesake. */
     namedIn: (text: string) =>
       book.players

@@ -15,6 +15,8 @@ const TEXTS: [field: RegExp, fitting: string[], unfit: string[]][] = [
   [/^(point|welfare)-value/, ['0.25', '1', '2', '5', '10'], NOT_NUMBERS],
   [/^buy-in/, ['25', '33.33', '100', '1,000'], NOT_NUMBERS],
   [/decimal|numeric/, ['1', '2.50', '5', '10', '40', '1,000'], NOT_NUMBERS],
+  [/ date$/, ['2026-05-01', '2026-04-30', '2026-03-15', '2025-12-31'], ['2099-01-01']],
+  [/^(game|result)-name/, ['Diwali', 'Sunday *special*', ''], ['w'.repeat(300)]],
   [/upi/, ['box@bank', 'friday.table@upi'], ['', 'no at sign']],
   [/^currency/, ['₹', '$', 'Rs', 'AED'], ['', '12', 'too long']],
   [/^(reason|note)/, ['Snacks', 'From the notebook', "New cards; it's 50%_("], ['', ' ']],

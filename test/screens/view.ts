@@ -75,6 +75,14 @@ export function itemsAt({ items }: View, pattern: string): Item[] {
   return items.filter(({ testID = '', role }) => whole.test(testID) || whole.test(`@${role}`));
 }
 
+/** Those of them that are in reach. After a ~ comes a pattern for words that they show. */
+export function controlsAt(view: View, target: string): Item[] {
+  const [pattern, words = ''] = target.split('~');
+  return itemsAt(view, pattern).filter(
+    ({ isInReach, texts }) => isInReach && RegExp(words).test(texts.join()),
+  );
+}
+
 export const nameOfItem = ({ testID, role, label, texts }: Item) =>
   testID ?? `${role} "${label ?? texts.join(' ')}"`;
 

@@ -13,7 +13,7 @@ import { OFFLINE, ROOT } from '../../scripts/tools';
 import { buildWebIfChanged } from '../../scripts/web-build';
 import { chromiumDriver } from '../screens/chromium';
 import { type Coverage, describeCoverage, neverReached } from '../screens/coverage';
-import { type Run, SHORT_RUN, simulateScreens } from '../screens/simulate';
+import { type Run, simulateScreens } from '../screens/simulate';
 
 /** Each seed begins with an empty book, so that a replay is short. */
 const STEPS_A_SEED = 2000;
@@ -87,7 +87,7 @@ export async function soakScreens(options) {
     console.log(`--${option} reached: ${describeCoverage(coverage)}`);
     const missed = neverReached(coverage);
     // A replay is too short to reach everything.
-    if (missed.length > 0 && options[option] >= SHORT_RUN.mostSteps) {
+    if (missed.length > 0 && options[option] >= 2 * STEPS_A_SEED) {
       faults.push(`--${option} never reached ${missed.join(', ')}.`);
     }
   }
