@@ -12,8 +12,8 @@ module.exports = {
       entry: [
         ...launched,
         'bench/*.ts',
+        'bin/rummy-ledger.ts',
         // Reached only by path: from prepare.js, app.config.ts, esbuild and metro.config.js.
-        'scripts/android-backup.js',
         'scripts/package.ts',
         'web/*.{ts,tsx}',
         'src/db/browser/fileSystem.ts',

@@ -32,13 +32,20 @@ export async function writeBackup({ createdAt, book }: Backup, progress = quietl
 
 /** A book that uses nothing newer than release 1, in that release's records. */
 function asRelease1({ corrections, expenses, fundMovements, ...book }: Book) {
-  const timed = ({ day, ...record }) => ({ ...record, date: dateOf(day).getTime() });
+  const timed = <T extends { day: string }>({ day, ...record }: T) => ({
+    ...record,
+    date: dateOf(day).getTime(),
+  });
   const startOf = new Map(book.games.map(({ id, startedAt }) => [id, startedAt]));
   const fields = `id type state playerIds firstDealerId groupId rules reopened winnerIds startedAt endedAt updatedAt`;
   return {
     ...book,
     players: book.players.map(({ mergedIntoId, ...player }) => player),
-    games: book.games.map((game) => Object.fromEntries(fields.split(' ').map((f) => [f, game[f]]))),
+    games: book.games.map((game) =>
+      Object.fromEntries(
+        Object.entries(game).filter(([field]) => fields.split(' ').includes(field)),
+      ),
+    ),
     results: book.results.map(({ day, gameSeq, ...one }) => ({
       ...one,
       playedAt: startOf.get(one.gameId),
