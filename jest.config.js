@@ -70,6 +70,6 @@ const phone = (platform) => ({
 module.exports = {
   projects: [node, phone('ios'), phone('android'), tooling],
   // The first screen of a file compiles React Native while its test runs.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -1,9 +1,9 @@
-import { readGameInBooks } from '../db/queries/gameInBooks';
+import { readGameRecords } from '../db/queries/gameRecords';
 import { readCopyOf, readGameLog } from '../db/queries/games';
 import { findRecord } from '../db/read';
 import { copyToCorrect, reseated } from '../domain/correction/copy';
 import * as correction from '../domain/correction/correct';
-import { entriesOfGame, type GameInBooks } from '../domain/correction/inBooks';
+import { entriesOfGame, type GameRecords } from '../domain/correction/inBooks';
 import { renameBy, renameInDraft } from '../domain/correction/rename';
 import { logChanges } from '../domain/game/logChanges';
 import { wrongState } from '../domain/game/revise';
@@ -67,10 +67,10 @@ export const reseat: Action<{ gameId: string; seat: number; playerId: string }> 
 export async function changeSettled(
   context: Context,
   gameId: string,
-  change: (before: GameInBooks, stamp: Stamp) => Result<Change[]>,
+  change: (before: GameRecords, stamp: Stamp) => Result<Change[]>,
 ): Promise<Result<Change[]>> {
   const [before, stamp] = await Promise.all([
-    readGameInBooks(context.db, gameId),
+    readGameRecords(context.db, gameId),
     nextStamp(context),
   ]);
   if (!before) return NOT_FOUND;

@@ -14,11 +14,11 @@ import { startRematch } from './startGame';
 
 const ROUND = [0, 20, 40];
 
-let books;
-beforeEach(async () => void (books = await bookkeeper()));
+let keeper;
+beforeEach(async () => void (keeper = await bookkeeper()));
 
 function within(preset) {
-  const now = books.context.now();
+  const now = keeper.context.now();
   return {
     ...rangeOf({ ...allTime(now), preset }, now),
     type: null,
@@ -39,18 +39,22 @@ test.each([
   ['lastMonth', '2028-02-01', '2028-02-29'],
   ['lastYear', '2027-01-01', '2027-12-31'],
 ])('on 31 March 2028, %s runs from %s to %s', (preset, from, to) => {
-  books.at('2028-03-31T00:30');
+  keeper.at('2028-03-31T00:30');
   expect(within(preset)).toMatchObject({ from, to });
 });
 
 test('at 00:30 on 1 March a game is of 28 February and a payment of 1 March, everywhere', async () => {
-  const { db } = books;
-  books.at('2027-03-01T00:30');
-  const gameId = await books.game([ROUND], { paid: 'B', welfareMode: 'fixed', welfareValue: 1_00 });
-  await books.pay('C', null, 10);
+  const { db } = keeper;
+  keeper.at('2027-03-01T00:30');
+  const gameId = await keeper.game([ROUND], {
+    paid: 'B',
+    welfareMode: 'fixed',
+    welfareValue: 1_00,
+  });
+  await keeper.pay('C', null, 10);
 
-  expect(await books.statement('B')).toEqual(['02-28 game 20 = 20', '02-28 payment -20 = 0']);
-  expect(await books.openSince('C')).toBe('2027-02-28');
+  expect(await keeper.statement('B')).toEqual(['02-28 game 20 = 20', '02-28 payment -20 = 0']);
+  expect(await keeper.openSince('C')).toBe('2027-02-28');
   expect(await readWelfareMonths(db)).toEqual([{ day: '2027-02-28', added: 1_00, taken: 0 }]);
   expect(await readHistoryIds(db, within('lastMonth'))).toEqual([gameId]);
   expect(await readLeaderboard(db, within('lastMonth'))).toHaveLength(3);
@@ -67,39 +71,39 @@ test('at 00:30 on 1 March a game is of 28 February and a payment of 1 March, eve
 });
 
 test('a payment dated last week is in its place, with true running balances', async () => {
-  await books.game([ROUND], { day: '2026-05-10' });
-  await books.game([ROUND]);
-  await books.pay('C', null, 50, { day: '2026-05-13' });
-  expect(await books.statement('C')).toEqual([
+  await keeper.game([ROUND], { day: '2026-05-10' });
+  await keeper.game([ROUND]);
+  await keeper.pay('C', null, 50, { day: '2026-05-13' });
+  expect(await keeper.statement('C')).toEqual([
     '05-10 game 40 = 40',
     '05-13 payment -50 = -10',
     '05-20 game 40 = 30',
   ]);
-  expect(await books.openSince('C')).toBe('2026-05-20');
+  expect(await keeper.openSince('C')).toBe('2026-05-20');
 });
 
 test('neither a wrong clock nor a game entered afterwards takes over tonight or the last game', async () => {
-  const { db } = books;
-  books.at('2099-01-01T12:00');
-  const future = await books.game([ROUND]);
-  const payment = await books.pay('C', null, 10);
-  books.at('2026-05-20T20:00');
-  const tonight = await books.game([ROUND]);
-  await books.game([ROUND], { day: '2026-04-01' });
+  const { db } = keeper;
+  keeper.at('2099-01-01T12:00');
+  const future = await keeper.game([ROUND]);
+  const payment = await keeper.pay('C', null, 10);
+  keeper.at('2026-05-20T20:00');
+  const tonight = await keeper.game([ROUND]);
+  await keeper.game([ROUND], { day: '2026-04-01' });
 
   expect((await readLastGame(db, 'points')).id).toBe(tonight);
   expect((await readLastSettledOn(db, '2026-05-20')).id).toBe(tonight);
   expect(await readHistoryIds(db, within('month'))).toEqual([tonight, future]);
-  await books.run(editPayment, { ...(await books.stored(payment)), note: 'Its day may stay' });
+  await keeper.run(editPayment, { ...(await keeper.stored(payment)), note: 'Its day may stay' });
 });
 
 test.each([discardGame, endGame])(
   'a rematch given up with no rounds is nowhere (%#)',
   async (action) => {
-    const gameId = await books.game([ROUND]);
-    await books.run(startRematch, { gameId, rematchId: 'again' });
-    expect(await readNight(books.db, gameId)).toHaveLength(2);
-    await books.run(action, { gameId: 'again' });
-    expect((await readBook(books.db)).games).toMatchObject([{ id: gameId }]);
+    const gameId = await keeper.game([ROUND]);
+    await keeper.run(startRematch, { gameId, rematchId: 'again' });
+    expect(await readNight(keeper.db, gameId)).toHaveLength(2);
+    await keeper.run(action, { gameId: 'again' });
+    expect((await readBook(keeper.db)).games).toMatchObject([{ id: gameId }]);
   },
 );

@@ -1,6 +1,6 @@
 import { readPaymentsAgainst } from '../db/queries/against';
 import { readPosted } from '../db/queries/booked';
-import { readGameInBooks } from '../db/queries/gameInBooks';
+import { readGameRecords } from '../db/queries/gameRecords';
 import { readCopyOf } from '../db/queries/games';
 import { findRecord } from '../db/read';
 import { entriesOfGame, unsettle } from '../domain/correction/inBooks';
@@ -25,7 +25,7 @@ export const deleteGame = previewable<Deletion>(async (context, { gameId, withPa
   if (isUnfinished(game)) return wrongState(game);
   const [changes, inBooks, payments, copy] = await Promise.all([
     gameRemoval(db, gameId),
-    readGameInBooks(db, gameId),
+    readGameRecords(db, gameId),
     readPaymentsAgainst(db, gameId),
     readCopyOf(db, gameId),
   ]);

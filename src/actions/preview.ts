@@ -13,10 +13,10 @@ export async function preview<Input>(
   const { db } = context;
   const changes = await action.decide(context, input);
   if (!changes.ok) return changes;
-  const books = await Promise.all([
+  const keeper = await Promise.all([
     readMoves(db, changes.value),
     readBalances(db),
     readPlayers(db),
   ]);
-  return accept(previewOf(changes.value, ...books));
+  return accept(previewOf(changes.value, ...keeper));
 }

@@ -15,8 +15,8 @@ import { gamesCsv } from './exportGames';
 import { correctResult, recordResult } from './results';
 import { startRematch } from './startGame';
 
-let books;
-beforeEach(async () => void (books = await bookkeeper('ABCD')));
+let keeper;
+beforeEach(async () => void (keeper = await bookkeeper('ABCD')));
 
 const result = (nets, fields = {}) => ({
   ...{
@@ -42,31 +42,31 @@ test.each([
   [result({ A: 1, B: -1 }, { day: '2026-05-21' }), { code: 'dateInFuture' }],
   [result({ A: 2e7, B: -2e7 }), { code: 'numberTooLarge' }],
 ])('a result that cannot be right is refused (%#)', async (input, refusal) => {
-  expect(await books.refusal(recordResult, input)).toMatchObject(refusal);
+  expect(await keeper.refusal(recordResult, input)).toMatchObject(refusal);
 });
 
 test('one still to be paid posts once, as a settlement does, with the rest for welfare', async () => {
   const input = result({ A: 90, B: -100, C: 0 }, { restToWelfare: true });
-  await books.run(recordResult, input);
-  await books.run(recordResult, input);
-  expect([await books.balances(), await books.fund()]).toEqual([[-90, 100, 0, 0], 10]);
-  expect([await books.openSince('B'), await books.statement('C')]).toEqual(['2026-05-03', []]);
-  expect(await books.against(await books.pay('B', null, 5))).toEqual(['paper']);
-  await books.run(deleteGame, { gameId: 'paper', withPayments: true });
-  expect([await books.balances(), await books.fund()]).toEqual([[0, 0, 0, 0], 0]);
+  await keeper.run(recordResult, input);
+  await keeper.run(recordResult, input);
+  expect([await keeper.balances(), await keeper.fund()]).toEqual([[-90, 100, 0, 0], 10]);
+  expect([await keeper.openSince('B'), await keeper.statement('C')]).toEqual(['2026-05-03', []]);
+  expect(await keeper.against(await keeper.pay('B', null, 5))).toEqual(['paper']);
+  await keeper.run(deleteGame, { gameId: 'paper', withPayments: true });
+  expect([await keeper.balances(), await keeper.fund()]).toEqual([[0, 0, 0, 0], 0]);
 });
 
 test('one already paid counts in its night, the CSV and a backup, and posts nothing', async () => {
-  await books.run(
+  await keeper.run(
     recordResult,
     result({ A: 45, B: -100, C: 45 }, { alreadyPaid: true, name: '=Goa' }),
   );
-  const book = await readBook(books.db);
+  const book = await readBook(keeper.db);
   expect([book.ledgerEntries, book.games[0].winnerIds]).toEqual([[], ['A', 'C']]);
-  const { tallies } = await readSummary(books.db, await readNight(books.db, 'paper'));
+  const { tallies } = await readSummary(keeper.db, await readNight(keeper.db, 'paper'));
   expect(tallies.map(({ net }) => net)).toEqual([45_00, 45_00, -100_00]);
 
-  const csv = await gamesCsv(books.db, ['paper'], { nameOf: String });
+  const csv = await gamesCsv(keeper.db, ['paper'], { nameOf: String });
   const rows = parse(Buffer.from(csv).toString().trim(), { header: true }).data;
   expect(rows.map(({ Row, Net }) => `${Row} ${Net}`)).toEqual([
     'Settlement 45',
@@ -82,28 +82,28 @@ test('one already paid counts in its night, the CSV and a backup, and posts noth
     Name: "'=Goa",
   });
 
-  const { data } = valueOf(await makeBackup(books.context, quietly));
+  const { data } = valueOf(await makeBackup(keeper.context, quietly));
   expect(valueOf(await readBackup(data)).book).toEqual(book);
 });
 
 test('its players, nets and payment can be corrected, and it can be voided and brought back', async () => {
-  await books.run(recordResult, result({ A: 50, B: -50 }, { alreadyPaid: true }));
-  await books.run(correctResult, result({ A: 60, D: -60 }));
-  expect(await books.balances()).toEqual([-60, 0, 0, 60]);
-  await books.run(voidGame, { gameId: 'paper' });
-  expect(await readWinnings(books.db, 'A')).toMatchObject({ wins: 0 });
-  await books.run(correctResult, result({ A: 60, D: -60 }, { day: '2026-05-01' }));
-  expect([await books.balances(), await books.openSince('D')]).toEqual([
+  await keeper.run(recordResult, result({ A: 50, B: -50 }, { alreadyPaid: true }));
+  await keeper.run(correctResult, result({ A: 60, D: -60 }));
+  expect(await keeper.balances()).toEqual([-60, 0, 0, 60]);
+  await keeper.run(voidGame, { gameId: 'paper' });
+  expect(await readWinnings(keeper.db, 'A')).toMatchObject({ wins: 0 });
+  await keeper.run(correctResult, result({ A: 60, D: -60 }, { day: '2026-05-01' }));
+  expect([await keeper.balances(), await keeper.openSince('D')]).toEqual([
     [-60, 0, 0, 60],
     '2026-05-01',
   ]);
-  await books.run(
+  await keeper.run(
     correctResult,
     result({ A: 60, D: -60 }, { day: '2026-05-01', alreadyPaid: true }),
   );
-  expect(await books.balances()).toEqual([0, 0, 0, 0]);
+  expect(await keeper.balances()).toEqual([0, 0, 0, 0]);
 
-  const { corrections } = await readBook(books.db);
+  const { corrections } = await readBook(keeper.db);
   expect(corrections.map(({ alterations }) => alterations.map(({ what }) => what).join())).toEqual([
     'unpaid,players,nets',
     'voided',
@@ -113,14 +113,14 @@ test('its players, nets and payment can be corrected, and it can be voided and b
 });
 
 test('nothing takes a result for a game with rounds, or the other way round', async () => {
-  const id = await books.game([[0, 20, 40]]);
-  await books.run(recordResult, result({ A: 1, B: -1 }, { type: 'points' }));
-  expect((await readLastGame(books.db, 'points')).id).toBe(id);
+  const id = await keeper.game([[0, 20, 40]]);
+  await keeper.run(recordResult, result({ A: 1, B: -1 }, { type: 'points' }));
+  expect((await readLastGame(keeper.db, 'points')).id).toBe(id);
   for (const [action, input] of [
     [beginCorrection, { gameId: 'paper' }],
     [startRematch, { gameId: 'paper', rematchId: 'again' }],
     [correctResult, result({ A: 1, B: -1 }, { id })],
   ]) {
-    expect(await books.refusal(action, input)).toEqual({ code: 'notFound' });
+    expect(await keeper.refusal(action, input)).toEqual({ code: 'notFound' });
   }
 });

@@ -4,6 +4,9 @@ import type { Row, SqlValue } from './connection';
 import type { Db } from './database';
 import { fetchRows, type Selection } from './watermelon/fetch';
 
+/** Takes a list of any length as one parameter of JSON. */
+export const ANY_OF = 'in (select value from json_each(?))';
+
 async function queryRecords<T extends Collection>(
   db: Db,
   collection: T,
@@ -62,12 +65,9 @@ export async function findRecord<T extends Collection>(
 
 /** The records that exist among any number of ids, in no particular order. */
 export const findByIds = <T extends Collection>(db: Db, collection: T, ids: readonly string[]) =>
-  selectRecords(
-    db,
-    collection,
-    `select * from "${collection}" where id in (select value from json_each(?))`,
-    [JSON.stringify(ids)],
-  );
+  selectRecords(db, collection, `select * from "${collection}" where id ${ANY_OF}`, [
+    JSON.stringify(ids),
+  ]);
 
 export const findWhere = <T extends Collection>(
   db: Db,

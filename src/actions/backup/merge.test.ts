@@ -18,26 +18,26 @@ jest.mock('../../platform/safetyCopies', () => ({
 
 const MERGE = { keepId: 'C', mergedId: 'D' };
 
-let books, before;
+let keeper, before;
 beforeEach(async () => {
   writeCopyFile.mockReset();
-  books = await bookOfEveryKind();
-  before = await readBook(books.db);
+  keeper = await bookOfEveryKind();
+  before = await readBook(keeper.db);
 });
 
 test('everything moves to the one kept, once, and no other balance or the fund does', async () => {
-  const { db } = books;
+  const { db } = keeper;
   const [[a, b, c, d], fund, mark] = await Promise.all([
-    books.balances(),
-    books.fund(),
+    keeper.balances(),
+    keeper.fund(),
     readBackupMark(db),
   ]);
   const balance = Math.round((c + d) * 100);
   expect(valueOf(await checkMerge(db, MERGE))).toEqual({ balance });
-  await books.run(mergePlayers, MERGE);
-  await books.run(mergePlayers, MERGE);
+  await keeper.run(mergePlayers, MERGE);
+  await keeper.run(mergePlayers, MERGE);
 
-  expect([await books.balances(), await books.fund()]).toEqual([[a, b, balance / 100, 0], fund]);
+  expect([await keeper.balances(), await keeper.fund()]).toEqual([[a, b, balance / 100, 0], fund]);
   expect(await readWinnings(db, 'C')).toMatchObject({ games: 2, wins: 1, net: -30_00 });
   const { players, ...rest } = await readBook(db);
   expect(JSON.stringify(rest)).not.toContain('"D"');
@@ -59,20 +59,20 @@ test('everything moves to the one kept, once, and no other balance or the fund d
 });
 
 test('a name goes on suggesting the one kept through a second merge', async () => {
-  await books.run(savePlayer, { id: 'E', name: 'E' });
-  await books.run(mergePlayers, MERGE);
-  await books.run(mergePlayers, { keepId: 'E', mergedId: 'C' });
-  const { players } = await readBook(books.db);
+  await keeper.run(savePlayer, { id: 'E', name: 'E' });
+  await keeper.run(mergePlayers, MERGE);
+  await keeper.run(mergePlayers, { keepId: 'E', mergedId: 'C' });
+  const { players } = await readBook(keeper.db);
   expect(players.map(({ mergedIntoId }) => mergedIntoId)).toEqual([null, null, 'E', 'E', null]);
 });
 
 test('nothing changes for two who sat together, with no safety copy, or on a full disk', async () => {
-  expect(await books.refusal(mergePlayers, { keepId: 'A', mergedId: 'D' })).toMatchObject({
+  expect(await keeper.refusal(mergePlayers, { keepId: 'A', mergedId: 'D' })).toMatchObject({
     code: 'satTogether',
   });
   writeCopyFile.mockRejectedValueOnce(new Error('No space left on device'));
-  expect(await books.refusal(mergePlayers, MERGE)).toEqual({ code: 'noSafetyCopy' });
-  failNextCommit(books.db);
-  await expect(books.run(mergePlayers, MERGE)).rejects.toThrow('full');
-  expect(await readBook(books.db)).toEqual(before);
+  expect(await keeper.refusal(mergePlayers, MERGE)).toEqual({ code: 'noSafetyCopy' });
+  failNextCommit(keeper.db);
+  await expect(keeper.run(mergePlayers, MERGE)).rejects.toThrow('full');
+  expect(await readBook(keeper.db)).toEqual(before);
 });

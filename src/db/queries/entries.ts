@@ -3,7 +3,7 @@ import { LEDGER_COLLECTIONS } from '../../domain/ledger/postings';
 import type { EntryLine } from '../../domain/ledger/statement';
 import type { DayRange } from '../../domain/periods';
 import type { Db } from '../database';
-import { selectRecords, selectRows } from '../read';
+import { ANY_OF, selectRecords, selectRows } from '../read';
 import { ENTRY_LINE, JOIN_SOURCES, LATEST_FIRST, placeAfter } from './statement';
 
 export interface EntryFilter extends DayRange {
@@ -18,7 +18,6 @@ interface Condition {
   params: string[];
 }
 
-const ANY_OF = 'in (select value from json_each(?))';
 const SOURCES = { ...LEDGER_COLLECTIONS, settlement: 'settlements' };
 
 /** The texts that are searched, by the field of an entry that leads to them. */

@@ -6,7 +6,7 @@ import type { AnyGame } from '../../domain/records/game';
 import type { GameType } from '../../domain/records/rules';
 import type { PlayedGame } from '../../domain/stats/totals';
 import type { Db } from '../database';
-import { findByIds, selectRecords, selectRows } from '../read';
+import { ANY_OF, findByIds, selectRecords, selectRows } from '../read';
 import { readPots } from './games';
 import { readPlayers } from './people';
 
@@ -18,7 +18,6 @@ export interface GameFilter extends DayRange {
   search?: string;
 }
 
-const ANY_OF = 'in (select value from json_each(?))';
 const SEATS_ANY_OF = `exists (select 1 from json_each(games.playerIds) where value ${ANY_OF})`;
 
 /** The players and the games' names that a search finds. SQLite knows no accents, so it cannot. */

@@ -78,10 +78,10 @@ function checkSettlement(
     settlement.lines.map(({ playerId }) => playerId).join() === game.playerIds.join() &&
     winnersIn(results).join() === game.winnerIds.join();
   if (!recomputes) return { code: 'figuresDiffer' };
-  const isInBooks =
+  const isRecorded =
     areExpected(lookup.results(game.id), game.voided ? [] : results) &&
     isPosted(game, settlement, lookup);
-  return isInBooks ? null : { code: 'entriesDiffer' };
+  return isRecorded ? null : { code: 'entriesDiffer' };
 }
 
 function fitsState(game: AnyGame, lookup: Lookup): boolean {

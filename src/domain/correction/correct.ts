@@ -14,7 +14,7 @@ import { resultFrom, type TypedResult } from '../settlement/resultGame';
 import { figuresOf, winnersIn, type Figures } from '../settlement/results';
 import { alterationsOfGame, alterationsOfNets, alterationsOfPlay, differ } from './alterations';
 import { replayedAs, seatsMoved, splitToKeep } from './copy';
-import type { GameInBooks } from './inBooks';
+import type { GameRecords } from './inBooks';
 import { renameBy, renameInLog, renameParties, type Rename } from './rename';
 
 interface Corrected extends Figures {
@@ -26,7 +26,7 @@ interface Corrected extends Figures {
 }
 
 /** A new day moves the game's settlement and welfare. Its corrections keep their own days. */
-const movedTo = (day: Day, { posted, corrections }: GameInBooks, stamp: Stamp): Change[] => [
+const movedTo = (day: Day, { posted, corrections }: GameRecords, stamp: Stamp): Change[] => [
   ...posted.ledger.map((entry) => update('ledgerEntries', { ...entry, day })),
   ...posted.welfare.map((entry) => update('welfareEntries', { ...entry, day })),
   ...corrections.flatMap((old) =>
@@ -35,7 +35,7 @@ const movedTo = (day: Day, { posted, corrections }: GameInBooks, stamp: Stamp): 
 ];
 
 /** Gives a settled game new figures, and posts their difference today. Nothing, if nothing differs. */
-function correct(before: GameInBooks, after: Corrected, stamp: Stamp): Change[] {
+function correct(before: GameRecords, after: Corrected, stamp: Stamp): Change[] {
   const { game, outcome, results, payer = renameBy([]) } = after;
   const { now, newId } = stamp;
   const settlement = { ...before.settlement, ...outcome };
@@ -66,13 +66,13 @@ function correct(before: GameInBooks, after: Corrected, stamp: Stamp): Change[] 
   ];
 }
 
-export function voidGame(before: GameInBooks, stamp: Stamp): Change[] {
+export function voidGame(before: GameRecords, stamp: Stamp): Change[] {
   const game = { ...before.game, voided: true };
   return correct(before, { game, outcome: before.settlement, results: [], alterations: [] }, stamp);
 }
 
 export function correctResult(
-  before: GameInBooks,
+  before: GameRecords,
   input: TypedResult,
   stamp: Stamp,
 ): Result<Change[]> {
@@ -91,7 +91,7 @@ export interface Saving {
 
 /** Makes a settled game what its copy now is. Removing the copy is left to the caller. */
 export function saveCopy(
-  before: GameInBooks,
+  before: GameRecords,
   { settled, copy }: Record<'settled' | 'copy', GameLog>,
   { split, paymentsStayWith = [] }: Saving,
   stamp: Stamp,

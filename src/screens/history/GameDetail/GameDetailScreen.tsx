@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { AnyGame } from '../../../domain/records/game';
 import { useGameLog } from '../../../state/queries/game';
-import { useGameInBooks } from '../../../state/queries/gameInBooks';
+import { useGameRecords } from '../../../state/queries/gameRecords';
 import { dateText, startText } from '../../../text/dates';
 import { gameTitle, typeBesideName } from '../../../text/gameTypes';
 import { factLine } from '../../../text/lists';
@@ -28,7 +28,7 @@ import { ResultSummary } from './ResultSummary';
 
 export function GameDetailScreen({ route }: ScreenProps<'GameDetail'>) {
   const { gameId } = route.params;
-  const inBooks = useGameInBooks(gameId);
+  const inBooks = useGameRecords(gameId);
   const isLoading = useGameLog(gameId) === undefined || inBooks === undefined;
   if (isLoading) return <Screen title={t`Game`} />;
   if (inBooks?.game.kind === 'result') {
@@ -50,7 +50,7 @@ function markOf(game: AnyGame, isCorrected: boolean): string | undefined {
 interface Props {
   past: PastGame;
   /** Null for a discarded game. */
-  inBooks: ReturnType<typeof useGameInBooks>;
+  inBooks: ReturnType<typeof useGameRecords>;
 }
 
 function GameDetail({ past, inBooks }: Props) {

@@ -4,7 +4,7 @@ import { use, useState } from 'react';
 
 import { gameDayOf } from '../../../domain/days';
 import { now } from '../../../state/clock';
-import { useGameInBooks } from '../../../state/queries/gameInBooks';
+import { useGameRecords } from '../../../state/queries/gameRecords';
 import { Screen } from '../../../ui/Screen';
 import { showToast } from '../../../ui/toast';
 import type { ScreenProps } from '../../routes';
@@ -16,7 +16,7 @@ import { blankForm, formAfter, formOf } from './resultForm';
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const { gameId, afterId } = route.params ?? {};
   const sourceId = gameId ?? afterId;
-  const source = useGameInBooks(sourceId ?? '');
+  const source = useGameRecords(sourceId ?? '');
   // The toast outlives this screen, which can then no longer navigate.
   const root = use(NavigationContainerRefContext);
   const [blank] = useState(() => blankForm(gameDayOf(now())));

@@ -1,5 +1,5 @@
 import type { Day } from '../../../domain/days';
-import type { GameInBooks } from '../../../domain/correction/inBooks';
+import type { GameRecords } from '../../../domain/correction/inBooks';
 import { magnitude, negate, type Paise } from '../../../domain/money/paise';
 import type { GameType } from '../../../domain/records/rules';
 import { leftToAccountFor } from '../../../domain/settlement/resultGame';
@@ -40,7 +40,7 @@ export const lineOf = ({ playerId, net }: { playerId: string; net: Paise }): Typ
   text: amountText(magnitude(net)),
 });
 
-export const formOf = ({ game, settlement }: GameInBooks): ResultForm => ({
+export const formOf = ({ game, settlement }: GameRecords): ResultForm => ({
   day: game.day,
   name: game.name ?? '',
   type: game.type,

@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import { saveCorrection } from '../../../actions/correctGame';
 import { seatsMoved, splitToKeep } from '../../../domain/correction/copy';
-import type { GameInBooks } from '../../../domain/correction/inBooks';
+import type { GameRecords } from '../../../domain/correction/inBooks';
 import type { GameLog } from '../../../domain/game/log';
 import { outcomeOf, prizeOf } from '../../../domain/settlement/outcome';
 import { useGameLog } from '../../../state/queries/game';
-import { useGameInBooks } from '../../../state/queries/gameInBooks';
+import { useGameRecords } from '../../../state/queries/gameRecords';
 import { useNameOf } from '../../../state/queries/players';
 import { usePreview } from '../../../state/queries/preview';
 import { useMoney } from '../../../state/queries/settings';
@@ -33,7 +33,7 @@ interface Props {
 export function SaveSheet(props: Props) {
   const settledId = props.log.game.correctsId ?? '';
   const settled = useGameLog(settledId);
-  const inBooks = useGameInBooks(settledId);
+  const inBooks = useGameRecords(settledId);
   return settled && inBooks ? <Saving {...props} settled={settled} inBooks={inBooks} /> : null;
 }
 
@@ -42,7 +42,7 @@ function Saving({
   settled,
   inBooks,
   onClose,
-}: Props & { settled: GameLog; inBooks: GameInBooks }) {
+}: Props & { settled: GameLog; inBooks: GameRecords }) {
   const navigation = useAppNavigation();
   const nameOf = useNameOf();
   const money = useMoney();

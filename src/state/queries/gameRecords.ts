@@ -1,11 +1,11 @@
-import { readGameInBooks } from '../../db/queries/gameInBooks';
+import { readGameRecords } from '../../db/queries/gameRecords';
 import { readCopyOf } from '../../db/queries/games';
 import { defineRead, useRead } from './useRead';
 
-const gameInBooks = defineRead({
+const gameRecords = defineRead({
   async run(db, gameId: string) {
     const [inBooks, copy] = await Promise.all([
-      readGameInBooks(db, gameId),
+      readGameRecords(db, gameId),
       readCopyOf(db, gameId),
     ]);
     return inBooks ? { ...inBooks, copy } : null;
@@ -13,4 +13,4 @@ const gameInBooks = defineRead({
 });
 
 /** A settled game of either kind, and the copy on which it is being corrected. Null for any other. */
-export const useGameInBooks = (gameId: string) => useRead(gameInBooks, gameId);
+export const useGameRecords = (gameId: string) => useRead(gameRecords, gameId);

@@ -1,10 +1,10 @@
-import type { GameInBooks } from '../../domain/correction/inBooks';
+import type { GameRecords } from '../../domain/correction/inBooks';
 import type { Db } from '../database';
 import { findRecord, findWhere } from '../read';
 import { readBookedBy, readPosted } from './booked';
 
 /** A settled game and all that it has in the book. */
-export async function readGameInBooks(db: Db, gameId: string): Promise<GameInBooks | undefined> {
+export async function readGameRecords(db: Db, gameId: string): Promise<GameRecords | undefined> {
   const [game, [settlement], results, corrections, payments] = await Promise.all([
     findRecord(db, 'games', gameId),
     findWhere(db, 'settlements', { gameId }),
