@@ -85,7 +85,7 @@ test('a backup stops when its progress throws', async () => {
 test.each([
   [
     'a wrong amount',
-    'update ledgerEntries set amount = amount + 1 where seq = 200',
+    'update ledgerEntries set amount = amount + 1 where rowid = 400',
     'entriesDiffer',
   ],
   ['a lost game', 'delete from games where rowid = 30', 'missingReference'],
