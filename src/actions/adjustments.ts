@@ -32,16 +32,18 @@ export const recordOpeningBalances = previewable<PaperBalances>(async (context, 
   const { db } = context;
   const { id, fund, reason, day } = input;
   if ((await readBooked(db, `${id}.0`)) ?? (await readBooked(db, id))) return ALREADY_DONE;
-  const keeper = await Promise.all([readBalances(db), nextStamp(context)]);
+  const standing = await Promise.all([readBalances(db), nextStamp(context)]);
 
   const entered = input.balances
     .filter(({ amount }) => amount !== 0)
     .map((balance, place) =>
-      changesFor(openingForm, { ...balance, id: `${id}.${place}`, reason, day }, ...keeper),
+      changesFor(openingForm, { ...balance, id: `${id}.${place}`, reason, day }, ...standing),
     );
   if (fund !== 0) {
     const deposit = { id, kind: 'deposit', amount: fund, reason, day } as const;
-    entered.push(changesFor({ kind: 'fundMovement', from: fundMovementFrom }, deposit, ...keeper));
+    entered.push(
+      changesFor({ kind: 'fundMovement', from: fundMovementFrom }, deposit, ...standing),
+    );
   }
   return (
     entered.find(({ ok }) => !ok) ?? accept(entered.flatMap((one) => (one.ok ? one.value : [])))

@@ -3,7 +3,7 @@ import { readCopyOf, readGameLog } from '../db/queries/games';
 import { findRecord } from '../db/read';
 import { copyToCorrect, reseated } from '../domain/correction/copy';
 import * as correction from '../domain/correction/correct';
-import { entriesOfGame, type GameRecords } from '../domain/correction/inBooks';
+import { entriesOfGame, type GameRecords } from '../domain/correction/gameRecords';
 import { renameBy, renameInDraft } from '../domain/correction/rename';
 import { logChanges } from '../domain/game/logChanges';
 import { wrongState } from '../domain/game/revise';

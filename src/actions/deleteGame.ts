@@ -3,7 +3,7 @@ import { readPosted } from '../db/queries/booked';
 import { readGameRecords } from '../db/queries/gameRecords';
 import { readCopyOf } from '../db/queries/games';
 import { findRecord } from '../db/read';
-import { entriesOfGame, unsettle } from '../domain/correction/inBooks';
+import { entriesOfGame, unsettle } from '../domain/correction/gameRecords';
 import { isUnfinished, wrongState } from '../domain/game/revise';
 import { strikeOut } from '../domain/ledger/enter';
 import { accept, refuse } from '../domain/result';
@@ -23,20 +23,20 @@ export const deleteGame = previewable<Deletion>(async (context, { gameId, withPa
   const game = await findRecord(db, 'games', gameId);
   if (!game) return ALREADY_DONE;
   if (isUnfinished(game)) return wrongState(game);
-  const [changes, inBooks, payments, copy] = await Promise.all([
+  const [changes, gameRecords, payments, copy] = await Promise.all([
     gameRemoval(db, gameId),
     readGameRecords(db, gameId),
     readPaymentsAgainst(db, gameId),
     readCopyOf(db, gameId),
   ]);
-  if (!inBooks) return accept(changes);
+  if (!gameRecords) return accept(changes);
   if (payments.length > 0 && !withPayments) {
     return refuse({ code: 'gameHasPayments', paymentIds: payments.map(({ id }) => id) });
   }
 
-  changes.push(...unsettle(inBooks), ...(copy ? await gameRemoval(db, copy.id) : []));
+  changes.push(...unsettle(gameRecords), ...(copy ? await gameRemoval(db, copy.id) : []));
   for (const record of payments) {
     changes.push(...strikeOut({ kind: 'payment', record, ...(await readPosted(db, record.id)) }));
   }
-  return withReversals(db, changes, entriesOfGame(inBooks), await nextStamp(context));
+  return withReversals(db, changes, entriesOfGame(gameRecords), await nextStamp(context));
 });

@@ -13,10 +13,10 @@ export async function preview<Input>(
   const { db } = context;
   const changes = await action.decide(context, input);
   if (!changes.ok) return changes;
-  const keeper = await Promise.all([
+  const standing = await Promise.all([
     readMoves(db, changes.value),
     readBalances(db),
     readPlayers(db),
   ]);
-  return accept(previewOf(changes.value, ...keeper));
+  return accept(previewOf(changes.value, ...standing));
 }

@@ -1,4 +1,4 @@
-import type { GameRecords } from '../../domain/correction/inBooks';
+import type { GameRecords } from '../../domain/correction/gameRecords';
 import type { Db } from '../database';
 import { findRecord, findWhere } from '../read';
 import { readBookedBy, readPosted } from './booked';

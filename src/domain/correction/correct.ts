@@ -14,7 +14,7 @@ import { resultFrom, type TypedResult } from '../settlement/resultGame';
 import { figuresOf, winnersIn, type Figures } from '../settlement/results';
 import { alterationsOfGame, alterationsOfNets, alterationsOfPlay, differ } from './alterations';
 import { replayedAs, seatsMoved, splitToKeep } from './copy';
-import type { GameRecords } from './inBooks';
+import type { GameRecords } from './gameRecords';
 import { renameBy, renameInLog, renameParties, type Rename } from './rename';
 
 interface Corrected extends Figures {

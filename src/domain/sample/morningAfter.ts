@@ -37,7 +37,7 @@ function recount({ book, write }: Notebook, game: Game, stamp: Stamp) {
   }
   const opened = copyToCorrect(settled, stamp.newId, stamp.now);
   const copy = legal(correctRound(opened, { roundIndex, entries }, stamp.now));
-  const inBooks = {
+  const gameRecords = {
     game,
     settlement: ofGame(book.settlements)[0]!,
     results: ofGame(book.results),
@@ -46,7 +46,7 @@ function recount({ book, write }: Notebook, game: Game, stamp: Stamp) {
     posted: { ledger: [], welfare: [] },
     payments: [],
   };
-  write(legal(saveCopy(inBooks, { settled, copy }, {}, stamp)));
+  write(legal(saveCopy(gameRecords, { settled, copy }, {}, stamp)));
 }
 
 /** Whoever owes most hands over whole banknotes, and leaves the change as an advance. */

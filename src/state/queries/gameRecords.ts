@@ -4,11 +4,11 @@ import { defineRead, useRead } from './useRead';
 
 const gameRecords = defineRead({
   async run(db, gameId: string) {
-    const [inBooks, copy] = await Promise.all([
+    const [gameRecords, copy] = await Promise.all([
       readGameRecords(db, gameId),
       readCopyOf(db, gameId),
     ]);
-    return inBooks ? { ...inBooks, copy } : null;
+    return gameRecords ? { ...gameRecords, copy } : null;
   },
 });
 

@@ -28,15 +28,15 @@ import { ResultSummary } from './ResultSummary';
 
 export function GameDetailScreen({ route }: ScreenProps<'GameDetail'>) {
   const { gameId } = route.params;
-  const inBooks = useGameRecords(gameId);
-  const isLoading = useGameLog(gameId) === undefined || inBooks === undefined;
+  const gameRecords = useGameRecords(gameId);
+  const isLoading = useGameLog(gameId) === undefined || gameRecords === undefined;
   if (isLoading) return <Screen title={t`Game`} />;
-  if (inBooks?.game.kind === 'result') {
-    return <GameDetail past={{ game: inBooks.game }} inBooks={inBooks} />;
+  if (gameRecords?.game.kind === 'result') {
+    return <GameDetail past={{ game: gameRecords.game }} gameRecords={gameRecords} />;
   }
   return (
     <GameGate title={t`Game`} gameId={gameId} states={['settled', 'abandoned']}>
-      {(log) => <GameDetail past={log} inBooks={inBooks} />}
+      {(log) => <GameDetail past={log} gameRecords={gameRecords} />}
     </GameGate>
   );
 }
@@ -50,13 +50,13 @@ function markOf(game: AnyGame, isCorrected: boolean): string | undefined {
 interface Props {
   past: PastGame;
   /** Null for a discarded game. */
-  inBooks: ReturnType<typeof useGameRecords>;
+  gameRecords: ReturnType<typeof useGameRecords>;
 }
 
-function GameDetail({ past, inBooks }: Props) {
+function GameDetail({ past, gameRecords }: Props) {
   const { game } = past;
-  const settlement = inBooks?.settlement;
-  const corrections = inBooks?.corrections.map(({ record }) => record) ?? [];
+  const settlement = gameRecords?.settlement;
+  const corrections = gameRecords?.corrections.map(({ record }) => record) ?? [];
   const [view, setView] = useState<'result' | 'rounds'>(settlement ? 'result' : 'rounds');
   const share = useShareGames();
   return (
@@ -108,7 +108,7 @@ function GameDetail({ past, inBooks }: Props) {
               message={t`This game counts in no balance or statistic. Its payments stand, and Correct brings it back.`}
             />
           )}
-          {inBooks.copy && (
+          {gameRecords.copy && (
             <Notice
               kind="info"
               testID="copy-notice"

@@ -1,5 +1,5 @@
 import type { Day } from '../../../domain/days';
-import type { GameRecords } from '../../../domain/correction/inBooks';
+import type { GameRecords } from '../../../domain/correction/gameRecords';
 import { magnitude, negate, type Paise } from '../../../domain/money/paise';
 import type { GameType } from '../../../domain/records/rules';
 import { leftToAccountFor } from '../../../domain/settlement/resultGame';

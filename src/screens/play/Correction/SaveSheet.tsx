@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { saveCorrection } from '../../../actions/correctGame';
 import { seatsMoved, splitToKeep } from '../../../domain/correction/copy';
-import type { GameRecords } from '../../../domain/correction/inBooks';
+import type { GameRecords } from '../../../domain/correction/gameRecords';
 import type { GameLog } from '../../../domain/game/log';
 import { outcomeOf, prizeOf } from '../../../domain/settlement/outcome';
 import { useGameLog } from '../../../state/queries/game';
@@ -33,29 +33,31 @@ interface Props {
 export function SaveSheet(props: Props) {
   const settledId = props.log.game.correctsId ?? '';
   const settled = useGameLog(settledId);
-  const inBooks = useGameRecords(settledId);
-  return settled && inBooks ? <Saving {...props} settled={settled} inBooks={inBooks} /> : null;
+  const gameRecords = useGameRecords(settledId);
+  return settled && gameRecords ? (
+    <Saving {...props} settled={settled} gameRecords={gameRecords} />
+  ) : null;
 }
 
 function Saving({
   log,
   settled,
-  inBooks,
+  gameRecords,
   onClose,
-}: Props & { settled: GameLog; inBooks: GameRecords }) {
+}: Props & { settled: GameLog; gameRecords: GameRecords }) {
   const navigation = useAppNavigation();
   const nameOf = useNameOf();
   const money = useMoney();
   const describe = useRefusalText();
   const prize = prizeOf(log);
-  const form = useSplitForm(prize, splitToKeep(settled, inBooks.settlement, log));
+  const form = useSplitForm(prize, splitToKeep(settled, gameRecords.settlement, log));
   const [paymentsStayWith, setStayWith] = useState<string[]>([]);
   const input = { copyId: log.game.id, split: form.split, paymentsStayWith };
   const preview = usePreview(saveCorrection, form.isReadable ? input : null);
   const save = useAction(saveCorrection);
   const outcome = outcomeOf(log, form.split);
   const paidSeats = seatsMoved(settled.game, log.game).flatMap((move) =>
-    inBooks.payments
+    gameRecords.payments
       .filter(({ record }) => (record.fromId ?? record.toId) === move.fromId)
       .map(({ record }) => ({ ...move, payment: record })),
   );
