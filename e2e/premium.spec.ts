@@ -67,7 +67,7 @@ test('Home needs no billing code, and a Paywall kept waiting offers to try again
 }) => {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  await page.route(/entitlement-.*\.js/, (route) => released.then(() => route.continue()));
+  await page.route(/premium-.*\.js/, (route) => released.then(() => route.continue()));
   await page.clock.install();
   await page.goto('/');
   await banner(page).click();
