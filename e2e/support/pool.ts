@@ -22,8 +22,11 @@ export async function readPool(page: Page, folder = 'expo-sqlite'): Promise<Map<
       for await (const [fileName, file] of handle) {
         // As base64, which crosses to the test many times faster than bytes do.
         const reader = new FileReader();
-        reader.readAsDataURL(await file.getFile());
-        await new Promise((resolve) => reader.addEventListener('loadend', resolve));
+        // A write in the background, as of premium's status, spoils a read that it overlaps.
+        do {
+          reader.readAsDataURL(await file.getFile());
+          await new Promise((resolve) => reader.addEventListener('loadend', resolve));
+        } while (reader.error?.name === 'NotReadableError');
         if (reader.error) throw reader.error;
         found.push([fileName, String(reader.result).split('base64,')[1] ?? '']);
       }
