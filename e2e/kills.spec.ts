@@ -2,6 +2,9 @@ import { killRepeatedly } from '../test/soak/kills';
 import { WRITES } from '../test/soak/writes';
 import { expect, test } from './support/test';
 
+// The book that is expected is worked out here, and its days must be the browser's.
+test.use({ timezoneId: Intl.DateTimeFormat().resolvedOptions().timeZone });
+
 test('every kind of write outlasts a kill at the moment that it is acknowledged', async ({
   device,
 }) => {
