@@ -47,8 +47,11 @@ function comparable(book, before) {
     if (key === 'id' || key === 'sourceId') return known.has(value) ? value : 'new';
     return key.endsWith('At') && value > STOCKED_AT ? 'now' : value;
   };
+  // A backup and the database give a record's fields in different orders.
+  const textOf = (record) =>
+    JSON.stringify(Object.fromEntries(Object.entries(record).sort()), mask);
   return Object.entries(book)
-    .flatMap(([table, records]) => records.map((record) => table + JSON.stringify(record, mask)))
+    .flatMap(([collection, records]) => records.map((record) => collection + textOf(record)))
     .sort();
 }
 
