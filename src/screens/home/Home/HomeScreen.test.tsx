@@ -64,7 +64,7 @@ test('five recent games are listed, and Tonight opens the latest', async () => {
   const keeper = await scorekeeper();
   let gameId;
   for (let game = 0; game < 6; game += 1) gameId = await keeper.settled({ A: 0, B: 5, C: 5 });
-  jest.spyOn(clock, 'now').mockReturnValue(2_000_000);
+  jest.spyOn(clock, 'now').mockReturnValue(1_100_000);
   const { navigation } = await renderApp('/', keeper.db);
 
   expect(await screen.findAllByTestId('recent-game')).toHaveLength(5);
@@ -75,7 +75,7 @@ test('five recent games are listed, and Tonight opens the latest', async () => {
 test('Tonight is gone when the app wakes days later', async () => {
   const keeper = await scorekeeper();
   await keeper.settled({ A: 0, B: 5, C: 5 });
-  const now = jest.spyOn(clock, 'now').mockReturnValue(2_000_000);
+  const now = jest.spyOn(clock, 'now').mockReturnValue(1_100_000);
   const listen = jest.mocked(AppState.addEventListener).mockClear();
   await renderApp('/', keeper.db);
   await screen.findByTestId('open-tonight');
