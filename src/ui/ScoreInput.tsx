@@ -31,7 +31,8 @@ export function ScoreInput({ label, hasCursor, isWrong, onSelect, ...props }: Pr
       submitBehavior="submit"
       blurOnSubmit={false}
       maxFontSizeMultiplier={1.2}
-      onFocus={onSelect}
+      // The focus may come back in the middle of a count, which only a tap begins anew.
+      onFocus={hasCursor ? undefined : onSelect}
       onPointerDown={onSelect}
       onPressIn={onSelect}
       style={[styles.input, hasCursor && styles.cursor, isWrong && styles.wrong]}
