@@ -2,7 +2,6 @@ import { newGame } from '../src/domain/game/lifecycle';
 import { addRound, addSeatEvent } from '../src/domain/game/play';
 import { replay } from '../src/domain/game/replay';
 import { standardRules } from '../src/domain/game/rules';
-import { DEFAULT_SETTINGS } from '../src/domain/records/settings';
 
 export function valueOf(result) {
   if (!result.ok) throw new Error(`Refused: ${JSON.stringify(result.refusal)}`);
@@ -10,7 +9,7 @@ export function valueOf(result) {
 }
 
 export const rulesOf = (type, rules = {}) => ({
-  ...standardRules(type, DEFAULT_SETTINGS.penalties[type]),
+  ...standardRules(type),
   ...rules,
 });
 

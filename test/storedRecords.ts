@@ -24,6 +24,8 @@ const rules = {
   reentryScore: 'highest',
   reentryWindow: 'anyTime',
   pointsMethod: 'perRound',
+  deals: 0,
+  roundTo: 0,
   largeTable: false,
 };
 const date = 1_700_000_000_000;
@@ -50,7 +52,8 @@ const EXAMPLES: Record<Collection, object> = {
   drafts: { roundId: 'next', entries: { a: { kind: 'count', score: 7 } } },
   settlements: {
     ...{ gameId: 'g', method: 'winner', pot: 20000, welfareAmount: 0, settledAt: date },
-    lines: [{ playerId: 'a', invested: 10000, payout: 20000, net: 10000 }],
+    welfareRounding: 0,
+    lines: [{ playerId: 'a', invested: 10000, payout: 20000, rounding: 0, net: 10000 }],
   },
   results: {
     ...{ gameId: 'g', playerId: 'a', type: 'pool101', day, gameSeq: 1, rank: 1, won: true },

@@ -38,7 +38,7 @@ export const setDefaultPenalties: Action<{ type: GameType; penalties: Penalties 
   { type, penalties },
 ) =>
   changeSettings(context, (settings) => {
-    const refusal = checkRules(type, standardRules(type, penalties));
+    const refusal = checkRules(type, { ...standardRules(type), ...penalties });
     if (refusal) return refuse(refusal);
     return accept({
       penalties: { ...settings.penalties, [type]: penalties },

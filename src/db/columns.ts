@@ -77,6 +77,7 @@ const COLUMNS = {
     method: 'string',
     pot: 'number',
     welfareAmount: 'number',
+    welfareRounding: 'number',
     lines: 'json',
     settledAt: 'number',
   },

@@ -11,6 +11,7 @@ export const LIMITS = {
   score: 999,
   poolLimit: 9999,
   reentries: 99,
+  deals: 20,
   table: 6,
   largeTable: 10,
   /** Everyone who sat down in one game, counting those who left. */

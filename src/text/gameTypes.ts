@@ -10,6 +10,7 @@ const NAMES: Record<GameType, MessageDescriptor> = {
   pool201: msg`Pool 201`,
   pool51: msg`Pool 51`,
   points: msg({ message: 'Points', context: 'game type' }),
+  deals: msg({ message: 'Deals', context: 'game type' }),
   single: msg`Single Game`,
 };
 

@@ -116,6 +116,14 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
   scoreKindMismatch: ofPlayer((name) => msg`${name}’s score does not match its penalty.`),
   sitOutNotAllowed: msg`Nobody can sit out under this game’s rules.`,
   singleHasRound: msg`A Single Game has only one round. Edit it, or settle the game.`,
+  allDealsPlayed: ({ deals }) =>
+    msg({
+      message: plural(deals, {
+        one: 'This game has only # deal. Change that in its rules, or settle it.',
+        other: 'This game has only # deals. Change that in its rules, or settle it.',
+      }),
+    }),
+  dealsNotPositive: msg`Play at least one deal.`,
   tooFewIn: msg`At least two players must still be in.`,
   gameTooLong: msg`This game is as long as one can be. Settle it and start a rematch.`,
 
@@ -152,7 +160,7 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
   },
   roundNeedsScores: ({ roundIndex, cause }, voice) =>
     inRound(roundIndex + 1, refusalText(cause, voice)),
-  winnerNotChosen: msg`The lowest total is a tie. Choose the winner.`,
+  winnerNotChosen: msg`The lead is a tie. Choose the winner.`,
   splitNotOffered: msg`The prize cannot be split that way in this game.`,
   splitDoesNotAddUp: ofGap(
     (amount) => msg`${amount} of the prize is left over.`,

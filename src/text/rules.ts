@@ -2,7 +2,12 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural, t } from '@lingui/core/macro';
 
 import { hasHouseRule, variantOf } from '../domain/game/variants';
-import { formatMoney, formatPercent, formatPointValue } from '../domain/money/format';
+import {
+  formatMoney,
+  formatPercent,
+  formatPointValue,
+  toDecimalText,
+} from '../domain/money/format';
 import { paise } from '../domain/money/paise';
 import type { Game } from '../domain/records/game';
 import type { Penalties, Rules } from '../domain/records/rules';
@@ -22,6 +27,28 @@ export const penaltyName = (penalty: keyof Penalties): string => appI18n._(PENAL
 /** "Out at 101", in a game that puts players out. */
 export function limitText({ type, rules: { limit } }: Terms, i18n = appI18n): string | undefined {
   return variantOf(type).eliminates ? i18n._(msg`Out at ${limit}`) : undefined;
+}
+
+/** "3 deals", in a game of so many. */
+export function dealsText({ type, rules }: Terms, i18n = appI18n): string | undefined {
+  const count = variantOf(type).dealsToPlay(rules);
+  if (count === null) return undefined;
+  return i18n._(msg({ message: plural(count, { one: '# deal', other: '# deals' }) }));
+}
+
+/** "Deal 2 of 3", in a game of so many. `deal` counts from 1. */
+export function dealText({ type, rules }: Terms, deal: number, i18n = appI18n): string | undefined {
+  const deals = variantOf(type).dealsToPlay(rules);
+  return deals === null ? undefined : i18n._(msg`Deal ${deal} of ${deals}`);
+}
+
+/** "190 chips" or "45 points". */
+export function totalText({ type }: Pick<Game, 'type'>, total: number, i18n = appI18n): string {
+  const texts = {
+    points: msg({ message: plural(total, { one: `${total} point`, other: `${total} points` }) }),
+    chips: msg({ message: plural(total, { one: `${total} chip`, other: `${total} chips` }) }),
+  };
+  return i18n._(texts[variantOf(type).totalsAre]);
 }
 
 /** "₹100 buy-in" or "₹1 a point". */
@@ -70,8 +97,10 @@ export function describeRules({ type, rules }: Terms): string {
   const { dropPenalty, middleDropPenalty, maxCount } = rules;
   return factLine(
     limitText({ type, rules }),
+    dealsText({ type, rules }),
     t`Drop ${dropPenalty}, middle ${middleDropPenalty}, full ${maxCount}`,
     hasHouseRule(type, 'reentryAllowed') && reentryText(rules),
+    rules.roundTo > 0 && t`rounded to ${{ unit: toDecimalText(rules.roundTo, 2) }}`,
     rules.largeTable && t`large table`,
   );
 }

@@ -14,6 +14,7 @@ const METHOD_NAMES: Record<Settlement['method'], MessageDescriptor> = {
   manual: msg`Split as agreed`,
   perRound: msg`Each round’s winner collects`,
   lowestTotal: msg`Lowest total takes all`,
+  pairwise: msg`Everyone pays the difference`,
   result: msg`Result only`,
 };
 

@@ -17,6 +17,10 @@ const faces = (): Record<GameType, { mark: string; suit: Suit }> => ({
     mark: t({ message: 'Pts', comment: 'Points, in three letters on a playing card' }),
     suit: 'diamond',
   },
+  deals: {
+    mark: t({ message: 'Dls', comment: 'Deals, in three letters on a playing card' }),
+    suit: 'heart',
+  },
   single: { mark: '1', suit: 'spade' },
 });
 

@@ -15,7 +15,7 @@ export function prefillRules(type: GameType, { settings, group, lastGame }: Sour
   const penalties = settings.penalties[type];
   const groupRules = group?.rules[type];
   if (groupRules) return groupRules;
-  if (!lastGame) return standardRules(type, penalties);
+  if (!lastGame) return { ...standardRules(type), ...penalties };
   return settings.changedPenalties.includes(type)
     ? { ...lastGame.rules, ...penalties }
     : lastGame.rules;

@@ -15,6 +15,7 @@ export type RoundRefusal =
   | { code: 'noWinner' | 'tooFewIn' | 'singleHasRound' | 'sitOutNotAllowed' }
   | { code: 'severalWinners' | 'scoresMissing' | 'scoredWhileOut'; playerIds: string[] }
   | { code: 'scoreTooHigh'; playerId: string; max: number }
+  | { code: 'allDealsPlayed'; deals: number }
   | { code: 'scoreKindMismatch'; playerId: string };
 
 /** The first thing in a game that could not have happened. */
@@ -34,7 +35,7 @@ export interface ReentryOffer {
 
 export type RulesRefusal =
   | { code: 'dropNotPositive' | 'middleBelowDrop' | 'maxCountBelowMiddle' | 'limitNotAboveDrop' }
-  | { code: 'welfarePercentTooHigh' | 'maxReentriesNotPositive' };
+  | { code: 'welfarePercentTooHigh' | 'maxReentriesNotPositive' | 'dealsNotPositive' };
 
 export type GameRefusal =
   | SeatRefusal

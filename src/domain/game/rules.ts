@@ -1,13 +1,15 @@
 import { LIMITS } from '../limits';
 import { ZERO, type Paise } from '../money/paise';
 import type { Game } from '../records/game';
-import type { GameType, Penalties, Rules } from '../records/rules';
+import type { GameType, Rules } from '../records/rules';
 import type { RulesRefusal } from './refusal';
 import { dropsLeft, type Seat } from './table';
 import { variantOf } from './variants';
 
-export const standardRules = (type: GameType, penalties: Penalties): Rules => ({
-  ...penalties,
+export const standardRules = (type: GameType): Rules => ({
+  dropPenalty: 20,
+  middleDropPenalty: 40,
+  maxCount: 80,
   buyIn: ZERO,
   pointValue: 0,
   welfareMode: 'none',
@@ -18,6 +20,8 @@ export const standardRules = (type: GameType, penalties: Penalties): Rules => ({
   reentryScore: 'highest',
   reentryWindow: 'anyTime',
   pointsMethod: 'perRound',
+  deals: 0,
+  roundTo: 0,
   largeTable: false,
   ...variantOf(type).presets,
 });

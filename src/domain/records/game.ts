@@ -11,7 +11,7 @@ import {
   UnsignedPaiseSchema,
   wholeNumber,
 } from './fields';
-import { GameTypeSchema, RulesSchema } from './rules';
+import { GameTypeSchema, POINTS_METHODS, RulesSchema } from './rules';
 
 /** The order of starting, which no wrong clock can disturb. */
 const StartOrderSchema = wholeNumber(0);
@@ -131,6 +131,8 @@ const SettlementLineSchema = v.object({
   playerId: IdSchema,
   invested: UnsignedPaiseSchema,
   payout: UnsignedPaiseSchema,
+  rounding: PaiseSchema,
+  /** payout − invested + rounding. */
   net: PaiseSchema,
 });
 export type SettlementLine = v.InferOutput<typeof SettlementLineSchema>;
@@ -139,9 +141,11 @@ export type SettlementLine = v.InferOutput<typeof SettlementLineSchema>;
 export const SettlementSchema = v.object({
   id: IdSchema,
   gameId: IdSchema,
-  method: v.picklist(['winner', 'equal', 'drops', 'manual', 'perRound', 'lowestTotal', 'result']),
+  method: v.picklist(['winner', 'equal', 'drops', 'manual', ...POINTS_METHODS, 'result']),
   pot: UnsignedPaiseSchema,
+  /** What the fund gets, its rounding included. */
   welfareAmount: UnsignedPaiseSchema,
+  welfareRounding: PaiseSchema,
   /** In seat order. */
   lines: v.pipe(v.array(SettlementLineSchema), v.maxLength(LIMITS.playersInResult)),
   settledAt: TimeSchema,

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { failsWith } from './fieldFault';
 import { UnsignedPaiseSchema, wholeNumber } from './fields';
 
-export const GAME_TYPES = ['pool101', 'pool201', 'pool51', 'points', 'single'] as const;
+export const GAME_TYPES = ['pool101', 'pool201', 'pool51', 'points', 'deals', 'single'] as const;
 export const GameTypeSchema = v.picklist(GAME_TYPES);
 export type GameType = v.InferOutput<typeof GameTypeSchema>;
 
@@ -26,7 +26,10 @@ export const StakeSchema = v.object({
 });
 export type Stake = v.InferOutput<typeof StakeSchema>;
 
-export const POINTS_METHODS = ['perRound', 'lowestTotal'] as const;
+export const POINTS_METHODS = ['perRound', 'lowestTotal', 'pairwise'] as const;
+
+/** In paise. At 0, nets are left as they come. */
+export const ROUNDING_UNITS = [0, 1_00, 5_00, 10_00] as const;
 
 /** Everything chosen when a game starts. Fields that a game's type has no use for are ignored. */
 export const RulesSchema = v.object({
@@ -38,6 +41,8 @@ export const RulesSchema = v.object({
   reentryScore: v.picklist(['highest', 'highestPlusOne']),
   reentryWindow: v.picklist(['anyTime', 'beforeNextRound']),
   pointsMethod: v.picklist(POINTS_METHODS),
+  deals: wholeNumber(0, LIMITS.deals),
+  roundTo: v.picklist(ROUNDING_UNITS),
   largeTable: v.boolean(),
 });
 export type Rules = v.InferOutput<typeof RulesSchema>;

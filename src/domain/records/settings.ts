@@ -25,6 +25,7 @@ export const DEFAULT_SETTINGS: Settings = {
     pool201: { dropPenalty: 25, middleDropPenalty: 50, maxCount: 80 },
     pool51: { dropPenalty: 10, middleDropPenalty: 20, maxCount: 80 },
     points: { dropPenalty: 20, middleDropPenalty: 40, maxCount: 80 },
+    deals: { dropPenalty: 20, middleDropPenalty: 40, maxCount: 80 },
     single: { dropPenalty: 20, middleDropPenalty: 40, maxCount: 80 },
   },
   changedPenalties: [],

@@ -8,7 +8,6 @@ import { variantOf } from '../game/variants';
 import { paise } from '../money/paise';
 import type { Entries, Entry } from '../records/game';
 import type { GameType, Rules } from '../records/rules';
-import { DEFAULT_SETTINGS } from '../records/settings';
 import type { Result } from '../result';
 import type { Dice } from './dice';
 
@@ -25,7 +24,7 @@ export function sampleRules(type: GameType, roll: Dice): Rules {
     variantOf(type).stake === 'buyIn'
       ? { buyIn: paise(roll.pick([50_00, 100_00, 100_00, 200_00])) }
       : { pointValue: roll.pick([2500, 5000]) };
-  const rules = standardRules(type, DEFAULT_SETTINGS.penalties[type]);
+  const rules = standardRules(type);
   return { ...rules, ...stake, welfareMode: 'percent', welfareValue: 5_00 };
 }
 

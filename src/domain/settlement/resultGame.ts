@@ -47,6 +47,7 @@ export function figuresOfNets(
     playerId,
     invested: paise(Math.max(0, -net)),
     payout: paise(Math.max(0, net)),
+    rounding: ZERO,
     net,
   }));
   const rest = leftToAccountFor(nets);
@@ -54,6 +55,7 @@ export function figuresOfNets(
     method: 'result',
     pot: sumPaise(lines.map(({ invested }) => invested)),
     welfareAmount: restToWelfare && rest > 0 ? rest : ZERO,
+    welfareRounding: ZERO,
     lines,
   };
   const left = differenceIn(outcome);

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { dayOf, gameDayOf } from '../days';
 import { TimeSchema } from '../records/fields';
 import type { Fields, RawPart } from '../records/parts';
+import { DEFAULT_SETTINGS } from '../records/settings';
 
 // These records are unchecked. Whatever is wrong in them stays wrong, for the checks to name.
 
@@ -10,6 +11,20 @@ const dayFrom = (time: unknown, rule: typeof gameDayOf = dayOf) =>
   v.is(TimeSchema, time) ? rule(time) : null;
 
 const by = (field: string, records: Fields[]) => new Map(records.map((one) => [one[field], one]));
+
+const isFields = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const extended = (value: unknown, fields: Fields) =>
+  isFields(value) ? { ...value, ...fields } : value;
+
+/** Format 1 had neither Deals nor rounding. */
+const upgradedRules = (rules: unknown) => extended(rules, { deals: 0, roundTo: 0 });
+
+const upgradedRulesByType = (byType: unknown) =>
+  isFields(byType)
+    ? Object.fromEntries(Object.entries(byType).map(([type, one]) => [type, upgradedRules(one)]))
+    : byType;
 
 /** Gives everything its day in this time zone. No amount changes. */
 export function toFormat2(part: RawPart): RawPart {
@@ -19,6 +34,7 @@ export function toFormat2(part: RawPart): RawPart {
     .map((game) => ({
       ...game,
       kind: 'scored',
+      rules: upgradedRules(game.rules),
       seq: game.startedAt,
       day: dayFrom(game.startedAt, gameDayOf),
       name: null,
@@ -47,7 +63,17 @@ export function toFormat2(part: RawPart): RawPart {
   return {
     ...part,
     players: part.players.map((player) => ({ ...player, mergedIntoId: null })),
+    settings: part.settings.map((settings) => ({
+      ...settings,
+      penalties: extended(settings.penalties, { deals: DEFAULT_SETTINGS.penalties.deals }),
+    })),
+    groups: part.groups.map((group) => ({ ...group, rules: upgradedRulesByType(group.rules) })),
     games,
+    settlements: part.settlements.map(({ lines, ...settlement }) => ({
+      ...settlement,
+      welfareRounding: 0,
+      lines: Array.isArray(lines) ? lines.map((line) => extended(line, { rounding: 0 })) : lines,
+    })),
     results: part.results.map(({ playedAt, ...result }) => ({
       ...result,
       day: gameOf.get(result.gameId)?.day ?? dayFrom(playedAt, gameDayOf),

@@ -23,7 +23,7 @@ import { netTone } from '../../ui/tone';
 import { FigureRow } from '../../ui/FigureRow';
 import { Figures } from '../../ui/Figures';
 
-interface PotProps extends Omit<Outcome, 'lines'> {
+interface PotProps extends Omit<Outcome, 'lines' | 'welfareRounding'> {
   game: Game;
 }
 

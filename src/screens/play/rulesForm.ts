@@ -14,6 +14,7 @@ type TypedField =
   | 'pointValue'
   | 'welfareValue'
   | 'limit'
+  | 'deals'
   | 'dropPenalty'
   | 'middleDropPenalty'
   | 'maxCount'
@@ -42,6 +43,7 @@ export const toForm = (rules: Rules): RulesForm => ({
   buyIn: amountText(rules.buyIn, 2),
   pointValue: amountText(rules.pointValue, 4),
   welfareValue: amountText(rules.welfareValue, 2),
+  deals: String(rules.deals),
   limit: String(rules.limit),
   dropPenalty: String(rules.dropPenalty),
   middleDropPenalty: String(rules.middleDropPenalty),
@@ -53,6 +55,7 @@ const FIELD_AT_FAULT: Record<RulesRefusal['code'], TypedField> = {
   dropNotPositive: 'dropPenalty',
   middleBelowDrop: 'middleDropPenalty',
   maxCountBelowMiddle: 'maxCount',
+  dealsNotPositive: 'deals',
   limitNotAboveDrop: 'limit',
   welfarePercentTooHigh: 'welfareValue',
   maxReentriesNotPositive: 'maxReentries',
@@ -70,6 +73,7 @@ export function readForm(
     buyIn: stake('buyIn', money.parse),
     pointValue: stake('pointValue', money.parsePointValue),
     welfareValue: welfare[form.welfareMode](form.welfareValue),
+    deals: parseWholeNumber(form.deals, LIMITS.deals),
     limit: parseWholeNumber(form.limit, LIMITS.poolLimit),
     dropPenalty: parseWholeNumber(form.dropPenalty, LIMITS.score),
     middleDropPenalty: parseWholeNumber(form.middleDropPenalty, LIMITS.score),

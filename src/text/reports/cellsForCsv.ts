@@ -13,6 +13,7 @@ export const CSV_GAME_TYPES: Record<GameType, string> = {
   pool201: 'Pool 201',
   pool51: 'Pool 51',
   points: 'Points',
+  deals: 'Deals',
   single: 'Single Game',
 };
 
@@ -44,5 +45,6 @@ export const CSV_SETTLEMENT_METHODS: Record<Settlement['method'], string> = {
   manual: 'Split as agreed',
   perRound: 'Each round’s winner collects',
   lowestTotal: 'Lowest total takes all',
+  pairwise: 'Everyone pays the difference',
   result: 'Result only',
 };

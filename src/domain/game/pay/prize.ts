@@ -2,7 +2,7 @@ import { fractionOf, paise, sumPaise, ZERO, type Paise } from '../../money/paise
 import type { Rules } from '../../records/rules';
 import { accept, refuse, type Result } from '../../result';
 import { dropsLeft, type Play, type Seat } from '../table';
-import { afterWelfare, payOut, type Outcome } from './payout';
+import { payOut, shareOfPrize, type Outcome } from './payout';
 
 /** How a prize is paid. A `winnerId` of null takes the leader. */
 export type Split =
@@ -32,7 +32,7 @@ export const investedBy = (rules: Rules, seat: Seat): Paise =>
 
 export function purseOf({ rules, table: { seats } }: Play, contenders: readonly Seat[]): Purse {
   const pot = sumPaise(seats.map((seat) => investedBy(rules, seat)));
-  return { rules, seats, contenders, pot, amount: afterWelfare(rules, pot, pot) };
+  return { rules, seats, contenders, pot, amount: shareOfPrize(rules, pot) };
 }
 
 /** The contender with the lowest total. Null on a tie, which must be chosen. */

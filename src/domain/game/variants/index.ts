@@ -1,15 +1,17 @@
 import type { Game } from '../../records/game';
 import { GAME_TYPES, type GameType } from '../../records/rules';
+import { deals } from './deals';
 import { points } from './points';
 import { pool } from './pool';
 import { single } from './single';
 import type { HouseRule, Liberty, Variant } from './variant';
 
 const VARIANTS: Record<GameType, Variant> = {
-  pool101: pool(101),
-  pool201: pool(201),
-  pool51: pool(51),
+  pool101: pool({ limit: 101 }),
+  pool201: pool({ limit: 201, dropPenalty: 25, middleDropPenalty: 50 }),
+  pool51: pool({ limit: 51, dropPenalty: 10, middleDropPenalty: 20 }),
   points,
+  deals,
   single,
 };
 

@@ -10,6 +10,8 @@ export const points: Variant = {
   presets: {},
   checkRules: () => null,
 
+  totalsAre: 'points',
+  dealsToPlay: () => null,
   openingTotal: () => 0,
   afterRound(_rules, seat, scores) {
     const score = scores[seat.playerId];
@@ -28,7 +30,7 @@ export const points: Variant = {
   prize: null,
   runningOutcome: payByPoints,
   settle: (play) => accept(payByPoints(play)),
-  standing: ({ net }) => [net],
+  standing: ({ net, rounding }) => [net - rounding],
   isWin: (_line, rank) => rank === 1,
   totalsExplainRank: false,
 };

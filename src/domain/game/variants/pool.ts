@@ -19,16 +19,18 @@ function prize(play: Play): Prize {
 }
 
 /** Each pays a buy-in, and goes out on reaching the limit. Whoever is left takes the prize. */
-export const pool = (limit: Rules['limit']): Variant => ({
+export const pool = (presets: Partial<Rules>): Variant => ({
   stake: 'buyIn',
   houseRules: ['limit', 'reentryAllowed', 'reentryScore'],
-  presets: { limit, reentryAllowed: true },
+  presets: { ...presets, reentryAllowed: true },
   checkRules(rules) {
     if (rules.limit <= rules.dropPenalty) return { code: 'limitNotAboveDrop' };
     if (rules.reentryAllowed && rules.maxReentries < 1) return { code: 'maxReentriesNotPositive' };
     return null;
   },
 
+  totalsAre: 'points',
+  dealsToPlay: () => null,
   openingTotal: () => 0,
   afterRound(rules, seat, scores, round) {
     const score = scores[seat.playerId];

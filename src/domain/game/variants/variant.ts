@@ -6,8 +6,8 @@ import type { Prize, Split } from '../pay/prize';
 import type { RoundRefusal, RulesRefusal, SeatRefusal } from '../refusal';
 import type { Play, Seat, Table } from '../table';
 
-/** The house rules that only some types have. Penalties, welfare and the table's size are for all. */
-export type HouseRule = 'limit' | 'reentryAllowed' | 'reentryScore' | 'pointsMethod';
+/** The house rules that only some types have. Every type has the others. */
+export type HouseRule = 'limit' | 'reentryAllowed' | 'reentryScore' | 'pointsMethod' | 'deals';
 
 /** What a player might do besides playing the round. To `return` is to join again after leaving. */
 export type Liberty = SeatEvent['kind'] | 'return' | 'sitOut';
@@ -22,6 +22,10 @@ interface Start {
 }
 
 interface Rounds {
+  /** What a total counts. */
+  totalsAre: 'points' | 'chips';
+  /** How many deals were agreed on, where rounds are counted as "deal 2 of 3". */
+  dealsToPlay(rules: Rules): number | null;
   openingTotal(rules: Rules): number;
   /** One seat after the round with this number, counted from 1. A preview's scores are partial. */
   afterRound(rules: Rules, seat: Seat, scores: Round['scores'], round: number): Seat;

@@ -56,7 +56,8 @@ export function RulesSheet({ onClose, ...props }: { log: GameLog; onClose: () =>
   }
 
   function chooseType(chosen: GameType) {
-    const usual = chosen === game.type ? game.rules : standardRules(chosen, penalties[chosen]);
+    const usual =
+      chosen === game.type ? game.rules : { ...standardRules(chosen), ...penalties[chosen] };
     const { limit, dropPenalty, middleDropPenalty, maxCount } = toForm(usual);
     setType(chosen);
     onChange({ limit, dropPenalty, middleDropPenalty, maxCount });

@@ -10,6 +10,7 @@ export function PointsMethodChoice({ form, onChange }: RulesFormProps) {
   const explanations = {
     perRound: t`Every round, the losers pay its winner their score.`,
     lowestTotal: t`At the end, the others each pay their total.`,
+    pairwise: t`Every two players settle the difference between their scores.`,
   };
   return (
     <Paper role="radiogroup" aria-label={t`How Points is paid`}>
