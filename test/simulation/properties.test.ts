@@ -20,6 +20,8 @@ function anyGame(roll) {
     buyIn: roll.between(1, 500_00),
     welfareMode: roll.pick(['none', 'percent', 'fixed']),
     welfareValue: roll.between(0, 20_00),
+    pointsMethod: roll.pick(['perRound', 'pairwise']),
+    roundTo: roll.pick([0, 5_00]),
   };
   return { rounds: [round(), round()], stake };
 }

@@ -13,7 +13,8 @@ test('the books match an independent model through every action, split and misha
       ...['reentry', 'join', 'leave', 'rollBack', 'keepLater', 'offerTaken'],
       ...['advance', 'reversal', 'seatCorrected', 'dayCorrected', 'broughtBack'],
       ...['deletedWithPayments', 'preview'],
-      ...['winner', 'equal', 'drops', 'manual', 'perRound', 'lowestTotal'],
+      ...['winner', 'equal', 'drops', 'manual', 'perRound', 'lowestTotal', 'pairwise'],
+      ...['deals', 'dealsTied', 'rounded'],
       ...[
         'doubleSubmit',
         'failedCommit',

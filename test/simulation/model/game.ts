@@ -2,8 +2,10 @@
 // `{ id, kind, playerId }`. A mark is a counted score, or 'drop', 'middle' or 'full'.
 
 export const isPool = ({ type }) => type.startsWith('pool');
+export const isDeals = ({ type }) => type === 'deals';
+export const hasPrize = (game) => isPool(game) || isDeals(game);
 export const maySitOut = ({ type, rules }) =>
-  type === 'points' && rules.pointsMethod === 'perRound';
+  type === 'points' && rules.pointsMethod !== 'lowestTotal';
 export const mostSeats = ({ largeTable }) => (largeTable ? 10 : 6);
 export const roundsOf = ({ moves }) => moves.filter((move) => move.marks);
 
@@ -15,6 +17,7 @@ export const areSoundRules = ({ type, rules }) =>
   rules.dropPenalty <= rules.middleDropPenalty &&
   rules.middleDropPenalty <= rules.maxCount &&
   !(rules.welfareMode === 'percent' && rules.welfareValue > 20_00) &&
+  !(isDeals({ type }) && rules.deals === 0) &&
   !(isPool({ type }) && rules.dropPenalty >= rules.limit) &&
   !(isPool({ type }) && rules.reentryAllowed && rules.maxReentries === 0);
 
@@ -30,7 +33,8 @@ class Table {
 
   constructor(game) {
     this.game = game;
-    for (const id of game.starters) this.seats.set(id, { status: 'in', total: 0, reentries: 0 });
+    const total = isDeals(game) ? game.rules.maxCount * game.rules.deals : 0;
+    for (const id of game.starters) this.seats.set(id, { status: 'in', total, reentries: 0 });
   }
 
   /** In seat order. */
@@ -39,7 +43,8 @@ class Table {
   stillIn = () => this.withStatus('in');
   totalOf = (id) => this.seats.get(id).total;
   isOver = () =>
-    this.game.type === 'single' ? this.rounds > 0 : isPool(this.game) && this.stillIn().length < 2;
+    this.rounds >= ({ single: 1, deals: this.game.rules.deals }[this.game.type] ?? Infinity) ||
+    (hasPrize(this.game) && this.stillIn().length < 2);
   takesRound = () => this.stillIn().length >= 2 && !this.isOver();
 
   nextDealer(among = this.stillIn()) {
@@ -65,9 +70,13 @@ class Table {
     this.lastDealer = this.nextDealer();
     this.rounds += 1;
     this.entryScore = undefined;
+    const winner = this.seats.get(playing[points.indexOf(0)]);
     playing.forEach((id, place) => {
       const seat = this.seats.get(id);
-      seat.total += points[place];
+      if (isDeals(this.game)) {
+        seat.total -= points[place];
+        winner.total += points[place];
+      } else seat.total += points[place];
       if (!isPool(this.game) || seat.total < rules.limit) return;
       Object.assign(seat, { status: 'out', outAfter: this.rounds });
     });
@@ -108,7 +117,7 @@ class Table {
 
   leave(id) {
     const seat = this.seats.get(id);
-    if (!seat || seat.status === 'left' || !(isPool(this.game) || maySitOut(this.game)))
+    if (!seat || seat.status === 'left' || !(hasPrize(this.game) || maySitOut(this.game)))
       return false;
     if (seat.status === 'in' && this.stillIn().length < 2) return false;
     seat.status = 'left';

@@ -1,8 +1,18 @@
 // Rules and scores for steps to try. A few of each are not allowed.
 
-import { maySitOut } from '../model/game';
+import { isDeals, maySitOut } from '../model/game';
 
-export const TYPES = ['pool101', 'pool101', 'pool201', 'pool51', 'points', 'points', 'single'];
+export const TYPES = [
+  'pool101',
+  'pool101',
+  'pool201',
+  'pool51',
+  'points',
+  'points',
+  'deals',
+  'deals',
+  'single',
+];
 export const A_CRORE = 1_00_00_000_00;
 
 export const usualLimit = (type) => (type.startsWith('pool') ? Number(type.slice(4)) : 0);
@@ -37,7 +47,9 @@ export const anyRules = (roll, type) => ({
   maxReentries: roll.chance(5) ? 0 : roll.between(1, 3),
   reentryScore: roll.pick(['highest', 'highestPlusOne']),
   reentryWindow: roll.pick(['anyTime', 'beforeNextRound']),
-  pointsMethod: roll.pick(['perRound', 'perRound', 'lowestTotal']),
+  pointsMethod: roll.pick(['perRound', 'perRound', 'lowestTotal', 'pairwise', 'pairwise']),
+  deals: roll.chance(85) ? roll.pick([2, 3, 6]) : roll.pick([0, 1, 20]),
+  roundTo: roll.pick([0, 0, 0, 1_00, 5_00, 10_00]),
   largeTable: roll.chance(20),
 });
 
@@ -49,6 +61,8 @@ export function soundMarks(roll, table) {
   const [winner, ...losers] = roll.some(stillIn, count);
 
   function markOf(id) {
+    // Like scores make ties on chips.
+    if (isDeals(table.game) && roll.chance(60)) return 'drop';
     const toEdge = limit - table.totalOf(id) - roll.pick([0, 1, dropPenalty, dropPenalty + 1]);
     if (toEdge > 0 && toEdge <= maxCount && roll.chance(15)) return toEdge;
     if (roll.chance(35)) return roll.pick(['drop', 'drop', 'middle', 'full']);

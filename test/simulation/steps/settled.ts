@@ -4,9 +4,9 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { compareBlockers } from '../compare';
 import { dayAt } from '../model/days';
-import { isPool, tableOf } from '../model/game';
+import { hasPrize, isDeals, tableOf } from '../model/game';
 import { owing, total } from '../model/ledger';
-import { LEADER_WINS, leaderOf, nets, prizeOf } from '../model/nets';
+import { claimantsOf, LEADER_WINS, leaderOf, nets, prizeOf } from '../model/nets';
 import { paymentsAgainst } from '../model/open';
 import { correctionTo } from '../model/past';
 import { handOverFact, handOverSeats, splitFor } from '../model/people';
@@ -19,11 +19,11 @@ import { A_CRORE, TYPES } from './rules';
 function anySplit(roll, game) {
   const stillIn = tableOf(game).stillIn();
   const method = roll.pick(['winner', 'equal', 'drops', 'drops', 'manual']);
-  if (method === 'winner' || (stillIn.length < 2 && roll.chance(90))) {
+  if (method === 'winner' || (claimantsOf(game).length < 2 && roll.chance(90))) {
     return { method: 'winner', winnerId: roll.pick([null, roll.pick(stillIn), game.order[0]]) };
   }
   if (method !== 'manual') return { method };
-  const prize = isPool(game) ? prizeOf(game) : 0;
+  const prize = hasPrize(game) ? prizeOf(game) : 0;
   const shares = stillIn
     .slice(1)
     .map(() => roll.between(0, Math.ceil(prize / (stillIn.length - 1))));
@@ -47,7 +47,9 @@ async function settle({ roll, act, model, note, paymentOf }, game) {
   const paidNow = Object.fromEntries(payers.map((id) => [id, roll.pick(['cash', 'upi'])]));
   if (!(await act('settleGame', { settlementId: roll.id(), split, paidNow }, net !== undefined)))
     return;
-  note(isPool(game) ? split.method : game.rules.pointsMethod);
+  note(hasPrize(game) ? split.method : game.rules.pointsMethod);
+  if (isDeals(game)) note(claimantsOf(game).length > 1 ? 'dealsTied' : 'deals');
+  if (game.rules.roundTo) note('rounded');
   Object.assign(game, { state: 'settled', draft: undefined, split: asChosen(game, split) });
   post(model, game, owedFor(net));
   for (const id of payers.filter((payer) => net[payer] !== 0)) {
@@ -101,7 +103,7 @@ async function saveCorrection(world, copy) {
   const successor = (id) => handovers.find(([from]) => from === id)?.[1] ?? id;
   const paymentsStayWith = game.order.filter(() => roll.chance(25));
   const typed = roll.chance(35) ? anySplit(roll, copy) : undefined;
-  const isContested = tableOf(copy).stillIn().length > 1;
+  const isContested = claimantsOf(copy).length > 1;
   const split = typed ?? (isContested ? splitFor(game.split, successor) : LEADER_WINS);
   const net = copy.moves.length > 0 ? nets(copy, split) : undefined;
   const input = { gameId: game.id, copyId: copy.id, split: typed, paymentsStayWith };
