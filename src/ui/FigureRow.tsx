@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Text } from './Text';
 import type { Tone } from './tone';
 import { Touchable } from './Touchable';
-import { textWidth } from './textWidth';
+import { longestWord, textWidth } from './textWidth';
 import { useCramped } from './useCramped';
 
 /** A title this short is never wrapped. */
@@ -15,8 +15,7 @@ const LETTER_WIDTH = 9.7;
 /** The least room that a title takes, so that it wraps between words and not inside one. */
 function roomFor(title: string) {
   if (title.length <= SHORT_TITLE) return 'auto';
-  const letters = Math.max(SHORT_TITLE, ...title.split(' ').map((word) => word.length));
-  return textWidth(letters * LETTER_WIDTH);
+  return textWidth(Math.max(SHORT_TITLE, longestWord(title)) * LETTER_WIDTH);
 }
 
 interface Props {

@@ -3,7 +3,13 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Paper } from './Paper';
 import { Text } from './Text';
+import { longestWord, textWidth } from './textWidth';
 import type { Tone } from './tone';
+import { useCramped } from './useCramped';
+
+const LETTER_WIDTH = 7.8;
+/** Beside a longer word than this, a small phone has no room for two amounts. */
+const MOST_LETTERS = 18;
 
 export interface FigureLine {
   key: string;
@@ -20,11 +26,16 @@ interface Props {
 
 /** Close-ruled columns, so that a whole table's figures fit above a button. */
 export function FigureTable({ label, headings, lines }: Props) {
+  const letters = longestWord(lines.map(({ title }) => title).join(' '));
+  const titleCell =
+    useCramped() || letters > MOST_LETTERS
+      ? styles.above
+      : styles.beside(textWidth(letters * LETTER_WIDTH));
   return (
     <Paper role="table" aria-label={label}>
       <View role="row" style={[styles.line, styles.headings]}>
         {headings.map((heading, column) => (
-          <View key={heading} role="columnheader" style={styles.cell}>
+          <View key={heading} role="columnheader" style={column > 0 ? styles.cell : titleCell}>
             <Text variant="overline" tone="muted" align={column > 0 ? 'right' : undefined}>
               {heading}
             </Text>
@@ -33,7 +44,7 @@ export function FigureTable({ label, headings, lines }: Props) {
       </View>
       {lines.map(({ key, title, cells }) => (
         <View key={key} accessible role="row" style={styles.line}>
-          <View role="rowheader" style={styles.cell}>
+          <View role="rowheader" style={titleCell}>
             <Text variant="label" style={styles.title}>
               {title}
             </Text>
@@ -55,7 +66,9 @@ const styles = StyleSheet.create((theme) => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: theme.space.xs,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: theme.space.xs,
     minHeight: 34,
     paddingHorizontal: 10,
     paddingVertical: 1,
@@ -64,6 +77,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   headings: { minHeight: 28, backgroundColor: theme.colors.sunken },
   cell: { flex: 1 },
-  // A name of thirteen letters stays whole in a third of a small phone.
+  beside: (minWidth: number) => ({ flex: 1, minWidth }),
+  above: { width: '100%' },
   title: { fontSize: 13, lineHeight: 17 },
 }));
