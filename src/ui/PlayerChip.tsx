@@ -3,18 +3,14 @@ import { Text, View } from 'react-native';
 import { Svg, Circle } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { usePlayerColor } from './AtTable';
 import { displayFace } from './font';
-import { CHIP_COLORS, themes } from './theme';
+import { themes } from './theme';
 
 const { onFelt: INK, muted: GREY } = themes.light.colors;
 const RIM_RADIUS = 17.5;
 const NOTCH_PITCH = (2 * Math.PI * RIM_RADIUS) / 8;
 const NOTCHES = [NOTCH_PITCH * 0.32, NOTCH_PITCH * 0.68];
-
-function chipColor(playerId: string): string {
-  const hash = [...playerId].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973, 0);
-  return CHIP_COLORS[hash % CHIP_COLORS.length] ?? GREY;
-}
 
 interface Props {
   player: { id: string; name: string };
@@ -26,11 +22,11 @@ interface Props {
 /** A player's counter. It is decoration, so the name must be beside it or in a label. */
 export const PlayerChip = memo(function PlayerChip({ player, size = 36, faded }: Props) {
   const [initial = ''] = player.name;
-  const color = faded ? GREY : chipColor(player.id);
+  const color = usePlayerColor(player.id);
   return (
     <View aria-hidden style={styles.chip(size)}>
       <Svg width={size} height={size} viewBox="0 0 40 40" style={BEHIND}>
-        <Circle cx={20} cy={20} r={20} fill={color} />
+        <Circle cx={20} cy={20} r={20} fill={faded ? GREY : color} />
         <Circle
           cx={20}
           cy={20}

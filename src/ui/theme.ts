@@ -77,7 +77,7 @@ export const themes = {
   dark: { colors: dark, space, radius, size },
 };
 
-/** The players' chips. Each carries `onFelt` lettering at a contrast of 4.5, in both themes. */
+/** One for each seat of a large table. Each carries `onFelt` lettering at a contrast of 4.5. */
 export const CHIP_COLORS = [
   '#A8432F',
   '#2F6690',
@@ -87,4 +87,6 @@ export const CHIP_COLORS = [
   '#A03D68',
   '#566B24',
   '#525D73',
+  '#3B44A8',
+  '#5E3A2B',
 ] as const;

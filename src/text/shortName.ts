@@ -1,0 +1,30 @@
+/** A letter with its vowel signs, and the space before it. */
+const LETTER = /\s*\P{M}\p{M}*/gu;
+/** An ending this short is kept whole: "Venk…esh". */
+const SHORT_ENDING = 3;
+
+const lettersOf = (name: string): string[] => name.match(LETTER) ?? [];
+
+function firstDifference(own: string[], other: string[]): number {
+  const place = own.findIndex((letter, at) => letter.toLowerCase() !== other[at]?.toLowerCase());
+  return place === -1 ? own.length : place;
+}
+
+/**
+ * Splits a name that, cut to `room` letters, would read like another at its table. The `start` may
+ * be cut anywhere, and the `mark` still tells it apart: "Srini… K". Other names have no mark.
+ */
+export function shortName(name: string, table: readonly string[], room: number) {
+  const own = lettersOf(name);
+  const differences = table
+    .filter((other) => other !== name)
+    .map((other) => firstDifference(own, lettersOf(other)))
+    // The ellipsis takes the room of a letter.
+    .filter((place) => place >= Math.max(1, room - 1));
+  const last = Math.max(...differences);
+  const keepsEnding = differences.length > 0 && own.length - last <= SHORT_ENDING;
+  return {
+    start: own.slice(0, Math.min(...differences)).join(''),
+    mark: own.filter((_, at) => differences.includes(at) || (keepsEnding && at > last)).join(''),
+  };
+}
