@@ -6,9 +6,9 @@ import { readSettings } from '../db/queries/settings';
 import { findRecord } from '../db/read';
 import { update } from '../domain/records/changes';
 import { saveGroup } from './groups';
-import { addSeatEvent, changeRules } from './play';
+import { addSeatEvent, changeRules, discardGame } from './play';
 import { admitPlayers, archivePlayer, findOrAddPlayer, restorePlayer, savePlayer } from './players';
-import { setDefaultPenalties } from './settings';
+import { setDefaultRules } from './settings';
 
 test('a name typed another way is the same player', async () => {
   const { db, run, refusal } = await scorekeeper('');
@@ -91,14 +91,16 @@ test('a group remembers its rules, and a corrected stake', async () => {
   });
 });
 
-test('new default penalties leave games alone, and override until the next one starts', async () => {
+test('new defaults leave games alone, and outlast any game that is not made the default', async () => {
   const { db, run, start } = await scorekeeper();
   const gameId = await start('pool101');
-  const penalties = { dropPenalty: 15, middleDropPenalty: 30, maxCount: 75 };
-  await run(setDefaultPenalties, { type: 'pool101', penalties });
+  await run(setDefaultRules, { type: 'pool101', rules: rulesOf('pool101', { dropPenalty: 15 }) });
   expect((await findRecord(db, 'games', gameId)).rules.dropPenalty).toBe(20);
-  await start('points');
-  expect((await readSettings(db)).changedPenalties).toEqual(['pool101']);
-  await start('pool101');
-  expect((await readSettings(db)).changedPenalties).toEqual([]);
+
+  await run(discardGame, { gameId: await start('pool101', { dropPenalty: 15 }) });
+  await start('pool101', { dropPenalty: 30 });
+  await start('points', { roundTo: 5_00, pointValue: 10_000 }, { makesDefault: true });
+  const { defaults } = await readSettings(db);
+  expect(defaults).toMatchObject({ pool101: { dropPenalty: 15 }, points: { roundTo: 5_00 } });
+  expect(defaults.points).not.toHaveProperty('pointValue');
 });

@@ -1,8 +1,9 @@
 import { findRecord } from '../db/read';
-import { checkRules, standardRules } from '../domain/game/rules';
+import { withDefaults } from '../domain/game/prefill';
+import { checkRules } from '../domain/game/rules';
 import { parseCurrency, parseUpiId } from '../domain/input/text';
 import { put } from '../domain/records/changes';
-import type { GameType, Penalties } from '../domain/records/rules';
+import type { GameType, Rules } from '../domain/records/rules';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/records/settings';
 import { accept, refuse, type Result } from '../domain/result';
 import { transact, type Action, type Context } from './context';
@@ -33,15 +34,11 @@ export const setCashBoxUpiId: Action<{ upiId: string }> = (context, input) =>
     return upiId.ok ? accept({ cashBoxUpiId: upiId.value }) : upiId;
   });
 
-export const setDefaultPenalties: Action<{ type: GameType; penalties: Penalties }> = (
+export const setDefaultRules: Action<{ type: GameType; rules: Rules }> = (
   context,
-  { type, penalties },
+  { type, rules },
 ) =>
   changeSettings(context, (settings) => {
-    const refusal = checkRules(type, { ...standardRules(type), ...penalties });
-    if (refusal) return refuse(refusal);
-    return accept({
-      penalties: { ...settings.penalties, [type]: penalties },
-      changedPenalties: [...new Set([...settings.changedPenalties, type])],
-    });
+    const refusal = checkRules(type, rules);
+    return refusal ? refuse(refusal) : accept(withDefaults(settings, type, rules));
   });

@@ -1,7 +1,9 @@
 import { nextGameSeq, readGameLog } from '../db/queries/games';
 import { findRecord } from '../db/read';
 import { newGame, rematchSetup, type GameSetup } from '../domain/game/lifecycle';
-import { create, update, written, type Change } from '../domain/records/changes';
+import { withDefaults } from '../domain/game/prefill';
+import { create, put, update, written, type Change } from '../domain/records/changes';
+import { DEFAULT_SETTINGS } from '../domain/records/settings';
 import { accept, refuse, type Result } from '../domain/result';
 import { ALREADY_DONE, NOT_FOUND, transact, type Action, type Context } from './context';
 import { checkCanPlay } from './players';
@@ -14,26 +16,29 @@ async function start({ db, now }: Context, setup: GameSetup): Promise<Result<Cha
   return refusal ? refuse(refusal) : accept([create('games', game.value)]);
 }
 
-/** What New Game will be prefilled from next time. */
-async function remember({ db }: Context, { type, rules, groupId }: GameSetup): Promise<Change[]> {
+async function asGroupRules({ db }: Context, { type, rules, groupId }: GameSetup) {
   const group = groupId === null ? undefined : await findRecord(db, 'groups', groupId);
-  const changes = group
-    ? [update('groups', { ...group, rules: { ...group.rules, [type]: rules } })]
-    : [];
-  const settings = await findRecord(db, 'settings', 'settings');
-  // A game on a group's own rules never saw the new defaults, so they still wait for the next one.
-  if (!settings?.changedPenalties.includes(type) || group?.rules[type]) return changes;
-  const changedPenalties = settings.changedPenalties.filter((other) => other !== type);
-  return [...changes, update('settings', { ...settings, changedPenalties })];
+  return group ? [update('groups', { ...group, rules: { ...group.rules, [type]: rules } })] : [];
 }
 
-export const startGame: Action<GameSetup> = (context, setup) =>
+async function asDefaults({ db }: Context, { type, rules }: GameSetup) {
+  const stored = await findRecord(db, 'settings', DEFAULT_SETTINGS.id);
+  return [put('settings', withDefaults(stored ?? DEFAULT_SETTINGS, type, rules), stored)];
+}
+
+/** With `makesDefault`, Settings takes the game's penalties and house rules in the same commit. */
+export const startGame: Action<GameSetup & { makesDefault?: boolean }> = (context, setup) =>
   transact(context, async () => {
     const started = await start(context, setup);
-    // A game entered after its day is not the last game.
-    if (!started.ok || written(started.value, 'games').every((game) => game.backdated))
-      return started;
-    return accept([...started.value, ...(await remember(context, setup))]);
+    if (!started.ok) return started;
+    const [game] = written(started.value, 'games');
+    if (!game) return ALREADY_DONE;
+    return accept([
+      ...started.value,
+      // A game entered after its day is not the group's last game.
+      ...(game.backdated ? [] : await asGroupRules(context, setup)),
+      ...(setup.makesDefault ? await asDefaults(context, setup) : []),
+    ]);
   });
 
 export const startRematch: Action<{ gameId: string; rematchId: string }> = (context, input) =>

@@ -19,8 +19,7 @@ const COLUMNS = {
   settings: {
     theme: 'string',
     currency: 'string',
-    penalties: 'json',
-    changedPenalties: 'json',
+    defaults: 'json',
     cashBoxUpiId: 'string?',
   },
   players: {

@@ -14,6 +14,8 @@ import { Touchable } from './Touchable';
 export interface Option<T> {
   value: T;
   label: string;
+  /** What a screen reader says for a segment whose label is only a sign. */
+  spokenLabel?: string;
   icon?: Glyph;
   disabled?: boolean;
   testID?: string;
@@ -69,6 +71,7 @@ export function Segmented<T>(props: Props<T>) {
             <Touchable
               key={String(option.value)}
               {...radioProps(option, props)}
+              aria-label={option.spokenLabel}
               style={[styles.segment, chosen && styles.chosen, option.disabled && styles.disabled]}
             >
               {option.icon && <Icon icon={option.icon} tone={tone} size={16} />}

@@ -22,6 +22,8 @@ interface Props extends Omit<TextInputProps, 'style' | 'onSubmitEditing'> {
   hideLabel?: boolean;
   hint?: string;
   error?: string | null;
+  /** Only marks the field. It is too narrow for the words, which its owner shows below. */
+  hideError?: boolean;
   icon?: Glyph;
   prefix?: string;
   suffix?: string;
@@ -71,6 +73,7 @@ export function TextField({
   hideLabel,
   hint,
   error,
+  hideError,
   icon,
   prefix,
   suffix,
@@ -130,7 +133,7 @@ export function TextField({
         {affix(suffix)}
         {action}
       </View>
-      <Notice bare message={error} />
+      {!hideError && <Notice bare message={error} />}
       {hint && !error ? (
         <Text variant="caption" tone="muted">
           {hint}

@@ -1,22 +1,39 @@
+import * as v from 'valibot';
+
 import type { Game } from '../records/game';
 import type { Group } from '../records/people';
-import type { GameType, Rules } from '../records/rules';
-import type { Settings } from '../records/settings';
-import { standardRules } from './rules';
+import { StakeSchema, type GameType, type Rules } from '../records/rules';
+import { withoutStake, type Settings } from '../records/settings';
+import { sameRules, standardRules } from './rules';
+
+type Defaults = Pick<Settings, 'defaults'>;
+
+/** The rules that Settings shows for a type, with no stake. */
+export const defaultRules = (type: GameType, { defaults }: Defaults): Rules => ({
+  ...standardRules(type),
+  ...defaults[type],
+});
+
+/** Whether Settings has these penalties and house rules. The stake is no part of a default. */
+export function areDefaults(type: GameType, rules: Rules, settings: Defaults): boolean {
+  const usual = defaultRules(type, settings);
+  return sameRules(usual, { ...usual, ...withoutStake(rules) });
+}
+
+export const withDefaults = (settings: Settings, type: GameType, rules: Rules): Settings => ({
+  ...settings,
+  defaults: { ...settings.defaults, [type]: withoutStake(rules) },
+});
 
 interface Sources {
-  settings: Settings;
+  settings: Defaults;
   group?: Group;
   lastGame?: Game;
 }
 
-/** The rules that New Game offers: the group's, else the last such game's, else the defaults. */
-export function prefillRules(type: GameType, { settings, group, lastGame }: Sources): Rules {
-  const penalties = settings.penalties[type];
-  const groupRules = group?.rules[type];
-  if (groupRules) return groupRules;
-  if (!lastGame) return { ...standardRules(type), ...penalties };
-  return settings.changedPenalties.includes(type)
-    ? { ...lastGame.rules, ...penalties }
-    : lastGame.rules;
-}
+/** What New Game offers: all that the group last played by, else Settings' rules at the last stake. */
+export const prefillRules = (type: GameType, { settings, group, lastGame }: Sources): Rules =>
+  group?.rules[type] ?? {
+    ...defaultRules(type, settings),
+    ...(lastGame && v.parse(StakeSchema, lastGame.rules)),
+  };

@@ -1,17 +1,21 @@
 import * as v from 'valibot';
 
 import { TextSchema, UpiIdSchema } from './fields';
-import { GAME_TYPES, GameTypeSchema, PenaltiesSchema } from './rules';
+import { GameTypeSchema, RulesSchema, StakeSchema, type Rules } from './rules';
 
 export const CurrencySchema = v.pipe(TextSchema, v.regex(/^[^\s\d+\-−=@,]{1,4}$/u));
+
+/** Penalties and house rules. The stake is never a default: it follows the last game. */
+const DefaultRulesSchema = v.omit(RulesSchema, v.keyof(StakeSchema).options);
+
+export const withoutStake = (rules: Rules) => v.parse(DefaultRulesSchema, rules);
 
 export const SettingsSchema = v.object({
   id: v.literal('settings'),
   theme: v.picklist(['system', 'light', 'dark']),
   currency: CurrencySchema,
-  penalties: v.object(v.entriesFromList(GAME_TYPES, PenaltiesSchema)),
-  /** Types whose penalties were changed after their last game began, and so override it. */
-  changedPenalties: v.array(GameTypeSchema),
+  /** A type is missing until its defaults are set. */
+  defaults: v.record(GameTypeSchema, DefaultRulesSchema),
   cashBoxUpiId: v.nullable(UpiIdSchema),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
@@ -20,14 +24,6 @@ export const DEFAULT_SETTINGS: Settings = {
   id: 'settings',
   theme: 'system',
   currency: '₹',
-  penalties: {
-    pool101: { dropPenalty: 20, middleDropPenalty: 40, maxCount: 80 },
-    pool201: { dropPenalty: 25, middleDropPenalty: 50, maxCount: 80 },
-    pool51: { dropPenalty: 10, middleDropPenalty: 20, maxCount: 80 },
-    points: { dropPenalty: 20, middleDropPenalty: 40, maxCount: 80 },
-    deals: { dropPenalty: 20, middleDropPenalty: 40, maxCount: 80 },
-    single: { dropPenalty: 20, middleDropPenalty: 40, maxCount: 80 },
-  },
-  changedPenalties: [],
+  defaults: {},
   cashBoxUpiId: null,
 };

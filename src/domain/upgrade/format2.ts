@@ -3,7 +3,6 @@ import * as v from 'valibot';
 import { dayOf, gameDayOf } from '../days';
 import { TimeSchema } from '../records/fields';
 import type { Fields, RawPart } from '../records/parts';
-import { DEFAULT_SETTINGS } from '../records/settings';
 
 // These records are unchecked. Whatever is wrong in them stays wrong, for the checks to name.
 
@@ -63,10 +62,6 @@ export function toFormat2(part: RawPart): RawPart {
   return {
     ...part,
     players: part.players.map((player) => ({ ...player, mergedIntoId: null })),
-    settings: part.settings.map((settings) => ({
-      ...settings,
-      penalties: extended(settings.penalties, { deals: DEFAULT_SETTINGS.penalties.deals }),
-    })),
     groups: part.groups.map((group) => ({ ...group, rules: upgradedRulesByType(group.rules) })),
     games,
     settlements: part.settlements.map(({ lines, ...settlement }) => ({

@@ -1,5 +1,6 @@
 import type { BookCollection } from '../records/collections';
 import type { RawPart } from '../records/parts';
+import { lastGamesIn, withOfferedRules } from './defaults';
 import { toFormat2 } from './format2';
 
 /** Must not change what it is given, and may meet a part twice. Part 0 has settings and people. */
@@ -31,6 +32,9 @@ export const STEPS: Step[] = [
     adds: ['corrections', 'expenses', 'fundMovements'],
     drops: { payments: ['againstGameIds'], adjustments: ['againstGameIds'] },
     ownersBefore: { welfareEntries: ['gameId', 'adjustmentId', 'id'] },
-    prepare: async () => toFormat2,
+    async prepare(oldParts) {
+      const lastGames = await lastGamesIn(oldParts());
+      return (part, place) => toFormat2(place === 0 ? withOfferedRules(part, lastGames) : part);
+    },
   },
 ];

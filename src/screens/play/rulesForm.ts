@@ -1,6 +1,6 @@
 import type { RulesRefusal } from '../../domain/game/refusal';
 import { checkRules } from '../../domain/game/rules';
-import { variantOf } from '../../domain/game/variants';
+import { hasHouseRule, variantOf } from '../../domain/game/variants';
 import { parseWelfarePercent, parseWholeNumber } from '../../domain/input/numbers';
 import { LIMITS } from '../../domain/limits';
 import { toDecimalText } from '../../domain/money/format';
@@ -8,6 +8,7 @@ import { StakeSchema, type GameType, type Rules } from '../../domain/records/rul
 import type { Refusal } from '../../domain/refusal';
 import { accept, refuse, type Result } from '../../domain/result';
 import type { Money } from '../../state/queries/settings';
+import { settlementMethodName } from '../../text/settlement';
 
 type TypedField =
   | 'buyIn'
@@ -34,6 +35,10 @@ export interface RulesFormProps {
 export const isStakeField = (field: string): boolean => field in StakeSchema.entries;
 
 export const isStakeAtFault = (errors: RulesErrors) => Object.keys(errors).some(isStakeField);
+
+/** How the game is paid, in a type that has a choice. */
+export const methodText = (type: GameType, { pointsMethod }: Pick<Rules, 'pointsMethod'>) =>
+  hasHouseRule(type, 'pointsMethod') && settlementMethodName(pointsMethod);
 
 const amountText = (scaled: number, decimals: number) =>
   scaled === 0 ? '' : toDecimalText(scaled, decimals);

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { changeRules as saveRules } from '../../../actions/play';
 import { changeRules } from '../../../domain/game/correction';
 import type { GameLog } from '../../../domain/game/log';
-import { standardRules } from '../../../domain/game/rules';
-import { hasHouseRule, typesLike } from '../../../domain/game/variants';
+import { defaultRules } from '../../../domain/game/prefill';
+import { typesLike } from '../../../domain/game/variants';
 import type { GameType } from '../../../domain/records/rules';
 import { useMoney, useSettings } from '../../../state/queries/settings';
 import { gameTypeName } from '../../../text/gameTypes';
@@ -14,10 +14,10 @@ import { Segmented } from '../../../ui/Choice';
 import { Notice } from '../../../ui/Notice';
 import { Sheet } from '../../../ui/Sheet';
 import { useAppNavigation } from '../../routes';
-import { HouseRules } from '../NewGame/HouseRules';
-import { PointsMethodChoice } from '../NewGame/PointsMethodChoice';
+import { HouseRules } from '../HouseRules';
 import { isStakeAtFault, isStakeField, readForm, toForm, type RulesForm } from '../rulesForm';
 import { StakeFields } from '../StakeFields';
+import { TypeFields } from '../TypeFields';
 import { Effects } from './Effects';
 import { useEdit } from './useEdit';
 
@@ -26,7 +26,7 @@ export function RulesSheet({ onClose, ...props }: { log: GameLog; onClose: () =>
   const [log] = useState(props.log);
   const { game } = log;
   const navigation = useAppNavigation();
-  const { penalties } = useSettings();
+  const settings = useSettings();
   const money = useMoney();
   const [part, setPart] = useState<'stake' | 'rules'>('stake');
   const [type, setType] = useState(game.type);
@@ -56,8 +56,7 @@ export function RulesSheet({ onClose, ...props }: { log: GameLog; onClose: () =>
   }
 
   function chooseType(chosen: GameType) {
-    const usual =
-      chosen === game.type ? game.rules : { ...standardRules(chosen), ...penalties[chosen] };
+    const usual = chosen === game.type ? game.rules : defaultRules(chosen, settings);
     const { limit, dropPenalty, middleDropPenalty, maxCount } = toForm(usual);
     setType(chosen);
     onChange({ limit, dropPenalty, middleDropPenalty, maxCount });
@@ -113,7 +112,7 @@ export function RulesSheet({ onClose, ...props }: { log: GameLog; onClose: () =>
                 onChange={chooseType}
               />
             )}
-            {hasHouseRule(type, 'pointsMethod') && <PointsMethodChoice {...fields} />}
+            <TypeFields {...fields} />
             <HouseRules {...fields} />
           </>
         )}

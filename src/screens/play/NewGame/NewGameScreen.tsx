@@ -8,7 +8,6 @@ import { gameDayOf, isDay } from '../../../domain/days';
 import type { GameLabel } from '../../../domain/game/lifecycle';
 import { prefillRules } from '../../../domain/game/prefill';
 import { tableSize } from '../../../domain/game/rules';
-import { hasHouseRule } from '../../../domain/game/variants';
 import type { Game } from '../../../domain/records/game';
 import type { Group } from '../../../domain/records/people';
 import { GAME_TYPES, type GameType } from '../../../domain/records/rules';
@@ -31,9 +30,9 @@ import { isStakeAtFault, readForm, toForm, type RulesForm } from '../rulesForm';
 import { StakeFields } from '../StakeFields';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { Fold } from './Fold';
-import { HouseRules } from './HouseRules';
+import { HouseRules } from '../HouseRules';
 import { PlayersSection } from './PlayersSection';
-import { PointsMethodChoice } from './PointsMethodChoice';
+import { TypeFields } from '../TypeFields';
 import { TypePicker } from './TypePicker';
 import { useReveal } from './useReveal';
 import { useSeating } from './useSeating';
@@ -137,7 +136,7 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
         <Stack gap="lg" {...partProps('stake')}>
           <StakeFields key={type} {...fields} />
         </Stack>
-        {hasHouseRule(type, 'pointsMethod') && <PointsMethodChoice {...fields} />}
+        <TypeFields {...fields} />
         <Stack gap="lg" {...partProps('rules')}>
           <Fold
             icon={SlidersHorizontal}

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { tapId, typeInto } from '../../../../test/gestures';
+import { tapAll, tapId, typeInto } from '../../../../test/gestures';
 import { renderApp } from '../../../../test/renderApp';
 import { readSettings } from '../../../db/queries/settings';
 
@@ -27,19 +27,32 @@ test('a currency symbol is checked, and then used on Home', async () => {
 
 test('default penalties must be numbers in order, and change only their own type', async () => {
   const { db } = await renderApp('/settings');
-  await tapId('penalties-pool101');
+  await tapId('defaults-pool101');
   for (const [drop, error] of [
     ['', /Enter a number/],
     ['45', /middle drop cannot cost less/],
   ]) {
-    typeInto('default-dropPenalty', drop);
-    await tapId('save-penalties');
+    typeInto('rule-dropPenalty', drop);
+    await tapId('save-defaults');
     expect(await screen.findByTestId('error')).toHaveTextContent(error);
   }
 
-  typeInto('default-dropPenalty', '२५');
-  await tapId('save-penalties');
-  await screen.findByText('Drop 25 · Middle 40 · Full 80');
-  const { penalties } = await readSettings(db);
-  expect([penalties.pool101.dropPenalty, penalties.points.dropPenalty]).toEqual([25, 20]);
+  typeInto('rule-dropPenalty', '२५');
+  expect(screen.queryByTestId('error')).toBeNull();
+  await tapId('save-defaults');
+  expect(screen.getByTestId('defaults-pool101')).toHaveTextContent(/Drop 25, middle 40, full 80/);
+  expect(Object.keys((await readSettings(db)).defaults)).toEqual(['pool101']);
+});
+
+test('house rules are shown, reach New Game, and can go back to the standard ones', async () => {
+  await renderApp('/settings');
+  await tapAll('defaults-points points-pairwise round-to-5 save-defaults');
+  await tapAll('defaults-deals deals-6 save-defaults');
+  const points = screen.getByTestId('defaults-points');
+  expect(points).toHaveTextContent(/Everyone pays the difference.*rounded to 5/);
+  await tapAll('defaults-points use-standard-rules save-defaults');
+  expect(points).not.toHaveTextContent(/difference|rounded/);
+
+  await tapAll('back new-game type-deals');
+  expect(screen.getByTestId('deals-6')).toBeChecked();
 });

@@ -4,7 +4,7 @@ import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { DataSection } from '../Backup/DataSection';
 import { MoneySection } from './MoneySection';
-import { PenaltiesSection } from './PenaltiesSection';
+import { DefaultsSection } from './DefaultsSection';
 import { PremiumSection } from '../../premium/PremiumSection';
 import { ThemeSection } from './ThemeSection';
 
@@ -14,7 +14,7 @@ export function SettingsScreen() {
       <ThemeSection />
       <DataSection />
       <MoneySection />
-      <PenaltiesSection />
+      <DefaultsSection />
       <PremiumSection />
       <Text variant="caption" tone="muted" align="center">
         {t`Rummy Score Ledger needs no account and no network.`}
