@@ -43,9 +43,16 @@ function asRelease1({ corrections, expenses, fundMovements, ...book }: Book) {
     players: book.players.map(({ mergedIntoId, ...player }) => player),
     games: book.games.map((game) =>
       Object.fromEntries(
-        Object.entries(game).filter(([field]) => fields.split(' ').includes(field)),
+        Object.entries({
+          ...game,
+          rules: { ...game.rules, deals: undefined, roundTo: undefined },
+        }).filter(([field]) => fields.split(' ').includes(field)),
       ),
     ),
+    settlements: book.settlements.map(({ welfareRounding, lines, ...one }) => ({
+      ...one,
+      lines: lines.map(({ rounding, ...line }) => line),
+    })),
     results: book.results.map(({ day, gameSeq, ...one }) => ({
       ...one,
       playedAt: startOf.get(one.gameId),

@@ -4,8 +4,8 @@ import { morningAfter } from './morningAfter';
 import { playSampleRounds, ROUND_MS, sampleRules } from './sampleGame';
 import { playSeason } from './season';
 
-/** With this one, each player's chip has a colour of its own. */
-const SEASON_SEED = 16;
+/** With this one, each player's chip has a colour of its own, and the last game is of Points. */
+const SEASON_SEED = 1456;
 const GAME_SEED = 12;
 const ROUNDS_IN_PLAY = 5;
 

@@ -4,7 +4,7 @@ import { addRound, addSeatEvent } from '../game/play';
 import { replay } from '../game/replay';
 import { standardRules } from '../game/rules';
 import { idsIn } from '../game/table';
-import { variantOf } from '../game/variants';
+import { hasHouseRule, variantOf } from '../game/variants';
 import { paise } from '../money/paise';
 import type { Entries, Entry } from '../records/game';
 import type { GameType, Rules } from '../records/rules';
@@ -27,6 +27,13 @@ export function sampleRules(type: GameType, roll: Dice): Rules {
   const rules = standardRules(type);
   return { ...rules, ...stake, welfareMode: 'percent', welfareValue: 5_00 };
 }
+
+/** Now and then the table plays another way. */
+export const sampleHouseRules = (type: GameType, roll: Dice): Partial<Rules> => ({
+  ...(hasHouseRule(type, 'deals') && { deals: roll.pick([3, 6]) }),
+  ...(hasHouseRule(type, 'pointsMethod') && roll.chance(30) && { pointsMethod: 'pairwise' }),
+  ...(roll.chance(25) && { roundTo: roll.pick([1_00, 5_00, 10_00] as const) }),
+});
 
 function sampleEntries(playerIds: string[], roll: Dice): Entries {
   const winnerId = roll.pick(playerIds);

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { audit } from '../audit/audit';
 import { netByPlayer } from '../ledger/position';
 import { BOOK_COLLECTIONS, SCHEMAS } from '../records/collections';
+import { GAME_TYPES } from '../records/rules';
 import { sampleBook } from './sampleBook';
 import { generateSeason } from './season';
 
@@ -40,6 +41,13 @@ test('the sample passes the audit, with one game in play', () => {
   const book = sampleBook(season.endsAt);
   expect(audit(book)).toBeNull();
   expect(book.games.filter(({ state }) => state === 'active')).toHaveLength(1);
+});
+
+test('the sample has every way to play', () => {
+  const { games, settlements } = sampleBook(season.endsAt);
+  expect(new Set(games.map(({ type }) => type))).toEqual(new Set(GAME_TYPES));
+  expect(settlements.map(({ method }) => method)).toContain('pairwise');
+  expect(settlements.some(({ lines }) => lines.some(({ rounding }) => rounding))).toBe(true);
 });
 
 test.each([0, 5, 12, 23])('at %i o’clock the sample shows the Ledger at work', (hour) => {

@@ -1,21 +1,19 @@
 import { dayOf } from '../days';
+import type { GameSetup } from '../game/lifecycle';
 import { logChanges } from '../game/logChanges';
-import { replay } from '../game/replay';
-import { idsIn } from '../game/table';
 import { variantOf } from '../game/variants';
 import { enter } from '../ledger/enter';
 import { paymentFrom } from '../ledger/payment';
 import { fundMovementFrom } from '../ledger/welfare';
 import { fractionOf } from '../money/paise';
-import type { Group } from '../records/people';
 import type { GameType } from '../records/rules';
 import type { Book } from '../records/collections';
-import { LEADER_TAKES_ALL } from '../settlement/outcome';
+import { LEADER_TAKES_ALL, prizeOf } from '../settlement/outcome';
 import { settleGame } from '../settlement/settle';
-import { dice } from './dice';
+import { dice, type Dice } from './dice';
 import type { PaymentHabit } from './habits';
 import { notebook, type Notebook } from './notebook';
-import { legal, playSampleGame, sampleRules } from './sampleGame';
+import { legal, playSampleGame, sampleHouseRules, sampleRules } from './sampleGame';
 
 const NAMES = ['Asha', 'Ravi', 'Meena', 'Kiran', 'Farhan', 'Lakshmi', 'Joseph', 'Harpreet'];
 const GROUP_NAMES = ['Friday table', 'Family', 'Office', 'Club', 'Neighbours'];
@@ -50,18 +48,26 @@ function addPeople({ book, roll }: Notebook, count: number, createdAt: number) {
   });
 }
 
-function addGame(keeper: Notebook, group: Group, playerIds: string[], start: number): number {
+/** The games that a season draws on. One that goes into a format 1 file has only release 1's. */
+const WAYS = {
+  all(roll) {
+    const type = roll.pick([...TYPES, 'points', 'deals'] as const);
+    return { type, rules: { ...sampleRules(type, roll), ...sampleHouseRules(type, roll) } };
+  },
+  release1(roll) {
+    const type = roll.pick(TYPES);
+    return { type, rules: sampleRules(type, roll) };
+  },
+} satisfies Record<string, (roll: Dice) => Pick<GameSetup, 'type' | 'rules'>>;
+
+function addGame(
+  keeper: Notebook,
+  chosen: Omit<GameSetup, 'id' | 'firstDealerId'>,
+  start: number,
+): number {
   const { book, roll } = keeper;
-  const type = roll.pick(TYPES);
-  const rules = sampleRules(type, roll);
-  const setup = {
-    id: roll.id(),
-    type,
-    rules,
-    playerIds,
-    firstDealerId: roll.pick(playerIds),
-    groupId: group.id,
-  };
+  const { type, playerIds } = chosen;
+  const setup = { ...chosen, id: roll.id(), firstDealerId: roll.pick(playerIds) };
   // Points games make up for short pools, which holds the average at twelve rounds.
   const owed = (book.games.length + 1) * ROUNDS_A_GAME - book.rounds.length;
   const rounds = variantOf(type).eliminates
@@ -70,8 +76,9 @@ function addGame(keeper: Notebook, group: Group, playerIds: string[], start: num
   const log = playSampleGame(setup, rounds, start, roll);
   keeper.write(logChanges(null, log));
 
-  const split =
-    idsIn(replay(log).table).length > 1 ? ({ method: 'equal' } as const) : LEADER_TAKES_ALL;
+  const split = prizeOf(log)?.splits.includes('equal')
+    ? ({ method: 'equal' } as const)
+    : LEADER_TAKES_ALL;
   const payers = playerIds.filter((id) => roll.chance(keeper.payerOf(id).paysNow));
   const paidNow = Object.fromEntries(payers.map((playerId) => [playerId, 'cash' as const]));
   const stamp = keeper.stamp(log.game.updatedAt);
@@ -113,10 +120,12 @@ interface Season {
   /** The last night begins a day before this. */
   endsAt: number;
   habit?: PaymentHabit;
+  ways?: keyof typeof WAYS;
 }
 
 /** Five games a night, about two nights a week. */
-export function playSeason({ seed, games, players, endsAt, habit = 'exact' }: Season): Notebook {
+export function playSeason(season: Season): Notebook {
+  const { seed, games, players, endsAt, habit = 'exact', ways = 'all' } = season;
   const keeper = notebook(dice(seed), habit);
   const { book, roll } = keeper;
   const nights = Math.ceil(games / GAMES_A_NIGHT);
@@ -132,7 +141,8 @@ export function playSeason({ seed, games, players, endsAt, habit = 'exact' }: Se
     );
     let now = startOf(night);
     while (book.games.length < Math.min(games, (night + 1) * GAMES_A_NIGHT)) {
-      now = addGame(keeper, group, present, now) + 5 * MINUTE_MS;
+      const chosen = { ...WAYS[ways](roll), playerIds: present, groupId: group.id };
+      now = addGame(keeper, chosen, now) + 5 * MINUTE_MS;
     }
     for (const playerId of present) if (roll.chance(60)) addPayment(keeper, playerId, now);
     if (night % 4 === 3) spendWelfare(keeper, now);
