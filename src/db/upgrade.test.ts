@@ -10,7 +10,6 @@ import { save, stored, temporaryFile } from '../../test/storedRecords';
 import { audit } from '../domain/audit/audit';
 import { quietly } from '../domain/backup/format';
 import { create } from '../domain/records/changes';
-import { toFormat2 } from '../domain/upgrade/format2';
 import { STEPS } from '../domain/upgrade/steps';
 import { collectionsIn } from '../domain/upgrade/upgrade';
 import { readBook } from './bulk';
@@ -72,17 +71,26 @@ test.each([
   },
 );
 
+/** Rules and a settlement's lines have gained fields, so their JSON is compared by its values. */
+const opened = ({ rules = 'null', lines = 'null', ...row }) => ({
+  ...row,
+  rules: JSON.parse(rules),
+  lines: JSON.parse(lines),
+});
+
 test('every value of release 1 is kept but its dates and links, premium included', async () => {
   plant(RELEASE_1);
   const old = openTestDriver(readFileSync(file()));
   const { db, book } = await upgraded();
   for (const collection of [...collectionsIn(1), 'entitlements']) {
     const sql = `select * from "${collection}" order by id`;
-    const before = (await old.all(sql, [])).map(
-      ({ _status, _changed, againstGameIds, date, playedAt, adjustmentId, seq, ...row }) => row,
-    );
+    const before = (await old.all(sql, []))
+      .map(
+        ({ _status, _changed, againstGameIds, date, playedAt, adjustmentId, seq, ...row }) => row,
+      )
+      .map(({ penalties, changedPenalties, ...row }) => opened(row));
     expect(before).not.toEqual([]);
-    expect(await driverOf(db).all(sql, [])).toMatchObject(before);
+    expect((await driverOf(db).all(sql, [])).map(opened)).toMatchObject(before);
   }
   for (const sql of [
     'select playerId, balance from balances order by playerId',
@@ -131,8 +139,9 @@ test('a step can work across collections and the whole book, for a database and 
   async function prepare(oldParts) {
     let games = 0;
     for await (const part of oldParts()) games += part.games.length;
+    const usual = await step.prepare(oldParts);
     return (part, place) => ({
-      ...toFormat2(part),
+      ...usual(part, place),
       groups: place === 0 ? [{ id: 'all', name: `${games} games`, playerIds: [], rules: {} }] : [],
       rounds: part.rounds.map((round) => ({
         ...round,

@@ -148,13 +148,13 @@ export function compareBook(book, model) {
   same('audit', audit(book), null);
   const player = ({ name, archived, mergedIntoId }) => [name, archived, mergedIntoId];
   same('players', byId(book.players, player), byId([...model.players.values()], player));
-  const group = ({ name, playerIds, rules }) => [
-    [name, playerIds],
-    sorted(rules).map(([type, remembered]) => [type, sorted(remembered)]),
-  ];
+  const byType = (kept = {}) => sorted(kept).map(([type, rules]) => [type, sorted(rules)]);
+  const group = ({ name, playerIds, rules }) => [name, playerIds, byType(rules)];
   same('groups', byId(book.groups, group), byId([...model.groups.values()], group));
-  const settings = { ...book.settings[0], ...book.settings[0]?.penalties };
-  for (const [name, value] of Object.entries(model.settings)) same(name, settings[name], value);
+  const [settings] = book.settings;
+  const { defaults, ...chosen } = model.settings;
+  same('defaults', byType(settings?.defaults), byType(defaults));
+  for (const [name, value] of Object.entries(chosen)) same(name, settings[name], value);
 
   const payment = ({ fromId, toId, amount, advance, gameId }) => [
     fromId,

@@ -1,6 +1,6 @@
 import { areSoundRules } from '../model/game';
 import { isFreeName, meantBy, merge, satTogether } from '../model/people';
-import { anyPenalties, TYPES, usualLimit } from './rules';
+import { anyRules, TYPES } from './rules';
 
 const MOST_PLAYERS = 14;
 const NAMES = [
@@ -126,11 +126,16 @@ async function changeSetting({ roll, act, model }) {
   if (await act(action, input, sets !== undefined)) Object.assign(model.settings, sets);
 }
 
-async function changePenalties({ roll, act, model }) {
-  const [type, penalties] = [roll.pick(TYPES), anyPenalties(roll)];
-  const rules = { ...penalties, limit: usualLimit(type) };
-  if (await act('setDefaultPenalties', { type, penalties }, areSoundRules({ type, rules })))
-    model.settings[type] = penalties;
+export function makeDefault({ settings }, type, rules) {
+  const { buyIn, pointValue, welfareMode, welfareValue, ...houseRules } = rules;
+  settings.defaults = { ...settings.defaults, [type]: houseRules };
+}
+
+async function changeDefaults({ roll, act, model }) {
+  const type = roll.pick(TYPES);
+  const rules = anyRules(roll, type);
+  if (await act('setDefaultRules', { type, rules }, areSoundRules({ type, rules })))
+    makeDefault(model, type, rules);
 }
 
 const editPlayer = (world) =>
@@ -145,5 +150,5 @@ export const PEOPLE_STEPS = [
   [mergePlayers, 1],
   [changeGroup, 1],
   [changeSetting, 1],
-  [changePenalties, 1],
+  [changeDefaults, 1],
 ];

@@ -16,7 +16,7 @@ import {
   tableOf,
 } from '../model/game';
 import { anyLabel } from './days';
-import { anyPlayers } from './people';
+import { anyPlayers, makeDefault } from './people';
 import { anyMarks, anyPenalties, anyRules, anyStake, entriesOf, soundMarks, TYPES } from './rules';
 
 /** One more than the app keeps in memory. */
@@ -59,8 +59,10 @@ async function start(world) {
   const tonight = nightAt(world.time);
   const { typed, label, may } = anyLabel(world, { name: null, day: tonight });
   const isSound = areSoundRules(setup) && maySitDown(model, setup);
-  if (!(await act('startGame', { ...input, ...typed }, may && isSound))) return;
+  const makesDefault = roll.chance(20);
+  if (!(await act('startGame', { ...input, ...typed, makesDefault }, may && isSound))) return;
   seatGame(world, { ...setup, ...label });
+  if (makesDefault) makeDefault(model, type, rules);
   // A game that is entered afterwards is not the group's last.
   if (groupId && label.day >= tonight) group.rules[type] = rules;
 }
