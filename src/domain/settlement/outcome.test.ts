@@ -1,4 +1,6 @@
-import { play, sitDown, valueOf, withTotals } from '../../../test/play';
+import { play, seatsOf, sitDown, tryMove, valueOf, withTotals } from '../../../test/play';
+import { changeRules } from '../game/correction';
+import { reopenGame } from '../game/lifecycle';
 import { LEADER_TAKES_ALL, outcomeOf, prizeOf } from './outcome';
 import { resultsOf } from './results';
 
@@ -136,5 +138,134 @@ describe('Points', () => {
     const rules = { pointValue: 9999_9999, maxCount: 999, ...percent(19.99) };
     const outcome = settle(play(sitDown('single', 'AB', rules), { A: 0, B: 999 }));
     expect(outcome).toMatchObject({ pot: 998_999_990, welfareAmount: 199_700_099 });
+  });
+});
+
+describe('everyone pays the difference', () => {
+  const table = (players, rules) =>
+    sitDown('points', players, { pointsMethod: 'pairwise', ...rules });
+
+  test('at ₹2 with 10% welfare, 0/20/15 then 10/0/15', () => {
+    const log = play(
+      table('ABC', { pointValue: 20_000, ...percent(10) }),
+      { A: 0, B: 20, C: 15 },
+      { A: 10, B: 0, C: 15 },
+    );
+    expect(rupees(settle(log), 'net')).toEqual([54, 0, -60]);
+    expect(settle(log)).toMatchObject({ method: 'pairwise', pot: 60_00, welfareAmount: 6_00 });
+  });
+
+  test('a round counts only between those who played it', () => {
+    const log = play(
+      table('ABC', { pointValue: 10_000 }),
+      { A: 0, B: 30, C: 'sitOut' },
+      'join D',
+      'leave B',
+      { A: 10, C: 0, D: 5 },
+    );
+    expect(rupees(settle(log), 'net')).toEqual([15, -30, 15, 0]);
+  });
+
+  test('debts round half up once, at the end, and shares round down', () => {
+    const log = play(
+      table('ABC', { pointValue: 50 }),
+      { A: 0, B: 1, C: 3 },
+      { A: 0, B: 1, C: 3 },
+      { A: 0, B: 1, C: 3 },
+    );
+    expect(settle(log).lines.map(({ net }) => net)).toEqual([7, 1, -8]);
+  });
+
+  test('when all are level, nothing is paid and all win', () => {
+    const log = play(
+      table('AB', { pointValue: 10_000, ...fixed(5) }),
+      { A: 0, B: 9 },
+      { A: 9, B: 0 },
+    );
+    expect(settle(log)).toMatchObject({ pot: 0, welfareAmount: 0 });
+    expect(results(log)).toEqual(['1 won', '1 won']);
+  });
+});
+
+describe('rounding', () => {
+  const oneRound = (scores, rules) => play(sitDown('points', Object.keys(scores), rules), scores);
+
+  test('at ₹0.25, 0/33/47 rounds to 5', () => {
+    const outcome = settle(oneRound({ A: 0, B: 33, C: 47 }, { pointValue: 2500, roundTo: 5_00 }));
+    expect(rupees(outcome, 'net')).toEqual([20, -10, -10]);
+    expect(rupees(outcome, 'invested')).toEqual([0, 8.25, 11.75]);
+    expect(rupees(outcome, 'rounding')).toEqual([0, -1.75, 1.75]);
+  });
+
+  test('on a tie the unit goes to welfare', () => {
+    const rules = { pointValue: 10_000, roundTo: 10_00, ...fixed(5) };
+    const outcome = settle(oneRound({ A: 0, B: 40 }, rules));
+    expect(rupees(outcome, 'net')).toEqual([30, -40]);
+    expect(outcome).toMatchObject({ welfareAmount: 10_00, welfareRounding: 5_00 });
+  });
+
+  test.each([
+    ['the lowest total', { A: 0, B: 25, C: 15 }, [40, -30, -10]],
+    ['the first seat', { A: 0, B: 15, C: 15 }, [30, -10, -20]],
+  ])('then to %s', (_, scores, nets) => {
+    expect(rupees(settle(oneRound(scores, { pointValue: 10_000, roundTo: 10_00 })), 'net')).toEqual(
+      nets,
+    );
+  });
+
+  test('nets that round to nothing keep their ranks', () => {
+    const log = oneRound({ A: 4, B: 0, C: 2 }, { pointValue: 1000, roundTo: 10_00 });
+    expect(rupees(settle(log), 'net')).toEqual([0, 0, 0]);
+    expect(results(log)).toEqual(['3', '1 won', '2']);
+  });
+});
+
+describe('Deals', () => {
+  const table = (rules) => sitDown('deals', 'ABC', { buyIn: 100_00, ...rules });
+  const FIRST = { A: 0, B: 20, C: 40 };
+
+  test('two deals at ₹100, 0/20/40 then 30/0/10', () => {
+    const log = play(table(), FIRST, { A: 30, B: 0, C: 10 });
+    expect(seatsOf(log)).toBe('A 190 in, B 180 in, C 110 in');
+    expect(log.game.state).toBe('ended');
+    expect(prizeOf(log).splits).toEqual(['winner']);
+    expect(rupees(settle(log), 'net')).toEqual([200, -100, -100]);
+    expect(results(log)).toEqual(['1 won', '2', '3']);
+  });
+
+  test('a tie is shared, or given to one of those tied', () => {
+    const log = play(table(), FIRST, { A: 20, B: 0, C: 40 });
+    const choose = (winnerId) => ({ method: 'winner', winnerId });
+    const refused = [
+      choose(null),
+      choose('C'),
+      { method: 'drops' },
+      { method: 'manual', amounts: { A: 300_00 } },
+    ];
+    expect(refused.filter((split) => outcomeOf(log, split).ok)).toEqual([]);
+    expect(rupees(settle(log, { method: 'equal' }), 'net')).toEqual([50, 50, -100]);
+    expect(results(log, { method: 'equal' })).toEqual(['1 won', '1 won', '3']);
+    expect(results(log, choose('B'))).toEqual(['2', '1 won', '3']);
+  });
+
+  test('a leader who leaves forfeits, and the last player left wins', () => {
+    const log = play(table({ deals: 6 }), FIRST, 'leave A');
+    expect([log.game.state, rupees(settle(log), 'net')]).toEqual(['active', [-100, 200, -100]]);
+    expect(play(log, 'leave B').game.state).toBe('ended');
+  });
+
+  test('a reopened game gets no deciding deal', () => {
+    const reopened = valueOf(reopenGame(play(table(), FIRST, FIRST), 2));
+    expect(tryMove(reopened, FIRST).refusal).toEqual({ code: 'allDealsPlayed', deals: 2 });
+  });
+
+  test('more deals mean more chips and more play, and fewer than were played is a conflict', () => {
+    const log = play(table(), FIRST, FIRST);
+    const withDeals = (deals) =>
+      changeRules(log, { type: 'deals', rules: { ...log.game.rules, deals } }, 2);
+    expect(seatsOf(withDeals(3).value)).toBe('A 360 in, B 200 in, C 160 in');
+    expect(withDeals(3).value.game.state).toBe('active');
+    expect(withDeals(1).refusal).toMatchObject({ code: 'correctionConflict', rollBackTo: 1 });
+    expect(withDeals(0).refusal).toEqual({ code: 'dealsNotPositive' });
   });
 });
