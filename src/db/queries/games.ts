@@ -1,3 +1,4 @@
+import { alterationsOfGame, alterationsOfPlay } from '../../domain/correction/alterations';
 import type { Day } from '../../domain/days';
 import type { GameLog } from '../../domain/game/log';
 import type { Paise } from '../../domain/money/paise';
@@ -34,17 +35,42 @@ export async function readGameLog(db: Db, gameId: string): Promise<GameLog | und
 const selectScored = (db: Db, sql: string, params: SqlValue[]) =>
   selectRecords(db, 'games', sql, params) as Promise<Game[]>;
 
-const UNFINISHED = `games where state in ('active', 'ended')`;
+/** Whether this is a correction's copy that differs in nothing from its game, and has no draft. */
+export async function isUntouchedCopy(db: Db, copyId: string): Promise<boolean> {
+  const copy = await readGameLog(db, copyId);
+  const settled = copy?.game.correctsId && (await readGameLog(db, copy.game.correctsId));
+  if (!settled || (await findRecord(db, 'drafts', copyId))) return false;
+  const alterations = [
+    ...alterationsOfGame({ ...settled.game, voided: false }, copy.game),
+    ...alterationsOfPlay(settled, copy),
+  ];
+  return alterations.length === 0;
+}
 
-/** Corrections' copies too. The one played last comes first. With no `limit`, all of them. */
-export const readUnfinishedGames = (db: Db, limit = -1, offset = 0): Promise<Game[]> =>
-  selectScored(db, `select * from ${UNFINISHED} order by updatedAt desc limit ? offset ?`, [
-    limit,
-    offset,
-  ]);
+async function readUntouchedCopyIds(db: Db): Promise<string[]> {
+  const sql = 'select id from games where correctsId is not null';
+  const ids = (await selectRows<{ id: string }>(db, sql)).map(({ id }) => id);
+  const areUntouched = await Promise.all(ids.map((id) => isUntouchedCopy(db, id)));
+  return ids.filter((_, place) => areUntouched[place]);
+}
+
+const UNFINISHED = `games where state in ('active', 'ended')
+  and id not in (select value from json_each(?))`;
+
+/** There is seldom an untouched copy, so the read does not wait to hear of one. */
+async function lessUntouchedCopies<T>(db: Db, read: (idsJson: string) => Promise<T>): Promise<T> {
+  const [ofAll, ids] = await Promise.all([read('[]'), readUntouchedCopyIds(db)]);
+  return ids.length === 0 ? ofAll : read(JSON.stringify(ids));
+}
+
+/** Corrections too, once they change anything. The one played last comes first. */
+export function readUnfinishedGames(db: Db, limit = -1, offset = 0): Promise<Game[]> {
+  const sql = `select * from ${UNFINISHED} order by updatedAt desc limit ? offset ?`;
+  return lessUntouchedCopies(db, (ids) => selectScored(db, sql, [ids, limit, offset]));
+}
 
 export const countUnfinishedGames = (db: Db): Promise<number> =>
-  selectNumber(db, `select count(*) from ${UNFINISHED}`);
+  lessUntouchedCopies(db, (ids) => selectNumber(db, `select count(*) from ${UNFINISHED}`, [ids]));
 
 export const readRecentGames = (db: Db, limit: number): Promise<AnyGame[]> =>
   selectRecords(

@@ -1,13 +1,14 @@
 import { readGameRecords } from '../../db/queries/gameRecords';
-import { readCopyOf } from '../../db/queries/games';
+import { isUntouchedCopy, readCopyOf } from '../../db/queries/games';
 import { defineRead, useRead } from './useRead';
 
 const gameRecords = defineRead({
   async run(db, gameId: string) {
-    const [gameRecords, copy] = await Promise.all([
+    const [gameRecords, begun] = await Promise.all([
       readGameRecords(db, gameId),
       readCopyOf(db, gameId),
     ]);
+    const copy = begun && !(await isUntouchedCopy(db, begun.id)) ? begun : undefined;
     return gameRecords ? { ...gameRecords, copy } : null;
   },
 });

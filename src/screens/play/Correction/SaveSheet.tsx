@@ -1,10 +1,13 @@
 import { msg, t } from '@lingui/core/macro';
+import { atom, useAtom } from 'jotai';
 import { useState } from 'react';
 
 import { saveCorrection } from '../../../actions/correctGame';
+import { differ } from '../../../domain/correction/alterations';
 import { seatsMoved, splitToKeep } from '../../../domain/correction/copy';
 import type { GameRecords } from '../../../domain/correction/gameRecords';
 import type { GameLog } from '../../../domain/game/log';
+import type { Split } from '../../../domain/game/pay/prize';
 import { outcomeOf, prizeOf } from '../../../domain/settlement/outcome';
 import { useGameLog } from '../../../state/queries/game';
 import { useGameRecords } from '../../../state/queries/gameRecords';
@@ -30,6 +33,15 @@ interface Props {
   onClose: () => void;
 }
 
+interface Answers {
+  /** Only one that was chosen, so that any other goes on following the scores. */
+  split?: Split;
+  paymentsStayWith: string[];
+}
+
+/** By copy, what its sheet held when it was last cancelled. */
+const answersAtom = atom<Record<string, Answers>>({});
+
 export function SaveSheet(props: Props) {
   const settledId = props.log.game.correctsId ?? '';
   const settled = useGameLog(settledId);
@@ -50,8 +62,14 @@ function Saving({
   const money = useMoney();
   const describe = useRefusalText();
   const prize = prizeOf(log);
-  const form = useSplitForm(prize, splitToKeep(settled, gameRecords.settlement, log));
-  const [paymentsStayWith, setStayWith] = useState<string[]>([]);
+  const [answers, setAnswers] = useAtom(answersAtom);
+  const given = answers[log.game.id];
+  const form = useSplitForm(
+    prize,
+    given?.split ?? splitToKeep(settled, gameRecords.settlement, log),
+  );
+  const [offered] = useState(form.split);
+  const [paymentsStayWith, setStayWith] = useState(given?.paymentsStayWith ?? []);
   const input = { copyId: log.game.id, split: form.split, paymentsStayWith };
   const preview = usePreview(saveCorrection, form.isReadable ? input : null);
   const save = useAction(saveCorrection);
@@ -61,6 +79,12 @@ function Saving({
       .filter(({ record }) => (record.fromId ?? record.toId) === move.fromId)
       .map(({ record }) => ({ ...move, payment: record })),
   );
+
+  function cancel() {
+    const split = differ(form.split, offered) ? form.split : given?.split;
+    setAnswers({ ...answers, [log.game.id]: { split, paymentsStayWith } });
+    onClose();
+  }
 
   async function confirm() {
     const cameFrom = navigation.getState().routes.at(-2)?.name;
@@ -85,7 +109,7 @@ function Saving({
           : t`Correct the marked amount.`
       }
       onConfirm={confirm}
-      onClose={onClose}
+      onClose={cancel}
     >
       {paidSeats.length > 0 && (
         <Paper>
@@ -108,7 +132,7 @@ function Saving({
       {prize && prize.splits.length > 1 && (
         <SplitChoice prize={prize} form={form} outcome={outcome.ok ? outcome.value : undefined} />
       )}
-      <DraftNotice log={log} onLeave={onClose} />
+      <DraftNotice log={log} onLeave={cancel} />
     </BalancePreview>
   );
 }
