@@ -4,6 +4,7 @@ import type { GameLog } from '../../domain/game/log';
 import { isUnfinished } from '../../domain/game/revise';
 import type { Game } from '../../domain/records/game';
 import { useGameLog } from '../../state/queries/game';
+import { AtTable } from '../../ui/AtTable';
 import { Screen } from '../../ui/Screen';
 import { useAppNavigation } from '../routes';
 import { Departing, Missing } from '../shared/Missing';
@@ -26,7 +27,7 @@ function Gate({ title, gameId, states, children }: Props) {
   if (log === undefined) return <Screen title={title} />;
   if (log && states.includes(log.game.state)) {
     if (!wasShown) setShown(true);
-    return children(log);
+    return <AtTable playerIds={log.game.playerIds}>{children(log)}</AtTable>;
   }
   if (wasShown) return <Departing title={title} />;
   if (!log) return <Missing title={title} what="game" />;

@@ -37,6 +37,6 @@ export function SeatName({ playerId, letters, style, ...look }: Props) {
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
-  start: { flexShrink: 1 },
+  start: { flexShrink: 1, maxWidth: '100%' },
   mark: { flexShrink: 0 },
 });

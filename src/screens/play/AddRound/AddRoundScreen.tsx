@@ -8,6 +8,7 @@ import type { Draft, Entries } from '../../../domain/records/game';
 import { useActionContext } from '../../../state/session/book';
 import { useDraft } from '../../../state/queries/game';
 import { useAction, useFormId } from '../../../state/useAction';
+import { dealText } from '../../../text/rules';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import type { ScreenProps } from '../../routes';
@@ -61,9 +62,10 @@ function AddRound({ log, draft }: { log: GameLog; draft: Draft | null }) {
     if (result?.ok) returnFromSave(result.value);
   }
 
+  const number = log.rounds.length + 1;
   return (
     <RoundForm
-      title={t`Round ${{ round: log.rounds.length + 1 }}`}
+      title={dealText(log.game, number) ?? t`Round ${{ round: number }}`}
       game={log.game}
       table={replay(log).table}
       initial={draft?.entries ?? {}}

@@ -1,15 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { correctRound as saveCorrection } from '../../../actions/play';
+import { differ } from '../../../domain/correction/alterations';
 import { correctRound } from '../../../domain/game/correction';
 import type { GameLog } from '../../../domain/game/log';
 import { roundStep } from '../../../domain/game/replay';
 import { entriesOf } from '../../../domain/game/round';
-import { Stack } from '../../../ui/Stack';
+import type { Entries } from '../../../domain/records/game';
+import { Notice } from '../../../ui/Notice';
 import type { Routes, ScreenProps } from '../../routes';
-import { Effects } from '../Edit/Effects';
+import { BriefEffects } from '../Edit/BriefEffects';
 import { useEdit } from '../Edit/useEdit';
 import { GameGate } from '../GameGate';
 import { Missing } from '../../shared/Missing';
@@ -34,8 +35,10 @@ function EditRound({ log, roundIndex, seat }: Routes['EditRound'] & { log: GameL
   const { game } = log;
   const step = roundStep(log, roundIndex);
   const asSaved = step ? entriesOf(game, step.before, step.round) : {};
-  const [entries, setEntries] = useState(asSaved);
-  const guard = useLeaveGuard(JSON.stringify(entries) !== JSON.stringify(asSaved));
+  // What the form opens with again, after a later round was asked for in its place.
+  const [submitted, setSubmitted] = useState(asSaved);
+  const [isChanged, setChanged] = useState(false);
+  const guard = useLeaveGuard(isChanged);
   const returnFromSave = useReturnFromSave();
   const edit = useEdit({
     log,
@@ -49,7 +52,16 @@ function EditRound({ log, roundIndex, seat }: Routes['EditRound'] & { log: GameL
   });
   if (!step) return <Missing title={t`Edit round`} what="round" />;
 
-  const preview = correctRound(log, { roundIndex, entries }, game.updatedAt);
+  function effectsOf(entries: Entries) {
+    const preview = correctRound(log, { roundIndex, entries }, game.updatedAt);
+    if (preview.ok) return <BriefEffects before={log} after={preview.value} />;
+    return (
+      preview.refusal.code === 'correctionConflict' && (
+        <Notice kind="caution" message={t`This changes later play. Save asks what to keep.`} />
+      )
+    );
+  }
+
   return (
     <>
       {edit.missingRound || (
@@ -57,27 +69,23 @@ function EditRound({ log, roundIndex, seat }: Routes['EditRound'] & { log: GameL
           title={t`Edit round ${{ round: roundIndex + 1 }}`}
           game={game}
           table={step.before}
-          initial={entries}
+          initial={submitted}
           saved={step.round}
           cursorId={game.playerIds[seat ?? 0]}
           error={edit.error}
-          onSave={(typed) => edit.submit({ roundIndex, entries: typed })}
-          onChange={(typed) => {
-            edit.cancel();
-            setEntries(typed);
+          effects={edit.sheet ? () => null : effectsOf}
+          onSave={(entries) => {
+            setSubmitted(entries);
+            edit.submit({ roundIndex, entries });
           }}
-        >
-          {preview.ok && (
-            <Stack style={styles.effects}>
-              <Effects before={log} after={preview.value} />
-            </Stack>
-          )}
-        </RoundForm>
+          onChange={(entries) => {
+            if (edit.error) edit.cancel();
+            setChanged(game.playerIds.some((id) => differ(entries[id], asSaved[id])));
+          }}
+        />
       )}
       {edit.sheet}
       {guard.dialog}
     </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({ effects: { padding: theme.space.md } }));

@@ -12,41 +12,51 @@ import { Touchable } from '../../../ui/Touchable';
 import { useShort } from '../../../ui/useShort';
 import type { PadEvent } from './pad';
 
-const ROWS = [
-  { digits: '12345', type: 'erase', icon: Delete },
-  { digits: '67890', type: 'next', icon: ArrowDown },
-] as const;
+const SHAPES = {
+  block: ['123', '456', '789', '<0>'],
+  strip: ['12345<', '67890>'],
+  line: ['1234567890<>'],
+};
+export type KeypadShape = keyof typeof SHAPES;
 
-export const Keypad = memo(function Keypad({ dispatch }: { dispatch: Dispatch<PadEvent> }) {
-  const isShort = useShort();
+const COMMANDS = new Map([
+  ['<', { type: 'erase', icon: Delete } as const],
+  ['>', { type: 'next', icon: ArrowDown } as const],
+]);
+
+interface Props {
+  shape: KeypadShape;
+  dispatch: Dispatch<PadEvent>;
+}
+
+export const Keypad = memo(function Keypad({ shape, dispatch }: Props) {
+  const style = [styles.key, useShort() && styles.low];
   const labels = { erase: t`Erase`, next: t`Next player` };
   return (
-    <FeltPanel style={[styles.pad, isShort && styles.oneRow]}>
-      {ROWS.map(({ digits, type, icon }) => (
-        <Inline key={type} gap="xs" fill={isShort}>
-          {[...digits].map((digit) => (
-            <Touchable
-              repeats
-              key={digit}
-              aria-label={digit}
-              testID={`key-${digit}`}
-              style={styles.key}
-              onPress={() => dispatch({ type: 'digit', digit })}
-            >
-              <Text variant="title" maxFontSizeMultiplier={1.2}>
-                {digit}
-              </Text>
-            </Touchable>
-          ))}
-          <Touchable
-            repeats
-            aria-label={labels[type]}
-            testID={`key-${type}`}
-            style={styles.key}
-            onPress={() => dispatch({ type })}
-          >
-            <Icon icon={icon} tone="brass" />
-          </Touchable>
+    <FeltPanel style={styles.pad}>
+      {SHAPES[shape].map((keys) => (
+        <Inline key={keys} gap="xs">
+          {[...keys].map((key) => {
+            const command = COMMANDS.get(key);
+            return (
+              <Touchable
+                repeats
+                key={key}
+                aria-label={command ? labels[command.type] : key}
+                testID={`key-${command?.type ?? key}`}
+                style={style}
+                onPress={() => dispatch(command ?? { type: 'digit', digit: key })}
+              >
+                {command ? (
+                  <Icon icon={command.icon} tone="brass" />
+                ) : (
+                  <Text variant="title" maxFontSizeMultiplier={1.2}>
+                    {key}
+                  </Text>
+                )}
+              </Touchable>
+            );
+          })}
         </Inline>
       ))}
     </FeltPanel>
@@ -55,7 +65,6 @@ export const Keypad = memo(function Keypad({ dispatch }: { dispatch: Dispatch<Pa
 
 const styles = StyleSheet.create((theme) => ({
   pad: { gap: theme.space.xs, padding: 6 },
-  oneRow: { flexDirection: 'row' },
   key: {
     flex: 1,
     height: 48,
@@ -64,4 +73,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors.feltDeep,
   },
+  low: { height: theme.size.target },
 }));

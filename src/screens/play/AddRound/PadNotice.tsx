@@ -1,37 +1,40 @@
 import { t } from '@lingui/core/macro';
-import { useAtomValue, type Atom } from 'jotai';
-import type { Dispatch } from 'react';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { Entries } from '../../../domain/records/game';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { useRefusalText } from '../../shared/useRefusalText';
-import { slipIn, type Pad, type PadEvent } from './pad';
+import { slipIn, withLastWinner } from './pad';
+import type { PadControl } from './usePad';
 
 interface Props {
-  padAtom: Atom<Pad>;
-  /** Why Save was refused. */
+  pad: PadControl;
   error?: string;
-  dispatch: Dispatch<PadEvent>;
+  effects?: (entries: Entries) => ReactNode;
 }
 
 /** Names a slip as soon as it is typed, and offers to cap a count that is too high. */
-export function PadNotice({ padAtom, error, dispatch }: Props) {
-  const pad = useAtomValue(padAtom);
+export function PadNotice({ pad, error, effects }: Props) {
+  const state = useAtomValue(pad.padAtom);
+  const fault = useAtomValue(pad.refusalAtom) ?? slipIn(state);
   const describe = useRefusalText();
-  const slip = slipIn(pad);
-  const { maxCount } = pad;
+  if (!fault && !error) return effects?.(withLastWinner(state));
+
+  const { maxCount } = state;
   return (
     <Notice
-      message={error ?? describe(slip)}
+      message={describe(fault) ?? error}
       action={
-        slip?.code === 'scoreTooHigh' && (
+        fault?.code === 'scoreTooHigh' && (
           <Button
             small
             label={t`Use ${maxCount}`}
             testID="use-max"
             style={styles.offer}
-            onPress={() => dispatch({ type: 'cap', playerId: slip.playerId })}
+            onPress={() => pad.dispatch({ type: 'cap', playerId: fault.playerId })}
           />
         )
       }

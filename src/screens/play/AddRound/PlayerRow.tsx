@@ -4,13 +4,17 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { scoreOf } from '../../../domain/game/round';
-import { allows } from '../../../domain/game/variants';
+import { variantOf } from '../../../domain/game/variants';
 import type { Entry, Game } from '../../../domain/records/game';
+import { useNameOf } from '../../../state/queries/players';
 import { appI18n } from '../../../text/i18n';
 import { factLine } from '../../../text/lists';
+import { totalText } from '../../../text/rules';
+import { usePlayerColor } from '../../../ui/AtTable';
 import { ScoreInput } from '../../../ui/ScoreInput';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
+import { SeatName } from '../../shared/SeatName';
 import type { PadEvent } from './pad';
 
 const QUICK = [
@@ -48,7 +52,6 @@ const KEYS: Record<string, PadEvent> = {
 interface Props {
   game: Game;
   playerId: string;
-  name: string;
   /** Both as the round would leave them. */
   total: number;
   isOut: boolean;
@@ -57,6 +60,7 @@ interface Props {
   was?: number;
   /** What has been typed here, or null while the cursor is elsewhere. */
   typed: string | null;
+  height: number;
   dispatch: Dispatch<PadEvent>;
   onEnter: () => void;
 }
@@ -64,20 +68,21 @@ interface Props {
 export const PlayerRow = memo(function PlayerRow({
   game,
   playerId,
-  name,
   total,
   isOut,
   entry,
   was,
   typed,
+  height,
   dispatch,
   onEnter,
 }: Props) {
+  const name = useNameOf()(playerId);
+  const color = usePlayerColor(playerId);
   const { maxCount } = game.rules;
   const place = game.playerIds.indexOf(playerId);
   const score = entry ? scoreOf(game.rules, entry) : null;
   const isTooHigh = (score ?? 0) > maxCount;
-  const maySitOut = allows(game, 'sitOut');
   const shown = entry?.kind === 'sitOut' ? '–' : String(score ?? '');
 
   function preview() {
@@ -85,8 +90,8 @@ export const PlayerRow = memo(function PlayerRow({
     if (entry?.kind === 'sitOut') return t`Sits out`;
     if (was !== undefined && score !== null && score !== was)
       return factLine(`${was} → ${score}`, isOut && t({ message: 'Out', context: 'of the game' }));
-    if (score !== null) return isOut ? t`Out at ${total}` : t`Total ${total}`;
-    return maySitOut ? factLine(String(total), t`Sit out?`) : t`Total ${total}`;
+    if (isOut) return t`Out at ${total}`;
+    return variantOf(game.type).totalsAre === 'chips' ? totalText(game, total) : t`Total ${total}`;
   }
 
   function onChangeText(text: string) {
@@ -96,35 +101,32 @@ export const PlayerRow = memo(function PlayerRow({
     );
   }
 
-  const who = (
-    <>
-      <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {name}
-      </Text>
-      <Text
-        variant="caption"
-        tone={isOut || isTooHigh ? 'loss' : 'muted'}
-        maxFontSizeMultiplier={1.3}
-        testID={`preview-${place}`}
-      >
-        {preview()}
-      </Text>
-    </>
-  );
   return (
-    <View style={[styles.row, typed !== null && styles.current]}>
-      {maySitOut ? (
-        <Touchable
-          aria-label={t`${name} sits out`}
-          testID={`sit-out-${place}`}
-          style={styles.who}
-          onPress={() => dispatch({ type: 'quick', playerId, kind: 'sitOut' })}
+    <View
+      style={[
+        styles.row(height),
+        typed !== null && styles.current,
+        entry?.kind === 'win' && styles.won,
+      ]}
+    >
+      <View style={[styles.color, { backgroundColor: color }]} />
+      <Touchable
+        repeats
+        tabIndex={-1}
+        testID={`player-${place}`}
+        style={styles.who}
+        onPress={() => dispatch({ type: 'select', playerId })}
+      >
+        <SeatName playerId={playerId} letters={8} variant="button" maxFontSizeMultiplier={1.3} />
+        <Text
+          variant="caption"
+          tone={isOut || isTooHigh ? 'loss' : 'muted'}
+          maxFontSizeMultiplier={1.3}
+          testID={`preview-${place}`}
         >
-          {who}
-        </Touchable>
-      ) : (
-        <View style={styles.who}>{who}</View>
-      )}
+          {preview()}
+        </Text>
+      </Touchable>
       {QUICK.map((quick) => (
         <QuickButton
           key={quick.kind}
@@ -156,7 +158,8 @@ export const PlayerRow = memo(function PlayerRow({
   );
 });
 
-interface QuickProps extends Pick<Props, 'name' | 'dispatch'> {
+interface QuickProps extends Pick<Props, 'dispatch'> {
+  name: string;
   quick: (typeof QUICK)[number];
   playerId: string;
   place: number;
@@ -191,17 +194,27 @@ const QuickButton = memo(function QuickButton({
 });
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
+  row: (minHeight: number) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
-    minHeight: 54,
+    minHeight,
     paddingLeft: theme.space.md,
     paddingRight: theme.space.sm,
     borderBottomWidth: 1,
     borderBottomColor: theme.colors.rule,
-  },
+  }),
   current: { backgroundColor: theme.colors.primaryTint },
+  won: { backgroundColor: theme.colors.brassTint },
+  color: {
+    position: 'absolute',
+    top: theme.space.sm,
+    bottom: theme.space.sm,
+    left: 0,
+    width: 5,
+    borderTopRightRadius: theme.radius.tag,
+    borderBottomRightRadius: theme.radius.tag,
+  },
   who: { flex: 1, minHeight: theme.size.target, justifyContent: 'center' },
   quick: {
     width: theme.size.target,

@@ -1,113 +1,127 @@
 import { t } from '@lingui/core/macro';
-import { atom, useAtomValue, useStore, type Atom } from 'jotai';
-import { useState, type Dispatch, type ReactNode } from 'react';
+import { useAtomValue } from 'jotai';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import useLatestCallback from 'use-latest-callback';
 
 import { previewRound } from '../../../domain/game/round';
-import { idsIn, type Table } from '../../../domain/game/table';
-import type { Entries, Game, Round } from '../../../domain/records/game';
-import { useNameOf } from '../../../state/queries/players';
+import { allows } from '../../../domain/game/variants';
+import type { Entries, Round } from '../../../domain/records/game';
 import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
+import { ScrollBody } from '../../../ui/ScrollBody';
 import { Sheet } from '../../../ui/Sheet';
+import { Inline, Stack } from '../../../ui/Stack';
 import { Keypad } from './Keypad';
-import { openPad, press, type Pad, type PadEvent } from './pad';
+import { withLastWinner } from './pad';
 import { PadNotice } from './PadNotice';
 import { PlayerRow } from './PlayerRow';
+import { SitOut } from './SitOut';
+import { usePad, type PadControl, type PadOptions } from './usePad';
+import { usePadLayout } from './usePadLayout';
 
-interface Props {
+interface Props extends PadOptions {
   title: string;
-  game: Game;
-  /** As it stood before the round. */
-  table: Table;
-  initial: Entries;
   saved?: Round;
-  cursorId?: string;
+  /** Why the write failed. */
   error?: string;
-  onChange?: (entries: Entries) => void;
-  onSave: (entries: Entries) => void;
-  /** Makes it a sheet, and not a screen. */
+  /** What saving these entries would change, shown with the button. */
+  effects?: (entries: Entries) => ReactNode;
+  /** For a step of a longer task: Back leads to the task's own form. */
   onClose?: () => void;
-  children?: ReactNode;
+  inSheet?: boolean;
 }
 
-export function RoundForm({
-  title,
-  initial,
-  cursorId,
-  error,
-  children,
-  onChange,
-  onSave,
-  onClose,
-  ...round
-}: Props) {
-  const store = useStore();
-  // In an atom, so that a key press renders the rows that it changes and nothing round them.
-  const [padAtom] = useState(() =>
-    atom(openPad(idsIn(round.table), round.game.rules.maxCount, initial, cursorId)),
-  );
-  const dispatch = useLatestCallback((event: PadEvent) => {
-    const before = store.get(padAtom);
-    const after = press(before, event);
-    store.set(padAtom, after);
-    if (after.entries !== before.entries) onChange?.(after.entries);
-  });
-  const save = () => onSave(store.get(padAtom).entries);
-  const onEnter = useLatestCallback(() => {
-    const { playerIds, entries } = store.get(padAtom);
-    if (playerIds.every((id) => entries[id])) save();
-    else dispatch({ type: 'next' });
-  });
+export function RoundForm({ title, saved, error, effects, onClose, inSheet, ...options }: Props) {
+  const { game, table } = options;
+  const pad = usePad(options);
+  const layout = usePadLayout(table.seats.length, { inSheet, showsEffects: !!effects });
 
-  const rows = <Rows {...round} padAtom={padAtom} dispatch={dispatch} onEnter={onEnter} />;
-  const footer = (
+  const rows = <Rows game={game} table={table} saved={saved} pad={pad} height={layout.rowHeight} />;
+  const notice = <PadNotice pad={pad} error={error} effects={effects} />;
+  const keys = (
     <>
-      <PadNotice padAtom={padAtom} error={error} dispatch={dispatch} />
-      <Keypad dispatch={dispatch} />
-      <Button label={t`Save round`} testID="save-round" onPress={save} />
+      <Keypad shape={layout.keypad} dispatch={pad.dispatch} />
+      <Button
+        small={layout.isSideways}
+        label={t`Save round`}
+        testID="save-round"
+        onPress={pad.save}
+      />
     </>
   );
-  return onClose ? (
-    <Sheet dirty title={title} footer={footer} onClose={onClose}>
-      <View style={styles.bleed}>{rows}</View>
-    </Sheet>
+  const footer = (
+    <>
+      {notice}
+      {keys}
+    </>
+  );
+  if (inSheet && onClose) {
+    return (
+      <Sheet title={title} footer={footer} onClose={onClose}>
+        <View style={styles.bleed}>{rows}</View>
+      </Sheet>
+    );
+  }
+
+  const header = {
+    title,
+    leading: onClose && (
+      <IconButton icon={ArrowLeft} label={t`Back`} testID="back" onPress={onClose} />
+    ),
+    actions: allows(game, 'sitOut') && <SitOut pad={pad} />,
+  };
+  return layout.isSideways ? (
+    <Screen wide bleed noToasts scroll={false} {...header}>
+      <Inline fill align="stretch" style={styles.sides}>
+        <Stack fill gap="xs">
+          <ScrollBody>{rows}</ScrollBody>
+          <View style={styles.sideNotice}>{notice}</View>
+        </Stack>
+        <Stack gap="sm" justify="flex-end" style={styles.sideKeys}>
+          {keys}
+        </Stack>
+      </Inline>
+    </Screen>
   ) : (
-    <Screen bleed noToasts title={title} footer={footer}>
+    <Screen bleed noToasts {...header} footer={footer}>
       {rows}
-      {children}
     </Screen>
   );
 }
 
 interface RowsProps extends Pick<Props, 'game' | 'table' | 'saved'> {
-  padAtom: Atom<Pad>;
-  dispatch: Dispatch<PadEvent>;
-  onEnter: () => void;
+  pad: PadControl;
+  height: number;
 }
 
-function Rows({ table, saved, padAtom, ...row }: RowsProps) {
-  const nameOf = useNameOf();
-  const { playerIds, entries, cursor, typed } = useAtomValue(padAtom);
-  return previewRound(row.game, table, entries)
-    .filter(({ playerId }) => playerIds.includes(playerId))
+function Rows({ game, table, saved, pad, height }: RowsProps) {
+  const state = useAtomValue(pad.padAtom);
+  const entries = withLastWinner(state);
+  return previewRound(game, table, entries)
+    .filter(({ playerId }) => state.playerIds.includes(playerId))
     .map(({ playerId, total, status }) => (
       <PlayerRow
         key={playerId}
-        {...row}
+        game={game}
         playerId={playerId}
-        name={nameOf(playerId)}
         total={total}
         isOut={status === 'out'}
         entry={entries[playerId]}
         was={saved?.scores[playerId]}
-        typed={cursor === playerId ? typed : null}
+        typed={state.cursor === playerId ? state.typed : null}
+        height={height}
+        dispatch={pad.dispatch}
+        onEnter={pad.enter}
       />
     ));
 }
 
 const styles = StyleSheet.create((theme) => ({
   bleed: { marginHorizontal: -theme.space.lg, marginBottom: -theme.space.lg },
+  sides: { paddingRight: theme.space.sm, paddingBottom: theme.space.sm },
+  sideNotice: { paddingLeft: theme.space.sm },
+  sideKeys: { width: '34%' },
 }));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { openPad, press, slipIn } from './pad';
+import { openPad, press, slipIn, withLastWinner } from './pad';
 
 const blank = openPad([...'ABC'], 80, {});
 const keyed = (keys, pad = blank) =>
@@ -51,4 +51,21 @@ test('any count that a hand can have lands whole in its own row, under any maxim
 
 test('a count that is capped stays a count, and the cursor moves on', () => {
   expect(shown(press(keyed('95'), { type: 'cap', playerId: 'A' }))).toBe('80 _ _ at B');
+});
+
+test.each([
+  ['drop middle _', 'drop middle win'],
+  ['_ sitOut drop', 'win sitOut drop'],
+  ['drop full _', 'drop full _'],
+  ['drop _ _', 'drop _ _'],
+  ['drop drop drop', 'drop drop drop'],
+  ['drop win _', 'drop win _'],
+  ['sitOut sitOut _', 'sitOut sitOut _'],
+])('the rows %s are saved as %s', (kinds, expected) => {
+  const pad = kinds
+    .split(' ')
+    .map((kind, seat) => ({ type: 'quick', playerId: 'ABC'[seat], kind }))
+    .filter(({ kind }) => kind !== '_')
+    .reduce(press, blank);
+  expect(shown({ entries: withLastWinner(pad), cursor: null })).toBe(`${expected} at null`);
 });

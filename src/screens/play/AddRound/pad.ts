@@ -62,6 +62,18 @@ function choose(pad: Pad, playerId: string, entry: Entry): Pad {
 const winnersIn = ({ playerIds, entries }: Pad) =>
   playerIds.filter((id) => entries[id]?.kind === 'win');
 
+const WIN: Entry = { kind: 'win' };
+
+/** The round as it is shown and saved: once all the others have dropped, the one blank row wins. */
+export function withLastWinner({ playerIds, entries }: Pad): Entries {
+  const playing = playerIds.filter((id) => entries[id]?.kind !== 'sitOut');
+  const [last, another] = playing.filter(
+    (id) => entries[id]?.kind !== 'drop' && entries[id]?.kind !== 'middle',
+  );
+  const winsUnopposed = last && !another && !entries[last] && playing.length > 1;
+  return winsUnopposed ? { ...entries, [last]: WIN } : entries;
+}
+
 const takesNoMoreDigits = ({ maxCount }: Pad, score: number) =>
   score * 10 > Math.max(HIGHEST_HAND, maxCount);
 

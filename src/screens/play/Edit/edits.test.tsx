@@ -68,3 +68,28 @@ test('lowest total is refused after a missed round, and a fault in the other par
   await tapAll('stake-part save-stake');
   expect(screen.getByText('Enter a number.')).toBeOnTheScreen();
 });
+
+test('a correction shows totals and money with its button', async () => {
+  await gameAfter('points', { pointValue: 10_000 }, { A: 0, B: 9, C: 5 }, { A: 0, B: 10, C: 20 });
+  await tapAll('cell-1-1 key-3 key-0');
+  expect(shown('effects')).toHaveTextContent('BTotal 19 → 39−₹19 → −₹39A+₹44 → +₹64Pot ₹44 → ₹64');
+});
+
+test('a correction that ends a pool names the winner and the prize', async () => {
+  await gameAfter('pool51', { maxCount: 80, buyIn: 100_00 }, { A: 60, B: 3, C: 0 });
+  await tapAll('cell-0-1 full-1');
+  expect(shown('effects')).toHaveTextContent(/B is now out.*C wins the prize of ₹300/);
+});
+
+test.each([
+  ['the preview', 'save-round cancel'],
+  ['a half-typed answer', 'back'],
+])('leaving %s keeps the scores given for later rounds', async (_, leaving) => {
+  const rounds = [{ A: 60, B: 3, C: 0 }, ...Array(2).fill({ B: 0, C: 4 })];
+  await gameAfter('pool51', { maxCount: 80 }, ...rounds);
+  await tapAll(`cell-0-0 confirm key-6 save-round keep-later key-9 save-round key-7 ${leaving}`);
+  await tapAll('save-round keep-later');
+  expect(screen.queryByTestId('error')).toBeNull();
+  await tapAll('save-round save-round confirm');
+  expect(shown('total-0')).toHaveTextContent('22');
+});

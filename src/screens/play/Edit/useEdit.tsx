@@ -35,6 +35,8 @@ interface Options<Edit> {
 export function useEdit<Edit extends Remedy>({ log, move, action, ...options }: Options<Edit>) {
   const { game } = log;
   const [pending, setPending] = useState<Edit>();
+  // By round. They outlive Cancel, and each is offered again when its round is next asked for.
+  const [typedAnswers] = useState(() => new Map<number, Entries>());
   const write = useAction(action);
   const describe = useRefusalText();
   const attempt = (edit: Edit) => move(log, edit, game.updatedAt);
@@ -59,14 +61,16 @@ export function useEdit<Edit extends Remedy>({ log, move, action, ...options }: 
 
   const missingRound = refusal?.code === 'roundNeedsScores' && (
     <RoundForm
+      asksAtOnce
       key={refusal.roundIndex}
       title={t`Complete round ${{ round: refusal.roundIndex + 1 }}`}
       game={refusal.game}
       table={refusal.table}
-      initial={refusal.entries}
-      error={describe(refusal.cause)}
+      initial={{ ...refusal.entries, ...typedAnswers.get(refusal.roundIndex) }}
+      inSheet={options.inSheet}
+      onChange={(entries) => typedAnswers.set(refusal.roundIndex, entries)}
       onSave={(entries) => answer(refusal.roundIndex, entries)}
-      onClose={options.inSheet ? cancel : undefined}
+      onClose={cancel}
     />
   );
   const conflict = refusal?.code === 'correctionConflict' && (
