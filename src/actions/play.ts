@@ -2,12 +2,14 @@ import type { Db } from '../db/database';
 import { readGameLog } from '../db/queries/games';
 import { findRecord } from '../db/read';
 import * as correction from '../domain/game/correction';
+import * as dealer from '../domain/game/dealer';
 import * as lifecycle from '../domain/game/lifecycle';
 import type { GameLog } from '../domain/game/log';
 import { logChanges } from '../domain/game/logChanges';
 import * as play from '../domain/game/play';
 import { isCopy, isUnfinished } from '../domain/game/revise';
 import { sameRules } from '../domain/game/rules';
+import { atLargeTable } from '../domain/game/seating';
 import { put, remove, update, type Change } from '../domain/records/changes';
 import { accept, refuse, type Result } from '../domain/result';
 import { ALREADY_DONE, NOT_FOUND, transact, type Action } from './context';
@@ -83,10 +85,17 @@ const changeGroupRules: Alongside = async (db, before, { game }) => {
 
 export const addRound = gameAction(play.addRound, dropDraft);
 export const correctRound = gameAction(correction.correctRound, dropDraftIfRewound);
-/** A re-entry, a join or a leave. */
-export const addSeatEvent = gameAction(play.addSeatEvent, checkNewcomers);
+/** A re-entry, a join or a leave. `largeTable` makes room for a seventh in the same commit. */
+export const addSeatEvent = gameAction<play.NewSeatEvent & { largeTable?: boolean }>(
+  (log, event, now) => {
+    const grows = event.largeTable && !log.game.rules.largeTable;
+    return play.addSeatEvent(grows ? { ...log, game: atLargeTable(log.game) } : log, event, now);
+  },
+  checkNewcomers,
+);
 export const undo = gameAction(play.undo, dropDraftIfRewound);
-export const arrangeTable = gameAction(lifecycle.arrangeTable, checkNewcomers);
+export const arrangeTable = gameAction(dealer.arrangeSeats, checkNewcomers);
+export const chooseDealer = gameAction(dealer.chooseDealer);
 export const changeRules = gameAction(correction.changeRules, changeGroupRules, dropDraftIfRewound);
 export const relabelGame = gameAction(lifecycle.relabelGame);
 export const endGame = gameAction(

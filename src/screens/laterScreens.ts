@@ -22,6 +22,7 @@ import { ScoreboardScreen } from './play/Scoreboard/ScoreboardScreen';
 import { SettingsScreen } from './settings/Settings/SettingsScreen';
 import { SettleUpScreen } from './money/SettleUp/SettleUpScreen';
 import { SettlementScreen } from './play/Settlement/SettlementScreen';
+import { StandingsScreen } from './play/Standings/StandingsScreen';
 import { StatsScreen } from './stats/StatsScreen';
 import { WelfareScreen } from './money/Welfare/WelfareScreen';
 
@@ -35,6 +36,7 @@ export { openSample } from '../state/session/openSample';
 export const LATER_SCREENS = {
   NewGame: NewGameScreen,
   Scoreboard: ScoreboardScreen,
+  Standings: StandingsScreen,
   AddRound: AddRoundScreen,
   EditRound: EditRoundScreen,
   GameLabel: GameLabelScreen,

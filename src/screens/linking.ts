@@ -6,6 +6,7 @@ const screens = {
   Home: '',
   NewGame: 'new',
   Scoreboard: 'game/:gameId',
+  Standings: 'game/:gameId/standings',
   AddRound: 'game/:gameId/round',
   EditRound: {
     path: 'game/:gameId/round/:roundIndex',
@@ -39,6 +40,7 @@ export const ROUTE_NAMES = Object.keys(screens) as RouteName[];
 
 /** Where Back leads, on the way to Home, from a screen that was opened by its address. */
 const PARENTS: Partial<Record<string, RouteName>> = {
+  Standings: 'Scoreboard',
   AddRound: 'Scoreboard',
   EditRound: 'Scoreboard',
   GameLabel: 'Scoreboard',

@@ -9,6 +9,7 @@ export type Routes = {
   Home: undefined;
   NewGame: { groupId?: string } | undefined;
   Scoreboard: { gameId: string };
+  Standings: { gameId: string };
   AddRound: { gameId: string };
   EditRound: { gameId: string; roundIndex: number; seat?: number };
   GameLabel: { gameId: string };

@@ -9,3 +9,7 @@ export const displayFace = Platform.select({
   android: { fontFamily: 'AnekLatin_600SemiBold', includeFontPadding: false },
   default: { fontFamily: 'AnekLatin, system-ui, sans-serif' },
 });
+
+/** Its widths as shares of the type's size, for type that is fitted to its room. */
+export const DIGIT_EM = 0.58;
+export const LETTER_EM = 0.52;

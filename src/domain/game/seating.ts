@@ -27,6 +27,11 @@ export function reentryScore(game: Game, table: Table, seat: Seat): Result<numbe
   return entryScore(game, table);
 }
 
+export const atLargeTable = (game: Game): Game => ({
+  ...game,
+  rules: { ...game.rules, largeTable: true },
+});
+
 /** The total on which a newcomer would join now, or why nobody can. */
 export function joinScore(game: Game, table: Table): Result<number, SeatRefusal> {
   if (!allows(game, 'join')) return refuse({ code: 'seatsFixed' });

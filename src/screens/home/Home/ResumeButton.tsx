@@ -3,20 +3,19 @@ import Play from 'lucide-react-native/icons/play';
 import Scale from 'lucide-react-native/icons/scale';
 
 import type { Game } from '../../../domain/records/game';
-import { playTitle } from '../../../text/gameTypes';
 import { Button } from '../../../ui/Button';
 import { useAppNavigation } from '../../routes';
 
 interface Props {
   game: Game;
+  title: string;
   onFelt?: boolean;
   onLeave?: () => void;
 }
 
-export function ResumeButton({ game, onFelt, onLeave }: Props) {
+export function ResumeButton({ game, title, onFelt, onLeave }: Props) {
   const navigation = useAppNavigation();
   const hasEnded = game.state === 'ended';
-  const title = playTitle(game);
   const icon = hasEnded ? Scale : Play;
   return (
     <Button

@@ -31,8 +31,8 @@ test('Home reads no more for 200 unfinished games than for five', async () => {
   }
   const [two, five, many] = [await costOfHome(2), await costOfHome(5), await costOfHome(200)];
   expect(many).toEqual(five);
-  // The one more is the count.
-  expect(many.queries).toBe(two.queries + 1);
+  // The two more are the count, and the copies that it leaves out.
+  expect(many.queries).toBe(two.queries + 2);
 });
 
 test('Home draws the latest five, and leads a page at a time to the oldest', async () => {
@@ -52,4 +52,17 @@ test('Home draws the latest five, and leads a page at a time to the oldest', asy
   expect(navigation.getCurrentRoute().params).toEqual({ gameId: gameIds[0] });
   await act(async () => navigation.goBack());
   expect(screen.getAllByTestId('resume-game')).toHaveLength(5);
+});
+
+test('games of one type are told apart by a player, or else by when they began', async () => {
+  const { db, start, at } = await scorekeeper('ABCD');
+  for (const [time, seats] of Object.entries({ '20:00': 'AB', '21:05': 'AB', '21:30': 'ACD' })) {
+    at(`2020-03-01T${time}`);
+    await start('pool101', {}, { playerIds: [...seats] });
+  }
+  await renderApp('/', db);
+  for (const mark of ['C’s table', '1 Mar 2020, 9:05 pm', '1 Mar 2020, 8:00 pm']) {
+    expect(await screen.findByText(`Pool 101 · ${mark}`)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: `Resume Pool 101 · ${mark}` })).toBeOnTheScreen();
+  }
 });

@@ -7,9 +7,10 @@ import type { GameLog } from '../../../domain/game/log';
 import { isCopy } from '../../../domain/game/revise';
 import { isAtRisk } from '../../../domain/game/rules';
 import type { Seat } from '../../../domain/game/table';
+import { variantOf } from '../../../domain/game/variants';
 import type { Game } from '../../../domain/records/game';
-import { playTitle } from '../../../text/gameTypes';
-import { useNameOf } from '../../../state/queries/players';
+import { useMoney } from '../../../state/queries/settings';
+import { AtTable } from '../../../ui/AtTable';
 import { Button } from '../../../ui/Button';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
@@ -19,10 +20,12 @@ import { Inline, Stack } from '../../../ui/Stack';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import type { Tone } from '../../../ui/tone';
+import { SeatName } from '../../shared/SeatName';
 import { OlderGamesSheet } from './OlderGamesSheet';
 import { ResumeButton } from './ResumeButton';
-import { progressText, standingsOf } from './standings';
+import { byBestTotal, progressText } from './standings';
 import { UnfinishedRows } from './UnfinishedRows';
+import { useGameTitle } from './useGameTitle';
 
 function markOf(game: Game, seat: Seat): { word: string; tone: Tone } | null {
   if (seat.status === 'out') {
@@ -31,17 +34,18 @@ function markOf(game: Game, seat: Seat): { word: string; tone: Tone } | null {
   if (seat.status === 'left') {
     return { word: t({ message: 'left', context: 'the game' }), tone: 'muted' };
   }
+  if (variantOf(game.type).totalsAre === 'chips') {
+    const { total } = seat;
+    return { word: plural(total, { one: 'chip', other: 'chips' }), tone: 'muted' };
+  }
   return isAtRisk(game, seat) ? { word: t`at risk`, tone: 'caution' } : null;
 }
 
 function Standing({ game, seat, across }: { game: Game; seat: Seat; across: number }) {
-  const nameOf = useNameOf();
   const mark = markOf(game, seat);
   return (
     <View accessible testID="home-standing" style={styles.standing(across)}>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
-        {nameOf(seat.playerId)}
-      </Text>
+      <SeatName playerId={seat.playerId} letters={36 / across} variant="caption" tone="muted" />
       <Inline wrap gap="xs" align="baseline">
         <Text
           variant="figureLarge"
@@ -63,7 +67,9 @@ function Standing({ game, seat, across }: { game: Game; seat: Seat; across: numb
 /** The game that was played last, on the table. */
 export function LatestGame({ log }: { log: GameLog }) {
   const { game } = log;
-  const seats = standingsOf(log);
+  const title = useGameTitle()(game);
+  const { currency } = useMoney();
+  const seats = byBestTotal(log);
   const progress = game.state === 'ended' ? t`Ended` : t`In play`;
   const across = seats.length === 2 || seats.length === 4 ? 2 : 3;
   return (
@@ -73,22 +79,24 @@ export function LatestGame({ log }: { log: GameLog }) {
         <Stack fill gap="none">
           <Inline wrap justify="space-between">
             <Text role="heading" aria-level={2} variant="heading">
-              {playTitle(game)}
+              {title}
             </Text>
             <Tag tone="caution" label={isCopy(game) ? t`Not saved yet` : progress} />
           </Inline>
           <Text variant="caption" tone="muted">
-            {progressText(log)}
+            {progressText(log, title, currency)}
           </Text>
         </Stack>
       </Inline>
       <Rule />
       <View style={styles.standings}>
-        {seats.map((seat) => (
-          <Standing key={seat.playerId} game={game} seat={seat} across={across} />
-        ))}
+        <AtTable playerIds={game.playerIds}>
+          {seats.map((seat) => (
+            <Standing key={seat.playerId} game={game} seat={seat} across={across} />
+          ))}
+        </AtTable>
       </View>
-      <ResumeButton game={game} onFelt />
+      <ResumeButton game={game} title={title} onFelt />
     </FeltPanel>
   );
 }

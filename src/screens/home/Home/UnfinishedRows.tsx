@@ -1,11 +1,12 @@
 import type { GameLog } from '../../../domain/game/log';
 import { useNameOf } from '../../../state/queries/players';
-import { playTitle } from '../../../text/gameTypes';
+import { useMoney } from '../../../state/queries/settings';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
 import { Paper } from '../../../ui/Paper';
 import { Row } from '../../../ui/Row';
 import { ResumeButton } from './ResumeButton';
-import { progressText, standingsOf } from './standings';
+import { byBestTotal, progressText } from './standings';
+import { useGameTitle } from './useGameTitle';
 
 interface Props {
   logs: readonly GameLog[];
@@ -14,21 +15,26 @@ interface Props {
 
 export function UnfinishedRows({ logs, onLeave }: Props) {
   const nameOf = useNameOf();
+  const titleOf = useGameTitle();
+  const { currency } = useMoney();
   const totalsOf = (log: GameLog) =>
-    standingsOf(log)
+    byBestTotal(log)
       .map((seat) => `${nameOf(seat.playerId)}\u00a0${seat.total}`)
       .join(', ');
   return (
     <Paper>
-      {logs.map((log) => (
-        <Row
-          key={log.game.id}
-          leading={<GameTypeCard type={log.game.type} />}
-          title={playTitle(log.game)}
-          subtitle={`${progressText(log)}\n${totalsOf(log)}`}
-          action={<ResumeButton game={log.game} onLeave={onLeave} />}
-        />
-      ))}
+      {logs.map((log) => {
+        const title = titleOf(log.game);
+        return (
+          <Row
+            key={log.game.id}
+            leading={<GameTypeCard type={log.game.type} />}
+            title={title}
+            subtitle={`${progressText(log, title, currency)}\n${totalsOf(log)}`}
+            action={<ResumeButton game={log.game} title={title} onLeave={onLeave} />}
+          />
+        );
+      })}
     </Paper>
   );
 }

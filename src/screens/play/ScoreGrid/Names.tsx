@@ -5,26 +5,41 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { Seat } from '../../../domain/game/table';
 import { useNameOf } from '../../../state/queries/players';
+import { LETTER_EM } from '../../../ui/font';
 import { PlayerChip } from '../../../ui/PlayerChip';
-import { Text } from '../../../ui/Text';
 import { useShort } from '../../../ui/useShort';
+import { SeatName } from '../../shared/SeatName';
 import { MARGIN } from './RoundRow';
 
-/** About as many letters as a column shows. */
-const LETTERS_SHOWN = 6;
+const NAME_SIZE = { narrow: 14, wide: 18 };
+/** From this width, a column has room for larger names. */
+const WIDE_COLUMN = 100;
 
 interface NameProps {
-  id: string;
-  name: string;
-  /** Gives the rest of the name a second line. */
-  looksLikeAnother: boolean;
+  playerId: string;
+  /** Its width. */
+  column: number;
   isIn: boolean;
-  deals: boolean;
 }
 
-const Name = memo(function Name({ id, name, looksLikeAnother, isIn, deals }: NameProps) {
+export const ColumnName = memo(function ColumnName({ playerId, column, isIn }: NameProps) {
+  const size = column < WIDE_COLUMN ? NAME_SIZE.narrow : NAME_SIZE.wide;
+  return (
+    <SeatName
+      playerId={playerId}
+      letters={column / (size * LETTER_EM) - 1}
+      variant="button"
+      tone={isIn ? 'text' : 'muted'}
+      maxFontSizeMultiplier={1.2}
+      style={styles.type(size)}
+    />
+  );
+});
+
+const Name = memo(function Name({ deals, ...column }: NameProps & { deals: boolean }) {
+  const { playerId: id, isIn } = column;
+  const name = useNameOf()(id);
   const isShort = useShort();
-  const lines = looksLikeAnother ? name.split(/ (.*)/, 2) : [name];
   return (
     <View
       accessible
@@ -33,36 +48,26 @@ const Name = memo(function Name({ id, name, looksLikeAnother, isIn, deals }: Nam
       style={[styles.name, deals && styles.dealer]}
     >
       {!isShort && <PlayerChip player={{ id, name }} size={28} faded={!isIn} />}
-      {lines.map((line, place) => (
-        <Text
-          key={place}
-          variant="caption"
-          tone={isIn ? 'text' : 'muted'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-        >
-          {line}
-        </Text>
-      ))}
+      <ColumnName {...column} />
     </View>
   );
 });
 
-export function Names({ seats, dealerId }: { seats: readonly Seat[]; dealerId: string | null }) {
-  const nameOf = useNameOf();
-  const startOf = (playerId: string) => nameOf(playerId).slice(0, LETTERS_SHOWN);
+interface Props extends Pick<NameProps, 'column'> {
+  seats: readonly Seat[];
+  dealerId: string | null;
+}
+
+export function Names({ seats, dealerId, column }: Props) {
   return (
     <View style={styles.names}>
-      {seats.map(({ playerId: id, status }) => (
+      {seats.map(({ playerId, status }) => (
         <Name
-          key={id}
-          id={id}
-          name={nameOf(id)}
-          looksLikeAnother={seats.some(
-            ({ playerId }) => playerId !== id && startOf(playerId) === startOf(id),
-          )}
+          key={playerId}
+          playerId={playerId}
+          column={column}
           isIn={status === 'in'}
-          deals={id === dealerId}
+          deals={playerId === dealerId}
         />
       ))}
     </View>
@@ -84,5 +89,6 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },
+  type: (fontSize: number) => ({ fontSize, lineHeight: fontSize + 5 }),
   dealer: { borderBottomColor: theme.colors.brass },
 }));

@@ -1,100 +1,140 @@
-import { plural, t } from '@lingui/core/macro';
-import { useWindowDimensions } from 'react-native';
+import { t } from '@lingui/core/macro';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
-import { isAtRisk } from '../../../domain/game/rules';
-import { dropsLeft, type Seat } from '../../../domain/game/table';
-import { variantOf } from '../../../domain/game/variants';
 import { runningOutcomeOf } from '../../../domain/settlement/outcome';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
+import { usePlayerColor } from '../../../ui/AtTable';
 import { FeltPanel } from '../../../ui/FeltPanel';
-import { Stack } from '../../../ui/Stack';
+import { DIGIT_EM, LETTER_EM } from '../../../ui/font';
 import { Text } from '../../../ui/Text';
+import { longestWord } from '../../../ui/textWidth';
 import { netTone, type Tone } from '../../../ui/tone';
+import { useShort } from '../../../ui/useShort';
+import { ColumnName } from './Names';
 import { MARGIN } from './RoundRow';
+import { seatNote } from './words';
 
-/** A large digit, with its share of the gap between two totals. */
-const DIGIT_WIDTH = 18;
-const MOST_SCALE = 1.1;
+const GAP_BETWEEN_TOTALS = 7;
+const LARGEST = { roomy: 54, tight: 34 };
 
-export function Totals({ log }: { log: GameLog }) {
-  const { game } = log;
-  const nameOf = useNameOf();
+interface Props {
+  log: GameLog;
+  width: number;
+  /** How many go on a line. If that is all of them, each stands under its column. */
+  across: number;
+}
+
+export function Totals({ log, width, across }: Props) {
   const money = useMoney();
   const { seats } = replay(log).table;
-  const { width, fontScale } = useWindowDimensions();
-  const digits = Math.max(...seats.map((seat) => String(seat.total).length));
-  const column = (width - MARGIN) / seats.length;
-  const isCrowded = digits * DIGIT_WIDTH * Math.min(fontScale, MOST_SCALE) > column;
+  const isOneLine = across === seats.length;
+  const largest = useShort() || !isOneLine ? LARGEST.tight : LARGEST.roomy;
+  const column = Math.floor((width - (isOneLine ? MARGIN : 0)) / across);
+  const digits = Math.max(2.5, ...seats.map((seat) => String(seat.total).length));
+  const size = Math.min(largest, Math.floor((column - GAP_BETWEEN_TOTALS) / (digits * DIGIT_EM)));
   const running = runningOutcomeOf(log);
 
-  function noteOn(seat: Seat, place: number): [string, Tone] {
-    const net = running?.pot ? running.lines[place]?.net : undefined;
-    const left = seat.status === 'left' ? t({ message: 'Left', context: 'the game' }) : '';
-    if (net !== undefined) return [`${money.net(net)} ${left}`.trim(), netTone(net)];
-    if (seat.status === 'out') return [t({ message: 'Out', context: 'of the game' }), 'loss'];
-    if (left || !variantOf(game.type).eliminates) return [left, 'muted'];
-    if (isAtRisk(game, seat)) return [t`At risk`, 'caution'];
-    const drops = dropsLeft(game.rules, seat.total);
-    return [plural(drops, { one: `${drops} drop`, other: `${drops} drops` }), 'muted'];
-  }
-
   return (
-    <FeltPanel style={styles.panel}>
+    <FeltPanel style={[styles.panel, isOneLine && styles.underColumns]}>
       {seats.map((seat, place) => {
-        const name = nameOf(seat.playerId);
-        const { total } = seat;
-        const [note, tone] = noteOn(seat, place);
+        const net = running?.pot ? running.lines[place]?.net : undefined;
+        const [note, tone] = seatNote(log.game, seat);
         return (
-          <Stack
+          <Total
             key={seat.playerId}
-            fill
-            gap="none"
-            accessible
-            role="group"
-            aria-label={t`${name}: total ${total}. ${note}`}
-          >
-            <Text
-              variant={isCrowded ? 'figure' : 'figureLarge'}
-              tone={seat.status === 'in' ? 'text' : 'muted'}
-              align="center"
-              maxFontSizeMultiplier={MOST_SCALE}
-              style={!isCrowded && styles.total}
-              testID={`total-${place}`}
-            >
-              {total}
-            </Text>
-            <Text
-              variant="caption"
-              tone={tone}
-              align="center"
-              maxFontSizeMultiplier={MOST_SCALE}
-              style={running && (note.length > 8 ? styles.longMoney : styles.money)}
-              testID={`status-${place}`}
-            >
-              {note}
-            </Text>
-          </Stack>
+            playerId={seat.playerId}
+            place={place}
+            total={seat.total}
+            isIn={seat.status === 'in'}
+            note={net === undefined ? note : `${money.net(net)} ${note}`.trim()}
+            tone={net === undefined ? tone : netTone(net)}
+            across={across}
+            column={column}
+            size={size}
+          />
         );
       })}
     </FeltPanel>
   );
 }
 
+interface TotalProps {
+  playerId: string;
+  place: number;
+  total: number;
+  isIn: boolean;
+  note: string;
+  tone: Tone;
+  across: number;
+  column: number;
+  size: number;
+}
+
+const Total = memo(function Total({ playerId, place, total, isIn, note, ...look }: TotalProps) {
+  const name = useNameOf()(playerId);
+  const color = usePlayerColor(playerId);
+  // An amount cannot wrap, so its type gives way.
+  const fittingSize = look.column / (longestWord(note) * LETTER_EM);
+  const noteSize = Math.max(
+    10,
+    Math.min(look.size > LARGEST.tight ? 17 : 14, Math.floor(fittingSize)),
+  );
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t`${name}: total ${total}. ${note}`}
+      style={styles.total(look.across)}
+    >
+      <View style={[styles.tab, isIn && { backgroundColor: color }]} testID={`name-${place}`}>
+        <ColumnName playerId={playerId} column={look.column} isIn={isIn} />
+      </View>
+      <Text
+        variant="figureLarge"
+        tone={isIn ? 'text' : 'muted'}
+        align="center"
+        allowFontScaling={false}
+        style={styles.type(look.size)}
+        testID={`total-${place}`}
+      >
+        {total}
+      </Text>
+      <Text
+        variant="figureSmall"
+        tone={look.tone}
+        align="center"
+        maxFontSizeMultiplier={Math.max(1, Math.min(1.3, fittingSize / noteSize))}
+        style={styles.type(noteSize)}
+        testID={`status-${place}`}
+      >
+        {note}
+      </Text>
+    </View>
+  );
+});
+
 const styles = StyleSheet.create((theme) => ({
-  panel: {
+  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 0, borderRadius: 0 },
+  underColumns: { paddingLeft: MARGIN },
+  total: (across: number) => ({
+    // Just under its share, so that rounding never wraps the last of a line.
+    width: `${99.9 / across}%`,
+    paddingBottom: 6,
+  }),
+  tab: {
     flexDirection: 'row',
-    gap: 0,
-    paddingVertical: theme.space.sm,
-    paddingLeft: MARGIN,
-    paddingRight: 0,
-    borderRadius: 0,
+    justifyContent: 'center',
+    marginHorizontal: 1,
+    marginBottom: theme.space.xs,
+    padding: 2,
+    borderBottomLeftRadius: theme.radius.tag,
+    borderBottomRightRadius: theme.radius.tag,
+    backgroundColor: theme.colors.feltDeep,
   },
-  // Six totals of three digits still stand apart at 360 dp.
-  total: { fontSize: 26 },
-  money: { fontSize: 12, letterSpacing: -0.3 },
-  longMoney: { fontSize: 10, letterSpacing: -0.3 },
+  type: (fontSize: number) => ({ fontSize, lineHeight: Math.round(fontSize * 1.15) }),
 }));

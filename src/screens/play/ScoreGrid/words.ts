@@ -1,6 +1,34 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
-import type { Round, SeatEvent } from '../../../domain/records/game';
+import type { GameLog } from '../../../domain/game/log';
+import { isAtRisk, isFriendly } from '../../../domain/game/rules';
+import { dropsLeft, type Seat } from '../../../domain/game/table';
+import { variantOf } from '../../../domain/game/variants';
+import type { Game, Round, SeatEvent } from '../../../domain/records/game';
+import { prizeOf } from '../../../domain/settlement/outcome';
+import type { Money } from '../../../state/queries/settings';
+import { stakeText } from '../../../text/rules';
+import type { Tone } from '../../../ui/tone';
+
+/** What is being played for. */
+export function potText(log: GameLog, money: Money): string {
+  if (isFriendly(log.game)) return t`Friendly`;
+  const prize = prizeOf(log);
+  return prize ? t`Pot ${{ pot: money.format(prize.pot) }}` : stakeText(log.game, money.currency);
+}
+
+/** The word that goes with a player's total, if there is one. */
+export function seatNote(game: Game, seat: Seat): [note: string, tone: Tone] {
+  const { eliminates, totalsAre } = variantOf(game.type);
+  const { status, total } = seat;
+  if (status === 'out') return [t({ message: 'Out', context: 'of the game' }), 'loss'];
+  if (status === 'left') return [t({ message: 'Left', context: 'the game' }), 'muted'];
+  if (totalsAre === 'chips') return [plural(total, { one: 'chip', other: 'chips' }), 'muted'];
+  if (!eliminates) return ['', 'muted'];
+  if (isAtRisk(game, seat)) return [t`At risk`, 'caution'];
+  const drops = dropsLeft(game.rules, total);
+  return [plural(drops, { one: `${drops} drop`, other: `${drops} drops` }), 'muted'];
+}
 
 /** How a player's score in a round is spoken, and the letter that marks a penalty. */
 export function scoreWords(round: Round, playerId: string): { spoken: string; mark?: string } {

@@ -3,8 +3,9 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Spade from 'lucide-react-native/icons/spade';
 import Trash from 'lucide-react-native/icons/trash';
+import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPen from 'lucide-react-native/icons/user-pen';
@@ -19,9 +20,10 @@ interface Props {
   isActive: boolean;
   isCopy: boolean;
   hasRounds: boolean;
+  canDeal: boolean;
   canJoin: boolean;
   canLeave: boolean;
-  onShare: () => void;
+  onStandings: () => void;
   onEditLast: () => void;
   onRelabel: () => void;
   onOpen: (overlay: OverlayName) => void;
@@ -32,9 +34,10 @@ export const GameActions = memo(function GameActions({
   isActive,
   isCopy,
   hasRounds,
+  canDeal,
   canJoin,
   canLeave,
-  onShare,
+  onStandings,
   onEditLast,
   onRelabel,
   onOpen,
@@ -44,10 +47,11 @@ export const GameActions = memo(function GameActions({
     <>
       {!isCopy && (
         <IconButton
-          icon={Share2}
-          label={t`Share standings`}
-          testID="share-standings"
-          onPress={onShare}
+          icon={Trophy}
+          tone="brass"
+          label={t`Standings`}
+          testID="standings"
+          onPress={onStandings}
         />
       )}
       <IconButton icon={Undo2} label={t`Undo`} disabled={!hasRounds} {...opens('undo')} />
@@ -59,7 +63,8 @@ export const GameActions = memo(function GameActions({
           isCopy && { label: t`Who sat in a seat`, icon: UserPen, ...opens('reseat') },
           canJoin && { label: t`Add a player`, icon: UserPlus, ...opens('join') },
           canLeave && { label: t`A player leaves`, icon: UserMinus, ...opens('leave') },
-          isActive && { label: t`Seats and dealer`, icon: ListOrdered, ...opens('seats') },
+          canDeal && { label: t`Who deals next`, icon: Spade, ...opens('next-dealer') },
+          isActive && { label: t`Order of seats`, icon: ListOrdered, ...opens('seats') },
           { label: t`Stake and rules`, icon: Banknote, ...opens('stake') },
           {
             label: t`Name and day`,

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { reopenGame } from '../../../actions/play';
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
 import { isCopy } from '../../../domain/game/revise';
@@ -11,10 +12,14 @@ import { checkRoundCanStart } from '../../../domain/game/round';
 import { allows } from '../../../domain/game/variants';
 import { useDraft } from '../../../state/queries/game';
 import { useNameOf } from '../../../state/queries/players';
+import { useAction } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
+import { Touchable } from '../../../ui/Touchable';
 import { useShort } from '../../../ui/useShort';
 import { useAppNavigation } from '../../routes';
+import { useRefusalText } from '../../shared/useRefusalText';
 import type { OverlayName } from './overlays';
 import { tableTalk, whoMayReenter } from './tableTalk';
 
@@ -25,37 +30,29 @@ interface Props {
 
 export function GameFooter({ log, onOpen }: Props) {
   const { game } = log;
-  const navigation = useAppNavigation();
   const nameOf = useNameOf();
   const isShort = useShort();
-  if (game.state !== 'active' && !isCopy(game)) {
-    return (
-      <Button
-        label={t`Settle`}
-        testID="settle-game"
-        onPress={() => navigation.navigate('Settlement', { gameId: game.id })}
-      />
-    );
-  }
+  if (game.state !== 'active' && !isCopy(game)) return <EndedButtons gameId={game.id} />;
 
   const line = [styles.line, isShort && styles.fill];
   const canPlay = !checkRoundCanStart(game, replay(log).table);
   return (
     <View style={[styles.lines, isShort && styles.line]}>
-      {(canPlay || !isCopy(game)) && (
+      {canPlay && (
         <View style={line}>
           {isCopy(game) ? (
             <AddRoundButton gameId={game.id} isAside />
           ) : (
-            <Text
-              variant="label"
-              tone="muted"
-              style={styles.fill}
-              maxFontSizeMultiplier={1.2}
-              testID="table-talk"
+            <Touchable
+              accessibilityHint={t`Choose who deals next`}
+              style={styles.talk}
+              testID="choose-dealer"
+              onPress={() => onOpen('next-dealer')}
             >
-              {tableTalk(log, nameOf)}
-            </Text>
+              <Text variant="label" tone="muted" maxFontSizeMultiplier={1.2} testID="table-talk">
+                {tableTalk(log, nameOf)}
+              </Text>
+            </Touchable>
           )}
           {allows(game, 'reentry') && (
             <ReentryButton isOffered={whoMayReenter(log).length > 0} onOpen={onOpen} />
@@ -70,6 +67,30 @@ export function GameFooter({ log, onOpen }: Props) {
         )}
       </View>
     </View>
+  );
+}
+
+function EndedButtons({ gameId }: { gameId: string }) {
+  const navigation = useAppNavigation();
+  const reopen = useAction(reopenGame);
+  return (
+    <>
+      <Notice message={useRefusalText()(reopen.failure)} />
+      <View style={styles.line}>
+        <Button
+          variant="secondary"
+          label={t`Reopen`}
+          testID="reopen-game"
+          onPress={() => reopen.run({ gameId })}
+        />
+        <Button
+          fill
+          label={t`Settle`}
+          testID="settle-game"
+          onPress={() => navigation.navigate('Settlement', { gameId })}
+        />
+      </View>
+    </>
   );
 }
 
@@ -145,4 +166,5 @@ const styles = StyleSheet.create((theme) => ({
   lines: { gap: theme.space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
   fill: { flex: 1 },
+  talk: { flex: 1, minHeight: theme.size.target, justifyContent: 'center' },
 }));

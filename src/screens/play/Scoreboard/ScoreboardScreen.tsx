@@ -3,23 +3,22 @@ import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type { GameLog } from '../../../domain/game/log';
+import { checkNextRound } from '../../../domain/game/play';
 import { isCopy } from '../../../domain/game/revise';
-import { isFriendly } from '../../../domain/game/rules';
 import { allows } from '../../../domain/game/variants';
-import { prizeOf } from '../../../domain/settlement/outcome';
 import { useKeepAwake } from '../../../state/feel';
 import { useMoney, type Money } from '../../../state/queries/settings';
+import { begunText } from '../../../text/begunText';
 import { dateText } from '../../../text/dates';
 import { playTitle, typeBesideName } from '../../../text/gameTypes';
 import { factLine } from '../../../text/lists';
-import { standingsText } from '../../../text/reports/games';
-import { limitText, stakeText } from '../../../text/rules';
+import { dealsText, limitText } from '../../../text/rules';
 import { Screen } from '../../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { CopyStrip } from '../Correction/CopyStrip';
 import { GameGate } from '../GameGate';
 import { ScoreGrid } from '../ScoreGrid/ScoreGrid';
-import { useShareText } from '../../shared/useShare';
+import { potText } from '../ScoreGrid/words';
 import { GameActions } from './GameActions';
 import { ReopenDialog } from './GameDialogs';
 import { GameFooter } from './GameFooter';
@@ -33,17 +32,14 @@ export function ScoreboardScreen({ route }: ScreenProps<'Scoreboard'>) {
   );
 }
 
+/** When it began tells it from another unfinished game of the same table. */
 function subtitleOf(log: GameLog, money: Money): string {
   const { game } = log;
-  const prize = prizeOf(log);
-  const pot = prize && money.format(prize.pot);
-  const stake = pot ? t`Pot ${pot}` : stakeText(game, money.currency);
   return factLine(
     typeBesideName(game),
-    (game.backdated || isCopy(game)) && dateText(game.day),
-    isFriendly(game) ? t`Friendly` : stake,
-    !isCopy(game) && limitText(game),
-    game.state === 'ended' && t`Ended`,
+    game.backdated || isCopy(game) ? dateText(game.day) : begunText(game),
+    potText(log, money),
+    game.state === 'ended' ? t`Ended` : !isCopy(game) && (limitText(game) ?? dealsText(game)),
   );
 }
 
@@ -64,7 +60,7 @@ function Scoreboard({ log }: { log: GameLog }) {
   });
   const editLast = useLatestCallback(() => edit(rounds.length - 1, 0));
   const relabel = useLatestCallback(() => navigation.navigate('GameLabel', { gameId }));
-  const shareStandings = useShareText((voice) => standingsText(log, voice));
+  const showStandings = useLatestCallback(() => navigation.navigate('Standings', { gameId }));
   const Overlay = open && OVERLAYS[open];
 
   return (
@@ -79,9 +75,10 @@ function Scoreboard({ log }: { log: GameLog }) {
           isActive={isActive}
           isCopy={isCopy(game)}
           hasRounds={rounds.length > 0}
+          canDeal={!isCopy(game) && !checkNextRound(log)}
           canJoin={isActive && (rounds.length === 0 || allows(game, 'join'))}
           canLeave={isActive && (rounds.length === 0 || allows(game, 'leave'))}
-          onShare={shareStandings}
+          onStandings={showStandings}
           onEditLast={editLast}
           onRelabel={relabel}
           onOpen={setOpen}

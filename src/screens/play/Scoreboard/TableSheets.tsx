@@ -6,14 +6,16 @@ import type { Seating } from '../../../domain/game/lifecycle';
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
 import { buyInOf } from '../../../domain/game/rules';
-import { joinScore } from '../../../domain/game/seating';
+import { atLargeTable, joinScore } from '../../../domain/game/seating';
 import { seatsHeld } from '../../../domain/game/table';
 import { allows, variantOf } from '../../../domain/game/variants';
+import { LIMITS } from '../../../domain/limits';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { useAction, useFormId } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
 import { RadioRow } from '../../../ui/ChoiceRow';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { Notice } from '../../../ui/Notice';
 import { Paper } from '../../../ui/Paper';
 import { Sheet } from '../../../ui/Sheet';
@@ -37,7 +39,10 @@ export function JoinSheet({ log, onClose }: Props) {
   const join = useAction(addSeatEvent);
   const money = useMoney();
   const describe = useRefusalText();
-  const score = joinScore(game, replay(log).table);
+  const [largeTable, setLargeTable] = useState(game.rules.largeTable);
+  const [wasFull] = useState(heldIds(log).length >= LIMITS.table);
+  const score = joinScore(atLargeTable(game), replay(log).table);
+  const canJoin = score.ok || (log.rounds.length === 0 && score.refusal.code !== 'tableFull');
   const buyIn = buyInOf(game);
 
   function terms() {
@@ -45,9 +50,26 @@ export function JoinSheet({ log, onClose }: Props) {
     const total =
       log.rounds.length > 0 ? score.value : variantOf(game.type).openingTotal(game.rules);
     const amount = money.format(buyIn);
-    return t`Starts at ${total} and pays ${amount}`;
+    return buyIn > 0 ? t`Starts at ${total} and pays ${amount}` : t`Starts at ${total}`;
   }
 
+  async function seat(playerId: string) {
+    const move = { gameId: game.id, eventId, kind: 'join', playerId, largeTable } as const;
+    if ((await join.run(move))?.ok) onClose();
+  }
+
+  if (canJoin && wasFull && !largeTable) {
+    const { table: usual, largeTable: most } = LIMITS;
+    return (
+      <ConfirmDialog
+        title={t`Make it a large table?`}
+        message={t`All ${usual} seats are taken. A large table has up to ${most}.`}
+        confirmLabel={t`Large table`}
+        onConfirm={() => setLargeTable(true)}
+        onCancel={onClose}
+      />
+    );
+  }
   return (
     <Sheet
       title={t`Add a player`}
@@ -55,15 +77,13 @@ export function JoinSheet({ log, onClose }: Props) {
       dirty={typed.name.trim() !== ''}
       onClose={onClose}
     >
-      {score.ok || log.rounds.length === 0 ? (
+      {canJoin ? (
         <PlayerPicker
           single
           typed={typed}
           seatedIds={allows(game, 'return') ? heldIds(log) : game.playerIds}
           error={describe(join.failure)}
-          onPick={async (playerId) =>
-            (await join.run({ gameId: game.id, eventId, kind: 'join', playerId }))?.ok && onClose()
-          }
+          onPick={seat}
         />
       ) : (
         <Notice message={describe(score.refusal)} />
@@ -103,7 +123,10 @@ export function LeaveSheet({ log, onClose }: Props) {
             key={id}
             title={nameOf(id)}
             checked={id === playerId}
-            onChange={() => setPlayerId(id)}
+            onChange={() => {
+              leave.clearFailure();
+              setPlayerId(id);
+            }}
           />
         ))}
       </Paper>

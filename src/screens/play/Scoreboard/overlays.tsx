@@ -6,6 +6,7 @@ import { ReseatSheet } from '../Correction/ReseatSheet';
 import { SaveSheet } from '../Correction/SaveSheet';
 import { DiscardGameDialog } from '../DiscardGameDialog';
 import { RulesSheet } from '../Edit/RulesSheet';
+import { DealerSheet } from './DealerSheet';
 import { EndDialog, UndoDialog } from './GameDialogs';
 import { ReentrySheet } from './ReentrySheet';
 import { JoinSheet, LeaveSheet, SeatsSheet } from './TableSheets';
@@ -20,6 +21,7 @@ export const OVERLAYS = {
   reentry: ReentrySheet,
   join: JoinSheet,
   leave: LeaveSheet,
+  'next-dealer': DealerSheet,
   seats: SeatsSheet,
   undo: UndoDialog,
   stake: RulesSheet,

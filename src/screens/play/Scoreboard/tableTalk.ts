@@ -2,12 +2,12 @@ import { plural, t } from '@lingui/core/macro';
 
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
-import { checkRoundCanStart } from '../../../domain/game/round';
 import { isAtRisk } from '../../../domain/game/rules';
 import { entryScore, reentryScore } from '../../../domain/game/seating';
 import { dealerOf } from '../../../domain/game/table';
 import { allows } from '../../../domain/game/variants';
 import { factLine, listOf } from '../../../text/lists';
+import { dealText } from '../../../text/rules';
 
 type NameOf = (playerId: string) => string;
 
@@ -29,11 +29,12 @@ function reentryTalk(log: GameLog, nameOf: NameOf): string {
 export function tableTalk(log: GameLog, nameOf: NameOf): string {
   const { game } = log;
   const { table } = replay(log);
-  const dealerId = !checkRoundCanStart(game, table) && dealerOf(game, table);
+  const dealerId = dealerOf(game, table);
   const mustPlay = table.seats.filter((seat) => isAtRisk(game, seat));
   const count = mustPlay.length;
   const names = listOf(mustPlay.map((seat) => nameOf(seat.playerId)));
   return factLine(
+    dealText(game, table.roundsPlayed + 1),
     dealerId && t`${{ name: nameOf(dealerId) }} deals`,
     count > 0 && plural(count, { one: `${names} must play`, other: `${names} must play` }),
     allows(game, 'reentry') && table.roundsPlayed > 0 && reentryTalk(log, nameOf),
