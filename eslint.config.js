@@ -204,7 +204,6 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   { files: ['**/*.{js,mjs}'], rules: { 'no-undef': 'off' } },

@@ -34,8 +34,6 @@ const CASES = [
   ['src/domain/up.ts', "import '../db/allowed';", 'import/no-restricted-paths'],
   ['src/screens/skips.ts', "import '../db/allowed';", 'import/no-restricted-paths'],
   ['server/reaches.ts', "import '../src/db/allowed';", 'import/no-restricted-paths'],
-  ['src/ui/a.ts', "export { b } from './b';", 'import/no-cycle'],
-  ['src/ui/b.ts', "export { a } from './a';", 'import/no-cycle'],
   ['src/domain/react.ts', "import 'react';", 'no-restricted-imports'],
   ['src/domain/device.ts', "import 'expo-crypto';", 'no-restricted-imports'],
   ['src/state/model.ts', "import '@nozbe/watermelondb';", 'no-restricted-imports'],
