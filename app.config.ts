@@ -9,19 +9,6 @@ const SPLASH = './assets/splash.png';
 const DISPLAY_FONT =
   './node_modules/@expo-google-fonts/anek-latin/600SemiBold/AnekLatin_600SemiBold.ttf';
 
-/** With no backend the app simulates purchases, which a store's customers must never get. */
-function checkStoreBuild(): void {
-  const variant = process.env.APP_VARIANT;
-  if (!variant) return;
-  if (variant !== 'store') throw new Error(`APP_VARIANT is "store" or unset, not "${variant}".`);
-  const backend = process.env.EXPO_PUBLIC_BACKEND_URL ?? '';
-  if (!backend.startsWith('https://') || !URL.canParse(backend)) {
-    throw new Error(
-      `A store build needs EXPO_PUBLIC_BACKEND_URL to be the backend's https address, not "${backend}".`,
-    );
-  }
-}
-
 /** The folder of the site that the browser build will be served from. */
 function basePath(): string {
   const path = process.env.BASE_PATH ?? '';
@@ -30,7 +17,6 @@ function basePath(): string {
 }
 
 export default function appConfig(): ExpoConfig {
-  checkStoreBuild();
   return {
     name: 'Rummy Score Ledger',
     slug: 'rummy-score-ledger',
@@ -67,6 +53,8 @@ export default function appConfig(): ExpoConfig {
     experiments: { baseUrl: basePath() },
     plugins: [
       './scripts/android-backup.js',
+      // Built with the iOS 27 SDK, an app without the scene life cycle does not launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       'expo-iap',
       ['expo-font', { fonts: [DISPLAY_FONT] }],
       ['expo-sqlite', { enableFTS: false }],

@@ -3,6 +3,10 @@ const { readFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { checkStoreBuild } = require('./scripts/store-build');
+
+checkStoreBuild(process.env);
+
 const config = getDefaultConfig(__dirname);
 // expo-sqlite ships SQLite to browsers as WebAssembly.
 config.resolver.assetExts.push('wasm');

@@ -6,9 +6,10 @@ import { join } from 'node:path';
 import { XML } from 'expo/config-plugins';
 
 import { devDependencies } from '../../package.json';
-import { OFFLINE, ROOT } from '../../scripts/tools';
+import { filesAt, OFFLINE, ROOT } from '../../scripts/tools';
 import { BOOK_FILE } from '../../src/db/openOnce';
 
+const IOS = 'ios/RummyScoreLedger';
 const MAIN = 'android/app/src/main';
 const MANIFEST = `${MAIN}/AndroidManifest.xml`;
 
@@ -53,6 +54,16 @@ test.each(['android', 'ios'])("%s links all the native code but Watermelon's", (
   expect(native).toContain('expo-sqlite');
   expect(linked).toEqual(expect.arrayContaining(native));
   expect(linked.filter((name) => name.startsWith('@nozbe/'))).toEqual([]);
+});
+
+test('iOS starts the app from a scene, whose delegate Expo has', () => {
+  const [, delegate] = read(`${IOS}/Info.plist`).match(
+    /UIApplicationSceneManifest.*<key>UISceneDelegateClassName<\/key>\s*<string>(\w+)/s,
+  );
+  const sources = filesAt(join(ROOT, 'node_modules/expo/ios'));
+  expect(sources.some((file) => fs.readFileSync(file).includes(`@objc(${delegate})`))).toBe(true);
+  expect(read(`${IOS}/AppDelegate.swift`)).toContain('ExpoReactNativeFactoryProvider');
+  expect(read(`${IOS}/AppDelegate.swift`)).not.toMatch(/UIWindow\(|startReactNative/);
 });
 
 test("Android asks for just the permissions in use, the libraries' manifests included", () => {
