@@ -90,7 +90,8 @@ describe('the rate limit', () => {
 
 it('logs each outcome, and no token or install id', async () => {
   backend = await startBackend();
-  const [apple, google] = [backend.apple.sell().token, backend.google.sell().token];
+  const apple = backend.apple.sell().token;
+  const google = backend.google.sell({ isAcknowledged: true }).token;
   await backend.verify('apple', apple);
   await backend.verify('google', google);
   await backend.verify('google', `${google}-unknown`);

@@ -34,7 +34,7 @@ export async function startServer(config: Config, storeFetch: StoreFetch, log: L
     config,
     {
       apple: apple && withDeadline(createAppleVerifier(apple, send), storeTimeoutMs),
-      google: google && withDeadline(createGoogleVerifier(google, send), storeTimeoutMs),
+      google: google && withDeadline(createGoogleVerifier(google, send, log), storeTimeoutMs),
     },
     log,
   );

@@ -119,6 +119,45 @@ describe('Google', () => {
   });
 });
 
+describe('acknowledging to Play', () => {
+  const isAcknowledgement = (path) => path.endsWith(':acknowledge');
+  async function eventually(isSo) {
+    while (!isSo()) await new Promise((resolve) => setTimeout(resolve, 5).unref());
+  }
+
+  it('is done once, and only for what gives premium', async () => {
+    for (const fields of [
+      { state: 'PENDING' },
+      { expiresAt: PAST },
+      { productId: 'other' },
+      { isAcknowledged: true },
+    ]) {
+      await backend.verify('google', backend.google.sell(fields).token);
+    }
+    const { token, subscription } = backend.google.sell({ productId: 'premium_monthly' });
+    await backend.verify('google', token);
+    await eventually(() => subscription.isAcknowledged);
+    expect(backend.stores.calls.filter(isAcknowledgement)).toHaveLength(1);
+  });
+
+  it('withholds nothing when it hangs or fails, and is tried again at the next check', async () => {
+    const { token, subscription } = backend.google.sell();
+    let answer;
+    backend.stores.interfere = (path) =>
+      isAcknowledgement(path) ? new Promise((resolve) => (answer = resolve)) : undefined;
+    expect(await backend.verify('google', token)).toEqual(until(backend.expiresAt));
+
+    await eventually(() => answer);
+    answer(Response.json({ error: { message: token } }, { status: 403 }));
+    await eventually(() => backend.logs.at(-1).cause);
+    expect(backend.logs.at(-1)).toEqual({ store: 'google', cause: 'not acknowledged, status 403' });
+
+    backend.stores.interfere = undefined;
+    await backend.verify('google', token);
+    await eventually(() => subscription.isAcknowledged);
+  });
+});
+
 describe.each(['apple', 'google'] as const)('when %s is in trouble', (store) => {
   it.each([
     ['refuses our key', () => Response.json({}, { status: 401 })],

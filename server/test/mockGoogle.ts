@@ -1,4 +1,4 @@
-import { Hono } from 'hono';
+import { type Context, Hono } from 'hono';
 import jwt from 'jsonwebtoken';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 
@@ -10,11 +10,14 @@ type Subscription = {
   packageName: string;
   expiresAt: number;
   lapsed?: boolean;
+  isAcknowledged?: boolean;
 };
 
 const ACCESS_TOKEN = 'mock-access-token';
+const PURCHASES =
+  '/androidpublisher.googleapis.com/androidpublisher/v3/applications/:app/purchases';
 
-/** Google's token endpoint and `subscriptionsv2.get`, written from the library's types. */
+/** Google's sign-in, `subscriptionsv2.get` and `acknowledge`, written from the library's types. */
 export function createMockGoogle(defaultExpiry: number) {
   const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const config: GoogleConfig = {
@@ -30,26 +33,38 @@ export function createMockGoogle(defaultExpiry: number) {
     jwt.verify(assertion, publicKey, { issuer: config.email });
     return c.json({ access_token: ACCESS_TOKEN, expires_in: 3600, token_type: 'Bearer' });
   });
-  routes.get(
-    '/androidpublisher.googleapis.com/androidpublisher/v3/applications/:app/purchases/subscriptionsv2/tokens/:token',
-    (c) => {
-      const { app, token } = c.req.param();
-      // The message quotes the token, to show that a store's words never reach the log.
-      const fail = (code: 400 | 401 | 404 | 410) =>
-        c.json({ error: { code, message: `Refused ${token}` } }, code);
-      if (c.req.header('Authorization') !== `Bearer ${ACCESS_TOKEN}`) return fail(401);
-      const subscription = subscriptions.get(token);
-      if (!subscription) return fail(404);
-      if (subscription.packageName !== app) return fail(400);
-      if (subscription.lapsed) return fail(410);
-      const { state, productId, expiresAt } = subscription;
+
+  function answer(c: Context, token: string, about: (subscription: Subscription) => Response) {
+    // The message quotes the token, to show that a store's words never reach the log.
+    const fail = (code: 400 | 401 | 404 | 410) =>
+      c.json({ error: { code, message: `Refused ${token}` } }, code);
+    if (c.req.header('Authorization') !== `Bearer ${ACCESS_TOKEN}`) return fail(401);
+    const subscription = subscriptions.get(token);
+    if (!subscription) return fail(404);
+    if (subscription.packageName !== c.req.param('app')) return fail(400);
+    return subscription.lapsed ? fail(410) : about(subscription);
+  }
+
+  routes.get(`${PURCHASES}/subscriptionsv2/tokens/:token`, (c) =>
+    answer(c, c.req.param('token'), ({ state, productId, expiresAt, isAcknowledged }) => {
       const expiryTime = state === 'PENDING' ? undefined : new Date(expiresAt).toISOString();
       return c.json({
         subscriptionState: `SUBSCRIPTION_STATE_${state}`,
+        acknowledgementState: `ACKNOWLEDGEMENT_STATE_${isAcknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
         lineItems: [{ productId, expiryTime }],
       });
-    },
+    }),
   );
+  routes.post(`${PURCHASES}/subscriptions/:product/tokens/:call`, (c) => {
+    const [token = '', method] = c.req.param('call').split(':');
+    return answer(c, token, (subscription) => {
+      if (method !== 'acknowledge' || c.req.param('product') !== subscription.productId) {
+        return c.body(null, 400);
+      }
+      subscription.isAcknowledged = true;
+      return c.body(null, 204);
+    });
+  });
 
   /** Change the returned `subscription` to renew or refund it. */
   function sell(fields: Partial<Subscription> = {}) {
