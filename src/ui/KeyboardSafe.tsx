@@ -1,19 +1,38 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { KeyboardAvoidingView, Platform, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHiddenEdges } from './useHiddenEdges';
+
+type Props = Pick<ViewProps, 'children' | 'pointerEvents'>;
 
 const FILL = { flex: 1 };
 
-/**
- * Fills the window and gives up what the keyboard covers. Android needs this as iOS does, because
- * an edge-to-edge window is not resized. A browser resizes the page by itself.
- */
-export function KeyboardSafe({ children }: { children: ReactNode }) {
+/** Android needs this as iOS does, because an edge-to-edge window is not resized. */
+function OnPhone(props: Props) {
   const { bottom } = useSafeAreaInsets();
-  if (Platform.OS === 'web') return children;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={FILL}>
-      {children}
-    </KeyboardAvoidingView>
+    <KeyboardAvoidingView
+      {...props}
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={FILL}
+    />
   );
 }
+
+function InBrowser(props: Props) {
+  const hidden = useHiddenEdges();
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = hidden && hidden.top + hidden.bottom;
+  useLayoutEffect(() => {
+    if (keyboardHeight) document.activeElement?.scrollIntoView({ block: 'nearest' });
+  }, [keyboardHeight]);
+  const style = hidden
+    ? { ...FILL, paddingTop: hidden.top, paddingBottom: Math.max(0, hidden.bottom - bottom) }
+    : FILL;
+  return <View {...props} style={style} />;
+}
+
+/** Fills the window and gives up what the keyboard covers. */
+export const KeyboardSafe = Platform.OS === 'web' ? InBrowser : OnPhone;

@@ -43,7 +43,8 @@ export function Overlay({ label, onClose, centred, maxWidth, children, testID }:
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
   const content = (
-    <View style={styles.scrim} onAccessibilityEscape={onClose}>
+    // The renderer would hoist its children out of it, and VoiceOver's scrub would pass it by.
+    <View collapsable={false} style={styles.scrim} onAccessibilityEscape={onClose}>
       <View
         aria-hidden
         style={styles.outside}
@@ -53,7 +54,7 @@ export function Overlay({ label, onClose, centred, maxWidth, children, testID }:
           onClose();
         }}
       />
-      <KeyboardSafe>
+      <KeyboardSafe pointerEvents="box-none">
         <View
           pointerEvents="box-none"
           style={[
