@@ -36,6 +36,16 @@ test('the banner leads to the Paywall, and a subscriber never glimpses it again'
   expect(await page.evaluate(() => window.sawBanner)).toBe(true);
 });
 
+test('Restore brings back a purchase that the app has forgotten', async ({ page }) => {
+  await buyPremium(page);
+  const until = await page.getByTestId('premium-until').textContent();
+  await page.getByTestId('simulate-forget').click();
+  await expect(page.getByTestId('buy')).toBeVisible();
+  await page.reload();
+  await page.getByTestId('restore').click();
+  await expect(page.getByTestId('premium-until')).toHaveText(until);
+});
+
 test('a cancelled or refused purchase gives a toast and changes nothing', async ({ page }) => {
   await page.goto('/premium');
   for (const [result, toast] of [

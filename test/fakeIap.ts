@@ -1,4 +1,4 @@
-// A stand-in for expo-iap, written from its types. It shows our side of each outcome, and cannot
+// A stand-in for expo-iap, written from its source. It shows our side of each outcome, and cannot
 // show that a real store behaves so.
 
 const PRICES = { premium_yearly: [399, 'P1Y'], premium_monthly: [49, 'P1M'] };
@@ -11,6 +11,7 @@ export function resetPhone(platform, sell) {
     platform,
     sell,
     sheet: 'pay',
+    hasStore: true,
     failure: undefined,
     owned: [],
     finished: [],
@@ -53,7 +54,11 @@ function product(id) {
   return { id, platform: 'android', displayPrice: 'Free', subscriptionOffers };
 }
 
-export const initConnection = () => answer(true);
+export async function initConnection() {
+  if (!phone.hasStore && phone.platform === 'android') throw { code: 'init-connection' };
+  return phone.hasStore;
+}
+
 export const restorePurchases = () => answer(undefined);
 export const getAvailablePurchases = () => answer([...phone.owned]);
 export const fetchProducts = ({ skus, type }) => answer(type === 'subs' ? skus.map(product) : []);

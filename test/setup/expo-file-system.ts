@@ -70,6 +70,9 @@ export class File extends Path {
     };
     return { writeBytes, close() {} };
   }
+  textSync() {
+    return fs.readFileSync(this.path, 'utf8');
+  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }

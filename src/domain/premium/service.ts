@@ -26,6 +26,8 @@ export type SimulatedResult = 'success' | 'cancel' | 'error';
 
 export interface Simulation {
   endPurchasesIn(result: SimulatedResult): void;
+  /** Loses the cached status, as a new phone would. The store still has the purchase. */
+  forget(): Promise<void>;
   refund(): Promise<void>;
 }
 

@@ -6,10 +6,12 @@ import type {
   ServiceOptions,
   SimulatedResult,
   Simulation,
+  Status,
 } from '../../domain/premium/service';
 import { now } from '../clock';
 import { isOnline } from '../network';
 import { BillingError } from './fault';
+import { readPaidUntil, writePaidUntil } from './localAccount';
 import { FREE, holdStatus } from './status';
 
 const PLANS: Plan[] = [
@@ -22,37 +24,39 @@ async function connect() {
   if (!(await isOnline())) throw new BillingError('unreachable');
 }
 
-/** Simulates a store. Nothing is charged, nothing renews, and the cache is its only memory. */
+function owned(): Status | undefined {
+  const expiresAt = readPaidUntil();
+  return expiresAt > now() ? { isPremium: true, expiresAt, receipt: null } : undefined;
+}
+
+/** Simulates a store. Nothing is charged, and nothing renews. */
 export function createLocalService({ known }: ServiceOptions): EntitlementService {
   const status = holdStatus(known);
   let result: SimulatedResult = 'success';
   const simulation: Simulation = {
     endPurchasesIn: (next) => void (result = next),
-    refund: async () => void (await status.publish(FREE)),
+    forget: async () => void (await status.publish(FREE)),
+    async refund() {
+      writePaidUntil(0);
+      await status.publish(FREE);
+    },
   };
-
-  async function getEntitlement() {
-    await connect();
-    return status.publish(status.current);
-  }
+  const publishOwned = () => status.publish(owned() ?? status.current);
 
   return {
     simulation,
     onChange: status.onChange,
-    getEntitlement,
-    restore: getEntitlement,
-    async getPlans() {
-      await connect();
-      return PLANS;
-    },
+    // It leaves a forgotten purchase alone, or there would be no time to try Restore.
+    getEntitlement: () => connect().then(() => status.publish(status.current)),
+    restore: () => connect().then(publishOwned),
+    getPlans: () => connect().then(() => PLANS),
     async purchase(planId) {
       await connect();
       const plan = PLANS.find(({ id }) => id === planId);
       if (!plan || result === 'error') return 'refused';
       if (result === 'cancel') return 'cancelled';
-      const expiresAt = addMonths(now(), plan.period === 'year' ? 12 : 1).getTime();
-      await status.publish({ isPremium: true, expiresAt, receipt: null });
-      return 'purchased';
+      if (!owned()) writePaidUntil(addMonths(now(), plan.period === 'year' ? 12 : 1).getTime());
+      return (await publishOwned()).isPremium ? 'purchased' : 'refused';
     },
   };
 }

@@ -2,12 +2,17 @@ import { DAY, INSTALL_ID, startBackend } from '../../../server/test/backend';
 import { addPurchase, phone, resetPhone, restartApp } from '../../../test/fakeIap';
 import { isOnline } from '../network';
 import { BillingError } from './fault';
+import { writePaidUntil } from './localAccount';
 import { createLocalService } from './localService';
 import { FREE } from './status';
 import { createStoreService } from './storeService';
 
 jest.mock('expo-iap', () => jest.requireActual('../../../test/fakeIap'));
 jest.mock('../network', () => ({ isOnline: jest.fn() }));
+jest.mock('./localAccount', () => {
+  let paidUntil;
+  return { readPaidUntil: () => paidUntil, writePaidUntil: (time) => (paidUntil = time) };
+});
 
 let backend;
 beforeAll(async () => (backend = await startBackend()));
@@ -27,6 +32,7 @@ const nextChange = (service) => new Promise((resolve) => service.onChange(resolv
 
 function local() {
   isOnline.mockResolvedValue(true);
+  writePaidUntil(0);
   let service;
   return {
     launch: (known = FREE) =>
@@ -83,6 +89,15 @@ describe.each([
     expect(await restarted.restore()).toEqual(status);
   });
 
+  it('restores after the cache and the install id are lost, and does not sell twice', async () => {
+    await service.purchase(plans[1].id);
+    const reinstall = () => world.launch(FREE, crypto.randomUUID());
+    expect(await reinstall().service.restore()).toEqual(heard[0]);
+    const again = reinstall();
+    expect(await again.service.purchase(plans[0].id)).toBe('purchased');
+    expect(again.heard).toEqual([heard[0]]);
+  });
+
   it.each([
     ['cancel', 'cancelled'],
     ['error', 'refused'],
@@ -111,6 +126,7 @@ describe.each([
     await world.refund();
     expect(await service.getEntitlement()).toEqual(FREE);
     expect(heard.at(-1)).toEqual(FREE);
+    expect(await service.restore()).toEqual(FREE);
   });
 
   it('lets a listener leave', async () => {
@@ -193,10 +209,11 @@ describe.each(['apple', 'google'])('production with %s', (store) => {
     expect([heard, phone.finished]).toEqual([[], []]);
   });
 
-  it('restores on a new phone, which has another install id', async () => {
-    await buy();
-    const newPhone = world.launch(FREE, crypto.randomUUID()).service;
-    expect(await newPhone.restore()).toMatchObject(premium());
+  it('says that a phone has no store', async () => {
+    phone.hasStore = false;
+    for (const call of [service.getPlans, service.restore, buy]) {
+      await expect(call()).rejects.toMatchObject({ fault: 'noStore' });
+    }
   });
 
   it('learns of a renewal', async () => {

@@ -42,6 +42,7 @@ const FAULTS: Partial<Record<`${ErrorCode}`, BillingFault>> = {
   'user-cancelled': 'cancelled',
   'billing-unavailable': 'noStore',
   'iap-not-available': 'noStore',
+  'init-connection': 'noStore',
 };
 
 type StoreError = { code?: ErrorCode };
@@ -52,11 +53,19 @@ function throwFault({ code }: StoreError): never {
   throw new BillingError((code && FAULTS[code]) ?? 'unreachable');
 }
 
+/** With no store Android rejects, and iOS answers false. */
+async function connect() {
+  if (!(await initConnection().catch(throwFault))) throw new BillingError('noStore');
+}
+
 /** Connects each time, which costs nothing when connected: Play drops idle connections. */
 const ask = <T>(question: () => Promise<T>) =>
-  patiently(initConnection().then(question).catch(throwFault), () => {
-    throw new BillingError('slow');
-  });
+  patiently(
+    connect().then(() => question().catch(throwFault)),
+    () => {
+      throw new BillingError('slow');
+    },
+  );
 
 const toSale = (purchase: Purchase): Sale => ({
   productId: purchase.productId,

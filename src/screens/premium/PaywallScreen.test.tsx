@@ -1,5 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import '../../../test/phoneFiles';
 
 import { openTestDatabase } from '../../../test/database';
 import { cachePremium } from '../../../test/premium';
@@ -79,6 +82,38 @@ it('says when there is nothing to restore', async () => {
   await openPaywall();
   await press('restore');
   expect(await screen.findByText('No active subscription was found.')).toBeTruthy();
+});
+
+it('restores a purchase whose cached status is lost, but not a refunded one', async () => {
+  await openPaywall();
+  await press('buy');
+  const until = (await screen.findByTestId('premium-until')).props.children;
+
+  for (const loseCache of [openPaywall, () => press('simulate-forget')]) {
+    await loseCache();
+    await press('restore');
+    expect(await screen.findByTestId('premium-until')).toHaveTextContent(until);
+  }
+  await press('simulate-refund');
+  await press('restore');
+  expect(await screen.findByText('No active subscription was found.')).toBeTruthy();
+});
+
+it('tells a phone that it has no store, and never names the other platform’s', async () => {
+  const [own, other] = Platform.select({
+    ios: [/Sign in to the App Store/, /Google|Android/],
+    android: [/Sign in to Google Play/, /App Store|Apple|iPhone/],
+  });
+  const noStore = () => Promise.reject(new BillingError('noStore'));
+  overrideService({ getPlans: noStore, restore: noStore });
+  await renderApp('/premium');
+  await press('restore');
+  expect(await screen.findAllByText(own)).toHaveLength(2);
+  for (const page of ['legal-0', 'legal-1']) {
+    await press(page);
+    expect(screen.queryAllByText(other)).toEqual([]);
+    await press('close-sheet');
+  }
 });
 
 it('says that plans are unavailable offline, and loads them once online', async () => {

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
 import Flame from 'lucide-react-native/icons/flame';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Swords from 'lucide-react-native/icons/swords';
@@ -22,6 +23,7 @@ const perks = () => [
   { icon: Swords, words: t`Head to head for any two players` },
   { icon: Flame, words: t`Streaks, drop rate and re-entries` },
   { icon: ImageIcon, words: t`Results as pictures to share` },
+  { icon: FileText, words: t`Statements in PDF and Excel` },
   { icon: EyeOff, words: t`No ads` },
 ];
 

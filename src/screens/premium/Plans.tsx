@@ -12,6 +12,7 @@ import { Inline } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { noStoreText } from './words';
 
 interface Props {
   answer: PlansAnswer | undefined;
@@ -24,10 +25,7 @@ function troubleText(fault: BillingFault): [title: string, advice: string] {
     case 'slow':
       return [t`This is taking too long`, t`The store has not answered. Check your connection.`];
     case 'noStore':
-      return [
-        t`Premium is not on sale here`,
-        t`It needs a phone that is signed in to Google Play or the App Store.`,
-      ];
+      return [t`Premium is not on sale here`, noStoreText()];
     default:
       return [t`Plans unavailable offline`, t`Connect to the internet, then try again.`];
   }

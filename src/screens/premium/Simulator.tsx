@@ -31,13 +31,22 @@ export function Simulator() {
         This build has no store. Premium is simulated on this device, and nothing is charged.
       </Text>
       {isPremium ? (
-        <Button
-          small
-          variant="secondary"
-          label="Simulate a refund"
-          testID="simulate-refund"
-          onPress={() => simulate((simulation) => simulation.refund())}
-        />
+        <>
+          <Button
+            small
+            variant="secondary"
+            label="Forget it, to try Restore"
+            testID="simulate-forget"
+            onPress={() => simulate((simulation) => simulation.forget())}
+          />
+          <Button
+            small
+            variant="secondary"
+            label="Simulate a refund"
+            testID="simulate-refund"
+            onPress={() => simulate((simulation) => simulation.refund())}
+          />
+        </>
       ) : (
         <Segmented
           label="The purchase ends in"

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { type ShopOutcome, useShop } from '../../state/premium/shop';
 import { appI18n } from '../../text/i18n';
 import { showToast } from '../../ui/toast';
+import { noStoreText } from './words';
 
 const TOASTS: Partial<Record<ShopOutcome, MessageDescriptor>> = {
   purchased: msg`Premium is on. Thank you!`,
@@ -20,7 +21,6 @@ const NOTICES: Partial<Record<ShopOutcome, MessageDescriptor>> = {
   unconfirmed: msg`The store has your purchase, but we could not confirm it yet. You will not be charged again.`,
   unreachable: msg`The store could not be reached. Check your connection and try again.`,
   slow: msg`The store is taking too long to answer. Try again.`,
-  noStore: msg`This device has no store to ask. Sign in to Google Play or the App Store.`,
   rejected: msg`That purchase could not be verified. Try again later.`,
 };
 
@@ -41,7 +41,7 @@ export function useCheckout() {
   const notice = last && NOTICES[last];
   return {
     ...shop,
-    notice: notice && appI18n._(notice),
+    notice: last === 'noStore' ? noStoreText() : notice && appI18n._(notice),
     /** The store has a purchase already, so the main action checks on it instead of buying. */
     isWaiting: last === 'pending' || last === 'unconfirmed',
   };
