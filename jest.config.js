@@ -56,6 +56,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
   setupFiles: [ENGLISH, 'react-native-unistyles/mocks', '<rootDir>/test/setup/phone.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/unmount.ts'],
   transformIgnorePatterns: transformIgnorePatterns.map((/** @type {string} */ pattern) =>
     pattern.replace('(?!(', `(?!(${SHIPPED_AS_MODULES}|`),
   ),

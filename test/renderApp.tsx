@@ -8,16 +8,12 @@ import { stackAt } from '../src/screens/linking';
 import type { Routes } from '../src/screens/routes';
 import { attachBook } from '../src/state/session/book';
 import { attachPremium } from '../src/state/premium/entitlement';
-import { hideToast } from '../src/ui/toast';
 import { openTestDatabase } from './database';
-
-afterEach(() => {
-  cleanup();
-  hideToast();
-});
 
 /** Renders the whole app on real SQLite at an address, such as `/game/g1/round`. */
 export async function renderApp(path = '/', book?: Db) {
+  // An app that a test rendered earlier would follow the new book.
+  cleanup();
   const db = book ?? (await openTestDatabase());
   await Promise.all([attachPremium(db), attachBook(db), loadLaterScreens()]);
   const navigation = createNavigationContainerRef<Routes>();
