@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 
 import { File, Paths } from './expo-file-system';
 
-/** While it is open, the test calls `choose` with a file, or with nothing to cancel. */
+/** While it is open, the test calls `choose` with a file, an error, or nothing to cancel. */
 export const picker = { choose: undefined };
 
 function copyOf(bytes, ...path) {
@@ -20,6 +20,7 @@ export async function getDocumentAsync({ copyToCacheDirectory = true } = {}) {
   if (picker.choose) throw new Error('Different document picking in progress.');
   const chosen = await new Promise((choose) => (picker.choose = choose));
   picker.choose = undefined;
+  if (chosen instanceof Error) throw chosen;
   if (!chosen) return { canceled: true, assets: null };
 
   const { name, bytes } = chosen;

@@ -9,6 +9,7 @@ export async function shareAsync(uri, { mimeType } = {}) {
   if (![Paths.cache, Paths.document].some((folder) => uri.startsWith(`${folder.uri}/`))) {
     throw new Error('Not allowed to read file under given URL.');
   }
-  await new Promise((close) => (shareSheet.open = { file: new File(uri), mimeType, close }));
-  shareSheet.open = undefined;
+  await new Promise((close, fail) => {
+    shareSheet.open = { file: new File(uri), mimeType, close, fail };
+  }).finally(() => (shareSheet.open = undefined));
 }
