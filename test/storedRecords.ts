@@ -13,7 +13,9 @@ import {
 } from '../src/domain/records/collections';
 
 const rules = {
-  ...DEFAULT_SETTINGS.penalties.pool101,
+  dropPenalty: 20,
+  middleDropPenalty: 40,
+  maxCount: 80,
   buyIn: 10000,
   pointValue: 0,
   welfareMode: 'none',
