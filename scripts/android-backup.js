@@ -8,8 +8,8 @@ const {
 
 // Naming what goes in leaves out all else. A rule has no wildcard that could exclude damaged files.
 const BOOK = {
-  include: ['SQLite/books.db', 'SQLite/books.db-wal'].map((path) => ({
-    $: { domain: 'file', path },
+  include: ['books.db', 'books.db-wal', 'books', 'device.db', 'device.db-wal'].map((name) => ({
+    $: { domain: 'file', path: `SQLite/${name}` },
   })),
 };
 
@@ -28,7 +28,7 @@ const RULES = [
 ];
 
 /**
- * Android stops backing up an app whose files pass 25 MB, so the database gets all of that room.
+ * Android stops backing up an app whose files pass 25 MB, so the databases get all of that room.
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 module.exports = (config) => {

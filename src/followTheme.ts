@@ -2,7 +2,8 @@ import { Appearance } from 'react-native';
 import { UnistylesRuntime } from 'react-native-unistyles';
 
 import { applyThemeChoice, lastThemeChoice, paintWindow } from './platform/appearance';
-import { heldSettings } from './state/queries/settings';
+import { store } from './state/session/book';
+import { themeAtom } from './state/session/device';
 import { themes } from './ui/theme';
 
 /** Keeps the theme in step with the setting and the system. It runs ahead of React's first frame. */
@@ -17,12 +18,12 @@ export function followTheme(): void {
   }
 
   function choose() {
-    choice = heldSettings.get().settings.theme;
+    choice = store.get(themeAtom) ?? choice;
     applyThemeChoice(choice);
     paint();
   }
 
   paint();
   Appearance.addChangeListener(paint);
-  heldSettings.subscribe(choose);
+  store.sub(themeAtom, choose);
 }

@@ -1,3 +1,6 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+
 import Sqlite from 'better-sqlite3';
 
 import type { Driver, Row } from '../src/db/connection';
@@ -11,6 +14,8 @@ export interface TestDriver extends Driver {
 }
 
 export function openTestDriver(file = ':memory:'): TestDriver {
+  // As expo-sqlite does.
+  if (typeof file === 'string') mkdirSync(dirname(file), { recursive: true });
   const sqlite = new Sqlite(file);
   // Preparing takes longer than most reads. A pragma does its work then, so only these are kept.
   const selects = new Map<string, Sqlite.Statement>();

@@ -1,9 +1,9 @@
 import type { Db } from '../src/db/database';
-import { create } from '../src/domain/records/changes';
 import type { Entitlement } from '../src/domain/records/device';
+import { shelfOf } from './shelf';
 
 /** Caches premium as an earlier run would have. Call it before `renderApp`. */
-export function cachePremium(db: Db, fields: Partial<Entitlement> = {}): Promise<void> {
+export async function cachePremium(db: Db, fields: Partial<Entitlement> = {}): Promise<void> {
   const entitlement: Entitlement = {
     id: 'entitlement',
     installId: crypto.randomUUID(),
@@ -14,5 +14,7 @@ export function cachePremium(db: Db, fields: Partial<Entitlement> = {}): Promise
     checkedAt: Date.now(),
     ...fields,
   };
-  return db.write((commit) => commit([create('entitlements', entitlement)]));
+  await (await shelfOf(db)).device.change(() => ({ entitlement }));
 }
+
+export const cachedPremium = async (db: Db) => (await shelfOf(db)).device.get().entitlement;

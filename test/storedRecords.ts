@@ -90,10 +90,7 @@ const EXAMPLES: Record<Collection, object> = {
     ...{ seq: 1, kind: 'deposit', gameId: null, sourceId: 'x' },
     ...{ amount: 500, reason: 'null', day },
   },
-  entitlements: {
-    ...{ id: 'entitlement', installId: '3f2b8c1e-7a4d-4e6f-9b0a-5c1d2e3f4a5b', isPremium: true },
-    ...{ source: 'store', receipt: null, expiresAt: date, checkedAt: date },
-  },
+  covers: { id: 'cover', bookId: 'club', name: 'Club', isPutAway: false },
   backupMarks: { id: 'backup', at: date, changes: 3, savedChanges: 2, hasOwnWork: true },
   settleUpPlans: {
     playerIds: ['a'],

@@ -14,8 +14,8 @@ import { tap } from './game';
 import { readSqliteFile } from './pool';
 
 /** Reads the browser's file with another SQLite, and checks its pages, records and kept totals. */
-export async function auditedBook(page: Page): Promise<Book> {
-  const db = await openTestDatabase(await readSqliteFile(page));
+export async function auditedBook(page: Page, file?: string): Promise<Book> {
+  const db = await openTestDatabase(await readSqliteFile(page, file));
   try {
     assert.equal(driverOf(db).sqlite.pragma('integrity_check', { simple: true }), 'ok');
     const book = await readBook(db);

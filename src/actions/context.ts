@@ -1,5 +1,6 @@
 import type { Db } from '../db/database';
 import { readLastSeq } from '../db/queries/ledger';
+import type { Shelf } from '../db/shelf';
 import type { Stamp } from '../domain/ledger/enter';
 import type { Change } from '../domain/records/changes';
 import { accept, refuse, type Result } from '../domain/result';
@@ -8,6 +9,12 @@ export interface Context {
   db: Db;
   now: () => number;
   newId: () => string;
+}
+
+/** For an action that reaches beyond the open book. */
+export interface DeviceContext extends Context {
+  shelf: Shelf;
+  bookId: string;
 }
 
 /** Resolves once its batch is durable, or with a refusal. It rejects only with a StorageError. */

@@ -1,8 +1,5 @@
-import type { Db } from '../db/database';
-import { findRecord } from '../db/read';
-import { StorageError } from '../db/storageError';
+import type { DeviceDb } from '../db/device';
 import type { BillingFault, Status } from '../domain/premium/service';
-import { put } from '../domain/records/changes';
 import type { Entitlement } from '../domain/records/device';
 import { accept, refuse, type Result } from '../domain/result';
 import { BillingError } from '../platform/billing/fault';
@@ -19,25 +16,18 @@ const attempt = <T>(call: Promise<T>): Promise<Result<T, BillingFault>> =>
     return refuse('unreachable');
   });
 
-async function save(db: Db, entitlement: Entitlement) {
-  try {
-    await db.write(async (commit) => {
-      const stored = await findRecord(db, 'entitlements', entitlement.id);
-      // Most checks find that a free user is still free, which is not worth a write.
-      if (stored?.source === entitlement.source && !stored.isPremium && !entitlement.isPremium) {
-        return;
-      }
-      await commit([put('entitlements', entitlement, stored)]);
-    });
-  } catch (error) {
-    // A full disk must not withhold what was paid for. The store remembers, and is asked again.
-    if (!(error instanceof StorageError)) throw error;
-  }
-}
+/** A full disk must not withhold what was paid for. The store remembers, and is asked again. */
+const save = (device: DeviceDb, entitlement: Entitlement) =>
+  device.note(({ entitlement: stored }) => {
+    // Most checks find that a free user is still free, which is not worth a write.
+    const isStillFree =
+      stored?.source === entitlement.source && !stored.isPremium && !entitlement.isPremium;
+    return isStillFree ? {} : { entitlement };
+  });
 
 /** Starts this build's service from the cached status, and keeps the cache in step with it. */
 export function openBilling(
-  db: Db,
+  device: DeviceDb,
   cached: Entitlement | null,
   onChange: (entitlement: Entitlement) => void,
 ) {
@@ -54,7 +44,7 @@ export function openBilling(
       receipt,
       checkedAt: now(),
     };
-    await save(db, entitlement);
+    await save(device, entitlement);
     onChange(entitlement);
   });
 

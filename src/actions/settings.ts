@@ -19,9 +19,6 @@ const changeSettings = (
     return fields.ok ? accept([put('settings', { ...settings, ...fields.value }, stored)]) : fields;
   });
 
-export const setTheme: Action<Pick<Settings, 'theme'>> = (context, { theme }) =>
-  changeSettings(context, () => accept({ theme }));
-
 export const setCurrency: Action<{ currency: string }> = (context, input) =>
   changeSettings(context, () => {
     const currency = parseCurrency(input.currency);

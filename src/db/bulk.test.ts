@@ -47,7 +47,7 @@ test('a commit made while the book is read is not in it', async () => {
 test("replacing keeps the device's records, but for those changed alongside", async () => {
   const db = await openTestDatabase();
   await replaceBook(db, oneOfEach());
-  await save(db, create('entitlements', stored('entitlements')));
+  await save(db, create('covers', stored('covers')));
   await save(db, create('backupMarks', stored('backupMarks')));
   expect(await readGameLog(db, 'x')).toBeDefined();
   const listener = jest.fn();
@@ -58,7 +58,7 @@ test("replacing keeps the device's records, but for those changed alongside", as
   expect(listener.mock.calls).toEqual([['everything']]);
   expect(await readBook(db)).toEqual(emptyBook());
   expect(await readGameLog(db, 'x')).toBeUndefined();
-  expect(await findRecord(db, 'entitlements', 'entitlement')).toEqual(stored('entitlements'));
+  expect(await findRecord(db, 'covers', 'cover')).toEqual(stored('covers'));
   expect(await findRecord(db, 'backupMarks', 'backup')).toBeUndefined();
 });
 

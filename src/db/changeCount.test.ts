@@ -9,13 +9,13 @@ import { readBackupMark, readMarkOfRelease1 } from './queries/backupMark';
 
 const changesIn = async (db) => (await readBackupMark(db)).changes;
 
-test.each([...BOOK_COLLECTIONS, 'entitlements'])('what is counted of %s', async (collection) => {
+test.each([...BOOK_COLLECTIONS, 'covers'])('what is counted of %s', async (collection) => {
   const db = await openTestDatabase();
   const record = stored(collection);
   await save(db, create(collection, record));
   await save(db, update(collection, record));
   await save(db, remove(collection, record.id));
-  expect(await changesIn(db)).toBe(['drafts', 'entitlements'].includes(collection) ? 0 : 3);
+  expect(await changesIn(db)).toBe(['drafts', 'covers'].includes(collection) ? 0 : 3);
 });
 
 test('a batch counts once, in its own trip to SQLite, and not at all if it fails', async () => {

@@ -17,7 +17,6 @@ type Columns = {
 /** Tables and columns are named as in the records. A line that disagrees with them won't compile. */
 const COLUMNS = {
   settings: {
-    theme: 'string',
     currency: 'string',
     defaults: 'json',
     cashBoxUpiId: 'string?',
@@ -153,14 +152,7 @@ const COLUMNS = {
     reason: 'string',
     day: 'string',
   },
-  entitlements: {
-    installId: 'string',
-    source: 'string',
-    isPremium: 'boolean',
-    expiresAt: 'number?',
-    receipt: 'string?',
-    checkedAt: 'number',
-  },
+  covers: { bookId: 'string', name: 'string?', isPutAway: 'boolean' },
   backupMarks: { at: 'number?', changes: 'number', savedChanges: 'number', hasOwnWork: 'boolean' },
   settleUpPlans: { playerIds: 'json', afterSeq: 'number', transfers: 'json' },
 } satisfies Columns;

@@ -38,11 +38,16 @@ export const PRAGMAS =
   'pragma page_size = 8192; pragma secure_delete = on; pragma temp_store = memory;';
 
 /** Takes the driver over: it is closed with the database, or at once if that cannot be opened. */
-export async function openDatabase(driver: Driver, pragmas = '', upgrade?: Upgrade): Promise<Db> {
+export async function openDatabase(
+  driver: Driver,
+  pragmas = '',
+  upgrade?: Upgrade,
+  mayCreate = true,
+): Promise<Db> {
   const connection = connect(driver);
   try {
     await connection.exec(PRAGMAS + pragmas);
-    await migrate(connection, upgrade);
+    await migrate(connection, mayCreate, upgrade);
   } catch (error) {
     await connection.close().catch(() => undefined);
     throw error;

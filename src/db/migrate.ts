@@ -8,7 +8,11 @@ import { SCHEMA, schemaScript } from './watermelon/schema';
 export type Upgrade = (connection: Connection, version: number) => Promise<void>;
 
 /** Sets up a new file or has an old one upgraded. A file that it cannot use is untouched. */
-export async function migrate(connection: Connection, upgrade?: Upgrade): Promise<void> {
+export async function migrate(
+  connection: Connection,
+  mayCreate: boolean,
+  upgrade?: Upgrade,
+): Promise<void> {
   // Reading the schema table makes a damaged one fail here, and not in the first screen's query.
   const [file] = await connection.all(
     'select user_version as version, (select count(*) from sqlite_schema) as objects from pragma_user_version',
@@ -26,5 +30,6 @@ export async function migrate(connection: Connection, upgrade?: Upgrade): Promis
   if (file?.objects !== 0) {
     throw new StorageError('damaged', 'The database has tables but no version');
   }
+  if (!mayCreate) throw new StorageError('damaged', 'The database is missing');
   await connection.transaction(schemaScript() + CREATE_INDEXES + CREATE_TOTALS);
 }

@@ -1,30 +1,39 @@
 import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 
-import type { Db } from './database';
 import { openExpoDriver } from './expoDriver';
-import { BOOK_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
-
-const PRAGMAS =
-  'pragma journal_mode = wal; pragma synchronous = full; pragma checkpoint_fullfsync = on';
-
-/** Opening a book that is already open gives the same `Db`. */
-export const openBook = ({ upgrade }: OpenOptions): Promise<Db> =>
-  openOnce(() => openExpoDriver(BOOK_FILE), PRAGMAS, upgrade);
+import { BOOKS_FOLDER, FIRST_FILE, SET_ASIDE } from './fileNames';
+import { defineFiles, type Files } from './files';
 
 const folder = () => new Directory(`file://${defaultDatabaseDirectory}`);
 
-/** The database and the files that SQLite keeps beside it. */
-const storedFiles = (): File[] =>
+/** A database and the files that SQLite keeps beside it. */
+const partsOf = (file: string): File[] =>
   ['', '-wal', '-shm', '-journal']
-    .map((suffix) => new File(folder(), BOOK_FILE + suffix))
-    .filter((file) => file.exists);
+    .map((suffix) => new File(folder(), file + suffix))
+    .filter((part) => part.exists);
 
-/** Closes the damaged database and keeps it under another name. `openBook` then starts anew. */
-export const setAsideDamagedBook = (): Promise<void> =>
-  whileClosed(async () => {
-    const prefix = `${SET_ASIDE}${Date.now()}-`;
-    for (const file of storedFiles()) file.rename(prefix + file.name);
+/** Only in a browser can another copy of the app block this one. */
+export const storedFiles = (_onBlocked: () => void): Files =>
+  defineFiles({
+    pragmas:
+      'pragma journal_mode = wal; pragma synchronous = full; pragma checkpoint_fullfsync = on',
+    openDriver: (file) => openExpoDriver(file),
+    async listBooks() {
+      const books = new Directory(folder(), BOOKS_FOLDER);
+      const later = books.exists ? books.list().map(({ name }) => `${BOOKS_FOLDER}/${name}`) : [];
+      return [FIRST_FILE, ...later].filter(
+        (file) => file.endsWith('.db') && new File(folder(), file).exists,
+      );
+    },
+    async remove(file) {
+      for (const part of partsOf(file)) part.delete();
+    },
+    async setAside(file) {
+      // Out of the books' folder, all of which Android backs up.
+      const prefix = `${SET_ASIDE}${Date.now()}-`;
+      for (const part of partsOf(file)) await part.move(new File(folder(), prefix + part.name));
+    },
   });
 
 /** For "Delete all data": a damaged file still holds names and amounts. */

@@ -1,40 +1,60 @@
 import { openGuardedDriver } from './browser/guardedDriver';
 import { FILE_HELD } from './browser/held';
-import { entriesOf, poolFolder } from './browser/poolFolder';
+import { entriesOf, folderAt, poolPath } from './browser/poolFolder';
 import { holdTabLock } from './browser/tabLock';
 import { guardingLoad } from './browser/worker';
-import { PRAGMAS, type Db } from './database';
-import { BOOK_FILE, openOnce, SET_ASIDE, whileClosed, type OpenOptions } from './openOnce';
+import { PRAGMAS } from './database';
+import { openExpoDriver } from './expoDriver';
+import { BOOKS_FOLDER, DEVICE_FILE, FIRST_FILE, IN_MEMORY, SET_ASIDE } from './fileNames';
+import { defineFiles, type Files } from './files';
 
 // In WAL mode a full quota can report failure for a write that did commit.
 const FILE_PRAGMAS =
   'pragma locking_mode = exclusive; pragma journal_mode = truncate; pragma synchronous = full';
 
-const openDriver = () => guardingLoad(() => openGuardedDriver(BOOK_FILE, PRAGMAS + FILE_PRAGMAS));
-
-/** A tab can hold the files after its lock has gone. Each attempt waits a while for them. */
-const openWhenFree = (options: OpenOptions): Promise<Db> =>
-  openOnce(openDriver, FILE_PRAGMAS, options.upgrade).catch((error: unknown) => {
-    if (!String(error).includes(FILE_HELD)) throw error;
-    options.onBlocked();
-    return openWhenFree(options);
-  });
-
-export async function openBook(options: OpenOptions): Promise<Db> {
-  await holdTabLock(options.onBlocked);
-  const db = await openWhenFree(options);
-  // Asks the browser not to evict the book when space runs low. It may refuse.
-  navigator.storage.persist().catch(() => undefined);
-  return db;
+async function remove(file: string) {
+  const path = poolPath(file);
+  if (!(await folderAt(path))) return;
+  await (await folderAt(path.slice(0, -1)))?.removeEntry(path.at(-1)!, { recursive: true });
 }
 
-/** The whole pool moves, since a damaged file may no longer say which database it holds. */
-export const setAsideDamagedBook = (): Promise<void> =>
-  whileClosed(async () => {
-    const root = await navigator.storage.getDirectory();
-    const pool = await poolFolder();
-    const kept = await root.getDirectoryHandle(`${SET_ASIDE}${Date.now()}`, { create: true });
-    for (const [name, file] of await entriesOf(pool)) await file.move(kept, name);
+/** `onBlocked` is called when another tab has the books. Opening goes on once that tab lets go. */
+export const storedFiles = (onBlocked: () => void): Files =>
+  defineFiles({
+    pragmas: FILE_PRAGMAS,
+    async openDriver(file, isOpenBook = () => false) {
+      if (file === IN_MEMORY) return openExpoDriver(file);
+      await holdTabLock(onBlocked);
+      const open = () => openGuardedDriver(file, PRAGMAS + FILE_PRAGMAS, isOpenBook);
+      for (;;) {
+        try {
+          const driver = await guardingLoad(open);
+          // Asks the browser not to evict the books when space runs low. It may refuse.
+          if (file === DEVICE_FILE) navigator.storage.persist().catch(() => undefined);
+          return driver;
+        } catch (error) {
+          // A tab can hold the files after its lock has gone. Each attempt waits a while for them.
+          if (!String(error).includes(FILE_HELD)) throw error;
+          onBlocked();
+        }
+      }
+    },
+    async listBooks() {
+      const [first, later] = await Promise.all(
+        [poolPath(FIRST_FILE), [BOOKS_FOLDER]].map(folderAt),
+      );
+      const files = (await entriesOf(later)).map(([name]) => `${BOOKS_FOLDER}/${name}`);
+      return first ? [FIRST_FILE, ...files] : files;
+    },
+    remove,
+    /** Its whole pool moves, since a damaged file may no longer say what it holds. */
+    async setAside(file) {
+      const root = await navigator.storage.getDirectory();
+      const kept = await root.getDirectoryHandle(`${SET_ASIDE}${Date.now()}`, { create: true });
+      const pool = await folderAt(poolPath(file));
+      for (const [name, part] of await entriesOf(pool)) await part.move(kept, name);
+      await remove(file);
+    },
   });
 
 export async function deleteDamagedBook(): Promise<void> {

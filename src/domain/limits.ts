@@ -23,4 +23,5 @@ export const LIMITS = {
   alterations: 50,
   groupSize: 100,
   sharesInExpense: 500,
+  books: 50,
 } as const;

@@ -1,13 +1,13 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 
-import type { Settings } from '../domain/records/settings';
+import type { Theme } from '../domain/books/device';
 
 /** The splash screen covers a phone until the settings are read, so it needs no early guess. */
-export const lastThemeChoice = (): Settings['theme'] => 'system';
+export const lastThemeChoice = (): Theme => 'system';
 
 /** Has the keyboard, the pickers and the system's bars follow the app's choice. */
-export function applyThemeChoice(choice: Settings['theme']): void {
+export function applyThemeChoice(choice: Theme): void {
   Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
 }
 

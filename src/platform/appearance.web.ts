@@ -1,9 +1,9 @@
-import type { Settings } from '../domain/records/settings';
+import type { Theme } from '../domain/books/device';
 
 // A copy of the setting, which index.html reads for the first paint. Blocked storage only loses that.
 const KEY = 'rummy-ledger-theme';
 
-export function lastThemeChoice(): Settings['theme'] {
+export function lastThemeChoice(): Theme {
   try {
     const choice = localStorage.getItem(KEY);
     return choice === 'light' || choice === 'dark' ? choice : 'system';
@@ -12,7 +12,7 @@ export function lastThemeChoice(): Settings['theme'] {
   }
 }
 
-export function applyThemeChoice(choice: Settings['theme']): void {
+export function applyThemeChoice(choice: Theme): void {
   try {
     localStorage.setItem(KEY, choice);
   } catch {}

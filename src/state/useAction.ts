@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-import type { Context } from '../actions/context';
+import type { DeviceContext } from '../actions/context';
 import { StorageError } from '../db/storageError';
 import type { Refusal } from '../domain/refusal';
 import { refuse, type Result } from '../domain/result';
@@ -23,7 +23,7 @@ const BUSY_AFTER_MS = 250;
  * undefined for a second tap while the first is still running, so a screen moves on only once.
  */
 export function useAction<Input, Output, Refused = Refusal>(
-  action: (context: Context, input: Input) => Promise<Result<Output, Refused>>,
+  action: (context: DeviceContext, input: Input) => Promise<Result<Output, Refused>>,
 ) {
   const context = useActionContext();
   const running = useRef(new Set<string>());
@@ -36,7 +36,8 @@ export function useAction<Input, Output, Refused = Refusal>(
       if (running.current.has(key)) return undefined;
       running.current.add(key);
       const slow = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
-      const result = await action(context, input).catch((error: unknown) => {
+      const acting = context.shelf.keepOpen(() => action(context, input));
+      const result = await acting.catch((error: unknown) => {
         if (error instanceof StorageError) return refuse({ code: 'storage', kind: error.kind });
         console.error(error);
         return refuse({ code: 'storage', kind: 'failed' });

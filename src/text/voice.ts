@@ -5,4 +5,6 @@ export interface Voice {
   i18n: I18n;
   nameOf: (playerId: string) => string;
   currency: string;
+  /** Only where the device has another book to tell it from. */
+  bookName?: string | null;
 }

@@ -68,7 +68,7 @@ function watchSqlite() {
 
   function follow({ type, data }) {
     const { nativeDatabaseId: id, databasePath: file, source: script } = data;
-    if (type === 'open') connections.set(id, { file, isNew: true });
+    if (type === 'open') connections.set(id, { file: file.replace('./', ''), isNew: true });
     // That is the spare copy, which no screen reads.
     if (type === 'backupDatabase') connections.delete(data.destNativeDatabaseId);
     const connection = connections.get(id);

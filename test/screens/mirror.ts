@@ -1,9 +1,9 @@
 import Sqlite from 'better-sqlite3';
 
 import { toRecord } from '../../src/db/columns';
+import { DEVICE_FILE, IN_MEMORY } from '../../src/db/fileNames';
+import type { Device } from '../../src/domain/books/device';
 import { type Book, BOOK_COLLECTIONS } from '../../src/domain/records/collections';
-
-export const IN_MEMORY = ':memory:';
 
 /** Copies of the app's databases, kept up by running each script that the app has run. */
 export class Mirror {
@@ -22,6 +22,9 @@ export class Mirror {
     this.databases.get(file)!.exec(script);
     this.books.delete(file);
   }
+
+  device = (): Device =>
+    JSON.parse(this.databases.get(DEVICE_FILE)!.prepare('select record from device').pluck().get());
 
   /** Each collection is read when it is first asked for. */
   bookIn(file: string): Book {

@@ -71,8 +71,7 @@ export function phoneDriver(seed: number): Driver {
   const { openAndAttachBook, restartScreensAt } = jest.requireActual(
     '../../src/state/session/opening',
   );
-  const { openBook } = jest.requireActual('../../src/db/open');
-  const { whileClosed } = jest.requireActual('../../src/db/openOnce');
+  const { contextAtom, store } = jest.requireActual('../../src/state/session/book');
   const { hideToast } = jest.requireActual('../../src/ui/toast');
 
   const navigation = createNavigationContainerRef();
@@ -106,7 +105,7 @@ export function phoneDriver(seed: number): Driver {
     async open(address = '/') {
       await cleanupAsync();
       hideToast();
-      await finish(hasStarted && whileClosed(async () => undefined).then(openAndAttachBook));
+      await finish(hasStarted && store.get(contextAtom).shelf.close().then(openAndAttachBook));
       if (hasStarted) restartScreensAt(address);
       hasStarted = true;
       render(
@@ -143,6 +142,6 @@ export function phoneDriver(seed: number): Driver {
       const address = route && linking.getPathFromState(navigation.getRootState());
       return { ...tree, ...probe.report(), address, route, params };
     },
-    readBook: () => finish(openBook({}).then(readBook)),
+    readBook: () => finish(readBook(store.get(contextAtom).db)),
   };
 }

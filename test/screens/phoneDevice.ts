@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { IN_MEMORY } from '../../src/db/fileNames';
 import { openTestDriver } from '../database';
 import * as crypto from '../setup/expo-crypto';
 import * as documentPicker from '../setup/expo-document-picker';
 import * as fileSystem from '../setup/expo-file-system';
 import * as sharing from '../setup/expo-sharing';
 import { ACTION_MODULES } from './coverage';
-import { IN_MEMORY } from './mirror';
 import { type Probe, seededBytes } from './probe';
 
 const DATABASES = join(fileSystem.ROOT, 'files', 'SQLite');

@@ -1,3 +1,4 @@
+import { IN_MEMORY } from '../../src/db/fileNames';
 import { audit } from '../../src/domain/audit/audit';
 import type { Book } from '../../src/domain/records/collections';
 import { dice } from '../../src/domain/sample/dice';
@@ -5,7 +6,7 @@ import { chooseSteps, type Step } from './chooser';
 import { type Coverage, neverReached, nothingReached } from './coverage';
 import { checkFigures, checkForeseen } from './figures';
 import { checkMessage, SHARE_BUTTONS } from './messages';
-import { IN_MEMORY, Mirror } from './mirror';
+import { Mirror } from './mirror';
 import type { Happening, Pause } from './probe';
 import { reckon } from './reckoning';
 import { controlsAt, type Item, itemsAt, nameOfItem, placeOf, type View } from './view';
@@ -48,7 +49,6 @@ class Simulation {
   coverage: Coverage = {};
   readonly dice;
   private readonly mirror = new Mirror();
-  private file: string;
   /** What showed as a write landed. It may stay until the app says that the write is done. */
   private unacknowledged?: string;
   private tapped?: { name: string; view: View };
@@ -148,7 +148,6 @@ class Simulation {
   private follow({ kind, file, script, action, text }: Happening) {
     if (kind === 'threw') throw new Error(`The app threw or logged an error: ${text}`);
     if (kind === 'opened') this.mirror.open(file);
-    if (kind === 'opened' && file !== IN_MEMORY) this.file = file;
     if (kind === 'executed') this.mirror.execute(file, script);
     if (kind === 'accepted') this.reach(action);
     if (kind === 'accepted' && PREVIEWED.test(action))
@@ -158,7 +157,9 @@ class Simulation {
 
   private reckoning() {
     const isSample = itemsAt(this.view, 'leave-sample').length > 0;
-    return reckon(this.mirror.bookIn(isSample ? IN_MEMORY : this.file));
+    const { books, openId } = this.mirror.device();
+    const { file } = books.find(({ id }) => id === openId);
+    return reckon(this.mirror.bookIn(isSample ? IN_MEMORY : file));
   }
 
   private inReach = (pattern: string) => controlsAt(this.view, pattern);

@@ -40,7 +40,12 @@ class Path {
     fs.rmSync(this.path, { recursive: true });
   }
   rename(name) {
-    const path = join(dirname(this.path), name);
+    this.moveSync({ path: join(dirname(this.path), name) });
+  }
+  async move(destination) {
+    this.moveSync(destination);
+  }
+  moveSync({ path }) {
     if (fs.existsSync(path)) throw new Error('The destination already exists');
     fs.renameSync(this.path, path);
     this.path = path;

@@ -2,11 +2,13 @@ import type { AccessHandlePoolVFS as Pool } from 'expo-sqlite/web/wa-sqlite/Acce
 import { FacadeVFS, type SqliteModule } from 'expo-sqlite/web/wa-sqlite/FacadeVFS';
 
 import { openPool } from './pool';
+import { poolPath } from './poolFolder';
 
 const SQLITE_OK = 0;
 const SQLITE_BUSY = 5;
 const SQLITE_IOERR = 10;
 const SQLITE_FULL = 13;
+const SQLITE_CANTOPEN = 14;
 
 const PASSED_ON = [
   'jRead',
@@ -21,15 +23,19 @@ const PASSED_ON = [
 ] as const;
 type Calls = Record<(typeof PASSED_ON)[number], (...args: unknown[]) => number>;
 
+/** For SQLite's path of a database, or of a file that it keeps beside one. */
+const folderOf = (path: string) => poolPath(path.replace(/^\.\/|-(journal|wal)$/g, '')).join('/');
+
 /**
  * SQLite's view of the browser's storage. metro.config.js gives it to expo-sqlite's worker in place
  * of the class of the same name, which it wraps. Alone, that class throws a full quota straight
  * through SQLite, which then cannot roll back; and one failure to start ends the worker for good.
  */
 export class AccessHandlePoolVFS extends FacadeVFS {
-  /** Held only while a database is open, so that a damaged one can be moved. */
-  private pool: Pool | undefined;
-  private readonly openFiles = new Set<number>();
+  /** By folder. Each is held only while its database is open, so that it can be moved or removed. */
+  private readonly pools = new Map<string, Pool>();
+  /** The folder of each. */
+  private readonly openFiles = new Map<number, string>();
   private hasJustEmptied = false;
 
   static async create(name: string, module: SqliteModule) {
@@ -49,7 +55,9 @@ export class AccessHandlePoolVFS extends FacadeVFS {
     // Once its data is cleared, a private window reads nothing and reports no failure.
     if (method === 'jRead') (args[1] as Uint8Array).fill(0);
     try {
-      const code = (this.pool as unknown as Calls)[method](...args);
+      const [file] = args as [string | number];
+      const folder = typeof file === 'string' ? folderOf(file) : this.openFiles.get(file)!;
+      const code = (this.pools.get(folder) as unknown as Calls)[method](...args);
       this.hasJustEmptied = method === 'jTruncate' && args[1] === 0;
       // A short write is how a private window reports that it has no room.
       return method === 'jWrite' && code === SQLITE_IOERR ? SQLITE_FULL : code;
@@ -62,34 +70,59 @@ export class AccessHandlePoolVFS extends FacadeVFS {
   }
 
   override jOpen(...args: Parameters<FacadeVFS['jOpen']>): number {
-    if (!this.pool) {
-      this._module.retryOps.push(this.takePool());
+    const [path, fileId] = args;
+    if (path === null) return SQLITE_CANTOPEN;
+    const folder = folderOf(path);
+    const pool = this.pools.get(folder);
+    if (!pool) {
+      this.retryAfter(this.takePool(folder));
       return SQLITE_BUSY;
     }
-    const code = this.pool.jOpen(...args);
-    if (code === SQLITE_OK) this.openFiles.add(args[1]);
+    const code = pool.jOpen(...args);
+    if (code === SQLITE_OK) this.openFiles.set(fileId, folder);
+    this.releaseIfIdle(folder);
     return code;
   }
 
   override jClose(fileId: number): number {
+    const folder = this.openFiles.get(fileId);
+    if (folder === undefined) return SQLITE_OK;
     try {
-      return this.pool?.jClose(fileId) ?? SQLITE_OK;
+      return this.pools.get(folder)!.jClose(fileId);
     } catch {
       return SQLITE_IOERR;
     } finally {
-      if (this.openFiles.delete(fileId) && this.openFiles.size === 0) {
-        this.pool?.close().catch(() => undefined);
-        this.pool = undefined;
-      }
+      this.openFiles.delete(fileId);
+      this.releaseIfIdle(folder);
     }
   }
 
-  private async takePool() {
+  private releaseIfIdle(folder: string) {
+    if ([...this.openFiles.values()].includes(folder)) return;
+    this.pools
+      .get(folder)
+      ?.close()
+      .catch(() => undefined);
+    this.pools.delete(folder);
+  }
+
+  /**
+   * Every call awaits what is in `retryOps` and shares its failure, whichever database it is for. So
+   * the work leaves the list as soon as the call that is opening has begun to wait for it.
+   */
+  private retryAfter(work: Promise<void>) {
+    this._module.retryOps.push({
+      then: (resolve, reject) => {
+        this._module.retryOps = [];
+        return work.then(resolve, reject);
+      },
+    });
+  }
+
+  private async takePool(folder: string) {
     try {
-      this.pool = await openPool(this.name, this._module);
+      this.pools.set(folder, await openPool(folder, this._module));
     } catch (error) {
-      // Left in the list, this failure would be the answer to every later call.
-      this._module.retryOps = [];
       // A DOMException would reach the page without its name.
       throw new Error(String(error));
     }

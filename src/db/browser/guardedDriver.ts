@@ -17,15 +17,20 @@ const goneError = (cause?: unknown) =>
 /**
  * A driver for a file that the browser can take away. Handles that have died, as Safari's do in a
  * suspend, are opened again with `pragmas`. Once the file is erased, writes fail and reads go on.
+ * Only the open book is watched between writes, and has a spare copy.
  */
-export async function openGuardedDriver(name: string, pragmas: string): Promise<Driver> {
+export async function openGuardedDriver(
+  name: string,
+  pragmas: string,
+  isOpenBook: () => boolean,
+): Promise<Driver> {
   let file = await openExpoDriver(name);
   /** What calls go to: the file, or the spare copy once that has gone. */
   let source: Driver = file;
   let isGone = false;
   let isClosed = false;
   let mustReopen = false;
-  const isStored = watchPool();
+  const isStored = watchPool(name);
   const spare = createSpareCopy(isStored);
   const writing = createQueue();
   const mending = createQueue();
@@ -92,8 +97,9 @@ export async function openGuardedDriver(name: string, pragmas: string): Promise<
   }
 
   async function keepWatch() {
+    if (!isOpenBook()) return;
     await look();
-    await writing(async () => isGone || mustReopen || spare.refresh(file));
+    await writing(async () => isGone || isClosed || mustReopen || spare.refresh(file));
   }
   const timer = setInterval(keepWatch, LOOK_EVERY_MS);
 

@@ -3,7 +3,7 @@
 declare module 'expo-sqlite/web/wa-sqlite/FacadeVFS' {
   export interface SqliteModule {
     /** SQLite's JavaScript wrapper awaits these after a call fails, and then makes it again. */
-    retryOps: Promise<void>[];
+    retryOps: PromiseLike<void>[];
   }
 
   export class FacadeVFS {

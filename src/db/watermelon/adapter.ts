@@ -8,6 +8,8 @@ import { countChange } from '../changeCount';
 import type { Connection } from '../connection';
 import { SCHEMA } from './schema';
 
+export const literal: (text: string) => string = encodeValue;
+
 /**
  * Statements that carry their values as escaped literals, so that a batch is a single script.
  * Operations are encoded one by one: given a thousand, `encodeBatch` also rebuilds every index.

@@ -9,7 +9,7 @@ import {
   PaymentSchema,
   WelfareEntrySchema,
 } from './ledger';
-import { BackupMarkSchema, EntitlementSchema, SettleUpPlanSchema } from './device';
+import { BackupMarkSchema, CoverSchema, SettleUpPlanSchema } from './device';
 import {
   AnyGameSchema,
   DraftSchema,
@@ -43,7 +43,7 @@ const BOOK_SCHEMAS = {
 /** The device's own collections stay out of backups. All but the plans outlive the book. */
 export const SCHEMAS = {
   ...BOOK_SCHEMAS,
-  entitlements: EntitlementSchema,
+  covers: CoverSchema,
   backupMarks: BackupMarkSchema,
   settleUpPlans: SettleUpPlanSchema,
 };

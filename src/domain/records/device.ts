@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { IdSchema, TimeSchema, wholeNumber } from './fields';
+import { IdSchema, NameSchema, TimeSchema, wholeNumber } from './fields';
 import { PaymentSchema } from './ledger';
 
 /** The cached premium status of this install. */
@@ -16,6 +16,15 @@ export const EntitlementSchema = v.object({
   checkedAt: TimeSchema,
 });
 export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
+
+/** Which book a file holds. The device's list has the same, and can be rebuilt from this. */
+export const CoverSchema = v.object({
+  id: v.literal('cover'),
+  bookId: IdSchema,
+  /** A device's first book has none until it is given one. */
+  name: v.nullable(NameSchema),
+  isPutAway: v.boolean(),
+});
 
 /** How far the book has moved on since its last backup. */
 export const BackupMarkSchema = v.object({

@@ -12,7 +12,6 @@ export const withoutStake = (rules: Rules) => v.parse(DefaultRulesSchema, rules)
 
 export const SettingsSchema = v.object({
   id: v.literal('settings'),
-  theme: v.picklist(['system', 'light', 'dark']),
   currency: CurrencySchema,
   /** A type is missing until its defaults are set. */
   defaults: v.record(GameTypeSchema, DefaultRulesSchema),
@@ -22,7 +21,6 @@ export type Settings = v.InferOutput<typeof SettingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = {
   id: 'settings',
-  theme: 'system',
   currency: '₹',
   defaults: {},
   cashBoxUpiId: null,

@@ -5,9 +5,8 @@ import { Platform } from 'react-native';
 import '../../../test/phoneFiles';
 
 import { openTestDatabase } from '../../../test/database';
-import { cachePremium } from '../../../test/premium';
+import { cachedPremium, cachePremium } from '../../../test/premium';
 import { renderApp } from '../../../test/renderApp';
-import { findRecord } from '../../db/read';
 import { BillingError } from '../../platform/billing/fault';
 import * as localService from '../../platform/billing/localService';
 import { isOnline, whenOnline } from '../../platform/network';
@@ -62,7 +61,7 @@ it('buys the chosen plan and caches it', async () => {
   await tap(screen.getByText('Buy for ₹49 a month'));
   await screen.findByText('Premium is on. Thank you!');
   expect(screen.getByText('You have Premium')).toBeTruthy();
-  const { expiresAt } = await findRecord(db, 'entitlements', 'entitlement');
+  const { expiresAt } = await cachedPremium(db);
   expect((expiresAt - Date.now()) / DAY).toBeGreaterThan(27);
   expect((expiresAt - Date.now()) / DAY).toBeLessThan(32);
 });
@@ -75,7 +74,7 @@ it.each([
   await press(`simulate-${result}`);
   await press('buy');
   await screen.findByText(toast);
-  expect(await findRecord(db, 'entitlements', 'entitlement')).toBeUndefined();
+  expect(await cachedPremium(db)).toBeNull();
 });
 
 it('says when there is nothing to restore', async () => {

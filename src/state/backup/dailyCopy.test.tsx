@@ -4,10 +4,12 @@ import { bookIn } from '../../../test/phoneFiles';
 
 import { driverOf } from '../../../test/database';
 import { scorekeeper } from '../../../test/scorekeeper';
+import { shelfOf } from '../../../test/shelf';
 import { listCopies, openCopy } from '../../actions/backup/safetyCopies';
 import { readBook } from '../../db/bulk';
-import { attachBook } from '../session/book';
-import { enterSample, leaveSample } from '../session/sample';
+import { openAndAttachBook } from '../session/opening';
+import { openSample } from '../session/openSample';
+import { leaveSample } from '../session/sample';
 import { keepDailyCopies, noteActivity } from './dailyCopy';
 import { deleteAllData } from './jobs';
 
@@ -27,7 +29,7 @@ afterAll(() => jest.useRealTimers());
 
 beforeEach(async () => {
   keeper = await scorekeeper();
-  await attachBook(keeper.db);
+  await openAndAttachBook(await shelfOf(keeper.db));
 });
 
 async function copiesAfter(ms) {
@@ -89,7 +91,7 @@ test('a copy that had begun does not outlive Delete all data', async () => {
 });
 
 test('the sample is never copied', async () => {
-  await enterSample((await scorekeeper('XY')).db, keeper.db);
+  await openSample();
   expect(await copiesAfter(60 * SECOND)).toEqual([]);
   await leaveSample();
   expect(await copiesAfter(6 * SECOND)).toMatchObject([{ contents: { players: 3 } }]);

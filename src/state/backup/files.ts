@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { BOOK_FILE } from '../../db/openOnce';
+import { BOOKS_FOLDER, DEVICE_FILE, FIRST_FILE } from '../../db/fileNames';
 import { hasOutgrownAndroidBackup } from '../../platform/androidBackup';
 import { queryClient } from '../queries/client';
 import { loadBackups } from './jobs';
@@ -14,4 +14,5 @@ export const useSafetyCopies = () =>
   useFiles('safetyCopies', async () => (await loadBackups()).describeCopies());
 
 export const useHasOutgrownAndroidBackup = (): boolean =>
-  useFiles('androidBackup', () => hasOutgrownAndroidBackup(BOOK_FILE)).data === true;
+  useFiles('androidBackup', () => hasOutgrownAndroidBackup([FIRST_FILE, DEVICE_FILE], BOOKS_FOLDER))
+    .data === true;

@@ -1,8 +1,7 @@
 import { atom, useAtomValue } from 'jotai';
 
 import type { Billing } from '../../actions/premium';
-import type { Db } from '../../db/database';
-import { findRecord } from '../../db/read';
+import type { DeviceDb } from '../../db/device';
 import { type Standing, standingAt } from '../../domain/premium/grace';
 import type { BillingFault } from '../../domain/premium/service';
 import type { Entitlement } from '../../domain/records/device';
@@ -31,15 +30,13 @@ function hold(entitlement: Entitlement | null) {
   store.set(entitlementAtom, entitlement);
 }
 
-let attached: { db: Db; billing?: Billing } | undefined;
+let attached: { device: DeviceDb; billing?: Billing } | undefined;
 
-/**
- * Reads the cached status, before the first screen. Call it once, with the device's own database:
- * premium stays there whichever book is attached later.
- */
-export async function attachPremium(db: Db): Promise<void> {
-  const cached = await findRecord(db, 'entitlements', 'entitlement');
-  attached = { db };
+/** Takes the cached status from the device database, before the first screen. */
+export function attachPremium(device: DeviceDb): void {
+  if (attached?.device === device) return;
+  const cached = device.get().entitlement;
+  attached = { device };
   hold(cached?.source === BILLING_SOURCE ? cached : null);
 }
 
@@ -51,7 +48,7 @@ export async function withBilling<T>(
 ): Promise<Answer<T>> {
   const code = await import('../../actions/premium').catch(() => undefined);
   if (!code || !attached) return refuse('unreachable');
-  attached.billing ??= code.openBilling(attached.db, store.get(entitlementAtom), hold);
+  attached.billing ??= code.openBilling(attached.device, store.get(entitlementAtom), hold);
   return call(attached.billing);
 }
 

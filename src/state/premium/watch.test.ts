@@ -1,9 +1,9 @@
 // The production build's whole path: cache on SQLite, store service, HTTP, backend, mocked Play.
 import { DAY, startBackend } from '../../../server/test/backend';
-import { failNextCommit, openTestDatabase } from '../../../test/database';
+import { openTestDatabase } from '../../../test/database';
 import { addPurchase, phone, resetPhone } from '../../../test/fakeIap';
 import { cachePremium } from '../../../test/premium';
-import { findRecord } from '../../db/read';
+import { memoryFiles, shelfOf, startShelf } from '../../../test/shelf';
 import { attachPremium, entitlementAtom, usePremium, withBilling } from './entitlement';
 import { watchPremium } from './watch';
 import { store } from '../session/book';
@@ -27,7 +27,7 @@ jest.mock('jotai', () => {
 const isPremium = usePremium;
 
 const MINUTE = 60_000;
-let backend, db, stop;
+let backend, db, files, stop;
 beforeAll(async () => {
   backend = await startBackend();
   process.env.EXPO_PUBLIC_BACKEND_URL = backend.url;
@@ -38,6 +38,7 @@ beforeEach(async () => {
   Object.assign(backend.stores, { calls: [], interfere: undefined });
   resetPhone('android', backend.google.sell);
   db = await openTestDatabase();
+  await shelfOf(db, (files = memoryFiles(db)));
 });
 afterEach(() => {
   stop();
@@ -46,12 +47,14 @@ afterEach(() => {
 
 async function launch() {
   stop?.();
-  await attachPremium(db);
+  attachPremium((await startShelf(files)).device);
   stop = watchPremium();
 }
 const buy = () => withBilling((billing) => billing.purchase('premium_yearly'));
 const recheck = () => withBilling((billing) => billing.recheck());
-const cached = () => findRecord(db, 'entitlements', 'entitlement');
+const cached = async () =>
+  JSON.parse((await files.drivers.get('device.db').all('select record from device', []))[0].record)
+    .entitlement;
 
 /** Resolves once the check that `trigger` sets off has been heard. */
 const checkAfter = (trigger) =>
@@ -128,9 +131,10 @@ it.each([
 
 it('gives what was paid for even when the disk is full', async () => {
   await launch();
-  failNextCommit(db);
+  files.cutAfter(0);
   expect(await buy()).toEqual({ ok: true, value: 'purchased' });
-  expect([isPremium(), await cached()]).toEqual([true, undefined]);
+  expect([isPremium(), await cached()]).toEqual([true, null]);
+  files.cutAfter(Infinity);
   await recheck();
   expect((await cached()).isPremium).toBe(true);
 });

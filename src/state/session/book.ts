@@ -1,7 +1,6 @@
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 
-import type { Context } from '../../actions/context';
-import type { Db } from '../../db/database';
+import type { DeviceContext } from '../../actions/context';
 import { now } from '../../platform/clock';
 import { newId } from '../../platform/ids';
 import { followCommits } from '../queries/followCommits';
@@ -10,28 +9,26 @@ import { heldSettings } from '../queries/settings';
 
 export const store = getDefaultStore();
 
-export const contextAtom = atom<Context | null>(null);
+export const contextAtom = atom<DeviceContext | null>(null);
 
 let detach = () => {};
 
-/** Makes an open database the one that screens read and actions write, once `alongside` is done. */
-export async function attachBook(db: Db, ...alongside: Promise<void>[]): Promise<void> {
-  const [holdSettings, holdPlayers] = await Promise.all([
-    heldSettings.load(db),
-    heldPlayers.load(db),
-    ...alongside,
-  ]);
-  if (store.get(contextAtom)?.db === db) return;
-  detach();
-  detach = followCommits(db);
-  holdSettings();
-  holdPlayers();
-  store.set(contextAtom, { db, now, newId });
+/** Reads what every screen needs of a book, and gives the way to make it the one that they use. */
+export async function prepareBook(book: Omit<DeviceContext, 'now' | 'newId'>): Promise<() => void> {
+  const { db } = book;
+  const holds = await Promise.all([heldSettings.load(db), heldPlayers.load(db)]);
+  return () => {
+    if (store.get(contextAtom)?.db === db) return;
+    detach();
+    detach = followCommits(db);
+    for (const hold of holds) hold();
+    store.set(contextAtom, { ...book, now, newId });
+  };
 }
 
-function attached(context: Context | null): Context {
+function attached(context: DeviceContext | null): DeviceContext {
   if (!context) throw new Error('The book is read before it is open');
   return context;
 }
 
-export const useActionContext = (): Context => attached(useAtomValue(contextAtom));
+export const useActionContext = (): DeviceContext => attached(useAtomValue(contextAtom));

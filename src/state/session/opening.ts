@@ -1,11 +1,14 @@
 import { atom, useAtomValue } from 'jotai';
 
 import type { Upgrade } from '../../db/migrate';
-import { openBook, setAsideDamagedBook } from '../../db/open';
+import { storedFiles } from '../../db/open';
+import { Shelf, type Arrival } from '../../db/shelf';
 import { toStorageError, type StorageError } from '../../db/storageError';
+import { newId } from '../../platform/ids';
 import { loadBackups } from '../backup/jobs';
 import { begin, jobAtom } from '../backup/running';
-import { attachBook, contextAtom, store } from './book';
+import { contextAtom, prepareBook, store } from './book';
+import { followDevice, shownIdAtom } from './device';
 import { readHomeEarly } from '../queries/home';
 import { attachPremium } from '../premium/entitlement';
 
@@ -46,17 +49,43 @@ const upgrade: Upgrade = async (connection, version) => {
   }
 };
 
-export async function openAndAttachBook(): Promise<void> {
+async function attach(shelf: Shelf, { bookId, db: opening, at }: Arrival) {
+  let problem: StorageProblem | null = null;
   try {
-    const db = await openBook({ onBlocked: () => store.set(problemAtom, 'blocked'), upgrade });
+    const db = await opening;
+    const [show] = await Promise.all([prepareBook({ shelf, bookId, db }), readHomeEarly(db)]);
     // The book's arrival paints Home, where a subscriber must never glimpse the banner.
-    await attachBook(db, attachPremium(db), readHomeEarly(db));
-    db.onDamage(() => setDamageMet(true));
-    store.set(problemAtom, null);
+    attachPremium(shelf.device);
+    db.onDamage(() => store.get(shownIdAtom) === bookId && setDamageMet(true));
+    show();
   } catch (error) {
-    store.set(problemAtom, toStorageError(error).kind);
+    problem = toStorageError(error).kind;
   }
+  // All in one turn, so that no screen is drawn with one book's name and another's figures.
+  store.set(shownIdAtom, bookId);
+  store.set(problemAtom, problem);
+  setDamageMet(false);
+  if (at) restartScreensAt(at);
 }
+
+let started: Shelf | undefined;
+
+const currentShelf = (): Shelf =>
+  (started ??= new Shelf(
+    storedFiles(() => store.set(problemAtom, 'blocked')),
+    newId,
+    upgrade,
+  ));
+
+export async function openAndAttachBook(shelf = currentShelf()): Promise<void> {
+  started = shelf;
+  followDevice(shelf.device);
+  shelf.onArrival = (arrival) => attach(shelf, arrival);
+  await shelf.start().catch((error: unknown) => store.set(problemAtom, toStorageError(error).kind));
+}
+
+/** Opens another book at an address. If it cannot be opened, the app's root says why. */
+export const switchBook = (bookId: string, at?: string) => currentShelf().switchTo(bookId, at);
 
 export const useDamage = () => useAtomValue(damageAtom);
 
@@ -66,8 +95,5 @@ export const ignoreDamage = () => setDamageMet(false);
 export async function beginNewBook(): Promise<void> {
   // The screens go first, since their database is about to close.
   store.set(problemAtom, 'damaged');
-  await setAsideDamagedBook();
-  setDamageMet(false);
-  restartScreensAt('/settings');
-  await openAndAttachBook();
+  await currentShelf().setAside('/settings');
 }

@@ -111,8 +111,6 @@ async function changeGroup(world) {
 
 /** An action, its input, and what that sets, which is nothing if it must be refused. */
 const SETTINGS = [
-  ['setTheme', { theme: 'dark' }, { theme: 'dark' }],
-  ['setTheme', { theme: 'light' }, { theme: 'light' }],
   ['setCurrency', { currency: ' AED' }, { currency: 'AED' }],
   ['setCurrency', { currency: '₹' }, { currency: '₹' }],
   ['setCurrency', { currency: '12' }],

@@ -1,18 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openTestDatabase, openTestDriver } from '../../../../test/database';
+import { openTestDatabase } from '../../../../test/database';
 import { tapAll } from '../../../../test/gestures';
 import { cachePremium } from '../../../../test/premium';
 import { renderApp } from '../../../../test/renderApp';
 import { readBook, replaceBook } from '../../../db/bulk';
-import { openExpoDriver } from '../../../db/expoDriver';
 import { emptyBook } from '../../../domain/records/collections';
 import { shareFile, shareText } from '../../../platform/sharing';
 import { contextAtom, store } from '../../../state/session/book';
 
 jest.mock('../../../platform/sharing');
-jest.mock('../../../db/expoDriver', () => ({ openExpoDriver: jest.fn() }));
-jest.mocked(openExpoDriver).mockImplementation(async (file) => openTestDriver(file));
 
 test('a round played in the sample never reaches the real book', async () => {
   const { db } = await renderApp();

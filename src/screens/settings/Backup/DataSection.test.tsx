@@ -17,6 +17,7 @@ import {
 
 import { inRecordingOrder } from '../../../../test/backups';
 import { driverOf, failNextCommit, openTestDatabase } from '../../../../test/database';
+import { cachedPremium, cachePremium } from '../../../../test/premium';
 import { renderApp } from '../../../../test/renderApp';
 import { disk, File, filesOnDisk, Paths } from '../../../../test/setup/expo-file-system';
 import { shareSheet } from '../../../../test/setup/expo-sharing';
@@ -163,7 +164,7 @@ test('Delete all data offers a backup, leaves no file, and keeps the subscriptio
   new File(Paths.cache, 'DocumentPicker/left.zip').create({ intermediates: true });
   const db = await openTestDatabase();
   await replaceBook(db, mine);
-  await save(db, create('entitlements', stored('entitlements')));
+  await cachePremium(db);
   await renderApp('/settings', db);
 
   await press('delete-all');
@@ -175,11 +176,7 @@ test('Delete all data offers a backup, leaves no file, and keeps the subscriptio
   await press('confirm');
   await told('All data deleted');
   expect([await readBook(db), filesOnDisk()]).toEqual([emptyBook(), []]);
-  const { installId, isPremium } = stored('entitlements');
-  expect(await findRecord(db, 'entitlements', 'entitlement')).toMatchObject({
-    installId,
-    isPremium,
-  });
+  expect(await cachedPremium(db)).toMatchObject({ isPremium: true });
   await press('safety-copies');
   await told('No safety copies yet');
 });

@@ -5,10 +5,10 @@ import { renderApp } from '../../../../test/renderApp';
 import { readSettings } from '../../../db/queries/settings';
 
 test('the theme is saved', async () => {
-  const { db } = await renderApp('/settings');
+  const { shelf } = await renderApp('/settings');
   await tapId('theme-dark');
   await screen.findByRole('radio', { name: 'Dark', checked: true });
-  expect((await readSettings(db)).theme).toBe('dark');
+  expect(shelf.device.get().theme).toBe('dark');
 });
 
 test('a currency symbol is checked, and then used on Home', async () => {

@@ -4,8 +4,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 import { useWindowDimensions } from 'react-native';
 
-import { setTheme } from '../../../actions/settings';
-import { useSettings } from '../../../state/queries/settings';
+import { setTheme } from '../../../actions/device';
+import { useTheme } from '../../../state/session/device';
 import { useAction } from '../../../state/useAction';
 import { Chips, Segmented } from '../../../ui/Choice';
 import { Notice } from '../../../ui/Notice';
@@ -23,7 +23,7 @@ const themes = () =>
 const ROOM_FOR_SEGMENTS = 300;
 
 export function ThemeSection() {
-  const settings = useSettings();
+  const chosen = useTheme();
   const { run, failure } = useAction(setTheme);
   const describe = useRefusalText();
   const { width, fontScale } = useWindowDimensions();
@@ -33,7 +33,7 @@ export function ThemeSection() {
       <Choice
         label={t`Theme`}
         options={themes()}
-        value={settings.theme}
+        value={chosen}
         onChange={(theme) => run({ theme })}
         testIDPrefix="theme"
       />

@@ -6,25 +6,24 @@ import { act, render, screen } from '@testing-library/react-native';
 import { copiesOnDisk, shown } from '../../../../test/phoneFiles';
 
 import { openTestDriver } from '../../../../test/database';
-import { disk } from '../../../../test/setup/expo-file-system';
-import { temporaryFile } from '../../../../test/storedRecords';
+import { disk, ROOT } from '../../../../test/setup/expo-file-system';
 import { App } from '../../../App';
 import { openExpoDriver } from '../../../db/expoDriver';
-import { whileClosed } from '../../../db/openOnce';
 import { openAndAttachBook } from '../../../state/session/opening';
 
 jest.mock('../../../db/expoDriver', () => ({ openExpoDriver: jest.fn() }));
 
-const file = temporaryFile();
-
-afterEach(() => act(() => whileClosed(async () => {})));
+const pathOf = (file) => `${ROOT}/files/SQLite/${file}`;
 
 test('a phone opens release 1’s database behind a progress bar, once it has room for a copy', async () => {
-  writeFileSync(file(), gunzipSync(readFileSync('test/fixtures/release-1/books.db.gz')));
+  writeFileSync(
+    pathOf('books.db'),
+    gunzipSync(readFileSync('test/fixtures/release-1/books.db.gz')),
+  );
   let commit;
   const mayCommit = new Promise((resolve) => (commit = resolve));
-  jest.mocked(openExpoDriver).mockImplementation(async () => {
-    const driver = openTestDriver(file());
+  jest.mocked(openExpoDriver).mockImplementation(async (file) => {
+    const driver = openTestDriver(pathOf(file));
     const exec = (sql) =>
       sql === 'commit' ? mayCommit.then(() => driver.exec(sql)) : driver.exec(sql);
     return { ...driver, exec };

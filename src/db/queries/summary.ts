@@ -1,0 +1,33 @@
+import type { Summary } from '../../domain/books/device';
+import type { Db } from '../database';
+import { findByIds, selectNumber } from '../read';
+import { readBackupMark, readFirstUse } from './backupMark';
+import { countUnfinishedGames, readUnfinishedGames } from './games';
+import { readSettings } from './settings';
+
+const UNFINISHED_GAMES = 3;
+
+export async function readSummary(db: Db): Promise<Summary> {
+  const [{ currency }, players, games, latest, unfinishedCount, mark, firstUse] = await Promise.all(
+    [
+      readSettings(db),
+      selectNumber(db, 'select count(*) from players where not archived'),
+      selectNumber(db, 'select count(*) from settlements'),
+      readUnfinishedGames(db, UNFINISHED_GAMES),
+      countUnfinishedGames(db),
+      readBackupMark(db),
+      readFirstUse(db),
+    ],
+  );
+  const seated = await findByIds(
+    db,
+    'players',
+    latest.flatMap((game) => game.playerIds),
+  );
+  const names = new Map(seated.map(({ id, name }) => [id, name]));
+  const unfinished = latest.map(({ id, name, type, correctsId, playerIds, updatedAt }) => {
+    const table = playerIds.flatMap((playerId) => names.get(playerId) ?? []);
+    return { id, name, type, correctsId, players: table, updatedAt };
+  });
+  return { currency, players, games, unfinished, unfinishedCount, mark, firstUse };
+}
