@@ -32,9 +32,10 @@ export async function writeBackup({ createdAt, book }: Backup, progress = quietl
 
 /** A book that uses nothing newer than release 1, in that release's records. */
 function asRelease1({ corrections, expenses, fundMovements, ...book }: Book) {
-  const timed = <T extends { day: string }>({ day, ...record }: T) => ({
+  const settledAt = new Map(book.settlements.map((one) => [one.gameId, one.settledAt]));
+  const timed = <T extends { day: string; gameId?: string | null }>({ day, ...record }: T) => ({
     ...record,
-    date: dateOf(day).getTime(),
+    date: settledAt.get(record.gameId ?? '') ?? dateOf(day).getTime(),
   });
   const startOf = new Map(book.games.map(({ id, startedAt }) => [id, startedAt]));
   const fields = `id type state playerIds firstDealerId groupId rules reopened winnerIds startedAt endedAt updatedAt`;
