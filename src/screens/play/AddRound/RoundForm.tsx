@@ -122,6 +122,6 @@ function Rows({ game, table, saved, pad, height }: RowsProps) {
 const styles = StyleSheet.create((theme) => ({
   bleed: { marginHorizontal: -theme.space.lg, marginBottom: -theme.space.lg },
   sides: { paddingRight: theme.space.sm, paddingBottom: theme.space.sm },
-  sideNotice: { paddingLeft: theme.space.sm },
+  sideNotice: { paddingLeft: theme.space.md, paddingRight: theme.space.sm },
   sideKeys: { width: '34%' },
 }));

@@ -11,6 +11,8 @@ import { useEffects, type Edited } from './useEffects';
 
 /** More players than this share lines. */
 const MOST_LINES = 3;
+/** The longest change of money that leaves a name room in half a line. */
+const LETTERS_IN_HALF = 19;
 /** Past this share of the window it scrolls, and leaves the rest to the form. */
 const MOST_OF_WINDOW = 0.3;
 
@@ -24,8 +26,14 @@ export function BriefEffects(edited: Edited) {
   ];
   if (changed.length === 0 && sums === '' && notes.length === 0) return null;
 
-  const sharesLines = changed.length > MOST_LINES && fontScale <= 1;
-  const type = { variant: 'figureSmall', maxFontSizeMultiplier: 1.3, style: styles.type } as const;
+  const sharesLines =
+    changed.length > MOST_LINES &&
+    changed.every(({ money }) => money.text.length * fontScale <= LETTERS_IN_HALF);
+  const type = {
+    variant: 'figureSmall',
+    maxFontSizeMultiplier: 1.3,
+    style: styles.type(sharesLines),
+  } as const;
   return (
     <ScrollView
       {...SCROLL_PROPS}
@@ -43,7 +51,7 @@ export function BriefEffects(edited: Edited) {
             style={[styles.player, sharesLines && !total.hasChanged && styles.half]}
           >
             <View style={styles.name}>
-              <SeatName {...type} tone="muted" playerId={playerId} letters={6} />
+              <SeatName {...type} tone="muted" playerId={playerId} letters={sharesLines ? 4 : 9} />
             </View>
             {total.hasChanged && (
               <Text {...type} testID={total.testID}>
@@ -71,13 +79,15 @@ const styles = StyleSheet.create((theme) => ({
   frame: {
     flexGrow: 0,
     flexShrink: 0,
+    marginHorizontal: -theme.space.sm,
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors.brassTint,
   },
-  content: { paddingHorizontal: 10, paddingVertical: theme.space.xs },
+  content: { paddingHorizontal: theme.space.sm, paddingVertical: theme.space.xs },
   players: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   player: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, width: '100%' },
-  half: { width: '48%' },
-  name: { flex: 1, flexDirection: 'row', minWidth: 36 },
-  type: { fontSize: 14, lineHeight: 16 },
+  half: { width: '48.5%', columnGap: 2 },
+  name: { flex: 1, flexDirection: 'row', minWidth: 32 },
+  type: (isDense: boolean) =>
+    isDense ? { fontSize: 13, lineHeight: 16 } : { fontSize: 15, lineHeight: 19 },
 }));

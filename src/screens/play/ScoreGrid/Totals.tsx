@@ -20,7 +20,7 @@ import { MARGIN } from './RoundRow';
 import { seatNote } from './words';
 
 const GAP_BETWEEN_TOTALS = 7;
-const LARGEST = { roomy: 54, tight: 34 };
+const LARGEST = { roomy: 54, tight: 32 };
 
 interface Props {
   log: GameLog;
@@ -80,10 +80,7 @@ const Total = memo(function Total({ playerId, place, total, isIn, note, ...look 
   const color = usePlayerColor(playerId);
   // An amount cannot wrap, so its type gives way.
   const fittingSize = look.column / (longestWord(note) * LETTER_EM);
-  const noteSize = Math.max(
-    10,
-    Math.min(look.size > LARGEST.tight ? 17 : 14, Math.floor(fittingSize)),
-  );
+  const noteSize = Math.max(10, Math.min(look.column > 80 ? 17 : 14, Math.floor(fittingSize)));
   return (
     <View
       accessible
@@ -119,7 +116,15 @@ const Total = memo(function Total({ playerId, place, total, isIn, note, ...look 
 });
 
 const styles = StyleSheet.create((theme) => ({
-  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 0, borderRadius: 0 },
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 0,
+    paddingHorizontal: 2,
+    paddingTop: 6,
+    paddingBottom: 0,
+    borderRadius: 0,
+  },
   underColumns: { paddingLeft: MARGIN },
   total: (across: number) => ({
     // Just under its share, so that rounding never wraps the last of a line.
@@ -130,10 +135,9 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     justifyContent: 'center',
     marginHorizontal: 1,
-    marginBottom: theme.space.xs,
+    marginBottom: 2,
     padding: 2,
-    borderBottomLeftRadius: theme.radius.tag,
-    borderBottomRightRadius: theme.radius.tag,
+    borderRadius: theme.radius.tag,
     backgroundColor: theme.colors.feltDeep,
   },
   type: (fontSize: number) => ({ fontSize, lineHeight: Math.round(fontSize * 1.15) }),

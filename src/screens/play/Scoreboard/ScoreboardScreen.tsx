@@ -35,12 +35,13 @@ export function ScoreboardScreen({ route }: ScreenProps<'Scoreboard'>) {
 /** When it began tells it from another unfinished game of the same table. */
 function subtitleOf(log: GameLog, money: Money): string {
   const { game } = log;
-  return factLine(
+  const facts = [
     typeBesideName(game),
     game.backdated || isCopy(game) ? dateText(game.day) : begunText(game),
     potText(log, money),
     game.state === 'ended' ? t`Ended` : !isCopy(game) && (limitText(game) ?? dealsText(game)),
-  );
+  ];
+  return factLine(...facts.map((fact) => fact && fact.replace(/ /g, '\u00a0')));
 }
 
 function Scoreboard({ log }: { log: GameLog }) {

@@ -26,10 +26,10 @@ export function layOut(width: number, height: number, { players, ...longest }: C
   const figureEms = Math.max(2, longest.digits) * DIGIT_EM;
   const figure = isStacked
     ? within(24, room.across / figureEms, room.down * 0.5)
-    : within(20, (room.across * 0.38) / figureEms, room.down * 0.78);
+    : within(20, (room.across * (longest.digits > 4 ? 0.46 : 0.38)) / figureEms, room.down * 0.78);
   const rank = within(26, room.down * 0.34, 40);
   const nameRoom = room.across - rank - RANK_GAP - (isStacked ? 0 : figure * figureEms + RANK_GAP);
-  const nameEms = within(5, longest.letters, 10) * LETTER_EM;
+  const nameEms = within(5, longest.letters, isStacked ? 14 : 10) * LETTER_EM;
   const name = within(22, nameRoom / nameEms, room.down * (isStacked ? 0.22 : 0.48));
   const details = within(14, Math.min(room.down * 0.22, nameRoom / 9), 26);
   const letters = Math.floor(nameRoom / (name * LETTER_EM));
