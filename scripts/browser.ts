@@ -10,29 +10,42 @@ function distribution(): string | undefined {
   return /^ID="?(\w+)/m.exec(readFileSync('/etc/os-release', 'utf8'))?.[1];
 }
 
-function usualPlaces(): string[] {
-  const { PATH = '', PROGRAMFILES, LOCALAPPDATA, 'PROGRAMFILES(X86)': X86 } = process.env;
-  const onPath = (command: string) => PATH.split(delimiter).map((dir) => join(dir, command));
+const onPath = (command: string) =>
+  (process.env.PATH ?? '').split(delimiter).map((dir) => join(dir, command));
+
+function onWindows(...path: string[]): string[] {
+  const { PROGRAMFILES, LOCALAPPDATA, 'PROGRAMFILES(X86)': X86 } = process.env;
+  return [PROGRAMFILES, X86, LOCALAPPDATA].flatMap((dir) => (dir ? [join(dir, ...path)] : []));
+}
+
+function chromePlaces(): string[] {
   return [
     ...['chromium', 'google-chrome', 'google-chrome-stable'].flatMap(onPath),
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
     '/Applications/Chromium.app/Contents/MacOS/Chromium',
-    ...[PROGRAMFILES, X86, LOCALAPPDATA].flatMap((dir) =>
-      dir ? [join(dir, 'Google', 'Chrome', 'Application', 'chrome.exe')] : [],
-    ),
+    ...onWindows('Google', 'Chrome', 'Application', 'chrome.exe'),
     chromium.executablePath(),
     // On Ubuntu this name is a stub that only asks for a snap.
     ...(distribution() === 'ubuntu' ? [] : onPath('chromium-browser')),
   ];
 }
 
-/** The Chrome or Chromium named by CHROME_PATH, or else the first one installed. */
-export function findBrowser(): string | undefined {
-  const chosen = process.env.CHROME_PATH;
-  if (!chosen) return usualPlaces().find((path) => existsSync(path));
-  if (!existsSync(chosen)) throw new Error(`CHROME_PATH names ${chosen}, which does not exist.`);
+/** The program that the variable names, or else the first one installed. */
+function findProgram(variable: string, usualPlaces: string[]): string | undefined {
+  const chosen = process.env[variable];
+  if (!chosen) return usualPlaces.find((path) => existsSync(path));
+  if (!existsSync(chosen)) throw new Error(`${variable} names ${chosen}, which does not exist.`);
   return chosen;
 }
+
+export const findBrowser = () => findProgram('CHROME_PATH', chromePlaces());
+
+export const findFirefox = () =>
+  findProgram('FIREFOX_PATH', [
+    ...['firefox-esr', 'firefox'].flatMap(onPath),
+    '/Applications/Firefox.app/Contents/MacOS/firefox',
+    ...onWindows('Mozilla Firefox', 'firefox.exe'),
+  ]);
 
 function installFromDebian(): void {
   const asRoot = (...command: string[]) =>
