@@ -33,6 +33,8 @@ export const TOUR = Object.entries({
   '/ledger/settle-up': 'transfer-0',
   '/ledger/opening': 'save-balances',
   '/welfare': 'deposit',
+  '/statement': 'statement-player',
+  [`/statement?of=${settled.playerIds[0]}`]: 'working-closing',
   '/history': 'history-game',
   [`/history/${settled.id}`]: 'net-0',
   '/result': 'save-result',
@@ -84,6 +86,7 @@ const DETOURS = {
     '/ledger/settle-up share-transfers mark-paid-0 undo-0 paid-by-0 method-upi upi-0 close-sheet settle-present empty-state',
     '/ledger/opening save-balances error',
     '/welfare share-statement by-month close-sheet deposit close-sheet withdraw close-sheet',
+    '/statement period-before choose-period term-dates term-financialYear send-statement send-text statement-of statement-of-fund working-spent',
     '/welfare welfare-withdrawal remove-entry cancel edit-entry save-entry',
   ],
   'history, settings and premium': [
@@ -107,7 +110,7 @@ const IN_A_NEW_BOOK = [
   '/new start-game error',
   ...[
     ...['/players', '/groups', '/ledger', '/ledger/payment', '/ledger/settle-up', '/welfare'],
-    ...['/history', '/stats', '/game/x'],
+    ...['/statement', '/history', '/stats', '/game/x'],
   ].map((address) => `${address} empty-state`),
 ];
 

@@ -18,6 +18,8 @@ export interface DayRange {
   to: Day;
 }
 
+export const EVERY_DAY: DayRange = { from: FIRST_DAY, to: LAST_DAY };
+
 /** Its days are the last thirty, from which `custom` starts. */
 export const allTime = (now: number): Period => ({
   preset: 'all',
@@ -31,7 +33,7 @@ export function daysOf({ preset, days: [one, other] }: Period, now: number): Day
     to: dayOf(last),
   });
   return {
-    all: { from: FIRST_DAY, to: LAST_DAY },
+    all: EVERY_DAY,
     week: upTo(now, (last) => subDays(last, 6)),
     month: upTo(now, startOfMonth),
     lastMonth: upTo(subDays(startOfMonth(now), 1), startOfMonth),
@@ -42,7 +44,10 @@ export function daysOf({ preset, days: [one, other] }: Period, now: number): Day
 }
 
 /** The days to search. A wrong clock can date a record ahead, so today takes in all after it. */
-export function rangeOf(period: Period, now: number): DayRange {
-  const { from, to } = daysOf(period, now);
-  return { from, to: to < dayOf(now) ? to : LAST_DAY };
-}
+export const daysToSearch = ({ from, to }: DayRange, today: Day): DayRange => ({
+  from,
+  to: to < today ? to : LAST_DAY,
+});
+
+export const rangeOf = (period: Period, now: number): DayRange =>
+  daysToSearch(daysOf(period, now), dayOf(now));

@@ -23,6 +23,7 @@ import { SettingsScreen } from './settings/Settings/SettingsScreen';
 import { SettleUpScreen } from './money/SettleUp/SettleUpScreen';
 import { SettlementScreen } from './play/Settlement/SettlementScreen';
 import { StandingsScreen } from './play/Standings/StandingsScreen';
+import { StatementScreen } from './money/Statement/StatementScreen';
 import { StatsScreen } from './stats/StatsScreen';
 import { WelfareScreen } from './money/Welfare/WelfareScreen';
 
@@ -51,6 +52,7 @@ export const LATER_SCREENS = {
   SettleUp: SettleUpScreen,
   OpeningBalances: OpeningBalancesScreen,
   Welfare: WelfareScreen,
+  Statement: StatementScreen,
   History: HistoryScreen,
   GameDetail: GameDetailScreen,
   Result: ResultScreen,

@@ -24,6 +24,7 @@ const screens = {
   SettleUp: 'ledger/settle-up',
   OpeningBalances: 'ledger/opening',
   Welfare: 'welfare',
+  Statement: 'statement',
   History: 'history',
   GameDetail: 'history/:gameId',
   Result: 'result',
@@ -49,6 +50,7 @@ const PARENTS: Partial<Record<string, RouteName>> = {
   Expense: 'Ledger',
   SettleUp: 'Ledger',
   OpeningBalances: 'Ledger',
+  Statement: 'Ledger',
   GameDetail: 'History',
   Result: 'History',
 };

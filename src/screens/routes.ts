@@ -26,6 +26,8 @@ export type Routes = {
   SettleUp: { playerIds?: string } | undefined;
   OpeningBalances: undefined;
   Welfare: undefined;
+  /** `of` is `book`, `fund` or a player's id. With no days, it is this month's. */
+  Statement: { of?: string; from?: string; to?: string } | undefined;
   History: undefined;
   GameDetail: { gameId: string };
   /** Enters a past game, with the table of the result `afterId` if given, or corrects `gameId`. */

@@ -76,11 +76,11 @@ const WELFARE_KINDS = {
   correction: msg`Correction`,
 };
 
-export const welfareKindName = (kind: WelfareEntry['kind']): string =>
-  appI18n._(WELFARE_KINDS[kind]);
+export const welfareKindName = (kind: WelfareEntry['kind'], i18n = appI18n): string =>
+  i18n._(WELFARE_KINDS[kind]);
 
 /** The reason that was typed, or the game that the entry came from. */
-export function welfareLineText(line: WelfareLine): string {
-  if (line.kind === 'correction') return correctionText(line);
-  return line.kind === 'collection' ? gameText(line) : line.reason;
+export function welfareLineText(line: WelfareLine, i18n = appI18n): string {
+  if (line.kind === 'correction') return correctionText(line, i18n);
+  return line.kind === 'collection' ? gameText(line, i18n) : line.reason;
 }

@@ -270,6 +270,15 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   editFundMovement: [1, inTurn(fundEntry, edit)],
   removeDeposit: [1, inTurn(fundEntry, 'remove-entry confirm')],
   shareCsv: [1, inTurn(reaching('by-month', deposit), 'share-statement export-csv')],
+  Statement: [
+    1,
+    inTurn(
+      ledger,
+      'menu menu-statement',
+      oneOf('period-before period-after', 'choose-period term-(year|financialYear)'),
+      'send-statement send-text statement-(player|fund) send-statement send-(text|csv|entries)',
+    ),
+  ],
 
   voidGame: [1, voidGame],
   redateRecord: [1, inTurn(entry('correction', voidGame), 'edit-entry entry-day save-entry')],

@@ -1,5 +1,5 @@
 import { outcomeOf } from '../../src/domain/settlement/outcome';
-import { type Reckoning, sum } from './reckoning';
+import { reckon, type Reckoning, sum } from './reckoning';
 import { type Item, itemsAt, type View } from './view';
 
 /** What was shown, and then each value that would be right. */
@@ -41,6 +41,16 @@ function outcomeOn(r: Reckoning, view: View) {
 
 export const nightOn = (r: Reckoning, { params }: View) =>
   r.counted().filter(({ gameId }) => r.gameOf(gameId)?.day === r.gameOf(params.gameId)?.day);
+
+/** The book as it stood at the end of the period that a statement shows. */
+export function atTheClose({ book }: Reckoning, { params }: View) {
+  const upTo = (entries) => entries.filter(({ day }) => !params.to || day <= params.to);
+  return reckon({
+    ...book,
+    ledgerEntries: upTo(book.ledgerEntries),
+    welfareEntries: upTo(book.welfareEntries),
+  });
+}
 
 /** The players' rows of the preview that is open. */
 export function previewOn(r: Reckoning, view: View) {
@@ -95,6 +105,17 @@ const FIGURES: Record<string, Figure> = {
       r.amountsIn(text)[0],
       Math.max(r.toCollect(), r.toPayOut()),
     ],
+
+  'closing-(toCollect|toPayOut|fund|cash)': amount((r, view, name) => atTheClose(r, view)[name]()),
+  'closing-balance': (text, r, view) => [
+    r.balanceIn(text),
+    atTheClose(r, view).balanceOf(view.params.of),
+  ],
+  'statement-fund': amount((r, view) => atTheClose(r, view).fund()),
+  'statement-player': (text, r, view) => [
+    r.balanceIn(text.match(/\b(?:(?:owes|gets) \D*[\d,.]+|settled)/)[0]),
+    ...r.namedIn(text).map(atTheClose(r, view).balanceOf),
+  ],
 
   'entry-(settlement|payment|expense|adjustment|correction)'(text, r, { params }, kind) {
     const ids = params.playerId ? [params.playerId] : r.namedIn(text);

@@ -1,4 +1,4 @@
-import { agrees, type Comparison, nightOn, previewOn } from './figures';
+import { agrees, atTheClose, type Comparison, nightOn, previewOn } from './figures';
 import { type Reckoning, sum } from './reckoning';
 import type { View } from './view';
 
@@ -22,6 +22,16 @@ const totals = (text: string, r: Reckoning, { params }: View): Comparison[] =>
     ...ids.map((id) => r.totalOf(params.gameId, id)),
   ]);
 
+/** A statement's first paragraph says where its player, the fund or the whole book stands. */
+function standingIn(text: string, r: Reckoning, of = 'book'): Comparison[] {
+  const heading = text
+    .split('\n\n')
+    .find((part) => /\*(Rummy statement|Welfare fund)\*/.test(part));
+  const sums = { book: [r.toCollect(), r.toPayOut()], fund: [r.fund(), r.cash()] }[of];
+  if (!sums) return [[r.balanceIn(heading), r.balanceOf(of)]];
+  return [[r.amountsIn(heading).join(), sums.map(Math.abs).join()]];
+}
+
 /** By the testID of the button that shares. */
 const MESSAGES: Record<string, (text: string, r: Reckoning, view: View) => Comparison[]> = {
   remind: (text, r, { params }) => [[r.amountsIn(text)[0], r.balanceOf(params.playerId)]],
@@ -32,11 +42,8 @@ const MESSAGES: Record<string, (text: string, r: Reckoning, view: View) => Compa
       ...lines.map((line) => [r.balanceIn(line), ...r.namedIn(line).map(r.balanceOf)]),
     ];
   },
-  'share-statement'(text, r, { params }) {
-    const [heading] = text.split('\n\n');
-    if (params.playerId) return [[r.balanceIn(heading), r.balanceOf(params.playerId)]];
-    return [[r.amountsIn(heading).join(), [r.fund(), r.cash()].map(Math.abs).join()]];
-  },
+  'share-statement': (text, r, { params }) => standingIn(text, r, params.playerId ?? 'fund'),
+  'send-text': (text, r, view) => standingIn(text, atTheClose(r, view), view.params.of),
   'share-transfers'(text, r, { items }) {
     const ticks = items.filter(({ role }) => role === 'checkbox');
     const present = ticks

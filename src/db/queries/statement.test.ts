@@ -3,9 +3,10 @@ import { scorekeeper } from '../../../test/scorekeeper';
 import { recordOpeningBalances, writeOff } from '../../actions/adjustments';
 import { recordPayment } from '../../actions/payments';
 import { lineText } from '../../text/ledger';
+import { EVERY_DAY } from '../../domain/periods';
 import { generateSeason } from '../../domain/sample/season';
 import { replaceBook } from '../bulk';
-import { readLinesAfter, readStatement, readWelfareLines } from './statement';
+import { readStatement, readWelfareLines, walkLines } from './statement';
 
 test('each side of each record has its own words and running balance', async () => {
   const { db, at, run, settled } = await scorekeeper();
@@ -56,8 +57,8 @@ test('pages join up to the whole list, running balances included', async () => {
 
 test.each([
   ['a player’s entries', (db) => readStatement(db, 'a', 30)],
-  ['a player’s export', (db) => readLinesAfter(db, 'a', [], 30)],
-  ['everyone’s export', (db) => readLinesAfter(db, null, [], 30)],
+  ['a player’s export', (db) => walkLines(db, { ...EVERY_DAY, playerId: 'a' }, [], jest.fn())],
+  ['everyone’s export', (db) => walkLines(db, { ...EVERY_DAY, playerId: null }, [], jest.fn())],
   ['the fund’s entries', (db) => readWelfareLines(db, 30)],
 ])('a page of %s is read in index order, and so stops at its limit', async (_, read) => {
   const db = await openTestDatabase();

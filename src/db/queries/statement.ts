@@ -1,19 +1,22 @@
-import { FIRST_DAY, LAST_DAY, type Day } from '../../domain/days';
-import type {
-  EntryLine,
-  StatementLine,
-  WelfareLine,
-  WelfareMonth,
-} from '../../domain/ledger/statement';
-import { paise } from '../../domain/money/paise';
+import type { Day } from '../../domain/days';
+import type { StatementLine, WelfareLine, WelfareMonth } from '../../domain/ledger/statement';
+import { negate, paise } from '../../domain/money/paise';
+import { EVERY_DAY, type DayRange } from '../../domain/periods';
+import type { PlayerFigures } from '../../domain/statement/figures';
 import type { Db } from '../database';
 import { selectNumber, selectRecords, selectRows } from '../read';
 import { readAgainst } from './against';
 import { readBooked } from './booked';
-import { readDatedAccounts } from './ledger';
 
 /** How SQLite spells "no limit". */
 const ALL = -1;
+/** The screen has its turn while SQLite reads, so each slice must be a few frames' work at most. */
+const LINES_A_SLICE = 500;
+
+interface LineFilter extends DayRange {
+  /** Null is everyone. */
+  playerId: string | null;
+}
 
 /** A quote in a typed name is escaped, so only an alteration itself can match these. */
 const GAME_OF_LINE = `games.type as gameType, games.name as gameName, games.kind as gameKind,
@@ -51,23 +54,39 @@ export function placeAfter(shown: readonly { day: Day }[], start: Day): [day: Da
   return [day, offset];
 }
 
-export const countLines = (db: Db, playerId: string | null) =>
-  selectNumber(db, `select count(*) from ledgerEntries e where ${seenOf(playerId)}`, [playerId]);
-
-/** A slice of a player's entries, or with null of everyone's, the earliest first. */
-export const readLinesAfter = (
-  db: Db,
-  playerId: string | null,
-  read: readonly { day: Day }[],
-  limit: number,
-) =>
-  selectRows<EntryLine>(
+export const countLines = (db: Db, { playerId, from, to }: LineFilter) =>
+  selectNumber(
     db,
-    `select ${ENTRY_LINE} from ledgerEntries e ${JOIN_SOURCES}
-     where ${seenOf(playerId)} and e.day >= ?
-     order by e.day, e.isOpening desc, e.seq, e.rowid limit ?, ?`,
-    [playerId, ...placeAfter(read, FIRST_DAY), limit],
+    `select count(*) from ledgerEntries e where ${seenOf(playerId)} and e.day between ? and ?`,
+    [playerId, from, to],
   );
+
+/** Gives the entries a slice at a time, the earliest first, with balances that run from `openings`. */
+export async function walkLines(
+  db: Db,
+  { playerId, from, to }: LineFilter,
+  openings: readonly PlayerFigures[],
+  onSlice: (lines: StatementLine[]) => void,
+) {
+  const balances = new Map(openings.map((player) => [player.playerId, negate(player.opening)]));
+  const read: { day: Day }[] = [];
+  for (;;) {
+    const lines = await selectRows<StatementLine>(
+      db,
+      `select ${ENTRY_LINE} from ledgerEntries e ${JOIN_SOURCES}
+       where ${seenOf(playerId)} and e.day <= ? and e.day >= ?
+       order by e.day, e.isOpening desc, e.seq, e.rowid limit ?, ?`,
+      [playerId, to, ...placeAfter(read, from), LINES_A_SLICE],
+    );
+    for (const line of lines) {
+      line.balance = paise((balances.get(line.playerId) ?? 0) + line.amount);
+      balances.set(line.playerId, line.balance);
+      read.push({ day: line.day });
+    }
+    if (lines.length > 0) onSlice(lines);
+    if (lines.length < LINES_A_SLICE) return;
+  }
+}
 
 /** A player's entries, the latest first, after those `shown`. */
 export async function readStatement(
@@ -75,32 +94,24 @@ export async function readStatement(
   playerId: string,
   count: number,
   shown: readonly StatementLine[] = [],
+  { from, to } = EVERY_DAY,
 ) {
   const lines = await selectRows<StatementLine>(
     db,
-    `select ${ENTRY_LINE}, balances.balance from ledgerEntries e ${JOIN_SOURCES}
+    `select ${ENTRY_LINE}, balances.balance - (
+       select total(amount) from ledgerEntries where amount <> 0 and playerId = ? and day > ?
+     ) as balance from ledgerEntries e ${JOIN_SOURCES}
      left join balances on balances.playerId = e.playerId
-     where ${seenOf(playerId)} and e.day <= ? ${LATEST_FIRST} limit ?, ?`,
-    [playerId, ...placeAfter(shown, LAST_DAY), count],
+     where ${seenOf(playerId)} and e.day between ? and ? ${LATEST_FIRST} limit ?, ?`,
+    [playerId, to, playerId, from, ...placeAfter(shown, to), count],
   );
-  // Every line arrives with today's balance, which is wound back by the lines above it.
+  // Every line arrives with the closing balance, which is wound back by the lines above it.
   let above = shown.at(-1);
   for (const line of lines) {
     if (above) line.balance = paise(above.balance - above.amount);
     above = line;
   }
   return lines;
-}
-
-/** How many of a player's latest entries it takes to show every one that is open. */
-export async function countOpenEntries(db: Db, playerId: string) {
-  const [{ openSince = null } = {}] = await readDatedAccounts(db, playerId);
-  if (openSince === null) return 0;
-  return selectNumber(
-    db,
-    `select count(*) from ledgerEntries where playerId = ? and amount <> 0 and day >= ?`,
-    [playerId, openSince],
-  );
 }
 
 /** A ledger record, with the latest of the games that it counts against or corrects. */
@@ -120,14 +131,19 @@ export async function readSource(db: Db, id: string, limit: number) {
 }
 
 /** The fund's entries, the latest first, after those `shown`. */
-export const readWelfareLines = (db: Db, count = ALL, shown: readonly WelfareLine[] = []) =>
+export const readWelfareLines = (
+  db: Db,
+  count = ALL,
+  shown: readonly WelfareLine[] = [],
+  { from, to } = EVERY_DAY,
+) =>
   selectRows<WelfareLine>(
     db,
     `select e.id, e.seq, e.kind, e.gameId, e.sourceId, e.amount, e.reason, e.day,
        ${GAME_OF_LINE}
      from welfareEntries e ${JOIN_GAME}
-     where e.day <= ? order by e.day desc, e.seq desc limit ?, ?`,
-    [...placeAfter(shown, LAST_DAY), count],
+     where e.day between ? and ? order by e.day desc, e.seq desc limit ?, ?`,
+    [from, ...placeAfter(shown, to), count],
   );
 
 /** Totals by month, the latest first. */

@@ -38,6 +38,11 @@ export interface StatementLine extends EntryLine {
 
 export type WelfareLine = WelfareEntry & GameOfLine;
 
+export interface FundLine extends WelfareLine {
+  /** The fund after it. */
+  balance: Paise;
+}
+
 export interface WelfareMonth {
   /** That of the month's first entry. */
   day: Day;

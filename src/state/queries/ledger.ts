@@ -1,11 +1,8 @@
-import type { OnProgress } from '../../actions/exportGames';
-import { ledgerCsv } from '../../actions/exportLedger';
 import type { Db } from '../../db/database';
 import { readBooked } from '../../db/queries/booked';
 import { readEntries, readExpenses, type EntryFilter } from '../../db/queries/entries';
 import { readAccounts, readDatedAccounts } from '../../db/queries/ledger';
 import {
-  countOpenEntries,
   readSource,
   readStatement,
   readWelfareLines,
@@ -15,15 +12,9 @@ import { readFund, readOpeningGap } from '../../db/queries/welfare';
 import { cashInHand } from '../../domain/ledger/account';
 import type { WelfareLine } from '../../domain/ledger/statement';
 import type { DayRange } from '../../domain/periods';
-import type { Voice } from '../../text/voice';
-import { shareCsv } from '../shareCsv';
-import { useActionContext } from '../session/book';
 import { defineRead, usePages, useRead } from './useRead';
 
 export type { EntryFilter };
-
-/** A shared statement has every open entry, and at least this many. */
-const FEWEST_SHARED = 15;
 
 async function readPosition(db: Db) {
   const [fund, accounts] = await Promise.all([readFund(db), readAccounts(db)]);
@@ -62,20 +53,3 @@ export const useSource = (id: string, limit: number) => useRead(source, id, limi
 /** The record that a form edits. Null with no id, or if it is gone. */
 export const useBooked = (id: string | undefined) => useRead(booked, id ?? null);
 export const useOpeningGap = () => useRead(openingGap);
-
-/** Reads that run only when something is shared. Each gives the earliest line first. */
-export function useLedgerExport() {
-  const { db } = useActionContext();
-  return {
-    async shareLedgerCsv(playerId: string | null, nameOf: Voice['nameOf'], onProgress: OnProgress) {
-      const name = playerId === null ? 'rummy-ledger' : 'rummy-statement';
-      const data = await ledgerCsv(db, playerId, nameOf, onProgress);
-      await shareCsv(name, data);
-    },
-    async recentStatement(playerId: string) {
-      const limit = Math.max(FEWEST_SHARED, await countOpenEntries(db, playerId));
-      return (await readStatement(db, playerId, limit)).reverse();
-    },
-    welfare: async () => (await readWelfareLines(db)).reverse(),
-  };
-}

@@ -1,5 +1,4 @@
-import type { GameOfLine, StatementLine, WelfareLine } from '../../domain/ledger/statement';
-import { paise, ZERO } from '../../domain/money/paise';
+import type { FundLine, GameOfLine, StatementLine } from '../../domain/ledger/statement';
 import type { Voice } from '../voice';
 import type { Rows } from './csv';
 import { CSV_GAME_TYPES, rupees } from './cellsForCsv';
@@ -76,21 +75,16 @@ export const ledgerRow = (line: StatementLine, nameOf: Voice['nameOf']): Rows[nu
   line.gameId,
 ];
 
-/** `lines` are all that the fund has, the earliest first. */
-export function welfareRows(lines: readonly WelfareLine[]): Rows {
-  let fund = ZERO;
+export function welfareRows(lines: readonly FundLine[]): Rows {
   return [
     ['Date', 'Kind', 'Details', 'Amount', 'Fund', 'Game'],
-    ...lines.map((line) => {
-      fund = paise(fund + line.amount);
-      return [
-        line.day,
-        FUND_KINDS[line.kind],
-        line.kind === 'collection' || line.kind === 'correction' ? gameDetails(line) : line.reason,
-        rupees(line.amount),
-        rupees(fund),
-        line.gameId,
-      ];
-    }),
+    ...lines.map((line) => [
+      line.day,
+      FUND_KINDS[line.kind],
+      line.kind === 'collection' || line.kind === 'correction' ? gameDetails(line) : line.reason,
+      rupees(line.amount),
+      rupees(line.balance),
+      line.gameId,
+    ]),
   ];
 }

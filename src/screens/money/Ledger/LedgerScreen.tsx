@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
@@ -26,13 +27,13 @@ import { IconButton } from '../../../ui/IconButton';
 import { List } from '../../../ui/List';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
-import { SectionTitle } from '../../../ui/Section';
 import type { ScreenProps } from '../../routes';
 import { ButtonRow } from '../../../ui/ButtonRow';
+import { EntriesTitle } from '../EntriesTitle';
 import { EntryMark } from '../EntryMark';
 import { Figures } from '../../../ui/Figures';
 import { StatementRow, useLineOpener } from '../StatementRow';
-import { useLedgerCsv } from '../useLedgerCsv';
+import { useAccountShare } from '../useAccountShare';
 import { ShareButton } from '../../shared/ShareButton';
 import { AccountRow, type PlayerAccount } from './AccountRow';
 import { EVERY_ENTRY, useEntrySearch } from './useEntrySearch';
@@ -83,7 +84,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
   const [filter, setFilter] = useState<Filter>('open');
   const opener = useLineOpener();
   const money = useMoney();
-  const csv = useLedgerCsv(null);
+  const share = useAccountShare({ of: 'book' });
   // The list reports its end anew for each array that it is given.
   const items = useMemo(
     () =>
@@ -98,7 +99,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
   const enterOpeningBalances = () => navigation.navigate('OpeningBalances');
 
   function renderRow(item: Item) {
-    if (item === 'entries') return <SectionTitle title={t`Entries`} />;
+    if (item === 'entries') return <EntriesTitle of="book" />;
     if (item === 'allSquare') {
       const mark = <EntryMark icon={Check} size={36} />;
       return (
@@ -176,18 +177,25 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
                 onPress: enterOpeningBalances,
               },
               {
+                label: t`Statement`,
+                hint: t`For a month, a year or any dates`,
+                icon: FileText,
+                testID: 'menu-statement',
+                onPress: () => navigation.navigate('Statement'),
+              },
+              {
                 label: t`Export as CSV`,
                 hint: t`Every entry, for a spreadsheet`,
                 icon: FileSpreadsheet,
                 testID: 'export-csv',
-                onPress: csv.share,
+                onPress: share.everyEntry,
               },
             ]}
           />
         </>
       }
       footer={
-        csv.progress ||
+        share.progress ||
         (!search.isOpen &&
           (lines.length === 0 ? (
             <Button

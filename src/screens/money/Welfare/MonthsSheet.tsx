@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { paise } from '../../../domain/money/paise';
+import { termAround } from '../../../domain/statement/period';
 import { useWelfareMonths } from '../../../state/queries/ledger';
 import { useMoney } from '../../../state/queries/settings';
 import { monthYearText } from '../../../text/months';
@@ -10,12 +11,14 @@ import { Paper } from '../../../ui/Paper';
 import { Row } from '../../../ui/Row';
 import { Sheet } from '../../../ui/Sheet';
 import { netTone } from '../../../ui/tone';
+import { useAppNavigation } from '../../routes';
 
 const FIRST_MONTHS = 12;
 
 const inAndOut = (added: string, taken: string) => t`In ${added} · Out ${taken}`;
 
 export function MonthsSheet({ onClose }: { onClose: () => void }) {
+  const navigation = useAppNavigation();
   const months = useWelfareMonths();
   const [limit, setLimit] = useState(FIRST_MONTHS);
   const money = useMoney();
@@ -30,6 +33,12 @@ export function MonthsSheet({ onClose }: { onClose: () => void }) {
             subtitle={inAndOut(money.format(added), money.format(taken))}
             value={money.net(paise(added - taken))}
             valueTone={netTone(added - taken)}
+            chevron
+            testID="fund-month"
+            onPress={() => {
+              onClose();
+              navigation.navigate('Statement', { of: 'fund', ...termAround('month', day) });
+            }}
           />
         ))}
       </Paper>

@@ -1,48 +1,26 @@
 import { t } from '@lingui/core/macro';
-import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { useState } from 'react';
 
-import { welfareKindName, welfareLineText } from '../../../text/ledger';
-import { type WelfareLine } from '../../../domain/ledger/statement';
-import { factLine } from '../../../text/lists';
-import { fundText } from '../../../text/money';
-import { welfareText } from '../../../text/reports/ledger';
-import { welfareRows } from '../../../text/reports/ledgerCsv';
-import { now } from '../../../state/clock';
-import {
-  useLedgerExport,
-  useOpeningGap,
-  usePosition,
-  useWelfareLines,
-} from '../../../state/queries/ledger';
+import { useOpeningGap, usePosition, useWelfareLines } from '../../../state/queries/ledger';
 import { useMoney } from '../../../state/queries/settings';
+import { fundText } from '../../../text/money';
 import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { EmptyState } from '../../../ui/EmptyState';
-import { GameTypeCard } from '../../../ui/GameTypeCard';
 import { IconButton } from '../../../ui/IconButton';
 import { List } from '../../../ui/List';
-import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
-import { SectionTitle } from '../../../ui/Section';
-import { netTone } from '../../../ui/tone';
-import { ButtonRow } from '../../../ui/ButtonRow';
-import { EntryMark } from '../EntryMark';
-import { MovementSheet } from '../Entry/MovementSheet';
-import { ENTRY_ICONS, useLineOpener } from '../StatementRow';
 import { ShareButton } from '../../shared/ShareButton';
-import { useShare } from '../../shared/useShare';
-import { dayText } from '../../../text/whenText';
+import { EntriesTitle } from '../EntriesTitle';
+import { MovementSheet } from '../Entry/MovementSheet';
+import { FundRow } from '../FundRow';
+import { useLineOpener } from '../StatementRow';
+import { useAccountShare } from '../useAccountShare';
 import { FundPanel } from './FundPanel';
 import { MonthsSheet } from './MonthsSheet';
-
-const ICONS = {
-  ...ENTRY_ICONS,
-  deposit: ArrowDownLeft,
-  withdrawal: ArrowUpRight,
-};
 
 export function WelfareScreen() {
   const position = usePosition();
@@ -51,8 +29,7 @@ export function WelfareScreen() {
   const [open, setOpen] = useState<'deposit' | 'withdrawal' | 'months' | null>(null);
   const opener = useLineOpener();
   const money = useMoney();
-  const share = useShare();
-  const book = useLedgerExport();
+  const share = useAccountShare({ of: 'fund' });
   if (!position || !lines || openingGap === undefined)
     return <Screen title={t`Welfare`} scroll={false} />;
 
@@ -60,44 +37,10 @@ export function WelfareScreen() {
   const isEmpty = lines.length === 0;
   const close = () => setOpen(null);
 
-  function renderRow(line: WelfareLine) {
-    const { kind, gameType, amount } = line;
-    return (
-      <Row
-        leading={
-          kind === 'collection' ? (
-            <GameTypeCard type={gameType} size={30} />
-          ) : (
-            <EntryMark icon={ICONS[kind]} />
-          )
-        }
-        title={welfareLineText(line)}
-        subtitle={factLine(welfareKindName(kind), dayText(line.day))}
-        value={money.net(amount)}
-        valueTone={netTone(amount)}
-        testID={`welfare-${kind}`}
-        onPress={() => opener.open(line)}
-      />
-    );
-  }
-
   const header = (
     <>
       <FundPanel {...position} openingGap={openingGap} hasEntries={!isEmpty} />
-      {!isEmpty && (
-        <SectionTitle
-          title={t`Entries`}
-          action={
-            <Button
-              small
-              variant="quiet"
-              label={t`By month`}
-              testID="by-month"
-              onPress={() => setOpen('months')}
-            />
-          }
-        />
-      )}
+      {!isEmpty && <EntriesTitle of="fund" />}
     </>
   );
 
@@ -107,20 +50,25 @@ export function WelfareScreen() {
       scroll={false}
       actions={
         <>
+          <IconButton
+            icon={CalendarDays}
+            label={t`By month`}
+            disabled={isEmpty}
+            testID="by-month"
+            onPress={() => setOpen('months')}
+          />
           <ShareButton
             label={t`Share the statement`}
             disabled={isEmpty}
             testID="share-statement"
-            report={async (voice) => welfareText(await book.welfare(), cash, now(), voice)}
+            report={share.recentText}
           />
           <IconButton
             icon={FileSpreadsheet}
             label={t`Export as CSV`}
             disabled={isEmpty}
             testID="export-csv"
-            onPress={() =>
-              share.csv('rummy-welfare', async () => welfareRows(await book.welfare()))
-            }
+            onPress={share.everyEntry}
           />
         </>
       }
@@ -153,7 +101,7 @@ export function WelfareScreen() {
           />
         }
         onEndReached={loadMore}
-        renderRow={renderRow}
+        renderRow={(line) => <FundRow line={line} onPress={opener.open} />}
       />
       {open === 'months' && <MonthsSheet onClose={close} />}
       {(open === 'deposit' || open === 'withdrawal') && (

@@ -1,26 +1,25 @@
 import { t } from '@lingui/core/macro';
 import Eraser from 'lucide-react-native/icons/eraser';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 
-import { statementText } from '../../../text/reports/ledger';
-import { now } from '../../../state/clock';
-import { useDatedAccounts, useLedgerExport, useStatement } from '../../../state/queries/ledger';
+import { useDatedAccounts, useStatement } from '../../../state/queries/ledger';
 import { usePlayer } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
 import { List } from '../../../ui/List';
 import { Screen } from '../../../ui/Screen';
-import { SectionTitle } from '../../../ui/Section';
 import type { ScreenProps } from '../../routes';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Missing } from '../../shared/Missing';
 import { PlayerSheet } from '../PlayerSheet';
 import { WriteOffSheet } from '../../money/Entry/WriteOffSheet';
 import { StatementRow, useLineOpener } from '../../money/StatementRow';
-import { useLedgerCsv } from '../../money/useLedgerCsv';
+import { EntriesTitle } from '../../money/EntriesTitle';
+import { useAccountShare } from '../../money/useAccountShare';
 import { ShareButton } from '../../shared/ShareButton';
 import { PlayerPanel } from './PlayerPanel';
 import { RemindButton } from './RemindButton';
@@ -32,8 +31,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
   const { items: lines, loadMore } = useStatement(playerId);
   const [open, setOpen] = useState<'edit' | 'writeOff' | null>(null);
   const opener = useLineOpener();
-  const book = useLedgerExport();
-  const csv = useLedgerCsv(playerId);
+  const share = useAccountShare({ of: 'player', playerId });
   if (!player) return <Missing title={t`Player`} what="player" />;
   if (!account || !lines) return <Screen title={player.name} scroll={false} />;
 
@@ -55,21 +53,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
           />
         </ButtonRow>
       )}
-      {lines.length > 0 && (
-        <SectionTitle
-          title={t`Statement`}
-          action={
-            <Button
-              small
-              variant="quiet"
-              label={t`Export`}
-              spokenLabel={t`Export as CSV`}
-              testID="export-csv"
-              onPress={csv.share}
-            />
-          }
-        />
-      )}
+      {lines.length > 0 && <EntriesTitle of={playerId} />}
     </>
   );
 
@@ -84,9 +68,14 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
             label={t`Share the statement`}
             disabled={lines.length === 0}
             testID="share-statement"
-            report={async (voice) =>
-              statementText(playerId, await book.recentStatement(playerId), now(), voice)
-            }
+            report={share.recentText}
+          />
+          <IconButton
+            icon={FileSpreadsheet}
+            label={t`Export as CSV`}
+            disabled={lines.length === 0}
+            testID="export-csv"
+            onPress={share.everyEntry}
           />
           <IconButton
             icon={Pencil}
@@ -97,7 +86,7 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
         </>
       }
       footer={
-        csv.progress ||
+        share.progress ||
         (balance !== 0 && (
           <Button
             label={t`Record payment`}

@@ -1,0 +1,103 @@
+import { t } from '@lingui/core/macro';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { DayRange } from '../../../domain/periods';
+import type { Statement } from '../../../domain/statement/figures';
+import { neighbour } from '../../../domain/statement/period';
+import type { StatementRequest } from '../../../state/queries/statement';
+import { asOfText, headlines, periodTitle } from '../../../text/statement/figures';
+import { FeltPanel } from '../../../ui/FeltPanel';
+import { Figures } from '../../../ui/Figures';
+import { Icon } from '../../../ui/Icon';
+import { Rule } from '../../../ui/Paper';
+import { Inline } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { Touchable } from '../../../ui/Touchable';
+import { PeriodSheet } from './PeriodSheet';
+import { useWording } from './useWording';
+
+interface Props {
+  statement: Statement;
+  /** It runs ahead of the statement while that is read, so quick taps each take a step. */
+  request: StatementRequest;
+  onChange: (days: DayRange) => void;
+}
+
+/** The period, the ways to another, and where things stood at its close. */
+export function PeriodPanel({ statement, request: { days, today }, onChange }: Props) {
+  const [isChoosing, setChoosing] = useState(false);
+  const period = periodTitle(statement.days);
+  // In the whole book, the fund has a row of its own just below.
+  const figures = headlines(statement, useWording()).filter(
+    ({ key }) => key !== 'fund' || statement.subject.of !== 'book',
+  );
+
+  function step(by: -1 | 1, label: string, testID: string) {
+    const next = neighbour(days, by, today);
+    return (
+      <Touchable
+        repeats
+        aria-label={label}
+        disabled={!next}
+        testID={testID}
+        style={[styles.step, !next && styles.disabled]}
+        onPress={() => next && onChange(next)}
+      >
+        <Icon icon={by < 0 ? ChevronLeft : ChevronRight} size={22} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <>
+      <FeltPanel style={styles.panel}>
+        <Inline gap="xs" align="flex-start" style={styles.stepper}>
+          {step(-1, t`The period before`, 'period-before')}
+          <Touchable testID="choose-period" style={styles.period} onPress={() => setChoosing(true)}>
+            <Inline gap="xs" justify="center">
+              <Text
+                variant="heading"
+                align="center"
+                maxFontSizeMultiplier={1.4}
+                testID="statement-period"
+                style={styles.name}
+              >
+                {period}
+              </Text>
+              <Icon icon={ChevronDown} tone="brass" size={18} />
+            </Inline>
+            <Text variant="caption" tone="muted" align="center">
+              {asOfText(statement)}
+            </Text>
+          </Touchable>
+          {step(1, t`The period after`, 'period-after')}
+        </Inline>
+        <Rule />
+        <Figures figures={figures.map(({ key, label, text }) => [label, text, `closing-${key}`])} />
+      </FeltPanel>
+      {isChoosing && (
+        <PeriodSheet statement={statement} onChoose={onChange} onClose={() => setChoosing(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  panel: { gap: theme.space.sm, paddingTop: theme.space.sm, paddingBottom: theme.space.md },
+  stepper: { marginHorizontal: -theme.space.sm },
+  step: {
+    width: theme.size.target,
+    height: theme.size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radius.control,
+    backgroundColor: theme.colors.feltDeep,
+  },
+  disabled: { opacity: 0.35 },
+  period: { flex: 1, minHeight: theme.size.target, borderRadius: theme.radius.control },
+  name: { flexShrink: 1 },
+}));
