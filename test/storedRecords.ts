@@ -92,6 +92,10 @@ const EXAMPLES: Record<Collection, object> = {
   },
   covers: { id: 'cover', bookId: 'club', name: 'Club', isPutAway: false },
   backupMarks: { id: 'backup', at: date, changes: 3, savedChanges: 2, hasOwnWork: true },
+  sheetImports: {
+    ...{ at: date, firstDay: day, lastDay: day, counts: { result: 1, payment: 0, expense: 0 } },
+    ...{ people: [{ key: 'asha', playerId: 'a', isNew: true }], recordIds: ['g'] },
+  },
   settleUpPlans: {
     playerIds: ['a'],
     afterSeq: 1,

@@ -57,7 +57,7 @@ export const inBulk = (connection: Connection, work: (driver: Driver) => Promise
     connection.exec('pragma wal_checkpoint(truncate)').catch(() => undefined),
   );
 
-const DELETE_BOOK = [...BOOK_COLLECTIONS, 'settleUpPlans']
+const DELETE_BOOK = [...BOOK_COLLECTIONS, 'settleUpPlans', 'sheetImports']
   .map((collection) => `delete from "${collection}";`)
   .join('');
 

@@ -155,6 +155,14 @@ const COLUMNS = {
   covers: { bookId: 'string', name: 'string?', isPutAway: 'boolean' },
   backupMarks: { at: 'number?', changes: 'number', savedChanges: 'number', hasOwnWork: 'boolean' },
   settleUpPlans: { playerIds: 'json', afterSeq: 'number', transfers: 'json' },
+  sheetImports: {
+    at: 'number',
+    firstDay: 'string',
+    lastDay: 'string',
+    counts: 'json',
+    people: 'json',
+    recordIds: 'json',
+  },
 } satisfies Columns;
 
 export interface Column {

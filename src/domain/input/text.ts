@@ -21,6 +21,10 @@ const tidy = (typed: string) =>
     .trim()
     .normalize('NFC');
 
+/** For text from a file, which nobody can be asked to shorten. */
+export const cutTo = (text: string, characters: number): string =>
+  [...tidy(text)].slice(0, characters).join('').trim();
+
 /** Two names are the same name when their keys are equal. */
 export const nameKey = (name: string): string =>
   tidy(name.replace(JOINERS, '')).normalize('NFKC').toLowerCase();

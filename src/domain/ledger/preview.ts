@@ -3,14 +3,13 @@ import { written, type Change } from '../records/changes';
 import type { GameCorrection } from '../records/correction';
 import type { Adjustment } from '../records/ledger';
 import type { Player } from '../records/people';
-import type { Posted } from './enter';
-import { balanceIn, netByPlayer, totalOf, type Position } from './position';
+import { balanceIn, netByPlayer, totalOf, type PlayerAmount, type Position } from './position';
 
 /** The entries that a batch puts in the book, and those that it replaces or removes. */
-export interface Moves {
-  added: Posted;
-  taken: Posted;
-}
+export type Moves = Record<
+  'added' | 'taken',
+  { ledger: readonly PlayerAmount[]; welfare: readonly { amount: Paise }[] }
+>;
 
 interface Move {
   before: Paise;

@@ -9,7 +9,7 @@ import {
   PaymentSchema,
   WelfareEntrySchema,
 } from './ledger';
-import { BackupMarkSchema, CoverSchema, SettleUpPlanSchema } from './device';
+import { BackupMarkSchema, CoverSchema, SettleUpPlanSchema, SheetImportSchema } from './device';
 import {
   AnyGameSchema,
   DraftSchema,
@@ -46,6 +46,7 @@ export const SCHEMAS = {
   covers: CoverSchema,
   backupMarks: BackupMarkSchema,
   settleUpPlans: SettleUpPlanSchema,
+  sheetImports: SheetImportSchema,
 };
 
 export type Collection = keyof typeof SCHEMAS;

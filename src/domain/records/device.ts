@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { IdSchema, NameSchema, TimeSchema, wholeNumber } from './fields';
+import { DaySchema, IdSchema, NameSchema, TextSchema, TimeSchema, wholeNumber } from './fields';
 import { PaymentSchema } from './ledger';
 
 /** The cached premium status of this install. */
@@ -50,3 +50,17 @@ export const SettleUpPlanSchema = v.object({
   transfers: v.array(v.pick(PaymentSchema, ['fromId', 'toId', 'amount'])),
 });
 export type SettleUpPlan = v.InferOutput<typeof SettleUpPlanSchema>;
+
+/** One import of results, kept so that it can be undone and its names are known again. */
+export const SheetImportSchema = v.object({
+  id: IdSchema,
+  at: TimeSchema,
+  firstDay: DaySchema,
+  lastDay: DaySchema,
+  counts: v.object({ result: wholeNumber(0), payment: wholeNumber(0), expense: wholeNumber(0) }),
+  /** Each name's key, and whom it meant. */
+  people: v.array(v.object({ key: TextSchema, playerId: IdSchema, isNew: v.boolean() })),
+  /** The games, payments and expenses that it added. */
+  recordIds: v.array(IdSchema),
+});
+export type SheetImport = v.InferOutput<typeof SheetImportSchema>;

@@ -19,7 +19,8 @@ export const SHEET_LIMITS = {
 export type SheetRefusal =
   | { code: 'pastLimit'; limit: keyof typeof SHEET_LIMITS }
   | { code: 'empty' | 'notUtf8' | 'oldExcel' | 'notWorkbook' | 'workbookDamaged' | 'noTable' }
-  | { code: 'quoteUnclosed'; row: number };
+  | { code: 'quoteUnclosed'; row: number }
+  | { code: 'fileFailed'; cause: string };
 
 export const textOf = (cell: Cell = ''): string =>
   typeof cell === 'object' ? (cell.toJSON() ?? '#').slice(0, 10) : String(cell).trim();

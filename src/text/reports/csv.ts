@@ -1,5 +1,7 @@
 import { unparse } from 'papaparse';
 
+export { parse } from 'papaparse';
+
 /** For a spreadsheet: a header, then rows of the same length. */
 export type Rows = (string | number | null)[][];
 

@@ -1,0 +1,70 @@
+import { paise } from '../money/paise';
+import type { Desk } from './desk';
+import type { Night } from './night';
+
+const TITLE_ROWS = 3;
+const SAYS_RUNNING = /\b(running|cumulative)\b/i;
+/** Nets change from night to night by about their own size or more. Totals change by far less. */
+const SMOOTH = 0.7;
+const NIGHTS_TO_TELL = 6;
+
+function lookOver(nights: readonly Night[]) {
+  const last = new Map<number, number>();
+  const sums = new Map<number, number>();
+  let [change, size, hasGaps] = [0, 0, false];
+  for (const { nets } of nights) {
+    for (const { person, net } of nets) {
+      if (last.has(person)) {
+        change += Math.abs(net - last.get(person)!);
+        size += Math.abs(net);
+      }
+      last.set(person, net);
+      sums.set(person, (sums.get(person) ?? 0) + net);
+    }
+    hasGaps ||= nets.length < last.size;
+  }
+  return { last, sums, hasGaps, roughness: change > 0 ? change / size : Infinity };
+}
+
+/** Running totals add up to nothing on every night, just as nets do, so other signs must tell. */
+function guessRunning({ stated, name, rows }: Desk, nights: readonly Night[]) {
+  const { last, sums, hasGaps, roughness } = lookOver(nights);
+  const areStated = (figures: Map<number, number>) =>
+    stated.size > 0 &&
+    [...stated].every(([person, totals]) =>
+      totals.some((total) => total === (figures.get(person) ?? 0)),
+    );
+  if (nights.length < 2 || areStated(sums)) return { value: false, inDoubt: false };
+  if (areStated(last)) return { value: true, inDoubt: false };
+
+  const titles = rows.slice(0, TITLE_ROWS).filter((row) => row.filter(Boolean).length === 1);
+  const isSaid = SAYS_RUNNING.test([name, ...titles.flat()].join(' '));
+  const isSmooth = roughness < SMOOTH && (!hasGaps || nights.length >= NIGHTS_TO_TELL);
+  // The fewer the nights, the rougher their totals can happen to be.
+  const doubtful = Math.max(SMOOTH, Math.min(hasGaps ? 0.9 : 1.2, 3.5 / Math.sqrt(nights.length)));
+  return { value: isSmooth || (isSaid && !hasGaps), inDoubt: isSaid || roughness < doubtful };
+}
+
+/** The nights from the earliest, each with its own nets even where the sheet keeps running totals. */
+export function withOwnNets(desk: Desk, listed: readonly Night[]): Night[] {
+  const days = listed.flatMap(({ day }) => day ?? []);
+  const forward = days[0]! > days.at(-1)! ? [...listed].reverse() : listed;
+  // One without a day, such as "Brought forward", keeps its place after the one before.
+  let latest = '';
+  const nights = forward
+    .map((night) => ({ night, day: (latest = night.day ?? latest) }))
+    .sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day))
+    .map(({ night }) => night);
+  const guess = guessRunning(desk, nights);
+  if (!desk.decide('running', { ...guess, options: [false, true] })) return nights;
+
+  const last = new Map<number, number>();
+  return nights.map((night) => ({
+    ...night,
+    nets: night.nets.flatMap(({ person, net: total }) => {
+      const net = paise(total - (last.get(person) ?? 0));
+      last.set(person, total);
+      return net === 0 ? [] : { person, net };
+    }),
+  }));
+}
