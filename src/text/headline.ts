@@ -27,3 +27,16 @@ export function headlineOf(game: AnyGame, nameOf: Voice['nameOf'], i18n = appI18
 /** "Pool 101 · Sun, 3 Mar 2024". */
 export const gameAndDay = (game: Pick<AnyGame, 'name' | 'type' | 'day'>, i18n = appI18n): string =>
   factLine(gameTitle(game, i18n), fullDateText(game.day, i18n));
+
+/** How many letters of several winners' names a title has room for. */
+const NAMES_IN_A_TITLE = 20;
+
+/** As `headlineOf`, for a title above a list that marks the winners: too many names become a count. */
+export function winnersTitle(game: AnyGame, nameOf: Voice['nameOf'], i18n = appI18n): string {
+  const count = game.winnerIds.length;
+  const fits = count < 2 || game.winnerIds.map(nameOf).join('').length <= NAMES_IN_A_TITLE;
+  if (fits || game.voided) return headlineOf(game, nameOf, i18n);
+  return i18n._(
+    msg({ message: plural(count, { one: '# player won', other: '# players share the win' }) }),
+  );
+}

@@ -18,6 +18,13 @@ function roomFor(title: string) {
   return textWidth(Math.max(SHORT_TITLE, longestWord(title)) * LETTER_WIDTH);
 }
 
+/** Phrases on one line, which wraps only between them. */
+export const unbroken = (phrases: readonly (string | false)[]): string =>
+  phrases
+    .filter((phrase) => phrase !== false)
+    .map((phrase) => phrase.replace(/ /g, '\u00a0'))
+    .join('\u00a0· ');
+
 interface Props {
   /** A PlayerChip or a GameTypeCard. */
   leading: ReactNode;
@@ -61,10 +68,7 @@ export function FigureRow({ title, figure, unit, details, bare, onPress, testID,
         )}
         {details && (
           <Text variant="caption" tone="muted" style={styles.details}>
-            {details
-              .filter((phrase) => phrase !== false)
-              .map((phrase) => phrase.replace(/ /g, '\u00a0'))
-              .join('\u00a0· ')}
+            {unbroken(details)}
           </Text>
         )}
       </View>

@@ -28,6 +28,13 @@ const UNKNOWN = { mark: '±', suit: 'club' } as const;
 
 const { redSuit, blackSuit } = themes.light.colors;
 
+/** What is printed on a type's card. */
+export function cardFace(type: GameType | null) {
+  const { mark, suit } = type ? faces()[type] : UNKNOWN;
+  const ink = suit === 'heart' || suit === 'diamond' ? redSuit : blackSuit;
+  return { mark, pip: SUIT_PATHS[suit], ink };
+}
+
 interface Props {
   /** Null is a result whose type is unknown. */
   type: GameType | null;
@@ -37,15 +44,14 @@ interface Props {
 
 /** A game type as a playing card. It is decoration, so the type's name must be beside it. */
 export const GameTypeCard = memo(function GameTypeCard({ type, size = 34 }: Props) {
-  const { mark, suit } = type ? faces()[type] : UNKNOWN;
-  const ink = suit === 'heart' || suit === 'diamond' ? redSuit : blackSuit;
+  const { mark, pip, ink } = cardFace(type);
   return (
     <View aria-hidden style={styles.card(size)}>
       <Text allowFontScaling={false} style={styles.mark(size, ink)}>
         {mark}
       </Text>
       <Svg width={size * 0.4} height={size * 0.4} viewBox="0 0 24 24">
-        <Path d={SUIT_PATHS[suit]} fill={ink} />
+        <Path d={pip} fill={ink} />
       </Svg>
     </View>
   );

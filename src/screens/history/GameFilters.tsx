@@ -1,3 +1,4 @@
+import type { I18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { memo, useState } from 'react';
 
@@ -67,7 +68,10 @@ export function useGameFilters() {
     filter: { ...range, type: type === 'all' ? null : type },
     isSet: period.preset !== 'all' || type !== 'all',
     /** What is chosen, in words that hold on any later day. */
-    words: [periodText(period, now()), ...(type === 'all' ? [] : [gameTypeName(type)])],
+    words: (i18n?: I18n) => [
+      periodText(period, now(), i18n),
+      ...(type === 'all' ? [] : [gameTypeName(type, i18n)]),
+    ],
     clear() {
       setPeriod(everyDay);
       setType('all');

@@ -1,11 +1,9 @@
 import { t } from '@lingui/core/macro';
 import Moon from 'lucide-react-native/icons/moon';
 
-import type { AnyGame, Settlement } from '../../domain/records/game';
-import { totalsOf } from '../../domain/stats/totals';
-import { useNameOf } from '../../state/queries/players';
-import { gameAndDay, headlineOf } from '../../text/headline';
+import type { Settlement } from '../../domain/records/game';
 import { resultText, type PastGame } from '../../text/reports/games';
+import { gamePicture } from '../../text/reports/pictures';
 import { Paper } from '../../ui/Paper';
 import { Row } from '../../ui/Row';
 import { useAppNavigation } from '../routes';
@@ -13,11 +11,12 @@ import { PictureRow } from '../shared/PictureRow';
 import { ShareButton } from '../shared/ShareButton';
 
 interface Props {
+  past: PastGame;
   /** A discarded game has none, and a settled one's arrives a moment after its log. */
   settlement: Settlement | undefined;
 }
 
-export function ShareResult({ past, settlement }: Props & { past: PastGame }) {
+export function ShareResult({ past, settlement }: Props) {
   return (
     <ShareButton
       label={t`Share the result`}
@@ -29,13 +28,9 @@ export function ShareResult({ past, settlement }: Props & { past: PastGame }) {
 }
 
 /** Where a settled game leads: to its night, and to its picture. */
-export function ResultLinks({
-  game,
-  settlement,
-  nightTitle,
-}: Props & { game: AnyGame; nightTitle: string }) {
+export function ResultLinks({ past, settlement, nightTitle }: Props & { nightTitle: string }) {
   const navigation = useAppNavigation();
-  const nameOf = useNameOf();
+  const { game } = past;
   return (
     <Paper>
       <Row
@@ -46,13 +41,8 @@ export function ResultLinks({
         testID="open-night"
         onPress={() => navigation.navigate('Night', { gameId: game.id })}
       />
-      {!game.voided && (
-        <PictureRow
-          title={headlineOf(game, nameOf)}
-          subtitle={gameAndDay(game)}
-          type={game.type ?? undefined}
-          {...totalsOf(game, settlement)}
-        />
+      {settlement && !game.voided && (
+        <PictureRow picture={(voice) => gamePicture(past, settlement, voice)} />
       )}
     </Paper>
   );

@@ -1,3 +1,4 @@
+import type { I18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useCallback, useMemo, useState } from 'react';
@@ -7,6 +8,7 @@ import { useGroups } from '../../state/queries/groups';
 import { usePremium } from '../../state/premium/entitlement';
 import { useLeaderboard } from '../../state/queries/stats';
 import { factLine } from '../../text/lists';
+import { seasonPicture } from '../../text/reports/pictures';
 import { Paper } from '../../ui/Paper';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -37,7 +39,7 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
   const sorted = useMemo(() => ranked(standings ?? [], order), [standings, order]);
   const [leader, ...tied] = leadersOf(sorted, order);
   const opened = sorted.find(({ playerId }) => playerId === openId);
-  const subtitle = factLine(...filters.words, group?.name);
+  const subtitleIn = (i18n?: I18n) => factLine(...filters.words(i18n), group?.name);
 
   const unlock = useCallback(() => {
     setOpenId(null);
@@ -93,9 +95,9 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
           <Paper>
             <Leaderboard standings={sorted} order={order} onOpen={setOpenId} />
             <PictureRow
-              title={t`The season’s table`}
-              subtitle={subtitle}
-              tallies={order === 'net' ? sorted : ranked(sorted, 'net')}
+              picture={(voice) =>
+                seasonPicture(subtitleIn(voice.i18n), ranked(sorted, 'net'), voice)
+              }
             />
           </Paper>
         </Section>
@@ -105,7 +107,7 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>) {
         <StandingSheet
           standing={opened}
           filter={filter}
-          subtitle={subtitle}
+          subtitle={subtitleIn()}
           onUnlock={unlock}
           onClose={() => setOpenId(null)}
         />

@@ -5,13 +5,14 @@ import type { GameLog } from '../../domain/game/log';
 import { replay } from '../../domain/game/replay';
 import { isUnfinished } from '../../domain/game/revise';
 import { isFriendly } from '../../domain/game/rules';
-import { dropsLeft, stillInFirst, type Seat } from '../../domain/game/table';
+import { standingsOf } from '../../domain/game/standings';
+import { dropsLeft, type Seat } from '../../domain/game/table';
 import { variantOf } from '../../domain/game/variants';
 import { formatMoney, formatNet } from '../../domain/money/format';
 import type { Paise } from '../../domain/money/paise';
-import type { Game, ResultGame, Settlement } from '../../domain/records/game';
-import { hasChoiceOfMethod, prizeOf, runningOutcomeOf } from '../../domain/settlement/outcome';
-import { byRankIn, friendlyMargins } from '../../domain/settlement/ranking';
+import type { AnyGame, Game, ResultGame, Settlement } from '../../domain/records/game';
+import { hasChoiceOfMethod, prizeOf } from '../../domain/settlement/outcome';
+import { byRankIn } from '../../domain/settlement/ranking';
 import { differenceIn } from '../../domain/settlement/resultGame';
 import { movesMoney, totalsOf, type PlayedGame, type Summary } from '../../domain/stats/totals';
 import { gamesText, roundsText, winsText } from '../counts';
@@ -20,8 +21,15 @@ import { gameTitle, typeBesideName } from '../gameTypes';
 import { headlineOf } from '../headline';
 import { appI18n } from '../i18n';
 import { factLine } from '../lists';
-import { limitText } from '../rules';
-import { differenceText, marginText, settlementMethodName } from '../settlement';
+import { dealsText, limitText, totalText } from '../rules';
+import {
+  differenceText,
+  marginText,
+  roundedToText,
+  roundingText,
+  settlementMethodName,
+  welfareRoundingText,
+} from '../settlement';
 import type { Voice } from '../voice';
 import { message, type Line } from './message';
 
@@ -52,30 +60,20 @@ function seatFact(game: Game, { status, total }: Seat, { i18n }: Voice): Line {
   );
 }
 
-const byLatestExit = (a: Seat, b: Seat) => stillInFirst(a, b) || (b.exit ?? 0) - (a.exit ?? 0);
-
 function standingLines(log: GameLog, voice: Voice, settlement?: Settlement): string[] {
   const { game } = log;
-  const { eliminates, byTotal } = variantOf(game.type);
-  const running = hasStake(game) ? runningOutcomeOf(log) : null;
-  const margins = settlement ? friendlyMargins(log) : [];
-  return replay(log)
-    .table.seats.map((seat, place) => ({
-      ...seat,
-      net: running?.lines[place]?.net,
-      margin: margins[place],
-    }))
-    .sort(
-      (a, b) => (eliminates ? byLatestExit(a, b) : (b.net ?? 0) - (a.net ?? 0)) || byTotal(a, b),
-    )
+  const { i18n, nameOf, currency } = voice;
+  const isInChips = variantOf(game.type).totalsAre === 'chips';
+  return standingsOf(log)
     .sort(byRankIn(log, settlement))
     .map(({ net, margin, ...seat }) => {
       const note = factLine(
-        net !== undefined && formatNet(net, voice.currency),
-        margin !== undefined && marginText(margin, voice.i18n),
+        net !== undefined && hasStake(game) && formatNet(net, currency),
+        margin !== undefined && marginText(margin, i18n),
         seatFact(game, seat, voice),
       );
-      return playerLine(voice.nameOf(seat.playerId), seat.total, note);
+      const total = isInChips ? totalText(game, seat.total, i18n) : seat.total;
+      return playerLine(nameOf(seat.playerId), total, note);
     });
 }
 
@@ -94,7 +92,7 @@ export function standingsText(log: GameLog, voice: Voice): string {
   return message(
     [
       factLine(bold(gameTitle(game, i18n)), typeBesideName(game, i18n), i18n._(played)),
-      factLine(limitText(game, i18n), pot && i18n._(msg`pot ${pot}`)),
+      factLine(limitText(game, i18n), dealsText(game, i18n), pot && i18n._(msg`pot ${pot}`)),
     ],
     standingLines(log, voice),
   );
@@ -102,6 +100,28 @@ export function standingsText(log: GameLog, voice: Voice): string {
 
 /** A game that is over, with its play unless it is a result. */
 export type PastGame = GameLog | { game: ResultGame; rounds?: undefined };
+
+/** What is said under a game's nets. */
+export function settlementFacts(game: AnyGame, settlement: Settlement, voice: Voice): Line[] {
+  const { i18n, currency } = voice;
+  const { welfareAmount, welfareRounding, method } = settlement;
+  const pot = formatMoney(settlement.pot, currency);
+  const isScored = game.kind === 'scored';
+  return [
+    factLine(i18n._(msg`Pot ${pot}`), welfareFact(welfareAmount, voice)),
+    isScored &&
+      method !== 'winner' &&
+      hasChoiceOfMethod(game) &&
+      settlementMethodName(method, i18n),
+    isScored &&
+      factLine(
+        roundedToText(game.rules, currency, i18n),
+        welfareRoundingText(welfareRounding, currency, i18n),
+      ),
+    game.alreadyPaid && i18n._(msg`Already paid`),
+    differenceText(differenceIn(settlement), voice),
+  ];
+}
 
 /** The nets, or the scores of a game in which no money moved. */
 export function resultText(
@@ -120,22 +140,17 @@ export function resultText(
     return message(heading, past.rounds ? standingLines(past, voice, settlement) : []);
   }
 
-  const { welfareAmount, method } = settlement;
-  const pot = formatMoney(settlement.pot, currency);
   return message(
     heading,
-    totalsOf(game, settlement).tallies.map(({ playerId, net }) =>
-      playerLine(nameOf(playerId), formatNet(net, currency)),
-    ),
-    [
-      factLine(i18n._(msg`Pot ${pot}`), welfareFact(welfareAmount, voice)),
-      game.kind === 'scored' &&
-        method !== 'winner' &&
-        hasChoiceOfMethod(game) &&
-        settlementMethodName(method, i18n),
-      game.alreadyPaid && i18n._(msg`Already paid`),
-      differenceText(differenceIn(settlement), voice),
-    ],
+    totalsOf(game, settlement).tallies.map(({ playerId, net }) => {
+      const { rounding } = settlement.lines[game.playerIds.indexOf(playerId)]!;
+      return playerLine(
+        nameOf(playerId),
+        formatNet(net, currency),
+        roundingText(rounding, currency, i18n),
+      );
+    }),
+    settlementFacts(game, settlement, voice),
   );
 }
 

@@ -10,6 +10,7 @@ import { dateText, startText } from '../../../text/dates';
 import { gameTitle, typeBesideName } from '../../../text/gameTypes';
 import { factLine } from '../../../text/lists';
 import type { PastGame } from '../../../text/reports/games';
+import { AtTable } from '../../../ui/AtTable';
 import { Segmented } from '../../../ui/Choice';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
@@ -18,7 +19,8 @@ import { Stack } from '../../../ui/Stack';
 import { GameGate } from '../../play/GameGate';
 import { ResultLinks, ShareResult } from '../../play/GameResult';
 import { ScoreGrid } from '../../play/ScoreGrid/ScoreGrid';
-import { PotPanel, SettlementLines } from '../../play/SettlementSummary';
+import { PotPanel } from '../../play/Settlement/PotPanel';
+import { SettlementList } from '../../play/Settlement/SettlementList';
 import type { ScreenProps } from '../../routes';
 import { useShareGames } from '../useShareGames';
 import { ChangeButtons } from './ChangeButtons';
@@ -32,7 +34,11 @@ export function GameDetailScreen({ route }: ScreenProps<'GameDetail'>) {
   const isLoading = useGameLog(gameId) === undefined || gameRecords === undefined;
   if (isLoading) return <Screen title={t`Game`} />;
   if (gameRecords?.game.kind === 'result') {
-    return <GameDetail past={{ game: gameRecords.game }} gameRecords={gameRecords} />;
+    return (
+      <AtTable playerIds={gameRecords.game.playerIds}>
+        <GameDetail past={{ game: gameRecords.game }} gameRecords={gameRecords} />
+      </AtTable>
+    );
   }
   return (
     <GameGate title={t`Game`} gameId={gameId} states={['settled', 'abandoned']}>
@@ -117,15 +123,15 @@ function GameDetail({ past, gameRecords }: Props) {
           )}
           {past.rounds ? (
             <>
-              <PotPanel game={past.game} {...settlement} />
-              <SettlementLines log={past} outcome={settlement} />
+              <PotPanel game={past.game} figures={settlement} />
+              <SettlementList log={past} outcome={settlement} winnerIds={game.winnerIds} />
             </>
           ) : (
             <ResultSummary game={past.game} settlement={settlement} />
           )}
           <Corrections corrections={corrections} />
           {past.rounds && <GameFacts game={past.game} />}
-          <ResultLinks game={game} settlement={settlement} nightTitle={t`Card night`} />
+          <ResultLinks past={past} settlement={settlement} nightTitle={t`Card night`} />
         </Stack>
       )}
     </Screen>

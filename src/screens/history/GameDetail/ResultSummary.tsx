@@ -5,7 +5,7 @@ import { differenceIn } from '../../../domain/settlement/resultGame';
 import { totalsOf } from '../../../domain/stats/totals';
 import { useMoney } from '../../../state/queries/settings';
 import { useVoice } from '../../../state/queries/voice';
-import { headlineOf } from '../../../text/headline';
+import { winnersTitle } from '../../../text/headline';
 import { differenceText } from '../../../text/settlement';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { FigureRow } from '../../../ui/FigureRow';
@@ -24,8 +24,8 @@ export function ResultSummary({ game, settlement }: { game: ResultGame; settleme
   return (
     <>
       <FeltPanel>
-        <Text variant={game.winnerIds.length > 2 ? 'heading' : 'title'} tone="brass">
-          {headlineOf(game, nameOf)}
+        <Text variant="title" tone="brass">
+          {winnersTitle(game, nameOf)}
         </Text>
         <Figures
           figures={[

@@ -57,7 +57,7 @@ export function HistoryScreen() {
             label={t`Share these games`}
             testID="share-games"
             disabled={isEmpty}
-            onPress={() => share.text(factLine(...filters.words, ...search.words), filter)}
+            onPress={() => share.text(factLine(...filters.words(), ...search.words), filter)}
           />
           <IconButton
             icon={FileSpreadsheet}

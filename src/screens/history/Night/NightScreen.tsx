@@ -6,6 +6,7 @@ import { fullDateText } from '../../../text/dates';
 import { isUnfinished } from '../../../domain/game/revise';
 import { factLine } from '../../../text/lists';
 import { leftOutText, nightText } from '../../../text/reports/games';
+import { nightPicture } from '../../../text/reports/pictures';
 import type { Summary } from '../../../domain/stats/totals';
 import { dayOf, gameDayOf, type Day } from '../../../domain/days';
 import { now } from '../../../state/clock';
@@ -24,9 +25,9 @@ import { useAppNavigation, type ScreenProps } from '../../routes';
 import { Departing, Missing } from '../../shared/Missing';
 import { GameRow } from '../../shared/GameRow';
 import { PictureRow } from '../../shared/PictureRow';
-import { Tallies } from '../../shared/Tallies';
 import { ShareButton } from '../../shared/ShareButton';
 import { NightExpenses } from './NightExpenses';
+import { Tallies } from './Tallies';
 
 export function NightScreen({ route, navigation }: ScreenProps<'Night'>) {
   const { gameId } = route.params;
@@ -94,7 +95,7 @@ function Night({ night, day }: { night: Summary; day: Day }) {
     >
       {hasTotals ? (
         <FeltPanel>
-          <Tallies tallies={tallies} testID="night-net" />
+          <Tallies tallies={tallies} />
           <Rule />
           <Inline wrap justify="space-between">
             <Text tone="muted">{t`Welfare collected`}</Text>
@@ -128,12 +129,7 @@ function Night({ night, day }: { night: Summary; day: Day }) {
       <NightExpenses from={day} to={lastDay} />
       {hasTotals && (
         <Paper>
-          <PictureRow
-            title={t`Card night`}
-            subtitle={subtitle}
-            tallies={tallies}
-            welfare={welfare}
-          />
+          <PictureRow picture={(voice) => nightPicture(day, night, voice)} />
         </Paper>
       )}
     </Screen>

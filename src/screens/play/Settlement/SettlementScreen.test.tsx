@@ -13,7 +13,7 @@ test('a tie must be chosen, and a manual split must add up', async () => {
     { A: 9, B: 0, C: 9 },
   );
   await tapAll('end-game confirm confirm-settlement');
-  expect(screen.getByText('The lowest total is a tie. Choose the winner.')).toBeOnTheScreen();
+  expect(screen.getByText('The lead is a tie. Choose the winner.')).toBeOnTheScreen();
   await tapId('split-manual');
   typeInto('manual-0', '200');
   await tapId('confirm-settlement');
@@ -41,7 +41,9 @@ test('the rest fills a manual split, and an amount that cannot be read holds it 
 
 test('each player who pays now has their own method, and a failed save keeps them', async () => {
   const { db, balances } = await gameAfter('points', { pointValue: 10_000 }, { A: 0, B: 5, C: 7 });
-  await tapAll('end-game confirm paid-1 method-1-upi paid-all method-2-other');
+  await tapAll('end-game confirm paid-1 paid-methods method-1-upi confirm');
+  await tapAll('paid-all paid-methods method-2-other confirm');
+  expect(screen.getByTestId('paid-methods')).toHaveTextContent('Mixed');
   failNextCommit(db);
   await tapId('confirm-settlement');
   expect(screen.getByText(/out of space/)).toBeOnTheScreen();
@@ -123,12 +125,12 @@ test('a dirty sheet holds its screen, with one question even if both are dirty',
   expect(routeName()).toBe('Scoreboard');
 });
 
-const seatsInOrder = () => screen.getAllByTestId(/^net-/).map(({ props }) => props.testID);
+const seatsInOrder = () => screen.getAllByTestId(/^line-/).map(({ props }) => props.testID);
 
 test('a friendly Points game lists its winner first, and says by how much', async () => {
   await gameAfter('points', {}, { A: 0, B: 30, C: 'sitOut' }, { A: 30, B: 0, C: 5 });
   await tapAll('end-game confirm confirm-settlement');
-  expect(seatsInOrder()).toEqual(['net-1', 'net-0', 'net-2']);
+  expect(seatsInOrder()).toEqual(['line-1', 'line-0', 'line-2']);
   expect(screen.getByText(/5\spoints\sup/)).toBeOnTheScreen();
 });
 
@@ -138,8 +140,11 @@ test('a friendly pool speaks of no money, and lists the winner of a tie first', 
   expect(screen.getByTestId('reentry-2')).toHaveTextContent('C rejoins at 9');
   await tapAll('close-sheet end-game confirm');
   expect(screen.getByLabelText('Who won')).toHaveTextContent('One winnerA shared win');
-  await tapAll('winner-1 confirm-settlement');
-  expect(seatsInOrder()).toEqual(['net-1', 'net-0', 'net-2']);
+  await tapId('winner-1');
+  expect([screen.queryByText(/₹/), screen.queryByTestId(/^paid-/)]).toEqual([null, null]);
+  await tapId('confirm-settlement');
+  expect(screen.queryByText(/₹/)).toBeNull();
+  expect(seatsInOrder()).toEqual(['line-1', 'line-0', 'line-2']);
 });
 
 test('with one player left at the table, New game takes the place of Rematch', async () => {
@@ -153,4 +158,65 @@ test('with one player left at the table, New game takes the place of Rematch', a
   expect(screen.queryByTestId('rematch')).toBeNull();
   await tapButton('New game');
   expect(routeName()).toBe('NewGame');
+});
+
+const textOf = (testID) => expect(screen.getByTestId(testID));
+const ticked = () =>
+  screen.queryAllByRole('checkbox', { checked: true }).map(({ props }) => props.testID);
+
+test('a new winner clears the ticks of those whose nets change, and they stay cleared', async () => {
+  const { balances } = await gameAfter('pool101', { buyIn: 100_00 }, { A: 0, B: 9, C: 19 });
+  await tapAll('end-game confirm paid-all');
+  textOf('winners').toHaveTextContent('A won');
+  expect(ticked()).toEqual(['paid-all', 'paid-0', 'paid-1', 'paid-2']);
+  await tapId('winner-1');
+  textOf('winners').toHaveTextContent('B won');
+  expect(ticked()).toEqual(['paid-2']);
+  await tapAll('winner-0 confirm-settlement');
+  expect(await balances()).toEqual([-200, 100, 0]);
+});
+
+test('a player who is level has nothing to tick, and one method serves everyone', async () => {
+  const rules = { pointValue: 20_000, pointsMethod: 'pairwise' };
+  const { db } = await gameAfter('points', rules, { A: 0, B: 20, C: 15 }, { A: 10, B: 0, C: 15 });
+  await tapAll('end-game confirm');
+  textOf('settlement-method').toHaveTextContent('Everyone pays the difference');
+  expect(screen.queryByTestId('paid-1')).toBeNull();
+  await tapAll('paid-all paid-methods method-all-upi confirm confirm-settlement');
+  const { payments } = await readBook(db);
+  expect(payments.map(({ amount, method }) => [amount, method])).toEqual([
+    [60_00, 'upi'],
+    [60_00, 'upi'],
+  ]);
+});
+
+test('roundings show as figures of their own, and the rounded nets are posted', async () => {
+  const rules = { pointValue: 2500, roundTo: 5_00, welfareMode: 'fixed', welfareValue: 4_00 };
+  const { balances } = await gameAfter('points', rules, { A: 0, B: 33, C: 47 });
+  await tapAll('end-game confirm');
+  textOf('settlement-method').toHaveTextContent(/Rounded to ₹5$/);
+  textOf('line-1').toHaveTextContent(/−₹10.*Rounding\s−₹1.75/);
+  textOf('welfare-amount').toHaveTextContent('₹5');
+  textOf('roundings').toHaveTextContent('Welfare’s rounding +₹1');
+  await tapId('confirm-settlement');
+  expect(await balances()).toEqual([-15, 10, 10]);
+});
+
+test('a tie in Deals is shared unless one of the tied is chosen, and a correction can break it', async () => {
+  const rounds = [
+    { A: 0, B: 20, C: 40 },
+    { A: 20, B: 0, C: 40 },
+  ];
+  const { balances } = await gameAfter('deals', { buyIn: 100_00, deals: 3 }, ...rounds);
+  await tapAll('end-game confirm');
+  textOf('winners').toHaveTextContent('A and B won');
+  textOf('line-2').toHaveTextContent(/160\schips/);
+  await tapId('split-winner');
+  expect(screen.getAllByTestId(/^winner-/)).toHaveLength(2);
+  await tapAll('split-equal confirm-settlement');
+  expect(await balances()).toEqual([-50, -50, 100]);
+  await tapAll('correct-game cell-1-2 full-2 save-round save-correction');
+  await screen.findByTestId('after-0');
+  await tapId('confirm');
+  expect(await balances()).toEqual([100, -200, 100]);
 });

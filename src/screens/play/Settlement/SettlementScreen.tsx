@@ -5,9 +5,11 @@ import type { ScrollView } from 'react-native';
 import { reopenGame } from '../../../actions/play';
 import { settleGame } from '../../../actions/settleGame';
 import type { GameLog } from '../../../domain/game/log';
-import type { Prize } from '../../../domain/game/pay/prize';
+import type { Prize, Split } from '../../../domain/game/pay/prize';
+import { isFriendly } from '../../../domain/game/rules';
 import { paise } from '../../../domain/money/paise';
-import { outcomeOf, prizeOf } from '../../../domain/settlement/outcome';
+import { prizeOf } from '../../../domain/settlement/outcome';
+import { figuresOf, winnersIn } from '../../../domain/settlement/results';
 import { useSettlement } from '../../../state/queries/history';
 import { useAction, useFormId } from '../../../state/useAction';
 import { roundsText } from '../../../text/counts';
@@ -16,6 +18,8 @@ import { factLine } from '../../../text/lists';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { DiscardGameDialog } from '../DiscardGameDialog';
 import { DraftNotice } from '../DraftNotice';
@@ -23,12 +27,12 @@ import { RulesSheet } from '../Edit/RulesSheet';
 import { GameGate } from '../GameGate';
 import { ResultLinks, ShareResult } from '../GameResult';
 import { useRefusalText } from '../../shared/useRefusalText';
-import { PotPanel, SettlementLines } from '../SettlementSummary';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
-import { PaidNow } from './PaidNow';
+import { PotPanel } from './PotPanel';
 import { Rematch } from './Rematch';
+import { SettlementList } from './SettlementList';
 import { SettlementMenu } from './SettlementMenu';
-import { SplitChoice } from './SplitChoice';
+import { SplitMethod, SplitNotes } from './SplitChoice';
 import { usePaidNow } from './usePaidNow';
 import { useSplitForm } from './useSplitForm';
 
@@ -40,11 +44,14 @@ export function SettlementScreen({ route }: ScreenProps<'Settlement'>) {
   );
 }
 
+/** With more lines than this, the screen closes up to keep them all in view. */
+const ROOMY_LINES = 3;
+
 /** The pot and the prize are known even while the split is not. */
-const unsplit = ({ pot, amount }: Prize) => ({
+const unsplit = ({ pot, amount }: Prize, { method }: Split) => ({
   pot,
   welfareAmount: paise(pot - amount),
-  method: 'winner' as const,
+  method,
 });
 
 /** One screen before and after Confirm, so that the figures stay where they are. */
@@ -61,16 +68,23 @@ function Settlement({ log }: { log: GameLog }) {
   const [open, setOpen] = useState<'stake' | 'discard' | null>(null);
   const prize = prizeOf(log);
   const form = useSplitForm(prize);
-  const preview = outcomeOf(log, form.split);
-  const [paid, setPaid] = usePaidNow(preview.ok ? preview.value.lines : []);
+  const preview = figuresOf(log, form.split);
+  const previewed = isPreviewed && preview.ok ? preview.value : undefined;
+  const paidNow = usePaidNow(previewed?.outcome.lines ?? []);
+  const { paid } = paidNow;
   const settle = useAction(settleGame);
   const reopen = useAction(reopenGame);
   const isFilled = form.isTyped || Object.keys(paid).length > 0;
   const guard = useLeaveGuard(!isSettled && isFilled && open !== 'discard');
 
   const settlement = useSettlement(gameId);
-  const outcome = settlement ?? (isPreviewed && preview.ok ? preview.value : undefined);
-  const figures = outcome ?? (isPreviewed && prize ? unsplit(prize) : undefined);
+  const outcome = settlement ?? previewed?.outcome;
+  const figures = outcome ?? (isPreviewed && prize ? unsplit(prize, form.split) : undefined);
+  const winnerIds = isSettled ? game.winnerIds : winnersIn(previewed?.results ?? []);
+  const split =
+    !isSettled && prize && prize.splits.length > 1 ? { prize, form, outcome } : undefined;
+  const takesPayments = !isSettled && !isFriendly(game) && (!outcome || paidNow.payers.length > 0);
+  const isCompact = game.playerIds.length + (split ? 1 : 0) > ROOMY_LINES;
   const obstacle = form.isReadable
     ? describe(preview.ok ? null : preview.refusal)
     : t`Correct the marked amount.`;
@@ -122,21 +136,30 @@ function Settlement({ log }: { log: GameLog }) {
         )
       }
     >
-      {figures && (
-        <PotPanel
-          game={game}
-          pot={figures.pot}
-          welfareAmount={figures.welfareAmount}
-          method={figures.method}
-        />
-      )}
-      {!isSettled && prize && prize.splits.length > 1 && (
-        <SplitChoice prize={prize} form={form} outcome={outcome} />
-      )}
-      {outcome && <SettlementLines log={log} outcome={outcome} />}
-      {outcome && !isSettled && <PaidNow lines={outcome.lines} paid={paid} onChange={setPaid} />}
-      {!isSettled && <DraftNotice log={log} onLeave={guard.allowLeaving} />}
-      {isSettled && <ResultLinks game={game} settlement={settlement} nightTitle={t`Tonight`} />}
+      <Stack gap={isCompact ? 'sm' : 'md'}>
+        {figures && (
+          <>
+            <PotPanel game={{ ...game, winnerIds }} figures={figures} isCompact={isCompact} />
+            {!isSettled && <DraftNotice log={log} onLeave={guard.allowLeaving} />}
+            {split && <SplitMethod {...split} />}
+            <SettlementList
+              log={log}
+              outcome={outcome}
+              winnerIds={winnerIds}
+              isCompact={isCompact}
+              form={split?.form}
+              paidNow={takesPayments ? paidNow : undefined}
+            />
+          </>
+        )}
+        {split && <SplitNotes {...split} />}
+        {takesPayments && (
+          <Text variant="caption" tone="muted">
+            {t`Whoever is not ticked goes in the ledger, to be paid later.`}
+          </Text>
+        )}
+      </Stack>
+      {isSettled && <ResultLinks past={log} settlement={settlement} nightTitle={t`Tonight`} />}
       {open === 'stake' && <RulesSheet log={log} onClose={() => setOpen(null)} />}
       {open === 'discard' && <DiscardGameDialog log={log} onClose={() => setOpen(null)} />}
       {guard.dialog}

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 
 import type { Outcome } from '../../../domain/game/pay/payout';
-import { dropsWorking, type Prize } from '../../../domain/game/pay/prize';
+import { dropsWorking, leaderOf, type Prize } from '../../../domain/game/pay/prize';
 import { fractionOf, paise, ZERO } from '../../../domain/money/paise';
 import type { Money } from '../../../state/queries/settings';
 import { listOf } from '../../../text/lists';
@@ -56,7 +56,9 @@ export function splitWorking(
     );
     if (!taker) return t`The odd ${amount} goes to welfare.`;
     const name = nameOf(taker.playerId);
-    return t`The odd ${amount} goes to ${name}, who has the lowest total.`;
+    return leaderOf(prize)
+      ? t`The odd ${amount} goes to ${name}, who has the lowest total.`
+      : t`The odd ${amount} goes to ${name}, who sits first of those tied.`;
   }
 
   return [

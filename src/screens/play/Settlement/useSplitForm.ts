@@ -2,22 +2,22 @@ import { useState } from 'react';
 
 import { leaderOf, type Prize, type Split } from '../../../domain/game/pay/prize';
 import { toDecimalText } from '../../../domain/money/format';
-import type { Paise } from '../../../domain/money/paise';
+import { sumPaise, type Paise } from '../../../domain/money/paise';
 import type { Refusal } from '../../../domain/refusal';
-import { LEADER_TAKES_ALL } from '../../../domain/settlement/outcome';
 import { useMoney } from '../../../state/queries/settings';
 
 const textsOf = (amounts: Record<string, Paise>) =>
   Object.fromEntries(Object.entries(amounts).map(([id, amount]) => [id, toDecimalText(amount, 2)]));
 
 /** How a prize is to be paid, with any amounts as they were typed. */
-export function useSplitForm(prize: Prize | null, first: Split = LEADER_TAKES_ALL) {
+export function useSplitForm(prize: Prize | null, first?: Split) {
   const money = useMoney();
-  const [chosen, setMethod] = useState(first.method);
-  const [chosenId, setWinnerId] = useState(first.method === 'winner' ? first.winnerId : null);
-  const [texts, setTexts] = useState(textsOf(first.method === 'manual' ? first.amounts : {}));
+  const [chosen, setMethod] = useState(first?.method);
+  const [chosenId, setWinnerId] = useState(first?.method === 'winner' ? first.winnerId : null);
+  const [texts, setTexts] = useState(textsOf(first?.method === 'manual' ? first.amounts : {}));
   // A change of rules can take away the split that was chosen, or put a player out.
-  const method = prize?.splits.includes(chosen) ? chosen : 'winner';
+  const method =
+    prize?.splits.find((offered) => offered === chosen) ?? prize?.splits[0] ?? 'winner';
   const contends = (id: string | null) => prize?.contenders.some(({ playerId }) => playerId === id);
   const winnerId = contends(chosenId) ? chosenId : prize && leaderOf(prize);
 
@@ -37,17 +37,22 @@ export function useSplitForm(prize: Prize | null, first: Split = LEADER_TAKES_AL
     manual: { method: 'manual', amounts },
   };
   const isManual = method === 'manual';
+  const left = (prize?.amount ?? 0) - sumPaise(Object.values(amounts));
+  const type = (playerId: string, text: string) => setTexts({ ...texts, [playerId]: text });
   return {
     split: splits[method],
     isTyped: isManual && typed.length > 0,
     isReadable: !isManual || Object.keys(errors).length === 0,
     winnerId,
     texts,
-    amounts,
+    left,
     errors,
+    contends,
     setMethod,
     setWinnerId,
-    type: (playerId: string, text: string) => setTexts({ ...texts, [playerId]: text }),
+    type,
+    giveRest: (playerId: string) =>
+      type(playerId, toDecimalText((amounts[playerId] ?? 0) + left, 2)),
   };
 }
 

@@ -1,13 +1,13 @@
-import { movesMoney, type Tally } from '../../domain/stats/totals';
-import { useNameOf } from '../../state/queries/players';
-import { useMoney } from '../../state/queries/settings';
-import { winsText } from '../../text/counts';
-import { PlayerChip } from '../../ui/PlayerChip';
-import { netTone } from '../../ui/tone';
-import { FigureRow } from '../../ui/FigureRow';
+import { movesMoney, type Tally } from '../../../domain/stats/totals';
+import { useNameOf } from '../../../state/queries/players';
+import { useMoney } from '../../../state/queries/settings';
+import { winsText } from '../../../text/counts';
+import { PlayerChip } from '../../../ui/PlayerChip';
+import { netTone } from '../../../ui/tone';
+import { FigureRow } from '../../../ui/FigureRow';
 
 /** A line for each player, for a felt panel: their net, or their wins where no money moved. */
-export function Tallies({ tallies, testID }: { tallies: readonly Tally[]; testID?: string }) {
+export function Tallies({ tallies }: { tallies: readonly Tally[] }) {
   const nameOf = useNameOf();
   const money = useMoney();
   const isForMoney = movesMoney(tallies);
@@ -19,7 +19,7 @@ export function Tallies({ tallies, testID }: { tallies: readonly Tally[]; testID
       title={nameOf(id)}
       figure={isForMoney ? money.net(net) : winsText(wins)}
       figureTone={netTone(isForMoney ? net : wins)}
-      testID={testID}
+      testID="night-net"
     />
   ));
 }
