@@ -9,8 +9,8 @@ type Props = ComponentProps<typeof NameEntry> & { seatedIds: readonly string[] }
 export function PlayerPicker({ seatedIds, ...entry }: Props) {
   return (
     <NameEntry
-      {...entry}
       offersAll
+      {...entry}
       label={t`Type a player’s name`}
       testID="player-name"
       chosenIds={seatedIds}

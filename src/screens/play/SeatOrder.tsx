@@ -1,62 +1,40 @@
 import { t } from '@lingui/core/macro';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 
-import type { Seating } from '../../domain/game/lifecycle';
-import { useNameOf } from '../../state/queries/players';
-import { IconButton } from '../../ui/IconButton';
-import { Paper } from '../../ui/Paper';
-import { PlayerChip } from '../../ui/PlayerChip';
-import { Row } from '../../ui/Row';
-import { Inline } from '../../ui/Stack';
+import { Stack } from '../../ui/Stack';
+import { FieldLabel } from '../../ui/TextField';
+import { afterTap, SeatGrid, SeatTile } from './SeatGrid';
 
 interface Props {
-  seating: Seating;
-  onChange: (seating: Seating) => void;
-  onRemove?: (playerId: string) => void;
+  playerIds: readonly string[];
+  onChange: (playerIds: string[]) => void;
 }
 
-/** The seats in order. A tap on a player makes them the first dealer. */
-export function SeatOrder({ seating, onChange, onRemove }: Props) {
-  const nameOf = useNameOf();
-  const { playerIds, firstDealerId } = seating;
+/** Orders the seats as the names are tapped. Those not tapped follow, in the order that they had. */
+export function SeatOrder({ playerIds, onChange }: Props) {
+  const [asOpened] = useState(playerIds);
+  const [tappedIds, setTappedIds] = useState<string[]>([]);
 
-  function moveUp(seat: number) {
-    const moved = [...playerIds];
-    moved.splice(seat - 1, 0, ...moved.splice(seat, 1));
-    onChange({ playerIds: moved, firstDealerId });
+  function tap(playerId: string) {
+    const tapped = afterTap(tappedIds, playerId);
+    setTappedIds(tapped);
+    onChange([...new Set([...tapped, ...asOpened])]);
   }
 
   return (
-    <Paper>
-      {playerIds.map((id, seat) => {
-        const name = nameOf(id);
-        const deals = id === firstDealerId;
-        return (
-          <Row
+    <Stack gap="sm">
+      <FieldLabel label={t`Tap the names in the order they sit`} />
+      <SeatGrid across={2}>
+        {asOpened.map((id) => (
+          <SeatTile
             key={id}
-            title={name}
-            aria-label={deals ? t`${name}: deals first` : t`${name}: make first dealer`}
-            leading={<PlayerChip player={{ id, name }} size={32} />}
-            subtitle={deals ? t`Deals first` : undefined}
-            testID={`seat-${seat}`}
-            onPress={() => onChange({ playerIds, firstDealerId: id })}
-            action={
-              <Inline gap="none">
-                <IconButton
-                  icon={ArrowUp}
-                  label={t`Move ${name} up`}
-                  disabled={seat === 0}
-                  onPress={() => moveUp(seat)}
-                />
-                {onRemove && (
-                  <IconButton icon={X} label={t`Remove ${name}`} onPress={() => onRemove(id)} />
-                )}
-              </Inline>
-            }
+            playerId={id}
+            seatedIds={playerIds}
+            isChosen={tappedIds.includes(id)}
+            onPress={tap}
           />
-        );
-      })}
-    </Paper>
+        ))}
+      </SeatGrid>
+    </Stack>
   );
 }

@@ -119,7 +119,8 @@ test('a sheet puts away the keyboard that it would open behind', async () => {
 test('a name left typed beneath a game does not hold up its rematch', async () => {
   const { routeName } = await renderApp('/players', (await scorekeeper()).db);
   typeInto('new-player-name', 'Ra');
-  for (const name of ['Start a game', 'A', 'B']) await tapButton(name);
+  await tapButton('Start a game');
+  for (const name of 'AB') fireEvent.press(screen.getByRole('checkbox', { name }));
   await tapAll(
     'type-single start-game add-round win-0 drop-1 save-round confirm-settlement rematch',
   );

@@ -18,7 +18,8 @@ import { HouseRules } from '../HouseRules';
 import { isStakeAtFault, isStakeField, readForm, toForm, type RulesForm } from '../rulesForm';
 import { StakeFields } from '../StakeFields';
 import { TypeFields } from '../TypeFields';
-import { Effects } from './Effects';
+import { WelfareWarning } from '../WelfareWarning';
+import { BriefEffects } from './BriefEffects';
 import { useEdit } from './useEdit';
 
 export function RulesSheet({ onClose, ...props }: { log: GameLog; onClose: () => void }) {
@@ -79,6 +80,12 @@ export function RulesSheet({ onClose, ...props }: { log: GameLog; onClose: () =>
         onClose={onClose}
         footer={
           <>
+            {part === 'stake' && preview && preview.ok && preview.value !== log && (
+              <BriefEffects before={log} after={preview.value} />
+            )}
+            {rules.ok && log.rounds.length === 0 && (
+              <WelfareWarning type={type} rules={rules.value} players={game.playerIds.length} />
+            )}
             <Notice message={edit.error} />
             <Button label={t`Save`} busy={edit.busy} testID="save-stake" onPress={submit} />
           </>
@@ -94,12 +101,7 @@ export function RulesSheet({ onClose, ...props }: { log: GameLog; onClose: () =>
           onChange={setPart}
         />
         {part === 'stake' ? (
-          <>
-            <StakeFields {...fields} />
-            {preview && preview.ok && preview.value !== log && (
-              <Effects before={log} after={preview.value} />
-            )}
-          </>
+          <StakeFields {...fields} />
         ) : (
           <>
             {typesLike(type).length > 1 && (

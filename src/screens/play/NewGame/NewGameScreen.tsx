@@ -6,92 +6,87 @@ import { useState } from 'react';
 import { startGame } from '../../../actions/startGame';
 import { gameDayOf, isDay } from '../../../domain/days';
 import type { GameLabel } from '../../../domain/game/lifecycle';
-import { prefillRules } from '../../../domain/game/prefill';
 import { tableSize } from '../../../domain/game/rules';
-import type { Game } from '../../../domain/records/game';
-import type { Group } from '../../../domain/records/people';
-import { GAME_TYPES, type GameType } from '../../../domain/records/rules';
+import { LIMITS } from '../../../domain/limits';
+import type { GameType, Rules } from '../../../domain/records/rules';
 import { now } from '../../../state/clock';
-import { useLastGames } from '../../../state/queries/newGame';
 import { useGroups } from '../../../state/queries/groups';
-import { useMoney, useSettings } from '../../../state/queries/settings';
+import { useLastPlay } from '../../../state/queries/newGame';
 import { useAction, useFormId } from '../../../state/useAction';
+import { gameTypeName } from '../../../text/gameTypes';
 import { factLine } from '../../../text/lists';
-import { describeRules } from '../../../text/rules';
+import { dealsText, describeRules } from '../../../text/rules';
 import { dayText } from '../../../text/whenText';
 import { Button } from '../../../ui/Button';
+import { CheckRow } from '../../../ui/ChoiceRow';
 import { Notice } from '../../../ui/Notice';
+import { Paper } from '../../../ui/Paper';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
+import { useReveal } from '../../../ui/useReveal';
 import { useAppNavigation, type ScreenProps } from '../../routes';
-import { useRefusalText } from '../../shared/useRefusalText';
-import { LabelFields } from '../LabelFields';
-import { isStakeAtFault, readForm, toForm, type RulesForm } from '../rulesForm';
-import { StakeFields } from '../StakeFields';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
-import { Fold } from './Fold';
+import { useRefusalText } from '../../shared/useRefusalText';
 import { HouseRules } from '../HouseRules';
-import { PlayersSection } from './PlayersSection';
+import { LabelFields } from '../LabelFields';
+import { LargeTableDialog } from '../LargeTableDialog';
+import { isStakeAtFault, methodText } from '../rulesForm';
+import { StakeFields } from '../StakeFields';
 import { TypeFields } from '../TypeFields';
+import { WelfareWarning } from '../WelfareWarning';
+import { Fold } from './Fold';
+import { OverfullNotice } from './OverfullNotice';
+import { PlayersSection } from './PlayersSection';
+import { StartButton } from './StartButton';
 import { TypePicker } from './TypePicker';
-import { useReveal } from './useReveal';
-import { useSeating } from './useSeating';
+import { useNewRules } from './useNewRules';
+import { useSeating, type SeatingSources } from './useSeating';
 
 export function NewGameScreen({ route }: ScreenProps<'NewGame'>) {
   const groups = useGroups();
-  const lastGames = useLastGames();
-  if (!groups || !lastGames) return <Screen title={t`New game`} />;
-  return <NewGameForm groups={groups} lastGames={lastGames} firstGroupId={route.params?.groupId} />;
+  const last = useLastPlay();
+  if (!groups || !last) return <Screen title={t`New game`} />;
+  return <NewGameForm groups={groups} last={last} firstGroupId={route.params?.groupId} />;
 }
 
-function overfullText(players: number, form: RulesForm): string | undefined {
-  const seats = tableSize(form);
-  if (players <= seats) return undefined;
-  return form.largeTable
-    ? t`This table seats ${seats}. Remove a player.`
-    : t`This table seats ${seats}. Remove a player, or choose a large table in House rules.`;
+/** The rule that matters most in each type, for the header, since its field may be out of view. */
+function mainRuleText(type: GameType, rules: Rules): string {
+  const { dropPenalty, middleDropPenalty, maxCount } = rules;
+  return (
+    methodText(type, rules) ||
+    (dealsText({ type, rules }) ??
+      t`Drop ${dropPenalty}, middle ${middleDropPenalty}, full ${maxCount}`)
+  );
 }
 
-interface Props {
-  groups: Group[];
-  lastGames: Game[];
-  firstGroupId?: string;
-}
-
-function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
+function NewGameForm(sources: SeatingSources) {
   const navigation = useAppNavigation();
-  const settings = useSettings();
-  const money = useMoney();
   const describe = useRefusalText();
-
-  const [lastGame] = lastGames;
   const [id] = useFormId();
-  const [type, setType] = useState<GameType>(lastGame?.type ?? GAME_TYPES[0]);
-  const [edits, setEdits] = useState<Partial<Record<GameType, Partial<RulesForm>>>>({});
   const [showsRules, setShowsRules] = useState(false);
   const [showsLabel, setShowsLabel] = useState(false);
   const [label, setLabel] = useState<GameLabel>({});
   const { name = '', day = gameDayOf(now()) } = label;
   const [tried, setTried] = useState(false);
   const start = useAction(startGame);
-  const players = useSeating(groups, firstGroupId, start.clearFailure);
-  const guard = useLeaveGuard(Object.keys({ ...edits, ...label }).length > 0 || players.isChanged);
+  const players = useSeating(sources, start.clearFailure);
+  const terms = useNewRules(sources.last.games, players.group);
+  const guard = useLeaveGuard(
+    terms.isChanged || players.isChanged || Object.keys(label).length > 0,
+  );
   const { scrollRef, formProps, partProps, reveal } = useReveal<
     'players' | 'stake' | 'rules' | 'label'
   >();
 
-  const prefilled = prefillRules(type, {
-    settings,
-    group: players.group,
-    lastGame: lastGames.find((g) => g.type === type),
+  const { type, form, rules, houseRules, makesDefault, onChange } = terms;
+  const fields = { type, form, errors: tried && !rules.ok ? rules.refusal : {}, onChange };
+  const { playerIds } = players.seating;
+  const seats = tableSize({ largeTable: form.largeTable || players.mayBeLarge });
+  /** A table that is large only for tonight's players is no change to the form's house rules. */
+  const forTable = (chosen: Rules, seated: string[]): Rules => ({
+    ...chosen,
+    largeTable: chosen.largeTable || seated.length > LIMITS.table,
   });
-  const form = { ...toForm(prefilled), ...edits[type] };
-  const rules = readForm(type, form, money);
-  const errors = tried && !rules.ok ? rules.refusal : {};
-  const onChange = (edit: Partial<RulesForm>) =>
-    setEdits({ ...edits, [type]: { ...edits[type], ...edit } });
-  const fields = { type, form, errors, onChange };
-  const overfull = overfullText(players.seating.playerIds.length, form);
 
   function openRules() {
     setShowsRules(true);
@@ -100,11 +95,18 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
 
   async function submit() {
     setTried(true);
-    if (!rules.ok) return isStakeAtFault(rules.refusal) ? reveal('stake') : openRules();
+    if (!rules.ok) {
+      return isStakeAtFault(rules.refusal) || rules.refusal.deals ? reveal('stake') : openRules();
+    }
     const seating = await players.finish();
-    if (!seating) return reveal('players');
-    const setup = { id, type, rules: rules.value, groupId: players.group?.id ?? null, ...seating };
-    if (!(await start.run({ ...setup, ...label }))?.ok) return;
+    if (!seating || seating.playerIds.length > seats) return reveal('players');
+    const setup = {
+      id,
+      type,
+      rules: forTable(rules.value, seating.playerIds),
+      groupId: players.group?.id ?? null,
+    };
+    if (!(await start.run({ ...setup, ...seating, ...label, makesDefault }))?.ok) return;
     guard.allowLeaving();
     navigation.replace('Scoreboard', { gameId: id });
   }
@@ -112,43 +114,54 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
   return (
     <Screen
       title={t`New game`}
+      subtitle={factLine(gameTypeName(type), houseRules && mainRuleText(type, houseRules))}
       scrollRef={scrollRef}
       footer={
         <>
-          <Notice message={start.failure && (overfull ?? describe(start.failure))} />
+          <Notice message={describe(start.failure)} />
+          {!players.asksWhoCame && <OverfullNotice players={playerIds.length} />}
           {tried && !rules.ok && (
             <Notice testID="check-fields" message={t`Correct the marked field to start.`} />
           )}
-          <Button label={t`Start game`} busy={start.busy} testID="start-game" onPress={submit} />
+          {rules.ok && (
+            <WelfareWarning type={type} rules={rules.value} players={playerIds.length} />
+          )}
+          <StartButton type={type} form={form} busy={start.busy} onPress={submit} />
         </>
       }
     >
-      <Stack gap="lg" {...formProps}>
-        <TypePicker value={type} onChange={setType} />
-        <Stack {...partProps('players')}>
-          <PlayersSection
-            form={players}
-            groups={groups}
-            lastGame={lastGame}
-            error={start.failure ? undefined : overfull}
-          />
+      <Stack {...formProps}>
+        <Stack gap="sm" {...partProps('players')}>
+          <TypePicker value={type} onChange={terms.setType} />
+          <PlayersSection form={players} groups={sources.groups} />
         </Stack>
-        <Stack gap="lg" {...partProps('stake')}>
-          <StakeFields key={type} {...fields} />
+        <Stack key={type} {...partProps('stake')}>
+          <StakeFields {...fields} />
+          <TypeFields {...fields} />
         </Stack>
-        <TypeFields {...fields} />
         <Stack gap="lg" {...partProps('rules')}>
           <Fold
             icon={SlidersHorizontal}
             title={t`House rules`}
-            subtitle={rules.ok ? describeRules({ type, rules: rules.value }) : undefined}
+            subtitle={houseRules && describeRules({ type, rules: forTable(houseRules, playerIds) })}
             isOpen={showsRules}
             testID="house-rules"
             onToggle={(isOpen) => (isOpen ? openRules() : setShowsRules(false))}
           >
-            <HouseRules {...fields} />
+            <HouseRules {...fields} needsLargeTable={players.isLarge} />
           </Fold>
         </Stack>
+        {terms.offersDefault && (
+          <Paper>
+            <CheckRow
+              title={t`Make these the default`}
+              subtitle={t`These rules differ from those in Settings.`}
+              testID="make-default"
+              checked={makesDefault}
+              onChange={terms.setMakesDefault}
+            />
+          </Paper>
+        )}
         <Stack gap="lg" {...partProps('label')}>
           <Fold
             icon={CalendarDays}
@@ -179,6 +192,12 @@ function NewGameForm({ groups, lastGames, firstGroupId }: Props) {
           </Fold>
         </Stack>
       </Stack>
+      {players.isLarge && seats === LIMITS.table && (
+        <LargeTableDialog
+          onConfirm={players.allowLarge}
+          onCancel={() => players.arrange(playerIds.slice(0, seats))}
+        />
+      )}
       {guard.dialog}
     </Screen>
   );

@@ -1,61 +1,142 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
-import type { Game } from '../../../domain/records/game';
+import { LIMITS } from '../../../domain/limits';
 import type { Group } from '../../../domain/records/people';
+import { useNameOf } from '../../../state/queries/players';
 import { Button } from '../../../ui/Button';
-import { Chips } from '../../../ui/Choice';
-import { Section } from '../../../ui/Section';
+import { Chip } from '../../../ui/Choice';
+import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { space } from '../../../ui/theme';
 import { PlayerPicker } from '../PlayerPicker';
-import { SeatOrder } from '../SeatOrder';
+import { EmptySeat, SeatGrid, SeatTile } from '../SeatGrid';
+import { SeatsAndDealerSheet } from './SeatsAndDealerSheet';
 import type { SeatingForm } from './useSeating';
+import { WhoCameSheet } from './WhoCameSheet';
+
+/** Three lines of three, which leave the stake in view on a small phone. */
+const MOST_TILES = 9;
+const SEATS = Array.from({ length: LIMITS.table }, (_, place) => place + 1);
 
 interface Props {
   form: SeatingForm;
   groups: Group[];
-  lastGame?: Game;
-  error?: string;
 }
 
-export function PlayersSection({ form, groups, lastGame, error }: Props) {
-  const { playerIds } = form.seating;
+export function PlayersSection({ form, groups }: Props) {
+  const nameOf = useNameOf();
+  const { listedIds, seating } = form;
+  const { playerIds, firstDealerId } = seating;
+  const count = listedIds.length;
+  const shownIds = listedIds.filter(
+    (id, place) => count <= MOST_TILES || place < MOST_TILES - 1 || playerIds.includes(id),
+  );
+
+  function guidance() {
+    if (count === 0) return t`Type the names in the order they sit.`;
+    if (playerIds.length < 2) return t`Tap or type the names in the order they sit.`;
+    const [seated, dealer] = [playerIds.length, nameOf(firstDealerId)];
+    return plural(seated, { other: `# players. ${dealer} deals first.` });
+  }
+
   return (
-    <Section
-      title={t`Players`}
-      action={
-        playerIds.length === 0 &&
-        lastGame && (
-          <Button
-            small
-            variant="quiet"
-            label={t`Same as last game`}
-            testID="same-as-last"
-            onPress={() => form.repeat(lastGame)}
-          />
-        )
-      }
-    >
-      {groups.length > 0 && (
-        <Chips
-          scroll
-          label={t`Group`}
-          options={[
-            { value: '', label: t`No group` },
-            ...groups.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={form.group?.id ?? ''}
-          onChange={form.chooseGroup}
-        />
-      )}
-      {playerIds.length > 0 && (
-        <SeatOrder seating={form.seating} onRemove={form.unseat} onChange={form.arrange} />
-      )}
-      {playerIds.length > 1 && (
-        <Text variant="caption" tone="muted">
-          {t`In seat order. Tap a player to have them deal first.`}
+    <Stack gap="sm" role="group" aria-label={t`Players`}>
+      <Shortcuts form={form} groups={groups} />
+      <PlayerPicker offersAll={false} typed={form.typed} seatedIds={playerIds} onPick={form.seat} />
+      <Stack gap="xs">
+        <SeatGrid>
+          {shownIds.map((id) => (
+            <SeatTile
+              key={id}
+              playerId={id}
+              seatedIds={playerIds}
+              deals={id === firstDealerId}
+              onPress={form.tap}
+            />
+          ))}
+          {SEATS.slice(count).map((seat) => (
+            <EmptySeat key={seat} seat={seat} />
+          ))}
+          {shownIds.length < count && (
+            <Button
+              small
+              variant="secondary"
+              label={t`All ${count}`}
+              spokenLabel={t`Choose from all players`}
+              testID="all-players"
+              onPress={() => form.setAsksWhoCame(true)}
+            />
+          )}
+        </SeatGrid>
+        <Text variant="caption" tone="muted" testID="seating-note">
+          {guidance()}
         </Text>
-      )}
-      <PlayerPicker typed={form.typed} seatedIds={playerIds} error={error} onPick={form.seat} />
-    </Section>
+      </Stack>
+      {form.asksWhoCame && <WhoCameSheet form={form} />}
+    </Stack>
   );
 }
+
+/** The ways to seat a whole table at once, and then to rearrange it. */
+function Shortcuts({ form, groups }: Props) {
+  const [isArranging, setArranging] = useState(false);
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.strip}
+        contentContainerStyle={STRIP}
+      >
+        <Text role="heading" aria-level={2} variant="heading" style={styles.heading}>
+          {t`Players`}
+        </Text>
+        {form.canRepeat && (
+          <Chip icon={Repeat} label={t`Same as last`} testID="same-as-last" onPress={form.repeat} />
+        )}
+        {form.seating.playerIds.length > 1 && (
+          <Chip
+            icon={ArrowDownUp}
+            label={t`Seats, dealer`}
+            testID="seats"
+            onPress={() => setArranging(true)}
+          />
+        )}
+        {groups.map((group) => {
+          const isChosen = group.id === form.group?.id;
+          return (
+            <Chip
+              key={group.id}
+              role="checkbox"
+              icon={Users}
+              label={group.name}
+              selected={isChosen}
+              testID="choose-group"
+              onPress={() => form.chooseGroup(isChosen ? undefined : group)}
+            />
+          );
+        })}
+      </ScrollView>
+      {isArranging && <SeatsAndDealerSheet form={form} onClose={() => setArranging(false)} />}
+    </>
+  );
+}
+
+const STRIP = {
+  flexGrow: 1,
+  alignItems: 'center',
+  gap: space.sm,
+  paddingHorizontal: space.lg,
+} as const;
+
+const styles = StyleSheet.create((theme) => ({
+  strip: { flexGrow: 0, minHeight: theme.size.target, marginHorizontal: -theme.space.lg },
+  heading: { flexGrow: 1, paddingHorizontal: 2 },
+}));

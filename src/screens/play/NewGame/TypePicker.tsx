@@ -17,6 +17,9 @@ export const TypePicker = memo(function TypePicker({
   value: GameType;
   onChange: (type: GameType) => void;
 }) {
+  const shortNames: Partial<Record<GameType, string>> = {
+    single: t({ message: 'Single', context: 'Single Game, in one short word' }),
+  };
   return (
     <FeltPanel role="radiogroup" aria-label={t`Game type`} style={styles.hand}>
       {GAME_TYPES.map((type) => (
@@ -29,9 +32,9 @@ export const TypePicker = memo(function TypePicker({
           style={[styles.choice, type === value && styles.chosen]}
           onPress={() => onChange(type)}
         >
-          <GameTypeCard type={type} />
-          <Text variant="caption" align="center" tone={type === value ? 'brass' : 'muted'}>
-            {gameTypeName(type)}
+          <GameTypeCard type={type} size={28} />
+          <Text align="center" tone={type === value ? 'brass' : 'muted'} style={styles.name}>
+            {shortNames[type] ?? gameTypeName(type)}
           </Text>
         </Touchable>
       ))}
@@ -40,17 +43,20 @@ export const TypePicker = memo(function TypePicker({
 });
 
 const styles = StyleSheet.create((theme) => ({
-  hand: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: theme.space.sm },
+  hand: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: theme.space.xs },
   choice: {
     flexGrow: 1,
     // With large text the cards take a second row, and their names stay whole.
-    flexBasis: textWidth(54),
+    minWidth: textWidth(theme.size.target),
     alignItems: 'center',
-    gap: theme.space.xs,
-    paddingVertical: theme.space.sm,
-    borderRadius: theme.radius.control,
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingTop: 5,
+    paddingBottom: 2,
+    borderRadius: theme.radius.sheet,
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  name: { fontSize: 12, lineHeight: 17 },
   chosen: { borderColor: theme.colors.brass, backgroundColor: theme.colors.feltDeep },
 }));

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { addSeatEvent, arrangeTable } from '../../../actions/play';
-import type { Seating } from '../../../domain/game/lifecycle';
 import type { GameLog } from '../../../domain/game/log';
 import { replay } from '../../../domain/game/replay';
 import { buyInOf } from '../../../domain/game/rules';
@@ -136,24 +135,18 @@ export function LeaveSheet({ log, onClose }: Props) {
 }
 
 export function SeatsSheet({ log: { game }, onClose }: Props) {
-  const [seating, setSeating] = useState<Seating>({
-    playerIds: game.playerIds,
-    firstDealerId: game.firstDealerId,
-  });
+  const [playerIds, setPlayerIds] = useState(game.playerIds);
   const arrange = useAction(arrangeTable);
+  const seating = { playerIds, firstDealerId: game.firstDealerId };
   const save = async () => (await arrange.run({ gameId: game.id, ...seating }))?.ok && onClose();
   return (
     <Sheet
-      title={t`Seats and dealer`}
-      subtitle={t`Tap who deals the first round`}
-      dirty={
-        seating.firstDealerId !== game.firstDealerId ||
-        seating.playerIds.join() !== game.playerIds.join()
-      }
+      title={t`Order of seats`}
+      dirty={playerIds.join() !== game.playerIds.join()}
       onClose={onClose}
       footer={<Button label={t`Save`} testID="confirm" onPress={save} />}
     >
-      <SeatOrder seating={seating} onChange={setSeating} />
+      <SeatOrder playerIds={playerIds} onChange={setPlayerIds} />
       <Notice message={useRefusalText()(arrange.failure)} />
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
 
 import { activePlayers, suggestedPlayers } from '../../../domain/people';
 import type { Player } from '../../../domain/records/people';
@@ -55,9 +56,11 @@ export function NameEntry({
   const players = usePlayers();
   const describe = useRefusalText();
   const offered = offersAll ? activePlayers(players) : [];
-  const suggested = (typed.name.trim() === '' ? offered : suggestedPlayers(players, typed.name))
-    .filter(({ id }) => !chosenIds.includes(id))
-    .slice(0, offersAll ? MOST_OFFERED : MOST_SUGGESTED);
+  const [showsAll, setShowsAll] = useState(false);
+  const found = (typed.name.trim() === '' ? offered : suggestedPlayers(players, typed.name)).filter(
+    ({ id }) => !chosenIds.includes(id),
+  );
+  const suggested = showsAll ? found : found.slice(0, offersAll ? MOST_OFFERED : MOST_SUGGESTED);
 
   const pick = (playerId?: string) => playerId && onPick(playerId);
   const submit = () => typed.submit().then(pick);
@@ -108,6 +111,16 @@ export function NameEntry({
               onPress={() => choose(player)}
             />
           ))}
+          {offersAll && suggested.length < found.length && (
+            <Button
+              small
+              variant="quiet"
+              label={t`All ${{ count: found.length }}`}
+              spokenLabel={t`Choose from all players`}
+              testID="all-players"
+              onPress={() => setShowsAll(true)}
+            />
+          )}
         </Inline>
       )}
       {typed.question && (
