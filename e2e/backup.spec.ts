@@ -89,7 +89,7 @@ for (const theme of ['light', 'dark']) {
       'delete-all',
       'edit-currency',
       'edit-cash-box-upi',
-      'penalties-points',
+      'defaults-points',
     ]) {
       await at(page, row).press('Enter');
       await expect(at(page, 'cancel').or(at(page, 'close-sheet'))).toBeVisible();

@@ -65,6 +65,7 @@ const [game, player] = [`/game/${inPlay.id}`, `/players/${settled.playerIds[0]}`
 const DETOURS = {
   play: [
     '/new same-as-last welfare-mode-fixed house-rules type-points name-and-day game-name',
+    '/new same-as-last seats done-seating type-deals deals-6 make-default',
     `${game} share-standings reentry close-sheet undo cancel end-game cancel cell-0-0 cancel`,
     `${game} menu join close-sheet menu leave close-sheet menu seats close-sheet`,
     `${game} menu stake house-rules close-sheet menu discard-game cancel`,
@@ -98,7 +99,7 @@ const DETOURS = {
     `${player} edit-player merge-player merge-with error`,
     '/groups new-group save-group close-sheet group-row delete-group cancel',
     '/stats sort close-sheet group close-sheet standing close-sheet',
-    '/settings edit-currency close-sheet edit-cash-box-upi close-sheet penalties-pool101 close-sheet',
+    '/settings edit-currency close-sheet edit-cash-box-upi close-sheet defaults-pool101 close-sheet defaults-points close-sheet',
     '/settings delete-all cancel safety-copies close-sheet',
     '/premium legal-0 close-sheet legal-1 close-sheet buy premium-until',
     '/stats share-picture close-sheet standing rival',

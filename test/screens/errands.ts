@@ -314,7 +314,7 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   setTheme: [1, inTurn(settings, 'theme-.*')],
   setCurrency: [1, inTurn(settings, 'edit-currency currency save-setting')],
   setCashBoxUpiId: [1, inTurn(settings, 'edit-cash-box-upi cash-box-upi save-setting')],
-  setDefaultPenalties: [1, inTurn(settings, 'penalties-.* default-middle.*=50 save-penalties')],
+  setDefaultRules: [1, inTurn(settings, 'defaults-.* rule-middle.*=50 round-to-.* save-defaults')],
   'packBook importBackup': [1, inTurn(settings, 'backup-export confirm? backup-import confirm')],
   keepDailyCopy: [0, inTurn('!wait')],
   packCopy: [0, inTurn(settings, 'safety-copies export-safety-copy')],
