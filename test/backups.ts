@@ -41,7 +41,7 @@ function asRelease1({ corrections, expenses, fundMovements, ...book }: Book) {
   const fields = `id type state playerIds firstDealerId groupId rules reopened winnerIds startedAt endedAt updatedAt`;
   return {
     ...book,
-    players: book.players.map(({ mergedIntoId, ...player }) => player),
+    players: book.players.map(({ payTo, mergedIntoId, ...player }) => player),
     games: book.games.map((game) =>
       Object.fromEntries(
         Object.entries({

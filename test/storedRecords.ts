@@ -35,7 +35,14 @@ const day = '2023-11-14';
 
 const EXAMPLES: Record<Collection, object> = {
   settings: DEFAULT_SETTINGS,
-  players: { name: 'రమేష్', archived: true, upiId: null, mergedIntoId: null, createdAt: date },
+  players: {
+    name: 'రమేష్',
+    archived: true,
+    upiId: null,
+    payTo: null,
+    mergedIntoId: null,
+    createdAt: date,
+  },
   groups: { name: `Rao's "50%_(" ?`, playerIds: ['a', 'b'], rules: { pool101: rules } },
   games: {
     ...{ type: 'pool101', state: 'active', playerIds: ['a', 'b'], firstDealerId: 'a', rules },

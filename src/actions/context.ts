@@ -23,6 +23,8 @@ export type Action<Input, Output = void> = (
   input: Input,
 ) => Promise<Result<Output>>;
 
+export type DeviceAction<Input> = (context: DeviceContext, input: Input) => Promise<Result<void>>;
+
 /** Joins the writer queue, lets `decide` read and ask the rules, and commits one batch. */
 export const transact = ({ db }: Context, decide: () => Promise<Result<Change[]>>) =>
   db.write(async (commit): Promise<Result<void>> => {

@@ -1,8 +1,6 @@
 import type { Theme } from '../domain/books/device';
-import { accept, type Result } from '../domain/result';
-import type { DeviceContext } from './context';
+import { accept } from '../domain/result';
+import type { DeviceAction } from './context';
 
-export const setTheme = (
-  { shelf }: DeviceContext,
-  { theme }: { theme: Theme },
-): Promise<Result<void>> => shelf.device.change(() => ({ theme })).then(accept);
+export const setTheme: DeviceAction<{ theme: Theme }> = ({ shelf }, { theme }) =>
+  shelf.device.change(() => ({ theme })).then(accept);

@@ -2,7 +2,7 @@ import type { Db } from '../db/database';
 import { readUnfinishedGames } from '../db/queries/games';
 import { readBalance } from '../db/queries/ledger';
 import { readPlayers } from '../db/queries/people';
-import { parseName, parseUpiId } from '../domain/input/text';
+import { parseName, parsePayTo, parseUpiId } from '../domain/input/text';
 import { LIMITS } from '../domain/limits';
 import { playerName, playerNamed } from '../domain/people';
 import { create, put, update, type Change } from '../domain/records/changes';
@@ -16,6 +16,7 @@ const newPlayer = (id: string, name: string, createdAt: number): Player => ({
   name,
   archived: false,
   upiId: null,
+  payTo: null,
   mergedIntoId: null,
   createdAt,
 });
@@ -37,13 +38,17 @@ export async function checkCanPlay(db: Db, playerIds: readonly string[]): Promis
 interface Edits {
   name?: string;
   upiId?: string;
+  payTo?: string;
 }
 
 function edited(player: Player, edits: Edits, players: readonly Player[]): Result<Player> {
   const name = playerName(edits.name ?? player.name, player, players);
   if (!name.ok) return name;
   const upiId = parseUpiId(edits.upiId ?? player.upiId ?? '');
-  return upiId.ok ? accept({ ...player, name: name.value, upiId: upiId.value }) : upiId;
+  if (!upiId.ok) return upiId;
+  const payTo = parsePayTo(edits.payTo ?? player.payTo ?? '');
+  if (!payTo.ok) return payTo;
+  return accept({ ...player, name: name.value, upiId: upiId.value, payTo: payTo.value });
 }
 
 /** Adds a player, or edits the one with this id. */

@@ -1,7 +1,7 @@
 import { findRecord } from '../db/read';
 import { withDefaults } from '../domain/game/prefill';
 import { checkRules } from '../domain/game/rules';
-import { parseCurrency, parseUpiId } from '../domain/input/text';
+import { parseCurrency, parsePayTo, parseUpiId } from '../domain/input/text';
 import { put } from '../domain/records/changes';
 import type { GameType, Rules } from '../domain/records/rules';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/records/settings';
@@ -29,6 +29,12 @@ export const setCashBoxUpiId: Action<{ upiId: string }> = (context, input) =>
   changeSettings(context, () => {
     const upiId = parseUpiId(input.upiId);
     return upiId.ok ? accept({ cashBoxUpiId: upiId.value }) : upiId;
+  });
+
+export const setCashBoxPayTo: Action<{ payTo: string }> = (context, input) =>
+  changeSettings(context, () => {
+    const payTo = parsePayTo(input.payTo);
+    return payTo.ok ? accept({ cashBoxPayTo: payTo.value }) : payTo;
   });
 
 export const setDefaultRules: Action<{ type: GameType; rules: Rules }> = (

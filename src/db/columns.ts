@@ -20,11 +20,13 @@ const COLUMNS = {
     currency: 'string',
     defaults: 'json',
     cashBoxUpiId: 'string?',
+    cashBoxPayTo: 'string?',
   },
   players: {
     name: 'string',
     archived: 'boolean',
     upiId: 'string?',
+    payTo: 'string?',
     mergedIntoId: 'string?',
     createdAt: 'number',
   },

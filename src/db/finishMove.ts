@@ -1,20 +1,19 @@
-import type { GameLog } from '../domain/game/log';
+import { logChanges } from '../domain/game/logChanges';
 import { remove } from '../domain/records/changes';
 import type { Db } from './database';
 import type { DeviceDb } from './device';
 import { readGameLog } from './queries/games';
 import { findRecord } from './read';
 
-/** The batch that takes an unsettled game out of its book. */
-export async function removalOf(db: Db, { game, rounds, seatEvents }: GameLog) {
-  const draft = await findRecord(db, 'drafts', game.id);
-  return [
-    ...rounds.map(({ id }) => remove('rounds', id)),
-    ...seatEvents.map(({ id }) => remove('seatEvents', id)),
-    ...(draft ? [remove('drafts', game.id)] : []),
-    remove('games', game.id),
-  ];
-}
+/** Whether it went: a game that has changed since `updatedAt` stays. */
+const removeUnchanged = (db: Db, gameId: string, updatedAt: number) =>
+  db.write(async (commit) => {
+    const log = await readGameLog(db, gameId);
+    if (log?.game.updatedAt !== updatedAt) return false;
+    const draft = await findRecord(db, 'drafts', gameId);
+    await commit([...logChanges(log, null), ...(draft ? [remove('drafts', gameId)] : [])]);
+    return true;
+  });
 
 interface Books {
   device: DeviceDb;
@@ -22,23 +21,19 @@ interface Books {
 }
 
 /**
- * Ends a move that was cut short. If the game has arrived, it leaves the book that it came from.
- * Should play have gone on there meanwhile, it leaves the other, and if in both, neither.
+ * Ends the move that the device has noted. If the game has arrived, it leaves the book that it came
+ * from. Should play have gone on there meanwhile, it leaves the other, and if in both, neither.
  */
 export async function finishMove(shelf: Books): Promise<void> {
   const { move, books } = shelf.device.get();
   if (!move) return;
-  const places = [move.from, move.to].filter(({ bookId }) => books.some(({ id }) => id === bookId));
-  const logs = [];
-  for (const { bookId, gameId } of places) {
-    logs.push(await shelf.visit(bookId, (db) => readGameLog(db, gameId)));
-  }
-  const spare = logs.findIndex((log) => log?.game.updatedAt === move.updatedAt);
-  const [place, log] = [places[spare], logs[spare]];
-  if (logs[0] && logs[1] && place && log) {
-    await shelf.visit(place.bookId, (db) =>
-      db.write(async (commit) => commit(await removalOf(db, log))),
-    );
-  }
+  const { from, to, updatedAt } = move;
+  const isAt = ({ bookId, gameId }: typeof from) =>
+    books.some(({ id }) => id === bookId) &&
+    shelf.visit(bookId, (db) => findRecord(db, 'games', gameId));
+  const leaves = ({ bookId, gameId }: typeof from) =>
+    shelf.visit(bookId, (db) => removeUnchanged(db, gameId, updatedAt));
+
+  if ((await isAt(to)) && (await isAt(from)) && !(await leaves(from))) await leaves(to);
   await shelf.device.change(() => ({ move: null }));
 }

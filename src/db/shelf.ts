@@ -69,9 +69,8 @@ export class Shelf {
     this.inTurn(async () => {
       await this.device.open();
       if (this.device.get().books.length === 0) await this.listStrays();
-      await finishMove(this).catch(() => undefined);
       await this.show(this.device.get().openId!);
-      await this.listStrays().catch(() => undefined);
+      await Promise.allSettled([finishMove(this), this.listStrays()]);
       await this.sweep();
     }).catch((error: unknown) => {
       throw toStorageError(error, 'unavailable');
@@ -173,6 +172,9 @@ export class Shelf {
   }
 
   private async show(bookId: string, at?: string) {
+    // A game that has moved must not show in the book that it left.
+    if (this.device.get().move?.from.bookId === bookId)
+      await finishMove(this).catch(() => undefined);
     const hold = this.holds.hold(this.entryOf(bookId).file);
     // Its Home lists the unfinished games of the book that is being left.
     const listing = this.summariseOpenBook().then(() =>

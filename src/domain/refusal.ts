@@ -1,4 +1,5 @@
 // Every rule imports this through `Result`, so each part keeps its refusals in a file with no rules.
+import type { BookRefusal } from './books/refusal';
 import type { DayRefusal } from './days';
 import type { GameRefusal } from './game/refusal';
 import type { NumberRefusal, TextRefusal } from './input/refusal';
@@ -20,4 +21,5 @@ export type Refusal =
   | GameRefusal
   | LedgerRefusal
   | PeopleRefusal
+  | BookRefusal
   | { code: 'notFound' };

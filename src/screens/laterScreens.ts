@@ -2,6 +2,7 @@
 import '@shopify/flash-list';
 
 import { AddRoundScreen } from './play/AddRound/AddRoundScreen';
+import { BooksScreen } from './books/BooksScreen';
 import { EditRoundScreen } from './play/AddRound/EditRoundScreen';
 import { ExpenseScreen } from './money/Expense/ExpenseScreen';
 import { GameDetailScreen } from './history/GameDetail/GameDetailScreen';
@@ -59,4 +60,5 @@ export const LATER_SCREENS = {
   Stats: StatsScreen,
   Paywall: PaywallScreen,
   Settings: notInSample(SettingsScreen),
+  Books: notInSample(BooksScreen),
 };

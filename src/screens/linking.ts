@@ -31,6 +31,7 @@ const screens = {
   Stats: 'stats',
   Paywall: 'premium',
   Settings: 'settings',
+  Books: 'books',
 } satisfies Record<RouteName, unknown>;
 
 /** Empty except in a browser build made for a sub-path of its host. */

@@ -35,6 +35,7 @@ export type Routes = {
   Stats: undefined;
   Paywall: undefined;
   Settings: undefined;
+  Books: undefined;
 };
 
 export type RouteName = keyof Routes;

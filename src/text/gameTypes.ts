@@ -27,7 +27,7 @@ export const typeBesideName = ({ name, type }: Pick<AnyGame, 'name' | 'type'>, i
   name !== null && type !== null && gameTypeName(type, i18n);
 
 /** The title of an unfinished game, which may be a correction's copy. */
-export function playTitle(game: AnyGame): string {
+export function playTitle(game: Pick<AnyGame, 'name' | 'type' | 'correctsId'>): string {
   const title = gameTitle(game);
   return game.correctsId === null ? title : appI18n._(msg`Correcting ${title}`);
 }

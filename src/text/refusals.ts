@@ -68,6 +68,13 @@ const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } 
   numberTooLarge: ({ max }, { i18n }) =>
     msg`That is too large. The most is ${{ max: i18n.number(max) }}.`,
 
+  tooManyBooks: msg`A device can keep ${{ books: LIMITS.books }} books, counting those put away. Export one and delete it to make room.`,
+  lastBook: msg`This is the only book in use, so it has to stay.`,
+  bookNameTaken: ({ name }) => msg`There is already a book called ${name}.`,
+  onePlayerThere: ofPlayers(
+    (names) => msg`${names} are one player in that book. Rename one of them here first.`,
+  ),
+
   nameBlank: msg`Enter a name.`,
   nameTooLong: msg`A name can have ${nameLength} characters at most.`,
   nameTaken: ({ name }) => msg`The name ${name} is taken. Add an initial or a nickname.`,

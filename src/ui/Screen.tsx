@@ -1,21 +1,27 @@
 import { t } from '@lingui/core/macro';
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { createContext, memo, use, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { BookLabel, InBook } from './BookLabel';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { KeyboardSafe } from './KeyboardSafe';
 import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
 import { size } from './theme';
 import { ToastHost } from './ToastHost';
+import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
   subtitle?: string;
+  /** Makes the title a button that chooses what the screen shows. */
+  chooser?: { label: string; testID: string; onPress: () => void };
   /** Takes the place of Back. */
   leading?: ReactNode;
   /** IconButtons or small Buttons, at the right of the header. */
@@ -49,7 +55,14 @@ const Titles = memo(function Titles({
   isAlone,
 }: Pick<Props, 'title' | 'subtitle'> & { isAlone: boolean }) {
   return (
-    <View style={[styles.titles, isAlone && styles.titlesAlone]}>
+    <View
+      style={[
+        styles.titles,
+        isAlone && styles.titlesAlone,
+        use(InBook) !== null && styles.labelled,
+      ]}
+    >
+      <BookLabel />
       <Text
         role="heading"
         aria-level={1}
@@ -68,9 +81,27 @@ const Titles = memo(function Titles({
   );
 });
 
+function Chooser({
+  title,
+  label,
+  ...button
+}: Pick<Props, 'title'> & NonNullable<Props['chooser']>) {
+  return (
+    <View role="heading" aria-level={1} style={styles.fill}>
+      <Touchable {...button} aria-label={label} style={styles.chooser}>
+        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.chosen}>
+          {title}
+        </Text>
+        <Icon icon={ChevronDown} tone="brass" size={22} />
+      </Touchable>
+    </View>
+  );
+}
+
 export function Screen({
   title,
   subtitle,
+  chooser,
   leading,
   actions,
   footer,
@@ -105,7 +136,11 @@ export function Screen({
         {use(AboveEveryScreen)}
         <View style={[column, styles.header]}>
           {start}
-          <Titles title={title} subtitle={subtitle} isAlone={!start} />
+          {chooser ? (
+            <Chooser title={title} {...chooser} />
+          ) : (
+            <Titles title={title} subtitle={subtitle} isAlone={!start} />
+          )}
           {actions}
         </View>
         <View style={styles.fill}>
@@ -136,6 +171,18 @@ const styles = StyleSheet.create((theme) => ({
   },
   titles: { flex: 1, paddingHorizontal: theme.space.xs },
   titlesAlone: { paddingLeft: 10 },
+  labelled: { marginTop: -6, marginBottom: -theme.space.xs },
+  chooser: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: theme.space.xs,
+    maxWidth: '100%',
+    minHeight: theme.size.target,
+    paddingHorizontal: 10,
+    borderRadius: theme.radius.control,
+  },
+  chosen: { flexShrink: 1 },
   fill: { flex: 1 },
   scrolled: { flexGrow: 1, paddingTop: theme.space.xs, paddingBottom: theme.space.xl },
   gutters: { paddingHorizontal: theme.space.lg, gap: theme.space.lg },

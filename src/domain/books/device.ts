@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { NEW_MARK } from '../backup/reminder';
+import { PaiseSchema, ZERO } from '../money/paise';
 import { BackupMarkSchema, CoverSchema, EntitlementSchema } from '../records/device';
 import { IdSchema, NameSchema, TimeSchema, wholeNumber } from '../records/fields';
 import { GameTypeSchema } from '../records/rules';
@@ -20,6 +21,8 @@ const SummarySchema = v.object({
   currency: v.string(),
   players: wholeNumber(0),
   games: wholeNumber(0),
+  toCollect: PaiseSchema,
+  toPayOut: PaiseSchema,
   /** The latest few. */
   unfinished: v.array(UnfinishedSchema),
   unfinishedCount: wholeNumber(0),
@@ -32,6 +35,8 @@ export const NO_SUMMARY: Summary = {
   currency: DEFAULT_SETTINGS.currency,
   players: 0,
   games: 0,
+  toCollect: ZERO,
+  toPayOut: ZERO,
   unfinished: [],
   unfinishedCount: 0,
   mark: NEW_MARK,

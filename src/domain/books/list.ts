@@ -1,4 +1,41 @@
-import type { Device, ListedBook } from './device';
+import { parseCurrency } from '../input/text';
+import { LIMITS } from '../limits';
+import { uniqueName } from '../people';
+import type { Refusal } from '../refusal';
+import { accept, refuse, type Result } from '../result';
+import type { Cover, Device, ListedBook } from './device';
+
+export const checkRoom = (books: readonly Cover[]): Refusal | null =>
+  books.length < LIMITS.books ? null : { code: 'tooManyBooks' };
+
+/** As typed. */
+export interface NewBook {
+  id: string;
+  name: string;
+  currency: string;
+}
+
+export function checkBookName(
+  books: readonly Cover[],
+  typed: Omit<NewBook, 'currency'>,
+): Result<string> {
+  const named = books.flatMap(({ id, name }) => (name === null ? [] : { id, name }));
+  const name = uniqueName(typed.name, typed.id, named);
+  return !name.ok && name.refusal.code === 'nameTaken'
+    ? refuse({ code: 'bookNameTaken', name: name.refusal.name })
+    : name;
+}
+
+export function checkNewBook(books: readonly Cover[], typed: NewBook): Result<NewBook> {
+  const refusal = checkRoom(books);
+  if (refusal) return refuse(refusal);
+  const name = checkBookName(books, typed);
+  if (!name.ok) return name;
+  const currency = parseCurrency(typed.currency);
+  return currency.ok
+    ? accept({ id: typed.id, name: name.value, currency: currency.value })
+    : currency;
+}
 
 export interface Adoption {
   /** Each replaces the entry with its id, or else is added. */

@@ -22,9 +22,10 @@ export interface Merge {
 }
 
 function mergedPlayers(players: Player[], { keepId, mergedId }: Merge): Player[] {
-  const upiId = players.find(({ id }) => id === mergedId)?.upiId ?? null;
+  const { upiId = null, payTo = null } = players.find(({ id }) => id === mergedId) ?? {};
   return players.map((player) => {
-    if (player.id === keepId) return { ...player, upiId: player.upiId ?? upiId };
+    if (player.id === keepId)
+      return { ...player, upiId: player.upiId ?? upiId, payTo: player.payTo ?? payTo };
     const goes = player.id === mergedId || player.mergedIntoId === mergedId;
     return goes ? { ...player, archived: true, mergedIntoId: keepId } : player;
   });

@@ -90,6 +90,12 @@ export function parseUpiId(typed: string): Result<string | null> {
   return v.is(UpiIdSchema, id) ? accept(id) : refuse({ code: 'upiIdUnreadable' });
 }
 
+/** A blank means no "pay to" line. */
+export function parsePayTo(typed: string): Result<string | null> {
+  const line = parseNote(typed);
+  return line.ok ? accept(line.value || null) : line;
+}
+
 /** Stricter than the schema, which must go on opening a book that holds ".". */
 export function parseCurrency(typed: string): Result<string> {
   const symbol = tidy(typed);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { LIMITS } from '../limits';
-import { distinctIds, IdSchema, NameSchema, TimeSchema, UpiIdSchema } from './fields';
+import { distinctIds, IdSchema, NameSchema, NoteSchema, TimeSchema, UpiIdSchema } from './fields';
 import { GameTypeSchema, RulesSchema } from './rules';
 
 export const PlayerSchema = v.object({
@@ -9,6 +9,8 @@ export const PlayerSchema = v.object({
   name: NameSchema,
   archived: v.boolean(),
   upiId: v.nullable(UpiIdSchema),
+  /** Where they are paid, in a book that is not in rupees. */
+  payTo: v.nullable(NoteSchema),
   /** The player who took over everything of theirs, and whom their name now suggests. */
   mergedIntoId: v.nullable(IdSchema),
   createdAt: TimeSchema,

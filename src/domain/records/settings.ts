@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { TextSchema, UpiIdSchema } from './fields';
+import { NoteSchema, TextSchema, UpiIdSchema } from './fields';
 import { GameTypeSchema, RulesSchema, StakeSchema, type Rules } from './rules';
 
 export const CurrencySchema = v.pipe(TextSchema, v.regex(/^[^\s\d+\-−=@,]{1,4}$/u));
@@ -16,6 +16,7 @@ export const SettingsSchema = v.object({
   /** A type is missing until its defaults are set. */
   defaults: v.record(GameTypeSchema, DefaultRulesSchema),
   cashBoxUpiId: v.nullable(UpiIdSchema),
+  cashBoxPayTo: v.nullable(NoteSchema),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
@@ -24,4 +25,5 @@ export const DEFAULT_SETTINGS: Settings = {
   currency: '₹',
   defaults: {},
   cashBoxUpiId: null,
+  cashBoxPayTo: null,
 };

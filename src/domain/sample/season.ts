@@ -38,7 +38,15 @@ function addPeople({ book, roll }: Notebook, count: number, createdAt: number) {
     const repeat = Math.floor(place / NAMES.length);
     const initial = repeat === 0 ? '' : ` ${repeat.toString(36).toUpperCase()}`;
     const name = `${NAMES[place % NAMES.length]}${initial}`;
-    return { id: roll.id(), name, archived: false, upiId: null, mergedIntoId: null, createdAt };
+    return {
+      id: roll.id(),
+      name,
+      archived: false,
+      upiId: null,
+      payTo: null,
+      mergedIntoId: null,
+      createdAt,
+    };
   });
   const ids = book.players.map((player) => player.id);
   const groups = Math.max(1, Math.min(GROUP_NAMES.length, Math.floor(count / NAMES.length)));

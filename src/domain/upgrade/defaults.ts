@@ -57,8 +57,9 @@ export function withOfferedRules(part: RawPart, lastGames: LastGames): RawPart {
   const stored: Fields[] = part.settings.length > 0 ? part.settings : [NEVER_SAVED];
   return {
     ...part,
-    settings: stored.map(({ penalties, changedPenalties, ...settings }) => ({
+    settings: stored.map(({ theme, penalties, changedPenalties, ...settings }) => ({
       ...settings,
+      cashBoxPayTo: null,
       defaults: offeredRules({ penalties, changedPenalties }, lastGames),
     })),
   };

@@ -61,7 +61,7 @@ export function toFormat2(part: RawPart): RawPart {
 
   return {
     ...part,
-    players: part.players.map((player) => ({ ...player, mergedIntoId: null })),
+    players: part.players.map((player) => ({ ...player, payTo: null, mergedIntoId: null })),
     groups: part.groups.map((group) => ({ ...group, rules: upgradedRulesByType(group.rules) })),
     games,
     settlements: part.settlements.map(({ lines, ...settlement }) => ({

@@ -8,6 +8,7 @@ import { archivePlayer, restorePlayer, savePlayer } from '../../actions/players'
 import { closeNames } from '../../domain/input/closeNames';
 import { mergeCandidates } from '../../domain/people';
 import type { Player } from '../../domain/records/people';
+import { useTakesUpi } from '../../state/queries/payTo';
 import { usePlayers } from '../../state/queries/players';
 import { useIsSample } from '../../state/session/sample';
 import { useAction } from '../../state/useAction';
@@ -18,6 +19,7 @@ import { TextField } from '../../ui/TextField';
 import { showToast } from '../../ui/toast';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { useRefusalText } from '../shared/useRefusalText';
+import { PayToField } from '../money/PayToField';
 import { UpiIdField } from '../money/UpiIdField';
 import { useAppNavigation } from '../routes';
 import { MergeSheet } from './Merge/MergeSheet';
@@ -25,7 +27,7 @@ import { MergeSheet } from './Merge/MergeSheet';
 const shelvedText = (name: string, wasArchived: boolean) =>
   wasArchived ? t`${name} restored` : t`${name} archived`;
 
-/** Edits a player's name and UPI id, and archives, restores or merges them. Shown while it is rendered. */
+/** Edits a player's name and where they are paid, and archives, restores or merges them. Shown while it is rendered. */
 export function PlayerSheet({ player, onClose }: { player: Player; onClose: () => void }) {
   const navigation = useAppNavigation();
   const players = usePlayers();
@@ -34,14 +36,17 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
   const [isMerging, setMerging] = useState(false);
   const [name, setName] = useState(player.name);
   const [upiId, setUpiId] = useState(player.upiId ?? '');
+  const [payTo, setPayTo] = useState(player.payTo ?? '');
+  const takesUpi = useTakesUpi();
   const save = useAction(savePlayer);
   const shelve = useAction(player.archived ? restorePlayer : archivePlayer);
   const describe = useRefusalText();
-  const dirty = name !== player.name || upiId !== (player.upiId ?? '');
+  const dirty =
+    name !== player.name || upiId !== (player.upiId ?? '') || payTo !== (player.payTo ?? '');
 
   const failure = save.failure ?? shelve.failure;
   const isNameAtFault = failure?.code.startsWith('name');
-  const isUpiAtFault = failure?.code === 'upiIdUnreadable';
+  const isPayeeAtFault = failure?.code === 'upiIdUnreadable' || failure?.code === 'noteTooLong';
 
   function clearFailures() {
     save.clearFailure();
@@ -50,12 +55,12 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
 
   async function submit() {
     clearFailures();
-    if ((await save.run({ id: player.id, name, upiId }))?.ok) onClose();
+    if ((await save.run({ id: player.id, name, upiId, payTo }))?.ok) onClose();
   }
 
   async function archiveOrRestore() {
     clearFailures();
-    if (!(await shelve.run({ playerId: player.id, name, upiId }))?.ok) return;
+    if (!(await shelve.run({ playerId: player.id, name, upiId, payTo }))?.ok) return;
     onClose();
     showToast(shelvedText(name.trim(), player.archived));
   }
@@ -81,7 +86,7 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
       onClose={onClose}
       footer={
         <>
-          <Notice message={describe(isNameAtFault || isUpiAtFault ? null : failure)} />
+          <Notice message={describe(isNameAtFault || isPayeeAtFault ? null : failure)} />
           <ButtonRow>
             <Button
               variant="secondary"
@@ -108,15 +113,27 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose: () =
         }
         testID="edit-player-name"
       />
-      <UpiIdField
-        label={t`UPI id (optional)`}
-        hint={t`Settle up shows it, with a QR code, when this player is to be paid.`}
-        value={upiId}
-        onChangeText={edit(setUpiId)}
-        onSubmitEditing={submit}
-        error={isUpiAtFault ? describe(failure) : null}
-        testID="edit-player-upi"
-      />
+      {takesUpi ? (
+        <UpiIdField
+          label={t`UPI id (optional)`}
+          hint={t`Settle up shows it, with a QR code, when this player is to be paid.`}
+          value={upiId}
+          onChangeText={edit(setUpiId)}
+          onSubmitEditing={submit}
+          error={isPayeeAtFault ? describe(failure) : null}
+          testID="edit-player-upi"
+        />
+      ) : (
+        <PayToField
+          label={t`Pay to (optional)`}
+          hint={t`Settle up puts it in reminders, when this player is to be paid.`}
+          value={payTo}
+          onChangeText={edit(setPayTo)}
+          onSubmitEditing={submit}
+          error={isPayeeAtFault ? describe(failure) : null}
+          testID="edit-player-pay-to"
+        />
+      )}
       {others.length > 0 && (
         <Button
           small

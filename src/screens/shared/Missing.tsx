@@ -23,7 +23,7 @@ export function Missing({ title, what }: { title: string; what: keyof typeof NOT
       <EmptyState
         icon={SearchX}
         title={appI18n._(NOT_HERE[what])}
-        message={t`It may have been deleted, or been part of the sample season, which is not kept.`}
+        message={t`It may be in another book, have been deleted, or have been part of the sample season, which is not kept.`}
       />
     </Screen>
   );

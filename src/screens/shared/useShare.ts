@@ -29,7 +29,8 @@ export function useShare() {
       attempt(async () => {
         const mark =
           isSample && voice.i18n._(msg`*Sample* · These players and amounts are made up.`);
-        if ((await shareText(message([mark], [await report(voice)]))) === 'copied')
+        const book = voice.bookName ? voice.i18n._(msg`Book: ${{ name: voice.bookName }}`) : false;
+        if ((await shareText(message([mark, book], [await report(voice)]))) === 'copied')
           showToast(t`Copied, ready to paste`);
       }),
     csv: (name: string, report: Report<Rows>) =>

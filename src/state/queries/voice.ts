@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { bookName } from '../../text/books';
 import { appI18n } from '../../text/i18n';
 import type { Voice } from '../../text/voice';
 import { useNameAmongBooks } from '../session/device';
@@ -10,14 +9,9 @@ import { useSettings } from './settings';
 export function useVoice(): Voice {
   const nameOf = useNameOf();
   const { currency } = useSettings();
-  const name = useNameAmongBooks();
-  return useMemo(() => {
-    const i18n = appI18n;
-    return {
-      i18n,
-      nameOf,
-      currency,
-      bookName: name === undefined ? null : bookName(i18n, { name }),
-    };
-  }, [nameOf, currency, name]);
+  const bookName = useNameAmongBooks();
+  return useMemo(
+    () => ({ i18n: appI18n, nameOf, currency, bookName }),
+    [nameOf, currency, bookName],
+  );
 }

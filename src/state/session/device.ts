@@ -2,7 +2,10 @@ import { atom, useAtomValue } from 'jotai';
 
 import type { DeviceDb } from '../../db/device';
 import type { Device } from '../../domain/books/device';
+import { bookName } from '../../text/books';
+import { appI18n } from '../../text/i18n';
 import { store } from './book';
+import { isSampleAtom } from './sample';
 
 const deviceAtom = atom<Device | null>(null);
 
@@ -25,11 +28,14 @@ export const useBooks = () => useAtomValue(booksAtom);
 /** The book that is shown, or has failed to open. Unlike `openId`, it changes with the figures. */
 export const shownIdAtom = atom<string | null>(null);
 
-const otherBooksAtom = atom((get) =>
-  get(booksAtom).filter((book) => book.id !== get(shownIdAtom) && !book.isPutAway),
-);
+const otherBooksAtom = atom((get) => {
+  const shownId = get(shownIdAtom);
+  return get(isSampleAtom)
+    ? []
+    : get(booksAtom).filter((book) => book.id !== shownId && !book.isPutAway);
+});
 
-/** Without those that are put away. */
+/** Without those that are put away. The sample stands alone. */
 export const useOtherBooks = () => useAtomValue(otherBooksAtom);
 
 export const useOpenBookId = () => useAtomValue(shownIdAtom);
@@ -39,5 +45,8 @@ const nameAtom = atom((get) => {
   return books.length > 1 ? books.find(({ id }) => id === get(shownIdAtom))?.name : undefined;
 });
 
-/** The open book's name, or null for want of one. Undefined if there is no other to tell it from. */
-export const useNameAmongBooks = () => useAtomValue(nameAtom);
+/** The open book's name, if there is another to tell it from. */
+export function useNameAmongBooks(i18n = appI18n): string | null {
+  const name = useAtomValue(nameAtom);
+  return name === undefined ? null : bookName(i18n, { name });
+}

@@ -9,12 +9,9 @@ import { balanceText } from '../money';
 import { partyTitle, transferText } from '../party';
 import type { Voice } from '../voice';
 import { message } from './message';
+import { payToHeading, payToLines } from './payTo';
 
 // The texts use WhatsApp's *bold*, but never round what was typed, which may hold a star of its own.
-
-/** The id has a line to itself, so that no full stop is copied with it. */
-const payByUpi = (upiId: string | null, { i18n }: Voice) =>
-  upiId ? [i18n._(msg`You can pay by UPI to:`), upiId] : [];
 
 export const standing = (name: string, balance: Paise, voice: Voice) =>
   balanceText(balance, voice, (amount) => ({
@@ -23,7 +20,7 @@ export const standing = (name: string, balance: Paise, voice: Voice) =>
     settled: msg`${name} is all settled`,
   }));
 
-export function reminderText(account: DatedAccount, upiId: string | null, voice: Voice): string {
+export function reminderText(account: DatedAccount, payTo: string | null, voice: Voice): string {
   const { i18n } = voice;
   const name = voice.nameOf(account.playerId);
   const amount = formatMoney(account.balance, voice.currency);
@@ -31,7 +28,7 @@ export function reminderText(account: DatedAccount, upiId: string | null, voice:
   const reminder = date
     ? msg`Hi ${name}, a gentle reminder that *${amount}* is due from our rummy games, open since ${date}.`
     : msg`Hi ${name}, a gentle reminder that *${amount}* is due from our rummy games.`;
-  return message([i18n._(reminder)], payByUpi(upiId, voice), [i18n._(msg`Thank you!`)]);
+  return message([i18n._(reminder)], payToLines(payTo, voice), [i18n._(msg`Thank you!`)]);
 }
 
 function dueLine({ playerId, balance, openSince }: DatedAccount, voice: Voice): string {
@@ -44,7 +41,7 @@ function dueLine({ playerId, balance, openSince }: DatedAccount, voice: Voice): 
 /** Everyone's open balance, the largest first on each side. */
 export function duesText(
   accounts: readonly DatedAccount[],
-  upiId: string | null,
+  payTo: string | null,
   now: number,
   voice: Voice,
 ): string {
@@ -55,24 +52,24 @@ export function duesText(
     [voice.i18n._(msg`*Rummy dues*, ${{ date: dateText(now, voice.i18n) }}`)],
     owing.map(line),
     bySize.filter(({ balance }) => balance < 0).map(line),
-    payByUpi(owing.length > 0 ? upiId : null, voice),
+    payToLines(owing.length > 0 ? payTo : null, voice),
   );
 }
 
 export function settleUpText(
   transfers: readonly Transfer[],
-  upiIdOf: (party: string | null) => string | null,
+  payToOf: (party: string | null) => string | null,
   now: number,
   { i18n, nameOf, currency }: Voice,
 ): string {
-  const payees = [...new Set(transfers.map(({ toId }) => toId))].filter(upiIdOf);
+  const payees = [...new Set(transfers.map(({ toId }) => toId))].filter(payToOf);
   const line = (transfer: Transfer) =>
     `• ${transferText(transfer, `*${formatMoney(transfer.amount, currency)}*`, nameOf, i18n)}`;
   return message(
     [i18n._(msg`*Settle up*, ${{ date: dateText(now, i18n) }}`), ...transfers.map(line)],
     [
-      payees.length > 0 && i18n._(msg`*UPI ids*`),
-      ...payees.map((party) => `${partyTitle(party, nameOf, i18n)}: ${upiIdOf(party)}`),
+      payees.length > 0 && payToHeading({ i18n, currency }),
+      ...payees.map((party) => `${partyTitle(party, nameOf, i18n)}: ${payToOf(party)}`),
     ],
   );
 }

@@ -6,6 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useHome, type Home } from '../../../state/queries/home';
+import { useNameAmongBooks } from '../../../state/session/device';
 import { useIsSample } from '../../../state/session/sample';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
@@ -19,6 +20,7 @@ import { HouseBanner } from '../../premium/HouseBanner';
 import { BackupReminder } from './BackupReminder';
 import { BalancesOnFelt, BalancesOnPaper } from './Balances';
 import { Destinations } from './Destinations';
+import { GamesInOtherBooks } from './GamesInOtherBooks';
 import { RecentGames, TonightLink } from './RecentGames';
 import { LatestGame, OtherGames } from './UnfinishedGames';
 import { Welcome } from './Welcome';
@@ -29,6 +31,7 @@ const ROOM_FOR_BANNER = 700;
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const home = useHome();
+  const name = useNameAmongBooks();
   const isSample = useIsSample();
   const { height, fontScale } = useWindowDimensions();
   const pinsBanner = height / fontScale >= ROOM_FOR_BANNER;
@@ -41,7 +44,16 @@ export function HomeScreen() {
   return (
     <Screen
       wide
-      title={t`Rummy Score Ledger`}
+      title={name ?? t`Rummy Score Ledger`}
+      chooser={
+        name === null
+          ? undefined
+          : {
+              label: t`${name}. Switch book`,
+              testID: 'switch-book',
+              onPress: () => navigation.navigate('Books'),
+            }
+      }
       leading={false}
       actions={
         <IconButton
@@ -97,6 +109,7 @@ function Body({ home }: { home: Home }) {
   const book = (
     <>
       <Destinations />
+      <GamesInOtherBooks />
       {recent.length > 0 && <RecentGames games={recent} />}
     </>
   );

@@ -17,7 +17,8 @@ import { duesText } from '../../../text/reports/ledger';
 import { now } from '../../../state/clock';
 import { useDatedAccounts, useEntries } from '../../../state/queries/ledger';
 import { usePlayers } from '../../../state/queries/players';
-import { useMoney, useSettings } from '../../../state/queries/settings';
+import { useMoney } from '../../../state/queries/settings';
+import { usePayTo } from '../../../state/queries/payTo';
 import { MenuButton } from '../../../ui/ActionMenu';
 import { Button } from '../../../ui/Button';
 import { Segmented } from '../../../ui/Choice';
@@ -80,7 +81,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
   const { items: lines } = useEntries(EVERY_ENTRY);
   const { items: found, loadMore } = useEntries(search.filter);
   const players = usePlayers();
-  const { cashBoxUpiId } = useSettings();
+  const payToOf = usePayTo();
   const [filter, setFilter] = useState<Filter>('open');
   const opener = useLineOpener();
   const money = useMoney();
@@ -150,7 +151,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
             label={t`Share the dues`}
             disabled={toCollect + toPayOut === 0}
             testID="share-dues"
-            report={(voice) => duesText(accounts, cashBoxUpiId, now(), voice)}
+            report={(voice) => duesText(accounts, payToOf(null), now(), voice)}
           />
           <MenuButton
             title={t`Ledger`}

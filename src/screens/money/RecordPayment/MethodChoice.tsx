@@ -1,14 +1,18 @@
 import { t } from '@lingui/core/macro';
 
 import { paymentMethodName } from '../../../text/ledger';
-import { PAYMENT_METHODS, type PaymentMethod } from '../../../domain/records/ledger';
+import type { PaymentMethod } from '../../../domain/records/ledger';
+import { usePaymentMethods } from '../../../state/queries/payTo';
 import { Segmented } from '../../../ui/Choice';
 
 export function MethodChoice(props: {
   value: PaymentMethod;
   onChange: (method: PaymentMethod) => void;
 }) {
-  const options = PAYMENT_METHODS.map((value) => ({ value, label: paymentMethodName(value) }));
+  const options = usePaymentMethods(props.value).map((value) => ({
+    value,
+    label: paymentMethodName(value),
+  }));
   return (
     <Segmented
       showLabel

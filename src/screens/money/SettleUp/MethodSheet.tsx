@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 
 import type { Transfer } from '../../../domain/ledger/settleUp';
-import { PAYMENT_METHODS, type PaymentMethod } from '../../../domain/records/ledger';
+import type { PaymentMethod } from '../../../domain/records/ledger';
+import { usePaymentMethods } from '../../../state/queries/payTo';
 import { useNameOf } from '../../../state/queries/players';
 import { paymentMethodName } from '../../../text/ledger';
 import { whoPaysWhom } from '../../../text/party';
@@ -21,7 +22,7 @@ export function MethodSheet({ transfer, value, onChange, onClose }: Props) {
   return (
     <Sheet title={title} subtitle={whoPaysWhom(transfer, useNameOf())} onClose={onClose}>
       <Paper role="radiogroup" aria-label={title}>
-        {PAYMENT_METHODS.map((method) => (
+        {usePaymentMethods(value).map((method) => (
           <RadioRow
             key={method}
             title={paymentMethodName(method)}

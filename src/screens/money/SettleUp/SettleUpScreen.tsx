@@ -7,8 +7,9 @@ import type { Planned, Settling } from '../../../domain/ledger/plan';
 import { sumPaise } from '../../../domain/money/paise';
 import { settleUpText } from '../../../text/reports/ledger';
 import { now } from '../../../state/clock';
+import { usePayTo, useTakesUpi } from '../../../state/queries/payTo';
 import { usePlayers } from '../../../state/queries/players';
-import { useMoney, useSettings } from '../../../state/queries/settings';
+import { useMoney } from '../../../state/queries/settings';
 import { useSettling } from '../../../state/queries/settling';
 import { Chip, Segmented } from '../../../ui/Choice';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -24,8 +25,9 @@ import { Figures } from '../../../ui/Figures';
 import { useRefusalText } from '../../shared/useRefusalText';
 import { ShareButton } from '../../shared/ShareButton';
 import { MethodSheet } from './MethodSheet';
+import { PayToSheet, useTransferReminder } from './PayToSheet';
 import { TransferRow } from './TransferRow';
-import { isRupees, UpiSheet } from './UpiSheet';
+import { UpiSheet } from './UpiSheet';
 import { keyOf, usePlan } from './usePlan';
 
 const scopes = () =>
@@ -50,8 +52,12 @@ function SettleUp({ settling, givenIds }: { settling: Settling; givenIds?: strin
   const [presentIds, setPresentIds] = useState(givenIds ?? []);
   const everyone = useMemo(() => players.map(({ id }) => id), [players]);
   const plan = usePlan(settling, scope === 'everyone' ? everyone : presentIds);
-  const [open, setOpen] = useState<{ sheet: 'upi' | 'method'; transfer: Planned } | null>(null);
-  const { cashBoxUpiId } = useSettings();
+  const [open, setOpen] = useState<{ sheet: 'upi' | 'payTo' | 'method'; transfer: Planned } | null>(
+    null,
+  );
+  const payToOf = usePayTo();
+  const takesUpi = useTakesUpi();
+  const reminderOf = useTransferReminder();
   const money = useMoney();
   const describe = useRefusalText();
 
@@ -59,8 +65,6 @@ function SettleUp({ settling, givenIds }: { settling: Settling; givenIds?: strin
   const openIds = settling.accounts.flatMap(({ playerId, balance }) => (balance ? playerId : []));
   const choices = players.filter(({ id }) => presentIds.includes(id) || openIds.includes(id));
   const unpaid = transfers.filter(({ left }) => left > 0).map(whatIsLeft);
-  const upiIdOf = (party: string | null) =>
-    party === null ? cashBoxUpiId : (players.find(({ id }) => id === party)?.upiId ?? null);
 
   function toggle(playerId: string) {
     const others = presentIds.filter((id) => id !== playerId);
@@ -76,11 +80,7 @@ function SettleUp({ settling, givenIds }: { settling: Settling; givenIds?: strin
       onPaid={() => plan.pay(transfer)}
       onUndo={() => plan.undo(transfer)}
       onMethod={() => setOpen({ sheet: 'method', transfer })}
-      onUpi={
-        isRupees(money.currency) || upiIdOf(transfer.toId)
-          ? () => setOpen({ sheet: 'upi', transfer })
-          : undefined
-      }
+      onPayee={() => setOpen({ sheet: takesUpi ? 'upi' : 'payTo', transfer })}
     />
   );
 
@@ -158,7 +158,7 @@ function SettleUp({ settling, givenIds }: { settling: Settling; givenIds?: strin
           label={t`Share the list`}
           disabled={unpaid.length === 0}
           testID="share-transfers"
-          report={(voice) => settleUpText(unpaid, upiIdOf, now(), voice)}
+          report={(voice) => settleUpText(unpaid, payToOf, now(), voice)}
         />
       }
       footer={failure && <Notice message={describe(failure)} />}
@@ -189,10 +189,17 @@ function SettleUp({ settling, givenIds }: { settling: Settling; givenIds?: strin
           onClose={() => setOpen(null)}
         />
       )}
+      {open?.sheet === 'payTo' && (
+        <PayToSheet
+          transfer={whatIsLeft(open.transfer)}
+          onRemind={reminderOf(whatIsLeft(open.transfer))}
+          onClose={() => setOpen(null)}
+        />
+      )}
       {open?.sheet === 'upi' && (
         <UpiSheet
           transfer={whatIsLeft(open.transfer)}
-          upiId={upiIdOf(open.transfer.toId)}
+          upiId={payToOf(open.transfer.toId)}
           onPaid={async () => {
             await plan.pay(open.transfer, 'upi');
             // A slow write must not close a sheet that was opened since, for another transfer.

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Vault from 'lucide-react-native/icons/vault';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { totalOf } from '../../../domain/ledger/position';
 import type { PaymentMethod } from '../../../domain/records/ledger';
 import { paymentMethodName } from '../../../text/ledger';
 import { transferText, whoPaysWhom } from '../../../text/party';
+import { useTakesUpi } from '../../../state/queries/payTo';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { Button } from '../../../ui/Button';
@@ -37,10 +39,10 @@ interface Props {
   onPaid: () => void;
   onUndo: () => void;
   onMethod: () => void;
-  onUpi?: () => void;
+  onPayee: () => void;
 }
 
-export function TransferRow({ transfer, place, method, onPaid, onUndo, onMethod, onUpi }: Props) {
+export function TransferRow({ transfer, place, method, onPaid, onUndo, onMethod, onPayee }: Props) {
   const { fromId, left, payments } = transfer;
   const nameOf = useNameOf();
   const money = useMoney();
@@ -51,6 +53,9 @@ export function TransferRow({ transfer, place, method, onPaid, onUndo, onMethod,
   const methodName = paymentMethodName(method);
   const tone = isPaid ? 'muted' : 'text';
   const latest = payments.at(-1);
+  const payee = useTakesUpi()
+    ? { icon: QrCode, label: t`Pay by UPI: ${payment}`, testID: `upi-${place}` }
+    : { icon: Send, label: t`Where to pay: ${payment}`, testID: `pay-to-${place}` };
   const undo = latest && (
     <IconButton
       tone="primary"
@@ -95,15 +100,7 @@ export function TransferRow({ transfer, place, method, onPaid, onUndo, onMethod,
           />
           <Inline gap="xs" style={styles.buttons}>
             {undo}
-            {!isPaid && onUpi && (
-              <IconButton
-                tone="primary"
-                icon={QrCode}
-                label={t`Pay by UPI: ${payment}`}
-                testID={`upi-${place}`}
-                onPress={onUpi}
-              />
-            )}
+            {!isPaid && <IconButton tone="primary" {...payee} onPress={onPayee} />}
             <View style={styles.status(isPaid)}>
               {isPaid ? (
                 <Tag tone="gain" icon={Check} label={t`Paid`} />

@@ -26,9 +26,6 @@ import { UpiIdField } from '../UpiIdField';
 
 const CODE_SIZE = 232;
 
-/** A UPI amount is always rupees. */
-export const isRupees = (currency: string) => /^(₹|rs\.?|inr)$/i.test(currency);
-
 async function saveUpiId(context: Context, { id, upiId }: { id: string | null; upiId: string }) {
   if (upiId.trim() === '') return refuse({ code: 'upiIdUnreadable' } as const);
   return id === null ? setCashBoxUpiId(context, { upiId }) : savePlayer(context, { id, upiId });
@@ -42,17 +39,15 @@ function PayeeCode(props: { transfer: Transfer; upiId: string; onChange: () => v
   const payee = partyTitle(transfer.toId, useNameOf());
   return (
     <Stack align="center" gap="sm">
-      {isRupees(useMoney().currency) && (
-        <Stack
-          role="img"
-          aria-label={t`QR code to pay ${upiId}`}
-          justify="center"
-          style={{ width: size, height: size }}
-          testID="upi-code"
-        >
-          <QrCode value={upiPayload(upiId, payee, transfer.amount)} size={size} quietZone={20} />
-        </Stack>
-      )}
+      <Stack
+        role="img"
+        aria-label={t`QR code to pay ${upiId}`}
+        justify="center"
+        style={{ width: size, height: size }}
+        testID="upi-code"
+      >
+        <QrCode value={upiPayload(upiId, payee, transfer.amount)} size={size} quietZone={20} />
+      </Stack>
       <Stack gap="none" style={{ alignSelf: 'stretch' }}>
         <Text selectable variant="strong" align="center">
           {upiId}

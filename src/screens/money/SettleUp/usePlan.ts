@@ -8,6 +8,7 @@ import { planFor, usualMethod, type Planned, type Settling } from '../../../doma
 import type { Transfer } from '../../../domain/ledger/settleUp';
 import { ZERO } from '../../../domain/money/paise';
 import type { PaymentMethod } from '../../../domain/records/ledger';
+import { usePaymentMethods } from '../../../state/queries/payTo';
 import { useMoney } from '../../../state/queries/settings';
 import { useAction } from '../../../state/useAction';
 import { showToast } from '../../../ui/toast';
@@ -21,6 +22,7 @@ const closingPayment = ({ left, payments }: Planned) => (left === 0 ? payments.a
 /** These players' list, which is stored as soon as it is shown, and all that can be done to it. */
 export function usePlan(settling: Settling, playerIds: readonly string[]) {
   const money = useMoney();
+  const methods = usePaymentMethods();
   const plan = useMemo(() => planFor(settling, playerIds), [settling, playerIds]);
   const [markedIds, setMarkedIds] = useState<string[]>([]);
   const [chosen, setChosen] = useState<Record<string, PaymentMethod>>({});
@@ -35,8 +37,10 @@ export function usePlan(settling: Settling, playerIds: readonly string[]) {
   }, [plan, playerIds, keep]);
 
   const listed = plan.transfers.flatMap(({ payments }) => payments);
+  const usualFor = (transfer: Planned) =>
+    methods.find((method) => method === usualMethod(settling, transfer)) ?? 'other';
   const methodOf = (transfer: Planned) =>
-    closingPayment(transfer)?.method ?? chosen[keyOf(transfer)] ?? usualMethod(settling, transfer);
+    closingPayment(transfer)?.method ?? chosen[keyOf(transfer)] ?? usualFor(transfer);
 
   return {
     transfers: plan.transfers,

@@ -1,79 +1,29 @@
 import { t } from '@lingui/core/macro';
 import Banknote from 'lucide-react-native/icons/banknote';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { useState, type ComponentProps } from 'react';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
 
-import type { Action, Context } from '../../../actions/context';
-import { setCashBoxUpiId, setCurrency } from '../../../actions/settings';
+import type { Context } from '../../../actions/context';
+import { setCashBoxPayTo, setCashBoxUpiId, setCurrency } from '../../../actions/settings';
+import { useTakesUpi } from '../../../state/queries/payTo';
 import { useSettings } from '../../../state/queries/settings';
-import { useAction } from '../../../state/useAction';
-import { Button } from '../../../ui/Button';
-import { Chips } from '../../../ui/Choice';
 import { Paper } from '../../../ui/Paper';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
-import { Sheet } from '../../../ui/Sheet';
-import { TextField } from '../../../ui/TextField';
-import { useRefusalText } from '../../shared/useRefusalText';
-
-const SYMBOLS = ['₹', '$', '£', '€', 'AED'];
+import { PayToField } from '../../money/PayToField';
+import { UpiIdField } from '../../money/UpiIdField';
+import { CurrencyField } from '../../shared/CurrencyField';
+import { TextSettingSheet } from '../../shared/TextSettingSheet';
 
 const saveCurrency = (context: Context, currency: string) => setCurrency(context, { currency });
 const saveUpiId = (context: Context, upiId: string) => setCashBoxUpiId(context, { upiId });
-
-interface SheetProps {
-  title: string;
-  saved: string;
-  action: Action<string>;
-  field: ComponentProps<typeof TextField>;
-  suggestions?: readonly string[];
-  onClose: () => void;
-}
-
-function TextSettingSheet({ title, saved, action, field, suggestions, onClose }: SheetProps) {
-  const [text, setText] = useState(saved);
-  const { run, busy, failure, clearFailure } = useAction(action);
-  const describe = useRefusalText();
-
-  function change(typed: string) {
-    setText(typed);
-    clearFailure();
-  }
-
-  async function submit() {
-    if ((await run(text))?.ok) onClose();
-  }
-
-  return (
-    <Sheet
-      title={title}
-      dirty={text !== saved}
-      onClose={onClose}
-      footer={<Button label={t`Save`} busy={busy} testID="save-setting" onPress={submit} />}
-    >
-      {suggestions && (
-        <Chips
-          label={t`Common choices`}
-          options={suggestions.map((value) => ({ value, label: value }))}
-          value={text}
-          onChange={change}
-        />
-      )}
-      <TextField
-        {...field}
-        autoCapitalize="none"
-        value={text}
-        onChangeText={change}
-        onSubmitEditing={submit}
-        error={describe(failure)}
-      />
-    </Sheet>
-  );
-}
+const savePayTo = (context: Context, payTo: string) => setCashBoxPayTo(context, { payTo });
 
 export function MoneySection() {
-  const { currency, cashBoxUpiId } = useSettings();
-  const [editing, setEditing] = useState<'currency' | 'upiId' | null>(null);
+  const { currency, cashBoxUpiId, cashBoxPayTo } = useSettings();
+  const takesUpi = useTakesUpi();
+  const [editing, setEditing] = useState<'currency' | 'upiId' | 'payTo' | null>(null);
   const close = () => setEditing(null);
   return (
     <Section title={t`Money`}>
@@ -86,21 +36,32 @@ export function MoneySection() {
           testID="edit-currency"
           onPress={() => setEditing('currency')}
         />
-        <Row
-          chevron
-          icon={QrCode}
-          title={t`Cash box UPI id`}
-          subtitle={cashBoxUpiId ?? t`Not set`}
-          testID="edit-cash-box-upi"
-          onPress={() => setEditing('upiId')}
-        />
+        {takesUpi ? (
+          <Row
+            chevron
+            icon={QrCode}
+            title={t`Cash box UPI id`}
+            subtitle={cashBoxUpiId ?? t`Not set`}
+            testID="edit-cash-box-upi"
+            onPress={() => setEditing('upiId')}
+          />
+        ) : (
+          <Row
+            chevron
+            icon={Send}
+            title={t`How to pay the cash box`}
+            subtitle={cashBoxPayTo ?? t`Not set`}
+            testID="edit-cash-box-pay-to"
+            onPress={() => setEditing('payTo')}
+          />
+        )}
       </Paper>
       {editing === 'currency' && (
         <TextSettingSheet
           title={t`Currency symbol`}
           saved={currency}
           action={saveCurrency}
-          suggestions={SYMBOLS}
+          Field={CurrencyField}
           field={{
             label: t`Symbol`,
             hint: t`Only the symbol changes. No amount is converted.`,
@@ -114,12 +75,25 @@ export function MoneySection() {
           title={t`Cash box UPI id`}
           saved={cashBoxUpiId ?? ''}
           action={saveUpiId}
+          Field={UpiIdField}
           field={{
             label: t`UPI id`,
-            placeholder: t`name@bank`,
             hint: t`Settle up shows it, with a QR code, to players who pay into the cash box.`,
-            inputMode: 'email',
             testID: 'cash-box-upi',
+          }}
+          onClose={close}
+        />
+      )}
+      {editing === 'payTo' && (
+        <TextSettingSheet
+          title={t`How to pay the cash box`}
+          saved={cashBoxPayTo ?? ''}
+          action={savePayTo}
+          Field={PayToField}
+          field={{
+            label: t`Pay to`,
+            hint: t`Reminders give it to players who pay into the cash box.`,
+            testID: 'cash-box-pay-to',
           }}
           onClose={close}
         />

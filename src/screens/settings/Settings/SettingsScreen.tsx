@@ -1,8 +1,10 @@
 import { t } from '@lingui/core/macro';
 
+import { Paper } from '../../../ui/Paper';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { DataSection } from '../Backup/DataSection';
+import { BooksRow } from './BooksRow';
 import { MoneySection } from './MoneySection';
 import { DefaultsSection } from './DefaultsSection';
 import { PremiumSection } from '../../premium/PremiumSection';
@@ -14,6 +16,9 @@ export function SettingsScreen() {
       <ThemeSection />
       <DataSection />
       <MoneySection />
+      <Paper>
+        <BooksRow />
+      </Paper>
       <DefaultsSection />
       <PremiumSection />
       <Text variant="caption" tone="muted" align="center">

@@ -26,7 +26,7 @@ export function NewBookDialog({ copy, onClose }: Props) {
     } catch {
       return setState('failed');
     }
-    if (!copy) return showToast(t`New books begun. Import your backup here.`);
+    if (!copy) return showToast(t`An empty book is open. Import your backup here.`);
     const checked = await checkBackup(copy);
     if (checked?.ok) await replaceBookWith(checked.value);
   }
@@ -36,8 +36,8 @@ export function NewBookDialog({ copy, onClose }: Props) {
       title={t`Set the damaged file aside?`}
       message={
         copy
-          ? t`It will be kept on this device, but the app will stop using it. Your books go back to the safety copy of ${{ moment: momentText(copy.createdAt) }}, without whatever was entered after that.`
-          : t`Part of the file that holds your books cannot be read. It will be kept on this device, but the app will stop using it and begin empty books. Then import your latest backup, or restore a safety copy.`
+          ? t`It will be kept on this device, but the app will stop using it. This book goes back to the safety copy of ${{ moment: momentText(copy.createdAt) }}, without whatever was entered after that.`
+          : t`Part of the file that holds this book cannot be read. It will be kept on this device, but the app will stop using it and begin an empty book in its place. Then import your latest backup, or restore a safety copy.`
       }
       confirmLabel={copy ? t({ message: 'Restore', context: 'a safety copy' }) : t`Set aside`}
       cancelLabel={t`Not now`}

@@ -9,6 +9,7 @@ import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { SafetyCopy } from '../../../domain/safetyCopies/copy';
+import { useNameAmongBooks } from '../../../state/session/device';
 import type { StorageProblem } from '../../../state/session/opening';
 import { appI18n } from '../../../text/i18n';
 import { Button } from '../../../ui/Button';
@@ -19,6 +20,7 @@ import { Screen } from '../../../ui/Screen';
 import { BackupFailureNotice } from '../Backup/BackupFailureNotice';
 import { SafetyCopiesSheet } from '../Backup/SafetyCopiesSheet';
 import { NewBookDialog } from './NewBookDialog';
+import { OtherBooks } from './OtherBooks';
 
 interface Wording {
   icon: Glyph;
@@ -48,8 +50,8 @@ const PROBLEMS: Record<StorageProblem, Wording> = {
   },
   damaged: {
     icon: FileExclamationPoint,
-    title: msg`The books are damaged`,
-    message: msg`Their file cannot be read, and has been left as it is. You can set it aside and restore a safety copy or your latest backup.`,
+    title: msg`This book is damaged`,
+    message: msg`Its file cannot be read, and has been left as it is. You can set it aside and restore a safety copy or your latest backup.`,
   },
   newer: {
     icon: CircleArrowUp,
@@ -79,6 +81,7 @@ export function StorageProblemScreen({ problem, onRetry }: Props) {
   const [showsCopies, setShowsCopies] = useState(false);
   const [newBook, setNewBook] = useState<{ copy?: SafetyCopy }>();
   const { icon, title, message } = PROBLEMS[problem];
+  const name = useNameAmongBooks();
   const isDamaged = problem === 'damaged';
 
   async function tryAgain() {
@@ -113,7 +116,7 @@ export function StorageProblemScreen({ problem, onRetry }: Props) {
   );
 
   return (
-    <Screen title={t`Rummy Score Ledger`} footer={problem !== 'blocked' && footer}>
+    <Screen title={name ?? t`Rummy Score Ledger`} footer={problem !== 'blocked' && footer}>
       <BackupFailureNotice />
       <View style={styles.middle}>
         <EmptyState
@@ -123,6 +126,7 @@ export function StorageProblemScreen({ problem, onRetry }: Props) {
           testID={`storage-${problem}`}
         />
       </View>
+      {name !== null && problem !== 'blocked' && <OtherBooks />}
       {showsCopies && (
         <SafetyCopiesSheet
           onRestore={isDamaged ? (copy) => setNewBook({ copy }) : undefined}

@@ -1,0 +1,4 @@
+export type BookRefusal =
+  | { code: 'tooManyBooks' | 'lastBook' }
+  | { code: 'bookNameTaken'; name: string }
+  | { code: 'onePlayerThere'; playerIds: string[] };
