@@ -26,7 +26,7 @@ function InBrowser(props: Props) {
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = hidden && hidden.top + hidden.bottom;
   useLayoutEffect(() => {
-    if (keyboardHeight) document.activeElement?.scrollIntoView({ block: 'nearest' });
+    if (keyboardHeight) document.activeElement?.scrollIntoView({ block: 'center' });
   }, [keyboardHeight]);
   const style = hidden
     ? { ...FILL, paddingTop: hidden.top, paddingBottom: Math.max(0, hidden.bottom - bottom) }
