@@ -6,7 +6,10 @@ import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-
 
 import { App } from '../../src/App';
 import { openExpoDriver } from '../../src/db/expoDriver';
-import { BOOK_FILE, whileClosed } from '../../src/db/openOnce';
+import { FIRST_FILE } from '../../src/db/fileNames';
+import { storedFiles } from '../../src/db/open';
+import { Shelf } from '../../src/db/shelf';
+import { newId } from '../../src/platform/ids';
 import { loadLaterScreens } from '../../src/screens/lazyScreen';
 import { openAndAttachBook } from '../../src/state/session/opening';
 import { tapAll, tapButton, tapId, typeInto } from '../gestures';
@@ -19,14 +22,17 @@ jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
   default: jest.requireActual('../setup/ExpoSQLite'),
 }));
 
+let shelf;
+
 async function quit() {
   cleanup();
-  await whileClosed(async () => undefined);
+  await shelf?.close();
 }
 
 async function launch() {
   await quit();
-  await Promise.all([openAndAttachBook(), loadLaterScreens()]);
+  shelf = new Shelf(storedFiles(), newId);
+  await Promise.all([openAndAttachBook(shelf), loadLaterScreens()]);
   render(<App />);
   await act(async () => undefined);
 }
@@ -95,7 +101,7 @@ test('a read that fails shows its own cause, and can be tried again', async () =
 });
 
 test('a damaged file is reported, and left as it is', async () => {
-  const file = join(defaultDatabaseDirectory, BOOK_FILE);
+  const file = join(defaultDatabaseDirectory, FIRST_FILE);
   const damaged = 'not a database. '.repeat(500);
   writeFileSync(file, damaged);
   await launch();

@@ -1,5 +1,6 @@
 // Stands in for expo-sqlite's native module on real SQLite, after its SQLiteModule.kt and .swift.
-import { join } from 'node:path';
+import { mkdirSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
@@ -7,7 +8,8 @@ import { ROOT } from './expo-file-system';
 
 export const defaultDatabaseDirectory = join(ROOT, 'files', 'SQLite');
 
-export const ensureDatabasePathExistsAsync = async () => undefined;
+export const ensureDatabasePathExistsAsync = async (path) =>
+  mkdirSync(dirname(path), { recursive: true });
 
 export const native = {
   databases: new Set(),

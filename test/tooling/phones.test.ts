@@ -7,7 +7,7 @@ import { XML } from 'expo/config-plugins';
 
 import { devDependencies } from '../../package.json';
 import { filesAt, OFFLINE, ROOT } from '../../scripts/tools';
-import { BOOK_FILE } from '../../src/db/openOnce';
+import { BOOKS_FOLDER, DEVICE_FILE, FIRST_FILE } from '../../src/db/fileNames';
 
 const IOS = 'ios/RummyScoreLedger';
 const MAIN = 'android/app/src/main';
@@ -78,7 +78,7 @@ test("Android asks for just the permissions in use, the libraries' manifests inc
   expect([...asked].sort()).toEqual(['ACCESS_NETWORK_STATE', 'BILLING', 'INTERNET', 'VIBRATE']);
 });
 
-test("Android's own backup takes the database with its log, and nothing else", async () => {
+test("Android's own backup takes the databases with their logs, and nothing else", async () => {
   const rules = (attribute) => {
     const [, resource] = read(MANIFEST).match(`android:${attribute}="@(xml/\\w+)"`);
     return XML.parseXMLAsync(read(`${MAIN}/res/${resource}.xml`));
@@ -86,7 +86,8 @@ test("Android's own backup takes the database with its log, and nothing else", a
   const [, folder] = read(
     'node_modules/expo-sqlite/android/src/main/java/expo/modules/sqlite/SQLiteModule.kt',
   ).match(/"defaultDatabaseDirectory"\) \{\s*context\.filesDir.*"(\w+)"/);
-  const include = [BOOK_FILE, `${BOOK_FILE}-wal`].map((file) => ({
+  const kept = [FIRST_FILE, `${FIRST_FILE}-wal`, BOOKS_FOLDER, DEVICE_FILE, `${DEVICE_FILE}-wal`];
+  const include = kept.map((file) => ({
     $: { domain: 'file', path: `${folder}/${file}` },
   }));
 

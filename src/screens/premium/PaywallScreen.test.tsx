@@ -7,6 +7,7 @@ import '../../../test/phoneFiles';
 import { openTestDatabase } from '../../../test/database';
 import { cachedPremium, cachePremium } from '../../../test/premium';
 import { renderApp } from '../../../test/renderApp';
+import { shelfOf } from '../../../test/shelf';
 import { BillingError } from '../../platform/billing/fault';
 import * as localService from '../../platform/billing/localService';
 import { isOnline, whenOnline } from '../../platform/network';
@@ -162,7 +163,7 @@ describe('the house banner', () => {
   async function show(element, { premium = false } = {}) {
     const db = await openTestDatabase();
     if (premium) await cachePremium(db);
-    await attachPremium(db);
+    attachPremium((await shelfOf(db)).device);
     render(element);
     return screen.queryByTestId('house-banner');
   }
