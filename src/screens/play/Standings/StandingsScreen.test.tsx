@@ -18,15 +18,15 @@ test('a pool ranks by total, with drops left and money put in', async () => {
   await gameAfter('pool101', { buyIn: 100_00 }, ...ROUNDS, { A: 0, B: 20, C: 20 });
   await tapAll('standings');
   expectPlaces(
-    '1|A|4 drops · put in ₹100|10',
-    '2|B|2 drops · put in ₹100|60',
-    '3|C|Out · put in ₹100|120',
+    '1|A|10|4 drops · put in ₹100',
+    '2|B|60|2 drops · put in ₹100',
+    '3|C|120|Out · put in ₹100',
   );
   await tapAll('back reentry confirm standings');
   expectPlaces(
-    '1|A|4 drops · put in ₹100|10',
-    '2|B|2 drops · put in ₹100|60',
-    '2|C|2 drops · put in ₹200|60',
+    '1|A|10|4 drops · put in ₹100',
+    '2|B|60|2 drops · put in ₹100',
+    '2|C|60|2 drops · put in ₹200',
   );
 });
 
@@ -41,14 +41,14 @@ test.each([
 ])('Points %s ranks by what was won', async (_, rules, [a, b, c]) => {
   await gameAfter('points', rules, ...ROUNDS);
   await tapAll('standings');
-  expectPlaces(`1|A|10 points|${a}`, `2|B|40 points|${b}`, `3|C|100 points|${c}`);
+  expectPlaces(`1|A|${a}|10 points`, `2|B|${b}|40 points`, `3|C|${c}|100 points`);
 });
 
 test('Deals counts deals and chips, and the most chips lead', async () => {
   await gameAfter('deals', { buyIn: 0, deals: 3 }, { A: 40, B: 20, C: 0 });
   expect(await screen.findByTestId('table-talk')).toHaveTextContent('Deal 2 of 3 · B deals');
   await tapAll('standings');
-  expectPlaces('1|C|chips|300', '2|B|chips|220', '3|A|chips|200');
+  expectPlaces('1|C|300|chips', '2|B|220|chips', '3|A|200|chips');
   await tapAll('back add-round drop-0 middle-2');
   expect(screen.getByRole('heading', { name: 'Deal 2 of 3' })).toBeOnTheScreen();
   expect(screen.getByTestId('preview-1')).toHaveTextContent('280 chips');
