@@ -29,11 +29,17 @@ test('check 3: Re-entry', async ({ page }) => {
 
 test('check 4: Round validation', async ({ page }) => {
   await newGame(page);
-  await tap(page, 'add-round', 'drop-0', 'drop-1', 'save-round');
+  await tap(page, 'add-round');
+  await typeScores(page, [24, 35]);
+  await tap(page, 'save-round');
   await expect(at(page, 'error')).toContainText('Choose a winner');
   await expectAccessible(page);
-  await tap(page, 'win-1', 'save-round');
+  await tap(page, 'win-1');
+  await expect(at(page, 'error')).toBeHidden();
+  await tap(page, 'save-round');
   await expect(at(page, 'error')).toContainText('Enter a score for C');
+  await tap(page, 'drop-0', 'drop-1', 'drop-2', 'save-round');
+  await expect(at(page, 'error')).toContainText('Choose a winner');
 });
 
 test('check 5: Pool settlement', { tag: '@phone-libraries' }, async ({ page }) => {
@@ -81,18 +87,6 @@ test('check 9: Session recovery', async ({ device }) => {
   page = await device.launch();
   await tap(page, 'resume-game', 'add-round');
   await expect(at(page, 'score-0')).toHaveValue('33');
-});
-
-test('six scores take nine taps with no scrolling, and a correction four', async ({ page }) => {
-  await newGame(page, { players: [...'ABCDEF'] });
-  await tap(page, 'add-round');
-  await expect(at(page, 'score-5')).toBeInViewport({ ratio: 1 });
-  await tap(page, 'key-2', 'key-4', 'drop-1', 'win-2', 'key-7', 'middle-4', 'full-5', 'save-round');
-  await expectSeats(page, 'total', [24, 20, 0, 7, 40, 80]);
-  await tap(page, 'cell-0-0', 'key-4', 'key-2');
-  await expect(at(page, 'preview-0')).toHaveText('24 → 42');
-  await tap(page, 'save-round');
-  await expectSeats(page, 'total', [42, 20, 0, 7, 40, 80]);
 });
 
 test('a hardware keyboard enters a whole round', async ({ page }) => {

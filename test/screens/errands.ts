@@ -122,7 +122,7 @@ const changeRules = `menu stake house-rules type-.*|points-.*|rule-.* save-stake
 const relabel = 'menu name-and-day game-name game-day save-label';
 const correct = inTurn(playedGame, rescore);
 const reenter = inTurn(playedGame, 'reentry reentry-\\d+ confirm');
-const reopen = inTurn(endedGame, 'settlement-menu reopen-game');
+const reopen = inTurn(endedGame, 'settlement-menu|back reopen-game');
 
 /** The last round is the one that gets argued over. */
 function* thinkAgain(scene: Scene) {
@@ -224,7 +224,10 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   dropCorrection: [0.5, inTurn(copy, restake, 'drop-correction confirm')],
   startRematch: [1, inTurn(reaching('rematch', settle), 'rematch')],
   arrangeTable: [1, inTurn(scoreboard, 'menu seats seat-\\d+ confirm')],
-  addSeatEvent: [1, inTurn(scoreboard, 'menu join', seated)],
+  chooseDealer: [1, inTurn(scoreboard, 'choose-dealer dealer-\\d+')],
+  Standings: [1, inTurn(playedGame, 'standings share-standings')],
+  sitOut: [1, inTurn(scoreboard, 'add-round drop-0 sit-out sit-out-\\d+ save-round')],
+  addSeatEvent: [1, inTurn(scoreboard, 'menu join confirm?', seated)],
   undo: [3, undo],
   discardGame: [1, inTurn(scoreboard, 'menu discard-game confirm')],
 

@@ -191,6 +191,11 @@ const FIGURES: Record<string, Figure> = {
   ],
   'status-(\\d+)': (text, r, view, seat) =>
     r.amountsIn(text).length > 0 && [r.amountsIn(text)[0], outcomeOn(r, view)?.lines[seat]?.net],
+  'details-(\\d+)'(text, r, view, seat) {
+    const [putIn] = r.amountsIn(text);
+    const line = outcomeOn(r, view)?.lines[seat];
+    return putIn !== undefined && line !== undefined && [putIn, line.invested];
+  },
 
   'net-(\\d+)': amount((r, view, seat) => outcomeOn(r, view)?.lines[seat]?.net),
   pot: ofOutcome(({ pot }) => pot),
