@@ -52,8 +52,8 @@ export function memoryFiles(first?: Db) {
 const arrivals = new WeakMap<Shelf, { bookId: string; db?: Db; failure?: unknown }>();
 
 /** Launches the app's storage on these files. */
-export async function startShelf(files = memoryFiles()): Promise<Shelf> {
-  files.cutAfter?.(Infinity);
+export async function startShelf(files = memoryFiles(), commits = Infinity): Promise<Shelf> {
+  files.cutAfter?.(commits);
   const shelf = new Shelf(files, newId, (connection, version) =>
     upgradeDatabase(connection, version, { now: 1, keep: async () => {}, progress: () => {} }),
   );

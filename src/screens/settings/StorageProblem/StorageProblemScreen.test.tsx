@@ -1,45 +1,39 @@
-import { readdirSync, renameSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { writeFileSync } from 'node:fs';
 
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { bookIn, KEPT, shown, takeShared, told } from '../../../../test/phoneFiles';
 
 import { inRecordingOrder } from '../../../../test/backups';
-import { driverOf, openTestDatabase, openTestDriver } from '../../../../test/database';
-import { save, stored, temporaryFile } from '../../../../test/storedRecords';
+import { openTestDatabase, openTestDriver } from '../../../../test/database';
+import { File, filesOnDisk, ROOT } from '../../../../test/setup/expo-file-system';
+import { save, stored } from '../../../../test/storedRecords';
 import { App } from '../../../App';
 import { readBook } from '../../../db/bulk';
-import type { Db } from '../../../db/database';
-import { openBook, setAsideDamagedBook } from '../../../db/open';
+import { openExpoDriver } from '../../../db/expoDriver';
 import { readGroups } from '../../../db/queries/people';
 import { StorageError } from '../../../db/storageError';
 import { create } from '../../../domain/records/changes';
 import { writeCopyFile } from '../../../platform/safetyCopies';
-import { ignoreDamage, openAndAttachBook } from '../../../state/session/opening';
+import { contextAtom, store } from '../../../state/session/book';
+import { openAndAttachBook } from '../../../state/session/opening';
 import { hideToast } from '../../../ui/toast';
 import { loadLaterScreens } from '../../lazyScreen';
 
-jest.mock('../../../db/open', () => ({ openBook: jest.fn(), setAsideDamagedBook: jest.fn() }));
+jest.mock('../../../db/expoDriver', () => ({ openExpoDriver: jest.fn() }));
 
-const file = temporaryFile();
-const files = () => readdirSync(dirname(file()));
-let db: Db;
+const file = (name = 'books.db') => `${ROOT}/files/SQLite/${name}`;
+jest.mocked(openExpoDriver).mockImplementation(async (name) => openTestDriver(file(name)));
 
-beforeEach(() => {
-  jest.mocked(openBook).mockImplementation(async () => (db = await openTestDatabase(file())));
-  jest.mocked(setAsideDamagedBook).mockImplementation(async () => {
-    await db?.close();
-    renameSync(file(), `${file()}.kept`);
-  });
+const setAside = () => filesOnDisk().filter((path) => path.includes('/damaged-'));
+const openDb = () => store.get(contextAtom).db;
+
+afterEach(async () => {
+  cleanup();
+  hideToast();
+  await store.get(contextAtom).shelf.close();
 });
-afterEach(() =>
-  act(async () => {
-    hideToast();
-    ignoreDamage();
-  }),
-);
 
 async function launch() {
   await Promise.all([openAndAttachBook(), loadLaterScreens()]);
@@ -72,19 +66,19 @@ test('a book from a newer version asks for an update, and opens once it can', as
 
 test('damage met while the app is in use gets the same offer, which can wait', async () => {
   const expectRoute = await launch();
-  await act(() => save(db, create('groups', stored('groups'))));
-  driverOf(db).sqlite.exec(`update groups set rules = '{'`);
-  const meetDamage = () => act(() => expect(readGroups(db)).rejects.toThrow());
+  await act(() => save(openDb(), create('groups', stored('groups'))));
+  await openDb().connection.exec(`update groups set rules = '{'`);
+  const meetDamage = () => act(() => expect(readGroups(openDb())).rejects.toThrow());
 
   await meetDamage();
   await press('Not now');
   expect(screen.queryByTestId('confirm')).toBeNull();
-  expect(files()).toEqual(['books.db']);
+  expect(setAside()).toEqual([]);
 
   await meetDamage();
   await press('Set aside');
   await expectRoute('Settings');
-  expect(await readGroups(db)).toEqual([]);
+  expect(await readGroups(openDb())).toEqual([]);
 });
 
 test('a damaged file is set aside only after asking, and Settings opens for the backup', async () => {
@@ -92,7 +86,7 @@ test('a damaged file is set aside only after asking, and Settings opens for the 
   const expectRoute = await launch();
   await press('Restore a backup');
   await press('Not now');
-  expect(files()).toEqual(['books.db']);
+  expect(setAside()).toEqual([]);
 
   jest.mocked(setAsideDamagedBook).mockRejectedValueOnce(new Error('no space'));
   await press('Restore a backup');
@@ -101,7 +95,7 @@ test('a damaged file is set aside only after asking, and Settings opens for the 
 
   await press('Set aside');
   await expectRoute('Settings');
-  expect(files()).toEqual(['books.db', 'books.db.kept']);
+  expect(setAside()).toHaveLength(1);
 });
 
 async function restoreCopyOverDamage(bytes) {
@@ -116,8 +110,8 @@ async function restoreCopyOverDamage(bytes) {
 test('a safety copy takes the place of a damaged file, which is kept', async () => {
   await restoreCopyOverDamage(KEPT);
   await told('Safety copy restored');
-  expect(inRecordingOrder(await readBook(db))).toEqual(await bookIn(KEPT));
-  expect(files()).toEqual(['books.db', 'books.db.kept']);
+  expect(inRecordingOrder(await readBook(openDb()))).toEqual(await bookIn(KEPT));
+  expect(setAside()).toHaveLength(1);
 });
 
 test('if that copy is damaged too, Settings says so and offers the list again', async () => {
@@ -129,7 +123,7 @@ test('if that copy is damaged too, Settings says so and offers the list again', 
 
 test('a copy can still leave a device that is too full to open the book', async () => {
   await writeCopyFile('1', KEPT);
-  jest.mocked(openBook).mockRejectedValueOnce(new StorageError('full', 'disk is full'));
+  jest.mocked(openExpoDriver).mockRejectedValueOnce(new StorageError('full', 'disk is full'));
   await launch();
   await press('Safety copies');
   fireEvent.press(await shown('restore-safety-copy'));
