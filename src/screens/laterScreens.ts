@@ -8,6 +8,7 @@ import { ExpenseScreen } from './money/Expense/ExpenseScreen';
 import { GameDetailScreen } from './history/GameDetail/GameDetailScreen';
 import { GameLabelScreen } from './play/GameLabelScreen';
 import { GroupsScreen } from './people/Groups/GroupsScreen';
+import { HelpScreen } from './settings/Help/HelpScreen';
 import { HistoryScreen } from './history/History/HistoryScreen';
 import { LedgerScreen } from './money/Ledger/LedgerScreen';
 import { NewGameScreen } from './play/NewGame/NewGameScreen';
@@ -60,5 +61,6 @@ export const LATER_SCREENS = {
   Stats: StatsScreen,
   Paywall: PaywallScreen,
   Settings: notInSample(SettingsScreen),
+  Help: HelpScreen,
   Books: notInSample(BooksScreen),
 };

@@ -31,6 +31,7 @@ const screens = {
   Stats: 'stats',
   Paywall: 'premium',
   Settings: 'settings',
+  Help: 'help',
   Books: 'books',
 } satisfies Record<RouteName, unknown>;
 
@@ -54,6 +55,7 @@ const PARENTS: Partial<Record<string, RouteName>> = {
   Statement: 'Ledger',
   GameDetail: 'History',
   Result: 'History',
+  Help: 'Settings',
 };
 
 function routeAt(path: string) {

@@ -34,7 +34,9 @@ export type Routes = {
   Result: { gameId?: string; afterId?: string } | undefined;
   Stats: undefined;
   Paywall: undefined;
-  Settings: undefined;
+  /** `at` is the part that it opens on. */
+  Settings: { at?: 'data' } | undefined;
+  Help: undefined;
   Books: undefined;
 };
 

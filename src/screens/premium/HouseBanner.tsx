@@ -64,7 +64,7 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: 512,
     minHeight: theme.size.target,
     paddingHorizontal: 14,
-    paddingVertical: 6,
+    paddingVertical: 3,
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors.brassTint,
   },

@@ -37,7 +37,7 @@ test('the fiftieth change of any kind brings it, and a saved backup ends it', as
   });
   expect(reminder()).toBeNull();
   await act(pay);
-  expect(reminder()).toHaveTextContent(/50 changes on this device alone/);
+  expect(reminder()).toHaveTextContent(/50 new changes/);
 
   await press('backup-reminder');
   await press('backup-export');
@@ -63,7 +63,7 @@ test('a deleted game hides no new one, and the Scoreboard never shows it', async
   const { run, settled, start, newId, gameId, navigation } = await backedUp(30);
   await act(() => run(deleteGame, { gameId }));
   await act(() => settled(SCORES));
-  expect(reminder()).toHaveTextContent(/5 changes/);
+  expect(reminder()).toHaveTextContent(/5 new changes/);
 
   const next = await act(() => start('pool101'));
   await press('resume-game');
@@ -71,7 +71,7 @@ test('a deleted game hides no new one, and the Scoreboard never shows it', async
   await act(() => run(addRound, { gameId: next, roundId: newId(), entries: entries(SCORES) }));
   expect(reminder()).toBeNull();
   await act(async () => navigation.goBack());
-  await told('7 changes on this device alone');
+  await told('7 new changes');
 });
 
 test('a book that holds only settings needs no backup', async () => {

@@ -10,7 +10,7 @@ import { useMoney } from '../../../state/queries/settings';
 import { appI18n } from '../../../text/i18n';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { Icon } from '../../../ui/Icon';
-import { Paper, Rule } from '../../../ui/Paper';
+import { Rule } from '../../../ui/Paper';
 import { Inline } from '../../../ui/Stack';
 import { Text, type TextVariant } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
@@ -74,6 +74,7 @@ export function BalancesOnFelt(balances: Balances) {
 /** The longest amount that fits three to a line of a small phone at full size. */
 const THREE_ABREAST = 7;
 
+/** The first line of a Paper. */
 export function BalancesOnPaper(balances: Balances) {
   const money = useMoney();
   const isLong = Object.values(balances).some(
@@ -81,13 +82,11 @@ export function BalancesOnPaper(balances: Balances) {
   );
   const variant = isLong ? 'figureSmall' : 'figure';
   return (
-    <Paper>
-      <Inline wrap gap="none">
-        <Figure of="toCollect" balances={balances} variant={variant} />
-        <Figure of="toPayOut" balances={balances} variant={variant} />
-        <Figure of="fund" balances={balances} variant={variant} />
-      </Inline>
-    </Paper>
+    <Inline wrap gap="none">
+      <Figure of="toCollect" balances={balances} variant={variant} />
+      <Figure of="toPayOut" balances={balances} variant={variant} />
+      <Figure of="fund" balances={balances} variant={variant} />
+    </Inline>
   );
 }
 
@@ -95,5 +94,5 @@ const styles = StyleSheet.create((theme) => ({
   felt: { gap: 0, padding: theme.space.xs },
   inset: { paddingHorizontal: 14 },
   // Each grows from its own width, so a large amount takes a new line and is never cut.
-  figure: { flexGrow: 1, gap: 2, paddingHorizontal: 14, paddingVertical: theme.space.md },
+  figure: { flexGrow: 1, gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
 }));

@@ -10,8 +10,8 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { appI18n } from '../../../text/i18n';
 import { Icon } from '../../../ui/Icon';
-import { Paper } from '../../../ui/Paper';
 import { Text } from '../../../ui/Text';
+import { textWidth } from '../../../ui/textWidth';
 import { Touchable } from '../../../ui/Touchable';
 import { useAppNavigation } from '../../routes';
 
@@ -24,40 +24,50 @@ const DESTINATIONS = [
   { screen: 'Welfare', label: msg`Welfare`, icon: HandHeart },
 ] as const;
 
+/** One ruled line of a Paper. */
 export function Destinations() {
   const navigation = useAppNavigation();
   return (
-    <Paper role="navigation">
-      <View style={styles.grid}>
-        {DESTINATIONS.map(({ screen, label, icon }) => (
-          <Touchable
-            key={screen}
-            style={styles.cell}
-            testID={`open-${screen.toLowerCase()}`}
-            onPress={() => navigation.navigate(screen)}
-          >
-            <Icon icon={icon} tone="primary" size={22} />
-            <Text variant="label">{appI18n._(label)}</Text>
-          </Touchable>
-        ))}
-      </View>
-    </Paper>
+    <View role="navigation" style={styles.line}>
+      {[DESTINATIONS.slice(0, 3), DESTINATIONS.slice(3)].map((three, half) => (
+        <View key={half} style={styles.half}>
+          {three.map(({ screen, label, icon }) => (
+            <Touchable
+              key={screen}
+              style={styles.cell}
+              testID={`open-${screen.toLowerCase()}`}
+              onPress={() => navigation.navigate(screen)}
+            >
+              <Icon icon={icon} tone="primary" size={22} />
+              <Text variant="label" style={styles.label}>
+                {appI18n._(label)}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1 },
-  // Three to a line, or fewer when the text is large.
-  cell: {
-    flexGrow: 1,
-    minWidth: '33.3%',
-    alignItems: 'center',
-    gap: theme.space.xs,
-    paddingHorizontal: theme.space.sm,
-    paddingTop: theme.space.md,
-    paddingBottom: 10,
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 2,
     borderTopWidth: 1,
-    borderLeftWidth: 1,
     borderColor: theme.colors.rule,
   },
+  // Six to a line, or three and three when the words are longer or the text is large.
+  half: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
+  cell: {
+    flexGrow: 1,
+    minWidth: textWidth(50),
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingTop: 10,
+    paddingBottom: theme.space.sm,
+  },
+  label: { fontSize: 12, lineHeight: 18 },
 }));

@@ -10,6 +10,7 @@ import { useNameAmongBooks } from '../../../state/session/device';
 import { useIsSample } from '../../../state/session/sample';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
+import { Paper } from '../../../ui/Paper';
 import { Screen } from '../../../ui/Screen';
 import { Inline, Stack } from '../../../ui/Stack';
 import { useWide } from '../../../ui/useWide';
@@ -26,7 +27,7 @@ import { LatestGame, OtherGames } from './UnfinishedGames';
 import { Welcome } from './Welcome';
 
 /** In a shorter window, or with large text, the banner scrolls with the rest. */
-const ROOM_FOR_BANNER = 700;
+const ROOM_FOR_BANNER = 540;
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
@@ -67,18 +68,19 @@ export function HomeScreen() {
         home && (
           <>
             {isSample ? (
-              <LeaveSampleButton style={styles.newGame} />
+              <LeaveSampleButton style={styles.actions} />
             ) : (
-              <Stack gap="sm" style={styles.newGame}>
+              <Inline wrap align="stretch" style={styles.actions}>
                 <BackupReminder />
                 <Button
                   label={t`New game`}
                   icon={Plus}
                   variant={home.unfinished.length > 0 ? 'secondary' : 'primary'}
                   testID="new-game"
+                  style={styles.newGame}
                   onPress={() => navigation.navigate('NewGame')}
                 />
-              </Stack>
+              </Inline>
             )}
             {pinsBanner && <HouseBanner />}
           </>
@@ -102,13 +104,15 @@ function Body({ home }: { home: Home }) {
       {latest && <LatestGame log={latest} />}
       {!latest && (hasBook ? <BalancesOnFelt {...balances} /> : <Welcome />)}
       <OtherGames logs={others} older={home.olderUnfinished} />
-      {tonight && <TonightLink gameId={tonight.id} />}
-      {(latest || !hasBook) && <BalancesOnPaper {...balances} />}
     </>
   );
   const book = (
     <>
-      <Destinations />
+      <Paper>
+        {(latest || !hasBook) && <BalancesOnPaper {...balances} />}
+        <Destinations />
+      </Paper>
+      {tonight && <TonightLink gameId={tonight.id} />}
       <GamesInOtherBooks />
       {recent.length > 0 && <RecentGames games={recent} />}
     </>
@@ -135,5 +139,6 @@ function Body({ home }: { home: Home }) {
 }
 
 const styles = StyleSheet.create({
-  newGame: { width: '100%', maxWidth: 512, alignSelf: 'center' },
+  actions: { width: '100%', maxWidth: 512, alignSelf: 'center' },
+  newGame: { flexGrow: 3, maxWidth: '100%' },
 });
