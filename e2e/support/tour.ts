@@ -77,7 +77,7 @@ const DETOURS = {
     `${game}/round/4 full-3 effects`,
     `${game}/round/99 empty-state`,
     '/game/ended/settlement split-manual settlement-menu close-sheet',
-    '/game/ended/settlement split-equal paid-all confirm-settlement share-result rematch',
+    '/game/ended/settlement split-equal paid-all paid-methods close-sheet confirm-settlement share-result rematch',
   ],
   money: [
     `${player} share-statement edit-player close-sheet write-off confirm error`,

@@ -72,7 +72,8 @@ const seated = named('player-name');
 
 function* startGame(scene: Scene) {
   yield* on('NewGame', 'leave-sample? new-game')(scene);
-  yield 'type-.*';
+  yield scene.dice.pick(['type-.*', 'type-.*', 'type-deals deals-[236]', 'type-points points-.*']);
+  if (scene.dice.chance(40)) yield 'house-rules round-to-.*';
   for (let seats = scene.dice.between(3, 5); seats > 0; seats--) yield* seated(scene);
   if (scene.dice.chance(20)) yield 'name-and-day game-name? game-day?';
   yield 'buy-in|point-value welfare-mode-.* welfare-value? start-game';
@@ -118,7 +119,7 @@ const undo = inTurn(playedGame, 'undo confirm');
 const REMEDY = 'offer-reentry-\\d+? keep-later|roll-back? confirm?';
 const rescore = inTurn('cell-.* confirm?', fillPad, REMEDY);
 const restake = 'menu stake buy-in|point-value save-stake';
-const changeRules = `menu stake house-rules type-.*|points-.*|rule-.* save-stake ${REMEDY}`;
+const changeRules = `menu stake house-rules type-.*|points-.*|rule-.*|round-to-.*|deals-\\d save-stake ${REMEDY}`;
 const relabel = 'menu name-and-day game-name game-day save-label';
 const correct = inTurn(playedGame, rescore);
 const reenter = inTurn(playedGame, 'reentry reentry-\\d+ confirm');
@@ -131,7 +132,12 @@ function* thinkAgain(scene: Scene) {
 
 const settle = inTurn(
   endedGame,
-  'split-(winner|equal|drops)? winner-\\d+? paid-[01]? confirm-settlement',
+  'split-(winner|equal|drops)? winner-\\d+? paid-([01]|all)?',
+  function* (scene) {
+    if (shows(scene, 'paid-methods') && scene.dice.chance(25))
+      yield 'paid-methods method-.* confirm';
+  },
+  'confirm-settlement',
 );
 
 /** On Home, with a settled game and something still to be paid. */

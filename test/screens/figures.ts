@@ -198,6 +198,25 @@ const FIGURES: Record<string, Figure> = {
   },
 
   'net-(\\d+)': amount((r, view, seat) => outcomeOn(r, view)?.lines[seat]?.net),
+  'line-(\\d+)'(text, r, view, seat) {
+    const line = outcomeOn(r, view)?.lines[seat];
+    const total = r.totalOf(view.params.gameId, playerAt(r, view, seat));
+    const pairs = [
+      ...Array.from(text.matchAll(/(\d+)\u00a0(?:point|chip)/g), ([, shown]) => [
+        Number(shown),
+        total,
+      ]),
+      ...Array.from(text.matchAll(/(Invested|Payout|Rounding)[^·]*/g), ([fact, name]) => [
+        r.amountsIn(fact)[0],
+        line?.[name.toLowerCase()],
+      ]),
+    ];
+    return [0, 1].map((side) => pairs.map((pair) => pair[side]).join());
+  },
+  roundings: (text, r, view) => [
+    r.amountsIn(text.split('Welfare')[1] ?? '')[0] ?? 0,
+    outcomeOn(r, view)?.welfareRounding,
+  ],
   pot: ofOutcome(({ pot }) => pot),
   'welfare-amount': ofOutcome(({ welfareAmount }) => welfareAmount),
   payout: ofOutcome(({ pot, welfareAmount }) => pot - welfareAmount),

@@ -20,7 +20,12 @@ export function reckon(book: Book) {
   });
 
   function totalOf(gameId: string, id: string) {
-    const { rounds, seatEvents } = logOf(gameId);
+    const { game, rounds, seatEvents } = logOf(gameId);
+    if (game?.type === 'deals') {
+      const chipsFrom = ({ scores }) =>
+        scores[id] === 0 ? sum(Object.values(scores)) : -(scores[id] ?? 0);
+      return game.rules.maxCount * game.rules.deals + sum(rounds.map(chipsFrom));
+    }
     const start = seatEvents.findLast(({ playerId }) => playerId === id);
     const since = rounds.slice(start?.roundIndex ?? 0);
     return (start?.newScore ?? 0) + sum(since.map(({ scores }) => scores[id] ?? 0));

@@ -4,6 +4,7 @@ import { LEADER_TAKES_ALL, outcomeOf } from '../../domain/settlement/outcome';
 import { totalsOf } from '../../domain/stats/totals';
 import { appI18n } from '../i18n';
 import { nightText, rangeText, resultText, standingsText } from './games';
+import { gamePicture, seasonPicture, signed } from './pictures';
 
 const voice = { i18n: appI18n, nameOf: (id) => id, currency: '₹' };
 const at = (day, hour) => new Date(2027, 2, day, hour, 5).getTime();
@@ -102,4 +103,66 @@ test('shared totals say what they leave out', () => {
   expect(nightText('2027-03-05', summaryOf(forMoney, points({})), voice)).toContain(
     '2 games · welfare ₹15\nThe totals leave out 1 game not yet settled.\n',
   );
+});
+
+test('the standings of Deals are in chips, the most first', () => {
+  const log = play(sitDown('deals', 'ABC', { buyIn: 100_00 }), { A: 40, B: 20, C: 0 });
+  expect(standingsText(log, voice)).toBe(`*Deals* · after 1 round
+2 deals · pot ₹300
+
+C: 220 chips
+B: 140 chips
+A: 120 chips`);
+});
+
+test('a rounded result gives each rounding, and welfare’s', () => {
+  const rounded = settled(points({ ...WELFARE, roundTo: 10_00 }), at(5, 23), ['B']);
+  expect(resultText(rounded, rounded.settlement, voice)).toContain(`B: +₹100 (Rounding +₹2)
+A: −₹10 (Rounding +₹3)
+C: −₹100
+
+Pot ₹150 · welfare ₹10
+Each round’s winner collects
+Rounded to ₹10 · Welfare’s rounding −₹5`);
+});
+
+describe('a picture', () => {
+  const linesOf = ({ lines }) =>
+    lines.map(({ name, figure, isWinner }) => [name, figure, isWinner]);
+
+  test('of a game marks its winners, and has no amounts in a friendly', () => {
+    expect(linesOf(gamePicture(forMoney, forMoney.settlement, voice))).toEqual([
+      ['B', '+₹98', true],
+      ['A', '−₹13', false],
+      ['C', '−₹100', false],
+    ]);
+    const picture = gamePicture(friendly, friendly.settlement, voice);
+    expect(linesOf(picture)[0]).toEqual(['B', '110 points up', true]);
+    expect(JSON.stringify(picture)).not.toContain('₹');
+  });
+
+  test('counts winners whose names would not fit its title', () => {
+    const shared = settled(points(WELFARE), 0, ['A', 'B']);
+    const titleWith = (nameOf) =>
+      gamePicture(shared, shared.settlement, { ...voice, nameOf }).title;
+    expect(titleWith(String)).toBe('A and B won');
+    expect(titleWith((id) => `Srinivas Rao ${id}`)).toBe('2 players share the win');
+  });
+
+  test('of a very long table says how many it leaves out, and whose book it is', () => {
+    const tallies = Array.from({ length: 43 }, (_, place) => ({
+      playerId: `p${place}`,
+      net: -place,
+      wins: 0,
+    }));
+    const picture = signed(seasonPicture('All time', tallies, voice), false, {
+      ...voice,
+      bookName: 'Office',
+    });
+    expect(picture.lines).toHaveLength(40);
+    expect(picture).toMatchObject({
+      notes: ['3 more players'],
+      signature: 'Office · Rummy Score Ledger',
+    });
+  });
 });

@@ -93,7 +93,7 @@ export const seasonPicture = (
 });
 
 /** Says whose picture it is, and cuts a table that is longer than any one game's. */
-export function signed(words: PictureWords, isSample: boolean, { i18n }: Voice): Picture {
+export function signed(words: PictureWords, isSample: boolean, { i18n, bookName }: Voice): Picture {
   const lines = words.lines.slice(0, LIMITS.playersInResult);
   const count = words.lines.length - lines.length;
   const notes = [
@@ -106,6 +106,6 @@ export function signed(words: PictureWords, isSample: boolean, { i18n }: Voice):
     ...words,
     lines,
     notes: notes.flatMap((note) => note || []),
-    signature: i18n._(msg`Rummy Score Ledger`),
+    signature: factLine(bookName, i18n._(msg`Rummy Score Ledger`)),
   };
 }

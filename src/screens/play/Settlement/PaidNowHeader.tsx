@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PAYMENT_METHODS } from '../../../domain/records/ledger';
+import { usePaymentMethods } from '../../../state/queries/payTo';
 import { useNameOf } from '../../../state/queries/players';
 import { paymentMethodName } from '../../../text/ledger';
 import { Button } from '../../../ui/Button';
@@ -23,7 +24,7 @@ const sharedMethod = ({ paid }: PaidNow) =>
 function MethodsSheet({ paidNow, onClose }: { paidNow: PaidNow; onClose: () => void }) {
   const nameOf = useNameOf();
   const { paid, payers, setMethod } = paidNow;
-  const options = PAYMENT_METHODS.map((value) => ({ value, label: paymentMethodName(value) }));
+  const options = usePaymentMethods().map((value) => ({ value, label: paymentMethodName(value) }));
   const ticked = payers.filter(({ playerId }) => playerId in paid);
   return (
     <Sheet

@@ -5,14 +5,16 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { MenuButton } from '../../../ui/ActionMenu';
+import { useMoveItem } from '../../books/useMoveItem';
 
 interface Props {
   onReopen: () => void;
   onRelabel: () => void;
-  onOpen: (sheet: 'stake' | 'discard') => void;
+  onOpen: (sheet: 'stake' | 'move' | 'discard') => void;
 }
 
 export function SettlementMenu({ onReopen, onRelabel, onOpen }: Props) {
+  const moveItem = useMoveItem(() => onOpen('move'));
   return (
     <MenuButton
       title={t`This game`}
@@ -32,6 +34,7 @@ export function SettlementMenu({ onReopen, onRelabel, onOpen }: Props) {
           onPress: () => onOpen('stake'),
         },
         { label: t`Name and day`, icon: CalendarDays, testID: 'name-and-day', onPress: onRelabel },
+        moveItem,
         {
           label: t`Discard game`,
           icon: Trash,

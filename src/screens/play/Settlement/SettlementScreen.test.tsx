@@ -72,7 +72,7 @@ test('the stake is corrected on Settlement, which names the Points method', asyn
 
 test('in Points a player sits out and another leaves, and the running money follows', async () => {
   await gameAfter('points', { pointValue: 10_000 }, { A: 0, B: 5, C: 7 });
-  await tapAll('add-round sit-out-0 win-1 drop-2 save-round menu leave');
+  await tapAll('add-round sit-out sit-out-0 win-1 drop-2 save-round menu leave');
   await tap(screen.getByRole('radio', { name: 'C' }));
   await tapId('confirm');
   expect(screen.getByTestId('status-0')).toHaveTextContent('+₹12');

@@ -20,6 +20,7 @@ import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { MoveGameSheet } from '../../books/MoveGameSheet';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { DiscardGameDialog } from '../DiscardGameDialog';
 import { DraftNotice } from '../DraftNotice';
@@ -65,7 +66,7 @@ function Settlement({ log }: { log: GameLog }) {
   const [settlementId] = useFormId();
   const [isPreviewed] = useState(!isSettled);
   const [wasRefused, setRefused] = useState(false);
-  const [open, setOpen] = useState<'stake' | 'discard' | null>(null);
+  const [open, setOpen] = useState<'stake' | 'move' | 'discard' | null>(null);
   const prize = prizeOf(log);
   const form = useSplitForm(prize);
   const preview = figuresOf(log, form.split);
@@ -75,7 +76,7 @@ function Settlement({ log }: { log: GameLog }) {
   const settle = useAction(settleGame);
   const reopen = useAction(reopenGame);
   const isFilled = form.isTyped || Object.keys(paid).length > 0;
-  const guard = useLeaveGuard(!isSettled && isFilled && open !== 'discard');
+  const guard = useLeaveGuard(!isSettled && isFilled && open !== 'discard' && open !== 'move');
 
   const settlement = useSettlement(gameId);
   const outcome = settlement ?? previewed?.outcome;
@@ -161,6 +162,7 @@ function Settlement({ log }: { log: GameLog }) {
       </Stack>
       {isSettled && <ResultLinks past={log} settlement={settlement} nightTitle={t`Tonight`} />}
       {open === 'stake' && <RulesSheet log={log} onClose={() => setOpen(null)} />}
+      {open === 'move' && <MoveGameSheet log={log} onClose={() => setOpen(null)} />}
       {open === 'discard' && <DiscardGameDialog log={log} onClose={() => setOpen(null)} />}
       {guard.dialog}
     </Screen>
