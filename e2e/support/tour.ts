@@ -90,7 +90,7 @@ const DETOURS = {
     '/ledger/settle-up share-transfers mark-paid-0 undo-0 paid-by-0 method-upi upi-0 close-sheet settle-present empty-state',
     '/ledger/opening save-balances error',
     '/welfare share-statement by-month close-sheet deposit close-sheet withdraw close-sheet',
-    '/statement period-before choose-period term-dates term-financialYear send-statement send-text statement-of statement-of-fund working-spent',
+    '/statement column column-adjustments period-before choose-period term-dates term-financialYear send-statement send-text statement-of statement-of-fund working-spent',
     '/welfare welfare-withdrawal remove-entry cancel edit-entry save-entry',
   ],
   'history, settings and premium': [

@@ -285,7 +285,7 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
       ledger,
       'menu menu-statement',
       oneOf('period-before period-after', 'choose-period term-(year|financialYear)'),
-      'send-statement send-text statement-(player|fund) send-statement send-(text|csv|entries)',
+      'send-statement send-text statement-of statement-of-.* send-statement send-(text|csv|entries)',
     ),
   ],
 

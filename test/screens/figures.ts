@@ -111,9 +111,9 @@ const FIGURES: Record<string, Figure> = {
     r.balanceIn(text),
     atTheClose(r, view).balanceOf(view.params.of),
   ],
-  'statement-fund': amount((r, view) => atTheClose(r, view).fund()),
+  'working-cash': amount((r, view) => atTheClose(r, view).cash()),
   'statement-player': (text, r, view) => [
-    r.balanceIn(text.match(/\b(?:(?:owes|gets) \D*[\d,.]+|settled)/)[0]),
+    r.balanceIn(text.split(/ (?=owes|gets|settled)/).at(-1)),
     ...r.namedIn(text).map(atTheClose(r, view).balanceOf),
   ],
 

@@ -15,15 +15,13 @@ import type { Voice } from '../voice';
 import { entrySentence, fromGames, fundCause, runsOf, tooManyEntries } from './entries';
 import {
   asOfText,
+  labelled,
   periodTitle,
   wordDues,
   wordFund,
   wordPlayer,
   workingOf,
-  type Figure,
 } from './figures';
-
-const labelled = ({ label, text }: Figure) => `${label}: ${text}`;
 
 const playerStanding = ({ playerId, closing }: PlayerFigures, voice: Voice) =>
   standing(voice.nameOf(playerId), negate(closing), voice);

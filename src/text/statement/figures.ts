@@ -52,6 +52,10 @@ export interface Figure {
   text: string;
 }
 
+export const figureName = (key: Figure['key'], i18n = appI18n): string => i18n._(LABELS[key]);
+
+export const labelled = ({ label, text }: Figure): string => `${label}: ${text}`;
+
 type Format = (amount: Paise, wording: Wording) => string;
 
 export const asSum: Format = (amount, { currency }) => formatMoney(amount, currency);
@@ -76,19 +80,30 @@ const figure = (
   format = asChange,
 ): Figure => ({
   key,
-  label: wording.i18n._(LABELS[key]),
+  label: figureName(key, wording.i18n),
   amount,
   text: format(amount, wording),
 });
 
+export const wordPlayerFigure = (
+  key: PlayerFigure,
+  player: Record<PlayerFigure, Paise>,
+  wording: Wording,
+): Figure => figure(key, player[key], wording, PLAYER_FORMATS[key]);
+
 export const wordPlayer = (player: Record<PlayerFigure, Paise>, wording: Wording): Figure[] =>
-  PLAYER_FIGURES.map((key) => figure(key, player[key], wording, PLAYER_FORMATS[key]));
+  PLAYER_FIGURES.map((key) => wordPlayerFigure(key, player, wording));
 
 export const wordFund = (fund: FundFigures, wording: Wording): Figure[] =>
   FUND_FIGURES.map((key) => figure(key, fund[key], wording, FUND_FORMATS[key]));
 
-export const wordCash = ({ cash }: FundFigures, wording: Wording): Figure =>
+const wordCash = ({ cash }: FundFigures, wording: Wording): Figure =>
   figure('cash', cash, wording, asSum);
+
+export const wordFundAndCash = (fund: FundFigures, wording: Wording): Figure[] => [
+  ...wordFund(fund, wording),
+  wordCash(fund, wording),
+];
 
 export function wordDues({ players }: Statement, wording: Wording): Figure[] {
   const dues = outstanding(closingAccounts(players));

@@ -18,10 +18,12 @@ import {
 } from './tables';
 
 const TABLE_POINTS = 9;
-/** How many characters of figures fit across A4 at that size, beside a name. */
-const FIGURES_ACROSS = 70;
+/** A4, less its margins. */
+const PAGE_POINTS = 516;
+/** In ems: an average character of a figure, a cell's padding, and the least room for words. */
+const [CHARACTER, PADDING, WORDS] = [0.53, 0.9, 10.5];
 
-const styles = ({ text, muted, rule, background, felt, brass }: Letterhead['colors']) => html`
+const styles = ({ text, muted, rule, background, felt, brass, loss }: Letterhead['colors']) => html`
   <style>
     @page {
       size: A4;
@@ -148,10 +150,13 @@ const styles = ({ text, muted, rule, background, felt, brass }: Letterhead['colo
     .amount {
       text-align: right;
     }
-    .amount span {
+    td.amount {
       white-space: nowrap;
     }
-    td.nil {
+    td:last-child[data-sign='-1'] {
+      color: ${loss};
+    }
+    td[data-sign='0'] {
       color: ${muted};
       font-weight: 400;
     }
@@ -162,34 +167,29 @@ const styles = ({ text, muted, rule, background, felt, brass }: Letterhead['colo
   </style>
 `;
 
-/** "owes ₹40" may break after its word, and nothing may break inside a figure. */
-const piecesOf = (text: string) => text.split(' ');
-
-function cellOf(cell: Cell, { i18n }: Voice) {
+function cellOf(cell: Cell, isLast: boolean, { i18n }: Voice) {
   if (typeof cell === 'string') return html`<td class="words"><bdi>${cell}</bdi></td>`;
   if ('day' in cell) return html`<td class="day">${dateText(cell.day, i18n)}</td>`;
-  if (cell.amount === 0) return html`<td class="amount nil">–</td>`;
-  return html`<td class="amount">
-    ${piecesOf(cell.text).map((piece) => html`<span>${piece}</span> `)}
-  </td>`;
+  const text = cell.amount === 0 && !isLast ? '–' : cell.text;
+  return html`<td class="amount" data-sign="${Math.sign(cell.amount)}">${text}</td>`;
 }
 
-/** Sums in crores are set smaller, so that no column leaves the page. */
+/** No figure breaks and no column leaves the page, so large sums are set smaller. */
 function pointsFor({ headings, rows, total = [] }: Table): number {
-  const widthOf = (cell?: Cell) =>
-    isAmount(cell) ? Math.max(...piecesOf(cell.text).map(({ length }) => length)) : 0;
-  const across = headings
-    .map((_, column) =>
-      [...rows, total].reduce((most, row) => Math.max(most, widthOf(row[column])), 0),
-    )
-    .reduce((sum, width) => sum + width);
-  return TABLE_POINTS * Math.min(1, FIGURES_ACROSS / across);
+  const ems = headings.map((heading, column) => {
+    const figures = [...rows, total].map((row) => row[column]).filter(isAmount);
+    const unbroken = [...figures.map(({ text }) => text), ...heading.split(' ')];
+    const longest = unbroken.reduce((most, { length }) => Math.max(most, length), 0);
+    return figures.length > 0 ? longest * CHARACTER + PADDING : WORDS;
+  });
+  return Math.min(TABLE_POINTS, PAGE_POINTS / ems.reduce((sum, width) => sum + width));
 }
 
 /** The title is in the head, which is printed again on each page that the table runs on to. */
 function tableOf(table: Table, runningTitle: string, voice: Voice) {
   const { title, headings, rows, total } = table;
-  const cells = (row: Cell[]) => row.map((cell) => cellOf(cell, voice));
+  const cells = (row: Cell[]) =>
+    row.map((cell, column) => cellOf(cell, column === row.length - 1, voice));
   const headingOf = (heading: string, column: number) =>
     html`<th scope="col" class="${isAmount(rows[0]?.[column]) && 'amount'}">${heading}</th>`;
   return html`
@@ -199,7 +199,7 @@ function tableOf(table: Table, runningTitle: string, voice: Voice) {
           <th colspan="${headings.length}">
             <div>
               <h2>${title}</h2>
-              <small>${runningTitle}</small>
+              <small>${rows.length > 1 && runningTitle}</small>
             </div>
           </th>
         </tr>

@@ -16,15 +16,7 @@ import { lineRemarks, lineText, paymentMethodName } from '../ledger';
 import { factLine } from '../lists';
 import type { Voice } from '../voice';
 import { fromGames, fundCause, runsOf } from './entries';
-import {
-  asChange,
-  asStanding,
-  asSum,
-  wordCash,
-  wordFund,
-  wordPlayer,
-  type Figure,
-} from './figures';
+import { asChange, asStanding, asSum, wordFundAndCash, wordPlayer, type Figure } from './figures';
 
 // What the PDF and the workbook both hold. A page prints an amount's words, and a workbook its number.
 
@@ -41,8 +33,11 @@ export interface Table {
 /** What a statement says of itself, and the colours of the app's light theme. */
 export interface Letterhead {
   /** The book's name, or that it is the sample. */
-  source: string | null;
-  colors: Record<'text' | 'muted' | 'rule' | 'background' | 'felt' | 'onFelt' | 'brass', string>;
+  source?: string | null;
+  colors: Record<
+    'text' | 'muted' | 'rule' | 'background' | 'felt' | 'onFelt' | 'brass' | 'loss',
+    string
+  >;
 }
 
 export const isAmount = (cell?: Cell) => typeof cell === 'object' && 'amount' in cell;
@@ -57,28 +52,29 @@ function playersTable(players: readonly PlayerFigures[], voice: Voice): Table {
   const { i18n, nameOf } = voice;
   const sums = PLAYER_FIGURES.map((key) => [key, sumPaise(players.map((player) => player[key]))]);
   const total = wordPlayer(Object.fromEntries(sums) as Record<PlayerFigure, Paise>, voice);
-  const areSeveral = players.length > 1;
   return {
-    title: i18n._(areSeveral ? msg`Players` : msg`Summary`),
+    title: i18n._(msg`Players`),
     headings: [i18n._(msg`Player`), ...total.map(({ label }) => label)],
     rows: players.map((player) => [nameOf(player.playerId), ...wordPlayer(player, voice)]),
-    total: areSeveral ? [i18n._(msg`All together`), ...total] : undefined,
+    total: [i18n._(msg`All together`), ...total],
   };
 }
 
-function fundTable(fund: FundFigures, voice: Voice): Table {
-  const figures = [...wordFund(fund, voice), wordCash(fund, voice)];
-  return {
-    title: voice.i18n._(msg`Welfare fund`),
-    headings: figures.map(({ label }) => label),
-    rows: [figures],
-  };
-}
+const tableOfOne = (title: string, figures: Figure[]): Table => ({
+  title,
+  headings: figures.map(({ label }) => label),
+  rows: [figures],
+});
 
-export const figureTables = ({ players, fund }: Statement, voice: Voice): Table[] => [
-  ...(fund ? [fundTable(fund, voice)] : []),
-  ...(players.length > 0 ? [playersTable(players, voice)] : []),
-];
+export function figureTables({ players, fund }: Statement, voice: Voice): Table[] {
+  const { i18n } = voice;
+  if (!fund)
+    return players.map((player) => tableOfOne(i18n._(msg`Summary`), wordPlayer(player, voice)));
+  return [
+    tableOfOne(i18n._(msg`Welfare fund`), wordFundAndCash(fund, voice)),
+    ...(players.length > 0 ? [playersTable(players, voice)] : []),
+  ];
+}
 
 function entriesTable(lines: readonly StatementLine[], namesPlayers: boolean, voice: Voice): Table {
   const { i18n, nameOf, currency } = voice;

@@ -24,8 +24,10 @@ const DATE_FORMAT = 'd-mmm-yyyy';
 const TEXT_FORMAT = '@';
 
 /** In characters. */
-const WIDTHS = { figure: 14, name: 30, words: 48 };
-const SUMMARY_COLUMNS = 9;
+const WIDTHS = { least: 12, leastForNames: 22, most: 48 };
+
+/** In points. */
+const TWO_LINES = 28;
 
 function cellOf(cell: Cell): CellObject {
   if (typeof cell === 'string') return { type: String, value: cell, format: TEXT_FORMAT };
@@ -39,7 +41,9 @@ function rowsOf({ headings, rows, total }: Table, { colors }: Letterhead): Row[]
   const headingOf = (heading: string, column: number): CellObject => ({
     ...cellOf(heading),
     align: isAmount(rows[0]?.[column]) ? 'right' : 'left',
+    alignVertical: 'center',
     wrap: true,
+    height: TWO_LINES,
     fontWeight: 'bold',
     textColor: colors.onFelt,
     backgroundColor: colors.felt,
@@ -56,6 +60,27 @@ function rowsOf({ headings, rows, total }: Table, { colors }: Letterhead): Row[]
   ];
 }
 
+function charactersIn(cell?: Cell): number {
+  if (typeof cell === 'string') return cell.length;
+  // A number in too narrow a column shows as ###, and it gains separators.
+  return isAmount(cell) ? Math.ceil(String(cell.amount).length * 1.3) : 0;
+}
+
+function columnsOf(tables: readonly Table[], leastForFirst = WIDTHS.least) {
+  const widths = [leastForFirst];
+  for (const row of tables.flatMap(({ rows, total = [] }) => [...rows, total])) {
+    for (const [column, cell] of row.entries())
+      widths[column] = Math.max(widths[column] ?? WIDTHS.least, charactersIn(cell));
+  }
+  return widths.map((width) => ({ width: Math.min(width, WIDTHS.most) }));
+}
+
+/** Keeps the first column for names, so that every opening is in the second. */
+const pastTheNames = (table: Table): Table =>
+  isAmount(table.rows[0]?.[0])
+    ? { ...table, headings: ['', ...table.headings], rows: table.rows.map((row) => ['', ...row]) }
+    : table;
+
 function summarySheet(
   statement: ItemisedStatement,
   letterhead: Letterhead,
@@ -64,6 +89,7 @@ function summarySheet(
   const { i18n, currency } = voice;
   const { source, colors } = letterhead;
   const { days, players, lines } = statement;
+  const tables = figureTables(statement, voice).map(pastTheNames);
   const title = (words: string, fontSize: number): Row => [
     {
       ...cellOf(words),
@@ -81,9 +107,7 @@ function summarySheet(
   return {
     sheet: i18n._(msg`Statement`),
     showGridLines: false,
-    columns: Array.from({ length: SUMMARY_COLUMNS }, (_, column) => ({
-      width: column === 0 ? WIDTHS.name : WIDTHS.figure,
-    })),
+    columns: columnsOf(tables, WIDTHS.leastForNames),
     data: [
       title(titleOf(statement, voice), 18),
       note(
@@ -108,18 +132,12 @@ function summarySheet(
       fact(i18n._(msg({ message: 'From', context: 'first day' })), { day: days.from }),
       fact(i18n._(msg({ message: 'To', context: 'last day' })), { day: days.to }),
       ...headlines(statement, voice).map((figure) => fact(figure.label, figure)),
-      ...figureTables(statement, voice).flatMap((table) => [
-        [],
-        title(table.title, 13),
-        ...rowsOf(table, letterhead),
-      ]),
+      ...tables.flatMap((table) => [[], title(table.title, 13), ...rowsOf(table, letterhead)]),
     ],
   };
 }
 
 function listSheet(table: Table, letterhead: Letterhead): Sheet<never> {
-  const widthOf = (cell?: Cell) =>
-    typeof cell === 'string' ? Math.min(cell.length + 2, WIDTHS.words) : 0;
   return {
     sheet: table.title,
     stickyRowsCount: 1,
@@ -127,9 +145,7 @@ function listSheet(table: Table, letterhead: Letterhead): Sheet<never> {
       from: { row: 1, column: 1 },
       to: { row: table.rows.length + 1, column: table.headings.length },
     },
-    columns: table.headings.map((_, column) => ({
-      width: table.rows.reduce((most, row) => Math.max(most, widthOf(row[column])), WIDTHS.figure),
-    })),
+    columns: columnsOf([table]),
     data: rowsOf(table, letterhead),
   };
 }

@@ -14,11 +14,15 @@ import { FeltPanel } from '../../../ui/FeltPanel';
 import { Figures } from '../../../ui/Figures';
 import { Icon } from '../../../ui/Icon';
 import { Rule } from '../../../ui/Paper';
-import { Inline } from '../../../ui/Stack';
+import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
+import { useCramped } from '../../../ui/useCramped';
 import { PeriodSheet } from './PeriodSheet';
 import { useWording } from './useWording';
+
+/** In characters. A longer name is set smaller, to stay on one line between the arrows. */
+const SHORT_NAME = 18;
 
 interface Props {
   statement: Statement;
@@ -30,10 +34,11 @@ interface Props {
 /** The period, the ways to another, and where things stood at its close. */
 export function PeriodPanel({ statement, request: { days, today }, onChange }: Props) {
   const [isChoosing, setChoosing] = useState(false);
+  const isCramped = useCramped();
   const period = periodTitle(statement.days);
-  // In the whole book, the fund has a row of its own just below.
+  // Three fit on a line, and the whole book's cash in hand is with the fund's figures below.
   const figures = headlines(statement, useWording()).filter(
-    ({ key }) => key !== 'fund' || statement.subject.of !== 'book',
+    ({ key }) => key !== 'cash' || statement.subject.of !== 'book',
   );
 
   function step(by: -1 | 1, label: string, testID: string) {
@@ -52,28 +57,33 @@ export function PeriodPanel({ statement, request: { days, today }, onChange }: P
     );
   }
 
+  const chooser = (
+    <Touchable testID="choose-period" style={styles.period} onPress={() => setChoosing(true)}>
+      <Inline gap="xs" justify="center">
+        <Text
+          variant="heading"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          testID="statement-period"
+          style={[styles.name, period.length > SHORT_NAME && styles.longName]}
+        >
+          {period}
+        </Text>
+        <Icon icon={ChevronDown} tone="brass" size={18} />
+      </Inline>
+      <Text variant="caption" tone="muted" align="center">
+        {asOfText(statement)}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <>
       <FeltPanel style={styles.panel}>
-        <Inline gap="xs" align="flex-start" style={styles.stepper}>
+        {isCramped && chooser}
+        <Inline gap="xs" align="flex-start" justify="space-between" style={styles.stepper}>
           {step(-1, t`The period before`, 'period-before')}
-          <Touchable testID="choose-period" style={styles.period} onPress={() => setChoosing(true)}>
-            <Inline gap="xs" justify="center">
-              <Text
-                variant="heading"
-                align="center"
-                maxFontSizeMultiplier={1.4}
-                testID="statement-period"
-                style={styles.name}
-              >
-                {period}
-              </Text>
-              <Icon icon={ChevronDown} tone="brass" size={18} />
-            </Inline>
-            <Text variant="caption" tone="muted" align="center">
-              {asOfText(statement)}
-            </Text>
-          </Touchable>
+          {!isCramped && <Stack fill>{chooser}</Stack>}
           {step(1, t`The period after`, 'period-after')}
         </Inline>
         <Rule />
@@ -98,6 +108,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.feltDeep,
   },
   disabled: { opacity: 0.35 },
-  period: { flex: 1, minHeight: theme.size.target, borderRadius: theme.radius.control },
-  name: { flexShrink: 1 },
+  period: { minHeight: theme.size.target, borderRadius: theme.radius.control },
+  name: { flexShrink: 1, minWidth: 0 },
+  longName: { fontSize: 16 },
 }));

@@ -26,13 +26,17 @@ const expectText = (testID, text) =>
 
 test('a treasurer steps through months, picks other periods, and opens a player', async () => {
   await open(MAY);
-  await expectText('closing-cash', '₹385');
+  await expectText('working-cash', '₹385');
+  await tapAll('column column-paid');
+  expect(screen.getAllByTestId('statement-player')[1]).toHaveTextContent(
+    '=SUM(A1)₹12.50owes ₹127.50',
+  );
   await tapId('period-before');
   await expectText('statement-period', 'April 2026');
   await expectText('closing-toCollect', '₹60');
   await tapAll('choose-period term-financialYear');
   await expectText('statement-period', 'April 2026 to March 2027');
-  await expectText('closing-cash', '₹452');
+  await expectText('working-cash', '₹452');
 
   await tapAll('choose-period term-dates');
   const choose = (place, day) =>

@@ -1,31 +1,32 @@
 import { t } from '@lingui/core/macro';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState } from 'react';
 
 import { dayOf } from '../../../domain/days';
-import type { DayRange } from '../../../domain/periods';
-import type { PlayerFigures, Subject } from '../../../domain/statement/figures';
+import type { PlayerFigure, PlayerFigures, Subject } from '../../../domain/statement/figures';
 import { periodFrom } from '../../../domain/statement/period';
 import { now } from '../../../state/clock';
-import { usePlayers } from '../../../state/queries/players';
 import { useFigures, useLines, type AnyLine } from '../../../state/queries/statement';
 import { EmptyState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
-import { Paper } from '../../../ui/Paper';
 import { Screen } from '../../../ui/Screen';
-import { SectionTitle } from '../../../ui/Section';
+import { Section, SectionTitle } from '../../../ui/Section';
 import type { ScreenProps } from '../../routes';
 import { Missing } from '../../shared/Missing';
-import { PickButton } from '../../stats/PickButton';
 import { FundRow } from '../FundRow';
 import { StatementRow, useLineOpener } from '../StatementRow';
-import { FundSummary, PlayerSummary } from './AccountSummary';
 import { PeriodPanel } from './PeriodPanel';
+import { PlayerLine, PlayersHeading } from './PlayersTable';
 import { ShareStatement } from './ShareStatement';
+import { SubjectMenu, useSubjects } from './SubjectMenu';
 import { Working } from './Working';
 
-type Item = PlayerFigures | AnyLine;
+type Item = 'heading' | PlayerFigures | AnyLine;
 
-const keyOf = (item: Item) => ('id' in item ? item.id : item.playerId);
+function keyOf(item: Item): string {
+  if (item === 'heading') return item;
+  return 'id' in item ? item.id : item.playerId;
+}
 
 const subjectNamed = (of: string): Subject =>
   of === 'book' || of === 'fund' ? { of } : { of: 'player', playerId: of };
@@ -36,76 +37,56 @@ export function StatementScreen({ route, navigation }: ScreenProps<'Statement'>)
   const request = { subject: subjectNamed(of), days: periodFrom(asked, today), today };
   const statement = useFigures(request);
   const { items: lines, loadMore } = useLines(request);
-  const players = usePlayers();
+  const whose = useSubjects().find((subject) => subject.of === of)?.label;
+  const [column, setColumn] = useState<PlayerFigure>('games');
   const opener = useLineOpener();
+  if (!whose) return <Missing title={t`Statement`} what="player" />;
+  if (!statement || !lines) return <Screen title={t`Statement`} subtitle={whose} scroll={false} />;
 
-  const subjects = [
-    { value: 'book', label: t`Whole book` },
-    { value: 'fund', label: t`Welfare fund` },
-    ...players
-      .filter(({ id, archived }) => !archived || id === of)
-      .map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  if (!subjects.some(({ value }) => value === of))
-    return <Missing title={t`Statement`} what="player" />;
-  if (!statement || !lines) return <Screen title={t`Statement`} scroll={false} />;
-
-  const { subject, days, fund } = statement;
+  const { subject, days, players } = statement;
   const isWholeBook = subject.of === 'book';
-  const openOwn = (whose: string) => navigation.push('Statement', { of: whose, ...days });
+  const table: Item[] = players.length > 0 ? ['heading', ...players] : [];
+  const working = <Working statement={statement} />;
 
   function renderRow(item: Item) {
-    if ('closing' in item)
-      return <PlayerSummary player={item} onPress={() => openOwn(item.playerId)} />;
+    if (item === 'heading') return <PlayersHeading column={column} onChange={setColumn} />;
+    if ('closing' in item) {
+      const openOwn = () => navigation.push('Statement', { of: item.playerId, ...days });
+      return <PlayerLine player={item} column={column} onPress={openOwn} />;
+    }
     if ('playerId' in item) return <StatementRow line={item} onPress={opener.open} />;
     return <FundRow line={item} onPress={opener.open} />;
   }
 
   const header = (
     <>
-      <PeriodPanel
-        statement={statement}
-        request={request}
-        onChange={(period: DayRange) => navigation.setParams(period)}
-      />
-      {isWholeBook && fund ? (
-        <Paper>
-          <FundSummary fund={fund} onPress={() => openOwn('fund')} />
-        </Paper>
-      ) : (
-        <Working statement={statement} />
-      )}
-      {lines.length > 0 && <SectionTitle title={t`Entries`} />}
+      <PeriodPanel statement={statement} request={request} onChange={navigation.setParams} />
+      {!isWholeBook && working}
+      {!isWholeBook && lines.length > 0 && <SectionTitle title={t`Entries`} />}
     </>
   );
 
   return (
     <Screen
       title={t`Statement`}
+      subtitle={whose}
       scroll={false}
-      actions={
-        <PickButton
-          label={t`Whose statement`}
-          options={subjects}
-          value={of}
-          testID="statement-of"
-          onChange={(whose) => navigation.setParams({ of: whose })}
-        />
-      }
+      actions={<SubjectMenu onChoose={(chosen) => navigation.setParams({ of: chosen })} />}
       footer={<ShareStatement request={request} />}
     >
       <List<Item>
         // Each subject's list starts at its top.
         key={subject.playerId ?? subject.of}
-        data={isWholeBook ? statement.players : lines}
+        data={isWholeBook ? table : lines}
         keyOf={keyOf}
         header={header}
         renderRow={renderRow}
+        footer={isWholeBook ? <Section title={t`Welfare fund`}>{working}</Section> : null}
         empty={
           <EmptyState
             icon={NotebookPen}
             title={t`No entries in this period`}
-            message={t`The arrows lead to other periods, and its name to any dates.`}
+            message={t`Choose another period above.`}
           />
         }
         onEndReached={loadMore}

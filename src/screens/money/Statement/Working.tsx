@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Statement } from '../../../domain/statement/figures';
-import { wordFund, wordPlayer } from '../../../text/statement/figures';
+import { wordFundAndCash, wordPlayer } from '../../../text/statement/figures';
 import { Paper } from '../../../ui/Paper';
 import { Text } from '../../../ui/Text';
 import { useWording } from './useWording';
@@ -12,7 +12,7 @@ import { useWording } from './useWording';
 export function Working({ statement: { players, fund } }: { statement: Statement }) {
   const wording = useWording();
   const figures = fund
-    ? wordFund(fund, wording)
+    ? wordFundAndCash(fund, wording)
     : players.flatMap((player) => wordPlayer(player, wording));
   return (
     <Paper role="list" aria-label={t`Summary`}>

@@ -32,7 +32,9 @@ export function useStatementShare(request: StatementRequest) {
   const tag = fileTag(request, voice.nameOf);
   const name = `rummy-statement-${tag}`;
   const letterhead = {
-    source: isSample ? voice.i18n._(msg`Sample · These players and amounts are made up.`) : null,
+    source: isSample
+      ? voice.i18n._(msg`Sample · These players and amounts are made up.`)
+      : voice.bookName,
     colors: themes.light.colors,
   };
   const shareAs = {

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { useState } from 'react';
@@ -40,7 +39,17 @@ export function WelfareScreen() {
   const header = (
     <>
       <FundPanel {...position} openingGap={openingGap} hasEntries={!isEmpty} />
-      {!isEmpty && <EntriesTitle of="fund" />}
+      {!isEmpty && (
+        <EntriesTitle of="fund">
+          <Button
+            small
+            variant="quiet"
+            label={t`By month`}
+            testID="by-month"
+            onPress={() => setOpen('months')}
+          />
+        </EntriesTitle>
+      )}
     </>
   );
 
@@ -50,13 +59,6 @@ export function WelfareScreen() {
       scroll={false}
       actions={
         <>
-          <IconButton
-            icon={CalendarDays}
-            label={t`By month`}
-            disabled={isEmpty}
-            testID="by-month"
-            onPress={() => setOpen('months')}
-          />
           <ShareButton
             label={t`Share the statement`}
             disabled={isEmpty}

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import Eraser from 'lucide-react-native/icons/eraser';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
@@ -53,7 +52,18 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
           />
         </ButtonRow>
       )}
-      {lines.length > 0 && <EntriesTitle of={playerId} />}
+      {lines.length > 0 && (
+        <EntriesTitle of={playerId}>
+          <Button
+            small
+            variant="quiet"
+            label={t`Export`}
+            spokenLabel={t`Export as CSV`}
+            testID="export-csv"
+            onPress={share.everyEntry}
+          />
+        </EntriesTitle>
+      )}
     </>
   );
 
@@ -69,13 +79,6 @@ export function PlayerDetailScreen({ route, navigation }: ScreenProps<'PlayerDet
             disabled={lines.length === 0}
             testID="share-statement"
             report={share.recentText}
-          />
-          <IconButton
-            icon={FileSpreadsheet}
-            label={t`Export as CSV`}
-            disabled={lines.length === 0}
-            testID="export-csv"
-            onPress={share.everyEntry}
           />
           <IconButton
             icon={Pencil}
