@@ -48,6 +48,7 @@ const EXAMPLES: Record<Collection, object> = {
     ...{ type: 'pool101', state: 'active', playerIds: ['a', 'b'], firstDealerId: 'a', rules },
     ...{ kind: 'scored', seq: 1, day, name: null, groupId: null, reopened: false, winnerIds: [] },
     ...{ backdated: false, alreadyPaid: false, voided: false, correctsId: null, reseated: [] },
+    chosenDealer: null,
     ...{ startedAt: date, endedAt: null, updatedAt: date },
   },
   rounds: {

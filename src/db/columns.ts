@@ -40,6 +40,7 @@ const COLUMNS = {
     state: 'string',
     playerIds: 'json',
     firstDealerId: 'string?',
+    chosenDealer: 'json?',
     groupId: 'string?',
     rules: 'json?',
     reopened: 'boolean',

@@ -108,10 +108,10 @@ export function saveCopy(
   ];
   if (differ(figures, asBefore)) alterations.push({ what: 'split' });
 
-  const { name, day, backdated, type, rules, playerIds, firstDealerId } = copy.game;
+  const { name, day, backdated, type, rules, playerIds, firstDealerId, chosenDealer } = copy.game;
   const game = {
     ...settled.game,
-    ...{ name, day, backdated, type, rules, playerIds, firstDealerId },
+    ...{ name, day, backdated, type, rules, playerIds, firstDealerId, chosenDealer },
     winnerIds: winnersIn(figures.value.results),
     voided: false,
   };

@@ -33,6 +33,10 @@ export const renameInGame = <G extends AnyGame>(game: G, rename: Rename): G => (
   playerIds: game.playerIds.map(rename),
   winnerIds: game.winnerIds.map(rename),
   firstDealerId: game.firstDealerId && rename(game.firstDealerId),
+  chosenDealer: game.chosenDealer && {
+    ...game.chosenDealer,
+    playerId: rename(game.chosenDealer.playerId),
+  },
 });
 
 export const renameInRound = (round: Round, rename: Rename): Round => ({

@@ -64,6 +64,7 @@ export function newGame(setup: GameSetup, now: number, seq: number): Result<Game
     voided: false,
     correctsId: null,
     reseated: [],
+    chosenDealer: null,
     winnerIds: [],
     startedAt: now,
     endedAt: null,

@@ -41,8 +41,8 @@ let latest: { start: string; steps: readonly Step[] } | undefined;
 
 /** All that a replay depends on besides its events. */
 function startOf(log: GameLog): string {
-  const { type, rules, playerIds, firstDealerId } = log.game;
-  return JSON.stringify([type, rules, playerIds, firstDealerId, lateJoiners(log)]);
+  const { type, rules, playerIds, firstDealerId, chosenDealer } = log.game;
+  return JSON.stringify([type, rules, playerIds, firstDealerId, chosenDealer, lateJoiners(log)]);
 }
 
 /**

@@ -54,13 +54,23 @@ export const seatOf = (table: Table, playerId: string): Seat | undefined =>
 export const seatsHeld = (table: Table): Seat[] =>
   table.seats.filter((seat) => seat.status === 'in' || seat.status === 'out');
 
-/** The first of `candidates` round the table after the last dealer, or from the first dealer. */
+function seatDueToDeal({ playerIds, firstDealerId, chosenDealer }: Game, table: Table): number {
+  // A late joiner who was chosen may since have been undone.
+  if (
+    chosenDealer?.roundIndex === table.roundsPlayed &&
+    playerIds.includes(chosenDealer.playerId)
+  ) {
+    return playerIds.indexOf(chosenDealer.playerId);
+  }
+  return table.lastDealerId === null
+    ? playerIds.indexOf(firstDealerId)
+    : playerIds.indexOf(table.lastDealerId) + 1;
+}
+
+/** The first of `candidates` round the table, from the seat whose turn it is. */
 export function nextDealerAmong(game: Game, table: Table, candidates: string[]): string | null {
   const { playerIds } = game;
-  const from =
-    table.lastDealerId === null
-      ? playerIds.indexOf(game.firstDealerId)
-      : playerIds.indexOf(table.lastDealerId) + 1;
+  const from = seatDueToDeal(game, table);
   const inTurn = [...playerIds.slice(from), ...playerIds.slice(0, from)];
   return inTurn.find((playerId) => candidates.includes(playerId)) ?? null;
 }

@@ -41,6 +41,10 @@ const GameSchema = v.object({
   /** In seat order, late joiners and leavers included. */
   playerIds: distinctIds(2, LIMITS.seatsInGame),
   firstDealerId: IdSchema,
+  /** The latest round whose dealer was chosen, and did not follow from the round before. */
+  chosenDealer: v.nullable(
+    v.object({ playerId: IdSchema, roundIndex: wholeNumber(1, LIMITS.roundsInGame) }),
+  ),
   groupId: v.nullable(IdSchema),
   rules: RulesSchema,
   /** Earlier rounds may be edited once the game has been reopened. */
@@ -63,6 +67,7 @@ const ResultGameSchema = v.object({
   state: v.literal('settled'),
   playerIds: distinctIds(2, LIMITS.playersInResult),
   firstDealerId: v.null(),
+  chosenDealer: v.null(),
   groupId: v.null(),
   rules: v.null(),
   reopened: v.literal(false),

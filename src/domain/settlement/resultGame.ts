@@ -119,6 +119,7 @@ export function resultFrom(
     voided: false,
     correctsId: null,
     reseated: [],
+    chosenDealer: null,
     winnerIds: winnersIn(figures.value.results),
     startedAt,
     endedAt: startedAt,

@@ -42,6 +42,7 @@ export function toFormat2(part: RawPart): RawPart {
       voided: false,
       correctsId: null,
       reseated: [],
+      chosenDealer: null,
     }));
   const gameOf = by('id', games);
   const settlementOf = by('gameId', part.settlements);

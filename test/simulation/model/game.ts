@@ -48,8 +48,12 @@ class Table {
   takesRound = () => this.stillIn().length >= 2 && !this.isOver();
 
   nextDealer(among = this.stillIn()) {
-    const { order, firstDealer } = this.game;
-    const from = this.lastDealer ? order.indexOf(this.lastDealer) + 1 : order.indexOf(firstDealer);
+    const { order, firstDealer, chosenDealer } = this.game;
+    const inTurn = this.lastDealer
+      ? order.indexOf(this.lastDealer) + 1
+      : order.indexOf(firstDealer);
+    const chosen = chosenDealer?.after === this.rounds ? order.indexOf(chosenDealer.id) : -1;
+    const from = chosen === -1 ? inTurn : chosen;
     return [...order, ...order].slice(from).find((id) => among.includes(id));
   }
 

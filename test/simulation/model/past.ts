@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { owing, standing, total } from './ledger';
 
 /** A write-off or its reversal. `change` is to the player's balance; the bearer has its opposite. */
@@ -68,4 +70,13 @@ export function correctionTo(model, gameId, owes) {
   if (differences.length === 0) return undefined;
   const fund = total(Object.values(owes)) - posted.fund;
   return { kind: 'correction', gameId, owes: owing(differences), fund };
+}
+
+export function isUntouchedCopy(model, copy) {
+  if (!copy.corrects) return false;
+  const [was, is] = [model.games.get(copy.corrects), copy].map((game) => [
+    [game.type, game.rules, game.name, game.day, game.order, game.firstDealer, game.draft],
+    game.moves.map((move) => ({ ...move, id: null })),
+  ]);
+  return isDeepStrictEqual(was, is);
 }

@@ -34,6 +34,7 @@ export function handOverSeats(game, to) {
   if (!game.moves) return;
   game.starters = game.starters.map(to);
   game.firstDealer = to(game.firstDealer);
+  game.chosenDealer &&= { ...game.chosenDealer, id: to(game.chosenDealer.id) };
   game.moves = game.moves.map((move) =>
     move.marks
       ? { ...move, marks: withKeys(move.marks, to) }

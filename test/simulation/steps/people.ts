@@ -1,4 +1,5 @@
 import { areSoundRules } from '../model/game';
+import { isUntouchedCopy } from '../model/past';
 import { isFreeName, meantBy, merge, satTogether } from '../model/people';
 import { anyRules, TYPES } from './rules';
 
@@ -70,7 +71,9 @@ async function admitPlayers(world) {
 async function archivePlayer(world) {
   const { act, model } = world;
   const [playerId] = anyPlayers(world, 1);
-  const isSeated = model.gamesIn('active', 'ended').some(({ order }) => order.includes(playerId));
+  const isSeated = model
+    .gamesIn('active', 'ended')
+    .some((game) => game.order.includes(playerId) && !isUntouchedCopy(model, game));
   const may = !model.canPlay(playerId) || (model.standing().balance(playerId) === 0 && !isSeated);
   if (await act('archivePlayer', { playerId }, may)) model.players.get(playerId).archived = true;
 }

@@ -228,8 +228,23 @@ async function arrangeTable(world, game) {
     areSoundStarters(game.rules, starters, firstDealer) &&
     newcomers.every(model.canPlay) &&
     (!hasBegun || (newcomers.length === 0 && order.length === game.order.length));
-  if (await act('arrangeTable', { playerIds: order, firstDealerId: firstDealer }, may))
-    Object.assign(game, { order, starters, firstDealer });
+  const dealer = tableOf(game).nextDealer();
+  if (!(await act('arrangeTable', { playerIds: order, firstDealerId: firstDealer }, may))) return;
+  Object.assign(game, { order, starters, firstDealer });
+  if (hasBegun) giveDeal(game, dealer);
+}
+
+function giveDeal(game, id) {
+  const table = tableOf(game);
+  if (id === table.nextDealer()) return;
+  if (table.rounds === 0) Object.assign(game, { firstDealer: id, chosenDealer: undefined });
+  else game.chosenDealer = { id, after: table.rounds };
+}
+
+async function chooseDealer({ roll, act }, game) {
+  const playerId = roll.pick(game.order);
+  const may = game.state === 'active' && tableOf(game).stillIn().includes(playerId);
+  if (await act('chooseDealer', { playerId }, may)) giveDeal(game, playerId);
 }
 
 function anyNewRules(roll, { type, rules }) {
@@ -310,6 +325,7 @@ export const PLAY_STEPS = [
   [onGame(UNFINISHED, undo), 5],
   [onGame(ACTIVE, correctRound), 11],
   [onGame(ACTIVE, arrangeTable), 2],
+  [onGame(ACTIVE, chooseDealer), 2],
   [onGame(UNFINISHED, changeRules), 5],
   [onGame(UNFINISHED, relabel), 1],
   [onGame(ACTIVE, endGame), 5],

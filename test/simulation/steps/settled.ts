@@ -1,14 +1,12 @@
 // Settling a game, and all that can be done to it afterwards.
 
-import { isDeepStrictEqual } from 'node:util';
-
 import { compareBlockers } from '../compare';
 import { dayAt } from '../model/days';
 import { hasPrize, isDeals, tableOf } from '../model/game';
 import { owing, total } from '../model/ledger';
 import { claimantsOf, LEADER_WINS, leaderOf, nets, prizeOf } from '../model/nets';
 import { paymentsAgainst } from '../model/open';
-import { correctionTo } from '../model/past';
+import { correctionTo, isUntouchedCopy } from '../model/past';
 import { handOverFact, handOverSeats, splitFor } from '../model/people';
 import { anyLabel } from './days';
 import { paid, recent } from './money';
@@ -114,6 +112,7 @@ async function saveCorrection(world, copy) {
   if (copy.day !== game.day) note('dayCorrected');
   const { type, rules, name, day, order, starters, firstDealer } = copy;
   Object.assign(game, { type, rules, name, day, order, starters, firstDealer, voided: false });
+  game.chosenDealer = copy.chosenDealer;
   game.moves = await withStoredIds(game.id, copy.moves);
   game.split = asChosen(game, split);
   model.games.delete(copy.id);
@@ -123,11 +122,7 @@ async function saveCorrection(world, copy) {
 
 async function dropIfUntouched({ act, model }, copy) {
   if (!(await act('dropUntouchedCopy', { copyId: copy.id }, true))) return;
-  const [was, is] = [model.games.get(copy.corrects), copy].map((game) => [
-    [game.type, game.rules, game.name, game.day, game.order, game.firstDealer, game.draft],
-    game.moves.map((move) => ({ ...move, id: null })),
-  ]);
-  if (isDeepStrictEqual(was, is)) model.games.delete(copy.id);
+  if (isUntouchedCopy(model, copy)) model.games.delete(copy.id);
 }
 
 /** One step of a correction. The steps of play also fall on its copy. */
