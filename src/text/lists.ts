@@ -12,3 +12,7 @@ export function listOf(items: readonly string[], i18n = appI18n): string {
 /** Whole phrases on one line, leaving out those that do not apply. */
 export const factLine = (...facts: (string | false | null | undefined)[]): string =>
   facts.filter(Boolean).join(' · ');
+
+/** The same for a narrow place: it wraps only between phrases. */
+export const unbrokenFacts: typeof factLine = (...facts) =>
+  factLine(...facts.map((fact) => fact && fact.replace(/ /g, '\u00a0')));

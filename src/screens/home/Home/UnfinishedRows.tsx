@@ -4,6 +4,7 @@ import { useMoney } from '../../../state/queries/settings';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
 import { Paper } from '../../../ui/Paper';
 import { Row } from '../../../ui/Row';
+import { Text } from '../../../ui/Text';
 import { ResumeButton } from './ResumeButton';
 import { byBestTotal, progressText } from './standings';
 import { useGameTitle } from './useGameTitle';
@@ -30,7 +31,16 @@ export function UnfinishedRows({ logs, onLeave }: Props) {
             key={log.game.id}
             leading={<GameTypeCard type={log.game.type} />}
             title={title}
-            subtitle={`${progressText(log, title, currency)}\n${totalsOf(log)}`}
+            subtitle={
+              <>
+                <Text variant="caption" numberOfLines={2}>
+                  {totalsOf(log)}
+                </Text>
+                <Text variant="caption" tone="muted">
+                  {progressText(log, title, currency)}
+                </Text>
+              </>
+            }
             action={<ResumeButton game={log.game} title={title} onLeave={onLeave} />}
           />
         );

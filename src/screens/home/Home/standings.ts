@@ -7,7 +7,7 @@ import { stillInFirst, type Seat } from '../../../domain/game/table';
 import { variantOf } from '../../../domain/game/variants';
 import { begunText } from '../../../text/begunText';
 import { roundsText } from '../../../text/counts';
-import { factLine } from '../../../text/lists';
+import { unbrokenFacts } from '../../../text/lists';
 import { dealText, stakeText } from '../../../text/rules';
 
 /** Those still in come first, the best total leading. */
@@ -20,7 +20,7 @@ export function byBestTotal(log: GameLog): Seat[] {
 export function progressText({ game, rounds }: GameLog, title: string, currency: string): string {
   const played = rounds.length === 0 ? t`No rounds yet` : roundsText(rounds.length);
   const begun = begunText(game);
-  return factLine(
+  return unbrokenFacts(
     (rounds.length > 0 && dealText(game, rounds.length)) || played,
     isFriendly(game) ? t`Friendly` : stakeText(game, currency),
     !title.endsWith(begun) && begun,

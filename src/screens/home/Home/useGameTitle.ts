@@ -15,7 +15,10 @@ export function useGameTitle(): (game: Game) => string {
     const title = playTitle(game);
     const twins = games.filter((other) => other.id !== game.id && playTitle(other) === title);
     if (twins.length === 0) return title;
-    const ownId = game.playerIds.find((id) => !twins.some((twin) => twin.playerIds.includes(id)));
-    return factLine(title, ownId ? t`${{ name: nameOf(ownId) }}’s table` : begunText(game));
+    const [name] = game.playerIds
+      .filter((id) => !twins.some((twin) => twin.playerIds.includes(id)))
+      .map(nameOf)
+      .sort((a, b) => a.length - b.length);
+    return factLine(title, name ? t`${name}’s table` : begunText(game));
   };
 }

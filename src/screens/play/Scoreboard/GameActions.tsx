@@ -14,6 +14,7 @@ import { memo } from 'react';
 
 import { MenuButton } from '../../../ui/ActionMenu';
 import { IconButton } from '../../../ui/IconButton';
+import { useMoveItem } from '../../books/useMoveItem';
 import type { OverlayName } from './overlays';
 
 interface Props {
@@ -42,6 +43,7 @@ export const GameActions = memo(function GameActions({
   onRelabel,
   onOpen,
 }: Props) {
+  const move = useMoveItem(() => onOpen('move-game'));
   const opens = (overlay: OverlayName) => ({ testID: overlay, onPress: () => onOpen(overlay) });
   return (
     <>
@@ -72,6 +74,7 @@ export const GameActions = memo(function GameActions({
             testID: 'name-and-day',
             onPress: onRelabel,
           },
+          !isCopy && move,
           !isCopy && {
             label: t`Discard game`,
             icon: Trash,

@@ -11,7 +11,7 @@ import { useMoney, type Money } from '../../../state/queries/settings';
 import { begunText } from '../../../text/begunText';
 import { dateText } from '../../../text/dates';
 import { playTitle, typeBesideName } from '../../../text/gameTypes';
-import { factLine } from '../../../text/lists';
+import { unbrokenFacts } from '../../../text/lists';
 import { dealsText, limitText } from '../../../text/rules';
 import { Screen } from '../../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../../routes';
@@ -35,13 +35,12 @@ export function ScoreboardScreen({ route }: ScreenProps<'Scoreboard'>) {
 /** When it began tells it from another unfinished game of the same table. */
 function subtitleOf(log: GameLog, money: Money): string {
   const { game } = log;
-  const facts = [
+  return unbrokenFacts(
     typeBesideName(game),
     game.backdated || isCopy(game) ? dateText(game.day) : begunText(game),
     potText(log, money),
     game.state === 'ended' ? t`Ended` : !isCopy(game) && (limitText(game) ?? dealsText(game)),
-  ];
-  return factLine(...facts.map((fact) => fact && fact.replace(/ /g, '\u00a0')));
+  );
 }
 
 function Scoreboard({ log }: { log: GameLog }) {

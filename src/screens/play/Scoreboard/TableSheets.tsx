@@ -14,11 +14,11 @@ import { useMoney } from '../../../state/queries/settings';
 import { useAction, useFormId } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
 import { RadioRow } from '../../../ui/ChoiceRow';
-import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { Notice } from '../../../ui/Notice';
 import { Paper } from '../../../ui/Paper';
 import { Sheet } from '../../../ui/Sheet';
 import { useAppNavigation } from '../../routes';
+import { LargeTableDialog } from '../LargeTableDialog';
 import { PlayerPicker } from '../PlayerPicker';
 import { useTypedPlayer } from '../../shared/NameEntry/useTypedPlayer';
 import { useRefusalText } from '../../shared/useRefusalText';
@@ -58,16 +58,7 @@ export function JoinSheet({ log, onClose }: Props) {
   }
 
   if (canJoin && wasFull && !largeTable) {
-    const { table: usual, largeTable: most } = LIMITS;
-    return (
-      <ConfirmDialog
-        title={t`Make it a large table?`}
-        message={t`All ${usual} seats are taken. A large table has up to ${most}.`}
-        confirmLabel={t`Large table`}
-        onConfirm={() => setLargeTable(true)}
-        onCancel={onClose}
-      />
-    );
+    return <LargeTableDialog onConfirm={() => setLargeTable(true)} onCancel={onClose} />;
   }
   return (
     <Sheet

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { GameLog } from '../../../domain/game/log';
+import { MoveGameSheet } from '../../books/MoveGameSheet';
 import { DropDialog } from '../Correction/DropDialog';
 import { ReseatSheet } from '../Correction/ReseatSheet';
 import { SaveSheet } from '../Correction/SaveSheet';
@@ -26,6 +27,7 @@ export const OVERLAYS = {
   undo: UndoDialog,
   stake: RulesSheet,
   'end-game': EndDialog,
+  'move-game': MoveGameSheet,
   'discard-game': DiscardGameDialog,
   reseat: ReseatSheet,
   'save-correction': SaveSheet,

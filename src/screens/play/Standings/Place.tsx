@@ -8,6 +8,9 @@ import type { Tone } from '../../../ui/tone';
 import { SeatName } from '../../shared/SeatName';
 import { RANK_GAP, type Layout } from './layout';
 
+/** The rest is as large as the screen allows already, so only the details follow large text. */
+const LARGE_DETAILS = 24;
+
 export interface PlaceWords {
   /** What they are ranked by. */
   figure: { text: string; tone: Tone; testID: string };
@@ -22,7 +25,7 @@ interface Props extends PlaceWords {
 
 export function Place({ standing, figure, details, leads, layout }: Props) {
   const { playerId, seat, rank, status } = standing;
-  const { sizes, isStacked } = layout;
+  const { sizes, lines } = layout;
   const color = usePlayerColor(playerId);
   const isIn = status === 'in';
   const inTone = leads ? 'brass' : 'text';
@@ -47,8 +50,8 @@ export function Place({ standing, figure, details, leads, layout }: Props) {
     <Text
       variant="figureSmall"
       tone={details.tone}
-      align={isStacked ? 'center' : undefined}
-      maxFontSizeMultiplier={Math.max(1, sizes.name / sizes.details)}
+      align={lines === 3 ? 'center' : undefined}
+      maxFontSizeMultiplier={Math.max(1, LARGE_DETAILS / sizes.details)}
       style={styles.type(sizes.details)}
       testID={`details-${seat}`}
     >
@@ -70,14 +73,20 @@ export function Place({ standing, figure, details, leads, layout }: Props) {
     <View accessible testID="place" style={[styles.place, leads && styles.leader]}>
       <View style={styles.line}>
         {badge}
-        <View style={isStacked ? styles.shrink : styles.fill}>
+        <View style={lines === 3 ? styles.shrink : styles.fill}>
           {name}
-          {!isStacked && small}
+          {lines === 1 && small}
         </View>
-        {!isStacked && large}
+        {lines === 1 && large}
       </View>
-      {isStacked && large}
-      {isStacked && small}
+      {lines === 2 && (
+        <View style={[styles.line, { paddingLeft: sizes.rank + RANK_GAP }]}>
+          <View style={styles.fill}>{small}</View>
+          {large}
+        </View>
+      )}
+      {lines === 3 && large}
+      {lines === 3 && small}
     </View>
   );
 }
