@@ -12,7 +12,15 @@ const IDS = 'ABCDEFGHIJ';
 export function bookOfEndedGames(games): Book {
   const book = emptyBook();
   book.players = NAMES.map((name, seat) => {
-    return { id: IDS[seat], name, archived: false, upiId: null, mergedIntoId: null, createdAt: 1 };
+    return {
+      id: IDS[seat],
+      name,
+      archived: false,
+      upiId: null,
+      payTo: null,
+      mergedIntoId: null,
+      createdAt: 1,
+    };
   });
   for (const [id, [type, rules, ...rounds]] of Object.entries(games)) {
     const byPlayer = rounds.map((scores) =>

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 
@@ -36,11 +36,13 @@ function PictureSheet({ picture, onClose }: Props & { onClose: () => void }) {
     () => layOut(signed(picture(voice), isSample, voice), colors),
     [picture, isSample, voice, colors],
   );
+  // The sheet opens on the bare ground, and the rest is rendered in slices.
+  const shown = useDeferredValue(drawing, { ...drawing, shapes: [], labels: [] });
   const card = useRef<View>(null);
   const [isDrawing, setDrawing] = useState(false);
 
   function share() {
-    if (!card.current) return;
+    if (!card.current || shown.labels.length === 0) return;
     setDrawing(true);
     // On iOS a sheet that stayed open would cover the system's own.
     sharePicture(card.current, drawing, onClose).catch(() => {
@@ -57,7 +59,7 @@ function PictureSheet({ picture, onClose }: Props & { onClose: () => void }) {
         <Button label={t`Share`} icon={Share2} busy={isDrawing} testID="confirm" onPress={share} />
       }
     >
-      <DrawingView drawing={drawing} width={width} ref={card} testID="picture" />
+      <DrawingView drawing={shown} width={width} ref={card} testID="picture" />
     </Sheet>
   );
 }

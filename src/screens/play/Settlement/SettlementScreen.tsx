@@ -46,7 +46,7 @@ export function SettlementScreen({ route }: ScreenProps<'Settlement'>) {
 }
 
 /** With more lines than this, the screen closes up to keep them all in view. */
-const ROOMY_LINES = 3;
+const ROOMY_LINES = { forMoney: 3, friendly: 6 };
 
 /** The pot and the prize are known even while the split is not. */
 const unsplit = ({ pot, amount }: Prize, { method }: Split) => ({
@@ -85,7 +85,8 @@ function Settlement({ log }: { log: GameLog }) {
   const split =
     !isSettled && prize && prize.splits.length > 1 ? { prize, form, outcome } : undefined;
   const takesPayments = !isSettled && !isFriendly(game) && (!outcome || paidNow.payers.length > 0);
-  const isCompact = game.playerIds.length + (split ? 1 : 0) > ROOMY_LINES;
+  const lines = game.playerIds.length + (split ? 1 : 0);
+  const isCompact = lines > ROOMY_LINES[isFriendly(game) ? 'friendly' : 'forMoney'];
   const obstacle = form.isReadable
     ? describe(preview.ok ? null : preview.refusal)
     : t`Correct the marked amount.`;
