@@ -61,7 +61,7 @@ function asSplitwise(columns: Seen[]): boolean {
     (column, at) => at >= 4 && isMostly(column, (cell) => /^[A-Z]{3}$/.test(textOf(cell))),
   );
   const byName = ['date', 'description', 'category', 'cost', 'currency'].map(called);
-  const own = byName.every(Boolean) ? byName : columns.slice(Math.max(0, codes - 4), codes + 1);
+  const own = byName.slice(2).every(Boolean) ? byName : columns.slice(Math.max(0, codes - 4), codes + 1);
   const [date, , category, cost] = own;
   if (!date || !isMostly(date, dateOrSerialIn) || !isText(category!) || !cost!.amounts)
     return false;

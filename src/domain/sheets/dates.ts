@@ -98,7 +98,7 @@ function inFigures(text: string): WrittenDate | null {
 export function dateIn(cell: Cell = ''): WrittenDate | null {
   // A time of day alone is a date in 1899.
   if (typeof cell === 'object') return cell.getUTCFullYear() > 1904 ? ofDate(cell) : null;
-  const written = String(cell).trim();
+  const written = String(cell).trim().normalize('NFKC');
   if (written.length > LONGEST_DATE || !/\d/.test(written)) return null;
   const text = written
     .toLowerCase()

@@ -32,6 +32,10 @@ export async function inTurns<T>(
   }
 }
 
+/** A sheet may give a grand total, totals for its parts, or both. */
+export const agreeWith = (totals: readonly number[], figure: number): boolean =>
+  totals.includes(figure) || totals.reduce((sum, total) => sum + total, 0) === figure;
+
 /** Holds one sheet while it is read, and gathers the people, guesses and notes that turn up. */
 export function openDesk(grid: Grid, request: Request) {
   const names: string[] = [];

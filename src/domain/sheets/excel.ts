@@ -33,7 +33,9 @@ const tidied = (sheet: string) =>
 /** The reader fills the whole rectangle up to the furthest address, however little is in it. */
 function extentOf(sheet: string) {
   let [rows, columns] = [0, 0];
-  for (const [, letters, digits] of sheet.matchAll(/[\s:]r\s*=\s*["']([A-Z]*)([^"']*)/g)) {
+  for (const [, letters, digits] of sheet.matchAll(
+    /\s(?!xmlns)(?:\w+:)?r\s*=\s*["']([A-Z]*)([^"']*)/g,
+  )) {
     const column = [...letters!].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
     columns = Math.max(columns, column);
     rows = Math.max(rows, Number(digits));

@@ -31,3 +31,13 @@ export const isBlank = (cell?: Cell): boolean => textOf(cell) === '';
 export const columnLetters = (column: number): string =>
   (column < 26 ? '' : columnLetters(Math.floor(column / 26) - 1)) +
   String.fromCharCode(65 + (column % 26));
+
+/** For names, dates and headings, which come again on line after line. */
+export function remembering<T>(work: (cell: Cell) => T) {
+  const known = new Map<Cell, T>();
+  return (cell: Cell = '') => {
+    if (!known.has(cell)) known.set(cell, work(cell));
+    return known.get(cell) as T;
+  };
+}
+

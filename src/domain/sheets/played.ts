@@ -29,6 +29,7 @@ export const settledGame = ({ title, ...setup }: Setup & { title: string }): Gam
   name: cutTo(title, LIMITS.nameLength) || null,
   state: 'settled',
   groupId: null,
+  chosenDealer: null,
   reopened: false,
   backdated: true,
   alreadyPaid: false,

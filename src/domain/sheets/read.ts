@@ -1,7 +1,7 @@
 import { paise } from '../money/paise';
 import { accept, refuse, type Result } from '../result';
 import { findBlocks, holdsFigures, layoutOf, type Block } from './blocks';
-import { openDesk, TooManyPeopleError, type Desk, type Request } from './desk';
+import { agreeWith, openDesk, TooManyPeopleError, type Desk, type Request } from './desk';
 import { figureReader } from './figures';
 import type { Grid, SheetRefusal } from './grid';
 import { identify, type Draft } from './identity';
@@ -47,15 +47,13 @@ const readByHeadings: LayoutReader = async (desk) => {
   return { layout, columns, drafts };
 };
 
-/** A sheet may give a grand total, totals for its parts, or both. */
 function peopleOf({ names, stated }: Desk, items: readonly Item[]): Person[] {
   const sums = names.map(() => 0);
   for (const { nets } of items) for (const { person, net } of nets) sums[person]! += net;
   return names.map((name, person) => {
     const net = paise(sums[person]!);
     const totals = stated.get(person) ?? [net];
-    const agrees = totals.includes(net) || totals.reduce((sum, total) => sum + total, 0) === net;
-    return agrees ? { name, net } : { name, net, stated: totals.at(-1) };
+    return agreeWith(totals, net) ? { name, net } : { name, net, stated: totals.at(-1) };
   });
 }
 

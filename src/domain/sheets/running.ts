@@ -1,5 +1,5 @@
 import { paise } from '../money/paise';
-import type { Desk } from './desk';
+import { agreeWith, type Desk } from './desk';
 import type { Night } from './night';
 
 const TITLE_ROWS = 3;
@@ -13,8 +13,9 @@ function lookOver(nights: readonly Night[]) {
   const sums = new Map<number, number>();
   let [change, size, hasGaps] = [0, 0, false];
   for (const { nets } of nights) {
+    const isRepeat = nets.every(({ person, net }) => last.get(person) === net);
     for (const { person, net } of nets) {
-      if (last.has(person)) {
+      if (last.has(person) && !isRepeat) {
         change += Math.abs(net - last.get(person)!);
         size += Math.abs(net);
       }
@@ -31,11 +32,9 @@ function guessRunning({ stated, name, rows }: Desk, nights: readonly Night[]) {
   const { last, sums, hasGaps, roughness } = lookOver(nights);
   const areStated = (figures: Map<number, number>) =>
     stated.size > 0 &&
-    [...stated].every(([person, totals]) =>
-      totals.some((total) => total === (figures.get(person) ?? 0)),
-    );
-  if (nights.length < 2 || areStated(sums)) return { value: false, inDoubt: false };
-  if (areStated(last)) return { value: true, inDoubt: false };
+    [...stated].every(([person, totals]) => agreeWith(totals, figures.get(person) ?? 0));
+  if (nights.length < 2 || areStated(sums)) return { value: false, inDoubt: roughness < SMOOTH && !hasGaps };
+  if (areStated(last)) return { value: true, inDoubt: true };
 
   const titles = rows.slice(0, TITLE_ROWS).filter((row) => row.filter(Boolean).length === 1);
   const isSaid = SAYS_RUNNING.test([name, ...titles.flat()].join(' '));

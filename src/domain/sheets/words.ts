@@ -48,5 +48,9 @@ export function summaryIn(labels: readonly (Cell | undefined)[]): 'total' | 'sta
   return meanings.some((one) => one === 'total' || one === 'net') ? 'total' : null;
 }
 
+/** A fixed word, such as a code, however it was retyped. */
+export const wordIn = (cell?: Cell): string =>
+  nameKey(withoutUnit(cell)).replace(/[^\p{L}\d+]/gu, '');
+
 export const isName = (cell?: Cell): boolean =>
   typeof cell === 'string' && /[\p{L}\p{So}]/u.test(withoutUnit(cell));

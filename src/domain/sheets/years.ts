@@ -1,6 +1,7 @@
 import { dayFrom, type DateParts } from './dates';
 import { quoted, type Desk } from './desk';
 import type { Cell } from './grid';
+import { isName } from './words';
 
 const YEARS_OFFERED = 25;
 const TITLE_ROWS = 5;
@@ -28,12 +29,13 @@ function yearsPassed(dates: readonly DateParts[]): number[] {
   return years.map((year) => year - earliest);
 }
 
-/** The years in the sheet's name and titles. */
+/** "Rummy 2024" and "2024-25" name one. "Exported on 9/1/2027" does not. */
+const yearIn = (title: Cell): number[] =>
+  /^\D*(20\d\d)(?:[-–/]\d{2,4})?\D*$/.exec(String(title))?.slice(1).map(Number) ?? [];
+
 function yearsNamed({ name, rows }: Desk): number[] {
-  const titles = rows
-    .slice(0, TITLE_ROWS)
-    .flatMap((row) => row.filter((cell) => typeof cell === 'string' && /\p{L}{4}/u.test(cell)));
-  return [...new Set([name, ...titles].join(' ').match(/\b20\d\d\b/g))].map(Number);
+  const titles = rows.slice(0, TITLE_ROWS).flatMap((row) => row.filter(isName));
+  return [...new Set([name, ...titles].flatMap(yearIn))];
 }
 
 function decideYear(desk: Desk, dates: DateParts[], passed: number[], example?: Cell): number {
@@ -44,11 +46,13 @@ function decideYear(desk: Desk, dates: DateParts[], passed: number[], example?: 
   }, thisYear);
   const named = yearsNamed(desk).filter((year) => year <= thisYear);
   const fitting = named.find((year) => year <= latest);
+  // A title's year may be that of the club's founding.
+  const isBorneOut = fitting === latest || (!!fitting && fitting === yearIn(desk.name)[0]);
   const offered = Array.from({ length: YEARS_OFFERED }, (_, back) => latest + 1 - back);
   return desk.decide('year', {
     value: fitting ?? latest,
     options: [...new Set([...offered, ...named])].filter((year) => year <= thisYear),
-    inDoubt: !fitting || named.length > 1 || passed.some(Boolean),
+    inDoubt: !isBorneOut || named.length > 1 || passed.some(Boolean),
     example: quoted(example),
   });
 }

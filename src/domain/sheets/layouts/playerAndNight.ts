@@ -4,7 +4,7 @@ import { daysOf } from '../calendar';
 import { isFigureRole } from '../columns';
 import { inTurns, type Desk } from '../desk';
 import type { FigureReader } from '../figures';
-import { isBlank, textOf, type Cell } from '../grid';
+import { isBlank, remembering, textOf, type Cell } from '../grid';
 import { grouped } from '../grouped';
 import { newNight, partyNamed, type Night } from '../night';
 import { sumOf } from '../reading';
@@ -20,15 +20,6 @@ interface Line {
   net: Paise | null;
 }
 
-/** Names and dates come again on line after line. */
-function remembering<T>(work: (cell: Cell) => T) {
-  const known = new Map<Cell, T>();
-  return (cell: Cell = '') => {
-    if (!known.has(cell)) known.set(cell, work(cell));
-    return known.get(cell) as T;
-  };
-}
-
 async function readLines(desk: Desk, blocks: Block[], reader: FigureReader): Promise<Line[]> {
   const lines: Line[] = [];
   const summaryOf = remembering((cell) => summaryIn([cell]));
@@ -38,6 +29,7 @@ async function readLines(desk: Desk, blocks: Block[], reader: FigureReader): Pro
       columnOf(columns, role),
     );
     const figures = columns.filter(({ role }) => isFigureRole(role));
+    const nets = figures.filter(({ role }) => role === 'net');
     // A date or a number that is merged over a night's lines stands only in the first.
     let above = { date: '' as Cell, label: '' };
 
@@ -47,7 +39,7 @@ async function readLines(desk: Desk, blocks: Block[], reader: FigureReader): Pro
       if (!summary && !isBlank(date) && textOf(date) !== textOf(above.date))
         above = { date, label: '' };
       if (!summary && !isBlank(game)) above = { ...above, label: textOf(game) };
-      const figure = reader.figureAt(row, figures);
+      const figure = reader.figureAt(row, summary && nets.length > 0 ? nets : figures);
       if (figure === null) return;
       const net = figure === 'unreadable' ? null : figure;
       const person = summary === name ? null : partyOf(name);

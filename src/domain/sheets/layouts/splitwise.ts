@@ -8,7 +8,7 @@ import { grouped } from '../grouped';
 import type { Draft } from '../identity';
 import { addFigure, newNight, type Night } from '../night';
 import type { Category, CategoryUse, Role } from '../reading';
-import { summaryIn, withoutUnit } from '../words';
+import { summaryIn, withoutUnit, wordIn } from '../words';
 
 const PAYMENT =
   /^(payment|pago|pagamento|paiement|zahlung|betaling|betalning|pembayaran|płatność|भुगतान)$/;
@@ -50,7 +50,7 @@ function decideCurrency(desk: Desk, blocks: Block[]): string {
   const rows = new Map<string, number>();
   for (const { body, columns } of blocks) {
     const at = columnOf(columns, 'currency');
-    for (const code of body.map((row) => quoted(desk.rows[row]![at]).toUpperCase()))
+    for (const code of body.map((row) => wordIn(desk.rows[row]![at]).toUpperCase()))
       if (code) rows.set(code, (rows.get(code) ?? 0) + 1);
   }
   const options = [...rows.keys()]
@@ -76,7 +76,7 @@ export async function readSplitwise(desk: Desk, blocks: Block[], reader: FigureR
       const night = newNight({ row }, date, title, title);
       for (const { column, person } of people)
         addFigure(night, person, reader.figureAt(row, [column]));
-      const isChosen = quoted(code).toUpperCase() === currency;
+      const isChosen = wordIn(code).toUpperCase() === currency;
       const nets = night.nets.filter(({ net }) => net !== 0);
       if (isBlank(category) && (isBlank(cost) || summaryIn([date, description]))) {
         if (isChosen) for (const { person, net } of night.nets) desk.state(person, net);
