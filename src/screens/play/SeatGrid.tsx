@@ -28,6 +28,13 @@ const STUBS = {
   dealer: { fill: 'brass', tone: 'onBrass' },
 } as const;
 
+/** A long word is set smaller before it is broken. A name is never cut short. */
+function sizeFor(name: string): number {
+  const longest = Math.max(...name.split(' ').map((word) => word.length));
+  if (longest < 10) return 15;
+  return longest < 12 ? 13 : 12;
+}
+
 interface TileProps {
   playerId: string;
   /** Everyone who has a seat, in order. */
@@ -64,7 +71,7 @@ export function SeatTile({
           {seat > 0 ? seat : '+'}
         </Text>
       </View>
-      <Text variant="label" style={styles.name}>
+      <Text variant="figureSmall" style={styles.name(sizeFor(name))}>
         {name}
       </Text>
     </Touchable>
@@ -106,20 +113,21 @@ const styles = StyleSheet.create((theme) => ({
   chosen: { borderColor: theme.colors.primary, backgroundColor: theme.colors.primaryTint },
   empty: { borderColor: theme.colors.edge, borderStyle: 'dashed' },
   stub: (fill: ColorName) => ({
-    minWidth: 21,
+    minWidth: 22,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingLeft: 2,
+    paddingLeft: 4,
+    paddingRight: 3,
     backgroundColor: theme.colors[fill],
   }),
-  name: {
+  name: (fontSize: number) => ({
     flex: 1,
     minWidth: 0,
     alignSelf: 'center',
     paddingVertical: 2,
     paddingLeft: 6,
     paddingRight: 2,
-    fontSize: 13,
-    lineHeight: 18,
-  },
+    fontSize,
+    lineHeight: 19,
+  }),
 }));

@@ -135,7 +135,7 @@ function NewGameForm(sources: SeatingSources) {
           <TypePicker value={type} onChange={terms.setType} />
           <PlayersSection form={players} groups={sources.groups} />
         </Stack>
-        <Stack key={type} {...partProps('stake')}>
+        <Stack key={type} gap="sm" {...partProps('stake')}>
           <StakeFields {...fields} />
           <TypeFields {...fields} />
         </Stack>

@@ -101,28 +101,26 @@ function Shortcuts({ form, groups }: Props) {
         {form.canRepeat && (
           <Chip icon={Repeat} label={t`Same as last`} testID="same-as-last" onPress={form.repeat} />
         )}
+        {/* The chosen group stands alone, so that it is in view with the rules that it brings. */}
+        {(form.group ? [form.group] : groups).map((group) => (
+          <Chip
+            key={group.id}
+            role="checkbox"
+            icon={Users}
+            label={group.name}
+            selected={form.group !== undefined}
+            testID="choose-group"
+            onPress={() => form.chooseGroup(form.group ? undefined : group)}
+          />
+        ))}
         {form.seating.playerIds.length > 1 && (
           <Chip
             icon={ArrowDownUp}
-            label={t`Seats, dealer`}
+            label={t`Seats`}
             testID="seats"
             onPress={() => setArranging(true)}
           />
         )}
-        {groups.map((group) => {
-          const isChosen = group.id === form.group?.id;
-          return (
-            <Chip
-              key={group.id}
-              role="checkbox"
-              icon={Users}
-              label={group.name}
-              selected={isChosen}
-              testID="choose-group"
-              onPress={() => form.chooseGroup(isChosen ? undefined : group)}
-            />
-          );
-        })}
       </ScrollView>
       {isArranging && <SeatsAndDealerSheet form={form} onClose={() => setArranging(false)} />}
     </>

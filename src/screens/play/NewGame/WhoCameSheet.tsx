@@ -10,7 +10,7 @@ import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { TextField } from '../../../ui/TextField';
+import { FieldLabel, TextField } from '../../../ui/TextField';
 import { SeatGrid, SeatTile } from '../SeatGrid';
 import { OverfullNotice } from './OverfullNotice';
 import type { SeatingForm } from './useSeating';
@@ -22,15 +22,24 @@ export function WhoCameSheet({ form }: { form: SeatingForm }) {
   const players = activePlayers(usePlayers());
   const [showsAll, setShowsAll] = useState(!form.group || playerIds.length > 0);
   const [search, setSearch] = useState('');
-  const members = players.filter(({ id }) => memberIds.includes(id));
-  const listed = showsAll ? [...new Set([...members, ...players])] : members;
-  const found = listed.filter(({ name }) => matchesSearch(name, search));
+  const found = players.filter(({ name }) => matchesSearch(name, search)).map(({ id }) => id);
+  const members = found.filter((id) => memberIds.includes(id));
+  const others = found.filter((id) => !memberIds.includes(id));
   const count = playerIds.length;
 
   function close(seatedIds = playerIds) {
     form.arrange(seatedIds);
     form.setAsksWhoCame(false);
   }
+
+  const tiles = (ids: string[]) =>
+    ids.length > 0 && (
+      <SeatGrid across={showsAll ? 3 : 2}>
+        {ids.map((id) => (
+          <SeatTile key={id} playerId={id} seatedIds={playerIds} onPress={form.tap} />
+        ))}
+      </SeatGrid>
+    );
 
   return (
     <Sheet
@@ -63,11 +72,11 @@ export function WhoCameSheet({ form }: { form: SeatingForm }) {
       {found.length === 0 && (
         <Text tone="muted">{t`Nobody has that name. Close this, and type it to add them.`}</Text>
       )}
-      <SeatGrid across={showsAll ? 3 : 2}>
-        {found.map(({ id }) => (
-          <SeatTile key={id} playerId={id} seatedIds={playerIds} onPress={form.tap} />
-        ))}
-      </SeatGrid>
+      {tiles(members)}
+      {showsAll && members.length > 0 && others.length > 0 && (
+        <FieldLabel label={t`Other players`} />
+      )}
+      {showsAll && tiles(others)}
       {!showsAll && (
         <Inline wrap justify="center">
           {members.length <= LIMITS.largeTable && (
@@ -79,7 +88,7 @@ export function WhoCameSheet({ form }: { form: SeatingForm }) {
               onPress={() => close([...new Set([...playerIds, ...memberIds])])}
             />
           )}
-          {members.length < players.length && (
+          {others.length > 0 && (
             <Button
               small
               variant="quiet"
