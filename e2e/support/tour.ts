@@ -43,6 +43,7 @@ export const TOUR = Object.entries({
   '/stats': 'standing',
   '/premium': 'plan-year',
   '/settings': 'backup-export',
+  '/help': 'help-score',
 }).map(([address, testID]) => ({ address, testID }));
 
 export const plantTour = (page: Page) => plantBook(page, BOOK);
@@ -104,6 +105,7 @@ const DETOURS = {
     '/stats sort close-sheet group close-sheet standing close-sheet',
     '/settings edit-currency close-sheet edit-cash-box-upi close-sheet defaults-pool101 close-sheet defaults-points close-sheet',
     '/settings delete-all cancel safety-copies close-sheet',
+    '/help help-types help-answer',
     '/premium legal-0 close-sheet legal-1 close-sheet buy premium-until',
     '/stats share-picture close-sheet standing rival',
   ],

@@ -75,6 +75,8 @@ function* startGame(scene: Scene) {
   yield scene.dice.pick(['type-.*', 'type-.*', 'type-deals deals-[236]', 'type-points points-.*']);
   if (scene.dice.chance(40)) yield 'house-rules round-to-.*';
   for (let seats = scene.dice.between(3, 5); seats > 0; seats--) yield* seated(scene);
+  if (scene.dice.chance(20)) yield 'unseated? seats seat-\\d+ dealer-\\d+ done-seating';
+  if (scene.dice.chance(50)) yield 'points-.*? deals-\\d? house-rules round-to-.* make-default?';
   if (scene.dice.chance(20)) yield 'name-and-day game-name? game-day?';
   yield 'buy-in|point-value welfare-mode-.* welfare-value? start-game';
 }
@@ -323,6 +325,7 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   setTheme: [1, inTurn(settings, 'theme-.*')],
   setCurrency: [1, inTurn(settings, 'edit-currency currency save-setting')],
   setCashBoxUpiId: [1, inTurn(settings, 'edit-cash-box-upi cash-box-upi save-setting')],
+  Help: [0.5, inTurn(settings, 'open-help help-.*')],
   setDefaultRules: [1, inTurn(settings, 'defaults-.* rule-middle.*=50 round-to-.* save-defaults')],
   'packBook importBackup': [1, inTurn(settings, 'backup-export confirm? backup-import confirm')],
   keepDailyCopy: [0, inTurn('!wait')],
