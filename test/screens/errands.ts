@@ -76,7 +76,7 @@ function* startGame(scene: Scene) {
   if (scene.dice.chance(40)) yield 'house-rules round-to-.*';
   for (let seats = scene.dice.between(3, 5); seats > 0; seats--) yield* seated(scene);
   if (scene.dice.chance(20)) yield 'unseated? seats seat-\\d+ dealer-\\d+ done-seating';
-  if (scene.dice.chance(50)) yield 'points-.*? deals-\\d? house-rules round-to-.* make-default?';
+  if (scene.dice.chance(50)) yield 'make-default?';
   if (scene.dice.chance(20)) yield 'name-and-day game-name? game-day?';
   yield 'buy-in|point-value welfare-mode-.* welfare-value? start-game';
 }
