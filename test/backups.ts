@@ -1,10 +1,13 @@
 // Backups of whole books in memory, which the app itself never holds.
+import { backUp, sourceOf } from '../src/db/bulkBackup';
+import type { Db } from '../src/db/database';
 import { APP, quietly } from '../src/domain/backup/format';
 import { toPages } from '../src/domain/backup/pages';
 import { checkFile } from '../src/domain/backup/read';
-import { regroup } from '../src/domain/backup/regroup';
-import { writeFile } from '../src/domain/backup/write';
+import { startRegrouping } from '../src/domain/backup/regroup';
+import { writeFile, type StoredBook } from '../src/domain/backup/write';
 import { zip } from '../src/domain/backup/zip';
+import type { Cover } from '../src/domain/books/device';
 import { dateOf } from '../src/domain/days';
 import {
   BOOK_COLLECTIONS,
@@ -20,15 +23,24 @@ interface Backup {
   book: Book;
 }
 
-async function* streamOf<T>(items: T[]) {
-  yield* items;
+type CoveredBook = { cover: Cover | null; book: Book };
+
+function stored({ cover, book }: CoveredBook): StoredBook {
+  const { add, parts } = startRegrouping(FORMAT);
+  toPages(book, 0).forEach(add);
+  return { cover, counts: countsOf(book), open: (use) => use(parts) };
 }
 
-export async function writeBackup({ createdAt, book }: Backup, progress = quietly) {
-  const parts = await regroup(streamOf(toPages(book, 0)), FORMAT);
-  const stored = { format: FORMAT, counts: countsOf(book), parts };
-  return accept((await writeFile(stored, createdAt, progress)).data);
-}
+export const writeBooks = async (createdAt: number, books: CoveredBook[], progress = quietly) =>
+  (await writeFile({ format: FORMAT, createdAt, books: books.map(stored) }, progress)).data;
+
+/** A backup that names no book, and so replaces the open one. */
+export const writeBackup = async ({ createdAt, book }: Backup, progress = quietly) =>
+  accept(await writeBooks(createdAt, [{ cover: null, book }], progress));
+
+/** The same of a database, as the app writes it. */
+export const backupOf = (db: Db, createdAt = 1, progress = quietly) =>
+  backUp([sourceOf(db.connection, null)], createdAt, progress);
 
 /** A book that uses nothing newer than release 1, in that release's records. */
 function asRelease1({ corrections, expenses, fundMovements, ...book }: Book) {
@@ -90,7 +102,7 @@ export function writeFormat1({ createdAt, book }: Backup) {
   }
   const head = JSON.stringify({ app: APP, format: 1, createdAt, counts });
   const json = `${head.slice(0, -1)},"pages":[\n${lines.join(',\n')}\n]}\n`;
-  return zip(streamOf([new TextEncoder().encode(json)]));
+  return zip(async (push) => push(new TextEncoder().encode(json)));
 }
 
 /** A backup keeps a game's money with the game. This puts it back in the order of recording. */
@@ -106,14 +118,26 @@ export function inRecordingOrder(book: Book): Book {
   };
 }
 
-export async function readBackup(file: Uint8Array, progress = quietly) {
-  const checked = await checkFile(file, progress);
-  if (!checked.ok) return checked;
+async function joined(parts: AsyncIterable<Book>) {
   const book = emptyBook();
-  for await (const part of checked.value.parts(quietly)) {
+  for await (const part of parts) {
     for (const name of BOOK_COLLECTIONS) (book[name] as unknown[]).push(...part[name]);
   }
-  return accept({ createdAt: checked.value.createdAt, book: inRecordingOrder(book) });
+  return inRecordingOrder(book);
+}
+
+export async function readBooks(file: Uint8Array, progress = quietly) {
+  const checked = await checkFile(file, progress, joined);
+  if (!checked.ok) return checked;
+  const books = checked.value.books.map(({ cover, taken }) => ({ cover, book: taken }));
+  return accept({ createdAt: checked.value.createdAt, books });
+}
+
+/** The first book of a backup. */
+export async function readBackup(file: Uint8Array, progress = quietly) {
+  const read = await readBooks(file, progress);
+  if (!read.ok) return read;
+  return accept({ createdAt: read.value.createdAt, book: read.value.books[0]!.book });
 }
 
 /** For comparing books whatever the order of their records. */

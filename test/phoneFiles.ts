@@ -3,7 +3,10 @@ import { readFileSync, rmSync } from 'node:fs';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { readBackup } from './backups';
+import { readBook } from '../src/db/bulk';
+import { StorageError } from '../src/db/storageError';
+import { contextAtom, store } from '../src/state/session/book';
+import { inRecordingOrder, readBackup } from './backups';
 import { valueOf } from './play';
 import { picker } from './setup/expo-document-picker';
 import { filesOnDisk, resetDisk, ROOT } from './setup/expo-file-system';
@@ -34,6 +37,17 @@ export const told = (words) => screen.findAllByText(words, {}, PATIENT);
 
 export const bookIn = async (bytes) =>
   valueOf(await readBackup(new Uint8Array(bytes), () => undefined)).book;
+
+/** An import opens another database than the one that a test began with. */
+export const openDb = () => store.get(contextAtom).db;
+
+export const openBook = async () => inRecordingOrder(await readBook(openDb()));
+
+/** Fails the commit that would list an import's books. */
+export const failAdoption = () =>
+  jest
+    .spyOn(store.get(contextAtom).shelf.device, 'change')
+    .mockRejectedValueOnce(new StorageError('full', 'database or disk is full'));
 
 export const copiesOnDisk = () => filesOnDisk().filter((path) => path.includes('safety-copies'));
 

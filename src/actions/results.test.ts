@@ -1,14 +1,12 @@
 import { parse } from 'papaparse';
 
-import { readBackup } from '../../test/backups';
+import { backupOf, readBackup } from '../../test/backups';
 import { bookkeeper } from '../../test/bookkeeper';
 import { valueOf } from '../../test/play';
 import { readBook } from '../db/bulk';
 import { readLastGame } from '../db/queries/games';
 import { readNight } from '../db/queries/history';
 import { readSummary, readWinnings } from '../db/queries/stats';
-import { quietly } from '../domain/backup/format';
-import { makeBackup } from './backup/export';
 import { beginCorrection, voidGame } from './correctGame';
 import { deleteGame } from './deleteGame';
 import { gamesCsv } from './exportGames';
@@ -82,7 +80,7 @@ test('one already paid counts in its night, the CSV and a backup, and posts noth
     Name: "'=Goa",
   });
 
-  const { data } = valueOf(await makeBackup(keeper.context, quietly));
+  const { data } = await backupOf(keeper.db);
   expect(valueOf(await readBackup(data)).book).toEqual(book);
 });
 

@@ -91,3 +91,9 @@ export async function replaceBook(
   );
   void onProgress(1);
 }
+
+/** Fills a file that a kill would only leave unlisted, so nothing need be written twice. */
+export async function fillNewBook(db: Db, parts: AsyncIterable<Book>, alongside: Change[]) {
+  await db.connection.exec('pragma journal_mode = memory');
+  await replaceBook(db, () => parts, { alongside });
+}

@@ -1,11 +1,11 @@
-import { partOf, type Progress, type StoredBook } from '../domain/backup/format';
+import { partOf, recordsIn, type LeftOut, type Progress } from '../domain/backup/format';
 import { toPages } from '../domain/backup/pages';
-import { regroup } from '../domain/backup/regroup';
-import { writeFile, type Written } from '../domain/backup/write';
+import { startRegrouping } from '../domain/backup/regroup';
+import { writeFile, type StoredBook, type Written } from '../domain/backup/write';
+import type { Cover } from '../domain/books/device';
 import { countsOf, emptyBook } from '../domain/records/collections';
 import { OWNERS_PER_PART } from '../domain/records/parts';
 import { FORMAT, ownerFieldsIn } from '../domain/upgrade/upgrade';
-import { withLargerCache } from './bulk';
 import {
   listSql,
   readParts,
@@ -20,7 +20,25 @@ import { parseStored } from './columns';
 import type { Db } from './database';
 import { StorageError, toStorageError } from './storageError';
 
-type Found = Omit<StoredBook, 'format'>;
+/** A book to back up. It need be open only during `read`. */
+export interface Source {
+  cover: Cover | null;
+  read<T>(work: (reader: Reader) => Promise<T>): Promise<T>;
+}
+
+export const sourceOf = (reader: Reader, cover: Cover | null): Source => ({
+  cover,
+  read: (work) => work(reader),
+});
+
+/** How a file holds its book. An old one gives its own. */
+interface Layout {
+  format: number;
+  collections: Stored[];
+}
+
+/** An entry of no game has about an eighth of a game's records. */
+const ENTRIES_PER_PART = 8 * OWNERS_PER_PART;
 
 /** The plus keeps SQLite from searching an index for its nulls. */
 const areNull = (fields: string[]) =>
@@ -42,81 +60,124 @@ function ownedSql(stored: Stored, format: number): string {
   return listSql(stored, `rowid in (${searches.join(' union all ')})`);
 }
 
-/** Finds each part's records through the indexes. */
-async function byOwner(reader: Reader, collections: Stored[], format: number): Promise<Found> {
+async function survey(reader: Reader, { format, collections }: Layout) {
   const counts = countsOf(emptyBook());
   const ids = new Set<string>();
+  const inUse: Stored[] = [];
   for (const stored of collections) {
     const { collection } = stored;
     counts[collection] = Number(await selectValue(reader, `select count(*) from "${collection}"`));
+    if (counts[collection] === 0) continue;
+    inUse.push(stored);
     for (const id of await ownersIn(reader, stored, format)) ids.add(id);
   }
 
-  const owned = collections.filter((stored) => ownerFieldsIn(format, stored.collection).length > 0);
-  const shared = collections.filter((stored) => !owned.includes(stored));
+  const isOwned = ({ collection }: Stored) => ownerFieldsIn(format, collection).length > 0;
+  const shared = collections.filter((stored) => !isOwned(stored));
   const queries: PartQuery[] = [
     [`select ${shared.map((each) => listSql(each, 'true')).join()}`, []],
   ];
-  const lists = owned.map((stored) => ownedSql(stored, format));
+  const lists = inUse.filter(isOwned).map((stored) => ownedSql(stored, format));
   const sql = `with owners as (select value from json_each(?)) select ${lists.join()}`;
-  for (const owners = [...ids]; owners.length > 0;) {
-    queries.push([sql, [JSON.stringify(owners.splice(0, OWNERS_PER_PART))]]);
+  // The games come first.
+  for (let owners = [...ids], from = 0; from < owners.length;) {
+    const to = from + (from < counts.games ? OWNERS_PER_PART : ENTRIES_PER_PART);
+    queries.push([sql, [JSON.stringify(owners.slice(from, to))]]);
+    from = to;
   }
+  return { counts, queries };
+}
 
-  async function* parts(progress: Progress) {
-    let unread = Object.values(counts).reduce((sum, count) => sum + count);
-    for await (const part of readParts(reader, collections, queries, progress)) {
+/** Finds each part's records through the indexes. */
+async function byOwner({ cover, read }: Source, layout: Layout): Promise<StoredBook> {
+  const { counts, queries } = await read((reader) => survey(reader, layout));
+  async function* parts(reader: Reader, progress: Progress) {
+    let unread = recordsIn(counts);
+    for await (const part of readParts(reader, layout.collections, queries, progress)) {
       for (const records of Object.values(part)) unread -= records.length;
       yield part;
     }
     if (unread !== 0) throw new StorageError('damaged', 'Some records have lost their owner');
   }
-  return { counts, parts };
+  return {
+    cover,
+    counts,
+    open: (use) => read((reader) => use((progress) => parts(reader, progress))),
+  };
 }
 
 /** Holds the whole book as text, but misses nothing when an owner is gone or an index is damaged. */
-async function byScan(
-  reader: Reader,
-  collections: Stored[],
-  format: number,
-  progress: Progress,
-): Promise<Found> {
-  const counts = countsOf(emptyBook());
-  async function* pages() {
-    for await (const records of scan(reader, collections, progress)) {
+const byScan = ({ cover, read }: Source, layout: Layout, progress: Progress) =>
+  read(async (reader): Promise<StoredBook> => {
+    const counts = countsOf(emptyBook());
+    const { add, parts } = startRegrouping(layout.format);
+    for await (const records of scan(reader, layout.collections, progress)) {
       for (const page of toPages(records, 0)) {
         counts[page.table] += page.rows.length;
-        yield page;
+        add(page);
       }
     }
-  }
-  return { parts: await regroup(pages(), format), counts };
+    return { cover, counts, open: (use) => use(parts) };
+  });
+
+export interface Made extends Written {
+  leftOut: LeftOut[];
 }
 
-/** Writes the backup of a book that must not change meanwhile. An old file gives its own layout. */
+/**
+ * Writes the backup of books that must not change meanwhile. Whenever one turns out damaged or
+ * faulty it starts again, to scan that book or to go without it. With no sound book to back up,
+ * it gives a rescue file of those that can be read.
+ */
 export async function backUp(
-  reader: Reader,
+  sources: readonly Source[],
   createdAt: number,
   progress: Progress,
-  { format, collections } = { format: FORMAT, collections: STORED_TODAY },
-): Promise<Written> {
-  try {
-    return await writeFile(
-      { format, ...(await byOwner(reader, collections, format)) },
-      createdAt,
-      progress,
-    );
-  } catch (error) {
-    if (toStorageError(error).kind !== 'damaged') throw error;
-    const found = await byScan(reader, collections, format, partOf(progress, 0, 0.5));
-    return writeFile({ format, ...found }, createdAt, partOf(progress, 0.5, 1));
+  layout: Layout = { format: FORMAT, collections: STORED_TODAY },
+): Promise<Made> {
+  const wanted = new Set(sources);
+  const damaged = new Set<Source>();
+  const leftOut: LeftOut[] = [];
+  let lastRead = sources[0]!;
+
+  function leaveOut(source: Source, isReadable: boolean) {
+    wanted.delete(source);
+    leftOut.push({ cover: source.cover!, isReadable });
+  }
+
+  async function write() {
+    const books: StoredBook[] = [];
+    for (const source of wanted) {
+      const watched: Source = { ...source, read: (work) => (lastRead = source).read(work) };
+      const find = damaged.has(source) ? byScan : byOwner;
+      books.push(await find(watched, layout, partOf(progress, 0, 0)));
+    }
+    return writeFile({ format: layout.format, createdAt, books }, progress);
+  }
+
+  for (;;) {
+    try {
+      const written = await write();
+      const faulty = [...wanted].filter((_, place) => written.books[place]!.problem);
+      if (faulty.length === 0 || faulty.length === wanted.size) return { ...written, leftOut };
+      for (const source of faulty) leaveOut(source, true);
+    } catch (error) {
+      if (toStorageError(error).kind !== 'damaged') throw error;
+      if (!damaged.has(lastRead)) damaged.add(lastRead);
+      else if (wanted.size > 1) leaveOut(lastRead, false);
+      else throw error;
+    }
   }
 }
 
 class BookChangedError extends Error {}
 
-/** Holds no commit back: when one lands, it starts again. */
-export async function backUpLive(db: Db, now: () => number, progress: Progress): Promise<Written> {
+/** Runs a long reading that holds none of this book's commits back: when one lands, it starts again. */
+export async function untilUnchanged<T>(
+  db: Db,
+  progress: Progress,
+  read: (progress: Progress) => Promise<T>,
+): Promise<T> {
   const countChanges = () => selectValue(db.connection, 'total_changes()');
   let isStale = false;
   const stopListening = db.onCommit(() => (isStale = true));
@@ -124,15 +185,17 @@ export async function backUpLive(db: Db, now: () => number, progress: Progress):
     await progress(fraction);
     if (isStale) throw new BookChangedError();
   };
-  return withLargerCache(db.connection, async () => {
+  try {
     for (;;) {
       isStale = false;
       const changes = await countChanges();
-      const written = await backUp(db.connection, now(), unlessStale).catch((error: unknown) => {
+      const value = await read(unlessStale).catch((error: unknown) => {
         if (!(error instanceof BookChangedError)) throw error;
       });
       // Listeners hear of a commit some time after reads can see it, so SQLite has the last word.
-      if (written && changes === (await countChanges())) return written;
+      if (value && changes === (await countChanges())) return value;
     }
-  }).finally(stopListening);
+  } finally {
+    stopListening();
+  }
 }

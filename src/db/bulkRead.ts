@@ -41,7 +41,7 @@ function partFrom(lists: Row, collections: Stored[]): RawPart {
 }
 
 /** A read is several trips, so with fewer than this SQLite's thread would wait for ours. */
-const READS_AT_ONCE = 3;
+const READS_AT_ONCE = 2;
 
 export async function* readParts(
   reader: Reader,

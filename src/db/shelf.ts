@@ -147,9 +147,15 @@ export class Shelf {
   /** Keeps the open book's damaged file under another name, and opens an empty one in its place. */
   async setAside(at: string): Promise<void> {
     const damaged = this.entryOf(this.device.get().openId!);
-    await this.holds.close(damaged.file);
-    await this.holds.inTurn(() => this.files.setAside(damaged.file));
+    await this.setFileAside(damaged.id);
     await this.adopt({ books: [await this.build(damaged)], at });
+  }
+
+  /** The book stays listed, as damaged, until it is replaced or dropped. */
+  async setFileAside(bookId: string): Promise<void> {
+    const { file } = this.entryOf(bookId);
+    await this.holds.close(file);
+    await this.holds.inTurn(() => this.files.setAside(file));
   }
 
   /** Keeps the book on show open until `work` is done, even if the screens move to another. */

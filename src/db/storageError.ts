@@ -25,3 +25,9 @@ export function toStorageError(cause: unknown, otherwise: Kind = 'failed'): Stor
   const kind = SIGNS.find(([, sign]) => sign.test(message))?.[0] ?? otherwise;
   return new StorageError(kind, message, cause);
 }
+
+/** For a job on several books, which goes on without one that is damaged. */
+export function nullIfDamaged(error: unknown): null {
+  if (toStorageError(error).kind !== 'damaged') throw error;
+  return null;
+}

@@ -1,10 +1,10 @@
 import { partOf, type Progress } from '../domain/backup/format';
-import { upgradeOwnFile } from '../domain/backup/read';
+import { ownParts } from '../domain/backup/read';
 import type { Written } from '../domain/backup/write';
 import { BOOK_COLLECTIONS, type BookCollection } from '../domain/records/collections';
 import { collectionsIn, formatOfSchema, isDropped } from '../domain/upgrade/upgrade';
 import { fillBook, inBulk } from './bulk';
-import { backUp } from './bulkBackup';
+import { backUp, sourceOf } from './bulkBackup';
 import type { Reader, Stored } from './bulkRead';
 import { COLLECTIONS, toRow } from './columns';
 import type { Connection } from './connection';
@@ -72,14 +72,13 @@ export async function upgradeDatabase(
   const collections = await Promise.all(
     collectionsIn(format).map((collection) => asStored(connection, format, collection)),
   );
-  const copy = await backUp(connection, now, partOf(progress, 0, 0.5), { format, collections });
+  const old = sourceOf(connection, null);
+  const copy = await backUp([old], now, partOf(progress, 0, 0.5), { format, collections });
   await keep(copy);
 
-  const rebuilding = partOf(progress, 0.5, 1);
-  const parts = await upgradeOwnFile(copy.data, rebuilding);
   const afresh = await afreshScript(connection, version);
   await inBulk(connection, async (driver) => {
     await driver.exec(afresh);
-    await fillBook(driver, parts, rebuilding);
+    await fillBook(driver, ownParts(copy.data), partOf(progress, 0.5, 1));
   });
 }

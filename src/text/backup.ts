@@ -1,9 +1,16 @@
 import type { MessageDescriptor } from '@lingui/core';
-import { msg, t } from '@lingui/core/macro';
+import { msg, plural, t } from '@lingui/core/macro';
 
 import type { Cause } from '../domain/audit/problem';
-import { MAX_BYTES, type BackupRefusal, type FailsAudit } from '../domain/backup/format';
+import {
+  MAX_BYTES,
+  type BackupRefusal,
+  type FailsAudit,
+  type LeftOut,
+} from '../domain/backup/format';
+import { LIMITS } from '../domain/limits';
 import type { BookCollection } from '../domain/records/collections';
+import { bookName } from './books';
 import { momentText } from './dates';
 import { fieldFaultText } from './fieldFault';
 import { appI18n } from './i18n';
@@ -12,7 +19,8 @@ import { factLine } from './lists';
 export type FileFailure =
   | BackupRefusal
   /** An export that gave a rescue file in place of a backup. */
-  | { code: 'rescued'; fault: FailsAudit };
+  | { code: 'rescued'; fault: FailsAudit; leftOut: LeftOut[] }
+  | { code: 'booksLeftOut'; leftOut: LeftOut[] };
 
 interface Explanation {
   /** What happened and what to do, in the scorekeeper's words. */
@@ -79,6 +87,15 @@ const faultText = ({ problem, hint }: FailsAudit) =>
 const codesOf = ({ problem }: FailsAudit) =>
   factLine(problem.collection, problem.id, problem.cause.code);
 
+function leftOutText({ cover, isReadable }: LeftOut): string {
+  const book = bookName(appI18n, cover);
+  return isReadable
+    ? t`“${book}” has a fault, so it is not in this file. It can be exported alone, as a rescue file.`
+    : t`“${book}” cannot be read, so it is not in this file.`;
+}
+
+const faultyBook = ({ book }: BackupRefusal) => book && bookName(appI18n, book);
+
 export function explainFailure(failure: FileFailure): Explanation {
   const damaged = t`This file is damaged or incomplete. Copy or download it again.`;
   const altered = t`Part of this backup has been changed or lost, so nothing was restored. Try another backup.`;
@@ -88,6 +105,21 @@ export function explainFailure(failure: FileFailure): Explanation {
         message: t`This is too large to be a backup. If you chose a file, check that it is the right one.`,
         cause: t`A backup can hold ${{ megabytes: MAX_BYTES / 2 ** 20 }} MB of data at most.`,
       };
+    case 'tooLargeTogether':
+      return { message: t`Your books are too large for one file. Export each alone, from Books.` };
+    case 'noRoomForBooks': {
+      const [{ excess }, limit] = [failure, LIMITS.books];
+      return {
+        message: plural(excess, {
+          one: `A device holds ${limit} books at most, so nothing was restored. Delete # book first.`,
+          other: `A device holds ${limit} books at most, so nothing was restored. Delete # books first.`,
+        }),
+      };
+    }
+    case 'booksLeftOut': {
+      const rest = t`Your other books are backed up. Keep your older backups too.`;
+      return { message: [...failure.leftOut.map(leftOutText), rest].join('\n') };
+    }
     case 'zipDamaged':
       return { message: damaged, cause: t`The zip cannot be unpacked, or fails its checksum.` };
     case 'jsonDamaged':
@@ -114,7 +146,7 @@ export function explainFailure(failure: FileFailure): Explanation {
       };
     case 'safetyCopyFailed':
       return {
-        message: t`A safety copy could not be kept, so nothing was replaced. Free some space.`,
+        message: t`A safety copy could not be kept, so nothing was changed. Free some space.`,
         cause: failure.cause,
       };
     case 'badLayout':
@@ -127,6 +159,7 @@ export function explainFailure(failure: FileFailure): Explanation {
     case 'badRecord': {
       const { collection, place, playedAt, field, fault } = failure;
       const cause = factLine(
+        faultyBook(failure),
         `${appI18n._(RECORDS[collection])} ${place + 1}`,
         playedAt !== undefined && t`The game of ${{ moment: momentText(playedAt) }}`,
         t`“${field}” is wrong. ${{ reason: fieldFaultText(fault) }}`,
@@ -136,12 +169,13 @@ export function explainFailure(failure: FileFailure): Explanation {
     case 'failsAudit':
       return {
         message: t`The books in this file do not add up, so nothing was restored. It may be a rescue file, or have been edited. Try another backup.`,
-        cause: `${faultText(failure)}\n${codesOf(failure)}`,
+        cause: `${factLine(faultyBook(failure), faultText(failure))}\n${codesOf(failure)}`,
       };
     case 'rescued': {
       const fault = faultText(failure.fault);
+      const rescued = t`Your books have a fault, so this is a rescue file and not a backup. It holds everything, but cannot be imported until it is mended. Keep it, and your older backups too.\n\nWhat is wrong: ${fault}`;
       return {
-        message: t`Your books have a fault, so this is a rescue file and not a backup. It holds everything, but cannot be imported until it is mended. Keep it, and your older backups too.\n\nWhat is wrong: ${fault}`,
+        message: [rescued, ...failure.leftOut.map(leftOutText)].join('\n'),
         cause: codesOf(failure.fault),
       };
     }

@@ -31,8 +31,9 @@ function mangleRow(roll, row, rows) {
   else holder[key] = copyOf(roll.pick(ODD_VALUES));
 }
 
-function manglePage(roll, { pages, counts }) {
+function manglePage(roll, { pages, books }) {
   const {
+    book,
     table: collection,
     fields,
     rows,
@@ -47,7 +48,7 @@ function manglePage(roll, { pages, counts }) {
   else if (way === 5 && fields.includes('amount'))
     rows[place][fields.indexOf('amount')] = 2 ** 53 - 1;
   else mangleRow(roll, rows[place], rows);
-  counts[collection] += rows.length - before;
+  books[book].counts[collection] += rows.length - before;
 }
 
 /** The text of a backup with up to three things wrong in what it says, and now and then its frame. */
@@ -56,12 +57,22 @@ export function mangleJson(roll, json) {
   for (let faults = roll.pick([1, 1, 2, 3]); faults > 0; faults -= 1) manglePage(roll, file);
   if (roll.chance(10)) {
     const page = roll.pick(file.pages);
-    const holder = roll.pick([file, file.counts, file.pages, page, page.fields, page.fields]);
+    const book = roll.pick(file.books);
+    const holder = roll.pick([
+      file,
+      file.books,
+      book,
+      book.counts,
+      file.pages,
+      page,
+      page.fields,
+      page.fields,
+    ]);
     holder[roll.pick(Object.keys(holder))] = roll.pick([...ODD_VALUES, ...page.fields]);
   }
   // The reader has one path for a page to a line, as the app writes it, and one for other layouts.
   const text = JSON.stringify(file);
-  const laidOut = roll.chance(50) ? text : text.replace(/\{"table":|\]\}$/g, '\n$&') + '\n';
+  const laidOut = roll.chance(50) ? text : text.replace(/\{"book":|\]\}$/g, '\n$&') + '\n';
   const nested = '['.repeat(50_000) + ']'.repeat(50_000);
   return roll.chance(1) ? laidOut.replace(/,(null|true|false)/, `,${nested}`) : laidOut;
 }

@@ -327,7 +327,7 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   setCashBoxUpiId: [1, inTurn(settings, 'edit-cash-box-upi cash-box-upi save-setting')],
   Help: [0.5, inTurn(settings, 'open-help help-.*')],
   setDefaultRules: [1, inTurn(settings, 'defaults-.* rule-middle.*=50 round-to-.* save-defaults')],
-  'packBook importBackup': [1, inTurn(settings, 'backup-export confirm? backup-import confirm')],
+  'packBooks importBackup': [1, inTurn(settings, 'backup-export confirm? backup-import confirm')],
   keepDailyCopy: [0, inTurn('!wait')],
   packCopy: [0, inTurn(settings, 'safety-copies export-safety-copy')],
   openCopy: [0.5, inTurn(settings, 'safety-copies restore-safety-copy confirm')],

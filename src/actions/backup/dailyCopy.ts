@@ -1,16 +1,18 @@
 import { readBackupMark } from '../../db/queries/backupMark';
+import { nullIfDamaged } from '../../db/storageError';
 import type { Progress } from '../../domain/backup/format';
 import { isDailyCopyDue } from '../../domain/safetyCopies/policy';
-import type { Context } from '../context';
-import { makeBackup } from './export';
-import { listCopies, storeCopy } from './safetyCopies';
+import type { DeviceContext } from '../context';
+import { keepCopy } from './keepCopy';
+import { listCopies } from './safetyCopies';
 
-/** Makes the day's safety copy if it is due. `progress` stops it by throwing. */
-export async function keepDailyCopy(context: Context, progress: Progress): Promise<void> {
-  const mark = await readBackupMark(context.db);
-  if (!isDailyCopyDue(await listCopies(), mark, context.now())) return;
-  const made = await makeBackup(context, progress);
-  // The last chance to stop: no copy may follow "Delete all data".
-  await progress(1);
-  if (made.ok) await storeCopy(made.value, 'daily', mark);
+/** Makes the day's safety copy of each book that is due one. `progress` stops it by throwing. */
+export async function keepDailyCopy(context: DeviceContext, progress: Progress): Promise<void> {
+  const { shelf, bookId, db, now } = context;
+  const copies = await listCopies();
+  for (const { id, summary } of shelf.device.get().books) {
+    const mark = id === bookId ? await readBackupMark(db).catch(nullIfDamaged) : summary.mark;
+    if (!mark || !isDailyCopyDue(copies, id, mark, now())) continue;
+    await keepCopy(context, 'daily', progress, id).catch(nullIfDamaged);
+  }
 }

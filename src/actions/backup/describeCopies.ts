@@ -1,15 +1,30 @@
-import { readCounts } from '../../domain/backup/read';
+import { readHead } from '../../domain/backup/read';
+import type { Cover } from '../../domain/books/device';
 import type { SafetyCopy } from '../../domain/safetyCopies/copy';
 import { readCopyFile } from '../../platform/safetyCopies';
 import { isEmptyBook, listCopies } from './safetyCopies';
 
-/** Release 1 left the contents out of a copy's name, and copied even an empty book. */
-async function described(copy: SafetyCopy): Promise<SafetyCopy[]> {
-  if (copy.contents) return [copy];
-  const contents = await readCounts(await readCopyFile(copy.name));
-  return contents && isEmptyBook(contents) ? [] : [{ ...copy, contents }];
+export interface DescribedCopy extends SafetyCopy {
+  cover: Cover | null;
 }
 
-/** The copies to offer, latest first. */
-export const describeCopies = async (): Promise<SafetyCopy[]> =>
-  (await Promise.all((await listCopies()).map(described))).flat();
+const bookIn = async ({ name }: SafetyCopy) => (await readHead(await readCopyFile(name)))?.books[0];
+
+/** The copies to offer, latest first. A book that is not `listed` is named by its latest copy. */
+export async function describeCopies(listed: readonly Cover[]): Promise<DescribedCopy[]> {
+  const covers = new Map<string | null, Cover | null>(listed.map((book) => [book.id, book]));
+  const described: DescribedCopy[] = [];
+  for (const copy of await listCopies()) {
+    const { bookId } = copy;
+    if (bookId && !covers.get(bookId)) covers.set(bookId, (await bookIn(copy))?.cover ?? null);
+    // Release 1 left the contents out of a copy's name, and copied even an empty book.
+    const counts = copy.contents ? undefined : (await bookIn(copy))?.counts;
+    if (counts && isEmptyBook(counts)) continue;
+    described.push({
+      ...copy,
+      contents: counts ?? copy.contents,
+      cover: covers.get(bookId) ?? null,
+    });
+  }
+  return described;
+}

@@ -1,87 +1,69 @@
-import { replaceBook } from '../../db/bulk';
-import { backUp } from '../../db/bulkBackup';
-import type { Reader } from '../../db/bulkRead';
-import { readImportLoss } from '../../db/queries/importLoss';
-import {
-  MAX_BYTES,
-  partOf,
-  type BackupRefusal,
-  type Progress,
-  type Stream,
-} from '../../domain/backup/format';
-import type { Loss } from '../../domain/backup/loss';
-import { checkFile } from '../../domain/backup/read';
-import type { Change } from '../../domain/records/changes';
-import type { Book, Counts } from '../../domain/records/collections';
-import type { BackupMark } from '../../domain/records/device';
+import { checkRoom, namedApart } from '../../domain/backup/arrival';
+import type { Progress } from '../../domain/backup/format';
+import type { ListedBook } from '../../domain/books/device';
 import { accept, refuse } from '../../domain/result';
-import type { Context } from '../context';
-import type { Job, Made } from './export';
-import { storeCopy } from './safetyCopies';
+import { bookName } from '../../text/books';
+import { appI18n } from '../../text/i18n';
+import type { DeviceContext } from '../context';
+import type { Incoming } from './check';
+import type { Job } from './export';
+import { keepOutgoing } from './keepCopy';
 
-/** A backup that has passed every check, and waits for the scorekeeper's word. */
-export interface Incoming {
-  createdAt: number;
-  counts: Counts;
-  currency: string;
-  loss: Loss;
-  parts: Stream<Book>;
+export interface Chosen extends Incoming {
+  /** Adds an unnamed book, which would otherwise replace the open one. */
+  asNewBook?: boolean;
 }
 
-export async function checkBackup(
-  { db }: Context,
-  file: Uint8Array,
-  progress: Progress,
-): Job<Incoming> {
-  const checked = await checkFile(file, progress);
-  if (!checked.ok) return checked;
-  const { contents, ...backup } = checked.value;
-  const { counts, currency } = contents;
-  return accept({ ...backup, counts, currency, loss: await readImportLoss(db, contents) });
+function asAdded(backup: Incoming, id: string): Incoming {
+  const { built, replaces, ...book } = backup.books[0]!;
+  return {
+    ...backup,
+    books: [{ ...book, built: { ...built, id, name: null }, replaces: undefined }],
+    staying: [...backup.staying, replaces!],
+  };
 }
 
-interface Importing {
-  reason: 'import' | 'restore' | 'merge';
-  /** That of the book that is going. */
-  mark?: BackupMark;
-  /** Changes to the device's collections, committed with the book. */
-  alongside?: Change[];
-}
+/** A book stays where this device has it, and one that comes alone is wanted in sight. */
+const entriesOf = ({ books, staying }: Incoming): ListedBook[] =>
+  namedApart(
+    books.map(({ built, replaces }) => ({
+      ...built,
+      isPutAway: replaces?.isPutAway ?? (books.length > 1 && built.isPutAway),
+    })),
+    staying,
+    (book) => bookName(appI18n, book),
+  );
 
-/** Replaces the book in one transaction, which commits only once its safety copy is stored. */
-export async function replaceAfterCopy(
-  { db, now }: Context,
-  nextBook: (copy: Made) => Promise<Stream<Book>>,
-  progress: Progress,
-  { reason, mark, alongside }: Importing,
-): Job {
-  let refusal: BackupRefusal | undefined;
-  let next: Stream<Book>;
-  const parts: Stream<Book> = (reading) => next(reading);
-  async function keep(outgoing: Reader) {
-    const copy = await backUp(outgoing, now(), partOf(progress, 0, 0.5));
-    try {
-      if (copy.size > MAX_BYTES) throw new Error('The copy would be too large to restore');
-      await storeCopy(copy, reason, mark);
-    } catch (error) {
-      refusal = { code: 'safetyCopyFailed', cause: String(error) };
-      throw error;
-    }
-    next = await nextBook(copy);
+async function adopt(context: DeviceContext, backup: Incoming, progress: Progress): Job {
+  const { shelf, bookId } = context;
+  const { books: listed, looseFiles } = shelf.device.get();
+  const books = entriesOf(backup);
+  if (!books.every(({ file }) => looseFiles.includes(file))) {
+    return refuse({ code: 'fileFailed', cause: 'The checked books are no longer waiting' });
   }
+  const noRoom = checkRoom(listed.length, backup.staying.length + books.length);
+  if (noRoom) return refuse(noRoom);
 
-  try {
-    await replaceBook(db, parts, { onProgress: partOf(progress, 0.5, 1), alongside, keep });
-    return accept(undefined);
-  } catch (error) {
-    if (refusal) return refuse(refusal);
-    throw error;
+  const replaced = backup.books.flatMap(({ replaces }) => replaces?.id ?? []);
+  const reason = backup.isSafetyCopy ? 'restore' : 'import';
+  const kept = await keepOutgoing(context, reason, progress, replaced);
+  if (!kept.ok) return kept;
+
+  const openId = replaced.includes(bookId) ? bookId : books.find((book) => !book.isPutAway)?.id;
+  await shelf.adopt({ books, dropped: backup.untouched.map(({ id }) => id), openId });
+  // A file repeats its entry, in case the list is lost. The import stands without that.
+  for (const [place, { id, name, isPutAway }] of books.entries()) {
+    const { built } = backup.books[place]!;
+    if (id === built.id && name === built.name && isPutAway === built.isPutAway) continue;
+    await shelf.changeCover(id, {}).catch(() => undefined);
   }
+  return accept(undefined);
 }
 
-export const importBackup = (
-  context: Context,
-  { parts }: Incoming,
-  progress: Progress,
-  importing: Importing,
-): Job => replaceAfterCopy(context, async () => parts, progress, importing);
+/** Lists all of a backup's books in one commit, once each book that they replace has a safety copy. */
+export function importBackup(context: DeviceContext, chosen: Chosen, progress: Progress): Job {
+  const backup = chosen.asNewBook ? asAdded(chosen, context.newId()) : chosen;
+  return adopt(context, backup, progress).finally(() =>
+    context.shelf.discard(backup.books.map(({ built }) => built)),
+  );
+}

@@ -1,8 +1,10 @@
 // Loaded as one file when a job begins: Metro moves what two lazy files share into the first load.
+export { checkBackup, type Incoming } from './check';
 export { keepDailyCopy } from './dailyCopy';
-export { deleteAllData } from './deleteAllData';
-export { describeCopies } from './describeCopies';
+export { deleteAllData, deleteBook } from './deleteBooks';
+export { describeCopies, type DescribedCopy } from './describeCopies';
+export { importBackup, type Chosen } from './import';
+export { keepCopy } from './keepCopy';
 export { mergePlayers } from './merge';
-export { checkChosen, importChosen, type Chosen } from './restore';
-export { packBook, packCopy, send, type Outgoing } from './share';
+export { packBooks, packCopy, send, type Outgoing } from './share';
 export { upgradeBook } from './upgrade';

@@ -2,6 +2,7 @@ import { byId, readBackup } from '../../../test/backups';
 import { failNextCommit } from '../../../test/database';
 import { bookOfEveryKind } from '../../../test/everyKind';
 import { valueOf } from '../../../test/play';
+import { contextOf, shelfOf } from '../../../test/shelf';
 import { readBook } from '../../db/bulk';
 import { readBackupMark } from '../../db/queries/backupMark';
 import { readWinnings } from '../../db/queries/stats';
@@ -22,6 +23,8 @@ let keeper, before;
 beforeEach(async () => {
   writeCopyFile.mockReset();
   keeper = await bookOfEveryKind();
+  const { shelf, bookId } = contextOf(await shelfOf(keeper.db));
+  Object.assign(keeper.context, { shelf, bookId });
   before = await readBook(keeper.db);
 });
 

@@ -1,4 +1,5 @@
 import { createQueue } from '../../db/queue';
+import type { Written } from '../../domain/backup/write';
 import { BOOK_COLLECTIONS, type Counts } from '../../domain/records/collections';
 import type { BackupMark } from '../../domain/records/device';
 import {
@@ -16,7 +17,6 @@ import {
   removeCopyFile,
   writeCopyFile,
 } from '../../platform/safetyCopies';
-import type { Made } from './export';
 
 /** A daily copy may still be on its way to the disk when an import or a deletion begins. */
 const inTurn = createQueue();
@@ -44,15 +44,16 @@ const discard = (files: readonly StoredFile[]) =>
 const UNMARKED = { changes: 0, hasOwnWork: true };
 
 /**
- * Keeps a safety copy, unless the book is empty, and only then thins the older ones. Rejects if the
+ * Keeps one book's backup, unless that is empty, and only then thins the older ones. Rejects if the
  * copy could not be written whole. It never touches the database.
  */
 export const storeCopy = (
-  { data, createdAt, counts, problem }: Made,
+  { data, createdAt, books }: Written,
   reason: CopyReason,
   { changes, hasOwnWork }: Pick<BackupMark, 'changes' | 'hasOwnWork'> = UNMARKED,
 ): Promise<void> =>
   inTurn(async () => {
+    const { cover, counts, problem } = books[0]!;
     if (isEmptyBook(counts)) return;
     const earlier = await listCopyFiles();
     await discard(earlier.filter(isHalfWritten));
@@ -60,7 +61,8 @@ export const storeCopy = (
     const serial = (copiesAmong(earlier)[0]?.serial ?? 0) + 1;
     const facts = { serial, createdAt, reason, hasOwnWork, changes, passesAudit: !problem };
     const size = data.length;
-    const file = { name: nameOf({ ...facts, contents: counts, size }), size };
+    const bookId = cover?.id ?? null;
+    const file = { name: nameOf({ ...facts, bookId, contents: counts, size }), size };
     try {
       await writeCopyFile(file.name, data);
     } catch (error) {

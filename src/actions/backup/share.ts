@@ -1,14 +1,14 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import type { Db } from '../../db/database';
-import { readBackupMark } from '../../db/queries/backupMark';
-import type { FailsAudit, Progress } from '../../domain/backup/format';
-import { NEW_MARK } from '../../domain/backup/reminder';
+import type { Shelf } from '../../db/shelf';
+import type { FailsAudit, LeftOut, Progress } from '../../domain/backup/format';
+import type { ListedBook } from '../../domain/books/device';
+import type { BackupMark } from '../../domain/records/device';
 import { accept } from '../../domain/result';
 import type { SafetyCopy } from '../../domain/safetyCopies/copy';
 import type { Delivery } from '../../domain/sharedFile';
 import { deliverFile } from '../../platform/sharing';
-import type { Context } from '../context';
+import type { DeviceContext } from '../context';
 import { makeBackup, type Job } from './export';
 import { changeMark } from './mark';
 import { openCopy } from './safetyCopies';
@@ -21,28 +21,41 @@ export interface Outgoing {
   isRescue: boolean;
   /** What the audit has just found. A safety copy does not keep it. */
   problem?: FailsAudit | null;
-  /** Only on a backup of the book as it stands: neither a rescue file nor a safety copy is one. */
+  leftOut?: LeftOut[];
+  /** Only on a backup of books as they stand: neither a rescue file nor a safety copy is one. */
   markAsSaved?: () => Promise<void>;
 }
 
 /** The backup stands even if this fails, as on a full disk. Home then goes on reminding. */
-const markAsSaved = (db: Db, at: number, savedChanges: number) =>
-  db
-    .write(async (commit) =>
-      commit([await changeMark(db, (mark) => ({ ...mark, at, savedChanges }))]),
-    )
-    .catch(() => undefined);
+async function markAsSaved(shelf: Shelf, books: ListedBook[], at: number) {
+  for (const { id, summary } of books) {
+    const saved = (mark: BackupMark) => ({ ...mark, at, savedChanges: summary.mark.changes });
+    await shelf
+      .visit(id, (db) => db.write(async (commit) => commit([await changeMark(db, saved)])))
+      .catch(() => undefined);
+  }
+}
 
-export async function packBook(context: Context, progress: Progress): Job<Outgoing> {
-  // Read first, so that a change made meanwhile counts as unsaved. Damage here stops no export.
-  const { changes } = await readBackupMark(context.db).catch(() => NEW_MARK);
-  const made = await makeBackup(context, progress);
+/** Every book on the device, or only the one named. */
+export async function packBooks(
+  context: DeviceContext,
+  progress: Progress,
+  bookId?: string,
+): Job<Outgoing> {
+  // Their marks are read first, so that a change made meanwhile counts as unsaved.
+  const listed = (await context.shelf.books()).filter(({ id }) => !bookId || id === bookId);
+  const made = await makeBackup(context, listed, progress);
   if (!made.ok) return made;
-  const { createdAt, problem } = made.value;
+  const { data, createdAt, books, leftOut } = made.value;
+  const { problem } = books[0]!;
+  const saved = listed.filter(({ id }) => books.some(({ cover }) => cover?.id === id));
   return accept({
-    ...made.value,
+    data,
+    createdAt,
+    problem,
+    leftOut,
     isRescue: problem !== null,
-    markAsSaved: problem ? undefined : () => markAsSaved(context.db, createdAt, changes),
+    markAsSaved: problem ? undefined : () => markAsSaved(context.shelf, saved, createdAt),
   });
 }
 

@@ -1,22 +1,33 @@
 import type { Finding } from '../audit/audit';
-import type { BookCollection, Counts } from '../records/collections';
+import type { Cover } from '../books/device';
+import { BOOK_COLLECTIONS, type BookCollection, type Counts } from '../records/collections';
 import type { FieldFault } from '../records/fieldFault';
-import type { RawPart } from '../records/parts';
 
 export const APP = 'rummy-score-ledger';
 
 /** Bounds a file and what it inflates to. 20,000 games of twelve rounds take 82 MB. */
 export const MAX_BYTES = 128 * 1024 * 1024;
 
-export interface StoredBook {
-  format: number;
+/** What a file's first line says of each book. */
+export interface BookHead {
+  /** Null in a file from before books had names, which holds only one. */
+  cover: Cover | null;
   counts: Counts;
-  parts: Stream<RawPart>;
 }
 
-export type BackupRefusal =
+/** A book that would have spoilt the others' backup. One that can be read has failed its audit. */
+export interface LeftOut {
+  cover: Cover;
+  isReadable: boolean;
+}
+
+/** `book` names the one at fault, in a file of several. */
+export type BackupRefusal = Fault & { book?: Cover | null };
+
+type Fault =
   | { code: 'tooLarge' | 'zipDamaged' | 'jsonDamaged' | 'notABackup' | 'severalBackups' }
-  | { code: 'notUtf8' | 'newerFormat' }
+  | { code: 'notUtf8' | 'newerFormat' | 'tooLargeTogether' }
+  | { code: 'noRoomForBooks'; excess: number }
   | { code: 'fileFailed' | 'safetyCopyFailed'; cause: string }
   | { code: 'badLayout'; field: string }
   | { code: 'countDiffers'; collection: BookCollection }
@@ -68,3 +79,13 @@ export const partOf =
   (progress: Progress, from: number, to: number): Progress =>
   (fraction) =>
     progress(from + (to - from) * fraction);
+
+export const recordsIn = (counts: Counts): number =>
+  BOOK_COLLECTIONS.reduce((sum, collection) => sum + counts[collection], 0);
+
+/** One book's part of a job on them all, by its size. */
+export function shareOf(progress: Progress, books: readonly BookHead[], place: number): Progress {
+  const upTo = (end: number) =>
+    books.slice(0, end).reduce((sum, { counts }) => sum + 1 + recordsIn(counts), 0);
+  return partOf(progress, upTo(place) / upTo(books.length), upTo(place + 1) / upTo(books.length));
+}

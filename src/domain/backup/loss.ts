@@ -16,6 +16,15 @@ export interface Held {
   fund: Paise;
 }
 
+export const NOTHING_HELD: Held = {
+  games: [],
+  payments: [],
+  others: [],
+  players: [],
+  accounts: [],
+  fund: ZERO,
+};
+
 export interface Missing {
   count: number;
   latest: Day;

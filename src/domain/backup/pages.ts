@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { BOOK_COLLECTIONS, emptyBook } from '../records/collections';
-import { isId } from '../records/fields';
+import { isId, wholeNumber } from '../records/fields';
 import { recordOf, type Fields, type RawPart } from '../records/parts';
 
 /**
@@ -9,6 +9,8 @@ import { recordOf, type Fields, type RawPart } from '../records/parts';
  * once a game, halves the text that a phone has to compress.
  */
 export const PageSchema = v.object({
+  /** Its place in the file's list of books. */
+  book: v.optional(wholeNumber(0), 0),
   /** Pages in a row that have the same number make up one part of the book. */
   part: v.optional(v.unknown()),
   table: v.picklist(BOOK_COLLECTIONS),
@@ -43,7 +45,7 @@ function byPlayer(values: unknown, seats: string[]): unknown {
 
 const SEATED = ['scores', 'kinds'];
 
-export function toPages(part: RawPart, place: number): Page[] {
+export function toPages(part: RawPart, place: number, book = 0): Page[] {
   const seatsOf = seatsIn(part);
   return BOOK_COLLECTIONS.flatMap((table) => {
     const fields = Object.keys(part[table][0] ?? {});
@@ -53,7 +55,7 @@ export function toPages(part: RawPart, place: number): Page[] {
         isSeated[at] ? bySeat(record[field], seatsOf(record)) : record[field],
       ),
     );
-    return rows.length > 0 ? [{ part: place, table, fields, rows }] : [];
+    return rows.length > 0 ? [{ book, part: place, table, fields, rows }] : [];
   });
 }
 

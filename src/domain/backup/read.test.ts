@@ -11,7 +11,8 @@ import { generateSeason } from '../sample/season';
 import { MAX_BYTES } from './format';
 
 const quiet = () => undefined;
-const season = (seed, games) => generateSeason({ seed, games, players: 5, endsAt: 1e12 });
+const season = (seed, games) =>
+  generateSeason({ ways: 'release1', seed, games, players: 5, endsAt: 1e12 });
 const book = season(1, 4);
 book.players[0].name = 'రమేష్ "Anna"';
 

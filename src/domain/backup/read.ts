@@ -1,52 +1,24 @@
-import * as v from 'valibot';
-
-import { countsOf, emptyBook, type Book, type Counts } from '../records/collections';
-import { TimeSchema, wholeNumber } from '../records/fields';
+import { countsOf, emptyBook, type Book } from '../records/collections';
 import type { RawPart } from '../records/parts';
 import { accept, refuse, type Result } from '../result';
 import { collectionsIn, FORMAT, isDropped, upgraded, upgradeFor } from '../upgrade/upgrade';
-import { checkBook, checkedParts } from './checkBook';
-import type { Contents } from './contents';
-import { fieldOf } from './fault';
+import { checkedParts } from './checkBook';
+import { noContents, type Contents } from './contents';
 import {
-  APP,
   MAX_BYTES,
   partOf,
   quietly,
   RefusedError,
+  shareOf,
   type BackupRefusal,
+  type BookHead,
   type Progress,
   type Stream,
 } from './format';
+import { parseHead, parseLayout, type Head } from './head';
 import { contentOf, readByLine, readWhole, type Json } from './json';
 import { fromPages, PageSchema, type Page } from './pages';
-import { regroup } from './regroup';
-
-const OursSchema = v.object({ app: v.literal(APP), format: v.optional(v.unknown()) });
-
-const HeadSchema = v.object({
-  format: wholeNumber(1, FORMAT),
-  createdAt: TimeSchema,
-  counts: v.record(v.string(), v.number()),
-  pages: v.custom(Array.isArray),
-});
-type Head = Omit<v.InferOutput<typeof HeadSchema>, 'pages'>;
-
-function parseLayout<S extends v.GenericSchema>(schema: S, value: unknown, ...path: unknown[]) {
-  const parsed = v.safeParse(schema, value, { abortEarly: true });
-  if (parsed.success) return parsed.output;
-  const field = [...path, fieldOf(parsed.issues[0]) || []].flat().join('.');
-  throw new RefusedError({ code: 'badLayout', field });
-}
-
-function headOf({ head }: Json): Head {
-  if (!v.is(OursSchema, head)) throw new RefusedError({ code: 'notABackup' });
-  if (typeof head.format === 'number' && head.format > FORMAT) {
-    throw new RefusedError({ code: 'newerFormat' });
-  }
-  const { format, createdAt, counts } = parseLayout(HeadSchema, head);
-  return { format, createdAt, counts };
-}
+import { startRegrouping } from './regroup';
 
 function withoutDropped(page: Page, format: number): Page {
   const drops = page.fields.map((field) => isDropped(format, page.table, field));
@@ -56,115 +28,156 @@ function withoutDropped(page: Page, format: number): Page {
 }
 
 async function* pagesOf(json: Json, progress: Progress) {
-  const { format, counts } = headOf(json);
-  const found = countsOf(emptyBook());
+  const { format, books } = parseHead(json.head);
+  const found = books.map(() => countsOf(emptyBook()));
   let place = 0;
   for await (const value of json.pages(progress)) {
-    const page = parseLayout(PageSchema, value, 'pages', place++);
-    found[page.table] += page.rows.length;
+    const page = parseLayout(PageSchema, value, 'pages', place);
+    const counts = found[page.book];
+    if (!counts) throw new RefusedError({ code: 'badLayout', field: `pages.${place}.book` });
+    counts[page.table] += page.rows.length;
+    place += 1;
     yield withoutDropped(page, format);
   }
-  const collection = collectionsIn(format).find((name) => found[name] !== counts[name]);
-  if (collection) throw new RefusedError({ code: 'countDiffers', collection });
-}
-
-/** The parts as the file numbers them. */
-async function* partsAsWritten(json: Json, progress: Progress) {
-  const pages: Page[] = [];
-  let place = 0;
-  for await (const page of pagesOf(json, progress)) {
-    if (page.part === place + 1) {
-      yield fromPages(pages.splice(0));
-      place += 1;
-    }
-    if (page.part !== place) throw new RefusedError({ code: 'badLayout', field: 'part' });
-    pages.push(page);
+  for (const [book, { counts }] of books.entries()) {
+    const collection = collectionsIn(format).find((name) => found[book]![name] !== counts[name]);
+    if (collection) throw new RefusedError({ code: 'countDiffers', collection });
   }
-  yield fromPages(pages);
 }
 
-/** A file's book in today's format, yet to be checked. */
-interface Opened {
-  createdAt: number;
-  parts: Stream<RawPart>;
+/** The unchecked parts of the book at a place in the file. */
+type PartsOf = (book: number) => AsyncIterable<RawPart>;
+
+/** The parts as the file numbers them, in one reading, so the books must be taken in order. */
+function asWritten(json: Json, progress: Progress): PartsOf {
+  const unread = pagesOf(json, progress);
+  let next: IteratorResult<Page> | undefined;
+  return async function* (book) {
+    const pages: Page[] = [];
+    let place = 0;
+    next ??= await unread.next();
+    for (; !next.done && next.value.book <= book; next = await unread.next()) {
+      const page = next.value;
+      if (page.part === place + 1) {
+        yield fromPages(pages.splice(0));
+        place += 1;
+      }
+      if (page.book !== book || page.part !== place) {
+        throw new RefusedError({ code: 'badLayout', field: 'part' });
+      }
+      pages.push(page);
+    }
+    yield fromPages(pages);
+  };
 }
 
-async function open(head: Head, parts: Stream<RawPart>, progress: Progress): Promise<Opened> {
-  const upgrade = await upgradeFor(head.format, parts, progress);
-  return { createdAt: head.createdAt, parts: (reading) => upgraded(parts(reading), upgrade) };
+async function* inTodaysFormat(format: number, parts: Stream<RawPart>, progress: Progress) {
+  yield* upgraded(parts(progress), await upgradeFor(format, parts, progress));
 }
 
-const openAsWritten = (json: Json, progress: Progress) =>
-  open(headOf(json), (reading) => partsAsWritten(json, reading), progress);
+/** How much of a check goes to sorting pages, where they need it. */
+const SORTING = 0.4;
 
-const openRegrouped = async (json: Json, progress: Progress) =>
-  open(headOf(json), await regroup(pagesOf(json, progress), headOf(json).format), progress);
+async function regrouped(json: Json, progress: Progress): Promise<PartsOf> {
+  const { format, books } = parseHead(json.head);
+  const sorted = books.map(() => startRegrouping(format));
+  for await (const page of pagesOf(json, partOf(progress, 0, SORTING)))
+    sorted[page.book]!.add(page);
+  const checking = partOf(progress, SORTING, 1);
+  return (book) => inTodaysFormat(format, sorted[book]!.parts, shareOf(checking, books, book));
+}
+
+/** A database that is taking the parts reports a refusal as the cause of its own failure. */
+function refusalIn(error: unknown): BackupRefusal {
+  const refused = [error, (error as Error).cause].find((each) => each instanceof RefusedError);
+  if (!refused) throw error;
+  return refused.refusal;
+}
 
 /** No other way of reading the file could end differently. */
 const FINAL: BackupRefusal['code'][] = ['tooLarge', 'zipDamaged', 'newerFormat'];
 
 function unlessFinal(error: unknown): null {
-  if (error instanceof RefusedError && !FINAL.includes(error.refusal.code)) return null;
-  throw error;
+  if (FINAL.includes(refusalIn(error).code)) throw error;
+  return null;
 }
 
-/** A file that has passed every check. Its parts are read from it again when they are needed. */
-export interface Checked {
+/**
+ * Must read all of a book's parts, which are checked as it does, and let their errors through. What
+ * it makes of them counts only if it is in the result: the file may yet be refused, or read again.
+ */
+type Take<T> = (parts: AsyncIterable<Book>, book: BookHead, createdAt: number) => Promise<T>;
+
+/** A file that has passed every check. */
+interface Checked<T> {
   createdAt: number;
-  contents: Contents;
-  parts: Stream<Book>;
+  books: (BookHead & { contents: Contents; taken: T })[];
 }
 
-const check = async ({ createdAt, parts }: Opened, progress: Progress): Promise<Checked> => ({
-  createdAt,
-  contents: await checkBook(parts(progress)),
-  parts: (reading) => checkedParts(parts(reading)),
-});
+async function check<T>(json: Json, partsOf: PartsOf, take: Take<T>): Promise<Checked<T>> {
+  const { createdAt, books } = parseHead(json.head);
+  const checked: Checked<T> = { createdAt, books: [] };
+  for (const [place, book] of books.entries()) {
+    const contents = noContents();
+    try {
+      const taken = await take(checkedParts(partsOf(place), contents), book, createdAt);
+      checked.books.push({ ...book, contents, taken });
+    } catch (error) {
+      const refusal = refusalIn(error);
+      const isOfBook = books.length > 1 && ['badRecord', 'failsAudit'].includes(refusal.code);
+      throw new RefusedError(isOfBook ? { ...refusal, book: book.cover } : refusal);
+    }
+  }
+  return checked;
+}
 
 /**
  * Tries the ways of reading from the lightest to the most tolerant. A light one can refuse a good
  * file for its layout or its order, but cannot accept a bad one.
  */
-async function checkAnyLayout(file: Uint8Array, progress: Progress): Promise<Checked> {
-  const [opening, sorting] = [partOf(progress, 0, 0), partOf(progress, 0, 0.4)];
+async function checkAnyLayout<T>(file: Uint8Array, progress: Progress, take: Take<T>) {
+  const opening = partOf(progress, 0, 0);
   const content = await contentOf(file, MAX_BYTES, opening);
   const lines = await readByLine(content, opening).catch(unlessFinal);
-  const asWritten = async (json: Json) => check(await openAsWritten(json, opening), progress);
-  const checked = lines && (await asWritten(lines).catch(unlessFinal));
-  if (checked) return checked;
-
-  const regrouped =
-    (lines && (await openRegrouped(lines, sorting).catch(unlessFinal))) ??
-    (await openRegrouped(await readWhole(content, opening), sorting));
-  return check(regrouped, partOf(progress, 0.4, 1));
+  if (lines) {
+    const inOneReading = async () =>
+      parseHead(lines.head).format === FORMAT && check(lines, asWritten(lines, progress), take);
+    const checked = await inOneReading().catch(unlessFinal);
+    if (checked) return checked;
+    const sorted = await regrouped(lines, progress).catch(unlessFinal);
+    if (sorted) return check(lines, sorted, take);
+  }
+  const whole = await readWhole(content, opening);
+  return check(whole, await regrouped(whole, progress), take);
 }
 
-/** Checks a zipped or bare backup of any known format: every record, and then the whole. */
-export async function checkFile(
+/** Checks a zipped or bare backup of any known format: every record, and each book as a whole. */
+export async function checkFile<T>(
   file: Uint8Array,
   progress: Progress,
-): Promise<Result<Checked, BackupRefusal>> {
+  take: Take<T>,
+): Promise<Result<Checked<T>, BackupRefusal>> {
   if (file.length > MAX_BYTES) return refuse({ code: 'tooLarge' });
   try {
-    return accept(await checkAnyLayout(file, progress));
+    return accept(await checkAnyLayout(file, progress, take));
   } catch (error) {
-    if (error instanceof RefusedError) return refuse(error.refusal);
-    throw error;
+    return refuse(refusalIn(error));
   }
 }
 
 const readOwn = async (file: Uint8Array) =>
   readByLine(await contentOf(file, Infinity, quietly), quietly);
 
-/** Upgrades a file that `writeFile` has just made, whatever its size and whatever its audit found. */
-export const upgradeOwnFile = async (file: Uint8Array, progress: Progress) =>
-  (await openAsWritten(await readOwn(file), progress)).parts;
+/** The one book in a file that has just been written, whatever its size and its audit's finding. */
+export const ownParts = (file: Uint8Array): Stream<RawPart> =>
+  async function* (progress) {
+    const json = await readOwn(file);
+    const parts: Stream<RawPart> = (reading) => asWritten(json, reading)(0);
+    yield* inTodaysFormat(parseHead(json.head).format, parts, progress);
+  };
 
-/** What the first line of one of the app's own files says that it holds. */
-export async function readCounts(file: Uint8Array): Promise<Counts | null> {
-  try {
-    return { ...countsOf(emptyBook()), ...headOf(await readOwn(file)).counts };
-  } catch {
-    return null;
-  }
-}
+/** What the first line of one of the app's own files says. */
+export const readHead = (file: Uint8Array): Promise<Head | null> =>
+  readOwn(file)
+    .then((json) => parseHead(json.head))
+    .catch(() => null);

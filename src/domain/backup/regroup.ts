@@ -1,18 +1,15 @@
-import { OWNERS_PER_PART, type RawPart } from '../records/parts';
+import { OWNERS_PER_PART } from '../records/parts';
 import { ownerFieldsIn } from '../upgrade/upgrade';
-import { orRefuse, type Stream } from './format';
+import { orRefuse, type Progress } from './format';
 import { fromPages, type Page } from './pages';
 
 /**
- * Sorts pages that come in any order into parts. They wait as encoded text, which takes a fraction
- * of the memory that their records would.
+ * Sorts one book's pages, which may come in any order, into parts. They wait as encoded text, which
+ * takes a fraction of the memory that their records would.
  */
-export async function regroup(
-  pages: AsyncIterable<Page>,
-  format: number,
-): Promise<Stream<RawPart>> {
+export function startRegrouping(format: number) {
   const [encoder, decoder] = [new TextEncoder(), new TextDecoder()];
-  const parts: Uint8Array[][] = [[]];
+  const encoded: Uint8Array[][] = [[]];
   const places = new Map<unknown, number>();
 
   function placeOf(owner: unknown): number {
@@ -21,7 +18,7 @@ export async function regroup(
     return place;
   }
 
-  for await (const { table, fields, rows: allRows } of pages) {
+  function add({ table, fields, rows: allRows }: Page): void {
     const owners = ownerFieldsIn(format, table).map((field) => fields.indexOf(field));
     const shares = new Map<number, unknown[][]>();
     for (const row of allRows) {
@@ -31,14 +28,16 @@ export async function regroup(
     for (const [place, rows] of shares) {
       // JSON can be nested deeply enough to be read and yet not written.
       const text = orRefuse('jsonDamaged', () => JSON.stringify({ table, fields, rows }));
-      (parts[place] ??= []).push(encoder.encode(text));
+      (encoded[place] ??= []).push(encoder.encode(text));
     }
   }
 
-  return async function* (progress) {
-    for (const [place, texts] of parts.entries()) {
-      await progress(place / parts.length);
+  async function* parts(progress: Progress) {
+    for (const [place, texts] of encoded.entries()) {
+      await progress(place / encoded.length);
       yield fromPages(texts.map((text) => JSON.parse(decoder.decode(text)) as Page));
     }
-  };
+  }
+
+  return { add, parts };
 }

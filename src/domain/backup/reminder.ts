@@ -14,13 +14,30 @@ export const NEW_MARK: BackupMark = {
   hasOwnWork: false,
 };
 
-/** How many changes a reminder should name, or 0 while none is due. */
-export function changesToRemindOf(mark: BackupMark, firstUse: number | null, now: number): number {
-  if (firstUse === null) return 0;
-  const unsaved = mark.changes - mark.savedChanges;
-  const age = now - (mark.at ?? firstUse);
-  // A date in the future came from a wrong clock, so the true age may be anything.
-  return unsaved >= MANY_CHANGES || age >= MANY_WEEKS_MS || age < 0 ? unsaved : 0;
+interface Standing {
+  mark: BackupMark;
+  /** Null while the book is empty. */
+  firstUse: number | null;
+}
+
+/** How many changes a reminder should name, in all these books, or 0 while none is due. */
+export function changesToRemindOf(books: readonly Standing[], now: number): number {
+  let unsaved = 0;
+  let isOverdue = false;
+  for (const { mark, firstUse } of books) {
+    if (firstUse === null || mark.changes <= mark.savedChanges) continue;
+    unsaved += mark.changes - mark.savedChanges;
+    const age = now - (mark.at ?? firstUse);
+    // A date in the future came from a wrong clock, so the true age may be anything.
+    isOverdue ||= age >= MANY_WEEKS_MS || age < 0;
+  }
+  return isOverdue || unsaved >= MANY_CHANGES ? unsaved : 0;
+}
+
+/** When the book that has waited longest was backed up, or null if one never was. */
+export function lastBackupOfAll(books: readonly Standing[]): number | null {
+  const times = books.flatMap(({ mark, firstUse }) => mark.at ?? (firstUse === null ? [] : 0));
+  return times.length > 0 ? Math.min(...times) || null : null;
 }
 
 /** The mark of a book that lacks nothing: it is the backup made `at` that time, or it is empty. */

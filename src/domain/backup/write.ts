@@ -1,57 +1,77 @@
 import { startAudit } from '../audit/audit';
-import type { Book, Counts } from '../records/collections';
+import type { Book } from '../records/collections';
+import type { RawPart } from '../records/parts';
 import { upgradeFor } from '../upgrade/upgrade';
-import { APP, type FailsAudit, type Progress, type StoredBook } from './format';
+import { shareOf, type BookHead, type FailsAudit, type Progress, type Stream } from './format';
+import { headFields, type Head } from './head';
 import { CLOSING } from './json';
-import { toPages } from './pages';
+import { toPages, type Page } from './pages';
 import { zip } from './zip';
+
+export interface StoredBook extends BookHead {
+  /** Keeps the book open for as long as its parts are in use. */
+  open<T>(use: (parts: Stream<RawPart>) => Promise<T>): Promise<T>;
+}
 
 export interface Written {
   data: Uint8Array;
   createdAt: number;
-  counts: Counts;
   /** Of the JSON inside. */
   size: number;
-  /** Set on a rescue file, which import refuses. */
-  problem: FailsAudit | null;
+  /** One with a `problem` makes it a rescue file, which import refuses. */
+  books: (BookHead & { problem: FailsAudit | null })[];
 }
 
-/**
- * Writes a book in the format that it has, a page to a line, and audits it as import will find it.
- * Each record passed its schema when it was stored.
- */
-export async function writeFile(
-  { format, counts, parts }: StoredBook,
-  createdAt: number,
+/** Audits a book as import will find it. Each record passed its schema when it was stored. */
+async function auditWhileWriting(
+  format: number,
+  parts: Stream<RawPart>,
   progress: Progress,
-): Promise<Written> {
+  write: (part: RawPart, place: number) => void,
+): Promise<FailsAudit | null> {
   const upgrade = await upgradeFor(format, parts, progress);
   const auditor = startAudit();
-  let size = 0;
-  function encode(text: string) {
-    const bytes = new TextEncoder().encode(text);
-    size += bytes.length;
-    return bytes;
+  let place = 0;
+  for await (const part of parts(progress)) {
+    auditor.check(upgrade(part, place) as Book);
+    write(part, place++);
   }
-
-  async function* json() {
-    const head = JSON.stringify({ app: APP, format, createdAt, counts, pages: [] });
-    yield encode(head.slice(0, -CLOSING.length));
-    let place = 0;
-    let separator = '\n';
-    for await (const part of parts(progress)) {
-      auditor.check(upgrade(part, place) as Book);
-      const lines = toPages(part, place).map((page) => JSON.stringify(page));
-      if (lines.length > 0) {
-        yield encode(separator + lines.join(',\n'));
-        separator = ',\n';
-      }
-      place += 1;
-    }
-    yield encode(`\n${CLOSING}\n`);
-  }
-
-  const data = await zip(json());
   const finding = auditor.finish();
-  return { data, createdAt, counts, size, problem: finding && { code: 'failsAudit', ...finding } };
+  return finding && { code: 'failsAudit', ...finding };
+}
+
+/** Writes books in the format that they have, one after another and a page to a line. */
+export async function writeFile(
+  head: Omit<Head, 'books'> & { books: readonly StoredBook[] },
+  progress: Progress,
+): Promise<Written> {
+  const books: Written['books'] = [];
+  const encoder = new TextEncoder();
+  let size = 0;
+  let separator = '\n';
+
+  const data = await zip(async (push) => {
+    function write(text: string) {
+      const bytes = encoder.encode(text);
+      size += bytes.length;
+      push(bytes);
+    }
+    function writePages(pages: Page[]) {
+      if (pages.length === 0) return;
+      write(separator + pages.map((page) => JSON.stringify(page)).join(',\n'));
+      separator = ',\n';
+    }
+
+    write(JSON.stringify({ ...headFields(head), pages: [] }).slice(0, -CLOSING.length));
+    for (const [book, { cover, counts, open }] of head.books.entries()) {
+      const problem = await open((parts) =>
+        auditWhileWriting(head.format, parts, shareOf(progress, head.books, book), (part, place) =>
+          writePages(toPages(part, place, book)),
+        ),
+      );
+      books.push({ cover, counts, problem });
+    }
+    write(`\n${CLOSING}\n`);
+  });
+  return { data, createdAt: head.createdAt, size, books };
 }

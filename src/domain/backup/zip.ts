@@ -24,8 +24,10 @@ function createInlet() {
   return (idle.file(ENTRY) as Entry)._decompressWorker();
 }
 
-/** Compresses each chunk as it comes, so the JSON is never held whole. */
-export async function zip(json: AsyncIterable<Uint8Array>): Promise<Uint8Array> {
+/** Compresses each chunk as it is pushed, so the JSON is never held whole. */
+export async function zip(
+  write: (push: (json: Uint8Array) => void) => Promise<void>,
+): Promise<Uint8Array> {
   const inlet = createInlet();
   const stream = new JSZip().file(ENTRY, inlet as never).generateInternalStream({
     type: 'uint8array',
@@ -42,10 +44,10 @@ export async function zip(json: AsyncIterable<Uint8Array>): Promise<Uint8Array> 
   const begun = new Promise((resolve) => stream.on('data', (chunk) => resolve(chunks.push(chunk))));
   stream.resume();
   await Promise.race([begun, ended]);
-  for await (const data of json) inlet.push({ data, meta: {} });
+  await write((data) => inlet.push({ data, meta: {} }));
   inlet.end();
   await ended;
-  return concat(chunks);
+  return concat(chunks.splice(0));
 }
 
 /** What macOS and Windows add to a folder that they zip. */

@@ -24,7 +24,8 @@ export const OWNER_FIELDS: { [T in BookCollection]: (keyof RecordOf<T>)[] } = {
   welfareEntries: ['gameId', 'sourceId'],
 };
 
-export const OWNERS_PER_PART = 50;
+/** An engine sizes its young heap by what outlives a collection, which is about one part. */
+export const OWNERS_PER_PART = 16;
 
 export type Fields = Record<string, unknown>;
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 export const COPIES_MAX_BYTES = 100 * 2 ** 20;
 
-const ReasonSchema = v.picklist(['import', 'restore', 'merge', 'upgrade', 'daily']);
+const ReasonSchema = v.picklist(['import', 'restore', 'merge', 'deletion', 'upgrade', 'daily']);
 
 /** What was about to happen to the book, or `daily`. */
 export type CopyReason = v.InferOutput<typeof ReasonSchema>;
@@ -14,7 +14,10 @@ export interface StoredFile {
   size: number;
 }
 
+/** A backup of one book. */
 export interface SafetyCopy extends StoredFile {
+  /** Null in a copy from before books had ids. */
+  bookId: string | null;
   /** Orders the copies, since a clock can be wrong. */
   serial: number;
   createdAt: number;
@@ -30,13 +33,14 @@ export interface SafetyCopy extends StoredFile {
 
 /**
  * A copy's name says all that is known of it, so the list needs neither the database nor an index
- * that could disagree with the files. It ends with the size, by which a half-written file is told.
+ * that could disagree with the files. It gives the size, by which a half-written file is told.
  */
 export function nameOf(copy: Omit<SafetyCopy, 'name'> & { contents: Contents }): string {
   const { serial, createdAt, reason, hasOwnWork, passesAudit, changes, contents, size } = copy;
   const flags = [hasOwnWork, passesAudit].map(Number);
   const { players, games, payments } = contents;
-  return [serial, createdAt, reason, ...flags, changes, players, games, payments, size].join('-');
+  const facts = [serial, createdAt, reason, ...flags, changes, players, games, payments, size];
+  return [facts, copy.bookId ?? []].flat().join('-');
 }
 
 const DIGITS = /^\d+$/;
@@ -49,6 +53,7 @@ const NameSchema = v.tuple([
 /** Release 1 named a copy by its time alone, and made one only before an import. */
 const copyOfRelease1 = (file: StoredFile): SafetyCopy => ({
   ...file,
+  bookId: null,
   serial: 0,
   createdAt: Number(file.name),
   reason: 'import',
@@ -62,14 +67,16 @@ function copyIn(file: StoredFile): SafetyCopy | 'halfWritten' | 'foreign' {
   if (DIGITS.test(file.name)) return file.size > 0 ? copyOfRelease1(file) : 'halfWritten';
   // Release 1's name for a copy that was being written.
   if (file.name === 'unfinished') return 'halfWritten';
-  const parsed = v.safeParse(NameSchema, file.name.split('-'));
+  const words = file.name.split('-');
+  const parsed = v.safeParse(NameSchema, words);
   if (!parsed.success) return 'foreign';
   const [serial, createdAt, reason, own, passes, changes, players, games, payments, size] =
     parsed.output;
   if (size !== file.size) return 'halfWritten';
   const flags = { hasOwnWork: own === 1, passesAudit: passes === 1 };
   const contents = { players, games, payments };
-  return { ...file, ...flags, serial, createdAt, reason, changes, contents };
+  const bookId = words.slice(NameSchema.items.length).join('-') || null;
+  return { ...file, ...flags, bookId, serial, createdAt, reason, changes, contents };
 }
 
 export const isHalfWritten = (file: StoredFile): boolean => copyIn(file) === 'halfWritten';

@@ -14,6 +14,7 @@ function next(list, facts) {
   const copy = {
     ...{ serial, createdAt: START, reason: 'daily', hasOwnWork: true, passesAudit: true },
     ...{ changes: serial, contents: { players: 4, games: serial, payments: 2 }, size: 10 },
+    bookId: 'club-1',
     ...facts,
   };
   return { ...copy, name: nameOf(copy) };
@@ -93,6 +94,15 @@ test('a year of daily copies thins to a week of days, a month of weeks and six m
   expect(adding(list, { createdAt: START + 3650 * DAY })).toHaveLength(list.length + 1 - 3);
 });
 
+test('a busy book thins only its own copies, and shares the room with the others', () => {
+  let list = [];
+  for (let day = 0; day < 400; day += 1) {
+    const bookId = day < 4 ? 'trip' : 'club';
+    list = adding(list, { bookId, createdAt: START + day * DAY, size: Math.floor(LIMIT / 6) });
+  }
+  expect(list.map(({ serial }) => serial)).toEqual([400, 399, 398, 4, 3, 2]);
+});
+
 test('an upgrade that is tried again leaves one copy', () => {
   const attempt = {
     reason: 'upgrade',
@@ -117,10 +127,11 @@ test('a name gives its copy back, unless the file is cut short', () => {
 test('a daily copy is due once a day, and only for work that no copy holds', () => {
   const list = adding([], { changes: 5 });
   const mark = (changes, hasOwnWork = true) => ({ ...NEW_MARK, changes, hasOwnWork });
-  expect(isDailyCopyDue([], mark(1), START)).toBe(true);
-  expect(isDailyCopyDue(list, mark(6), START + DAY)).toBe(true);
-  expect(isDailyCopyDue(list, mark(6), START - 900 * DAY)).toBe(true);
-  expect(isDailyCopyDue(list, mark(6), START + DAY / 4)).toBe(false);
-  expect(isDailyCopyDue(list, mark(5), START + DAY)).toBe(false);
-  expect(isDailyCopyDue(list, mark(6, false), START + DAY)).toBe(false);
+  expect(isDailyCopyDue(list, 'family', mark(5), START)).toBe(true);
+  expect(isDailyCopyDue([], 'club-1', mark(1), START)).toBe(true);
+  expect(isDailyCopyDue(list, 'club-1', mark(6), START + DAY)).toBe(true);
+  expect(isDailyCopyDue(list, 'club-1', mark(6), START - 900 * DAY)).toBe(true);
+  expect(isDailyCopyDue(list, 'club-1', mark(6), START + DAY / 4)).toBe(false);
+  expect(isDailyCopyDue(list, 'club-1', mark(5), START + DAY)).toBe(false);
+  expect(isDailyCopyDue(list, 'club-1', mark(6, false), START + DAY)).toBe(false);
 });

@@ -30,11 +30,13 @@ const likenessOf = ({ reason, hasOwnWork, passesAudit, changes, contents }: Safe
 
 const passesAudit = (copy: SafetyCopy) => copy.passesAudit;
 
+const ofBook = (copies: Copies, id: string | null) => copies.filter(({ bookId }) => bookId === id);
+
 /**
- * Thins copies with age, and then to `maxBytes`. Copies of books that were only imported are
+ * Thins one book's copies with age, and ranks the rest. Copies of it as it was only imported are
  * counted apart and come last, so that no number of them takes the place of work done here.
  */
-export function copiesToKeep(all: Copies, maxBytes = COPIES_MAX_BYTES): SafetyCopy[] {
+function ranked(all: Copies) {
   const copies = all.filter((copy, at) => !all.slice(0, at).some((later) => repeats(later, copy)));
   const own = copies.filter((copy) => copy.hasOwnWork);
   const imported = copies.filter((copy) => !copy.hasOwnWork);
@@ -56,19 +58,28 @@ export function copiesToKeep(all: Copies, maxBytes = COPIES_MAX_BYTES): SafetyCo
     ...imported.slice(0, LATEST_IMPORTED),
   ];
 
+  return [...new Set([...neverThinned, ...whileTheyFit])]
+    .filter((copy) => copy !== undefined)
+    .map((copy, place) => ({ copy, rank: neverThinned.includes(copy) ? 0 : place }));
+}
+
+/** The books take turns at what room there is, so that a busy one cannot crowd the others out. */
+export function copiesToKeep(copies: Copies, maxBytes = COPIES_MAX_BYTES): SafetyCopy[] {
+  const bookIds = [...new Set(copies.map(({ bookId }) => bookId))];
+  const wanted = bookIds.flatMap((id) => ranked(ofBook(copies, id)));
   const kept = new Set<SafetyCopy>();
   let bytes = 0;
-  for (const copy of [...neverThinned, ...whileTheyFit]) {
-    if (!copy || kept.has(copy)) continue;
-    if (bytes + copy.size > maxBytes && !neverThinned.includes(copy)) continue;
+  for (const { copy, rank } of wanted.sort((a, b) => a.rank - b.rank)) {
+    if (rank > 0 && bytes + copy.size > maxBytes) continue;
     kept.add(copy);
     bytes += copy.size;
   }
   return copies.filter((copy) => kept.has(copy));
 }
 
-/** One copy a day, and only of work that no copy holds yet. */
-export function isDailyCopyDue(copies: Copies, mark: BackupMark, now: number): boolean {
+/** One copy of a book a day, and only of work that no copy holds yet. */
+export function isDailyCopyDue(all: Copies, bookId: string, mark: BackupMark, now: number) {
+  const copies = ofBook(all, bookId);
   if (!mark.hasOwnWork || copies[0]?.changes === mark.changes) return false;
   const last = copies.find(({ reason }) => reason === 'daily');
   return !last || startOfDay(last.createdAt).getTime() !== startOfDay(now).getTime();

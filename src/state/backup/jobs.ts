@@ -1,4 +1,4 @@
-// The long jobs on the whole book. Their code is loaded when one begins.
+// The long jobs on whole books. Their code is loaded when one begins.
 import { atom, useAtomValue } from 'jotai';
 
 import type * as Backups from '../../actions/backup/jobs';
@@ -9,7 +9,8 @@ import { pickFile } from '../../platform/pickFile';
 import { contextAtom, store } from '../session/book';
 import { begin, jobAtom, run } from './running';
 
-export type Incoming = Backups.Chosen;
+export type { Chosen, DescribedCopy } from '../../actions/backup/jobs';
+export type Incoming = Backups.Incoming;
 
 export const loadBackups = (): Promise<typeof Backups> => import('../../actions/backup/jobs');
 
@@ -36,25 +37,43 @@ async function send(outgoing: Backups.Outgoing) {
   if (needsTap || (delivery === 'unknown' && outgoing.markAsSaved)) {
     store.set(unsavedAtom, { outgoing, needsTap });
   }
-  const { problem } = outgoing;
-  return problem ? refuse({ code: 'rescued', fault: problem }) : accept(undefined);
+  const { problem, leftOut = [] } = outgoing;
+  if (problem) return refuse({ code: 'rescued', fault: problem, leftOut });
+  return leftOut.length > 0 ? refuse({ code: 'booksLeftOut', leftOut }) : accept(undefined);
 }
 
 export const sendAgain = (outgoing: Backups.Outgoing) => run('sharing', () => send(outgoing));
 
-const exportBackup = () =>
+const exportBooks = (bookId?: string) =>
   run('exporting', async (progress) => {
-    const packed = await (await loadBackups()).packBook(context(), progress);
+    const packed = await (await loadBackups()).packBooks(context(), progress, bookId);
     return packed.ok ? send(packed.value) : packed;
   });
+
+const exportBackup = () => exportBooks();
+
+export const exportBook = (bookId: string) => exportBooks(bookId);
 
 export const exportCopy = (copy: SafetyCopy) =>
   run('sharing', async () => send(await (await loadBackups()).packCopy(copy)));
 
+/** The backup that was last checked. Its preview may have been left without an answer. */
+let offered: Incoming | undefined;
+
+/** Removes the files that were built for a backup that is not to be imported. */
+export async function declineBackup(): Promise<void> {
+  const built = offered?.books.map((book) => book.built);
+  offered = undefined;
+  if (built) await context().shelf.discard(built);
+}
+
 export const checkBackup = (source: Uint8Array | SafetyCopy) =>
-  run('checking', async (progress) =>
-    (await loadBackups()).checkChosen(context(), source, progress),
-  );
+  run('checking', async (progress) => {
+    await declineBackup();
+    const checked = await (await loadBackups()).checkBackup(context(), source, progress);
+    if (checked.ok) offered = checked.value;
+    return checked;
+  });
 
 /** Picking is no part of the job, since an older browser never tells of a picker that was closed. */
 export const pickBackup = (): ReturnType<typeof checkBackup> =>
@@ -66,13 +85,22 @@ export const pickBackup = (): ReturnType<typeof checkBackup> =>
     (error: unknown) => run<Incoming>('checking', () => Promise.reject(error)),
   );
 
-export const importBackup = (backup: Incoming) =>
-  run('importing', async (progress) =>
-    (await loadBackups()).importChosen(context(), backup, progress),
+export const importBackup = (backup: Backups.Chosen) =>
+  run('importing', async (progress) => {
+    offered = undefined;
+    return (await loadBackups()).importBackup(context(), backup, progress);
+  });
+
+export const deleteBook = (bookId: string) =>
+  run('deletingBook', async (progress) =>
+    (await loadBackups()).deleteBook(context(), bookId, progress),
   );
 
 export const deleteAllData = () =>
-  run('deleting', async (progress) => (await loadBackups()).deleteAllData(context(), progress));
+  run('deleting', async () => {
+    await declineBackup();
+    return (await loadBackups()).deleteAllData(context());
+  });
 
 /** While `isBusy`, a screen hides any overlay of its own. The app's root shows the job's. */
 export function useBackupJob() {

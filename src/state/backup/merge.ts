@@ -1,4 +1,4 @@
-import type { Context } from '../../actions/context';
+import type { DeviceContext } from '../../actions/context';
 import type { Merge } from '../../domain/correction/merge';
 import type { Result } from '../../domain/result';
 import { useAction } from '../useAction';
@@ -6,7 +6,7 @@ import { loadBackups } from './jobs';
 import { begin, jobAtom } from './running';
 import { store } from '../session/book';
 
-async function mergeWithProgress(context: Context, merge: Merge): Promise<Result<void>> {
+async function mergeWithProgress(context: DeviceContext, merge: Merge): Promise<Result<void>> {
   const progress = begin('merging');
   try {
     return await (await loadBackups()).mergePlayers(context, merge, progress);

@@ -13,7 +13,15 @@ type BackupFailure = FileFailure | StorageFailure;
 
 /** Show no dialog while `sharing`: iOS would draw it over the share sheet. `upgrading` has a screen. */
 export type BackupJob =
-  'exporting' | 'checking' | 'importing' | 'merging' | 'deleting' | 'sharing' | 'upgrading';
+  | 'exporting'
+  | 'checking'
+  | 'importing'
+  | 'adding'
+  | 'merging'
+  | 'deletingBook'
+  | 'deleting'
+  | 'sharing'
+  | 'upgrading';
 
 // Held outside the screen, since a browser's Back can close that while a job goes on.
 export const jobAtom = atom<BackupJob | null>(null);

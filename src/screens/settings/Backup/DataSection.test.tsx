@@ -1,6 +1,6 @@
 import { readFileSync, truncateSync, utimesSync } from 'node:fs';
 
-import { act, cleanup, screen } from '@testing-library/react-native';
+import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 import JSZip from 'jszip';
 import { Platform } from 'react-native';
 
@@ -8,23 +8,23 @@ import {
   bookIn,
   choose,
   confirmPreview,
+  failAdoption,
   KEPT,
+  openBook,
   press,
   shown,
   takeShared,
   told,
 } from '../../../../test/phoneFiles';
 
-import { inRecordingOrder } from '../../../../test/backups';
-import { driverOf, failNextCommit, openTestDatabase } from '../../../../test/database';
+import { driverOf, openTestDatabase } from '../../../../test/database';
 import { cachedPremium, cachePremium } from '../../../../test/premium';
 import { renderApp } from '../../../../test/renderApp';
 import { disk, File, filesOnDisk, Paths } from '../../../../test/setup/expo-file-system';
 import { shareSheet } from '../../../../test/setup/expo-sharing';
-import { save, stored } from '../../../../test/storedRecords';
+import { shelfOf } from '../../../../test/shelf';
 import { readBook, replaceBook } from '../../../db/bulk';
 import { findRecord } from '../../../db/read';
-import { create } from '../../../domain/records/changes';
 import { emptyBook } from '../../../domain/records/collections';
 import { generateSeason } from '../../../domain/sample/season';
 import { writeCopyFile } from '../../../platform/safetyCopies';
@@ -93,17 +93,19 @@ test('an import that is turned down at its preview leaves no trace', async () =>
   await choose(KEPT);
   await shown('preview-games');
   await press('cancel');
+  const { device } = await shelfOf(db);
+  await waitFor(() => expect(device.get().looseFiles).toEqual([]));
   expect([await readBook(db), filesOnDisk()]).toEqual([mine, []]);
 });
 
 test('an empty Home restores a backup, and keeps no copy of nothing', async () => {
-  const { db, routeName } = await renderApp();
+  const { routeName } = await renderApp();
   await choose(KEPT.subarray(0, -30), 'restore-backup');
   expect(await shown('error')).toHaveTextContent(/damaged or incomplete/);
 
   await choose(KEPT, 'restore-backup');
   await confirmPreview('0 → 20');
-  expect([inRecordingOrder(await readBook(db)), filesOnDisk()]).toEqual([await bookIn(KEPT), []]);
+  expect([await openBook(), filesOnDisk()]).toEqual([await bookIn(KEPT), []]);
   expect([routeName(), screen.queryByTestId('restore-backup')]).toEqual(['Home', null]);
 });
 
@@ -145,16 +147,16 @@ test('a closed picker says nothing, and a damaged file is refused and not kept',
 
 test.each([
   ['the safety copy does not fit', () => (disk.room = 100), /safety copy could not be kept/],
-  ['the commit fails', failNextCommit, /out of space/],
+  ['the commit fails', failAdoption, /out of space/],
 ])('the book and the earlier safety copy stay when %s', async (_, spoil, words) => {
   await writeCopyFile('1', KEPT);
-  const db = await openSettings();
+  await openSettings();
   await choose(KEPT);
   await shown('preview-games');
-  spoil(db);
+  spoil();
   await press('confirm');
   expect(await shown('error')).toHaveTextContent(words);
-  expect(await readBook(db)).toEqual(mine);
+  expect(await openBook()).toEqual(mine);
   expect(filesOnDisk()).toContain('files/safety-copies/1');
 });
 
@@ -175,7 +177,7 @@ test('Delete all data offers a backup, leaves no file, and keeps the subscriptio
   await told(/Check that the backup was saved/);
   await press('confirm');
   await told('All data deleted');
-  expect([await readBook(db), filesOnDisk()]).toEqual([emptyBook(), []]);
+  expect([await openBook(), filesOnDisk()]).toEqual([emptyBook(), []]);
   expect(await cachedPremium(db)).toMatchObject({ isPremium: true });
   await press('safety-copies');
   await told('No safety copies yet');

@@ -27,38 +27,49 @@ export function DataSection() {
   const close = () => setOpen(null);
 
   return (
-    <Section
-      title={t`Your data`}
-      hint={t`Your books are on this device alone. Keep a backup somewhere else.`}
-    >
-      {!open && <BackupFailureNotice />}
+    <>
+      <Section
+        title={t`Your data`}
+        hint={t`Your books are on this device alone. Keep a backup somewhere else.`}
+      >
+        {!open && <BackupFailureNotice />}
+        <Paper>
+          <Row
+            icon={Upload}
+            title={t`Export a backup`}
+            subtitle={
+              backedUpAt
+                ? t`Last made ${{ moment: momentText(backedUpAt) }}`
+                : t`Everything, in one zip file`
+            }
+            testID="backup-export"
+            onPress={exportBackup}
+          />
+          <Row
+            icon={Download}
+            title={t`Import a backup`}
+            subtitle={t`Shows what will change first`}
+            testID="backup-import"
+            onPress={restore.fromFile}
+          />
+          <Row
+            chevron
+            icon={History}
+            title={t`Safety copies`}
+            subtitle={t`Undo an import, or go back a few days`}
+            testID="safety-copies"
+            onPress={() => setOpen('copies')}
+          />
+        </Paper>
+        {hasOutgrownAndroid && (
+          <Notice
+            kind="caution"
+            message={t`Your books have outgrown the 25 MB that Android backs up by itself. Only a backup that you export can bring them to a new phone.`}
+            testID="outgrown-android-backup"
+          />
+        )}
+      </Section>
       <Paper>
-        <Row
-          icon={Upload}
-          title={t`Export a backup`}
-          subtitle={
-            backedUpAt
-              ? t`Last made ${{ moment: momentText(backedUpAt) }}`
-              : t`Everything, in one zip file`
-          }
-          testID="backup-export"
-          onPress={exportBackup}
-        />
-        <Row
-          icon={Download}
-          title={t`Import a backup`}
-          subtitle={t`Replaces everything here`}
-          testID="backup-import"
-          onPress={restore.fromFile}
-        />
-        <Row
-          chevron
-          icon={History}
-          title={t`Safety copies`}
-          subtitle={t`Undo an import, or go back a few days`}
-          testID="safety-copies"
-          onPress={() => setOpen('copies')}
-        />
         <Row
           icon={Trash}
           title={t`Delete all data`}
@@ -67,16 +78,9 @@ export function DataSection() {
           onPress={() => setOpen('deletion')}
         />
       </Paper>
-      {hasOutgrownAndroid && (
-        <Notice
-          kind="caution"
-          message={t`Your books have outgrown the 25 MB that Android backs up by itself. Only a backup that you export can bring them to a new phone.`}
-          testID="outgrown-android-backup"
-        />
-      )}
       {open === 'copies' && <SafetyCopiesSheet onRestore={restore.fromCopy} onClose={close} />}
       {open === 'deletion' && <DeleteAllDialog onClose={close} />}
       {restore.preview}
-    </Section>
+    </>
   );
 }

@@ -1,8 +1,9 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 
 import { deleteAllData, useBackupJob } from '../../../state/backup/jobs';
+import { useBooks } from '../../../state/session/device';
 import { Button } from '../../../ui/Button';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { Notice } from '../../../ui/Notice';
@@ -11,6 +12,7 @@ import { BackupFailureNotice } from './BackupFailureNotice';
 
 export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
   const { exportBackup, isBusy } = useBackupJob();
+  const books = useBooks().length;
   const [isExported, setExported] = useState(false);
 
   async function deleteAll() {
@@ -23,7 +25,11 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
       destructive
       visible={!isBusy}
       title={t`Delete all data?`}
-      message={t`Every player, game, payment, setting and safety copy on this device goes for good. A subscription stays.`}
+      message={plural(books, {
+        one: 'Every player, game, payment, setting and safety copy on this device goes for good. A subscription stays.',
+        other:
+          'All # books on this device go for good, with every player, game, payment, setting and safety copy. A subscription stays.',
+      })}
       confirmLabel={t`Delete all`}
       onConfirm={deleteAll}
       onCancel={onClose}

@@ -1,23 +1,31 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { allShown, choose, press, shown, told } from '../../../../test/phoneFiles';
+import {
+  allShown,
+  choose,
+  confirmPreview,
+  KEPT,
+  press,
+  shown,
+  takeShared,
+  told,
+} from '../../../../test/phoneFiles';
 
-import { entries, valueOf } from '../../../../test/play';
+import { backupOf, writeBooks } from '../../../../test/backups';
+import { entries } from '../../../../test/play';
 import { renderApp } from '../../../../test/renderApp';
 import { scorekeeper } from '../../../../test/scorekeeper';
-import { makeBackup } from '../../../actions/backup/export';
+import { addBook } from '../../../../test/shelf';
 import { recordPayment } from '../../../actions/payments';
 import { addRound } from '../../../actions/play';
 import { moveFund } from '../../../actions/welfare';
-
-const backupOf = async ({ db }) =>
-  valueOf(await makeBackup({ db, now: Date.now }, () => undefined)).data;
+import { readBook } from '../../../db/bulk';
 
 test('it says what is only here, whatever its date, and how each balance would change', async () => {
   const keeper = await scorekeeper('ABCD');
   await keeper.settled({ A: 0, B: 10, C: 20, D: 30 });
   const gameId = await keeper.start('pool101');
-  const file = await backupOf(keeper);
+  const file = (await backupOf(keeper.db)).data;
 
   await keeper.run(addRound, {
     gameId,
@@ -58,7 +66,61 @@ test('it warns of nothing when the file holds all that is here', async () => {
   await keeper.settled({ A: 0, B: 10, C: 20 }, {}, { B: 'cash' });
   await keeper.run(moveFund, { id: 'w', kind: 'deposit', amount: 25_00, reason: 'Gift', date: 1 });
   await renderApp('/settings', keeper.db);
-  await choose(await backupOf(keeper));
+  await choose((await backupOf(keeper.db)).data);
   await told('No balance changes.');
   expect(screen.queryByTestId('preview-loss')).toBeNull();
+});
+
+test('of several books it names each, and gives in full those that lose anything', async () => {
+  const keeper = await scorekeeper();
+  const earlier = await readBook(keeper.db);
+  await keeper.settled({ A: 0, B: 10, C: 20 });
+  const now = await readBook(keeper.db);
+  const { shelf } = await renderApp('/settings', keeper.db);
+  const clubId = await act(() => addBook(shelf, 'Club', now));
+  await act(() => addBook(shelf, 'Family', now));
+  const covered = (id, name, book) => ({ cover: { id, name, isPutAway: false }, book });
+  await choose(
+    await writeBooks(1, [
+      covered(shelf.device.get().openId, null, now),
+      covered(clubId, 'Club', earlier),
+      covered('trip', 'Trip', now),
+    ]),
+  );
+
+  const [club, main, trip] = await allShown('preview-book');
+  expect(club).toHaveTextContent('ClubReplaces the book here');
+  expect(main).toHaveTextContent('Main bookReplaced, with nothing lost · 1 game');
+  expect(trip).toHaveTextContent('TripNew on this device · 1 game');
+  expect(await shown('preview-loss')).toHaveTextContent(/only here:\s1 game/);
+  await told('Your other book stays as it is.');
+  await confirmPreview('1 → 0');
+  expect((await act(() => shelf.books())).map(({ summary }) => summary.games)).toEqual([
+    1, 0, 1, 1,
+  ]);
+});
+
+test('a backup of release 1 can be added as a new book, which loses nothing', async () => {
+  const keeper = await scorekeeper();
+  await keeper.settled({ A: 0, B: 10, C: 20 });
+  const { shelf } = await renderApp('/settings', keeper.db);
+  await choose(KEPT);
+  await shown('preview-loss');
+  await press('import-add');
+  expect(screen.queryByTestId('preview-loss')).toBeNull();
+  await confirmPreview('0 → 20');
+  expect((await act(() => shelf.books())).map(({ summary }) => summary.players)).toEqual([3, 6]);
+});
+
+test('an export says which book it left out, and offers its rescue file', async () => {
+  const keeper = await scorekeeper();
+  await keeper.settled({ A: 0, B: 10, C: 20 });
+  const { shelf } = await renderApp('/settings', keeper.db);
+  await act(async () => addBook(shelf, 'Club', { ...(await readBook(keeper.db)), results: [] }));
+  await press('backup-export');
+  expect((await takeShared()).name).toMatch(/^rummy-backup-/);
+  await press('confirm');
+  expect(await shown('error')).toHaveTextContent(/^“Club” has a fault, so it is not in this file/);
+  await press('export-rescue');
+  expect((await takeShared()).name).toMatch(/^rummy-rescue-/);
 });

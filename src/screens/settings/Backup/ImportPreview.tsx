@@ -1,165 +1,122 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 
-import type { Loss, Missing } from '../../../domain/backup/loss';
-import { formatMoney } from '../../../domain/money/format';
-import type { Incoming } from '../../../state/backup/jobs';
-import { useMoney } from '../../../state/queries/settings';
-import { dateText, momentText } from '../../../text/dates';
+import type { Chosen, Incoming } from '../../../state/backup/jobs';
+import { bookName } from '../../../text/books';
+import { momentText } from '../../../text/dates';
+import { appI18n } from '../../../text/i18n';
 import { factLine } from '../../../text/lists';
-import { formatBalance } from '../../../text/money';
-import { Button } from '../../../ui/Button';
+import { Segmented } from '../../../ui/Choice';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
-import { Notice } from '../../../ui/Notice';
 import { Paper } from '../../../ui/Paper';
 import { RuledBox } from '../../../ui/Row';
-import { Inline, Stack } from '../../../ui/Stack';
+import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { BookChanges, changesAnything, type IncomingBook } from './BookChanges';
 
-const FIRST_BALANCES = 2;
-
-function lossText({ games, payments, others, changedGames }: Loss): string {
-  const line = ({ count, latest }: Missing, what: string) =>
-    count > 0 && factLine(what, t`latest ${{ date: dateText(latest).replaceAll(' ', '\u00a0') }}`);
-  const lost = [
-    line(games, plural({ games: games.count }, { one: '# game', other: '# games' })),
-    line(payments, plural({ payments: payments.count }, { one: '# payment', other: '# payments' })),
-    line(
-      others,
-      plural({ entries: others.count }, { one: '# other entry', other: '# other entries' }),
-    ),
-  ];
-  const changed =
-    changedGames > 0 &&
-    plural(changedGames, {
-      one: '# game goes back to how it stood then.',
-      other: '# games go back to how they stood then.',
-    });
-  return [lost.some(Boolean) && t`This removes what is only here:`, ...lost, changed]
-    .filter(Boolean)
-    .join('\n');
-}
-
-function Change({
-  name,
-  before,
-  after,
-  testID,
-}: Record<'name' | 'before' | 'after' | 'testID', string>) {
+function BookTitle({ book, isBrief }: { book: IncomingBook; isBrief?: boolean }) {
+  const { built, replaces, counts } = book;
+  const replaced = isBrief ? t`Replaced, with nothing lost` : t`Replaces the book here`;
   return (
-    <Inline wrap style={styles.change}>
-      <Text variant="caption">{name}</Text>
-      <Text variant="label" align="right" style={styles.figures} testID={testID}>
-        {before} → {after}
+    <Stack gap="none" testID="preview-book">
+      <Text variant="label">{bookName(appI18n, replaces ?? built)}</Text>
+      <Text variant="caption" tone="muted">
+        {factLine(
+          replaces ? replaced : t`New on this device`,
+          isBrief && plural({ games: counts.games }, { one: '# game', other: '# games' }),
+        )}
       </Text>
-    </Inline>
+    </Stack>
   );
 }
 
-function CountChanges({ backup: { loss, counts } }: { backup: Incoming }) {
-  const here = loss.countsHere;
-  const counted = [
-    ['players', t`Players`],
-    ['games', t`Games`],
-    ['payments', t`Payments`],
-  ] as const;
+/** Those that lose anything come first and in full. The rest get a line each. */
+function EachBook({ books }: { books: IncomingBook[] }) {
+  const inFull = books.length === 1 ? books : books.filter(changesAnything);
+  const inBrief = books.filter((book) => !inFull.includes(book));
   return (
-    <RuledBox>
-      <Inline wrap justify="space-between">
-        {counted.map(([collection, name]) => (
-          <Stack key={collection} gap="none">
-            <Text variant="caption">{name}</Text>
-            <Text
-              variant="label"
-              tone={counts[collection] < here[collection] ? 'loss' : undefined}
-              testID={`preview-${collection}`}
-            >
-              {here[collection]} → {counts[collection]}
-            </Text>
-          </Stack>
-        ))}
-      </Inline>
-    </RuledBox>
+    <>
+      {inFull.map((book) => (
+        <Stack key={book.built.id} gap="xs">
+          <BookTitle book={book} />
+          <BookChanges book={book} />
+        </Stack>
+      ))}
+      {inBrief.length > 0 && (
+        <Paper>
+          {inBrief.map((book) => (
+            <RuledBox key={book.built.id}>
+              <BookTitle isBrief book={book} />
+            </RuledBox>
+          ))}
+        </Paper>
+      )}
+    </>
   );
 }
 
-function BalanceChanges({ backup: { loss, currency } }: { backup: Incoming }) {
-  const money = useMoney();
-  const [shown, setShown] = useState(FIRST_BALANCES);
-  const { balances, fund } = loss;
-  const more = balances.length - shown;
-  const fundMoves = fund.before !== fund.after;
-  return (
-    <RuledBox>
-      <Stack gap="xs">
-        {fundMoves && (
-          <Change
-            name={t`Welfare fund`}
-            before={money.format(fund.before)}
-            after={formatMoney(fund.after, currency)}
-            testID="preview-fund"
-          />
-        )}
-        {balances.slice(0, shown).map(({ playerId, name, before, after }) => (
-          <Change
-            key={playerId}
-            name={name}
-            before={money.balance(before)}
-            after={formatBalance(after, currency)}
-            testID="preview-balance"
-          />
-        ))}
-        {balances.length === 0 && !fundMoves && (
-          <Text variant="caption">{t`No balance changes.`}</Text>
-        )}
-        {more > 0 && (
-          <Button
-            variant="quiet"
-            label={plural(more, { one: 'Show # more balance', other: 'Show # more balances' })}
-            testID="preview-more"
-            onPress={() => setShown(balances.length)}
-          />
-        )}
-      </Stack>
-    </RuledBox>
-  );
+function wording({ createdAt, isSafetyCopy }: Incoming, replacesAll: boolean) {
+  const moment = momentText(createdAt);
+  if (replacesAll) {
+    const message = isSafetyCopy
+      ? t`Everything goes back to the safety copy of ${moment}.`
+      : t`Everything goes back to the backup of ${moment}.`;
+    return { title: t`Replace all data?`, message };
+  }
+  const title = isSafetyCopy ? t`Restore this safety copy?` : t`Restore this backup?`;
+  return { title, message: t`Made ${moment}` };
 }
 
 interface Props {
   backup: Incoming;
-  isSafetyCopy: boolean;
-  onConfirm: () => void;
+  onConfirm: (chosen: Chosen) => void;
   onCancel: () => void;
 }
 
-export function ImportPreview({ backup, isSafetyCopy, ...answers }: Props) {
-  const moment = momentText(backup.createdAt);
+export function ImportPreview({ backup, onConfirm, onCancel }: Props) {
+  const [way, setWay] = useState<'replace' | 'add'>('replace');
+  const asNewBook = way === 'add';
+  const books = backup.books.map((book) => (asNewBook ? { ...book, replaces: undefined } : book));
+  const staying = backup.staying.length + Number(asNewBook);
+  const inUse = ({ replaces, loss }: IncomingBook) =>
+    replaces !== undefined && (!loss || replaces.summary.firstUse !== null);
+  const replacesAny = books.some(inUse);
+  const needsNames = !asNewBook && books.length + staying > 1;
+
   return (
     <ConfirmDialog
-      destructive
-      title={t`Replace all data?`}
-      message={
-        isSafetyCopy
-          ? t`Everything goes back to the safety copy of ${moment}.`
-          : t`Everything goes back to the backup of ${moment}.`
-      }
-      confirmLabel={t`Replace`}
-      {...answers}
+      {...wording(backup, replacesAny && staying === 0)}
+      destructive={replacesAny}
+      confirmLabel={replacesAny ? t`Replace` : t({ message: 'Restore', context: 'a safety copy' })}
+      onConfirm={() => onConfirm({ ...backup, asNewBook })}
+      onCancel={onCancel}
     >
-      <Notice kind="caution" message={lossText(backup.loss)} testID="preview-loss" />
-      <Paper>
-        <CountChanges backup={backup} />
-        <BalanceChanges backup={backup} />
-      </Paper>
-      <Text variant="caption" tone="muted">
-        {t`What is here now is kept as a safety copy.`}
-      </Text>
+      {backup.isUnnamed && backup.books.some(inUse) && (
+        <Segmented
+          label={t`Where it goes`}
+          options={[
+            { value: 'replace', label: t`Into this book` },
+            { value: 'add', label: t`As a new book` },
+          ]}
+          value={way}
+          onChange={setWay}
+          testIDPrefix="import"
+        />
+      )}
+      {needsNames ? <EachBook books={books} /> : <BookChanges book={books[0]!} />}
+      {staying > 0 && (
+        <Text variant="caption" tone="muted" testID="preview-staying">
+          {plural(staying, {
+            one: 'Your other book stays as it is.',
+            other: 'Your # other books stay as they are.',
+          })}
+        </Text>
+      )}
+      {replacesAny && (
+        <Text variant="caption" tone="muted">
+          {t`What is here now is kept as a safety copy.`}
+        </Text>
+      )}
     </ConfirmDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  change: { rowGap: 0 },
-  figures: { marginLeft: 'auto', flexShrink: 1 },
-});

@@ -13,7 +13,9 @@ const TITLES = {
   exporting: msg`Making the backup`,
   checking: msg`Checking the backup`,
   importing: msg`Restoring your data`,
+  adding: msg`Importing results`,
   merging: msg`Merging the players`,
+  deletingBook: msg`Deleting the book`,
   deleting: msg`Deleting all data`,
 };
 

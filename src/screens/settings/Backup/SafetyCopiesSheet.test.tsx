@@ -9,22 +9,25 @@ import {
   choose,
   confirmPreview,
   copiesOnDisk,
+  failAdoption,
   KEPT,
+  openBook,
+  openDb,
   press,
   shown,
   takeShared,
   told,
 } from '../../../../test/phoneFiles';
 
-import { inRecordingOrder } from '../../../../test/backups';
-import { driverOf, failNextCommit } from '../../../../test/database';
-import { valueOf } from '../../../../test/play';
+import { backupOf } from '../../../../test/backups';
+import { driverOf } from '../../../../test/database';
 import { renderApp } from '../../../../test/renderApp';
 import { scorekeeper } from '../../../../test/scorekeeper';
 import { disk, ROOT } from '../../../../test/setup/expo-file-system';
-import { makeBackup } from '../../../actions/backup/export';
+import { shelfOf } from '../../../../test/shelf';
 import { listCopies, openCopy, storeCopy } from '../../../actions/backup/safetyCopies';
 import { readBook } from '../../../db/bulk';
+import { backUp, sourceOf } from '../../../db/bulkBackup';
 import { readBackupMark } from '../../../db/queries/backupMark';
 import { writeCopyFile } from '../../../platform/safetyCopies';
 
@@ -36,9 +39,6 @@ async function openSettings() {
   await renderApp('/settings', keeper.db);
   return keeper.db;
 }
-
-const backupOf = async (db) =>
-  valueOf(await makeBackup({ db, now: () => MARCH_3 }, () => undefined));
 
 async function listed(testID = 'restore-safety-copy') {
   await press('safety-copies');
@@ -62,9 +62,9 @@ test('after a run of wrong imports the real book is listed, exports and restores
 
   fireEvent.press((await listed()).at(-1));
   await confirmPreview('20 → 1', 'Safety copy restored');
-  expect(await readBook(db)).toEqual(real);
+  expect(await openBook()).toEqual(real);
   // The wrong file was no backup of it: three players, a game, a round, a settlement and a payment.
-  const { at, changes, savedChanges } = await readBackupMark(db);
+  const { at, changes, savedChanges } = await readBackupMark(openDb());
   expect([at, changes - savedChanges]).toEqual([null, 7]);
 });
 
@@ -77,7 +77,7 @@ test('the copy that release 1 kept is listed and restores, unless it is of nothi
   expect(copies[0]).toHaveTextContent(/^3 Mar 2024, 9:05.pm20 games · \d+ players/);
   fireEvent.press(copies[0]);
   await confirmPreview('0 → 20', 'Safety copy restored');
-  expect(inRecordingOrder(await readBook(db))).toEqual(await bookIn(KEPT));
+  expect(await openBook()).toEqual(await bookIn(KEPT));
 });
 
 test('a half-written copy is never listed, and goes when the next is stored', async () => {
@@ -112,7 +112,8 @@ test('a copy of a book with a fault leaves only as a rescue file', async () => {
 
 test('a restore that fails still has its source, though that was next to be thinned', async () => {
   const db = await openSettings();
-  const made = await backupOf(db);
+  const [cover] = (await shelfOf(db)).device.get().books;
+  const made = await backUp([sourceOf(db.connection, cover)], MARCH_3, () => undefined);
   await choose(KEPT);
   await confirmPreview('1 → 20');
   for (let run = 0; run < 4; run += 1) {
@@ -121,7 +122,7 @@ test('a restore that fails still has its source, though that was next to be thin
   const source = (await listCopies())[2];
   fireEvent.press((await listed())[2]);
   await shown('preview-games');
-  failNextCommit(db);
+  failAdoption();
   await press('confirm');
   await shown('error');
   expect(await act(listCopies)).toContainEqual(source);

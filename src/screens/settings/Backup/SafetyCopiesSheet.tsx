@@ -12,7 +12,9 @@ import {
   type SafetyCopy,
 } from '../../../domain/safetyCopies/copy';
 import { useSafetyCopies } from '../../../state/backup/files';
-import { exportCopy } from '../../../state/backup/jobs';
+import { exportCopy, type DescribedCopy } from '../../../state/backup/jobs';
+import { useBooks, useOpenBookId } from '../../../state/session/device';
+import { bookName } from '../../../text/books';
 import { momentText } from '../../../text/dates';
 import { appI18n } from '../../../text/i18n';
 import { factLine } from '../../../text/lists';
@@ -29,6 +31,7 @@ const REASONS: Record<CopyReason, MessageDescriptor> = {
   import: msg`Before an import`,
   restore: msg`Before a restore`,
   merge: msg`Before merging players`,
+  deletion: msg`Before the book was deleted`,
   upgrade: msg`Before an app update`,
   daily: msg`Daily copy`,
 };
@@ -41,13 +44,14 @@ const contentsText = ({ games, players, payments }: Contents) =>
   );
 
 interface RowProps {
-  copy: SafetyCopy;
+  copy: DescribedCopy;
+  namesBook: boolean;
   onRestore?: () => void;
   onExport: () => void;
 }
 
-function CopyRow({ copy, onRestore, onExport }: RowProps) {
-  const { createdAt, contents, reason, passesAudit } = copy;
+function CopyRow({ copy, namesBook, onRestore, onExport }: RowProps) {
+  const { createdAt, contents, reason, passesAudit, cover } = copy;
   const moment = momentText(createdAt);
   return (
     <Row
@@ -56,6 +60,7 @@ function CopyRow({ copy, onRestore, onExport }: RowProps) {
       titleTone={passesAudit ? undefined : 'caution'}
       subtitle={
         <>
+          {namesBook && cover && <Text variant="label">{bookName(appI18n, cover)}</Text>}
           {contents && <Text variant="caption">{contentsText(contents)}</Text>}
           <Text variant="caption" tone="muted">
             {factLine(
@@ -81,6 +86,8 @@ function CopyRow({ copy, onRestore, onExport }: RowProps) {
 }
 
 interface Props {
+  /** Leaves out the copies of the device's other books. */
+  forOpenBook?: boolean;
   /** Without it, copies can only be exported. */
   onRestore?: (copy: SafetyCopy) => void;
   /** Also called as a copy is chosen: iOS would draw this sheet over its own. */
@@ -88,8 +95,15 @@ interface Props {
 }
 
 /** It reads no database, so the screen for a damaged one shows it too. */
-export function SafetyCopiesSheet({ onRestore, onClose }: Props) {
-  const { data: copies, error, refetch } = useSafetyCopies();
+export function SafetyCopiesSheet({ forOpenBook, onRestore, onClose }: Props) {
+  const { data, error, refetch } = useSafetyCopies();
+  const openId = useOpenBookId();
+  const others = useBooks().filter(({ id }) => id !== openId);
+  const copies = data?.filter(
+    ({ bookId }) => !forOpenBook || !others.some(({ id }) => id === bookId),
+  );
+  const namesBook =
+    others.length > 0 || !!copies?.some(({ cover }) => cover && cover.id !== openId);
   const megabytes = COPIES_MAX_BYTES / 2 ** 20;
 
   function choose(deed: (copy: SafetyCopy) => void, copy: SafetyCopy) {
@@ -121,6 +135,7 @@ export function SafetyCopiesSheet({ onRestore, onClose }: Props) {
             <CopyRow
               key={copy.name}
               copy={copy}
+              namesBook={namesBook}
               onRestore={onRestore && (() => choose(onRestore, copy))}
               onExport={() => choose(exportCopy, copy)}
             />
@@ -128,7 +143,7 @@ export function SafetyCopiesSheet({ onRestore, onClose }: Props) {
         </Paper>
       )}
       <Text variant="caption" tone="muted">
-        {t`The app copies your books before each import, restore and update, and once a day when they have changed. Older copies are thinned out to stay under ${megabytes} MB. They are lost with this device, so keep a backup too.`}
+        {t`The app copies a book before each import, restore, deletion and update, and once a day when it has changed. Older copies are thinned out to stay under ${megabytes} MB. They are lost with this device, so keep a backup too.`}
       </Text>
     </Sheet>
   );

@@ -2,11 +2,18 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import type { SafetyCopy } from '../../../domain/safetyCopies/copy';
-import { checkBackup, importBackup, pickBackup, type Incoming } from '../../../state/backup/jobs';
+import {
+  checkBackup,
+  declineBackup,
+  importBackup,
+  pickBackup,
+  type Chosen,
+  type Incoming,
+} from '../../../state/backup/jobs';
 import { hideToast, showToast } from '../../../ui/toast';
 import { ImportPreview } from './ImportPreview';
 
-export async function replaceBookWith(backup: Incoming): Promise<void> {
+export async function replaceBookWith(backup: Chosen): Promise<void> {
   const done = await importBackup(backup);
   if (done?.ok) showToast(backup.isSafetyCopy ? t`Safety copy restored` : t`Backup restored`);
 }
@@ -27,12 +34,14 @@ export function useRestore() {
     preview: incoming && (
       <ImportPreview
         backup={incoming}
-        isSafetyCopy={incoming.isSafetyCopy}
-        onConfirm={() => {
+        onConfirm={(chosen) => {
           setIncoming(null);
-          void replaceBookWith(incoming);
+          void replaceBookWith(chosen);
         }}
-        onCancel={() => setIncoming(null)}
+        onCancel={() => {
+          setIncoming(null);
+          void declineBackup();
+        }}
       />
     ),
   };

@@ -129,6 +129,7 @@ export function StorageProblemScreen({ problem, onRetry }: Props) {
       {name !== null && problem !== 'blocked' && <OtherBooks />}
       {showsCopies && (
         <SafetyCopiesSheet
+          forOpenBook
           onRestore={isDamaged ? (copy) => setNewBook({ copy }) : undefined}
           onClose={() => setShowsCopies(false)}
         />

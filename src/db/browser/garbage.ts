@@ -1,0 +1,21 @@
+const COLLECT_EVERY_BYTES = 4 * 2 ** 20;
+/** Growth outside its heap at which V8 begins a full collection. */
+const PROMPT_BYTES = 64 * 2 ** 20;
+
+let uncollected = 0;
+
+/**
+ * Text that crosses between the page and SQLite's worker leaves a copy on each side, outside the
+ * heap. The engine does not count these, and only a full collection frees them, so a long job would
+ * pile up the whole book twice. A large buffer brings one on, and takes no memory while untouched.
+ */
+export function noteTraffic(bytes: number): void {
+  uncollected += bytes;
+  if (uncollected < COLLECT_EVERY_BYTES) return;
+  uncollected = 0;
+  try {
+    new ArrayBuffer(PROMPT_BYTES);
+  } catch {
+    // An engine collects before it gives up.
+  }
+}
