@@ -165,7 +165,7 @@ test('a step can work across collections and the whole book, for a database and 
 test('a book that fails its audit still opens, with every record', async () => {
   plant(RELEASE_1, `delete from games where id = (select gameId from rounds limit 1)`);
   const { book, copies } = await upgraded();
-  expect(copies[0].problem.problem.cause.code).toBe('missingReference');
+  expect(copies[0].books[0].problem.problem.cause.code).toBe('missingReference');
   expect(byId(book).rounds).toEqual((await bookIn(BACKUP)).rounds);
 });
 
