@@ -48,7 +48,7 @@ function Standing({ game, seat, across }: { game: Game; seat: Seat; across: numb
       <SeatName playerId={seat.playerId} letters={36 / across} variant="caption" tone="muted" />
       <Inline wrap gap="xs" align="baseline">
         <Text
-          variant="figureLarge"
+          variant={across > 3 ? 'figure' : 'figureLarge'}
           maxFontSizeMultiplier={1.3}
           tone={seat.status === 'in' ? 'text' : 'muted'}
         >
@@ -71,7 +71,7 @@ export function LatestGame({ log }: { log: GameLog }) {
   const { currency } = useMoney();
   const seats = byBestTotal(log);
   const progress = game.state === 'ended' ? t`Ended` : t`In play`;
-  const across = seats.length === 2 || seats.length === 4 ? 2 : 3;
+  const across = Math.min(4, Math.ceil(seats.length / (seats.length > 3 ? 2 : 1)));
   return (
     <FeltPanel>
       <Inline gap="md">
@@ -124,7 +124,7 @@ export function OtherGames({ logs, older = 0 }: { logs: readonly GameLog[]; olde
 const styles = StyleSheet.create((theme) => ({
   standings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginRight: -theme.space.sm },
   standing: (across: number) => ({
-    width: across === 2 ? '50%' : '33.3%',
+    width: `${99.9 / across}%`,
     paddingRight: theme.space.sm,
   }),
 }));

@@ -11,9 +11,8 @@ import { useShort } from '../../../ui/useShort';
 import { SeatName } from '../../shared/SeatName';
 import { MARGIN } from './RoundRow';
 
-const NAME_SIZE = { narrow: 14, wide: 18 };
-/** From this width, a column has room for larger names. */
-const WIDE_COLUMN = 100;
+/** The size of names and notes in a column of this width. */
+export const smallTypeIn = (column: number) => (column < 100 ? 14 : 18);
 
 interface NameProps {
   playerId: string;
@@ -23,7 +22,7 @@ interface NameProps {
 }
 
 export const ColumnName = memo(function ColumnName({ playerId, column, isIn }: NameProps) {
-  const size = column < WIDE_COLUMN ? NAME_SIZE.narrow : NAME_SIZE.wide;
+  const size = smallTypeIn(column);
   return (
     <SeatName
       playerId={playerId}

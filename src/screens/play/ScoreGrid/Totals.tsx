@@ -10,12 +10,12 @@ import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
 import { usePlayerColor } from '../../../ui/AtTable';
 import { FeltPanel } from '../../../ui/FeltPanel';
-import { DIGIT_EM, LETTER_EM } from '../../../ui/font';
+import { DIGIT_EM } from '../../../ui/font';
 import { Text } from '../../../ui/Text';
 import { longestWord } from '../../../ui/textWidth';
 import { netTone, type Tone } from '../../../ui/tone';
 import { useShort } from '../../../ui/useShort';
-import { ColumnName } from './Names';
+import { ColumnName, smallTypeIn } from './Names';
 import { MARGIN } from './RoundRow';
 import { seatNote } from './words';
 
@@ -79,8 +79,8 @@ const Total = memo(function Total({ playerId, place, total, isIn, note, ...look 
   const name = useNameOf()(playerId);
   const color = usePlayerColor(playerId);
   // An amount cannot wrap, so its type gives way.
-  const fittingSize = look.column / (longestWord(note) * LETTER_EM);
-  const noteSize = Math.max(10, Math.min(look.column > 80 ? 17 : 14, Math.floor(fittingSize)));
+  const fittingSize = look.column / (longestWord(note) * DIGIT_EM);
+  const noteSize = Math.max(10, Math.min(smallTypeIn(look.column), Math.floor(fittingSize)));
   return (
     <View
       accessible
@@ -105,7 +105,7 @@ const Total = memo(function Total({ playerId, place, total, isIn, note, ...look 
         variant="figureSmall"
         tone={look.tone}
         align="center"
-        maxFontSizeMultiplier={Math.max(1, Math.min(1.3, fittingSize / noteSize))}
+        maxFontSizeMultiplier={Math.max(1, Math.min(1.2, fittingSize / noteSize))}
         style={styles.type(noteSize)}
         testID={`status-${place}`}
       >

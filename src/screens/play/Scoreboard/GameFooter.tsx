@@ -17,6 +17,7 @@ import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
+import { useCramped } from '../../../ui/useCramped';
 import { useShort } from '../../../ui/useShort';
 import { useAppNavigation } from '../../routes';
 import { useRefusalText } from '../../shared/useRefusalText';
@@ -49,7 +50,13 @@ export function GameFooter({ log, onOpen }: Props) {
               testID="choose-dealer"
               onPress={() => onOpen('next-dealer')}
             >
-              <Text variant="label" tone="muted" maxFontSizeMultiplier={1.2} testID="table-talk">
+              <Text
+                variant="label"
+                tone="muted"
+                numberOfLines={isShort ? 3 : undefined}
+                maxFontSizeMultiplier={1.2}
+                testID="table-talk"
+              >
                 {tableTalk(log, nameOf)}
               </Text>
             </Touchable>
@@ -148,6 +155,7 @@ const PlayButtons = memo(function PlayButtons({
 });
 
 function AddRoundButton({ gameId, isAside }: { gameId: string; isAside?: boolean }) {
+  const isCramped = useCramped();
   const navigation = useAppNavigation();
   return (
     <Button
@@ -155,7 +163,7 @@ function AddRoundButton({ gameId, isAside }: { gameId: string; isAside?: boolean
       small={isAside}
       variant={isAside ? 'quiet' : 'primary'}
       label={useDraft(gameId) ? t`Continue round` : t`Add round`}
-      icon={Plus}
+      icon={isCramped ? undefined : Plus}
       testID="add-round"
       onPress={() => navigation.navigate('AddRound', { gameId })}
     />

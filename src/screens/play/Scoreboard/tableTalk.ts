@@ -25,18 +25,27 @@ function reentryTalk(log: GameLog, nameOf: NameOf): string {
   });
 }
 
+/** More names than this would crowd out the rounds, and their totals are marked anyway. */
+const MOST_NAMED = 3;
+
+function mustPlayTalk(players: string[]): string {
+  const count = players.length;
+  const names = listOf(players);
+  return count > MOST_NAMED
+    ? plural(count, { one: '# player must play', other: '# players must play' })
+    : plural(count, { one: `${names} must play`, other: `${names} must play` });
+}
+
 /** Answers what the table asks between rounds. */
 export function tableTalk(log: GameLog, nameOf: NameOf): string {
   const { game } = log;
   const { table } = replay(log);
   const dealerId = dealerOf(game, table);
   const mustPlay = table.seats.filter((seat) => isAtRisk(game, seat));
-  const count = mustPlay.length;
-  const names = listOf(mustPlay.map((seat) => nameOf(seat.playerId)));
   return factLine(
     dealText(game, table.roundsPlayed + 1),
     dealerId && t`${{ name: nameOf(dealerId) }} deals`,
-    count > 0 && plural(count, { one: `${names} must play`, other: `${names} must play` }),
+    mustPlay.length > 0 && mustPlayTalk(mustPlay.map((seat) => nameOf(seat.playerId))),
     allows(game, 'reentry') && table.roundsPlayed > 0 && reentryTalk(log, nameOf),
   );
 }

@@ -9,7 +9,7 @@ import { SeatName } from '../../shared/SeatName';
 import { RANK_GAP, type Layout } from './layout';
 
 /** The rest is as large as the screen allows already, so only the details follow large text. */
-const LARGE_DETAILS = 24;
+const LARGE_DETAILS = 20;
 
 export interface PlaceWords {
   /** What they are ranked by. */

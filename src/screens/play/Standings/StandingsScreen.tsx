@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -12,8 +12,9 @@ import type { Game } from '../../../domain/records/game';
 import { useKeepAwake } from '../../../state/feel';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney, type Money } from '../../../state/queries/settings';
+import { roundsText } from '../../../text/counts';
 import { playTitle } from '../../../text/gameTypes';
-import { factLine } from '../../../text/lists';
+import { unbrokenFacts } from '../../../text/lists';
 import { standingsText } from '../../../text/reports/games';
 import { totalText } from '../../../text/rules';
 import { FeltPanel } from '../../../ui/FeltPanel';
@@ -48,7 +49,7 @@ function wordsFor(game: Game, standing: Standing, money: Money): PlaceWords {
     const text = net === undefined ? signed(gain) : money.net(net);
     return {
       figure: { text, tone: netTone(gain), testID: `status-${seat}` },
-      details: { text: factLine(note, totalText(game, total)), tone },
+      details: { text: unbrokenFacts(note, totalText(game, total)), tone },
     };
   }
   const amount = money.format(investedBy(game.rules, standing));
@@ -58,7 +59,7 @@ function wordsFor(game: Game, standing: Standing, money: Money): PlaceWords {
       tone: standing.status === 'in' ? 'text' : 'muted',
       testID: `total-${seat}`,
     },
-    details: { text: factLine(note, !isFriendly(game) && t`put in ${amount}`), tone },
+    details: { text: unbrokenFacts(note, !isFriendly(game) && t`put in ${amount}`), tone },
   };
 }
 
@@ -85,18 +86,13 @@ function Standings({ log }: { log: GameLog }) {
   const columns = Array.from({ length: layout.columns }, (_, column) =>
     places.slice(column * layout.rows, (column + 1) * layout.rows),
   );
-  const count = log.rounds.length;
 
   return (
     <Screen
       wide
       bleed
-      title={
-        count === 0
-          ? t`Standings`
-          : plural(count, { one: 'Standings after # round', other: 'Standings after # rounds' })
-      }
-      subtitle={factLine(playTitle(game), potText(log, money))}
+      title={t`Standings`}
+      subtitle={unbrokenFacts(playTitle(game), roundsText(log.rounds.length), potText(log, money))}
       actions={
         !isCopy(game) && (
           <ShareButton
