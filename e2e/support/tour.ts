@@ -44,6 +44,7 @@ export const TOUR = Object.entries({
   '/premium': 'plan-year',
   '/settings': 'backup-export',
   '/help': 'help-score',
+  '/books': 'book',
 }).map(([address, testID]) => ({ address, testID }));
 
 export const plantTour = (page: Page) => plantBook(page, BOOK);
@@ -55,6 +56,7 @@ export async function visit(page: Page, { address, testID }: (typeof TOUR)[numbe
 
 /** What the scorekeeper typed into the tour's book. */
 export const TYPED = [
+  'Goa',
   ...[...BOOK.players, ...BOOK.groups].map(({ name }) => name),
   ...[...BOOK.welfareEntries, ...BOOK.expenses].map(({ reason }) => reason),
 ];
@@ -63,7 +65,8 @@ const [game, player] = [`/game/${inPlay.id}`, `/players/${settled.playerIds[0]}`
 
 /**
  * Walks into the sheets, dialogs, menus, refusals and shared messages. Each is an address and then
- * handles to tap in turn, of which the last is only waited for. Some write, so their order matters.
+ * handles to tap in turn, or to fill with what follows a `=`. The last is only waited for. Some write,
+ * so their order matters.
  */
 const DETOURS = {
   play: [
@@ -109,6 +112,15 @@ const DETOURS = {
     '/premium legal-0 close-sheet legal-1 close-sheet buy premium-until',
     '/stats share-picture close-sheet standing rival',
   ],
+  books: [
+    '/books new-book confirm error',
+    '/books new-book book-name=Goa currency=$ confirm other-book-game add-round',
+    `${game} menu move-game other-currency`,
+    '/books book-menu rename-book close-sheet book-menu delete-book book-contents',
+    '/books book-menu put-away put-away-book switch-book',
+    '/settings edit-currency currency=$ save-setting edit-cash-box-pay-to save-setting',
+    '/ledger/settle-up share-transfers pay-to-0 remind-transfer transfer-0',
+  ],
 };
 
 const IN_A_NEW_BOOK = [
@@ -137,12 +149,13 @@ export async function walkLeg(page: Page, walks: string[], look: (place: string)
   if (walks !== IN_A_NEW_BOOK) await plantTour(page);
   for (const [address, ...handles] of walks.map((steps) => steps.split(' '))) {
     await page.goto(address);
-    for (const [step, handle] of handles.entries()) {
+    for (const [step, [handle, text]] of handles.map((one) => one.split('=')).entries()) {
       const place = [address, ...handles.slice(0, step)].join(' ');
       const next = at(page, handle).first();
       await expect(next, `${handle} after ${place}`).toBeVisible();
       await look(place);
-      if (step < handles.length - 1) await next.click();
+      if (text) await next.fill(text);
+      else if (step < handles.length - 1) await next.click();
     }
   }
 }

@@ -171,7 +171,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   titles: { flex: 1, paddingHorizontal: theme.space.xs },
   titlesAlone: { paddingLeft: 10 },
-  labelled: { marginTop: -6, marginBottom: -theme.space.xs },
+  labelled: { marginVertical: -2 },
   chooser: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { createContext, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { BookLabel, InBook } from './BookLabel';
 import { DiscardDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -34,11 +35,14 @@ export function Sheet({ visible = true, ...props }: Props) {
 
 function OpenSheet({ title, subtitle, onClose, dirty, footer, children, testID }: Props) {
   const [asking, setAsking] = useState(false);
+  // Only a sheet with a button to commit can take money.
+  const isLabelled = use(InBook) !== null && Boolean(footer);
   const close = () => (dirty ? setAsking(true) : onClose());
   return (
     <Overlay label={title} centred={useWide()} maxWidth={520} onClose={close} testID={testID}>
       <View style={styles.header}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, isLabelled && styles.labelled]}>
+          {isLabelled && <BookLabel />}
           <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
@@ -70,6 +74,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingRight: 6,
   },
   titles: { flex: 1, paddingTop: 6 },
+  labelled: { paddingTop: 0, marginVertical: -2 },
   scroll: { flexGrow: 0 },
   body: {
     gap: theme.space.lg,

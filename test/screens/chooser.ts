@@ -4,11 +4,13 @@ import { ERRANDS, type Scene } from './errands';
 import { textFor } from './typing';
 import { controlsAt, type Item, nameOfItem } from './view';
 
-export type Step =
+/** After a hurried step, SQLite's answers go on waiting. */
+export type Step = { isHurried?: boolean } & (
   | { gesture: keyof typeof TAPS; item: Item }
   | { gesture: 'type'; item: Item; text: string; submits: boolean }
   | { gesture: 'open'; address: string }
-  | { gesture: 'back' | 'forward' | 'reload' | 'wait' };
+  | { gesture: 'back' | 'forward' | 'reload' | 'wait' | 'linger' }
+);
 
 const TAPS = { tap: 62, doubleTap: 18, tapAndWatch: 19, tapThenBack: 1 };
 const WHIMS = { use: 86, back: 8, forward: 2, wait: 2, reload: 1, open: 1 };
@@ -49,6 +51,7 @@ export function* chooseSteps(scene: Scene, coverage: Coverage, steers: boolean):
   }
 
   function whim(): Step {
+    if (scene.view.isWaiting) return { gesture: 'linger' };
     const gesture = weighted(dice, Object.entries(WHIMS));
     if (gesture === 'open') return { gesture, address: dice.pick(['/nowhere', ...addresses]) };
     if (gesture !== 'use') return { gesture };
@@ -63,6 +66,10 @@ export function* chooseSteps(scene: Scene, coverage: Coverage, steers: boolean):
   }
 
   function stepFor(wish: string): Step | undefined {
+    if (wish.startsWith('^')) {
+      const step = stepFor(wish.slice(1));
+      return step && { ...step, gesture: 'tap', isHurried: true };
+    }
     if (wish.startsWith('!')) return { gesture: wish.slice(1) };
     if (wish.startsWith('/')) return { gesture: 'open', address: wish };
     const [target, text] = wish.replace(/\?$/, '').split('=');
@@ -75,7 +82,9 @@ export function* chooseSteps(scene: Scene, coverage: Coverage, steers: boolean):
     for (const wishes of errand(scene)) {
       for (const wish of wishes.split(' ')) {
         if (dice.chance(percentWhims)) yield whim();
-        const step = stepFor(wish);
+        let step;
+        while (!(step = stepFor(wish)) && scene.view.isWaiting)
+          yield { gesture: 'linger', isHurried: true };
         if (step) yield step;
         else if (!wish.endsWith('?')) return;
       }

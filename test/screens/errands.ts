@@ -10,6 +10,7 @@ export interface Scene {
 /**
  * Yields wishes, separated by spaces: a target for `controlsAt`, with `=text` for what to type and `?`
  * if it may be absent; an address; or a gesture after a `!`. It is dropped when one cannot be met.
+ * A `^` marks a tap after which the next does not wait for SQLite.
  */
 type Errand = (scene: Scene) => Generator<string>;
 
@@ -204,6 +205,24 @@ function* newcomer(scene: Scene) {
   yield `new-player-name=${name} player-row~${name} edit-player`;
 }
 
+const books = on('Books', 'leave-sample?', function* (scene) {
+  yield shows(scene, 'switch-book') ? 'switch-book' : 'open-settings open-books';
+});
+const newBook = inTurn(books, 'new-book book-name currency players-from-.*? confirm');
+const amongBooks = reaching('switch-book', home, reaching('switch-book', newBook));
+const inCurrency = (symbol: string, row: string) =>
+  inTurn(settings, reaching(row, `edit-currency currency=${symbol} save-setting`));
+const withoutUpi = inCurrency('$', 'edit-cash-box-pay-to');
+
+/** Leaves for another book while a draft or a round is still on its way to the disk. */
+const switchInHaste = inTurn(
+  amongBooks,
+  scoreboard,
+  oneOf('add-round ^drop-\\d ^full-\\d ^back ^back', 'undo ^confirm ^back'),
+  oneOf('^other-book-game', '^switch-book ^book'),
+  '!linger',
+);
+
 /**
  * What a scorekeeper sets out to do, and how often. Chance alone would seldom finish a game. One that
  * is named after screens or actions is favoured until they have been reached. Each comes after those
@@ -324,8 +343,24 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   Paywall: [1, inTurn(settings, 'premium-status buy')],
   setTheme: [1, inTurn(settings, 'theme-.*')],
   setCurrency: [1, inTurn(settings, 'edit-currency currency save-setting')],
-  setCashBoxUpiId: [1, inTurn(settings, 'edit-cash-box-upi cash-box-upi save-setting')],
   Help: [0.5, inTurn(settings, 'open-help help-.*')],
+  setCashBoxUpiId: [
+    1,
+    inTurn(inCurrency('₹', 'edit-cash-box-upi'), 'edit-cash-box-upi cash-box-upi save-setting'),
+  ],
+  setCashBoxPayTo: [0.5, inTurn(withoutUpi, 'edit-cash-box-pay-to cash-box-pay-to save-setting')],
+  remindOfTransfer: [
+    0.5,
+    inTurn(withoutUpi, indebted, 'open-ledger settle-up pay-to-\\d+ payee-pay-to remind-transfer'),
+  ],
+  createBook: [1, newBook],
+  moveGame: [2, inTurn(amongBooks, scoreboard, 'menu move-game move-to confirm')],
+  switchInHaste: [4, switchInHaste],
+  switchBook: [3, inTurn(books, 'book')],
+  renameBook: [0.5, inTurn(books, 'book-menu rename-book book-name confirm')],
+  putBookAway: [0.5, inTurn(books, 'book-menu bring-back|put-away')],
+  exportBook: [0.5, inTurn(books, 'book-menu export-book confirm?')],
+  deleteBook: [0.5, inTurn(newBook, books, 'book-menu delete-book confirm')],
   setDefaultRules: [1, inTurn(settings, 'defaults-.* rule-middle.*=50 round-to-.* save-defaults')],
   'packBooks importBackup': [1, inTurn(settings, 'backup-export confirm? backup-import confirm')],
   keepDailyCopy: [0, inTurn('!wait')],

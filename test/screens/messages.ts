@@ -1,6 +1,6 @@
 import { agrees, atTheClose, type Comparison, nightOn, previewOn } from './figures';
 import { type Reckoning, sum } from './reckoning';
-import type { View } from './view';
+import { itemsAt, type View } from './view';
 
 /** The lines of the form "Name: figure". */
 const tallies = (text: string, r: Reckoning) =>
@@ -35,6 +35,12 @@ function standingIn(text: string, r: Reckoning, of = 'book'): Comparison[] {
 /** By the testID of the button that shares. */
 const MESSAGES: Record<string, (text: string, r: Reckoning, view: View) => Comparison[]> = {
   remind: (text, r, { params }) => [[r.amountsIn(text)[0], r.balanceOf(params.playerId)]],
+  'remind-transfer': (text, r, view) => [
+    [
+      r.amountsIn(text)[0],
+      ...itemsAt(view, 'transfer-\\d+').flatMap(({ texts }) => r.amountsIn(texts.join(' '))),
+    ],
+  ],
   'share-dues'(text, r) {
     const lines = text.split('\n').filter((line) => r.amountsIn(line).length > 0);
     return [

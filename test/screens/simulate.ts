@@ -1,7 +1,7 @@
-import { IN_MEMORY } from '../../src/db/fileNames';
 import { audit } from '../../src/domain/audit/audit';
 import type { Book } from '../../src/domain/records/collections';
 import { dice } from '../../src/domain/sample/dice';
+import { checkBooks, fileOn, withoutBook } from './books';
 import { chooseSteps, type Step } from './chooser';
 import { type Coverage, neverReached, nothingReached } from './coverage';
 import { checkFigures, checkForeseen } from './figures';
@@ -48,7 +48,7 @@ class Simulation {
   view: Awaited<ReturnType<Driver['lookAfter']>>;
   coverage: Coverage = {};
   readonly dice;
-  private readonly mirror = new Mirror();
+  readonly mirror = new Mirror();
   /** What showed as a write landed. It may stay until the app says that the write is done. */
   private unacknowledged?: string;
   private tapped?: { name: string; view: View };
@@ -63,7 +63,9 @@ class Simulation {
 
   async take(step: Step) {
     await this[step.gesture](step);
+    if (step.isHurried) return this.look({ ms: BETWEEN_STEPS_MS, answers: 0 });
     await this.look({ ms: BETWEEN_STEPS_MS, answers: ALL });
+    checkBooks(this.view, this.mirror);
     if (this.inReach('.*').length === 0) throw new Error('Nothing on screen can be tapped.');
     this.reach(this.view.route);
   }
@@ -72,6 +74,7 @@ class Simulation {
   reload = () => this.driver.open();
   forward = () => this.driver.forward?.();
   type = ({ item, text, submits }) => this.driver.type(item, text, submits);
+  linger = () => this.look({ ms: 1, answers: 1 });
   wait = () => this.look({ ms: this.dice.pick([10_000, HOUR_MS, 20 * HOUR_MS]), answers: ALL });
 
   async back() {
@@ -152,15 +155,16 @@ class Simulation {
     if (kind === 'accepted') this.reach(action);
     if (kind === 'accepted' && PREVIEWED.test(action))
       checkForeseen(this.tapped.view, this.reckoning());
-    if (kind === 'shared') checkMessage(this.tapped.name, text, this.tapped.view, this.reckoning());
+    if (kind === 'shared')
+      checkMessage(
+        this.tapped.name,
+        withoutBook(text, this.tapped.view),
+        this.tapped.view,
+        this.reckoning(),
+      );
   }
 
-  private reckoning() {
-    const isSample = itemsAt(this.view, 'leave-sample').length > 0;
-    const { books, openId } = this.mirror.device();
-    const { file } = books.find(({ id }) => id === openId);
-    return reckon(this.mirror.bookIn(isSample ? IN_MEMORY : file));
-  }
+  private reckoning = () => reckon(this.mirror.bookIn(fileOn(this.view, this.mirror)));
 
   private inReach = (pattern: string) => controlsAt(this.view, pattern);
 
@@ -210,8 +214,11 @@ export async function simulateScreens(driver: Driver, run: Run): Promise<Coverag
       onStep?.(report(FROZEN));
       await simulation.take(step);
     }
-    const problem = audit(await driver.readBook());
-    if (problem) throw new Error(`The book fails its audit: ${JSON.stringify(problem)}`);
+    await simulation.take({ gesture: 'linger' });
+    const { mirror } = simulation;
+    const books = mirror.device().books.map(({ file }) => mirror.bookIn(file));
+    const problem = [await driver.readBook(), ...books].map((book) => audit(book)).find(Boolean);
+    if (problem) throw new Error(`A book fails its audit: ${JSON.stringify(problem)}`);
     return coverage;
   } catch (cause) {
     throw new Error(report(cause.message), { cause });

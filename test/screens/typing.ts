@@ -18,6 +18,8 @@ const TEXTS: [field: RegExp, fitting: string[], unfit: string[]][] = [
   [/ date$/, ['2026-05-01', '2026-04-30', '2026-03-15', '2025-12-31'], ['2099-01-01']],
   [/^(game|result)-name/, ['Diwali', 'Sunday *special*', ''], ['w'.repeat(300)]],
   [/upi/, ['box@bank', 'friday.table@upi'], ['', 'no at sign']],
+  [/pay-to/, ['Venmo @table', 'Account 0042', ''], ['w'.repeat(300)]],
+  [/book-name/, ['Club', 'Family', '../Goa', "Rao's *5*"], ['', ' ', 'w'.repeat(300)]],
   [/^currency/, ['₹', '$', 'Rs', 'AED'], ['', '12', 'too long']],
   [/^(reason|note)/, ['Snacks', 'From the notebook', "New cards; it's 50%_("], ['', ' ']],
   [/^group-name/, ['Friday table', 'Office', 'Cousins', 'Club'], ['', ' ']],

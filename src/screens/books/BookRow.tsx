@@ -3,8 +3,11 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 
 import type { ListedBook } from '../../domain/books/device';
+import { exportBook } from '../../state/backup/jobs';
 import { useOpenBookId } from '../../state/session/device';
 import { switchBook } from '../../state/session/opening';
 import { bookName, contentsText, duesText } from '../../text/books';
@@ -24,9 +27,10 @@ interface Props {
   canGo: boolean;
   onRename: () => void;
   onPutAwayOrBack: () => void;
+  onDelete: () => void;
 }
 
-export function BookRow({ book, place, canGo, onRename, onPutAwayOrBack }: Props) {
+export function BookRow({ book, place, canGo, onRename, onPutAwayOrBack, onDelete }: Props) {
   const navigation = useAppNavigation();
   const { id, isPutAway, summary } = book;
   const isOpen = useOpenBookId() === id;
@@ -69,12 +73,26 @@ export function BookRow({ book, place, canGo, onRename, onPutAwayOrBack }: Props
           testID="book-menu"
           items={[
             { label: t`Rename`, icon: Pencil, testID: 'rename-book', onPress: onRename },
+            {
+              label: t`Export this book`,
+              hint: t`A backup of it alone, to hand over`,
+              icon: Upload,
+              testID: 'export-book',
+              onPress: () => void exportBook(id),
+            },
             (canGo || isPutAway) && {
               label: isPutAway ? t`Bring back` : t`Put away`,
               hint: isPutAway ? undefined : t`Out of sight, with nothing lost`,
               icon: isPutAway ? ArchiveRestore : Archive,
               testID: isPutAway ? 'bring-back' : 'put-away',
               onPress: onPutAwayOrBack,
+            },
+            canGo && {
+              label: t`Delete book`,
+              icon: Trash,
+              destructive: true,
+              testID: 'delete-book',
+              onPress: onDelete,
             },
           ]}
         />

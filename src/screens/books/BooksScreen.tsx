@@ -18,6 +18,7 @@ import { BackupFailureNotice } from '../settings/Backup/BackupFailureNotice';
 import { useRefusalText } from '../shared/useRefusalText';
 import { BookRow } from './BookRow';
 import { BooksIntro } from './BooksIntro';
+import { DeleteBookDialog } from './DeleteBookDialog';
 import { NewBookSheet } from './NewBookSheet';
 import { RenameBookSheet } from './RenameBookSheet';
 
@@ -48,6 +49,7 @@ export function BooksScreen() {
             canGo={books.some((other) => other !== book && !other.isPutAway)}
             onRename={() => setOpen({ kind: 'rename', book })}
             onPutAwayOrBack={() => putAwayOrBack(book)}
+            onDelete={() => setOpen({ kind: 'delete', book })}
           />
         ),
     );
@@ -80,6 +82,7 @@ export function BooksScreen() {
       )}
       {open?.kind === 'new' && <NewBookSheet books={books} onClose={close} />}
       {open?.kind === 'rename' && <RenameBookSheet book={open.book} onClose={close} />}
+      {open?.kind === 'delete' && <DeleteBookDialog book={open.book} onClose={close} />}
     </Screen>
   );
 }

@@ -63,11 +63,10 @@ export function MoveGameSheet({ log: { game }, onClose }: { log: GameLog; onClos
   return (
     <Sheet
       title={t`Move to another book`}
-      subtitle={t`Every round goes with it. Players are matched by name.`}
+      subtitle={t`Its rounds go too. Players match by name.`}
       onClose={onClose}
       footer={
         <>
-          <Matches playerIds={game.playerIds} book={book} />
           {symbol !== currency && (
             <Notice
               kind="caution"
@@ -95,6 +94,7 @@ export function MoveGameSheet({ log: { game }, onClose }: { log: GameLog; onClos
           />
         ))}
       </Paper>
+      <Matches playerIds={game.playerIds} book={book} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
-import { createBook } from '../../actions/books';
+import { createBook, renameBook } from '../../actions/books';
 import type { ListedBook } from '../../domain/books/device';
 import { checkRoom } from '../../domain/books/list';
 import { DEFAULT_SETTINGS } from '../../domain/records/settings';
@@ -20,22 +20,35 @@ const NOBODY = 'nobody';
 
 export function NewBookSheet({ books, onClose }: { books: ListedBook[]; onClose: () => void }) {
   const [id] = useFormId();
-  const [form, setForm] = useState({ name: '', currency: DEFAULT_SETTINGS.currency, from: NOBODY });
+  const [form, setForm] = useState({
+    name: '',
+    currency: DEFAULT_SETTINGS.currency,
+    from: NOBODY,
+    firstName: '',
+  });
   const creating = useAction(createBook);
-  const { name, currency, from } = form;
+  const naming = useAction(renameBook);
+  const describe = useRefusalText();
+  const { name, currency, from, firstName } = form;
+  // From now on its name heads every message, so this is the time to give it one.
+  const [unnamed] = useState(books.length === 1 && books.find((book) => book.name === null));
   const sources = books.filter(({ summary }) => summary.players > 0);
 
   const failure = checkRoom(books) ?? creating.failure;
-  const error = useRefusalText()(failure);
+  const error = describe(failure);
   const isNameAtFault = /^(name|bookName)/.test(failure?.code ?? '');
   const isCurrencyAtFault = failure?.code === 'currencyUnreadable';
 
   const edit = (field: keyof typeof form) => (value: string) => {
     setForm((last) => ({ ...last, [field]: value }));
     creating.clearFailure();
+    naming.clearFailure();
   };
-  const submit = () =>
-    creating.run({ id, name, currency, playersFromId: from === NOBODY ? null : from });
+  async function submit() {
+    if (unnamed && firstName.trim() && !(await naming.run({ id: unnamed.id, name: firstName }))?.ok)
+      return;
+    await creating.run({ id, name, currency, playersFromId: from === NOBODY ? null : from });
+  }
 
   return (
     <Sheet
@@ -79,6 +92,17 @@ export function NewBookSheet({ books, onClose }: { books: ListedBook[]; onClose:
           value={from}
           testIDPrefix="players-from"
           onChange={edit('from')}
+        />
+      )}
+      {unnamed && (
+        <TextField
+          label={t`Name for the book you have now (optional)`}
+          placeholder={bookName(appI18n, unnamed)}
+          autoCapitalize="words"
+          value={firstName}
+          error={describe(naming.failure)}
+          testID="first-book-name"
+          onChangeText={edit('firstName')}
         />
       )}
     </Sheet>

@@ -36,6 +36,7 @@ test('one book is never named; with two, screens and messages say which is open'
   await expectText('error', 'Enter a name.');
   typeInto('book-name', 'Trip');
   typeInto('currency', '$');
+  typeInto('first-book-name', 'Friday');
   await tap(screen.getByText('From Main book'));
   await tapId('confirm');
   await expectText('switch-book', 'Trip');
@@ -44,7 +45,7 @@ test('one book is never named; with two, screens and messages say which is open'
   expect(await screen.findAllByTestId('player-row')).toHaveLength(3);
 
   await tapAll('back switch-book');
-  await tapButton('More actions for Main book');
+  await tapButton('More actions for Friday');
   await tapId('rename-book');
   typeInto('book-name', 'Club');
   await tapId('confirm');

@@ -120,6 +120,9 @@ const SETTINGS = [
   ['setCashBoxUpiId', { upiId: 'box@bank' }, { cashBoxUpiId: 'box@bank' }],
   ['setCashBoxUpiId', { upiId: '' }, { cashBoxUpiId: null }],
   ['setCashBoxUpiId', { upiId: 'no bank' }],
+  ['setCashBoxPayTo', { payTo: ' Venmo  @table' }, { cashBoxPayTo: 'Venmo @table' }],
+  ['setCashBoxPayTo', { payTo: ' ' }, { cashBoxPayTo: null }],
+  ['setCashBoxPayTo', { payTo: 'w'.repeat(201) }],
 ];
 
 async function changeSetting({ roll, act, model }) {

@@ -10,6 +10,7 @@ import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { useAppNavigation } from '../../routes';
 import { BackupFailureNotice } from '../Backup/BackupFailureNotice';
+import { OtherBooks } from '../StorageProblem/OtherBooks';
 
 export function CrashScreen({ error, onRetry }: { error: Error; onRetry: () => void }) {
   const navigation = useAppNavigation();
@@ -51,6 +52,7 @@ export function CrashScreen({ error, onRetry }: { error: Error; onRetry: () => v
       <Text selectable variant="caption" tone="muted" align="center">
         {error.message}
       </Text>
+      {!isSample && <OtherBooks />}
     </Screen>
   );
 }

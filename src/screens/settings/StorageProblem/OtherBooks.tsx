@@ -8,7 +8,7 @@ import { Paper } from '../../../ui/Paper';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 
-/** The way past a book that cannot be opened. */
+/** The way past a book that cannot be opened or shown. */
 export function OtherBooks() {
   const failedId = useOpenBookId();
   const others = useBooks().filter(({ id }) => id !== failedId);

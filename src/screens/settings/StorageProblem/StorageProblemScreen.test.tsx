@@ -88,7 +88,7 @@ test('a damaged file is set aside only after asking, and Settings opens for the 
   await press('Not now');
   expect(setAside()).toEqual([]);
 
-  jest.mocked(setAsideDamagedBook).mockRejectedValueOnce(new Error('no space'));
+  jest.spyOn(File.prototype, 'move').mockRejectedValueOnce(new Error('no space'));
   await press('Restore a backup');
   await press('Set aside');
   expect(await screen.findByTestId('error')).toHaveTextContent(/could not be moved/);
