@@ -15,7 +15,7 @@ import {
 } from '../../domain/statement/figures';
 import { termAround } from '../../domain/statement/period';
 import type { Db } from '../database';
-import { selectRows } from '../read';
+import { selectNumber, selectRows } from '../read';
 import { readDatedAccounts } from './ledger';
 import {
   countLines,
@@ -24,7 +24,6 @@ import {
   readWelfareMonths,
   walkLines,
 } from './statement';
-import { readFund } from './welfare';
 
 export interface StatementRequest {
   subject: Subject;
@@ -37,19 +36,19 @@ const MOST_LINES = 10_000;
 const FEWEST_RECENT_LINES = 15;
 const RECENT_FUND_MONTHS = 6;
 
+const OWN_ENTRIES = 'from ledgerEntries e where e.playerId = players.id and e.amount <> 0';
+
 async function readPlayerFigures(db: Db, playerId: string | null, { from, to }: DayRange) {
   const players = await selectRows<{ id: string; name: string; balance: Paise; sums: string }>(
     db,
-    `select id, name, coalesce(balance, 0) as balance, (
-       select json_group_array(json_object('kind', kind, 'amount', amount, 'isLater', isLater))
-       from (
-         select kind, sum(amount) as amount, day > ? as isLater from ledgerEntries e
-         where e.playerId = players.id and e.amount <> 0 and day >= ?
-         group by kind, isLater, e.amount < 0
+    `select id, name, coalesce(balance, 0) - (select total(amount) ${OWN_ENTRIES} and day > ?) as balance, (
+       select json_group_array(json_object('kind', kind, 'amount', amount)) from (
+         select kind, sum(amount) as amount ${OWN_ENTRIES} and day between ? and ?
+         group by kind, e.amount < 0
        )
      ) as sums
      from players left join balances on balances.playerId = id where id = coalesce(?, id)`,
-    [to, from, playerId],
+    [to, from, to, playerId],
   );
   return players
     .sort(byName)
@@ -61,10 +60,16 @@ async function readPlayerFigures(db: Db, playerId: string | null, { from, to }: 
 const readFundSums = (db: Db, { from, to }: DayRange) =>
   selectRows<EntrySum<WelfareEntry['kind']>>(
     db,
-    `select kind, sum(amount) as amount, day > ? as isLater from welfareEntries
-     where day >= ? group by kind, isLater`,
-    [to, from],
+    'select kind, sum(amount) as amount from welfareEntries where day between ? and ? group by kind',
+    [from, to],
   );
+
+const readFundAtClose = (db: Db, { to }: DayRange) =>
+  selectNumber(
+    db,
+    'select balance - (select total(amount) from welfareEntries where day > ?) from fund',
+    [to],
+  ).then(paise);
 
 /** It takes several queries, as do the reads below: run each in a snapshot. */
 export async function readFigures(
@@ -77,7 +82,7 @@ export async function readFigures(
   if (subject.of === 'player') return { ...heading, players: await players, fund: null };
   const [everyone, fund, sums] = await Promise.all([
     players,
-    readFund(db),
+    readFundAtClose(db, searched),
     readFundSums(db, searched),
   ]);
   return {

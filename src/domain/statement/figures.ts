@@ -1,7 +1,8 @@
 import type { Day } from '../days';
 import { cashInHand } from '../ledger/account';
+import { totalOf } from '../ledger/position';
 import type { FundLine, StatementLine } from '../ledger/statement';
-import { negate, paise, sumPaise, type Paise } from '../money/paise';
+import { negate, paise, type Paise } from '../money/paise';
 import type { DayRange } from '../periods';
 import type { LedgerEntry, WelfareEntry } from '../records/ledger';
 
@@ -51,11 +52,10 @@ export interface ItemisedStatement extends Statement {
   fundLines: FundLine[];
 }
 
-/** The sum of the entries of one kind and sign, in the period or after it. */
+/** The sum of the entries of one kind in a period. Payments have one for each sign. */
 export interface EntrySum<Kind> {
   kind: Kind;
   amount: Paise;
-  isLater: 0 | 1;
 }
 
 const PLAYER_FIGURE_OF = {
@@ -75,38 +75,29 @@ const FUND_FIGURE_OF: Record<WelfareEntry['kind'], FundFigure> = {
   reversal: 'writtenOff',
 };
 
-/** Works back from the figure of today, so that nothing before the period has to be read. */
+/** Works back from the closing, so that nothing before the period has to be read. */
 function windBack<Figure extends string>(
   figures: readonly Figure[],
-  today: Paise,
+  closing: Paise,
   sums: readonly EntrySum<Figure>[],
 ) {
-  const total = (some: typeof sums) => sumPaise(some.map(({ amount }) => amount));
-  const within = sums.filter(({ isLater }) => !isLater);
-  const opening = paise(today - total(sums));
   const moves = figures.map((figure) => [
     figure,
-    total(within.filter(({ kind }) => kind === figure)),
+    totalOf(sums.filter(({ kind }) => kind === figure)),
   ]);
-  return {
-    ...(Object.fromEntries(moves) as Record<Figure, Paise>),
-    opening,
-    closing: paise(opening + total(within)),
-  };
+  const opening = paise(closing - totalOf(sums));
+  return { ...(Object.fromEntries(moves) as Record<Figure, Paise>), opening, closing };
 }
 
+/** The closing balance and the sums are signed as the ledger's entries are. */
 export function playerFigures(
   playerId: string,
   balance: Paise,
   sums: readonly EntrySum<LedgerEntry['kind']>[],
 ): PlayerFigures {
-  const inFavour = sums.map(({ kind, amount, isLater }): EntrySum<PlayerFigure> => {
+  const inFavour = sums.map(({ kind, amount }): EntrySum<PlayerFigure> => {
     const way = amount < 0 ? 'paid' : 'received';
-    return {
-      kind: kind === 'payment' ? way : PLAYER_FIGURE_OF[kind],
-      amount: negate(amount),
-      isLater,
-    };
+    return { kind: kind === 'payment' ? way : PLAYER_FIGURE_OF[kind], amount: negate(amount) };
   });
   return { playerId, ...windBack(PLAYER_FIGURES, negate(balance), inFavour) };
 }
@@ -116,12 +107,12 @@ export const closingAccounts = (players: readonly PlayerFigures[]) =>
   players.map(({ closing }) => ({ balance: negate(closing) }));
 
 export function fundFigures(
-  fund: Paise,
+  closing: Paise,
   sums: readonly EntrySum<WelfareEntry['kind']>[],
   everyone: readonly PlayerFigures[],
 ): FundFigures {
   const byFigure = sums.map((sum) => ({ ...sum, kind: FUND_FIGURE_OF[sum.kind] }));
-  const figures = windBack(FUND_FIGURES, fund, byFigure);
+  const figures = windBack(FUND_FIGURES, closing, byFigure);
   return { ...figures, cash: cashInHand(figures.closing, closingAccounts(everyone)) };
 }
 

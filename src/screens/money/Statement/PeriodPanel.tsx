@@ -5,10 +5,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { Day } from '../../../domain/days';
 import type { DayRange } from '../../../domain/periods';
 import type { Statement } from '../../../domain/statement/figures';
 import { neighbour } from '../../../domain/statement/period';
-import type { StatementRequest } from '../../../state/queries/statement';
 import { asOfText, headlines, periodTitle } from '../../../text/statement/figures';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { Figures } from '../../../ui/Figures';
@@ -24,15 +24,15 @@ import { useWording } from './useWording';
 /** In characters. A longer name is set smaller, to stay on one line between the arrows. */
 const SHORT_NAME = 18;
 
-interface Props {
+export interface PeriodProps {
   statement: Statement;
-  /** It runs ahead of the statement while that is read, so quick taps each take a step. */
-  request: StatementRequest;
-  onChange: (days: DayRange) => void;
+  today: Day;
+  onStep: (by: -1 | 1) => void;
+  onChoose: (days: DayRange) => void;
 }
 
 /** The period, the ways to another, and where things stood at its close. */
-export function PeriodPanel({ statement, request: { days, today }, onChange }: Props) {
+export function PeriodPanel({ statement, today, onStep, onChoose }: PeriodProps) {
   const [isChoosing, setChoosing] = useState(false);
   const isCramped = useCramped();
   const period = periodTitle(statement.days);
@@ -42,7 +42,7 @@ export function PeriodPanel({ statement, request: { days, today }, onChange }: P
   );
 
   function step(by: -1 | 1, label: string, testID: string) {
-    const next = neighbour(days, by, today);
+    const next = neighbour(statement.days, by, today);
     return (
       <Touchable
         repeats
@@ -50,7 +50,7 @@ export function PeriodPanel({ statement, request: { days, today }, onChange }: P
         disabled={!next}
         testID={testID}
         style={[styles.step, !next && styles.disabled]}
-        onPress={() => next && onChange(next)}
+        onPress={() => onStep(by)}
       >
         <Icon icon={by < 0 ? ChevronLeft : ChevronRight} size={22} />
       </Touchable>
@@ -90,7 +90,7 @@ export function PeriodPanel({ statement, request: { days, today }, onChange }: P
         <Figures figures={figures.map(({ key, label, text }) => [label, text, `closing-${key}`])} />
       </FeltPanel>
       {isChoosing && (
-        <PeriodSheet statement={statement} onChoose={onChange} onClose={() => setChoosing(false)} />
+        <PeriodSheet statement={statement} onChoose={onChoose} onClose={() => setChoosing(false)} />
       )}
     </>
   );

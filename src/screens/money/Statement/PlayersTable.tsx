@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -57,10 +58,10 @@ export function PlayersHeading({ column, onChange }: HeadingProps) {
 interface LineProps {
   player: PlayerFigures;
   column: PlayerFigure;
-  onPress: () => void;
+  onOpen: (playerId: string) => void;
 }
 
-export function PlayerLine({ player, column, onPress }: LineProps) {
+export const PlayerLine = memo(function PlayerLine({ player, column, onOpen }: LineProps) {
   const name = useNameOf()(player.playerId);
   const wording = useWording();
   const chosen = wordPlayerFigure(column, player, wording);
@@ -70,7 +71,7 @@ export function PlayerLine({ player, column, onPress }: LineProps) {
       aria-label={factLine(name, labelled(chosen), labelled(closing))}
       testID="statement-player"
       style={[styles.line, styles.player]}
-      onPress={onPress}
+      onPress={() => onOpen(player.playerId)}
     >
       <Text variant="label" style={styles.name(longestWord(name))}>
         {name}
@@ -90,7 +91,7 @@ export function PlayerLine({ player, column, onPress }: LineProps) {
       </Inline>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   line: {
