@@ -9,15 +9,30 @@ import type { ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const LEAST_TILE_WIDTH = 105;
-const GAP = 6;
 
-/** Lays tiles out in equal columns, and in fewer of them when the text is large. */
+/** In letters: what a tile's stub takes, and the shortest and longest word that it is sized for. */
+const LETTERS = { stub: 4.5, least: 8, most: 13 };
+
+/** Tiles share a line equally, except that a long word gets more of it, so as not to be broken. */
+function shareFor(name = ''): number {
+  const longest = Math.max(LETTERS.least, ...name.split(' ').map((word) => word.length));
+  return LETTERS.stub + Math.min(longest, LETTERS.most);
+}
+
+/** Lays tiles out in lines, with fewer to a line when the text is large. */
 export function SeatGrid({ across = 3, children }: { across?: number; children: ReactNode }) {
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(1, Math.min(across, Math.floor(width / fontScale / LEAST_TILE_WIDTH)));
+  const tiles = Children.toArray(children);
+  const cellAt = (place: number) =>
+    tiles[place] ?? <View key={place} style={[styles.tile(shareFor()), styles.spare]} />;
   return (
     <View style={styles.grid}>
-      {Children.map(children, (tile) => tile && <View style={styles.cell(columns)}>{tile}</View>)}
+      {Array.from({ length: Math.ceil(tiles.length / columns) }, (_, line) => (
+        <View key={line} style={styles.line}>
+          {Array.from({ length: columns }, (__, column) => cellAt(line * columns + column))}
+        </View>
+      ))}
     </View>
   );
 }
@@ -27,13 +42,6 @@ const STUBS = {
   chosen: { fill: 'primary', tone: 'onPrimary' },
   dealer: { fill: 'brass', tone: 'onBrass' },
 } as const;
-
-/** A long word is set smaller before it is broken. A name is never cut short. */
-function sizeFor(name: string): number {
-  const longest = Math.max(...name.split(' ').map((word) => word.length));
-  if (longest < 10) return 15;
-  return longest < 12 ? 13 : 12;
-}
 
 interface TileProps {
   playerId: string;
@@ -63,7 +71,7 @@ export function SeatTile({
       aria-checked={isChosen}
       aria-label={seat > 0 ? t`${name}, seat ${seat}` : name}
       testID={seat > 0 ? `seat-${seat - 1}` : 'unseated'}
-      style={[styles.tile, isChosen ? styles.chosen : styles.open]}
+      style={[styles.tile(shareFor(name)), isChosen ? styles.chosen : styles.open]}
       onPress={() => onPress(playerId)}
     >
       <View style={styles.stub(fill)}>
@@ -71,7 +79,7 @@ export function SeatTile({
           {seat > 0 ? seat : '+'}
         </Text>
       </View>
-      <Text variant="figureSmall" style={styles.name(sizeFor(name))}>
+      <Text variant="figureSmall" style={styles.name}>
         {name}
       </Text>
     </Touchable>
@@ -81,7 +89,7 @@ export function SeatTile({
 /** A place that nobody has taken yet. `seat` counts from 1. */
 export function EmptySeat({ seat }: { seat: number }) {
   return (
-    <View aria-hidden style={[styles.tile, styles.empty]}>
+    <View aria-hidden style={[styles.tile(shareFor()), styles.empty]}>
       <View style={styles.stub('background')}>
         <Text variant="figureSmall" tone="muted">
           {seat}
@@ -91,23 +99,41 @@ export function EmptySeat({ seat }: { seat: number }) {
   );
 }
 
+export function AllPlayersTile({ count, onPress }: { count: number; onPress: () => void }) {
+  return (
+    <Touchable
+      aria-label={t`Choose from all players`}
+      testID="all-players"
+      style={[styles.tile(shareFor()), styles.all]}
+      onPress={onPress}
+    >
+      <Text variant="figureSmall" tone="primary" align="center">{t`All ${count}`}</Text>
+    </Touchable>
+  );
+}
+
 /** A tap on a name gives it the next place, or takes its place away. */
 export const afterTap = (ids: readonly string[], playerId: string): string[] =>
   ids.includes(playerId) ? ids.filter((id) => id !== playerId) : [...ids, playerId];
 
 const styles = StyleSheet.create((theme) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP, marginRight: -GAP },
-  cell: (columns: number) => ({
-    width: `${Math.floor(1000 / columns) / 10}%` as const,
-    paddingRight: GAP,
-  }),
-  tile: {
-    flexGrow: 1,
+  grid: { gap: 6 },
+  line: { flexDirection: 'row', gap: 6 },
+  tile: (share: number) => ({
+    flex: share,
     flexDirection: 'row',
+    minWidth: 0,
     minHeight: theme.size.target,
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: theme.radius.control,
+  }),
+  spare: { borderColor: 'transparent' },
+  all: {
+    flexDirection: 'column',
+    justifyContent: 'center',
+    borderColor: theme.colors.rule,
+    backgroundColor: theme.colors.sunken,
   },
   open: { borderColor: theme.colors.rule, backgroundColor: theme.colors.surface },
   chosen: { borderColor: theme.colors.primary, backgroundColor: theme.colors.primaryTint },
@@ -120,14 +146,14 @@ const styles = StyleSheet.create((theme) => ({
     paddingRight: 3,
     backgroundColor: theme.colors[fill],
   }),
-  name: (fontSize: number) => ({
+  name: {
     flex: 1,
     minWidth: 0,
     alignSelf: 'center',
     paddingVertical: 2,
-    paddingLeft: 6,
-    paddingRight: 2,
-    fontSize,
+    paddingLeft: 5,
+    paddingRight: 1,
+    fontSize: 14,
     lineHeight: 19,
-  }),
+  },
 }));

@@ -64,9 +64,11 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: 512,
     minHeight: theme.size.target,
     paddingHorizontal: 14,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderRadius: theme.radius.control,
-    backgroundColor: theme.colors.brassTint,
+    borderWidth: 1,
+    borderColor: theme.colors.rule,
+    backgroundColor: theme.colors.surface,
   },
   card: {
     width: 24,

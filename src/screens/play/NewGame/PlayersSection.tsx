@@ -9,13 +9,12 @@ import { StyleSheet } from 'react-native-unistyles';
 import { LIMITS } from '../../../domain/limits';
 import type { Group } from '../../../domain/records/people';
 import { useNameOf } from '../../../state/queries/players';
-import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Choice';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { PlayerPicker } from '../PlayerPicker';
-import { EmptySeat, SeatGrid, SeatTile } from '../SeatGrid';
+import { AllPlayersTile, EmptySeat, SeatGrid, SeatTile } from '../SeatGrid';
 import { SeatsAndDealerSheet } from './SeatsAndDealerSheet';
 import type { SeatingForm } from './useSeating';
 import { WhoCameSheet } from './WhoCameSheet';
@@ -64,14 +63,7 @@ export function PlayersSection({ form, groups }: Props) {
             <EmptySeat key={seat} seat={seat} />
           ))}
           {shownIds.length < count && (
-            <Button
-              small
-              variant="secondary"
-              label={t`All ${count}`}
-              spokenLabel={t`Choose from all players`}
-              testID="all-players"
-              onPress={() => form.setAsksWhoCame(true)}
-            />
+            <AllPlayersTile count={count} onPress={() => form.setAsksWhoCame(true)} />
           )}
         </SeatGrid>
         <Text variant="caption" tone="muted" testID="seating-note">

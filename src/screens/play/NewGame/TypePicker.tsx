@@ -10,6 +10,13 @@ import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { textWidth } from '../../../ui/textWidth';
 
+function captionOf(type: GameType): string {
+  const shortNames: Partial<Record<GameType, string>> = {
+    single: t({ message: 'Single', context: 'Single Game, in one short word' }),
+  };
+  return shortNames[type] ?? gameTypeName(type);
+}
+
 export const TypePicker = memo(function TypePicker({
   value,
   onChange,
@@ -17,9 +24,6 @@ export const TypePicker = memo(function TypePicker({
   value: GameType;
   onChange: (type: GameType) => void;
 }) {
-  const shortNames: Partial<Record<GameType, string>> = {
-    single: t({ message: 'Single', context: 'Single Game, in one short word' }),
-  };
   return (
     <FeltPanel role="radiogroup" aria-label={t`Game type`} style={styles.hand}>
       {GAME_TYPES.map((type) => (
@@ -29,12 +33,12 @@ export const TypePicker = memo(function TypePicker({
           aria-checked={type === value}
           aria-label={gameTypeName(type)}
           testID={`type-${type}`}
-          style={[styles.choice, type === value && styles.chosen]}
+          style={[styles.choice(captionOf(type).length), type === value && styles.chosen]}
           onPress={() => onChange(type)}
         >
           <GameTypeCard type={type} size={28} />
           <Text align="center" tone={type === value ? 'brass' : 'muted'} style={styles.name}>
-            {shortNames[type] ?? gameTypeName(type)}
+            {captionOf(type)}
           </Text>
         </Touchable>
       ))}
@@ -44,19 +48,18 @@ export const TypePicker = memo(function TypePicker({
 
 const styles = StyleSheet.create((theme) => ({
   hand: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: theme.space.xs },
-  choice: {
-    flexGrow: 1,
+  choice: (letters: number) => ({
+    flexGrow: letters,
     // With large text the cards take a second row, and their names stay whole.
-    minWidth: textWidth(theme.size.target),
+    flexBasis: textWidth(theme.size.target),
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 2,
     paddingTop: 5,
     paddingBottom: 2,
     borderRadius: theme.radius.sheet,
     borderWidth: 2,
     borderColor: 'transparent',
-  },
+  }),
   name: { fontSize: 12, lineHeight: 17 },
   chosen: { borderColor: theme.colors.brass, backgroundColor: theme.colors.feltDeep },
 }));
