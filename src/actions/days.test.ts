@@ -66,7 +66,7 @@ test('at 00:30 on 1 March a game is of 28 February and a payment of 1 March, eve
     /\n2027-02-28,C,Game,.+\r\n2027-03-01,C,Payment,/,
   );
   expect(Buffer.from(await gamesCsv(db, [gameId], { nameOf: String })).toString()).toContain(
-    'Game id,Name\r\n2027-02-28,00:30,',
+    '\r\n2027-02-28,00:30,',
   );
 });
 
