@@ -18,6 +18,8 @@ const PLAIN_LETTER = /[a-uwyz]/i;
 
 const UNTRANSLATED = [
   ...TYPED,
+  // A spreadsheet's column.
+  / [A-D]$/g,
   // A currency's code.
   'AED',
   // The simulator has no words in the catalog, which a store's bundle carries whole.

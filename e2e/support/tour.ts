@@ -41,11 +41,15 @@ export const TOUR = Object.entries({
   [`/history/${settled.id}`]: 'net-0',
   '/result': 'save-result',
   '/stats': 'standing',
+  '/import': 'import-file',
   '/premium': 'plan-year',
   '/settings': 'backup-export',
   '/help': 'help-score',
   '/books': 'book',
 }).map(([address, testID]) => ({ address, testID }));
+
+/** With no year, a night that does not add up, and no English. */
+const CELLS = `,${BOOK.players.slice(0, 3).map(({ name }) => name)}\n17/10,300,-100,-200\n24/10,-150,,140`;
 
 export const plantTour = (page: Page) => plantBook(page, BOOK);
 
@@ -107,6 +111,7 @@ const DETOURS = {
     '/groups new-group save-group close-sheet group-row delete-group cancel',
     '/stats sort close-sheet group close-sheet standing close-sheet',
     '/settings edit-currency close-sheet edit-cash-box-upi close-sheet defaults-pool101 close-sheet defaults-points close-sheet',
+    '/import import-paste confirm error import-cells confirm import-unpaid show-notes close-sheet import-person-0 close-sheet import-guesses import-column-1 close-sheet import-destination import-to-new close-sheet confirm confirm undo-import cancel',
     '/settings delete-all cancel safety-copies close-sheet',
     '/help help-types help-answer',
     '/premium legal-0 close-sheet legal-1 close-sheet buy premium-until',

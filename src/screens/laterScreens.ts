@@ -10,6 +10,7 @@ import { GameLabelScreen } from './play/GameLabelScreen';
 import { GroupsScreen } from './people/Groups/GroupsScreen';
 import { HelpScreen } from './settings/Help/HelpScreen';
 import { HistoryScreen } from './history/History/HistoryScreen';
+import { ImportScreen } from './import/ImportScreen';
 import { LedgerScreen } from './money/Ledger/LedgerScreen';
 import { NewGameScreen } from './play/NewGame/NewGameScreen';
 import { NightScreen } from './history/Night/NightScreen';
@@ -60,6 +61,7 @@ export const LATER_SCREENS = {
   Result: ResultScreen,
   Stats: StatsScreen,
   Paywall: PaywallScreen,
+  Import: notInSample(ImportScreen),
   Settings: notInSample(SettingsScreen),
   Help: HelpScreen,
   Books: notInSample(BooksScreen),

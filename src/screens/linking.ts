@@ -31,6 +31,7 @@ const screens = {
   Stats: 'stats',
   Paywall: 'premium',
   Settings: 'settings',
+  Import: 'import',
   Help: 'help',
   Books: 'books',
 } satisfies Record<RouteName, unknown>;

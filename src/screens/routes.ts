@@ -34,6 +34,7 @@ export type Routes = {
   Result: { gameId?: string; afterId?: string } | undefined;
   Stats: undefined;
   Paywall: undefined;
+  Import: undefined;
   /** `at` is the part that it opens on. */
   Settings: { at?: 'data' } | undefined;
   Help: undefined;

@@ -69,6 +69,14 @@ const named = (field: string): Errand =>
     if (scene.view.overlay > overlay) yield 'confirm';
   };
 
+function* importSheet(scene: Scene) {
+  yield* on('Import', 'leave-sample? open-settings open-import')(scene);
+  if (shows(scene, 'import-paste')) yield 'import-paste import-cells confirm';
+  yield 'import-paid|import-unpaid';
+  if (scene.dice.chance(30)) yield 'import-guesses import-plusIsLoss-.* done';
+  yield 'confirm confirm?';
+}
+
 const seated = named('player-name');
 
 function* startGame(scene: Scene) {
@@ -338,6 +346,12 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   admitPlayers: [0.5, inTurn(opened('Players'), 'new-player-name=Jaya,Kumar confirm')],
   saveGroup: [1, newGroup],
   deleteGroup: [1, inTurn(reaching('group-row', newGroup), 'group-row delete-group confirm')],
+
+  'Import openSheets readSheet addResults': [1, importSheet],
+  'previewUndo undoImport': [
+    0.5,
+    inTurn(reaching('undo-import', importSheet), 'undo-import share-preview confirm'),
+  ],
 
   Stats: [1, opened('Stats')],
   Paywall: [1, inTurn(settings, 'premium-status buy')],

@@ -149,6 +149,14 @@ const FIGURES: Record<string, Figure> = {
     r.balanceIn(text),
     ...(previewOn(r, view)[place]?.balances ?? []),
   ],
+  'import-balance-(\\d+)'(text, r, view, place) {
+    const [paid, name, match] = ['paid', `name-${place}`, `match-${place}`].map(
+      (part) => itemsAt(view, `import-${part}`)[0],
+    );
+    if (!paid?.isChecked || match.texts.join() !== 'In your book') return undefined;
+    const balances = r.called(name.texts.join()).map(r.balanceOf);
+    return balances.length > 0 ? [r.balanceIn(text), ...balances] : undefined;
+  },
   'fund-before': amount((r) => r.fund()),
   'fund-left': amount((r, view) => Math.abs(withoutEdited(r.book.welfareEntries, view))),
   'portion-\\d+'(_, r, view) {

@@ -42,7 +42,7 @@ const STEPS_REPORTED = 25;
 const REPEATABLE = ['saveDraft', 'preview', 'checkMerge', 'keepPlan'];
 /** The actions that a preview's button runs. */
 const PREVIEWED =
-  /^(edit.*|removeRecord|saveCorrection|correctResult|(void|delete)Game|mergePlayers)$/;
+  /^(edit.*|removeRecord|saveCorrection|correctResult|(void|delete)Game|mergePlayers|undoImport)$/;
 
 class Simulation {
   view: Awaited<ReturnType<Driver['lookAfter']>>;

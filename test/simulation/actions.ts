@@ -12,6 +12,8 @@ import * as players from '../../src/actions/players';
 import * as results from '../../src/actions/results';
 import * as settings from '../../src/actions/settings';
 import * as settleGame from '../../src/actions/settleGame';
+import { addResults } from '../../src/actions/sheets/add';
+import { undoImport } from '../../src/actions/sheets/undo';
 import * as startGame from '../../src/actions/startGame';
 import * as welfare from '../../src/actions/welfare';
 import { readBook, replaceBook } from '../../src/db/bulk';
@@ -37,4 +39,5 @@ export const ACTIONS = {
   ...{ ...PLAY_ACTIONS, ...settleGame, ...results },
   ...{ ...correctionActions, ...dropUntouchedCopy, ...deleteGame },
   ...{ ...groups, ...playerActions, ...settings, merge },
+  ...{ addResults: (context, input) => addResults(context, input, () => {}), undoImport },
 };

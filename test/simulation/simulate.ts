@@ -2,14 +2,19 @@ import { MONEY_STEPS } from './steps/money';
 import { PEOPLE_STEPS, savePlayer } from './steps/people';
 import { PLAY_STEPS } from './steps/play';
 import { SETTLED_STEPS } from './steps/settled';
+import { SHEET_STEPS } from './steps/sheets';
 import { World } from './world';
 
 const FIRST_PLAYERS = 8;
 const STEPS_BETWEEN_AUDITS = 400;
 
-const STEPS = [...PEOPLE_STEPS, ...PLAY_STEPS, ...SETTLED_STEPS, ...MONEY_STEPS].flatMap(
-  ([step, weight]) => Array(weight).fill(step),
-);
+const STEPS = [
+  ...PEOPLE_STEPS,
+  ...PLAY_STEPS,
+  ...SETTLED_STEPS,
+  ...MONEY_STEPS,
+  ...SHEET_STEPS,
+].flatMap(([step, weight]) => Array(weight).fill(step));
 
 /** Runs at least this many real actions beside the model. The seed replays it. */
 export async function simulate(seed, actions, tally) {

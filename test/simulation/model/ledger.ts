@@ -28,6 +28,8 @@ export class Model {
   games = new Map();
   /** The games without rounds. */
   results = new Map();
+  /** The games that each import added. */
+  imports = new Map();
   settings = {};
   /**
    * All that is in the books, by id and in the order of recording, with what it did. A game as it

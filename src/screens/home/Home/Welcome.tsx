@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import Download from 'lucide-react-native/icons/download';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -22,19 +21,28 @@ import { useRestore } from '../../settings/Backup/useRestore';
 
 const HAND: GameType[] = ['pool51', 'pool201', 'pool101', 'points', 'single'];
 
-/** For a new phone, or a browser that has lost its data. */
+/** For a new phone, a browser that has lost its data, or a group that has kept a sheet. */
 function RestoreOffer() {
+  const navigation = useAppNavigation();
   const restore = useRestore();
   return (
     <Stack gap="sm" style={styles.restore}>
-      <Button
-        small
-        variant="quiet"
-        icon={Download}
-        label={t`Restore a backup`}
-        testID="restore-backup"
-        onPress={restore.fromFile}
-      />
+      <Inline wrap gap="none" justify="center">
+        <Button
+          small
+          variant="quiet"
+          label={t`Import results`}
+          testID="open-import"
+          onPress={() => navigation.navigate('Import')}
+        />
+        <Button
+          small
+          variant="quiet"
+          label={t`Restore a backup`}
+          testID="restore-backup"
+          onPress={restore.fromFile}
+        />
+      </Inline>
       <BackupFailureNotice />
       {restore.preview}
     </Stack>

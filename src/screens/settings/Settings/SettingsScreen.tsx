@@ -8,6 +8,7 @@ import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { Stack } from '../../../ui/Stack';
 import { useReveal } from '../../../ui/useReveal';
+import { ImportRow } from '../../import/ImportRow';
 import { PremiumSection } from '../../premium/PremiumSection';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { DataSection } from '../Backup/DataSection';
@@ -43,6 +44,7 @@ export function SettingsScreen() {
         <Section title={t`Books and past results`}>
           <Paper>
             <BooksRow />
+            <ImportRow />
           </Paper>
         </Section>
         <PremiumSection />
