@@ -92,15 +92,18 @@ function reentryText(rules: Rules): string {
   return texts[rules.reentryScore][rules.reentryWindow];
 }
 
-/** The house rules in one line. */
-export function describeRules({ type, rules }: Terms): string {
-  const { dropPenalty, middleDropPenalty, maxCount } = rules;
-  return factLine(
+export const penaltiesText = ({ dropPenalty, middleDropPenalty, maxCount }: Penalties): string =>
+  t`Drop ${dropPenalty}, middle ${middleDropPenalty}, full ${maxCount}`;
+
+/** The penalties on one line, and any other house rules on a second, `method` among them. */
+export function describeRules({ type, rules }: Terms, method?: string | false): string {
+  const others = factLine(
     limitText({ type, rules }),
     dealsText({ type, rules }),
-    t`Drop ${dropPenalty}, middle ${middleDropPenalty}, full ${maxCount}`,
+    method,
     hasHouseRule(type, 'reentryAllowed') && reentryText(rules),
     rules.roundTo > 0 && t`rounded to ${{ unit: toDecimalText(rules.roundTo, 2) }}`,
     rules.largeTable && t`large table`,
   );
+  return others ? `${penaltiesText(rules)}\n${others}` : penaltiesText(rules);
 }

@@ -15,7 +15,7 @@ import { useLastPlay } from '../../../state/queries/newGame';
 import { useAction, useFormId } from '../../../state/useAction';
 import { gameTypeName } from '../../../text/gameTypes';
 import { factLine } from '../../../text/lists';
-import { dealsText, describeRules } from '../../../text/rules';
+import { dealsText, describeRules, penaltiesText } from '../../../text/rules';
 import { dayText } from '../../../text/whenText';
 import { Button } from '../../../ui/Button';
 import { CheckRow } from '../../../ui/ChoiceRow';
@@ -49,15 +49,12 @@ export function NewGameScreen({ route }: ScreenProps<'NewGame'>) {
   return <NewGameForm groups={groups} last={last} firstGroupId={route.params?.groupId} />;
 }
 
-/** The rule that matters most in each type, for the header, since its field may be out of view. */
-function mainRuleText(type: GameType, rules: Rules): string {
-  const { dropPenalty, middleDropPenalty, maxCount } = rules;
-  return (
-    methodText(type, rules) ||
-    (dealsText({ type, rules }) ??
-      t`Drop ${dropPenalty}, middle ${middleDropPenalty}, full ${maxCount}`)
+/** The type and the rule that matters most in it, whose field may be out of view. */
+const headerText = (type: GameType, rules?: Rules) =>
+  factLine(
+    (rules && dealsText({ type, rules })) ?? gameTypeName(type),
+    rules && (methodText(type, rules) || penaltiesText(rules)),
   );
-}
 
 function NewGameForm(sources: SeatingSources) {
   const navigation = useAppNavigation();
@@ -114,7 +111,7 @@ function NewGameForm(sources: SeatingSources) {
   return (
     <Screen
       title={t`New game`}
-      subtitle={factLine(gameTypeName(type), houseRules && mainRuleText(type, houseRules))}
+      subtitle={headerText(type, houseRules)}
       scrollRef={scrollRef}
       footer={
         <>

@@ -74,6 +74,21 @@ export const helpChapters = (): { title: string; topics: Topic[] }[] => [
         question: t`What if I lose or change my phone?`,
         answer: t`Your records are on this device alone. Export a backup from Settings now and then, and keep the file somewhere else. On the new phone, tap Restore a backup.`,
       },
+      {
+        id: 'statement',
+        question: t`How do I show everyone the accounts?`,
+        answer: t`Tap Statement in the Ledger, in Welfare or on a player, and choose a month, a year or any dates. It runs from the opening balance to the closing one, and can be shared.`,
+      },
+      {
+        id: 'import',
+        question: t`We have results on paper or in a sheet`,
+        answer: t`Import results, in Settings, reads an Excel or CSV file or pasted cells, and shows what it found before anything is saved. From paper, add each past game in History, or only what is still due as Opening balances in the Ledger.`,
+      },
+      {
+        id: 'books',
+        question: t`I play with more than one circle`,
+        answer: t`Give each its own book, under Books in Settings. A book has its own players, games, dues and fund, and nothing is added up across books. Tap the book’s name on Home to switch.`,
+      },
     ],
   },
 ];

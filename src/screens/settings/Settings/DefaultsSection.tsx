@@ -5,7 +5,6 @@ import { defaultRules } from '../../../domain/game/prefill';
 import { GAME_TYPES, type GameType } from '../../../domain/records/rules';
 import { useSettings } from '../../../state/queries/settings';
 import { gameTypeName } from '../../../text/gameTypes';
-import { factLine } from '../../../text/lists';
 import { describeRules } from '../../../text/rules';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
 import { Paper } from '../../../ui/Paper';
@@ -31,7 +30,7 @@ export function DefaultsSection() {
               chevron
               leading={<GameTypeCard type={type} size={30} />}
               title={gameTypeName(type)}
-              subtitle={factLine(methodText(type, rules), describeRules({ type, rules }))}
+              subtitle={describeRules({ type, rules }, methodText(type, rules))}
               testID={`defaults-${type}`}
               onPress={() => setEditing(type)}
             />

@@ -44,6 +44,15 @@ test('default penalties must be numbers in order, and change only their own type
   expect(Object.keys((await readSettings(db)).defaults)).toEqual(['pool101']);
 });
 
+test('Delete all data is the last thing in Settings, and Help opens its answers', async () => {
+  await renderApp('/settings');
+  expect((await screen.findAllByRole('button')).at(-1)).toHaveTextContent('Delete all data');
+  await tapAll('open-help help-reentry');
+  expect(screen.getByTestId('help-answer')).toHaveTextContent(/up to 80 in Pool 101/);
+  await tapId('help-reentry');
+  expect(screen.queryByTestId('help-answer')).toBeNull();
+});
+
 test('house rules are shown, reach New Game, and can go back to the standard ones', async () => {
   await renderApp('/settings');
   await tapAll('defaults-points points-pairwise round-to-5 save-defaults');
