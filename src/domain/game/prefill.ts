@@ -1,8 +1,6 @@
-import * as v from 'valibot';
-
 import type { Game } from '../records/game';
 import type { Group } from '../records/people';
-import { StakeSchema, type GameType, type Rules } from '../records/rules';
+import type { GameType, Rules } from '../records/rules';
 import { withoutStake, type Settings } from '../records/settings';
 import { sameRules, standardRules } from './rules';
 
@@ -34,6 +32,6 @@ interface Sources {
 /** What New Game offers: all that the group last played by, else Settings' rules at the last stake. */
 export const prefillRules = (type: GameType, { settings, group, lastGame }: Sources): Rules =>
   group?.rules[type] ?? {
-    ...defaultRules(type, settings),
-    ...(lastGame && v.parse(StakeSchema, lastGame.rules)),
+    ...(lastGame?.rules ?? standardRules(type)),
+    ...withoutStake(defaultRules(type, settings)),
   };

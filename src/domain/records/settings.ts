@@ -8,7 +8,8 @@ export const CurrencySchema = v.pipe(TextSchema, v.regex(/^[^\s\d+\-−=@,]{1,4}
 /** Penalties and house rules. The stake is never a default: it follows the last game. */
 const DefaultRulesSchema = v.omit(RulesSchema, v.keyof(StakeSchema).options);
 
-export const withoutStake = (rules: Rules) => v.parse(DefaultRulesSchema, rules);
+export const withoutStake = ({ buyIn, pointValue, welfareMode, welfareValue, ...rules }: Rules) =>
+  rules;
 
 export const SettingsSchema = v.object({
   id: v.literal('settings'),

@@ -90,7 +90,9 @@ function WelfareFields({ form, errors, onChange }: RulesFormProps) {
             testID="welfare-value"
             value={form.welfareValue}
             error={describe(errors.welfareValue)}
-            onChangeText={(welfareValue) => onChange({ welfareValue })}
+            onChangeText={(welfareValue) =>
+              onChange({ welfareMode: form.welfareMode, welfareValue })
+            }
           />
         )}
       </Inline>

@@ -82,6 +82,20 @@ test('a percent never turns into rupees, and a hidden rule at fault is shown', a
   expect(await started()).toBeUndefined();
 });
 
+test('a typed percent stays one when a group with a fixed welfare is then chosen', async () => {
+  const { db, run, start } = await scorekeeper();
+  await run(saveGroup, { id: 'club', name: 'Club', playerIds: [...'AB'] });
+  await start('pool101', { welfareMode: 'fixed', welfareValue: 50_00 }, { groupId: 'club' });
+  await start('pool101', { welfareMode: 'percent', welfareValue: 5_00 });
+  await renderApp('/new', db);
+  typeInto('welfare-value', '10');
+  await tapAll('choose-group start-game');
+  expect(await readLastGame(db, 'pool101')).toMatchObject({
+    playerIds: [...'AB'],
+    rules: { welfareMode: 'percent', welfareValue: 10_00 },
+  });
+});
+
 test('Same as last leaves out whoever left, and a large table is not asked about again', async () => {
   const keeper = await scorekeeper('ABCDEFGH');
   const gameId = await keeper.start('points', { largeTable: true });
