@@ -97,24 +97,30 @@ function Body({ home }: { home: Home }) {
   const isWide = useWide();
   const { unfinished, recent, balances, tonight } = home;
   const [latest, ...others] = unfinished;
-  const hasBook = recent.length > 0 || Object.values(balances).some((amount) => amount !== 0);
+  const hasRecent = recent.length > 0;
+  const hasBook = hasRecent || Object.values(balances).some((amount) => amount !== 0);
 
+  // In a wide window it goes in the column that has less.
+  const overview = (
+    <Paper>
+      {(latest || !hasBook) && <BalancesOnPaper {...balances} />}
+      <Destinations />
+    </Paper>
+  );
   const table = (
     <>
       {latest && <LatestGame log={latest} />}
       {!latest && (hasBook ? <BalancesOnFelt {...balances} /> : <Welcome />)}
       <OtherGames logs={others} older={home.olderUnfinished} />
+      {hasRecent && overview}
     </>
   );
   const book = (
     <>
-      <Paper>
-        {(latest || !hasBook) && <BalancesOnPaper {...balances} />}
-        <Destinations />
-      </Paper>
+      {!hasRecent && overview}
       {tonight && <TonightLink gameId={tonight.id} />}
       <GamesInOtherBooks />
-      {recent.length > 0 && <RecentGames games={recent} />}
+      {hasRecent && <RecentGames games={recent} />}
     </>
   );
 

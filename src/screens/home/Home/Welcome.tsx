@@ -1,4 +1,6 @@
 import { t } from '@lingui/core/macro';
+import Download from 'lucide-react-native/icons/download';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -31,6 +33,7 @@ function RestoreOffer() {
         <Button
           small
           variant="quiet"
+          icon={FileSpreadsheet}
           label={t`Import results`}
           testID="open-import"
           onPress={() => navigation.navigate('Import')}
@@ -38,6 +41,7 @@ function RestoreOffer() {
         <Button
           small
           variant="quiet"
+          icon={Download}
           label={t`Restore a backup`}
           testID="restore-backup"
           onPress={restore.fromFile}
@@ -67,48 +71,56 @@ export function Welcome() {
   }
 
   return (
-    <FeltPanel testID="welcome" style={styles.panel}>
-      <View style={styles.hand}>
-        {HAND.map((type, index) => (
-          <View key={type} style={styles.card(index - 2)}>
-            <GameTypeCard type={type} size={50} />
-          </View>
-        ))}
-      </View>
-      <Text role="heading" aria-level={2} variant="heading" align="center" style={styles.sentence}>
-        {canPlay
-          ? t`The table is ready for your first game.`
-          : t`Add players to start your first game.`}
-      </Text>
-      <Inline wrap justify="center">
-        <Button
-          small
-          label={t`Add players`}
-          icon={UserPlus}
-          variant={canPlay ? 'secondary' : 'brass'}
-          testID="add-players"
-          onPress={() => navigation.navigate('Players')}
-        />
-        {!isSample && (
+    <>
+      <FeltPanel testID="welcome" style={styles.panel}>
+        <View style={styles.hand}>
+          {HAND.map((type, index) => (
+            <View key={type} style={styles.card(index - 2)}>
+              <GameTypeCard type={type} size={50} />
+            </View>
+          ))}
+        </View>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          align="center"
+          style={styles.sentence}
+        >
+          {canPlay
+            ? t`The table is ready for your first game.`
+            : t`Add players to start your first game.`}
+        </Text>
+        <Inline wrap justify="center">
           <Button
             small
-            variant="quiet"
-            label={t`See a sample`}
-            spokenLabel={t`See a sample season`}
-            busy={isDealing}
-            testID="open-sample"
-            onPress={showSample}
+            label={t`Add players`}
+            icon={UserPlus}
+            variant={canPlay ? 'secondary' : 'brass'}
+            testID="add-players"
+            onPress={() => navigation.navigate('Players')}
           />
-        )}
-      </Inline>
+          {!isSample && (
+            <Button
+              small
+              variant="quiet"
+              label={t`See a sample`}
+              spokenLabel={t`See a sample season`}
+              busy={isDealing}
+              testID="open-sample"
+              onPress={showSample}
+            />
+          )}
+        </Inline>
+      </FeltPanel>
       {!isSample && <RestoreOffer />}
-    </FeltPanel>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', paddingVertical: 20 },
-  restore: { alignSelf: 'stretch', marginVertical: -8 },
+  restore: { marginVertical: -8 },
   sentence: { maxWidth: 230 },
   hand: { flexDirection: 'row', height: 88 },
   card: (fromMiddle: number) => ({
