@@ -111,7 +111,7 @@ const DETOURS = {
     '/groups new-group save-group close-sheet group-row delete-group cancel',
     '/stats sort close-sheet group close-sheet standing close-sheet',
     '/settings edit-currency close-sheet edit-cash-box-upi close-sheet defaults-pool101 close-sheet defaults-points close-sheet',
-    '/import import-paste confirm error import-cells confirm import-unpaid show-notes close-sheet import-person-0 close-sheet import-guesses import-column-1 close-sheet import-destination import-to-new close-sheet confirm confirm undo-import cancel',
+    `/import import-paste confirm error import-cells=${CELLS} confirm import-unpaid show-notes close-sheet import-person-0 close-sheet import-guesses import-column-1 close-sheet import-destination import-to-new close-sheet confirm confirm undo-import cancel`,
     '/settings delete-all cancel safety-copies close-sheet',
     '/help help-types help-answer',
     '/premium legal-0 close-sheet legal-1 close-sheet buy premium-until',
