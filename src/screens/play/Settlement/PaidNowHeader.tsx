@@ -15,6 +15,7 @@ import { Rule } from '../../../ui/Paper';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
+import { useCramped } from '../../../ui/useCramped';
 import type { PaidNow } from './usePaidNow';
 
 /** The method of all who are ticked, or null if they differ. */
@@ -66,13 +67,14 @@ function MethodsSheet({ paidNow, onClose }: { paidNow: PaidNow; onClose: () => v
 /** Heads the column of ticks: one tap for everyone and, once any is ticked, how they paid. */
 export function PaidNowHeader({ paidNow }: { paidNow: PaidNow }) {
   const [isOpen, setOpen] = useState(false);
+  const isCramped = useCramped();
   const { paid, payers, isEveryone } = paidNow;
   const shared = sharedMethod(paidNow);
   const method = shared
     ? paymentMethodName(shared)
     : t({ message: 'Mixed', context: 'payment method' });
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isCramped && styles.stacked]}>
       {payers.some(({ playerId }) => playerId in paid) && (
         <Button
           small
@@ -104,14 +106,16 @@ export function PaidNowHeader({ paidNow }: { paidNow: PaidNow }) {
 
 const styles = StyleSheet.create((theme) => ({
   line: { flexDirection: 'row', paddingTop: 1, backgroundColor: theme.colors.primaryTint },
+  stacked: { flexDirection: 'column-reverse' },
   everyone: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     minHeight: theme.size.target,
     paddingHorizontal: 10,
   },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   disabled: { opacity: 0.45 },
 }));

@@ -50,7 +50,7 @@ function Words({ playerId, details, figure, isWinner, isCompact, choice, field }
   const letters = field ? LETTERS_BESIDE_A_FIELD : LETTERS_BESIDE_A_NET;
   return (
     <View style={styles.words}>
-      <View style={[styles.inline, isCramped && styles.wraps]}>
+      <View style={styles.inline}>
         <View style={[styles.inline, styles.name]}>
           {isCompact && !isCramped && !isWide ? (
             <SeatName playerId={playerId} letters={letters} variant="strong" />
@@ -65,7 +65,7 @@ function Words({ playerId, details, figure, isWinner, isCompact, choice, field }
             </View>
           )}
         </View>
-        {!field && <View style={styles.figure}>{figure}</View>}
+        {figure && <View>{figure}</View>}
       </View>
       {details.length > 0 && (
         <Text variant="caption" tone="muted">
@@ -81,23 +81,28 @@ export function SeatLine(props: Props) {
   const { playerId: id, figure, isWinner, isCompact = false, choice, field, tick, testID } = props;
   const name = useNameOf()(id);
   const isCramped = useCramped();
-  const words = <Words {...props} />;
+  // Large text puts the words above the figure, and a field comes between them.
+  const isParted = isCramped || Boolean(field);
+  const words = <Words {...props} figure={!isParted && figure} />;
   const body = (
     <>
-      {!choice && !field && !isCramped && <PlayerChip player={{ id, name }} size={CHIP_SIZE} />}
-      {field ? figure : words}
+      {!choice && !isParted && <PlayerChip player={{ id, name }} size={CHIP_SIZE} />}
+      {isParted ? <View>{figure}</View> : words}
       {tick !== undefined && (
         <View style={styles.tick}>{tick && <Tick checked={tick['aria-checked']} />}</View>
       )}
     </>
   );
   const cell = styles.cell(isCompact);
-  const bodyStyle = [cell, field ? styles.besideField : styles.fill, choice && styles.besideChoice];
+  const bodyStyle = [
+    cell,
+    isParted ? styles.atTheEnd : styles.fill,
+    !!field && styles.besideField,
+    choice && styles.besideChoice,
+  ];
   return (
-    <View
-      testID={testID}
-      style={[styles.line, isWinner && styles.won, !!field && isCramped && styles.wraps]}
-    >
+    <View testID={testID} style={[styles.line, isWinner && styles.won, isCramped && styles.wraps]}>
+      {isParted && <View style={[cell, isCramped ? styles.ownRow : styles.fill]}>{words}</View>}
       {choice && (
         <Touchable {...choice} role="radio" style={[cell, !tick && styles.fill]}>
           <View style={styles.trophy(choice['aria-checked'])}>
@@ -106,7 +111,6 @@ export function SeatLine(props: Props) {
           {!tick && body}
         </Touchable>
       )}
-      {field && <View style={[cell, isCramped ? styles.ownRow : styles.fill]}>{words}</View>}
       {field}
       {tick ? (
         <Touchable {...tick} role="checkbox" style={bodyStyle}>
@@ -133,8 +137,9 @@ const styles = StyleSheet.create((theme) => ({
   fill: { flex: 1 },
   ownRow: { width: '100%' },
   besideChoice: { paddingLeft: 0 },
-  besideField: {
-    minWidth: 124,
+  besideField: { minWidth: 124 },
+  atTheEnd: {
+    maxWidth: '100%',
     marginLeft: 'auto',
     justifyContent: 'flex-end',
     paddingVertical: 0,
@@ -144,7 +149,6 @@ const styles = StyleSheet.create((theme) => ({
   wraps: { flexWrap: 'wrap' },
   name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   shrinks: { flexShrink: 1, minWidth: 0 },
-  figure: { maxWidth: '100%' },
   tick: { width: 24 },
   trophy: (isChosen: boolean) => ({
     width: CHIP_SIZE,
