@@ -118,7 +118,8 @@ const FIGURES: Record<string, Figure> = {
   ],
 
   'entry-(settlement|payment|expense|adjustment|correction)'(text, r, { params }, kind) {
-    const ids = params.playerId ? [params.playerId] : r.namedIn(text);
+    const ownerId = params.playerId ?? params.of;
+    const ids = ownerId ? [ownerId] : r.namedIn(text);
     const entries = r.book.ledgerEntries.filter((e) => e.kind === kind && ids.includes(e.playerId));
     const shown = r.amountsIn(text.replace(/then (owes|gets).*/, '')).at(-1);
     return [shown, ...entries.map((entry) => entry.amount)].map(Math.abs);
