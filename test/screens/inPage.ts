@@ -85,14 +85,14 @@ function watchSqlite() {
   window.Worker = class extends Worker {
     addEventListener(type, listener, options) {
       if (options?.once) return super.addEventListener(type, listener, options);
-      this.onAnswer = listener;
+      (this.listeners ??= []).push(listener);
       super.addEventListener(type, (answer) => calls.get(answer.data.id)(answer));
     }
 
     postMessage(call) {
       super.postMessage(call);
       // Any other worker is an action's, which is waited for as a whole.
-      if (!this.onAnswer) return;
+      if (!this.listeners) return;
       let answer;
       probe.waitFor(new Promise((heard) => calls.set(call.id, heard)).then((it) => (answer = it)));
       probe.holdAnswer(() => {
@@ -101,7 +101,7 @@ function watchSqlite() {
         if (!answer.data.error) follow(call);
         // A browser's file has no log, so the app does not mind if a read holds that up.
         else if (!sql?.startsWith('pragma wal_checkpoint')) console.error(answer.data.error, sql);
-        this.onAnswer(answer);
+        for (const listener of this.listeners) listener(answer);
       });
     }
   };

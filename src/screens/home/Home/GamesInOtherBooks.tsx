@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import { useOtherBooks } from '../../../state/session/device';
 import { switchBook } from '../../../state/session/opening';
 import { bookName } from '../../../text/books';
+import { momentText } from '../../../text/dates';
 import { playTitle } from '../../../text/gameTypes';
 import { appI18n } from '../../../text/i18n';
 import { factLine, listOf } from '../../../text/lists';
@@ -31,7 +32,7 @@ export function GamesInOtherBooks() {
                   key={game.id}
                   leading={<GameTypeCard type={game.type} />}
                   title={factLine(name, playTitle(game))}
-                  subtitle={listOf(game.players)}
+                  subtitle={`${listOf(game.players)}\n${momentText(game.updatedAt)}`}
                   testID="other-book-game"
                   onPress={() => switchBook(book.id, `/game/${game.id}`)}
                 />
