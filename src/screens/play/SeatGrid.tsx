@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-const LEAST_TILE_WIDTH = 105;
+const LEAST_TILE_WIDTH = 115;
 
 /** In letters: what a tile's stub takes, and the shortest and longest word that it is sized for. */
 const LETTERS = { stub: 4.5, least: 8, most: 13 };

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { variantOf } from '../../domain/game/variants';
 import type { Rules } from '../../domain/records/rules';
 import { useMoney } from '../../state/queries/settings';
+import { factLine } from '../../text/lists';
 import { Segmented } from '../../ui/Choice';
 import { Notice } from '../../ui/Notice';
 import { Inline, Stack } from '../../ui/Stack';
@@ -39,7 +40,11 @@ export function StakeFields(props: RulesFormProps) {
         />
         <WelfareFields {...props} />
       </Inline>
-      <Notice bare message={describe(errors[field] ?? errors.welfareValue)} />
+      <Notice bare message={describe(errors[field])} />
+      <Notice
+        bare
+        message={errors.welfareValue && factLine(t`Welfare`, describe(errors.welfareValue))}
+      />
     </Stack>
   );
 }

@@ -49,7 +49,8 @@ export const TypePicker = memo(function TypePicker({
 const styles = StyleSheet.create((theme) => ({
   hand: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: theme.space.xs },
   choice: (letters: number) => ({
-    flexGrow: letters,
+    // The spare width goes to the longer names.
+    flexGrow: Math.max(1, letters - 5),
     // With large text the cards take a second row, and their names stay whole.
     flexBasis: textWidth(theme.size.target),
     alignItems: 'center',
