@@ -27,7 +27,9 @@ export function writeCopyFile(name: string, bytes: Uint8Array): Promise<void> {
       event.preventDefault();
       reject(new Error('The worker that writes files did not load'));
     };
-    worker.postMessage({ folder: FOLDER, name, bytes } satisfies FileToWrite);
+    // One copy that is handed over, where sending would make two.
+    const file: FileToWrite = { folder: FOLDER, name, bytes: bytes.slice() };
+    worker.postMessage(file, [file.bytes.buffer]);
   }).finally(() => worker.terminate());
 }
 

@@ -1,7 +1,7 @@
 import type { AccessHandlePoolVFS as Pool } from 'expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS';
 import { FacadeVFS, type SqliteModule } from 'expo-sqlite/web/wa-sqlite/FacadeVFS';
 
-import { noteTraffic } from './garbage';
+import { forgetMessage, noteTraffic } from './garbage';
 import { openPool } from './pool';
 import { poolPath } from './poolFolder';
 
@@ -40,6 +40,8 @@ export class AccessHandlePoolVFS extends FacadeVFS {
   private hasJustEmptied = false;
 
   static async create(name: string, module: SqliteModule) {
+    // This runs during the worker's first call, so expo-sqlite's own listener comes before it.
+    self.addEventListener('message', forgetMessage);
     return new AccessHandlePoolVFS(name, module);
   }
 
@@ -55,8 +57,8 @@ export class AccessHandlePoolVFS extends FacadeVFS {
     this.hasJustEmptied = false;
     // Once its data is cleared, a private window reads nothing and reports no failure.
     if (method === 'jRead') (args[1] as Uint8Array).fill(0);
-    // The text that crosses to or from the page is about as much as these pages hold.
-    if (args[1] instanceof Uint8Array) noteTraffic(args[1].length);
+    // The text that goes to the page is about as much as was read for it.
+    if (method === 'jRead') noteTraffic((args[1] as Uint8Array).length);
     try {
       const [file] = args as [string | number];
       const folder = typeof file === 'string' ? folderOf(file) : this.openFiles.get(file)!;

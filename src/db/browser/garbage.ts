@@ -19,3 +19,16 @@ export function noteTraffic(bytes: number): void {
     // An engine collects before it gives up.
   }
 }
+
+interface Message {
+  data?: { source?: string };
+  result?: { firstRowValues?: unknown[] };
+}
+
+/** A last listener. An event too lives until a full collection, and would keep its text for as long. */
+export function forgetMessage({ data: message }: MessageEvent<Message>): void {
+  for (const value of message.result?.firstRowValues ?? [message.data?.source]) {
+    if (typeof value === 'string') noteTraffic(value.length);
+  }
+  message.data = message.result = undefined;
+}

@@ -1,15 +1,7 @@
 import { StorageError } from '../storageError';
-import { noteTraffic } from './garbage';
+import { forgetMessage, noteTraffic } from './garbage';
 
 type Listener = (event: { data: unknown }) => void;
-
-/** An event lives until a full collection, and would keep its answer alive for as long. */
-function forgetAnswer({ data }: MessageEvent<{ result?: { firstRowValues?: unknown[] } }>) {
-  for (const value of data.result?.firstRowValues ?? []) {
-    if (typeof value === 'string') noteTraffic(value.length);
-  }
-  data.result = undefined;
-}
 
 const NOT_LOADED = 'SQLite’s worker did not load';
 /** The second is how SQLite's own loader reports WebAssembly that it could not fetch or compile. */
@@ -49,7 +41,7 @@ function restartable(BrowserWorker: typeof Worker) {
       };
       worker.addEventListener('message', () => (worker.onerror = null), { once: true });
       worker.addEventListener('message', this.listener);
-      worker.addEventListener('message', forgetAnswer);
+      worker.addEventListener('message', forgetMessage);
       return worker;
     }
   };
