@@ -7,7 +7,13 @@ import { expect } from '@playwright/test';
 import { auditedBook } from '../../e2e/support/book';
 import { readCopies } from '../../e2e/support/backups';
 import { at } from '../../e2e/support/game';
-import { leaveApp, plantBook, prefixWorker, readSqliteFile } from '../../e2e/support/pool';
+import {
+  leaveApp,
+  plantBook,
+  prefixWorker,
+  readDevice,
+  readSqliteFile,
+} from '../../e2e/support/pool';
 import { dice } from '../../src/domain/sample/dice';
 import { copiesToKeep } from '../../src/domain/safetyCopies/policy';
 import { bookIn, isOfRelease1 } from './bookWrites';
@@ -40,11 +46,13 @@ const SLOW_COPY = `{
 
 const PATIENCE_MS = 60_000;
 
+const MINTED = ['id', 'sourceId', 'gameId', 'roundId'];
+
 /** Every record as text, less what two runs of one write cannot share: its new ids and its time. */
-function comparable(book, before) {
+function comparable(book, before = book) {
   const known = new Set(Object.values(before).flatMap((records) => records.map(({ id }) => id)));
   const mask = (key, value) => {
-    if (key === 'id' || key === 'sourceId') return known.has(value) ? value : 'new';
+    if (MINTED.includes(key)) return known.has(value) ? value : 'new';
     return key.endsWith('At') && value > STOCKED_AT ? 'now' : value;
   };
   // A backup and the database give a record's fields in different orders.
@@ -100,19 +108,27 @@ async function beginAndKill(device, page, { button, begin, sign }, delay) {
   return took;
 }
 
-/** A first try may catch the file in the middle of a write of the app's own, such as a draft's. */
-async function bookAtRest(page, isReady = () => true) {
-  let book;
-  await expect(async () => assert(isReady((book = await auditedBook(page))))).toPass({
-    timeout: PATIENCE_MS,
-  });
-  return book;
+/**
+ * Every book, and the open one apart, once the app has cleared up after a kill. A first try may
+ * catch a file in the middle of a write of the app's own, such as a draft's.
+ */
+async function booksAtRest(page, isReady = () => true) {
+  let held;
+  await expect(async () => {
+    const { books: covers, openId, looseFiles, move } = await readDevice(page);
+    assert.deepEqual({ looseFiles, move }, { looseFiles: [], move: null });
+    const books = {};
+    for (const { id, file } of covers) books[id] = await auditedBook(page, file);
+    held = { covers, books, openId, book: books[openId] };
+    assert(isReady(held.book));
+  }).toPass({ timeout: PATIENCE_MS });
+  return held;
 }
 
 async function restock(page, roll) {
   await plantBook(page, await stockedBook(roll));
   await at(page, 'to-collect').waitFor();
-  return bookAtRest(page);
+  return booksAtRest(page);
 }
 
 /** Where SQLite's header keeps `user_version`. */
@@ -130,48 +146,58 @@ async function reopen(device, earlierCopies) {
     copy.book = earlierCopies.find(({ name }) => name === copy.name)?.book;
     copy.book ??= await bookIn(copy.bytes);
   }
-  const isInTransaction = (await readSqliteFile(page, 'books.db-journal')).length > 0;
+  const { books, openId, looseFiles, move } = await readDevice(page);
+  const { file } = books.find(({ id }) => id === openId);
+  const isInTransaction = (await readSqliteFile(page, `${file}-journal`)).length > 0;
+  const isHalfDone = isInTransaction || hasHalfWritten || looseFiles.length > 0 || move !== null;
   const schema = (await readSqliteFile(page)).readInt32BE(SCHEMA_AT);
   await page.goto('/');
   await expect(at(page, 'to-collect'), 'the book did not open').toBeVisible({
     timeout: PATIENCE_MS,
   });
-  return { page, copies, hasHalfWritten, isInTransaction, schema, book: await bookAtRest(page) };
+  return { page, copies, isHalfDone, isInTransaction, schema, ...(await booksAtRest(page)) };
 }
 
 const namesOf = (copies) => copies.map(({ name }) => name);
 
 /** Throws if the kill lost anything, and otherwise names what became of the write. */
-function judge(write, isAcknowledged, earlierCopies, found) {
-  const { before, after = before, leavesCopy } = write;
+function judge(write, isAcknowledged, { books, openId, copies: earlierCopies }, found) {
+  const before = { ...books, [openId]: write.before };
+  const { afterById = { [openId]: write.after ?? write.before }, leavesCopy } = write;
   const added = found.copies.filter(({ name }) => !namesOf(earlierCopies).includes(name));
   for (const name of namesOf(copiesToKeep([...added, ...earlierCopies]))) {
     assert(namesOf(found.copies).includes(name), `the safety copy ${name} was lost`);
   }
 
-  const newCopy = added.find(({ reason }) => reason === leavesCopy);
-  const isDone = write.isDone?.({ ...found, newCopy }) ?? !isDeepStrictEqual(found.book, before);
+  const copyOf = (id) =>
+    added.find(({ reason, bookId }) => reason === leavesCopy && (bookId ?? openId) === id);
+  const newCopy = copyOf(openId);
+  const isDone = write.isDone?.({ ...found, newCopy }) ?? !isDeepStrictEqual(found.books, before);
   assert(isDone || !isAcknowledged, 'an acknowledged write was lost');
-  assert.deepEqual(comparable(found.book, before), comparable(isDone ? after : before, before));
-  if (after === before) assert.deepEqual(found.book, before);
-  if (isDone && leavesCopy) assert.deepEqual(newCopy?.book, before, 'the book has no safety copy');
+  const expected = { ...before, ...(isDone && afterById) };
+  assert.deepEqual(Object.keys(found.books), Object.keys(expected));
+  for (const [id, book] of Object.entries(expected)) {
+    if (book === before[id]) assert.deepEqual(found.books[id], book);
+    else assert.deepEqual(comparable(found.books[id], before[id]), comparable(book, before[id]));
+    if (!isDone || !leavesCopy || !(id in afterById)) continue;
+    assert.deepEqual(copyOf(id)?.book, before[id], 'the book has no safety copy');
+  }
 
   if (isAcknowledged) return 'acknowledged';
   if (isDone) return 'kept';
-  const wasCopying = leavesCopy && (found.hasHalfWritten || newCopy);
-  return found.isInTransaction || wasCopying ? 'rolledBack' : 'notBegun';
+  return found.isHalfDone || newCopy ? 'rolledBack' : 'notBegun';
 }
 
-/** The next write in turn, or an import, which restocks, when the book offers it no target. */
+/** The next write in turn, or an import, which restocks, when the books offer it no target. */
 async function prepare(kind, scene) {
   const write = await WRITES[kind](scene);
-  if (!write) return prepare('import', scene);
-  const before = write.isReady ? await bookAtRest(scene.page, write.isReady) : scene.book;
-  return { kind, before, ...write };
+  if (!write) return prepare(kind === 'move' ? 'importBooks' : 'import', scene);
+  const { book } = write.isReady ? await booksAtRest(scene.page, write.isReady) : scene;
+  return { kind, before: book, ...write };
 }
 
 /**
- * Kills a real browser in the middle of writes. After each kill the file must hold exactly the book
+ * Kills a real browser in the middle of writes. After each kill the files must hold exactly the books
  * before the write or exactly those after it, and the latter if the screen had acknowledged it.
  * No safety copy may be lost or broken, and a book that was replaced must have one.
  */
@@ -180,19 +206,19 @@ export async function killRepeatedly(device, { seed, kills, onKill = () => undef
   const kinds = Object.keys(WRITES);
   const tally = {};
   const signTimes = new Map();
-  let page = await device.launch();
-  let book = await restock(page, roll);
-  let copies = [];
+  const scene = { page: await device.launch(), roll, copies: [] };
+  Object.assign(scene, await restock(scene.page, roll));
 
   for (let kill = 0; kill < kills; kill += 1) {
+    const { page, book } = scene;
     const kind = kinds[kill % kinds.length];
     if (!['import', 'upgrade'].includes(kind) && (await isOfRelease1(book))) {
-      book = await restock(page, roll);
+      Object.assign(scene, await restock(page, roll));
     }
     const isSlow = roll.chance(70);
     if (isSlow) await prefixWorker(page, SLOW_DISK);
     if (isSlow) await prefixWorker(page, SLOW_COPY, 'fileWriter');
-    const write = await prepare(kind, { page, book, copies, roll });
+    const write = await prepare(kind, scene);
     // The first of a kind runs to its sign, which measures the span that later kills are spread over.
     const timing = `${write.kind} ${isSlow}`;
     const [span, fraction] = [signTimes.get(timing), roll.between(0, 1100) / 1000];
@@ -201,10 +227,10 @@ export async function killRepeatedly(device, { seed, kills, onKill = () => undef
     if (took) signTimes.set(timing, took);
 
     try {
-      const found = await reopen(device, copies);
+      const found = await reopen(device, scene.copies);
       tally[write.kind] ??= { notBegun: 0, rolledBack: 0, kept: 0, acknowledged: 0 };
-      tally[write.kind][judge(write, took !== undefined, copies, found)] += 1;
-      ({ page, book, copies } = found);
+      tally[write.kind][judge(write, took !== undefined, scene, found)] += 1;
+      Object.assign(scene, found);
     } catch (error) {
       const when = delay === undefined ? 'at its sign' : `${Math.round(delay)} ms into it`;
       const replay = `npm run soak -- --seed ${seed} --kills ${kill + 1}`;

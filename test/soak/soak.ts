@@ -9,10 +9,12 @@ import { buildWebIfChanged } from '../../scripts/web-build';
 import { fuzzBackups } from '../fuzz/backups';
 import { simulate } from '../simulation/simulate';
 import { Tally } from '../simulation/tally';
+import { soakFirefox } from './firefox';
 import { killRepeatedly } from './kills';
 import { soakScreens } from './screens';
 
 const IN_FULL = {
+  'firefox-rounds': 12,
   actions: 1_000_000,
   backups: 50_000,
   kills: 200,
@@ -100,6 +102,7 @@ async function soakKills({ seed, kills }) {
 main(async () => {
   const options = readOptions();
   console.log(`Seed ${options.seed}`);
+  if (options['firefox-rounds'] > 0) await soakFirefox(options.seed, options['firefox-rounds']);
   if (options.actions > 0) await soakActions(options);
   if (options.backups > 0) await soakBackups(options);
   if (options.kills > 0) await soakKills(options);

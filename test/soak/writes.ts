@@ -5,7 +5,7 @@ import { addRound } from '../../src/actions/play';
 import { settleGame } from '../../src/actions/settleGame';
 import { LEADER_TAKES_ALL } from '../../src/domain/settlement/outcome';
 import { entries } from '../play';
-import { daily, importFile, restore, upgrade } from './bookWrites';
+import { daily, importBooks, importFile, move, restore, upgrade } from './bookWrites';
 import { bookAfter } from './stock';
 
 // Each write takes the real screens up to its last tap, or gives nothing if the book offers it no
@@ -109,4 +109,6 @@ export const WRITES = {
   restore,
   upgrade,
   import: importFile,
+  importBooks,
+  move,
 };
