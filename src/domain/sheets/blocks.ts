@@ -32,6 +32,8 @@ export function layoutOf(columns: readonly Column[]): Exclude<Layout, 'games'> |
   return figures > 1 ? 'nightRows' : null;
 }
 
+const filledIn = (row: Row) => row.filter((cell) => !isBlank(cell)).length;
+
 const isPlainAmount = (cell: Cell) => isAmount(cell) && !dateOrSerialIn(cell);
 
 export const holdsFigures = (row: Row): boolean =>
@@ -59,8 +61,8 @@ function firstBlock(rows: readonly Row[], filled: number[]): Block | null {
   let best: Block | null = null;
   for (const [place, header] of filled.slice(0, ROWS_SEARCHED).entries()) {
     const row = rows[header]!;
-    if (best && row.some(isPlainAmount) && row.filter((cell) => !isBlank(cell)).length > 2) break;
-    if (holdsFigures(row) || row.filter((cell) => !isBlank(cell)).length < 2) continue;
+    if (best && row.some(isPlainAmount) && filledIn(row) > 2) break;
+    if (holdsFigures(row) || filledIn(row) < 2) continue;
     const block = blockAt(rows, header, filled.slice(place + 1, place + 1 + ROWS_SAMPLED));
     if (meritOf(block) > (best ? meritOf(best) : 0)) best = block;
   }
@@ -76,13 +78,23 @@ function headingsTest({ columns }: Block): (row: Row) => boolean {
     return (row) =>
       !row.some(isPlainAmount) &&
       row.some((cell) => (keyOf(row[name]) === heading ? dateOrSerialIn(cell) : dateIn(cell))) &&
-      row.filter((cell) => !isBlank(cell)).length > 1;
+      filledIn(row) > 1;
   }
   const headings = new Set(columns.map(({ heading }) => keyOf(heading)).filter(Boolean));
-  return (row) =>
-    !row.some((cell) => isAmount(cell) || dateIn(cell)) &&
-    row.filter((cell) => !isBlank(cell)).length > 1 &&
-    row.some((cell) => headings.has(keyOf(cell)));
+  const figures = columns.filter(({ role }) => isFigureRole(role));
+  const date = columnOf(columns, 'date');
+  return (row) => {
+    if (figures.some(({ at }) => isAmount(row[at]))) return false;
+    if ((meaningOf(row[date]) ?? 'date') !== 'date' && !headings.has(keyOf(row[date])))
+      return false;
+    // The corner may hold the year or the month, so names over the figures are proof enough.
+    if (figures.filter(({ at }) => headings.has(keyOf(row[at]))).length > 1) return true;
+    return (
+      !row.some((cell) => isAmount(cell) || dateIn(cell)) &&
+      filledIn(row) > 1 &&
+      row.some((cell) => headings.has(keyOf(cell)))
+    );
+  };
 }
 
 export function findBlocks(rows: readonly Row[], roles: Choices['roles'] = {}): Block[] {

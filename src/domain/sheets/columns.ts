@@ -61,7 +61,9 @@ function asSplitwise(columns: Seen[]): boolean {
     (column, at) => at >= 4 && isMostly(column, (cell) => /^[A-Z]{3}$/.test(textOf(cell))),
   );
   const byName = ['date', 'description', 'category', 'cost', 'currency'].map(called);
-  const own = byName.slice(2).every(Boolean) ? byName : columns.slice(Math.max(0, codes - 4), codes + 1);
+  const own = byName.slice(2).every(Boolean)
+    ? byName
+    : columns.slice(Math.max(0, codes - 4), codes + 1);
   const [date, , category, cost] = own;
   if (!date || !isMostly(date, dateOrSerialIn) || !isText(category!) || !cost!.amounts)
     return false;
@@ -155,7 +157,11 @@ function asPlayerAndNight(unknown: Seen[], columns: Seen[]) {
 }
 
 function asDatedRows(columns: Seen[], sample: readonly Row[], isStacked: boolean) {
-  give('date', dateColumn(columns));
+  const date = dateColumn(columns);
+  give('date', date);
+  // A second table may stand beside the first.
+  for (const column of columns.filter(isFree))
+    if (column.meaning === 'date' && column.heading === date?.heading) column.doubt = 'columnTwice';
   give('game', headed(columns, 'game'));
   give('title', headed(columns, 'title'));
   if (isStacked) {

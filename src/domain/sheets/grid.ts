@@ -40,4 +40,3 @@ export function remembering<T>(work: (cell: Cell) => T) {
     return known.get(cell) as T;
   };
 }
-

@@ -7,7 +7,6 @@ export interface Draft extends Omit<Item, 'id'> {
   id?: string;
   /** Two that differ in this are no repeat. */
   label: string;
-  currency?: string;
 }
 
 /** 64 bits, in two halves that are mixed apart. Ids in people's books rest on this: never change it. */
@@ -36,12 +35,12 @@ export async function identify(desk: Desk, drafts: readonly Draft[]): Promise<It
   await inTurns(
     drafts,
     () => desk.progress(1),
-    ({ id, label, currency = '', ...item }) => {
+    ({ id, label, ...item }) => {
       if (id) return void items.push({ ...item, id });
       const figures = item.nets.flatMap(({ person, net }) =>
         net ? `${keys[person]}\t${net}` : [],
       );
-      const digest = digestOf([item.day, currency, ...figures.sort()].join('\n'));
+      const digest = digestOf([item.day, ...figures.sort()].join('\n'));
       const earlier = counts.get(digest) ?? 0;
       counts.set(digest, earlier + 1);
 

@@ -100,6 +100,14 @@ describe('a row for each night', () => {
     });
   });
 
+  test.each([
+    ['2027,Ravi,Asha,Meena', 30, ['3 headingsChange']],
+    ['Rank,Ravi,Asha,Meena', 150, ['-3 summary']],
+  ])('with %p half-way down', async (row, Asha, notes) => {
+    const sheet = `Date,Asha,Ravi,Meena\n17/10/2026,100,-60,-40\n${row}\n2/1/2027,50,-70,20`;
+    expect(await preview(sheet)).toMatchObject({ totals: { Asha }, notes });
+  });
+
   test('with several games under one merged date, a kitty, and a total without a label', async () => {
     const sheet = `
       Date;Game;Asha;Ravi;Meena;Kitty
@@ -151,6 +159,11 @@ describe('a row for each night', () => {
     });
     expect((await preview(`${sheet}\nTotal,4300,-4300`)).asks).toEqual(['running']);
     expect((await preview(sheet, { running: false })).totals.Asha).toBe(3300);
+  });
+
+  test('whose figures swing widely, but stand still for the absent, may be running totals', async () => {
+    const sheet = 'Date,A,B,C\n2026-10-03,70,-120,50\n2026-10-10,-10,25,-15\n2026-10-17,-10,-30,40';
+    expect((await preview(sheet)).asks).toEqual(['running']);
   });
 
   test('with a row twice', async () => {

@@ -23,11 +23,20 @@ const NIGHTS = {
   playerAndNight: readPlayerAndNight,
 };
 
-function noteUnread(desk: Desk, [first]: Block[], columns: Block['columns']) {
-  for (const [row, cells] of desk.rows.slice(0, first!.header).entries())
+function noteUnread(desk: Desk, blocks: Block[], columns: Block['columns']) {
+  for (const [row, cells] of desk.rows.slice(0, blocks[0]!.header).entries())
     if (holdsFigures(cells)) desk.leaveOut('aboveHeadings', { row });
   for (const { at, role, doubt, heading } of columns)
     if (doubt && role === 'ignore') desk.leaveOut(doubt, { column: at }, heading);
+}
+
+/** A row of names may also be something else, such as that month's order of merit. */
+function noteMovedPlayers(desk: Desk, blocks: Block[]) {
+  for (const [at, { header, columns }] of blocks.entries()) {
+    const before = blocks[at - 1]?.columns ?? [];
+    if (before.some(({ role, key }, column) => role === 'net' && key !== columns[column]?.key))
+      desk.pointOut('headingsChange', { row: header });
+  }
 }
 
 const readByHeadings: LayoutReader = async (desk) => {
@@ -39,11 +48,12 @@ const readByHeadings: LayoutReader = async (desk) => {
   if (!layout) return { layout, columns, drafts: [] };
 
   noteUnread(desk, blocks, columns);
+  if (layout === 'nightRows') noteMovedPlayers(desk, blocks);
   const reader = figureReader(desk, blocks);
   const drafts =
     layout === 'splitwise'
       ? await readSplitwise(desk, blocks, reader)
-      : resultsOf(desk, await NIGHTS[layout](desk, blocks, reader));
+      : resultsOf(desk, await NIGHTS[layout](desk, blocks, reader), layout);
   return { layout, columns, drafts };
 };
 

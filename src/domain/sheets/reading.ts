@@ -92,7 +92,7 @@ type LeftOutCause =
   | ('summary' | 'aboveHeadings' | 'columnUnnamed' | 'columnTwice' | 'columnNoPlayer');
 type OtherCause =
   | ('doesNotAddUp' | 'repeat' | 'nameTwice' | 'dateAssumed' | 'netDiffers')
-  | ('roundsUnusable' | 'dayHasGames');
+  | ('roundsUnusable' | 'dayHasGames' | 'headingsChange');
 
 /** Something to point out, at its place. */
 export interface Note {

@@ -3,11 +3,11 @@ import { isUsableDay } from './calendar';
 import type { Desk } from './desk';
 import type { Draft } from './identity';
 import { FUND, type Night } from './night';
-import { sumOf } from './reading';
+import { sumOf, type Layout } from './reading';
 import { withOwnNets } from './running';
 
 /** Turns the nights of a group's own sheet into results. */
-export function resultsOf(desk: Desk, listed: readonly Night[]): Draft[] {
+export function resultsOf(desk: Desk, listed: readonly Night[], layout: Layout): Draft[] {
   const nights = withOwnNets(desk, listed);
   const isTurned = desk.decide('plusIsLoss', {
     value: false,
@@ -15,7 +15,8 @@ export function resultsOf(desk: Desk, listed: readonly Night[]): Draft[] {
     inDoubt: false,
   });
   // A sheet that never leaves a blank writes 0 for those who stayed away.
-  const zeroIsAbsent = nights.every(({ nets }) => nets.length >= desk.names.length);
+  const zeroIsAbsent =
+    layout !== 'playerAndNight' && nights.every(({ nets }) => nets.length >= desk.names.length);
 
   return nights.flatMap(({ place, date, day, label, title, nets: all, isSpoilt }): Draft[] => {
     const written = all.filter(

@@ -11,7 +11,7 @@ const NIGHTS_TO_TELL = 6;
 function lookOver(nights: readonly Night[]) {
   const last = new Map<number, number>();
   const sums = new Map<number, number>();
-  let [change, size, hasGaps] = [0, 0, false];
+  let [change, size, hasGaps, standsStill, returnsToZero] = [0, 0, false, false, false];
   for (const { nets } of nights) {
     const isRepeat = nets.every(({ person, net }) => last.get(person) === net);
     for (const { person, net } of nets) {
@@ -19,28 +19,37 @@ function lookOver(nights: readonly Night[]) {
         change += Math.abs(net - last.get(person)!);
         size += Math.abs(net);
       }
+      standsStill ||= !isRepeat && net === (last.get(person) ?? 0);
+      returnsToZero ||= net === 0 && !!last.get(person);
       last.set(person, net);
       sums.set(person, (sums.get(person) ?? 0) + net);
     }
     hasGaps ||= nets.length < last.size;
   }
-  return { last, sums, hasGaps, roughness: change > 0 ? change / size : Infinity };
+  // Someone who stays away keeps their total, where a net would be blank or 0.
+  const carriesOver = standsStill && !returnsToZero && !hasGaps;
+  return { last, sums, hasGaps, carriesOver, roughness: change > 0 ? change / size : Infinity };
 }
 
 /** Running totals add up to nothing on every night, just as nets do, so other signs must tell. */
 function guessRunning({ stated, name, rows }: Desk, nights: readonly Night[]) {
-  const { last, sums, hasGaps, roughness } = lookOver(nights);
+  const { last, sums, hasGaps, carriesOver, roughness } = lookOver(nights);
   const areStated = (figures: Map<number, number>) =>
     stated.size > 0 &&
     [...stated].every(([person, totals]) => agreeWith(totals, figures.get(person) ?? 0));
-  if (nights.length < 2 || areStated(sums)) return { value: false, inDoubt: roughness < SMOOTH && !hasGaps };
+  if (nights.length < 2 || areStated(sums))
+    return { value: false, inDoubt: roughness < SMOOTH && !hasGaps };
   if (areStated(last)) return { value: true, inDoubt: true };
 
   const titles = rows.slice(0, TITLE_ROWS).filter((row) => row.filter(Boolean).length === 1);
   const isSaid = SAYS_RUNNING.test([name, ...titles.flat()].join(' '));
   const isSmooth = roughness < SMOOTH && (!hasGaps || nights.length >= NIGHTS_TO_TELL);
   // The fewer the nights, the rougher their totals can happen to be.
-  const doubtful = Math.max(SMOOTH, Math.min(hasGaps ? 0.9 : 1.2, 3.5 / Math.sqrt(nights.length)));
+  const byChance = 3.5 / Math.sqrt(nights.length);
+  const doubtful = Math.max(
+    SMOOTH,
+    carriesOver ? 2 * byChance : Math.min(hasGaps ? 0.9 : 1.2, byChance),
+  );
   return { value: isSmooth || (isSaid && !hasGaps), inDoubt: isSaid || roughness < doubtful };
 }
 

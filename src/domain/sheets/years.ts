@@ -1,5 +1,5 @@
 import { dayFrom, type DateParts } from './dates';
-import { quoted, type Desk } from './desk';
+import type { Desk } from './desk';
 import type { Cell } from './grid';
 import { isName } from './words';
 
@@ -38,7 +38,7 @@ function yearsNamed({ name, rows }: Desk): number[] {
   return [...new Set([name, ...titles].flatMap(yearIn))];
 }
 
-function decideYear(desk: Desk, dates: DateParts[], passed: number[], example?: Cell): number {
+function decideYear(desk: Desk, dates: DateParts[], passed: number[]): number {
   const thisYear = Number(desk.today.slice(0, 4));
   const latest = dates.reduce((year, date, at) => {
     const isYetToCome = dayFrom(date)!.slice(4) > desk.today.slice(4);
@@ -48,12 +48,15 @@ function decideYear(desk: Desk, dates: DateParts[], passed: number[], example?: 
   const fitting = named.find((year) => year <= latest);
   // A title's year may be that of the club's founding.
   const isBorneOut = fitting === latest || (!!fitting && fitting === yearIn(desk.name)[0]);
+  const earliest = dayFrom(dates[passed.indexOf(0)]!)!;
   const offered = Array.from({ length: YEARS_OFFERED }, (_, back) => latest + 1 - back);
   return desk.decide('year', {
     value: fitting ?? latest,
-    options: [...new Set([...offered, ...named])].filter((year) => year <= thisYear),
+    options: [...new Set([...offered, ...named])].filter(
+      (year) => year + earliest.slice(4) <= desk.today,
+    ),
     inDoubt: !isBorneOut || named.length > 1 || passed.some(Boolean),
-    example: quoted(example),
+    example: earliest,
   });
 }
 
@@ -61,18 +64,16 @@ function decideYear(desk: Desk, dates: DateParts[], passed: number[], example?: 
 export function withYears(desk: Desk, all: readonly (DateParts | null)[], cells: readonly Cell[]) {
   const places = all.flatMap((date, at) => (date ? at : []));
   // A spreadsheet gives a typed "3 Oct" the present year, even if that puts it in the future.
-  const wereFilledIn = places.every(
-    (at) => typeof cells[at] === 'object' && dayFrom(all[at]!)! > desk.today,
-  );
+  const days = places.map((at) => (typeof cells[at] === 'object' ? dayFrom(all[at]!)! : ''));
+  const wereFilledIn =
+    days.every((day) => day.startsWith(desk.today.slice(0, 4))) &&
+    days.filter((day) => day > desk.today).length > days.length / 3;
   const dates = places.map((at) => (wereFilledIn ? { ...all[at]!, year: null } : all[at]!));
   if (dates.every(({ year }) => year)) return all;
 
   const passed = yearsPassed(dates);
   const dated = dates.findIndex(({ year }) => year);
-  let earliest =
-    dated < 0
-      ? decideYear(desk, dates, passed, cells[places[passed.indexOf(0)]!])
-      : dates[dated]!.year! - passed[dated]!;
+  let earliest = dated < 0 ? decideYear(desk, dates, passed) : dates[dated]!.year! - passed[dated]!;
   const filled = [...all];
   for (const [at, date] of dates.entries()) {
     if (date.year) earliest = date.year - passed[at]!;

@@ -39,7 +39,7 @@ test('the preview shows totals, matches, faults and the balances to come, and Un
   await paste('Date,a,Bee,Kiran', '2026-05-01,100,-60,-40', '2026-05-02,-30,,20', 'Total,70,-60,0');
   await expectText('import-name-1', 'Bee');
   await expectText('import-net-0', '+₹70');
-  await expectText('import-stated-2', 'The sheet’s own total is ₹0');
+  await expectText('import-stated-2', 'The sheet says ₹0');
 
   await tapAll('import-unpaid import-person-1');
   await tapId(screen.getByRole('radio', { name: /^B/ }).props.testID);
@@ -64,7 +64,7 @@ test('a doubt hides no total, and is asked again before anything is written', as
   await pick(sheetFile('player-rows.csv'));
   await expectText('import-net-0', '+₹1,070.50');
   await tapId('confirm');
-  expect(screen.getByText('Which year is “3 Oct” in?')).toBeOnTheScreen();
+  expect(screen.getByText('Which year is 3 Oct in?')).toBeOnTheScreen();
   expect((await readBook(db)).games).toEqual([]);
   await tapAll('import-year-2024 confirm');
   await screen.findByTestId('import-done');

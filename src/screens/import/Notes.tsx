@@ -50,9 +50,8 @@ export function NotesWarning({ plan }: { plan: PlanInHand }) {
         kind="caution"
         testID="import-warning"
         message={factLine(
-          leftOut > 0 &&
-            plural(leftOut, { one: '# thing is left out', other: '# things are left out' }),
-          kept > 0 && plural(kept, { one: '# thing needs a look', other: '# things need a look' }),
+          leftOut > 0 && plural(leftOut, { one: '# left out', other: '# left out' }),
+          kept > 0 && plural(kept, { one: '# to check', other: '# to check' }),
         )}
         action={
           <Button

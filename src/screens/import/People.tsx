@@ -66,7 +66,7 @@ export function People({ plan }: { plan: PlanInHand }) {
               </Text>
               {person.stated !== undefined && (
                 <Text variant="caption" tone="caution" testID={`import-stated-${place}`}>
-                  {t`The sheet’s own total is ${{ total: formatNet(person.stated, currency) }}`}
+                  {t`The sheet says ${{ total: formatNet(person.stated, currency) }}`}
                 </Text>
               )}
             </View>

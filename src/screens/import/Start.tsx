@@ -10,6 +10,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useStartOver } from '../routes';
 import { Example } from './Example';
+import { Imported } from './Imported';
 import { PasteSheet } from './PasteSheet';
 import { PastImports } from './PastImports';
 import { ReadingBar, SheetTabs } from './SheetTabs';
@@ -62,15 +63,8 @@ export function Start({ sheet, isImported }: { sheet: SheetInHand; isImported: b
         </>
       }
     >
-      {isImported && (
-        <Notice
-          kind="success"
-          testID="import-done"
-          message={t`The results are in your book. History and Stats have them now.`}
-        />
-      )}
+      {isImported ? <Imported /> : <Example />}
       <SheetTabs sheet={sheet} showLabel />
-      {!isImported && <Example />}
       <PastImports onUndone={sheet.close} />
       {isPasting && <PasteSheet sheet={sheet} error={error} onClose={() => setPasting(false)} />}
     </Screen>

@@ -8,7 +8,7 @@ import { SHEET_LIMITS, type Grid, type SheetRefusal } from '../../domain/sheets/
 import type { Choices, Reading } from '../../domain/sheets/reading';
 import { now } from '../../platform/clock';
 import { pickFile } from '../../platform/pickFile';
-import { TURN_EVERY_MS } from '../../platform/turn';
+import { giveTurn, TURN_EVERY_MS } from '../../platform/turn';
 import { turnEvery } from '../backup/running';
 
 /** A file that is open, and what one of its sheets gave with these choices. */
@@ -52,6 +52,8 @@ export function useSheet() {
   async function run(work: Work, choices: Choices = {}) {
     wanted.current = choices;
     setFraction(0);
+    // The libraries parse a file in one go, so the bar is drawn first.
+    await giveTurn();
     const takeTurns = turnEvery(TURN_EVERY_MS);
     function progress(done: number) {
       if (wanted.current !== choices) throw new Error('Nobody waits for this reading any more');

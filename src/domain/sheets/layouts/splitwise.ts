@@ -99,6 +99,6 @@ export async function readSplitwise(desk: Desk, blocks: Block[], reader: FigureR
   return lines.flatMap(({ place, date, label, title, nets, cost, category }, at): Draft[] => {
     const [day = null, kind] = [days[at], categories.get(category)!.use];
     if (kind === 'ignore' || !isUsableDay(desk, day, date, place)) return [];
-    return [{ kind, place, day, label, title, nets, cost, currency }];
+    return [{ kind, place, day, label, title, nets, cost }];
   });
 }

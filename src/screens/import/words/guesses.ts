@@ -4,7 +4,7 @@ import { formatMoney } from '../../../domain/money/format';
 import { ZERO } from '../../../domain/money/paise';
 import { amountIn } from '../../../domain/sheets/amounts';
 import type { Answers, Guess } from '../../../domain/sheets/reading';
-import { dateText } from '../../../text/dates';
+import { dateText, monthDayText } from '../../../text/dates';
 
 type Wording<Name extends keyof Answers> = [
   question: string,
@@ -27,7 +27,7 @@ const WORDINGS: { [Name in keyof Answers]: (example: string, currency: string) =
       t`The spreadsheet may have swapped days and months. Which date is right?`,
       (swapped) => dateText(swapped ? day.replace(/(-..)(-..)$/, '$2$1') : day),
     ],
-    year: (example) => [t`Which year is “${example}” in?`, String],
+    year: (day) => [t`Which year is ${{ date: monthDayText(day) }} in?`, String],
     running: () => [
       t`What do the figures show?`,
       (running) => (running ? t`Running totals` : t`Each night’s result`),

@@ -48,6 +48,8 @@ export function causeText(
       return t`It sums up other rows.`;
     case 'aboveHeadings':
       return t`It stands above the headings.`;
+    case 'headingsChange':
+      return t`The players’ columns change here, and the rows below follow these names.`;
     case 'columnUnnamed':
       return t`It has figures, but no heading.`;
     case 'columnTwice':
