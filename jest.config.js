@@ -4,6 +4,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const TOOLING = '/test/tooling/';
 
 const ENGLISH = '<rootDir>/src/text/i18n.ts';
+const HOOKS = ['<rootDir>/test/setup/heap.ts'];
 
 const shared = {
   roots: ['src', 'test', 'server'].map((folder) => `<rootDir>/${folder}`),
@@ -22,6 +23,7 @@ const node = {
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', TOOLING],
   setupFiles: [ENGLISH],
+  setupFilesAfterEnv: HOOKS,
   globals: { __DEV__: true },
   transform: {
     '\\.tsx?$': [
@@ -56,7 +58,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
   setupFiles: [ENGLISH, 'react-native-unistyles/mocks', '<rootDir>/test/setup/phone.ts'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup/unmount.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/unmount.ts', ...HOOKS],
   transformIgnorePatterns: transformIgnorePatterns.map((/** @type {string} */ pattern) =>
     pattern.replace('(?!(', `(?!(${SHIPPED_AS_MODULES}|`),
   ),
