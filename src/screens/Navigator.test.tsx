@@ -1,17 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { holdWrites } from '../../test/database';
 import { gameAfter } from '../../test/gameAfter';
-import { tapAll } from '../../test/gestures';
+import { tapAll, tapButton } from '../../test/gestures';
 import { renderApp } from '../../test/renderApp';
 import { scorekeeper } from '../../test/scorekeeper';
 
 test('Back from a screen opened by its address leads through its parent to Home', async () => {
   const { routeName } = await renderApp('/ledger/opening');
   expect(routeName()).toBe('OpeningBalances');
-  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+  await tapButton('Back');
   expect(routeName()).toBe('Ledger');
-  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+  await tapButton('Back');
   expect(routeName()).toBe('Home');
 });
 
