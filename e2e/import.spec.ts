@@ -27,7 +27,8 @@ test('a workbook is previewed, imported after a safety copy, and undone after a 
   expect((await readCopies(page)).copies).toMatchObject([{ contents: { games: 1 } }]);
 
   await page.goto('/import');
-  await tap(page, 'undo-import', 'confirm');
+  await at(page, 'undo-import').first().click();
+  await tap(page, 'confirm');
   await expect(at(page, 'past-import')).toHaveCount(1);
   expect((await auditedBook(page)).players.map(({ name }) => name)).toEqual(['Asha', 'Kiran']);
 });

@@ -7,6 +7,7 @@ import { ensureBrowser } from '../../scripts/browser';
 import { main } from '../../scripts/tools';
 import { buildWebIfChanged } from '../../scripts/web-build';
 import { fuzzBackups } from '../fuzz/backups';
+import { fuzzSheets } from '../fuzz/sheets';
 import { simulate } from '../simulation/simulate';
 import { Tally } from '../simulation/tally';
 import { soakFirefox } from './firefox';
@@ -17,6 +18,7 @@ const IN_FULL = {
   'firefox-rounds': 12,
   actions: 1_000_000,
   backups: 50_000,
+  sheets: 10_000,
   kills: 200,
   steps: 50_000,
   'ios-steps': 10_000,
@@ -25,7 +27,7 @@ const IN_FULL = {
 
 /** Each seed begins with an empty book, so that audits and restarts stay quick. */
 const ACTIONS_A_SEED = 2000;
-const BACKUPS_A_SEED = 500;
+const FILES_A_SEED = 500;
 const SEEDS_A_LINE = 25;
 
 /** Naming any count leaves out the parts that are not named. */
@@ -67,10 +69,10 @@ async function soakActions({ seed: first, actions }) {
   console.table(tally.events);
 }
 
-async function soakBackups({ seed: first, backups }) {
+async function soakFiles(what, fuzz, { seed: first, [what]: count }) {
   const tally = new Tally();
-  await overSeeds('backups', first, backups, (seed, left) =>
-    fuzzBackups(seed, Math.min(BACKUPS_A_SEED, left), tally),
+  await overSeeds(what, first, count, (seed, left) =>
+    fuzz(seed, Math.min(FILES_A_SEED, left), tally),
   );
   console.table(tally.events);
 }
@@ -104,7 +106,8 @@ main(async () => {
   console.log(`Seed ${options.seed}`);
   if (options['firefox-rounds'] > 0) await soakFirefox(options.seed, options['firefox-rounds']);
   if (options.actions > 0) await soakActions(options);
-  if (options.backups > 0) await soakBackups(options);
+  if (options.backups > 0) await soakFiles('backups', fuzzBackups, options);
+  if (options.sheets > 0) await soakFiles('sheets', fuzzSheets, options);
   if (options.kills > 0) await soakKills(options);
   await soakScreens(options);
   console.log('No fault was found.');
