@@ -6,6 +6,7 @@ import { fileName } from './shareCsv';
 
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 /** With none named, a bold or coloured cell gets another face than the rest. */
+// eslint-disable-next-line lingui/no-unlocalized-strings -- The name of a typeface.
 const FONT = { fontFamily: 'Arial', fontSize: 10 };
 
 export const sharePdf = (name: string, page: string) => printPdf(fileName(name, 'pdf'), page);

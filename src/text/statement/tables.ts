@@ -6,7 +6,6 @@ import type { FundLine, StatementLine } from '../../domain/ledger/statement';
 import { negate, sumPaise, type Paise } from '../../domain/money/paise';
 import {
   PLAYER_FIGURES,
-  type FundFigures,
   type ItemisedStatement,
   type PlayerFigure,
   type PlayerFigures,

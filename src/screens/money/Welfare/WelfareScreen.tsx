@@ -32,7 +32,7 @@ export function WelfareScreen() {
   if (!position || !lines || openingGap === undefined)
     return <Screen title={t`Welfare`} scroll={false} />;
 
-  const { fund, cash } = position;
+  const { fund } = position;
   const isEmpty = lines.length === 0;
   const close = () => setOpen(null);
 
