@@ -1,3 +1,4 @@
+import { dayOf, LAST_DAY } from '../../src/domain/days';
 import { outcomeOf } from '../../src/domain/settlement/outcome';
 import { reckon, type Reckoning, sum } from './reckoning';
 import { type Item, itemsAt, type View } from './view';
@@ -42,14 +43,20 @@ function outcomeOn(r: Reckoning, view: View) {
 export const nightOn = (r: Reckoning, { params }: View) =>
   r.counted().filter(({ gameId }) => r.gameOf(gameId)?.day === r.gameOf(params.gameId)?.day);
 
-/** The book as it stood at the end of the period that a statement shows. */
-export function atTheClose({ book }: Reckoning, { params }: View) {
-  const upTo = (entries) => entries.filter(({ day }) => !params.to || day <= params.to);
+/** The book as it stood at the end of a day. */
+export function asOf({ book }: Reckoning, last = LAST_DAY) {
+  const upTo = (entries) => entries.filter(({ day }) => day <= last);
   return reckon({
     ...book,
     ledgerEntries: upTo(book.ledgerEntries),
     welfareEntries: upTo(book.welfareEntries),
   });
+}
+
+/** By the day that the statement names: until the next one arrives, the address is ahead of it. */
+function atTheClose(r: Reckoning, view: View) {
+  const [, date] = itemsAt(view, 'choose-period')[0].texts.join('').split('As of ');
+  return asOf(r, dayOf(new Date(date)));
 }
 
 /** The players' rows of the preview that is open. */

@@ -1,4 +1,4 @@
-import { agrees, atTheClose, type Comparison, nightOn, previewOn } from './figures';
+import { agrees, asOf, type Comparison, nightOn, previewOn } from './figures';
 import { type Reckoning, sum } from './reckoning';
 import { itemsAt, type View } from './view';
 
@@ -49,7 +49,7 @@ const MESSAGES: Record<string, (text: string, r: Reckoning, view: View) => Compa
     ];
   },
   'share-statement': (text, r, { params }) => standingIn(text, r, params.playerId ?? 'fund'),
-  'send-text': (text, r, view) => standingIn(text, atTheClose(r, view), view.params.of),
+  'send-text': (text, r, view) => standingIn(text, asOf(r, view.params.to), view.params.of),
   'share-transfers'(text, r, { items }) {
     const ticks = items.filter(({ role }) => role === 'checkbox');
     const present = ticks
