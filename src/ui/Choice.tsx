@@ -99,20 +99,23 @@ export function Chips<T>({ scroll, ...props }: Props<T> & { scroll?: boolean }) 
   ));
   return (
     <Labelled label={props.label} showLabel={props.showLabel}>
-      {scroll ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.strip}
-          contentContainerStyle={STRIP}
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        <View style={styles.wrap}>{chips}</View>
-      )}
+      {scroll ? <ChipStrip>{chips}</ChipStrip> : <View style={styles.wrap}>{chips}</View>}
     </Labelled>
+  );
+}
+
+/** One line of chips, which scrolls sideways to the screen's edges. */
+export function ChipStrip({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={STRIP}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
@@ -165,7 +168,7 @@ export function Chip({
   );
 }
 
-const STRIP = { gap: space.sm, paddingHorizontal: space.lg };
+const STRIP = { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg };
 
 const styles = StyleSheet.create((theme) => ({
   group: { gap: 6 },
@@ -208,5 +211,5 @@ const styles = StyleSheet.create((theme) => ({
   shrink: { flexShrink: 1 },
   chipLabel: { flexShrink: 1, minWidth: 0 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm },
-  strip: { flexGrow: 0, marginHorizontal: -theme.space.lg },
+  strip: { flexGrow: 0, minHeight: theme.size.target, marginHorizontal: -theme.space.lg },
 }));

@@ -3,7 +3,7 @@ import type { Game } from '../records/game';
 import { isFriendly } from './rules';
 import { variantOf } from './variants';
 
-export interface HeavyWelfare {
+interface HeavyWelfare {
   /** The pot of the buy-ins, all of it but the winner's own, or the most that one round can pay. */
   takes: 'pot' | 'winnings' | 'round';
   pot: Paise;

@@ -15,7 +15,7 @@ export const TYPES = [
 ];
 export const A_CRORE = 1_00_00_000_00;
 
-export const usualLimit = (type) => (type.startsWith('pool') ? Number(type.slice(4)) : 0);
+const usualLimit = (type) => (type.startsWith('pool') ? Number(type.slice(4)) : 0);
 
 export function anyPenalties(roll) {
   if (roll.chance(60)) return { dropPenalty: 20, middleDropPenalty: 40, maxCount: 80 };

@@ -3,16 +3,14 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { LIMITS } from '../../../domain/limits';
 import type { Group } from '../../../domain/records/people';
 import { useNameOf } from '../../../state/queries/players';
-import { Chip } from '../../../ui/Choice';
+import { Chip, ChipStrip } from '../../../ui/Choice';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { space } from '../../../ui/theme';
 import { PlayerPicker } from '../PlayerPicker';
 import { AllPlayersTile, EmptySeat, SeatGrid, SeatTile } from '../SeatGrid';
 import { SeatsAndDealerSheet } from './SeatsAndDealerSheet';
@@ -80,13 +78,7 @@ function Shortcuts({ form, groups }: Props) {
   const [isArranging, setArranging] = useState(false);
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-        contentContainerStyle={STRIP}
-      >
+      <ChipStrip>
         <Text role="heading" aria-level={2} variant="heading" style={styles.heading}>
           {t`Players`}
         </Text>
@@ -113,20 +105,12 @@ function Shortcuts({ form, groups }: Props) {
             onPress={() => setArranging(true)}
           />
         )}
-      </ScrollView>
+      </ChipStrip>
       {isArranging && <SeatsAndDealerSheet form={form} onClose={() => setArranging(false)} />}
     </>
   );
 }
 
-const STRIP = {
-  flexGrow: 1,
-  alignItems: 'center',
-  gap: space.sm,
-  paddingHorizontal: space.lg,
-} as const;
-
-const styles = StyleSheet.create((theme) => ({
-  strip: { flexGrow: 0, minHeight: theme.size.target, marginHorizontal: -theme.space.lg },
-  heading: { flexGrow: 1, paddingHorizontal: 2 },
-}));
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, alignSelf: 'center', paddingHorizontal: 2 },
+});
