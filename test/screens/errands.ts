@@ -222,12 +222,15 @@ const inCurrency = (symbol: string, row: string) =>
   inTurn(settings, reaching(row, `edit-currency currency=${symbol} save-setting`));
 const withoutUpi = inCurrency('$', 'edit-cash-box-pay-to');
 
-/** Leaves for another book while a draft or a round is still on its way to the disk. */
+const ANOTHER_BOOK = 'book~^(?![^]*Open)';
+
+/** Leaves for a game in another book while a draft is still on its way to the disk. */
 const switchInHaste = inTurn(
   amongBooks,
+  reaching('other-book-game', scoreboard, books, ANOTHER_BOOK),
   scoreboard,
-  oneOf('add-round ^drop-\\d ^full-\\d ^back ^back', 'undo ^confirm ^back'),
-  oneOf('^other-book-game', '^switch-book ^book'),
+  'add-round ^drop-\\d ^full-\\d ^back ^back',
+  oneOf('^other-book-game', '^other-book-game', `^switch-book ^${ANOTHER_BOOK}`),
   '!linger',
 );
 
@@ -370,7 +373,7 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   createBook: [1, newBook],
   moveGame: [2, inTurn(amongBooks, scoreboard, 'menu move-game move-to confirm')],
   switchInHaste: [4, switchInHaste],
-  switchBook: [3, inTurn(books, 'book')],
+  switchBook: [3, inTurn(amongBooks, books, 'book|put-away-book')],
   renameBook: [0.5, inTurn(books, 'book-menu rename-book book-name confirm')],
   putBookAway: [0.5, inTurn(books, 'book-menu bring-back|put-away')],
   exportBook: [0.5, inTurn(books, 'book-menu export-book confirm?')],
