@@ -22,7 +22,7 @@ function gameText({ gameName: name, gameType: type, gameKind }: GameOfLine, i18n
   return gameKind === 'result' ? i18n._(msg`${game} (result only)`) : game;
 }
 
-export function correctionText(line: GameOfLine, i18n = appI18n): string {
+function correctionText(line: GameOfLine, i18n = appI18n): string {
   const game = gameTitle({ name: line.gameName, type: line.gameType }, i18n);
   if (line.turn === 'voided') return i18n._(msg`${game} voided`);
   return i18n._(line.turn === 'restored' ? msg`${game} brought back` : msg`${game} corrected`);

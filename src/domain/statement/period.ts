@@ -13,7 +13,7 @@ const SHAPES = {
   financialYear: { months: 12, firstMonth: APRIL },
 };
 
-export type Term = keyof typeof SHAPES;
+type Term = keyof typeof SHAPES;
 export const TERMS = Object.keys(SHAPES) as Term[];
 
 /** Months since the year 0. */

@@ -1,4 +1,4 @@
-export interface Markup {
+interface Markup {
   markup: string;
 }
 

@@ -76,7 +76,7 @@ export const PlayerLine = memo(function PlayerLine({ player, column, onOpen }: L
       <Text variant="label" style={styles.name(longestWord(name))}>
         {name}
       </Text>
-      <Inline wrap gap="xs" justify="flex-end" style={styles.figures}>
+      <Inline wrap justify="flex-end" style={styles.figures}>
         <Text variant="figureSmall" tone={chosen.amount === 0 ? 'muted' : 'text'}>
           {chosen.text}
         </Text>
@@ -120,6 +120,6 @@ const styles = StyleSheet.create((theme) => ({
   firstHeading: { flexGrow: 1 },
   lastHeading: { flexGrow: 1000, maxWidth: textWidth(CLOSING_WIDTH) },
   // Its arrow, not its padding, lines up with the figures.
-  picker: { marginRight: -theme.space.lg },
+  picker: { marginRight: -theme.space.md },
   closing: { minWidth: textWidth(CLOSING_WIDTH) },
 }));
