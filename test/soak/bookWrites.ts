@@ -11,7 +11,7 @@ import { at, tap } from '../../e2e/support/game';
 import { editBookFile, leaveApp, POOL_HEADER } from '../../e2e/support/pool';
 import { moveGame } from '../../src/actions/moveGame';
 import { readBook, replaceBook } from '../../src/db/bulk';
-import { readBackup, writeBooks } from '../backups';
+import { byId, readBackup, writeBooks } from '../backups';
 import { valueOf } from '../play';
 import { addBook, contextOf, startShelf } from '../shelf';
 import { stockedBook } from './stock';
@@ -64,7 +64,9 @@ export async function importBooks({ page, roll, openId, covers }) {
 
 export async function restore({ page, roll, books, openId, copies }) {
   const idOf = ({ bookId }) => bookId ?? openId;
-  const others = copies.filter((copy) => !isDeepStrictEqual(copy.book, books[idOf(copy)]));
+  const others = copies.filter(
+    (copy) => !isDeepStrictEqual(byId(copy.book), byId(books[idOf(copy)])),
+  );
   if (others.length === 0) return undefined;
   const copy = roll.pick(others);
   await page.goto('/settings');

@@ -16,6 +16,7 @@ import {
 } from '../../e2e/support/pool';
 import { dice } from '../../src/domain/sample/dice';
 import { copiesToKeep } from '../../src/domain/safetyCopies/policy';
+import { byId } from '../backups';
 import { bookIn, isOfRelease1 } from './bookWrites';
 import { stockedBook, STOCKED_AT } from './stock';
 import { WRITES } from './writes';
@@ -179,8 +180,10 @@ function judge(write, isAcknowledged, { books, openId, copies: earlierCopies }, 
   for (const [id, book] of Object.entries(expected)) {
     if (book === before[id]) assert.deepEqual(found.books[id], book);
     else assert.deepEqual(comparable(found.books[id], before[id]), comparable(book, before[id]));
-    if (!isDone || !leavesCopy || !(id in afterById)) continue;
-    assert.deepEqual(copyOf(id)?.book, before[id], 'the book has no safety copy');
+    if (!isDone || !leavesCopy || !afterById[id] || !before[id]) continue;
+    assert(copyOf(id), 'the book has no safety copy');
+    // A backup keeps each record with its game, whenever it was written.
+    assert.deepEqual(byId(copyOf(id).book), byId(before[id]));
   }
 
   if (isAcknowledged) return 'acknowledged';
