@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { generateSeason } from '../src/domain/sample/season';
 import { byId, writeBooks } from '../test/backups';
+import { expectAccessible } from './support/axe';
 import { choose, restore } from './support/backups';
 import { auditedBook } from './support/book';
 import { at, tap } from './support/game';
@@ -36,6 +37,7 @@ test('one backup restores ten books on an empty device, and one book leaves the 
   await page.goto('/');
   await choose(page, exported, 'restore-backup');
   await expect(at(page, 'preview-book')).toHaveCount(10);
+  await expectAccessible(page);
   await tap(page, 'confirm');
   await expect(at(page, 'switch-book')).toContainText('Circle 0');
   await expectBooks(page, ten);

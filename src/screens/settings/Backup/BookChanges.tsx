@@ -19,8 +19,6 @@ export type IncomingBook = Incoming['books'][number];
 
 type Counted = Loss['countsHere'];
 
-const FIRST_BALANCES = 2;
-
 function lossText({ games, payments, others, changedGames }: Loss): string {
   const line = ({ count, latest }: Missing, what: string) =>
     count > 0 && factLine(what, t`latest ${{ date: dateText(latest).replaceAll(' ', '\u00a0') }}`);
@@ -87,9 +85,16 @@ function CountChanges({ here = NONE, counts }: { here?: Counted; counts: Counted
   );
 }
 
-/** `from` and `to` are the book's currency here and in the file. */
-function BalanceChanges({ loss, from, to }: { loss: Loss; from: string; to: string }) {
-  const [shown, setShown] = useState(FIRST_BALANCES);
+interface BalanceProps {
+  loss: Loss;
+  /** The book's currency here, and in the file. */
+  from: string;
+  to: string;
+  first: number;
+}
+
+function BalanceChanges({ loss, from, to, first }: BalanceProps) {
+  const [shown, setShown] = useState(first);
   const { balances, fund } = loss;
   const more = balances.length - shown;
   const fundMoves = fund.before !== fund.after;
@@ -137,8 +142,14 @@ export const changesAnything = ({ replaces, loss }: IncomingBook): boolean =>
     loss.balances.length > 0 ||
     loss.fund.before !== loss.fund.after);
 
+interface Props {
+  book: IncomingBook;
+  /** How many are shown before the rest are asked for. */
+  firstBalances?: number;
+}
+
 /** What an import does to one book: what is lost, the counts, and the balances that move. */
-export function BookChanges({ book }: { book: IncomingBook }) {
+export function BookChanges({ book, firstBalances = 2 }: Props) {
   const { built, replaces, loss, counts } = book;
   if (replaces && !loss) {
     return (
@@ -158,6 +169,7 @@ export function BookChanges({ book }: { book: IncomingBook }) {
         {held && (
           <BalanceChanges
             loss={held}
+            first={firstBalances}
             from={replaces.summary.currency}
             to={built.summary.currency}
           />

@@ -81,29 +81,34 @@ export function ImportPreview({ backup, onConfirm, onCancel }: Props) {
   const inUse = ({ replaces, loss }: IncomingBook) =>
     replaces !== undefined && (!loss || replaces.summary.firstUse !== null);
   const replacesAny = books.some(inUse);
+  const hasChoice = backup.isUnnamed && backup.books.some(inUse);
   const needsNames = !asNewBook && books.length + staying > 1;
 
   return (
     <ConfirmDialog
-      {...wording(backup, replacesAny && staying === 0)}
+      {...wording(backup, replacesAny && staying === 0 && !hasChoice)}
       destructive={replacesAny}
       confirmLabel={replacesAny ? t`Replace` : t({ message: 'Restore', context: 'a safety copy' })}
       onConfirm={() => onConfirm({ ...backup, asNewBook })}
       onCancel={onCancel}
     >
-      {backup.isUnnamed && backup.books.some(inUse) && (
+      {hasChoice && (
         <Segmented
           label={t`Where it goes`}
           options={[
-            { value: 'replace', label: t`Into this book` },
-            { value: 'add', label: t`As a new book` },
+            { value: 'replace', label: t`Replace this book` },
+            { value: 'add', label: t`Add as new` },
           ]}
           value={way}
           onChange={setWay}
           testIDPrefix="import"
         />
       )}
-      {needsNames ? <EachBook books={books} /> : <BookChanges book={books[0]!} />}
+      {needsNames ? (
+        <EachBook books={books} />
+      ) : (
+        <BookChanges book={books[0]!} firstBalances={hasChoice ? 1 : undefined} />
+      )}
       {staying > 0 && (
         <Text variant="caption" tone="muted" testID="preview-staying">
           {plural(staying, {
