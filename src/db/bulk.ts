@@ -19,17 +19,26 @@ export const readBook = (db: Db, progress: Progress = quietly): Promise<Book> =>
     return book as Book;
   });
 
+/** Long enough to be worth a trip to SQLite's thread. */
+const SCRIPT_LENGTH = 100_000;
+
 /** Fills collections that have no indexes or totals, and then builds those, which is quicker. */
 export async function fillBook(driver: Driver, parts: Stream<RawPart>, progress: Progress) {
   let inserting = Promise.resolve();
+  let script = '';
+  // The next parts are read and encoded while SQLite's thread inserts these.
+  async function send() {
+    await inserting;
+    inserting = driver.exec(script);
+    inserting.catch(() => undefined);
+    script = '';
+  }
   try {
     for await (const part of parts(partOf(progress, 0, 0.75))) {
-      // Each part is read and encoded while SQLite's thread inserts the one before.
-      const script = BOOK_COLLECTIONS.map((name) => insertScript(name, part[name])).join('');
-      await inserting;
-      inserting = driver.exec(script);
-      inserting.catch(() => undefined);
+      for (const name of BOOK_COLLECTIONS) script += insertScript(name, part[name]);
+      if (script.length >= SCRIPT_LENGTH) await send();
     }
+    await send();
   } finally {
     // Also after a failure, or a statement could follow the rollback.
     await inserting;

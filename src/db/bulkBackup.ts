@@ -40,6 +40,8 @@ interface Layout {
 /** An entry of no game has about an eighth of a game's records. */
 const ENTRIES_PER_PART = 8 * OWNERS_PER_PART;
 
+const PARTS_PER_READ = 6;
+
 /** The plus keeps SQLite from searching an index for its nulls. */
 const areNull = (fields: string[]) =>
   ['true', ...fields.map((field) => `+${field} is null`)].join(' and ');
@@ -55,7 +57,7 @@ async function ownersIn(reader: Reader, stored: Stored, format: number): Promise
 function ownedSql(stored: Stored, format: number): string {
   const searches = ownerFieldsIn(format, stored.collection).map(
     (field, at, fields) => `select rowid from "${stored.collection}"
-      where ${field} in owners and ${areNull(fields.slice(0, at))}`,
+      where ${field} in (select value from json_each(part.value)) and ${areNull(fields.slice(0, at))}`,
   );
   return listSql(stored, `rowid in (${searches.join(' union all ')})`);
 }
@@ -78,13 +80,15 @@ async function survey(reader: Reader, { format, collections }: Layout) {
     [`select ${shared.map((each) => listSql(each, 'true')).join()}`, []],
   ];
   const lists = inUse.filter(isOwned).map((stored) => ownedSql(stored, format));
-  const sql = `with owners as (select value from json_each(?)) select ${lists.join()}`;
+  const sql = `select ${lists.join()} from json_each(?) as part`;
+  const parts: string[][] = [];
   // The games come first.
-  for (let owners = [...ids], from = 0; from < owners.length;) {
-    const to = from + (from < counts.games ? OWNERS_PER_PART : ENTRIES_PER_PART);
-    queries.push([sql, [JSON.stringify(owners.slice(from, to))]]);
-    from = to;
+  for (let owners = [...ids], from = 0; from < owners.length; from += parts.at(-1)!.length) {
+    parts.push(
+      owners.slice(from, from + (from < counts.games ? OWNERS_PER_PART : ENTRIES_PER_PART)),
+    );
   }
+  while (parts.length > 0) queries.push([sql, [JSON.stringify(parts.splice(0, PARTS_PER_READ))]]);
   return { counts, queries };
 }
 

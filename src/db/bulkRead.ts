@@ -59,8 +59,8 @@ export async function* readParts(
         rows.catch(() => undefined);
         reading.push(rows);
       }
-      const [lists = {}] = await reading.shift()!;
-      yield partFrom(lists, collections);
+      const rows = await reading.shift()!;
+      while (rows.length > 0) yield partFrom(rows.shift()!, collections);
       await progress((done + 1) / queries.length);
     }
   } finally {

@@ -22,12 +22,14 @@ export function noteTraffic(bytes: number): void {
 
 interface Message {
   data?: { source?: string };
-  result?: { firstRowValues?: unknown[] };
+  result?: { firstRowValues?: unknown[] } | unknown[][];
 }
 
 /** A last listener. An event too lives until a full collection, and would keep its text for as long. */
 export function forgetMessage({ data: message }: MessageEvent<Message>): void {
-  for (const value of message.result?.firstRowValues ?? [message.data?.source]) {
+  const { data, result } = message;
+  const values = Array.isArray(result) ? result.flat() : (result?.firstRowValues ?? [data?.source]);
+  for (const value of values) {
     if (typeof value === 'string') noteTraffic(value.length);
   }
   message.data = message.result = undefined;

@@ -25,7 +25,7 @@ export const OWNER_FIELDS: { [T in BookCollection]: (keyof RecordOf<T>)[] } = {
 };
 
 /** An engine sizes its young heap by what outlives a collection, which is about one part. */
-export const OWNERS_PER_PART = 16;
+export const OWNERS_PER_PART = 5;
 
 export type Fields = Record<string, unknown>;
 
