@@ -96,6 +96,8 @@ test('what is exported is the book as an import left it', async ({ page }) => {
   await expect(page.getByText('Backup restored')).toBeVisible();
   expect(await auditedBook(page)).toEqual(season);
 
+  // An imported book is a new file, whose spare copy is taken a second after it opens.
+  await page.waitForTimeout(2000);
   await clearSiteData(page);
   expect(await exportAndRestore(page)).toEqual(season);
 });
