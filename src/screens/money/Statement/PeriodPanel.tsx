@@ -45,7 +45,8 @@ export function PeriodPanel({ statement, today, onStep, onChoose }: PeriodProps)
     const next = neighbour(statement.days, by, today);
     return (
       <Touchable
-        repeats
+        // The last step disables the arrow, which changes what is under the thumb.
+        repeats={next !== null && neighbour(next, by, today) !== null}
         aria-label={label}
         disabled={!next}
         testID={testID}
