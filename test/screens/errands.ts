@@ -250,6 +250,7 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   changeRules: [1, inTurn(scoreboard, restake)],
   changeHouseRules: [2, inTurn(playedGame, changeRules)],
   relabelGame: [1, inTurn(scoreboard, relabel)],
+  endGame: [1, inTurn(playedGame, 'end-game confirm')],
   reopenGame: [1, reopen],
   settleGame: [6, settle],
 
