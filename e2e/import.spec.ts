@@ -3,9 +3,10 @@ import { join } from 'node:path';
 
 import { dice } from '../src/domain/sample/dice';
 import { plainRows, randomSeason } from '../test/sheets/seasons';
+import { expectAccessible } from './support/axe';
 import { choose, readCopies } from './support/backups';
+import { auditedBook } from './support/book';
 import { at, tap } from './support/game';
-import { auditedBook } from './support/pool';
 import { expect, test } from './support/test';
 
 const fixture = (name) => readFileSync(join('test/fixtures/sheets', name));
@@ -22,6 +23,7 @@ test('a workbook is previewed, imported after a safety copy, and undone after a 
   await choose(page, fixture('splitwise.xlsx'), 'import-file');
   await expect(at(page, 'import-name-3')).toHaveText('లక్ష్మి');
   await expect(at(page, 'import-net-3')).toHaveText('−₹820');
+  await expectAccessible(page);
   await tap(page, 'confirm', 'done');
   await expect(at(page, 'to-collect')).toHaveText('₹870');
   expect((await readCopies(page)).copies).toMatchObject([{ contents: { games: 1 } }]);

@@ -4,22 +4,12 @@ import { readBalance } from '../db/queries/ledger';
 import { readPlayers } from '../db/queries/people';
 import { parseName, parsePayTo, parseUpiId } from '../domain/input/text';
 import { LIMITS } from '../domain/limits';
-import { playerName, playerNamed } from '../domain/people';
+import { newPlayer, playerName, playerNamed } from '../domain/people';
 import { create, put, update, type Change } from '../domain/records/changes';
 import type { Player } from '../domain/records/people';
 import type { Refusal } from '../domain/refusal';
 import { accept, refuse, type Result } from '../domain/result';
 import { ALREADY_DONE, NOT_FOUND, transact, type Action } from './context';
-
-const newPlayer = (id: string, name: string, createdAt: number): Player => ({
-  id,
-  name,
-  archived: false,
-  upiId: null,
-  payTo: null,
-  mergedIntoId: null,
-  createdAt,
-});
 
 const restored = (player: Player): Player => ({ ...player, archived: false, mergedIntoId: null });
 

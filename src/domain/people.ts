@@ -8,6 +8,16 @@ interface Named {
   name: string;
 }
 
+export const newPlayer = (id: string, name: string, createdAt: number): Player => ({
+  id,
+  name,
+  archived: false,
+  upiId: null,
+  payTo: null,
+  mergedIntoId: null,
+  createdAt,
+});
+
 function findByName<T extends Named>(named: readonly T[], name: string): T | undefined {
   const key = nameKey(name);
   return named.find((candidate) => nameKey(candidate.name) === key);

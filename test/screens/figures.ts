@@ -267,7 +267,8 @@ export function checkForeseen(view: View, r: Reckoning) {
     balances: [r.fund()],
   }));
   for (const { name, after, balances } of [...previewOn(r, view), ...funds]) {
-    if (!agrees([after, ...balances]))
+    // Undoing an import takes its new players with it.
+    if (!agrees([after, ...(balances.length > 0 ? balances : [0])]))
       throw new Error(`The preview said ${after} for ${name}, but the book gives ${balances}.`);
   }
 }

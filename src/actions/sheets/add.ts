@@ -4,7 +4,7 @@ import { readHeld } from '../../db/queries/sheetImports';
 import { addToBook } from '../../db/sheetImport';
 import { partOf, type Progress } from '../../domain/backup/format';
 import { nameKey } from '../../domain/input/text';
-import { activePlayers } from '../../domain/people';
+import { activePlayers, newPlayer } from '../../domain/people';
 import { changedId, create, type Change } from '../../domain/records/changes';
 import { accept, refuse, type Result } from '../../domain/result';
 import type { Match } from '../../domain/sheets/matching';
@@ -50,17 +50,7 @@ function additionOf(
   const recordIds: string[] = [];
   return {
     async *batches(progress: Progress) {
-      yield [...newcomers].map(([playerId, name]) =>
-        create('players', {
-          id: playerId,
-          name,
-          archived: false,
-          upiId: null,
-          payTo: null,
-          mergedIntoId: null,
-          createdAt: now,
-        }),
-      );
+      yield [...newcomers].map((named) => create('players', newPlayer(...named, now)));
       for (let from = 0; from < items.length; from += ITEMS_A_BATCH) {
         const batch = items
           .slice(from, from + ITEMS_A_BATCH)

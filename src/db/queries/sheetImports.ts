@@ -2,7 +2,7 @@ import type { PlayerAmount } from '../../domain/ledger/position';
 import type { SheetImport } from '../../domain/records/device';
 import type { Held } from '../../domain/sheets/plan';
 import type { Db } from '../database';
-import { ANY_OF, selectRecords, selectRows } from '../read';
+import { selectRecords, selectRows } from '../read';
 
 /** The oldest first, without the long lists of what they added. */
 export const readSheetImports = (db: Db): Promise<Omit<SheetImport, 'recordIds'>[]> =>

@@ -16,6 +16,7 @@ export interface Block {
 
 const ROWS_SEARCHED = 60;
 const ROWS_SAMPLED = 60;
+const CELLS_SAMPLED = 100_000;
 /** As many as a spreadsheet has. */
 const WIDEST_ROW = 16_384;
 
@@ -40,7 +41,9 @@ export const holdsFigures = (row: Row): boolean =>
   row.some(isPlainAmount) && row.filter((cell) => isAmount(cell) || dateIn(cell)).length > 1;
 
 function blockAt(rows: readonly Row[], header: number, body: number[]): Block {
-  const stride = Math.ceil(body.length / ROWS_SAMPLED);
+  const stride = Math.ceil(
+    body.length / Math.min(ROWS_SAMPLED, CELLS_SAMPLED / rows[header]!.length),
+  );
   const sample = body
     .filter((_, at) => at % stride === 0)
     .map((row) => rows[row]!.slice(0, WIDEST_ROW));

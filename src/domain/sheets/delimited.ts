@@ -37,7 +37,7 @@ export function readDelimited(written: string, parse: typeof Parse): Grid[] | Sh
     return { code: 'pastLimit', limit: 'cells' };
 
   const rows: string[][] = [];
-  let cells = 0;
+  let width = 0;
   let refusal: SheetRefusal | undefined;
   parse<string[]>(text, {
     delimiter,
@@ -45,10 +45,11 @@ export function readDelimited(written: string, parse: typeof Parse): Grid[] | Sh
     // The fast mode splits every line before it gives the first.
     fastMode: false,
     step({ data, errors }, parser) {
-      cells += data.length;
+      width = Math.max(width, data.length);
       if (errors.length > 0) refusal = { code: 'quoteUnclosed', row: rows.length };
       else if (rows.push(data) > SHEET_LIMITS.rows) refusal = { code: 'pastLimit', limit: 'rows' };
-      else if (cells > SHEET_LIMITS.cells) refusal = { code: 'pastLimit', limit: 'cells' };
+      else if (rows.length * width > SHEET_LIMITS.cells)
+        refusal = { code: 'pastLimit', limit: 'cells' };
       if (refusal) parser.abort();
     },
   });

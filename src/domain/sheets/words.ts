@@ -2,7 +2,7 @@ import { nameKey } from '../input/text';
 import { RUPEE_SYMBOLS } from '../money/currency';
 import { textOf, type Cell } from './grid';
 
-export const CURRENCY = `(?:${RUPEE_SYMBOLS}|[$€£¥]|usd|eur|gbp|aed|sgd|cad|aud|nzd|chf|sar|qar|myr|lkr|npr)`;
+export const CURRENCY = String.raw`(?:${RUPEE_SYMBOLS}|[$€£¥]|usd|eur|gbp|aed|sgd|cad|aud|nzd|chf|sar|qar|myr|lkr|npr)`;
 
 const LONGEST_HEADING = 80;
 const UNIT = new RegExp(String.raw`\s*[([](?:(?:in\s)?${CURRENCY}|removed)[)\]]$`, 'i');

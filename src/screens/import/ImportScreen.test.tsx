@@ -115,7 +115,9 @@ test('a sheet can make a new book, in its own currency', async () => {
   typeInto('book-name', 'Boston');
   await tapAll('done confirm');
   await expectText('to-collect', '$5');
-  expect((await shelf.books()).map(({ name, summary }) => [name, summary.games])).toEqual([
+  expect(
+    (await act(() => shelf.books())).map(({ name, summary }) => [name, summary.games]),
+  ).toEqual([
     [null, 0],
     ['Boston', 1],
   ]);
