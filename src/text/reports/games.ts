@@ -2,7 +2,6 @@ import { msg, plural } from '@lingui/core/macro';
 
 import type { Day } from '../../domain/days';
 import type { GameLog } from '../../domain/game/log';
-import { replay } from '../../domain/game/replay';
 import { isUnfinished } from '../../domain/game/revise';
 import { isFriendly } from '../../domain/game/rules';
 import { standingsOf } from '../../domain/game/standings';

@@ -50,12 +50,14 @@ function wrapped(text: string, face: Face, setting: Setting): Label[] {
   return halves.map((half) => ({ ...half, size: Math.min(...halves.map((one) => one.size)) }));
 }
 
+/* eslint-disable lingui/no-unlocalized-strings -- the letters of an SVG path */
 function box(width: number, height: number, radius = 0): string {
   const corner = (dx: number, dy: number) =>
     `a${radius} ${radius} 0 0 1 ${dx * radius} ${dy * radius}`;
   const [across, down] = [width - 2 * radius, height - 2 * radius];
   return `M${radius} 0h${across}${corner(1, 1)}v${down}${corner(-1, 1)}h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}z`;
 }
+/* eslint-enable lingui/no-unlocalized-strings */
 
 function lattice({ onFelt }: Colors): Shape[] {
   const pips = Object.values(SUIT_PATHS);
