@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { generateSeason } from '../src/domain/sample/season';
 import { expectAccessible } from './support/axe';
 import { auditedBook, chooseBackup } from './support/book';
+import { newBook } from './support/books';
 import { at, expectSeats, newGame, playRounds, tap, typeScores } from './support/game';
 import { plantBook, readSqliteFile, stopPolling } from './support/pool';
 import { expect, test } from './support/test';
@@ -100,4 +101,19 @@ test('what is exported is the book as an import left it', async ({ page }) => {
   await page.waitForTimeout(2000);
   await clearSiteData(page);
   expect(await exportAndRestore(page)).toEqual(season);
+});
+
+test('the open book cannot be left for another, and is exported without it', async ({ device }) => {
+  const page = await device.launch();
+  await newBook(page, 'Trip');
+  await newGame(page);
+  await playRounds(page, [0, 12, 13]);
+  await tap(page, 'back', 'switch-book');
+  const saved = await auditedBook(page);
+
+  await clearSiteData(page);
+  await tap(page, 'cancel');
+  await at(page, 'book').first().click();
+  await expect(at(page, 'storage-gone')).toContainText('It holds only Trip');
+  expect(await exportAndRestore(page)).toEqual(saved);
 });

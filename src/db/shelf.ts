@@ -13,6 +13,7 @@ import type { Upgrade } from './migrate';
 import { readSummary } from './queries/summary';
 import { createQueue } from './queue';
 import { StorageError, toStorageError } from './storageError';
+import { isStorageGone, reportStorageGone } from './storageGone';
 
 /** A book that the screens are to show in place of the last, which stays open until they do. */
 export interface Arrival {
@@ -76,7 +77,12 @@ export class Shelf {
       throw toStorageError(error, 'unavailable');
     });
 
-  switchTo = (bookId: string, at = '/'): Promise<void> => this.inTurn(() => this.show(bookId, at));
+  switchTo = (bookId: string, at = '/'): Promise<void> =>
+    this.inTurn(async () => {
+      // The open book is then all that is left to export, and closing it would lose it.
+      if (isStorageGone() && bookId !== this.device.get().openId) return reportStorageGone();
+      await this.show(bookId, at);
+    });
 
   /** Shows a book that has no file and no entry, until the next switch. */
   showSample = (fill: Fill): Promise<void> =>

@@ -1,4 +1,5 @@
 let listener: (() => void) | undefined;
+let isGone = false;
 
 /**
  * Sets the one listener that is told when a browser has erased the open book's file, and again
@@ -9,4 +10,9 @@ export function onStorageGone(next: () => void): () => void {
   return () => (listener = undefined);
 }
 
-export const reportStorageGone = () => listener?.();
+export function reportStorageGone(): void {
+  isGone = true;
+  listener?.();
+}
+
+export const isStorageGone = () => isGone;

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useBackupJob } from '../../../state/backup/jobs';
+import { useNameAmongBooks } from '../../../state/session/device';
 import { useStorageGone } from '../../../state/session/storageGone';
 import { useAskBeforeClosing } from '../../../state/useAskBeforeClosing';
 import { Button } from '../../../ui/Button';
@@ -19,6 +20,7 @@ import { BackupFailureNotice } from '../Backup/BackupFailureNotice';
 export function StorageGone() {
   const { loss, putOff } = useStorageGone();
   const { exportBackup, isBusy } = useBackupJob();
+  const name = useNameAmongBooks();
   const [isExported, setExported] = useState(false);
   useAskBeforeClosing(loss !== null && !isExported);
 
@@ -38,6 +40,9 @@ export function StorageGone() {
           <Text tone="muted">
             {t`The browser has erased your games and accounts, and nothing more can be saved. Export what this page still holds before you close it.`}
           </Text>
+          {name !== null && (
+            <Text tone="muted">{t`It holds only ${name}. Your other books need an earlier backup.`}</Text>
+          )}
           <BackupFailureNotice />
           {isExported && (
             <Notice
