@@ -122,9 +122,9 @@ const DETOURS = {
     '/books new-book book-name=Goa currency=$ confirm other-book-game add-round',
     `${game} menu move-game other-currency`,
     '/books book-menu rename-book close-sheet book-menu delete-book book-contents',
-    '/books book-menu put-away put-away-book switch-book',
     '/settings edit-currency currency=$ save-setting edit-cash-box-pay-to save-setting',
     '/ledger/settle-up share-transfers pay-to-0 remind-transfer transfer-0',
+    '/books book-menu put-away put-away-book switch-book',
   ],
 };
 

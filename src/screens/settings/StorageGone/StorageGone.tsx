@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useBackupJob } from '../../../state/backup/jobs';
-import { useNameAmongBooks } from '../../../state/session/device';
+import { exportBook, useBackupJob } from '../../../state/backup/jobs';
+import { useNameAmongBooks, useOpenBookId } from '../../../state/session/device';
 import { useStorageGone } from '../../../state/session/storageGone';
 import { useAskBeforeClosing } from '../../../state/useAskBeforeClosing';
 import { Button } from '../../../ui/Button';
@@ -19,13 +19,14 @@ import { BackupFailureNotice } from '../Backup/BackupFailureNotice';
 /** Comes over any screen once the browser has erased the book that the page has open. */
 export function StorageGone() {
   const { loss, putOff } = useStorageGone();
-  const { exportBackup, isBusy } = useBackupJob();
+  const { isBusy } = useBackupJob();
+  const bookId = useOpenBookId();
   const name = useNameAmongBooks();
   const [isExported, setExported] = useState(false);
   useAskBeforeClosing(loss !== null && !isExported);
 
   async function exportWhatIsHeld() {
-    if ((await exportBackup())?.ok) setExported(true);
+    if (bookId && (await exportBook(bookId))?.ok) setExported(true);
   }
 
   if (loss !== 'noticed' || isBusy) return null;
