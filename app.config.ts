@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { locales } from './lingui.config';
 import { description, version } from './package.json';
 
 const APP_ID = 'com.rummyscoreledger.app';
@@ -56,6 +57,7 @@ export default function appConfig(): ExpoConfig {
       // Built with the iOS 27 SDK, an app without the scene life cycle does not launch.
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       'expo-iap',
+      ['expo-localization', { supportedLocales: locales }],
       ['expo-font', { fonts: [DISPLAY_FONT] }],
       ['expo-sqlite', { enableFTS: false }],
       [

@@ -121,6 +121,9 @@ const NEVER_TRANSLATED = [
   'src/text/reports/*Csv.ts',
   'src/screens/linking.ts',
   'src/domain/premium/api.ts',
+  // The same in every language.
+  'src/text/languages.ts',
+  'src/screens/premium/legalPages.ts',
   // Stored records, as if typed.
   'src/domain/sample/**',
   // A store's bundle carries the whole catalog, and must hold nothing of this.

@@ -3,7 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const TOOLING = '/test/tooling/';
 
-const ENGLISH = '<rootDir>/src/text/i18n.ts';
+const ENGLISH = '<rootDir>/test/setup/english.ts';
 const HOOKS = ['<rootDir>/test/setup/heap.ts'];
 
 const shared = {

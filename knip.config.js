@@ -21,6 +21,8 @@ module.exports = {
         'src/platform/fileWriter.ts',
         'src/**/*.web.{ts,tsx}',
       ],
+      // Named in e2e/support/fonts.conf.
+      ignoreDependencies: [/^@expo-google-fonts\/noto-sans-/],
     },
     server: { entry: ['src/main.ts'] },
   },

@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { findBrowser } from './scripts/browser';
@@ -22,7 +24,11 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findBrowser(), args: ['--disable-quic'] },
+    launchOptions: {
+      executablePath: findBrowser(),
+      args: ['--disable-quic'],
+      env: { ...process.env, FONTCONFIG_FILE: join(__dirname, 'e2e/support/fonts.conf') },
+    },
   },
   webServer: {
     command: `node --import tsx e2e/support/serve.ts "${process.env.E2E_BUILD ?? 'dist'}" ${port}`,

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { ensureBrowser } from './browser';
-import { checkCatalogs } from './catalogs';
+import { checkCatalogs } from './check-catalogs';
 import { filesAt, freePort, main, OFFLINE, runTool } from './tools';
 import { buildWebIfChanged } from './web-build';
 

@@ -12,6 +12,7 @@ import { StorageGone } from './screens/settings/StorageGone/StorageGone';
 import { NewBookDialog } from './screens/settings/StorageProblem/NewBookDialog';
 import { StorageProblemScreen } from './screens/settings/StorageProblem/StorageProblemScreen';
 import { UpgradeScreen } from './screens/settings/Upgrade/UpgradeScreen';
+import { useSpokenLanguage } from './state/language';
 import {
   ignoreDamage,
   openAndAttachBook,
@@ -20,12 +21,28 @@ import {
   useRestart,
 } from './state/session/opening';
 import { useIsSample } from './state/session/sample';
+import { InLanguage } from './ui/language';
 import { AboveEveryScreen } from './ui/Screen';
 import { TapGuard } from './ui/TapGuard';
 
 const SAMPLE_STRIP = <SampleStrip />;
 
-export function App({ navigation }: { navigation?: ComponentProps<typeof Navigator> }) {
+interface Props {
+  navigation?: ComponentProps<typeof Navigator>;
+}
+
+export function App(props: Props) {
+  const language = useSpokenLanguage();
+  return (
+    language && (
+      <InLanguage value={language}>
+        <Screens {...props} />
+      </InLanguage>
+    )
+  );
+}
+
+function Screens({ navigation }: Props) {
   const status = useBookStatus();
   const isDamaged = useDamage();
   const restart = useRestart();

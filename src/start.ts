@@ -1,5 +1,5 @@
+import './platform/lazyImports';
 import './platform/plurals';
-import './text/i18n';
 import './ui/unistyles';
 
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -8,6 +8,7 @@ import { followTheme } from './followTheme';
 import { fetchDisplayFont } from './platform/font';
 import { keepOnDevice } from './platform/offline';
 import { keepDailyCopies } from './state/backup/dailyCopy';
+import { followLanguage } from './state/language';
 import { openAndAttachBook } from './state/session/opening';
 import { watchPremium } from './state/premium/watch';
 
@@ -17,4 +18,5 @@ followTheme();
 watchPremium();
 keepDailyCopies();
 fetchDisplayFont();
-keepOnDevice();
+// An app with no words has not started, and a browser's page then says so and keeps trying.
+void followLanguage().then((hasWords) => hasWords && keepOnDevice());

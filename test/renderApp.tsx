@@ -5,6 +5,7 @@ import { App } from '../src/App';
 import type { Db } from '../src/db/database';
 import { loadLaterScreens } from '../src/screens/lazyScreen';
 import type { Routes } from '../src/screens/routes';
+import { followLanguage } from '../src/state/language';
 import { openAndAttachBook, restartScreensAt } from '../src/state/session/opening';
 import { openTestDatabase } from './database';
 import { shelfOf } from './shelf';
@@ -15,7 +16,7 @@ export async function renderApp(path = '/', book?: Db) {
   cleanup();
   const db = book ?? (await openTestDatabase());
   const shelf = await shelfOf(db);
-  await Promise.all([openAndAttachBook(shelf), loadLaterScreens()]);
+  await Promise.all([openAndAttachBook(shelf), loadLaterScreens(), followLanguage()]);
   restartScreensAt(path);
   const navigation = createNavigationContainerRef<Routes>();
   render(<App navigation={{ ref: navigation }} />);

@@ -6,6 +6,7 @@ import { put } from '../domain/records/changes';
 import type { GameType, Rules } from '../domain/records/rules';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/records/settings';
 import { accept, refuse, type Result } from '../domain/result';
+import type { Language } from '../text/languages';
 import { transact, type Action, type Context } from './context';
 
 const changeSettings = (
@@ -36,6 +37,9 @@ export const setCashBoxPayTo: Action<{ payTo: string }> = (context, input) =>
     const payTo = parsePayTo(input.payTo);
     return payTo.ok ? accept({ cashBoxPayTo: payTo.value }) : payTo;
   });
+
+export const setSharedLanguage: Action<{ language: Language | null }> = (context, { language }) =>
+  changeSettings(context, () => accept({ language }));
 
 export const setDefaultRules: Action<{ type: GameType; rules: Rules }> = (
   context,

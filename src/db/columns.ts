@@ -21,6 +21,7 @@ const COLUMNS = {
     defaults: 'json',
     cashBoxUpiId: 'string?',
     cashBoxPayTo: 'string?',
+    language: 'string?',
   },
   players: {
     name: 'string',

@@ -22,4 +22,4 @@ export type Refusal =
   | LedgerRefusal
   | PeopleRefusal
   | BookRefusal
-  | { code: 'notFound' };
+  | { code: 'notFound' | 'languageNotFetched' };

@@ -5,6 +5,7 @@ import { IsInReach, useScreenReads } from '../state/queries/screenReads';
 import { useNameAmongBooks } from '../state/session/device';
 import { useBookStatus } from '../state/session/opening';
 import { InBook } from '../ui/BookLabel';
+import { useLanguage } from '../ui/language';
 import { Scene } from '../ui/Scene';
 import { CrashBoundary } from './settings/Crash/CrashBoundary';
 
@@ -13,6 +14,7 @@ const UNLABELLED = /^(Home|Books|Paywall|Help)$/;
 
 /** Round every screen: it names its book, shows only with that book's fresh figures, and fails alone. */
 export function ScreenFrame({ children }: { children: ReactElement }) {
+  useLanguage();
   const isOpen = useBookStatus() === 'open';
   const { isInReach, isBehind } = useScreenReads();
   const name = useNameAmongBooks();

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ComponentType } from 'react';
 
+import { useLanguage } from '../ui/language';
 import type { LATER_SCREENS } from './laterScreens';
 import type { RouteName, ScreenProps } from './routes';
 
@@ -16,6 +17,7 @@ export async function loadLaterScreens() {
 /** Unlike React.lazy, this draws a screen that has already arrived in the same frame as the tap. */
 export function lazyScreen(name: keyof LaterScreens) {
   return function LazyScreen(props: ScreenProps<RouteName>) {
+    useLanguage();
     const [screens, setScreens] = useState(loaded);
     const [failure, setFailure] = useState<Error>();
     useEffect(() => {

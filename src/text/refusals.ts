@@ -55,6 +55,7 @@ const { nameLength, noteLength, groupSize, sharesInExpense } = LIMITS;
 const WORDING: { [Code in Failure['code']]: Wording<Failure & { code: Code }> } = {
   storage: ({ kind }) => STORAGE[kind],
   notFound: msg`This is no longer there. It may have been deleted.`,
+  languageNotFetched: msg`That language has not been downloaded yet. Go online and try again.`,
 
   numberBlank: msg`Enter a number.`,
   numberNegative: msg`Enter it without a minus sign.`,

@@ -1,11 +1,9 @@
-/** A letter with its vowel signs, and the space before it. */
-const LETTER = /\s*\P{M}\p{M}*/gu;
+import { syllablesOf } from './syllables';
+
 /** An ending this short is kept whole: "Venk…esh". */
 const SHORT_ENDING = 3;
 /** This many more may fit, if the letters are narrow. */
 const NARROW_LETTERS = 2;
-
-const lettersOf = (name: string): string[] => name.match(LETTER) ?? [];
 
 function firstDifference(own: string[], other: string[]): number {
   const place = own.findIndex((letter, at) => letter.toLowerCase() !== other[at]?.toLowerCase());
@@ -17,10 +15,10 @@ function firstDifference(own: string[], other: string[]): number {
  * be cut anywhere, and the `mark` still tells it apart: "Srini…K". Other names have no mark.
  */
 export function shortName(name: string, table: readonly string[], room: number) {
-  const own = lettersOf(name);
+  const own = syllablesOf(name);
   const differences = table
     .filter((other) => other !== name)
-    .map((other) => firstDifference(own, lettersOf(other)))
+    .map((other) => firstDifference(own, syllablesOf(other)))
     // The ellipsis takes the room of a letter.
     .filter((place) => place >= Math.max(1, room - 1));
   const last = Math.max(...differences);

@@ -1,7 +1,10 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { Language } from '../text/languages';
 import { displayFace } from './font';
+import { scriptOf, sizeIn } from './scripts';
 import type { ColorName } from './theme';
 import { useToneColor, type Tone } from './tone';
 
@@ -11,11 +14,41 @@ interface Props extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   align?: 'center' | 'right';
+  /** For screen readers, where it need not be the app's. */
+  language?: Language;
 }
 
-export function Text({ variant = 'body', tone = 'text', align, style, ...props }: Props) {
+export function Text({ variant = 'body', tone = 'text', align, language, style, ...props }: Props) {
   const color = useToneColor(tone);
-  return <NativeText {...props} style={[styles.text(variant, color, align), style]} />;
+  const indian = indianType(wordsOf(props.children), variant, style);
+  return (
+    <NativeText
+      {...props}
+      {...(language && { lang: language, accessibilityLanguage: language })}
+      style={[styles.text(indian ? 'body' : variant, color, align), style, indian]}
+    />
+  );
+}
+
+function wordsOf(children: ReactNode): string {
+  if (typeof children === 'string') return children;
+  return Array.isArray(children) ? children.map(wordsOf).join('') : '';
+}
+
+/**
+ * The display face has no Indian letters, and spacing would break their conjuncts, so they are set
+ * in the system's face, on lines that clip no vowel sign.
+ */
+function indianType(words: string, variant: TextVariant, style: Props['style']) {
+  const script = scriptOf(words);
+  if (!script) return undefined;
+  const layers = [variants[variant], style as unknown].flat(3) as (TextStyle | undefined)[];
+  const latin = <Key extends keyof TextStyle>(key: Key) =>
+    layers.reduce<TextStyle[Key]>((under, layer) => layer?.[key] ?? under, undefined);
+  const isDisplay = latin('fontFamily') !== undefined;
+  const size = sizeIn(latin('fontSize')!, isDisplay ? script.display : script.text);
+  const lineHeight = Math.max(latin('lineHeight')!, Math.ceil(size * script.leading));
+  return styles.indian(size, lineHeight, isDisplay ? '600' : (latin('fontWeight') ?? '400'));
 }
 
 const figures = { ...displayFace, fontVariant: ['tabular-nums' as const] };
@@ -46,5 +79,10 @@ const styles = StyleSheet.create((theme) => ({
     ...(variants[variant] as object),
     ...(align && { textAlign: align }),
     color: theme.colors[color],
+  }),
+  indian: (fontSize: number, lineHeight: number, fontWeight: TextStyle['fontWeight']) => ({
+    fontSize,
+    lineHeight,
+    fontWeight,
   }),
 }));

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { NEW_MARK } from '../backup/reminder';
 import { PaiseSchema, ZERO } from '../money/paise';
 import { BackupMarkSchema, CoverSchema, EntitlementSchema } from '../records/device';
-import { IdSchema, NameSchema, TimeSchema, wholeNumber } from '../records/fields';
+import { IdSchema, LanguageSchema, NameSchema, TimeSchema, wholeNumber } from '../records/fields';
 import { GameTypeSchema } from '../records/rules';
 import { DEFAULT_SETTINGS } from '../records/settings';
 
@@ -60,6 +60,8 @@ const PlaceSchema = v.object({ bookId: IdSchema, gameId: IdSchema });
 /** All that belongs to the device and to no book. A field that is added needs a default. */
 export const DeviceSchema = v.object({
   theme: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
+  /** Null follows the device. */
+  language: v.nullish(LanguageSchema, null),
   entitlement: v.nullish(EntitlementSchema, null),
   books: v.optional(v.array(ListedBookSchema), []),
   openId: v.nullish(IdSchema, null),

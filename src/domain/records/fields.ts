@@ -49,6 +49,9 @@ export const NoteSchema = v.pipe(
 
 export const UpiIdSchema = v.pipe(v.string(), v.regex(/^[\w.-]{2,64}@[a-z][a-z\d.-]{1,34}$/i));
 
+/** Any language's code, so that adding one changes no format. */
+export const LanguageSchema = v.pipe(v.string(), v.regex(/^[a-z]{2,3}$/));
+
 export const UnsignedPaiseSchema = v.pipe(
   PaiseSchema,
   v.check((amount) => amount >= 0, failsWith({ code: 'amountNegative' })),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { NoteSchema, TextSchema, UpiIdSchema } from './fields';
+import { LanguageSchema, NoteSchema, TextSchema, UpiIdSchema } from './fields';
 import { GameTypeSchema, RulesSchema, StakeSchema, type Rules } from './rules';
 
 export const CurrencySchema = v.pipe(TextSchema, v.regex(/^[^\s\d+\-−=@,]{1,4}$/u));
@@ -18,6 +18,8 @@ export const SettingsSchema = v.object({
   defaults: v.record(GameTypeSchema, DefaultRulesSchema),
   cashBoxUpiId: v.nullable(UpiIdSchema),
   cashBoxPayTo: v.nullable(NoteSchema),
+  /** Of what is shared. Null is the app's. */
+  language: v.nullable(LanguageSchema),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
@@ -27,4 +29,5 @@ export const DEFAULT_SETTINGS: Settings = {
   defaults: {},
   cashBoxUpiId: null,
   cashBoxPayTo: null,
+  language: null,
 };

@@ -60,6 +60,7 @@ export function withOfferedRules(part: RawPart, lastGames: LastGames): RawPart {
     settings: stored.map(({ theme, penalties, changedPenalties, ...settings }) => ({
       ...settings,
       cashBoxPayTo: null,
+      language: null,
       defaults: offeredRules({ penalties, changedPenalties }, lastGames),
     })),
   };

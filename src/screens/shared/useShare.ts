@@ -5,8 +5,8 @@ import { shareText } from '../../actions/share';
 import type { Rows } from '../../text/reports/csv';
 import { message } from '../../text/reports/message';
 import type { Voice } from '../../text/voice';
+import { useSharedVoice } from '../../state/queries/sharedVoice';
 import { useWhenFresh } from '../../state/queries/useWhenFresh';
-import { useVoice } from '../../state/queries/voice';
 import { useIsSample } from '../../state/session/sample';
 import { shareCsv } from '../../state/shareCsv';
 import { showToast } from '../../ui/toast';
@@ -15,7 +15,7 @@ export type Report<T> = (voice: Voice) => T | Promise<T>;
 
 /** Writes a report and hands it to the share sheet, saying so if it was copied or failed. */
 export function useShare() {
-  const voice = useVoice();
+  const sharedVoice = useSharedVoice();
   const isSample = useIsSample();
   const isSharing = useRef(false);
   async function attempt(share: () => Promise<void>) {
@@ -27,6 +27,7 @@ export function useShare() {
   return {
     text: (report: Report<string>) =>
       attempt(async () => {
+        const voice = await sharedVoice();
         const mark =
           isSample && voice.i18n._(msg`*Sample* · These players and amounts are made up.`);
         const book = voice.bookName ? voice.i18n._(msg`Book: ${{ name: voice.bookName }}`) : false;
@@ -36,7 +37,7 @@ export function useShare() {
     csv: (name: string, report: Report<Rows>) =>
       attempt(async () => {
         const { toCsv } = await import('../../text/reports/csv');
-        await shareCsv(name, toCsv(await report(voice)));
+        await shareCsv(name, toCsv(await report(await sharedVoice())));
       }),
   };
 }

@@ -21,6 +21,9 @@ export const themeAtom = atom((get) => get(deviceAtom)?.theme);
 
 export const useTheme = () => useAtomValue(themeAtom) ?? 'system';
 
+/** Undefined until the device database has been read, and null to follow the device. */
+export const languageChoiceAtom = atom((get) => get(deviceAtom)?.language);
+
 const booksAtom = atom((get) => get(deviceAtom)?.books ?? []);
 
 export const useBooks = () => useAtomValue(booksAtom);
@@ -46,7 +49,7 @@ const nameAtom = atom((get) => {
 });
 
 /** The open book's name, if there is another to tell it from. */
-export function useNameAmongBooks(i18n = appI18n): string | null {
+export function useNameAmongBooks(): string | null {
   const name = useAtomValue(nameAtom);
-  return name === undefined ? null : bookName(i18n, { name });
+  return name === undefined ? null : bookName(appI18n, { name });
 }

@@ -123,6 +123,8 @@ const SETTINGS = [
   ['setCashBoxPayTo', { payTo: ' Venmo  @table' }, { cashBoxPayTo: 'Venmo @table' }],
   ['setCashBoxPayTo', { payTo: ' ' }, { cashBoxPayTo: null }],
   ['setCashBoxPayTo', { payTo: 'w'.repeat(201) }],
+  ['setSharedLanguage', { language: 'te' }, { language: 'te' }],
+  ['setSharedLanguage', { language: null }, { language: null }],
 ];
 
 async function changeSetting({ roll, act, model }) {

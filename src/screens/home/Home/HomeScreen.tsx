@@ -10,6 +10,7 @@ import { useNameAmongBooks } from '../../../state/session/device';
 import { useIsSample } from '../../../state/session/sample';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
+import { useLanguage } from '../../../ui/language';
 import { Paper } from '../../../ui/Paper';
 import { Screen } from '../../../ui/Screen';
 import { Inline, Stack } from '../../../ui/Stack';
@@ -24,12 +25,13 @@ import { Destinations } from './Destinations';
 import { GamesInOtherBooks } from './GamesInOtherBooks';
 import { RecentGames, TonightLink } from './RecentGames';
 import { LatestGame, OtherGames } from './UnfinishedGames';
-import { Welcome } from './Welcome';
+import { LanguageOffer, Welcome } from './Welcome';
 
 /** In a shorter window, or with large text, the banner scrolls with the rest. */
 const ROOM_FOR_BANNER = 540;
 
 export function HomeScreen() {
+  useLanguage();
   const navigation = useAppNavigation();
   const home = useHome();
   const name = useNameAmongBooks();
@@ -118,6 +120,7 @@ function Body({ home }: { home: Home }) {
   const book = (
     <>
       {!hasRecent && overview}
+      {!latest && !hasBook && <LanguageOffer />}
       {tonight && <TonightLink gameId={tonight.id} />}
       <GamesInOtherBooks />
       {hasRecent && <RecentGames games={recent} />}

@@ -13,6 +13,7 @@ import { useIsSample } from '../../../state/session/sample';
 import { Button } from '../../../ui/Button';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
+import { useLanguage } from '../../../ui/language';
 import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
@@ -20,6 +21,7 @@ import { loadLaterScreens } from '../../lazyScreen';
 import { useAppNavigation } from '../../routes';
 import { BackupFailureNotice } from '../../settings/Backup/BackupFailureNotice';
 import { useRestore } from '../../settings/Backup/useRestore';
+import { LanguageChoice, unreviewedText } from '../../settings/Language/LanguageChoice';
 
 const HAND: GameType[] = ['pool51', 'pool201', 'pool101', 'points', 'single'];
 
@@ -49,6 +51,20 @@ function RestoreOffer() {
       </Inline>
       <BackupFailureNotice />
       {restore.preview}
+    </Stack>
+  );
+}
+
+/** Only a reader of a translation needs the notice. */
+export function LanguageOffer() {
+  return (
+    <Stack gap="xs">
+      <LanguageChoice quiet />
+      {useLanguage() !== 'en' && (
+        <Text variant="caption" tone="muted" align="center">
+          {unreviewedText()}
+        </Text>
+      )}
     </Stack>
   );
 }

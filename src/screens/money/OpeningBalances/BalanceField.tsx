@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -7,6 +6,7 @@ import { magnitude, type Paise } from '../../../domain/money/paise';
 import type { Player } from '../../../domain/records/people';
 import { useMoney } from '../../../state/queries/settings';
 import { Segmented } from '../../../ui/Choice';
+import { memo } from '../../../ui/language';
 import { Notice } from '../../../ui/Notice';
 import { PlayerChip } from '../../../ui/PlayerChip';
 import { RuledBox } from '../../../ui/Row';

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,6 +10,7 @@ import {
 import { useNameOf } from '../../../state/queries/players';
 import { factLine } from '../../../text/lists';
 import { figureName, labelled, wordPlayerFigure } from '../../../text/statement/figures';
+import { memo } from '../../../ui/language';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { longestWord, textWidth } from '../../../ui/textWidth';

@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 
 import type { PlayerFigure, PlayerFigures } from '../../../domain/statement/figures';
 import type { AnyLine } from '../../../state/queries/statement';
 import { EmptyState } from '../../../ui/EmptyState';
+import { memo } from '../../../ui/language';
 import { List } from '../../../ui/List';
 import { Section, SectionTitle } from '../../../ui/Section';
 import { FundRow } from '../FundRow';

@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, type Dispatch } from 'react';
+import { type Dispatch } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { Icon } from '../../../ui/Icon';
+import { memo } from '../../../ui/language';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';

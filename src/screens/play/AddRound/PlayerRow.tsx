@@ -1,5 +1,5 @@
 import { msg, t } from '@lingui/core/macro';
-import { memo, type Dispatch } from 'react';
+import { type Dispatch } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,6 +11,7 @@ import { appI18n } from '../../../text/i18n';
 import { factLine } from '../../../text/lists';
 import { totalText } from '../../../text/rules';
 import { usePlayerColor } from '../../../ui/AtTable';
+import { memo } from '../../../ui/language';
 import { ScoreInput } from '../../../ui/ScoreInput';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { GAME_TYPES, type GameType } from '../../../domain/records/rules';
 import { gameTypeName } from '../../../text/gameTypes';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
+import { memo } from '../../../ui/language';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { textWidth } from '../../../ui/textWidth';

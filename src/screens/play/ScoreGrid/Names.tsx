@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Seat } from '../../../domain/game/table';
 import { useNameOf } from '../../../state/queries/players';
 import { LETTER_EM } from '../../../ui/font';
+import { memo } from '../../../ui/language';
 import { PlayerChip } from '../../../ui/PlayerChip';
 import { useShort } from '../../../ui/useShort';
 import { SeatName } from '../../shared/SeatName';

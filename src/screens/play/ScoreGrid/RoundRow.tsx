@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Round } from '../../../domain/records/game';
+import { memo } from '../../../ui/language';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { scoreWords } from './words';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { createContext, memo, use, useCallback, useEffect, useMemo, useRef } from 'react';
+import { createContext, use, useCallback, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -8,6 +8,7 @@ import type { Step } from '../../../domain/game/replay';
 import type { Round, SeatEvent } from '../../../domain/records/game';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
+import { memo } from '../../../ui/language';
 import { DRAW_DISTANCE, SCROLL_PROPS } from '../../../ui/scrolling';
 import { Text } from '../../../ui/Text';
 import { useAfterPaint } from '../../../ui/useAfterPaint';

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,6 +10,7 @@ import { useMoney } from '../../../state/queries/settings';
 import { usePlayerColor } from '../../../ui/AtTable';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { DIGIT_EM } from '../../../ui/font';
+import { memo } from '../../../ui/language';
 import { Text } from '../../../ui/Text';
 import { longestWord } from '../../../ui/textWidth';
 import { netTone, type Tone } from '../../../ui/tone';

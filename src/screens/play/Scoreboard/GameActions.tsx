@@ -10,10 +10,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { memo } from 'react';
 
 import { MenuButton } from '../../../ui/ActionMenu';
 import { IconButton } from '../../../ui/IconButton';
+import { memo } from '../../../ui/language';
 import { useMoveItem } from '../../books/useMoveItem';
 import type { OverlayName } from './overlays';
 

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -14,6 +13,7 @@ import { useDraft } from '../../../state/queries/game';
 import { useNameOf } from '../../../state/queries/players';
 import { useAction } from '../../../state/useAction';
 import { Button } from '../../../ui/Button';
+import { memo } from '../../../ui/language';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';

@@ -12,6 +12,7 @@ import { ImportRow } from '../../import/ImportRow';
 import { PremiumSection } from '../../premium/PremiumSection';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { DataSection } from '../Backup/DataSection';
+import { LanguageSection } from '../Language/LanguageSection';
 import { BooksRow } from './BooksRow';
 import { DefaultsSection } from './DefaultsSection';
 import { MoneySection } from './MoneySection';
@@ -39,6 +40,7 @@ export function SettingsScreen() {
     >
       <Stack gap="lg" {...formProps}>
         <ThemeSection />
+        <LanguageSection />
         <MoneySection />
         <DefaultsSection />
         <Section title={t`Books and past results`}>

@@ -1,0 +1,2 @@
+// Sets up what `import()` fetches a browser's code with.
+import 'expo';
