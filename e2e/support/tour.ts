@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/records/settings';
 import { dice } from '../../src/domain/sample/dice';
 import { sampleBook } from '../../src/domain/sample/sampleBook';
 import { playSampleGame } from '../../src/domain/sample/sampleGame';
@@ -112,6 +113,7 @@ const DETOURS = {
     '/stats sort close-sheet group close-sheet standing close-sheet',
     '/settings edit-currency close-sheet edit-cash-box-upi close-sheet defaults-pool101 close-sheet defaults-points close-sheet',
     `/import import-paste confirm error import-cells=${CELLS} confirm import-unpaid show-notes close-sheet import-person-0 close-sheet import-guesses import-column-1 close-sheet import-destination import-to-new close-sheet confirm confirm undo-import cancel`,
+    '/settings shared-language close-sheet shared-language',
     '/settings delete-all cancel safety-copies close-sheet',
     '/help help-types help-answer',
     '/premium legal-0 close-sheet legal-1 close-sheet buy premium-until',
@@ -150,8 +152,17 @@ export const LEGS = Object.entries({
 }).map(([name, walks]) => ({ name, walks }));
 
 /** Starts from a new book, and calls `look` at each step. */
-export async function walkLeg(page: Page, walks: string[], look: (place: string) => Promise<void>) {
-  if (walks !== IN_A_NEW_BOOK) await plantTour(page);
+export async function walkLeg(
+  page: Page,
+  walks: string[],
+  look: (place: string) => Promise<void>,
+  settings: Partial<Settings>,
+) {
+  if (walks !== IN_A_NEW_BOOK)
+    await plantBook(page, {
+      ...BOOK,
+      settings: [{ ...DEFAULT_SETTINGS, ...BOOK.settings[0], ...settings }],
+    });
   for (const [address, ...handles] of walks.map((steps) => steps.split(' '))) {
     await page.goto(address);
     for (const [step, [handle, text]] of handles.map((one) => one.split('=')).entries()) {

@@ -8,7 +8,10 @@ import { paymentText } from './party';
 import type { Voice } from './voice';
 
 function adjustmentWords({ kind, amount: added }: Adjustment, name: string, amount: string) {
-  if (kind === 'writeOff') return msg`${amount} written off for ${name}`;
+  if (kind === 'writeOff')
+    return added < 0
+      ? msg`${amount} written off for ${name}`
+      : msg`${name} gave up winnings of ${amount}`;
   if (kind === 'reversal') return msg`${amount} of ${name}’s write-off is taken back`;
   return added < 0
     ? msg`${name} gets ${amount}, brought over`

@@ -1,24 +1,25 @@
-import { t } from '@lingui/core/macro';
-import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { msg } from '@lingui/core/macro';
+import { View } from 'react-native';
 import { Svg, Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { GameType } from '../domain/records/rules';
-import { displayFace } from './font';
+import { appI18n } from '../text/i18n';
+import { memo } from './language';
 import { SUIT_PATHS, type Suit } from './suits';
+import { Text } from './Text';
 import { themes } from './theme';
 
-const faces = (): Record<GameType, { mark: string; suit: Suit }> => ({
+const faces = (i18n: typeof appI18n): Record<GameType, { mark: string; suit: Suit }> => ({
   pool101: { mark: '101', suit: 'spade' },
   pool201: { mark: '201', suit: 'heart' },
   pool51: { mark: '51', suit: 'club' },
   points: {
-    mark: t({ message: 'Pts', comment: 'Points, in three letters on a playing card' }),
+    mark: i18n._(msg({ message: 'Pts', comment: 'Points, in three letters on a playing card' })),
     suit: 'diamond',
   },
   deals: {
-    mark: t({ message: 'Dls', comment: 'Deals, in three letters on a playing card' }),
+    mark: i18n._(msg({ message: 'Dls', comment: 'Deals, in three letters on a playing card' })),
     suit: 'heart',
   },
   single: { mark: '1', suit: 'spade' },
@@ -29,8 +30,8 @@ const UNKNOWN = { mark: '±', suit: 'club' } as const;
 const { redSuit, blackSuit } = themes.light.colors;
 
 /** What is printed on a type's card. */
-export function cardFace(type: GameType | null) {
-  const { mark, suit } = type ? faces()[type] : UNKNOWN;
+export function cardFace(type: GameType | null, i18n = appI18n) {
+  const { mark, suit } = type ? faces(i18n)[type] : UNKNOWN;
   const ink = suit === 'heart' || suit === 'diamond' ? redSuit : blackSuit;
   return { mark, pip: SUIT_PATHS[suit], ink };
 }
@@ -47,7 +48,7 @@ export const GameTypeCard = memo(function GameTypeCard({ type, size = 34 }: Prop
   const { mark, pip, ink } = cardFace(type);
   return (
     <View aria-hidden style={styles.card(size)}>
-      <Text allowFontScaling={false} style={styles.mark(size, ink)}>
+      <Text variant="button" allowFontScaling={false} style={styles.mark(size, ink)}>
         {mark}
       </Text>
       <Svg width={size * 0.4} height={size * 0.4} viewBox="0 0 24 24">
@@ -70,7 +71,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.card,
   }),
   mark: (size: number, color: string) => ({
-    ...displayFace,
     fontSize: Math.round(size * 0.46),
     lineHeight: Math.round(size * 0.56),
     color,

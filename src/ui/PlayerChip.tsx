@@ -1,16 +1,19 @@
 import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { Svg, Circle } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { initialOf } from '../text/syllables';
 import { usePlayerColor } from './AtTable';
-import { displayFace } from './font';
+import { Text } from './Text';
 import { themes } from './theme';
 
 const { onFelt: INK, muted: GREY } = themes.light.colors;
 const RIM_RADIUS = 17.5;
 const NOTCH_PITCH = (2 * Math.PI * RIM_RADIUS) / 8;
 const NOTCHES = [NOTCH_PITCH * 0.32, NOTCH_PITCH * 0.68];
+/** Tamil sets these signs beside their letter, which doubles or trebles its width. */
+const WIDE = /[\u0bc6-\u0bcc]/;
 
 interface Props {
   player: { id: string; name: string };
@@ -21,7 +24,7 @@ interface Props {
 
 /** A player's counter. It is decoration, so the name must be beside it or in a label. */
 export const PlayerChip = memo(function PlayerChip({ player, size = 36, faded }: Props) {
-  const [initial = ''] = player.name;
+  const initial = initialOf(player.name);
   const color = usePlayerColor(player.id);
   return (
     <View aria-hidden style={styles.chip(size)}>
@@ -39,8 +42,12 @@ export const PlayerChip = memo(function PlayerChip({ player, size = 36, faded }:
           strokeDashoffset={NOTCH_PITCH * 0.16}
         />
       </Svg>
-      <Text allowFontScaling={false} style={styles.initial(size)}>
-        {initial.toUpperCase()}
+      <Text
+        variant="button"
+        allowFontScaling={false}
+        style={styles.initial(size, WIDE.test(initial))}
+      >
+        {initial}
       </Text>
     </View>
   );
@@ -74,7 +81,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   }),
-  initial: (size: number) => ({ ...displayFace, fontSize: Math.round(size * 0.5), color: INK }),
+  initial: (size: number, isWide: boolean) => ({
+    fontSize: Math.round(size * (isWide ? 0.3 : 0.5)),
+    lineHeight: size,
+    color: INK,
+  }),
   stack: { flexDirection: 'row' },
   overlap: (size: number) => ({ marginLeft: -Math.round(size * 0.18) }),
 });

@@ -19,6 +19,8 @@ const WHIMS = { use: 86, back: 8, forward: 2, wait: 2, reload: 1, open: 1 };
 const FAVOUR = 100;
 const MOST_WHIMS = 10;
 const TRIES_IN_A_ROW = 3;
+/** The checks read English. */
+const ANOTHER_LANGUAGE = /^(language|shared-in)-(?!en$|app$)/;
 
 function weighted<T>(dice: Dice, choices: [T, number][]): T {
   const total = choices.reduce((sum, [, weight]) => sum + weight, 0);
@@ -56,7 +58,9 @@ export function* chooseSteps(scene: Scene, coverage: Coverage, steers: boolean):
     if (gesture === 'open') return { gesture, address: dice.pick(['/nowhere', ...addresses]) };
     if (gesture !== 'use') return { gesture };
     // The rows of a list count as one control, and the less one has been used the likelier it is.
-    const controls = scene.view.items.filter(({ isInReach }) => isInReach);
+    const controls = scene.view.items.filter(
+      ({ isInReach, testID = '' }) => isInReach && !ANOTHER_LANGUAGE.test(testID),
+    );
     const kinds = [...new Set(controls.map(kindOf))];
     const kind = weighted(
       dice,

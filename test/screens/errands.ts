@@ -360,6 +360,8 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   Stats: [1, opened('Stats')],
   Paywall: [1, inTurn(settings, 'premium-status buy')],
   setTheme: [1, inTurn(settings, 'theme-.*')],
+  setLanguage: [0.2, inTurn(settings, 'language-en')],
+  setSharedLanguage: [0.5, inTurn(settings, 'shared-language shared-in-(en|app)')],
   setCurrency: [1, inTurn(settings, 'edit-currency currency save-setting')],
   Help: [0.5, inTurn(settings, 'open-help help-.*')],
   setCashBoxUpiId: [

@@ -1,6 +1,6 @@
 import type { I18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 
 import { allTime, PERIODS, rangeOf, type Period } from '../../domain/periods';
 import { periodName, periodText } from '../../text/periods';
@@ -8,6 +8,7 @@ import { GAME_TYPES, type GameType } from '../../domain/records/rules';
 import { gameTypeName } from '../../text/gameTypes';
 import { now } from '../../state/clock';
 import { Chips } from '../../ui/Choice';
+import { memo } from '../../ui/language';
 import { Inline, Stack } from '../../ui/Stack';
 import { DateField } from '../shared/DateField';
 

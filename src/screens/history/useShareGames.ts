@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { rangeText } from '../../text/reports/games';
+import type { Voice } from '../../text/voice';
 import { useGamesExport, type GameFilter } from '../../state/queries/history';
 import { useVoice } from '../../state/queries/voice';
 import { useLongShare } from '../shared/useLongShare';
@@ -13,10 +14,10 @@ export function useShareGames() {
   const voice = useVoice();
   const { run, progress } = useLongShare(t`Gathering the games`);
   return {
-    text: (range: string, filter: GameFilter) =>
+    text: (range: (voice: Voice) => string, filter: GameFilter) =>
       run(async (onProgress) => {
         const summary = await games.summary(await games.idsOf(filter), onProgress);
-        await share.text((words) => rangeText(range, summary, words));
+        await share.text((words) => rangeText(range(words), summary, words));
       }),
     csv: (name: string, chosen: GameFilter | string[]) =>
       run(async (onProgress) => {

@@ -8,7 +8,7 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { sharePicture } from '../../actions/sharePicture';
 import { usePremium } from '../../state/premium/entitlement';
-import { useVoice } from '../../state/queries/voice';
+import { useSharedVoice } from '../../state/queries/sharedVoice';
 import { useIsSample } from '../../state/session/sample';
 import { signed, type PictureWords } from '../../text/reports/pictures';
 import type { Voice } from '../../text/voice';
@@ -27,13 +27,14 @@ interface Props {
   picture: (voice: Voice) => PictureWords;
 }
 
-function PictureSheet({ picture, onClose }: Props & { onClose: () => void }) {
-  const voice = useVoice();
+const sayFailed = () => showToast(t`The picture could not be shared. Try again.`);
+
+function PictureSheet({ picture, voice, onClose }: Props & { voice: Voice; onClose: () => void }) {
   const isSample = useIsSample();
   const { colors } = useUnistyles().theme;
   const width = Math.min(WIDEST, useWindowDimensions().width - 2 * space.lg);
   const drawing = useMemo(
-    () => layOut(signed(picture(voice), isSample, voice), colors),
+    () => layOut(signed(picture(voice), isSample, voice), colors, voice.i18n),
     [picture, isSample, voice, colors],
   );
   // The sheet opens on the bare ground, and the rest is rendered in slices.
@@ -47,7 +48,7 @@ function PictureSheet({ picture, onClose }: Props & { onClose: () => void }) {
     // On iOS a sheet that stayed open would cover the system's own.
     sharePicture(card.current, drawing, onClose).catch(() => {
       onClose();
-      showToast(t`The picture could not be shared. Try again.`);
+      sayFailed();
     });
   }
 
@@ -67,7 +68,8 @@ function PictureSheet({ picture, onClose }: Props & { onClose: () => void }) {
 export function PictureRow(props: Props) {
   const navigation = useAppNavigation();
   const isPremium = usePremium();
-  const [isOpen, setOpen] = useState(false);
+  const sharedVoice = useSharedVoice();
+  const [voice, setVoice] = useState<Voice | null>(null);
   return (
     <>
       <Row
@@ -76,9 +78,11 @@ export function PictureRow(props: Props) {
         title={t`Share as a picture`}
         subtitle={isPremium ? undefined : t`With Premium`}
         testID="share-picture"
-        onPress={() => (isPremium ? setOpen(true) : navigation.navigate('Paywall'))}
+        onPress={() =>
+          isPremium ? sharedVoice().then(setVoice, sayFailed) : navigation.navigate('Paywall')
+        }
       />
-      {isOpen && <PictureSheet {...props} onClose={() => setOpen(false)} />}
+      {voice && <PictureSheet {...props} voice={voice} onClose={() => setVoice(null)} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useNameOf } from '../../state/queries/players';
 import { shortName } from '../../text/shortName';
 import { useSeatedIds } from '../../ui/AtTable';
+import { scriptOf } from '../../ui/scripts';
 import { Text } from '../../ui/Text';
 
 interface Props extends Omit<ComponentProps<typeof Text>, 'children' | 'testID'> {
@@ -18,7 +19,8 @@ export function SeatName({ playerId, letters, style, ...look }: Props) {
   const nameOf = useNameOf();
   const name = nameOf(playerId);
   const scale = Math.min(PixelRatio.getFontScale(), look.maxFontSizeMultiplier ?? Infinity);
-  const { start, mark } = shortName(name, useSeatedIds().map(nameOf), Math.floor(letters / scale));
+  const room = Math.floor(letters / scale / (scriptOf(name)?.syllable ?? 1));
+  const { start, mark } = shortName(name, useSeatedIds().map(nameOf), room);
   const cut = (
     <Text {...look} numberOfLines={1} style={[styles.start, style]}>
       {mark ? start : name}

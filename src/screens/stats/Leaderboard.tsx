@@ -1,8 +1,7 @@
-import { memo } from 'react';
-
 import type { Order, Standing } from '../../domain/stats/playerStats';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney } from '../../state/queries/settings';
+import { memo } from '../../ui/language';
 import { PlayerChip } from '../../ui/PlayerChip';
 import { netTone } from '../../ui/tone';
 import { FigureRow } from '../../ui/FigureRow';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
-import { memo } from 'react';
 
+import { memo } from '../../ui/language';
 import { Paper } from '../../ui/Paper';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';

@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -8,6 +8,7 @@ import { trendOf, type Played } from '../../domain/stats/playerStats';
 import { useMoney } from '../../state/queries/settings';
 import { dateText } from '../../text/dates';
 import { daysText } from '../../text/periods';
+import { memo } from '../../ui/language';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TrendChart } from './TrendChart';

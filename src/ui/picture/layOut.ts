@@ -1,7 +1,11 @@
+import type { I18n } from '@lingui/core';
+
 import type { Drawing, Label, Picture, Shape } from '../../domain/picture';
+import { initialOf } from '../../text/syllables';
 import { chipColor } from '../chipColor';
 import { displayFace } from '../font';
 import { cardFace } from '../GameTypeCard';
+import { lettersIn, scriptOf } from '../scripts';
 import { SUIT_PATHS } from '../suits';
 import type { ColorName } from '../theme';
 
@@ -27,12 +31,16 @@ const FACES = {
 type Face = keyof typeof FACES;
 type Setting = Omit<Label, 'text' | 'font' | 'align'> & Partial<Label>;
 
+const kindOf = (face: Face) => (face === 'display' ? face : 'text');
+
 const widthOf = (text: string, face: Face, size: number) =>
-  [...text].length * FACES[face].letter * size;
+  lettersIn(text, kindOf(face)) * FACES[face].letter * size;
 
 function label(text: string, face: Face, { size, align = 'left', ...rest }: Setting): Label {
   const fit = Math.min(1, rest.width / widthOf(text, face, size));
-  return { ...rest, text, align, size: size * fit, font: FACES[face].font };
+  const script = scriptOf(text);
+  const { font } = FACES[script && face === 'display' ? 'strong' : face];
+  return { ...rest, text, align, size: size * fit * (script?.[kindOf(face)] ?? 1), font };
 }
 
 /** Words that would have to be set much smaller take two lines, broken nearest their middle. */
@@ -68,8 +76,7 @@ function lattice({ onFelt }: Colors): Shape[] {
   });
 }
 
-function card(type: Parameters<typeof cardFace>[0], colors: Colors): Part[] {
-  const { mark, pip, ink } = cardFace(type);
+function card({ mark, pip, ink }: ReturnType<typeof cardFace>, colors: Colors): Part[] {
   const [x, y] = [WIDTH - MARGIN - 42, 20];
   return [
     { d: box(38, 50, 6), x, y, color: colors.card },
@@ -86,7 +93,7 @@ function card(type: Parameters<typeof cardFace>[0], colors: Colors): Part[] {
   ];
 }
 
-function header({ title, subtitle, type }: Picture, colors: Colors): Part[] {
+function header({ title, subtitle, type }: Picture, colors: Colors, i18n: I18n): Part[] {
   const [x, width] = [MARGIN + 4, INNER - 8];
   const titleWidth = type === undefined ? width : width - 46;
   return [
@@ -100,18 +107,18 @@ function header({ title, subtitle, type }: Picture, colors: Colors): Part[] {
       color: colors.brass,
     }),
     label(subtitle, 'plain', { x, y: 72, width, height: 22, size: 13, color: colors.mutedOnFelt }),
-    ...(type === undefined ? [] : card(type, colors)),
+    ...(type === undefined ? [] : card(cardFace(type, i18n), colors)),
   ];
 }
 
-function chip([initial = '']: string, fill: string, x: number, y: number, ink: string): Part[] {
+function chip(name: string, fill: string, x: number, y: number, ink: string): Part[] {
   const rim = CHIP - 3.5;
   const pitch = (Math.PI * rim) / 8;
   const stroke = { width: 2, dashes: [pitch * 0.32, pitch * 0.68], dashOffset: pitch * 0.16 };
   return [
     { d: box(CHIP, CHIP, CHIP / 2), x, y, color: fill },
     { d: box(rim, rim, rim / 2), x: x + 1.75, y: y + 1.75, color: ink, opacity: 0.8, stroke },
-    label(initial.toUpperCase(), 'strong', {
+    label(initialOf(name), 'strong', {
       x,
       y,
       width: CHIP,
@@ -168,7 +175,7 @@ function page({ lines, seatedIds }: Picture, height: number, colors: Colors): Pa
 }
 
 /** The same on every device, whatever its width and text size. */
-export function layOut(picture: Picture, colors: Colors): Drawing {
+export function layOut(picture: Picture, colors: Colors, i18n: I18n): Drawing {
   const { lines, notes, signature } = picture;
   const lineHeight = lines.length > 6 ? 40 : 48;
   const notesTop = HEADER + lines.length * lineHeight + 2 * PAPER_EDGE + 10;
@@ -178,7 +185,7 @@ export function layOut(picture: Picture, colors: Colors): Drawing {
   const parts: Part[] = [
     { d: box(WIDTH - 14, height - 14, 16), x: 7, y: 7, color: colors.felt },
     { d: box(WIDTH - 14, height - 14, 16), x: 7, y: 7, color: colors.brass, stroke: { width: 1 } },
-    ...header(picture, colors),
+    ...header(picture, colors, i18n),
     ...page(picture, lineHeight, colors),
     ...notes.map((note, place) =>
       label(note, 'plain', {

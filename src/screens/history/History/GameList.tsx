@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { createContext, memo, use, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 
 import type { HistoryEntry } from '../../../state/queries/history';
 import { Button } from '../../../ui/Button';
+import { memo } from '../../../ui/language';
 import { List } from '../../../ui/List';
 import { SectionTitle } from '../../../ui/Section';
 import { useAppNavigation } from '../../routes';

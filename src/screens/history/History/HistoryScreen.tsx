@@ -57,7 +57,12 @@ export function HistoryScreen() {
             label={t`Share these games`}
             testID="share-games"
             disabled={isEmpty}
-            onPress={() => share.text(factLine(...filters.words(), ...search.words), filter)}
+            onPress={() =>
+              share.text(
+                ({ i18n }) => factLine(...filters.words(i18n), ...search.words(i18n)),
+                filter,
+              )
+            }
           />
           <IconButton
             icon={FileSpreadsheet}

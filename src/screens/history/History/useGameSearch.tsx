@@ -1,4 +1,5 @@
-import { t } from '@lingui/core/macro';
+import type { I18n } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -30,7 +31,10 @@ export function useGameSearch() {
   return {
     filter: { playerId, search },
     isSet: playerId !== '' || search !== '',
-    words: [picked && t`with ${{ name: picked.name }}`, search && t`matching “${search}”`],
+    words: (i18n: I18n) => [
+      picked && i18n._(msg`with ${{ name: picked.name }}`),
+      search && i18n._(msg`matching “${search}”`),
+    ],
     clear: () => pick(''),
     controls: (
       <>

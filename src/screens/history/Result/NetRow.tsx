@@ -1,13 +1,14 @@
 import { t } from '@lingui/core/macro';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { memo, useCallback, type ComponentRef } from 'react';
+import { useCallback, type ComponentRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useNameOf } from '../../../state/queries/players';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
+import { memo } from '../../../ui/language';
 import { Notice } from '../../../ui/Notice';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';

@@ -12,7 +12,7 @@ import type { Planned } from '../../../domain/ledger/plan';
 import { totalOf } from '../../../domain/ledger/position';
 import type { PaymentMethod } from '../../../domain/records/ledger';
 import { paymentMethodName } from '../../../text/ledger';
-import { transferText, whoPaysWhom } from '../../../text/party';
+import { paymentText, transferText, whoPaysWhom } from '../../../text/party';
 import { useTakesUpi } from '../../../state/queries/payTo';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
@@ -60,7 +60,7 @@ export function TransferRow({ transfer, place, method, onPaid, onUndo, onMethod,
     <IconButton
       tone="primary"
       icon={Undo2}
-      label={t`Undo: ${{ payment: transferText(latest, money.format(latest.amount), nameOf) }}`}
+      label={t`Undo: ${{ payment: paymentText(latest, money.format(latest.amount), nameOf) }}`}
       testID={`undo-${place}`}
       onPress={onUndo}
     />
