@@ -32,6 +32,7 @@ const FILES = {
   'twenty million line ends': () => `${'\n'.repeat(20e6)}a`,
   'twenty million commas': () => ','.repeat(20e6),
   'a cell too many': () => `${'1,'.repeat(99)}1\n`.repeat(20_000) + 1,
+  'one wide row over many short ones': () => people(400) + '\n1'.repeat(90_000),
   '501 people': () => people(501),
   '500 people': () => people(500),
   '100,000 rows': () => lines(100_000),

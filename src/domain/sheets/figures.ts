@@ -7,7 +7,7 @@ import { textOf, type Cell } from './grid';
 import type { Column } from './reading';
 
 /** The columns that give one figure: a net, or what was put in and taken out, or both. */
-export type FigureColumns = [Column, ...Column[]];
+type FigureColumns = [Column, ...Column[]];
 
 /** One for each player or night along the headings. */
 export function figureColumns(columns: readonly Column[]): FigureColumns[] {

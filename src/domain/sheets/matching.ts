@@ -17,7 +17,7 @@ export interface Match {
 /** What the scorekeeper has said of a name: a player, another name in the sheet, or someone new. */
 export type Said = { playerId: string } | { sameAs: string } | 'new';
 
-export interface Roster {
+interface Roster {
   players: readonly Player[];
   /** Whom names meant in earlier imports, the latest last. */
   earlier: SheetImport['people'];

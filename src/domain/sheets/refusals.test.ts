@@ -52,6 +52,7 @@ test('files past a limit are refused, and those at it are read, within 256 MB an
     'twenty million line ends': 'rows',
     'twenty million commas': 'cells',
     'a cell too many': 'cells',
+    'one wide row over many short ones': 'cells',
     '501 people': 'people',
     '500 people': 500,
     '100,000 rows': 3,
