@@ -62,9 +62,18 @@ test('at 00:30 on 1 March a game is of 28 February and a payment of 1 March, eve
     await readHistoryIds(db, within('month')),
     await readLeaderboard(db, within('month')),
   ]).toEqual([[], []]);
-  expect(await ledgerCsv(db, 'C', String, () => {})).toMatch(
-    /\n2027-02-28,C,Game,.+\r\n2027-03-01,C,Payment,/,
-  );
+  expect(
+    await ledgerCsv(
+      db,
+      {
+        subject: { of: 'player', playerId: 'C' },
+        days: { from: '2027-02-01', to: '2027-03-31' },
+        today: '2027-03-01',
+      },
+      String,
+      () => {},
+    ),
+  ).toMatch(/\n2027-02-28,C,Game,.+\r\n2027-03-01,C,Payment,/);
   expect(Buffer.from(await gamesCsv(db, [gameId], { nameOf: String })).toString()).toContain(
     '\r\n2027-02-28,00:30,',
   );
