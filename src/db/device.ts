@@ -62,10 +62,16 @@ export function createDeviceDb(files: Files) {
     stored = next;
   }
 
+  /** A field whose value stays keeps its identity too, so that no screen is drawn again for it. */
   function edited(edit: Edit): Device {
-    const parsed = v.safeParse(DeviceSchema, { ...device, ...edit(device) });
-    if (!parsed.success) throw new StorageError('invalid', parsed.issues[0].message);
-    return parsed.output;
+    const changes = Object.entries(edit(device)).flatMap(([name, value]) => {
+      const field = name as keyof Device;
+      if (JSON.stringify(value) === JSON.stringify(device[field])) return [];
+      const parsed = v.safeParse(DeviceSchema.entries[field], value);
+      if (!parsed.success) throw new StorageError('invalid', parsed.issues[0].message);
+      return [[field, parsed.output]];
+    });
+    return { ...device, ...Object.fromEntries(changes) };
   }
 
   return {

@@ -18,7 +18,6 @@ import { Row } from '../../ui/Row';
 import { Inline, Stack } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { useAppNavigation } from '../routes';
 
 interface Props {
   book: ListedBook;
@@ -31,7 +30,6 @@ interface Props {
 }
 
 export function BookRow({ book, place, canGo, onRename, onPutAwayOrBack, onDelete }: Props) {
-  const navigation = useAppNavigation();
   const { id, isPutAway, summary } = book;
   const isOpen = useOpenBookId() === id;
   const name = bookName(appI18n, book);
@@ -65,7 +63,7 @@ export function BookRow({ book, place, canGo, onRename, onPutAwayOrBack, onDelet
         </Stack>
       }
       testID={isPutAway ? 'put-away-book' : 'book'}
-      onPress={() => (isOpen ? navigation.popToTop() : switchBook(id))}
+      onPress={() => switchBook(id)}
       action={
         <MenuButton
           title={name}
