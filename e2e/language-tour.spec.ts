@@ -21,8 +21,8 @@ const LOOKS = {
   '200%': { colorScheme: 'light', zoom: 2 },
 };
 
-// A spreadsheet's column, and a currency's code.
-const UNTRANSLATED = [...TYPED, /\b[A-D]\b/g, 'AED'];
+// A spreadsheet's column, a currency's code, and the simulator's note.
+const UNTRANSLATED = [...TYPED, /\b[A-D]\b/g, 'AED', /^Simulated purchase.*/g];
 const IS_FOREIGN = Object.fromEntries(
   TRANSLATED.map((language) => [language, foreignTo(language, UNTRANSLATED)]),
 );

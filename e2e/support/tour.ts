@@ -63,7 +63,7 @@ export async function visit(page: Page, { address, testID }: (typeof TOUR)[numbe
 export const TYPED = [
   'Goa',
   ...[...BOOK.players, ...BOOK.groups].map(({ name }) => name),
-  ...[...BOOK.welfareEntries, ...BOOK.expenses].map(({ reason }) => reason),
+  ...[...BOOK.welfareEntries, ...BOOK.expenses].flatMap(({ reason }) => reason || []),
 ];
 
 const [game, player] = [`/game/${inPlay.id}`, `/players/${settled.playerIds[0]}`];
