@@ -7,7 +7,7 @@ import type { Connection, Driver } from './connection';
 import type { Db } from './database';
 import { CREATE_INDEXES, DROP_INDEXES } from './indexes';
 import { CREATE_TOTALS, DROP_TOTALS } from './totals';
-import { changesScript, insertScript } from './watermelon/scripts';
+import { changesScript, gatherInserts } from './watermelon/scripts';
 
 /** The whole book in memory, as it stood at one moment. Commits wait for it; other reads go on. */
 export const readBook = (db: Db, progress: Progress = quietly): Promise<Book> =>
@@ -25,20 +25,19 @@ const SCRIPT_LENGTH = 100_000;
 /** Fills collections that have no indexes or totals, and then builds those, which is quicker. */
 export async function fillBook(driver: Driver, parts: Stream<RawPart>, progress: Progress) {
   let inserting = Promise.resolve();
-  let script = '';
+  const inserts = gatherInserts();
   // The next parts are read and encoded while SQLite's thread inserts these.
   async function send() {
     await inserting;
-    inserting = driver.exec(script);
+    inserting = driver.exec(inserts.takeScript());
     inserting.catch(() => undefined);
-    script = '';
   }
   try {
     for await (const part of parts(partOf(progress, 0, 0.75))) {
-      for (const name of BOOK_COLLECTIONS) script += insertScript(name, part[name]);
-      if (script.length >= SCRIPT_LENGTH) await send();
+      for (const name of BOOK_COLLECTIONS) inserts.add(name, part[name]);
+      if (inserts.length() >= SCRIPT_LENGTH) await send();
     }
-    await send();
+    if (inserts.length() > 0) await send();
   } finally {
     // Also after a failure, or a statement could follow the rollback.
     await inserting;

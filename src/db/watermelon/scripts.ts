@@ -15,15 +15,43 @@ import { SCHEMA } from './schema';
 export const changesScript = (changes: Change[]): string =>
   batchScript(changes.map((change) => toOperation(validated(change))));
 
-/** Literals in one statement measured up to twice as quick as a JSON parameter for `json_each`. */
-export function insertScript(collection: Collection, records: readonly Fields[]): string {
-  if (records.length === 0) return '';
+function valuesOf(collection: Collection, records: readonly Fields[]): string {
   const columns = COLUMNS_OF[collection];
-  const rows = records.map((record) =>
-    columns.map(({ name, type }) => encodeValue(toStored(type, record[name]))).join(),
-  );
-  const names = columns.map(({ name }) => `"${name}"`);
-  return `insert into "${collection}" (${names.join()}) values (${rows.join('),(')});`;
+  const pieces: string[] = [];
+  for (const record of records) {
+    for (const { name, type } of columns)
+      pieces.push(encodeValue(toStored(type, record[name])), ',');
+    pieces[pieces.length - 1] = '),(';
+  }
+  pieces.pop();
+  return pieces.join('');
+}
+
+/**
+ * Gathers records as text, for one statement to a collection. Literals measured up to twice as
+ * quick as a JSON parameter for `json_each`.
+ */
+export function gatherInserts() {
+  const gathered = new Map<Collection, string[]>();
+  let length = 0;
+  return {
+    length: () => length,
+    add(collection: Collection, records: readonly Fields[]): void {
+      if (records.length === 0) return;
+      const values = valuesOf(collection, records);
+      length += values.length;
+      if (!gathered.get(collection)?.push(values)) gathered.set(collection, [values]);
+    },
+    takeScript(): string {
+      const statements = [...gathered].map(([collection, values]) => {
+        const names = COLUMNS_OF[collection].map(({ name }) => `"${name}"`);
+        return `insert into "${collection}" (${names.join()}) values (${values.join('),(')});`;
+      });
+      gathered.clear();
+      length = 0;
+      return statements.join('');
+    },
+  };
 }
 
 /** Inserts rows of an older schema. A column that they lack gets null, or else 0, '' or false. */

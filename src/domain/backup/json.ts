@@ -49,8 +49,8 @@ export async function contentOf(
 }
 
 /** Drops a byte-order mark, and throws on bytes that are not UTF-8. */
-const decode = (bytes: Uint8Array, options?: { stream: boolean }) =>
-  new TextDecoder('utf-8', { fatal: true }).decode(bytes, options);
+const newDecoder = () => new TextDecoder('utf-8', { fatal: true });
+const lineDecoder = newDecoder();
 
 const parse = (text: string): unknown => orRefuse('jsonDamaged', () => JSON.parse(text));
 
@@ -59,14 +59,15 @@ async function* linesOf(chunks: AsyncIterable<Uint8Array>) {
   for await (const chunk of chunks) {
     let from = 0;
     for (let end; (end = chunk.indexOf(LINE_FEED, from) + 1) > 0; from = end) {
-      yield concat([...begun.splice(0), chunk.subarray(from, end)]);
+      const rest = chunk.subarray(from, end);
+      yield begun.length > 0 ? concat([...begun.splice(0), rest]) : rest;
     }
     if (from < chunk.length) begun.push(chunk.subarray(from));
   }
   if (begun.length > 0) yield concat(begun);
 }
 
-const textOf = (line: Uint8Array) => orRefuse('jsonDamaged', () => decode(line).trim());
+const textOf = (line: Uint8Array) => orRefuse('jsonDamaged', () => lineDecoder.decode(line).trim());
 
 async function* pagesByLine(chunks: AsyncIterable<Uint8Array>) {
   let awaited: 'head' | 'pages' | 'nothing' = 'head';
@@ -96,7 +97,7 @@ export async function readWhole(content: Content, progress: Progress): Promise<J
   if (!/^\s*\{/.test(start)) throw new RefusedError({ code: 'notABackup' });
 
   // As a stream, so that a file cut in the middle of a letter counts as incomplete.
-  const head = parse(orRefuse('notUtf8', () => decode(bytes, { stream: true })));
+  const head = parse(orRefuse('notUtf8', () => newDecoder().decode(bytes, { stream: true })));
   return {
     head,
     async *pages(reading) {

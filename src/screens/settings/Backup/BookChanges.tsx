@@ -155,7 +155,7 @@ export function BookChanges({ book, firstBalances = 2 }: Props) {
     return (
       <Notice
         kind="caution"
-        message={t`The book here is damaged, so it cannot be compared. Its file stays on this device.`}
+        message={t`The book here is damaged, so it cannot be compared. What is left of it stays on this device.`}
         testID="preview-damaged"
       />
     );
