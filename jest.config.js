@@ -4,7 +4,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const TOOLING = '/test/tooling/';
 
 const ENGLISH = '<rootDir>/test/setup/english.ts';
-const HOOKS = ['<rootDir>/test/setup/heap.ts'];
+const HOOKS = ['<rootDir>/test/setup/console.ts', '<rootDir>/test/setup/heap.ts'];
 
 const shared = {
   roots: ['src', 'test', 'server'].map((folder) => `<rootDir>/${folder}`),
