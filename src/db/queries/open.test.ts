@@ -6,7 +6,7 @@ import { emptyBook } from '../../domain/records/collections';
 import { replaceBook } from '../bulk';
 import { readAgainst, readBlockers } from './against';
 import { readDatedAccounts } from './ledger';
-import { countOpenEntries, readStatement } from './statement';
+import { readItemised, readRecentDays } from './periodStatement';
 
 const PLAYERS = ['a', 'b'];
 const may = (day) => `2027-05-${String(day).padStart(2, '0')}`;
@@ -165,7 +165,9 @@ test('what is open adds up to the balance, gives its day and is all in a shared 
       const open = openAmong(entriesOf(deeds, playerId));
       expect(sum(open)).toBe(balance);
       expect(openSince && dayOf(openSince)).toBe(balance ? dayOf(open.at(-1).day) : null);
-      const shared = await readStatement(db, playerId, await countOpenEntries(db, playerId));
+      const [subject, today] = [{ of: 'player', playerId }, may(31)];
+      const days = await readRecentDays(db, subject, today);
+      const { lines: shared } = await readItemised(db, { subject, days, today });
       expect(
         open.filter(({ id }) => !shared.some((line) => (line.gameId ?? line.sourceId) === id)),
       ).toEqual([]);
