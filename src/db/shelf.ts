@@ -19,6 +19,8 @@ import { isStorageGone, reportStorageGone } from './storageGone';
 export interface Arrival {
   bookId: string;
   db: Promise<Db>;
+  /** Once the list has it open, and knows the unfinished games of the book that is being left. */
+  listed?: Promise<void>;
   /** The address at which they start afresh. Without one they stay where they are. */
   at?: string;
 }
@@ -188,14 +190,16 @@ export class Shelf {
     if (this.device.get().move?.from.bookId === bookId)
       await finishMove(this).catch(() => undefined);
     const hold = this.holds.hold(this.entryOf(bookId).file);
-    // Its Home lists the unfinished games of the book that is being left.
-    const listing = this.summariseOpenBook().then(() =>
+    const listed = this.summariseOpenBook().then(() =>
       this.device.note(() => ({ openId: bookId })),
     );
-    const db = Promise.allSettled([hold.db, listing]).then(() => hold.db);
     const left = this.shown;
     this.shown = [hold];
-    await Promise.allSettled([db, this.onArrival({ bookId, db, at })]);
+    await Promise.allSettled([
+      hold.db,
+      listed,
+      this.onArrival({ bookId, db: hold.db, listed, at }),
+    ]);
     for (const { release } of left) await release();
   }
 

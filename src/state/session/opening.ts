@@ -49,11 +49,15 @@ const upgrade: Upgrade = async (connection, version) => {
   }
 };
 
-async function attach(shelf: Shelf, { bookId, db: opening, at }: Arrival) {
+async function attach(shelf: Shelf, { bookId, db: opening, listed, at }: Arrival) {
   let problem: StorageProblem | null = null;
   try {
     const db = await opening;
-    const [show] = await Promise.all([prepareBook({ shelf, bookId, db }), readHomeEarly(db)]);
+    const [show] = await Promise.all([
+      prepareBook({ shelf, bookId, db }),
+      readHomeEarly(db),
+      listed,
+    ]);
     // The book's arrival paints Home, where a subscriber must never glimpse the banner.
     attachPremium(shelf.device);
     db.onDamage(() => store.get(shownIdAtom) === bookId && setDamageMet(true));
