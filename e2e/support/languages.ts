@@ -43,6 +43,7 @@ export function foreignTo(language: Language, typed: (string | RegExp)[]) {
 /** As if the device's language were changed under the open app. */
 export async function setDeviceLanguage(page: Page, language: Language) {
   await page.evaluate(async (tag) => {
+    if (document.documentElement.lang === tag) return;
     Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true });
     dispatchEvent(new Event('languagechange'));
     while (document.documentElement.lang !== tag) await new Promise((done) => setTimeout(done));

@@ -1,8 +1,9 @@
 /**
  * Runs in the page, and so uses nothing outside itself. It lists the text that does not fit where
- * it stands, in the topmost sheet or else the screen.
+ * it stands, in the topmost sheet or else the screen. On a zoomed page a long word may have
+ * to break, and words outside a control may end in an ellipsis.
  */
-export function misfits({ typed, mayBreakWords }: { typed: string[]; mayBreakWords: boolean }) {
+export function misfits({ typed, isZoomed }: { typed: string[]; isZoomed: boolean }) {
   const SLACK = 1;
   const INDIAN = /[\u0900-\u0dff]/;
   const pen = (window.pen ??= document.createElement('canvas').getContext('2d'));
@@ -70,18 +71,24 @@ export function misfits({ typed, mayBreakWords }: { typed: string[]; mayBreakWor
     if (INDIAN.test(text) && spillsFromLine(text, style)) note('clipped sign');
     if (INDIAN.test(text) && parseFloat(style.letterSpacing) > 0) note('spaced conjuncts');
 
+    // Decoration may run off its panel.
+    if (element.closest('[aria-hidden=true]')) continue;
+
     const isShortened =
       style.textOverflow === 'ellipsis' &&
       (element.scrollWidth > element.clientWidth + SLACK ||
         element.scrollHeight > element.clientHeight + parseFloat(style.fontSize));
     if (isShortened) {
-      if (INDIAN.test(text) && !typed.some((name) => text.includes(name))) note('cut short');
+      const mayBe =
+        typed.some((name) => text.includes(name)) ||
+        (isZoomed && !element.closest('[data-touchable]'));
+      if (INDIAN.test(text) && !mayBe) note('cut short');
       continue;
     }
     const left = Math.min(...boxes.map((box) => box.left));
     const right = Math.max(...boxes.map((box) => box.right));
     if (leavesItsBox(element, { left, right })) note('overflows');
-    if (!mayBreakWords && words.some(([first, ...rest]) => rest.some(({ top }) => top > first.top)))
+    if (!isZoomed && words.some(([first, ...rest]) => rest.some(({ top }) => top > first.top)))
       note('broken word');
     const scroller = scrollerOf(element);
     const neighbours = placed.filter((other) => other.scroller === scroller);

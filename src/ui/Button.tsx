@@ -95,6 +95,7 @@ const styles = StyleSheet.create((theme) => ({
     gap: small ? 6 : theme.space.sm,
     minHeight: small ? theme.size.target : theme.size.control,
     minWidth: theme.size.target,
+    maxWidth: '100%',
     paddingHorizontal: small ? theme.space.md : theme.space.lg,
     paddingVertical: theme.space.xs,
     borderRadius: theme.radius.control,

@@ -10,6 +10,7 @@ import { FieldLabel } from './TextField';
 import { space } from './theme';
 import { OnFelt } from './tone';
 import { Touchable } from './Touchable';
+import { useCramped } from './useCramped';
 
 export interface Option<T> {
   value: T;
@@ -61,9 +62,10 @@ function Labelled({
 
 /** One of two to four short choices. */
 export function Segmented<T>(props: Props<T>) {
+  const isCramped = useCramped();
   return (
     <Labelled label={props.label} showLabel={props.showLabel}>
-      <View style={styles.track}>
+      <View style={[styles.track, isCramped && styles.wrapped]}>
         {props.options.map((option) => {
           const chosen = option.value === props.value;
           const tone = chosen ? 'onPrimary' : 'text';
@@ -178,6 +180,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.sheet,
     backgroundColor: theme.colors.sunken,
   },
+  wrapped: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -9,6 +9,7 @@ import { KeyboardSafe } from './KeyboardSafe';
 import { noteTap } from './TapGuard';
 import { ToastHost } from './ToastHost';
 import { OnFelt } from './tone';
+import { useZoomed, WHEN_ZOOMED } from './useCramped';
 
 interface Props {
   label: string;
@@ -38,6 +39,7 @@ function useIsCovered(): boolean {
 export function Overlay({ label, onClose, centred, maxWidth, children, testID }: Props) {
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
+  const isZoomed = useZoomed();
   useEffect(() => {
     // KeyboardSafe hears only of a keyboard that opens later, and would sit behind this one.
     if (Platform.OS !== 'web') Keyboard.dismiss();
@@ -67,7 +69,11 @@ export function Overlay({ label, onClose, centred, maxWidth, children, testID }:
           </View>
           <View
             testID={testID}
-            style={[styles.panel(centred, maxWidth), !centred && { paddingBottom: insets.bottom }]}
+            style={[
+              styles.panel(centred, maxWidth),
+              !centred && { paddingBottom: insets.bottom },
+              isZoomed && WHEN_ZOOMED.frame,
+            ]}
           >
             <OnFelt value={false}>{children}</OnFelt>
           </View>

@@ -17,6 +17,7 @@ import { Text } from './Text';
 import { size } from './theme';
 import { ToastHost } from './ToastHost';
 import { Touchable } from './Touchable';
+import { useZoomed, WHEN_ZOOMED } from './useCramped';
 
 interface Props {
   title: string;
@@ -116,6 +117,7 @@ export function Screen({
 }: Props) {
   const navigation = use(NavigationContext);
   const insets = useSafeAreaInsets();
+  const isZoomed = useZoomed();
   const column = styles.column(wide ? size.wideColumn : size.column);
   const start = leading ?? (navigation && <BackButton onPress={navigation.goBack} />);
 
@@ -126,6 +128,7 @@ export function Screen({
         testID={testID}
         style={[
           styles.screen,
+          isZoomed && WHEN_ZOOMED.frame,
           {
             paddingTop: insets.top,
             paddingRight: insets.right,
@@ -144,7 +147,7 @@ export function Screen({
           )}
           {actions}
         </View>
-        <View style={styles.fill}>
+        <View style={[styles.fill, isZoomed && WHEN_ZOOMED.body]}>
           {scroll ? (
             <ScrollBody ref={scrollRef} style={[column, styles.scrolled, !bleed && styles.gutters]}>
               {children}
@@ -166,11 +169,15 @@ const styles = StyleSheet.create((theme) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    // The actions drop under the title before they crush it.
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     minHeight: 56,
     paddingHorizontal: 6,
     paddingVertical: theme.space.xs,
   },
-  titles: { flex: 1, paddingHorizontal: theme.space.xs },
+  titles: { flex: 1, minWidth: 80, paddingHorizontal: theme.space.xs },
   titlesAlone: { paddingLeft: 10 },
   labelled: { marginVertical: -2 },
   chooser: {

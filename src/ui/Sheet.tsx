@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
+import { useZoomed } from './useCramped';
 import { useWide } from './useWide';
 
 interface Props {
@@ -54,7 +55,7 @@ function OpenSheet({ title, subtitle, onClose, dirty, footer, children, testID }
         </View>
         <IconButton icon={X} label={t`Close`} tone="muted" onPress={close} testID="close-sheet" />
       </View>
-      <ScrollBody frameStyle={styles.scroll} style={styles.body}>
+      <ScrollBody frameStyle={[styles.scroll, useZoomed() && styles.whole]} style={styles.body}>
         {children}
       </ScrollBody>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -76,6 +77,7 @@ const styles = StyleSheet.create((theme) => ({
   titles: { flex: 1, paddingTop: 6 },
   labelled: { paddingTop: 0, marginVertical: -2 },
   scroll: { flexGrow: 0 },
+  whole: { flexShrink: 0 },
   body: {
     gap: theme.space.lg,
     paddingHorizontal: theme.space.lg,

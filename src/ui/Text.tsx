@@ -84,5 +84,8 @@ const styles = StyleSheet.create((theme) => ({
     fontSize,
     lineHeight,
     fontWeight,
+    // A word may be longer than its room. A phone then breaks it, and a browser needs telling.
+    minWidth: 0,
+    maxWidth: '100%',
   }),
 }));

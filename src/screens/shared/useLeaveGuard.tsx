@@ -8,6 +8,7 @@ import { useRef, useState } from 'react';
 
 import { useAskBeforeClosing } from '../../state/useAskBeforeClosing';
 import { DiscardDialog } from '../../ui/ConfirmDialog';
+import { useLanguage } from '../../ui/language';
 
 /** A screen and its sheet may both be guarded, and one question does for both. */
 const questioned = new WeakSet<NavigationAction>();
@@ -48,5 +49,6 @@ export function useLeaveGuard(dirty: boolean) {
 
 /** Guards its screen for as long as it is rendered. */
 export function LeaveGuard() {
+  useLanguage();
   return useLeaveGuard(true).dialog;
 }

@@ -25,7 +25,7 @@ import { Destinations } from './Destinations';
 import { GamesInOtherBooks } from './GamesInOtherBooks';
 import { RecentGames, TonightLink } from './RecentGames';
 import { LatestGame, OtherGames } from './UnfinishedGames';
-import { LanguageOffer, Welcome } from './Welcome';
+import { Welcome } from './Welcome';
 
 /** In a shorter window, or with large text, the banner scrolls with the rest. */
 const ROOM_FOR_BANNER = 540;
@@ -120,7 +120,6 @@ function Body({ home }: { home: Home }) {
   const book = (
     <>
       {!hasRecent && overview}
-      {!latest && !hasBook && <LanguageOffer />}
       {tonight && <TonightLink gameId={tonight.id} />}
       <GamesInOtherBooks />
       {hasRecent && <RecentGames games={recent} />}

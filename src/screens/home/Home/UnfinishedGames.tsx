@@ -19,6 +19,7 @@ import { Section } from '../../../ui/Section';
 import { Inline, Stack } from '../../../ui/Stack';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
+import { useZoomed } from '../../../ui/useCramped';
 import type { Tone } from '../../../ui/tone';
 import { SeatName } from '../../shared/SeatName';
 import { OlderGamesSheet } from './OlderGamesSheet';
@@ -71,7 +72,10 @@ export function LatestGame({ log }: { log: GameLog }) {
   const { currency } = useMoney();
   const seats = byBestTotal(log);
   const progress = game.state === 'ended' ? t`Ended` : t`In play`;
-  const across = Math.min(4, Math.ceil(seats.length / (seats.length > 3 ? 2 : 1)));
+  const across = Math.min(
+    useZoomed() ? 2 : 4,
+    Math.ceil(seats.length / (seats.length > 3 ? 2 : 1)),
+  );
   return (
     <FeltPanel>
       <Inline gap="md">

@@ -14,6 +14,7 @@ import { Button } from '../../../ui/Button';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
 import { useLanguage } from '../../../ui/language';
+import { Rule } from '../../../ui/Paper';
 import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
@@ -56,12 +57,13 @@ function RestoreOffer() {
 }
 
 /** Only a reader of a translation needs the notice. */
-export function LanguageOffer() {
+function LanguageOffer() {
   return (
-    <Stack gap="xs">
-      <LanguageChoice quiet />
+    <Stack gap="none" style={styles.languages}>
+      <Rule />
+      <LanguageChoice />
       {useLanguage() !== 'en' && (
-        <Text variant="caption" tone="muted" align="center">
+        <Text variant="caption" tone="muted" align="center" style={styles.notice}>
           {unreviewedText()}
         </Text>
       )}
@@ -92,7 +94,7 @@ export function Welcome() {
         <View style={styles.hand}>
           {HAND.map((type, index) => (
             <View key={type} style={styles.card(index - 2)}>
-              <GameTypeCard type={type} size={50} />
+              <GameTypeCard type={type} size={42} />
             </View>
           ))}
         </View>
@@ -128,6 +130,7 @@ export function Welcome() {
             />
           )}
         </Inline>
+        <LanguageOffer />
       </FeltPanel>
       {!isSample && <RestoreOffer />}
     </>
@@ -135,14 +138,16 @@ export function Welcome() {
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', paddingVertical: 20 },
+  panel: { alignItems: 'center', gap: 8, paddingTop: 14, paddingBottom: 0 },
+  languages: { alignSelf: 'stretch', marginTop: 4 },
+  notice: { paddingBottom: 12 },
   restore: { marginVertical: -8 },
   sentence: { maxWidth: 230 },
-  hand: { flexDirection: 'row', height: 88 },
+  hand: { flexDirection: 'row', height: 70 },
   card: (fromMiddle: number) => ({
     marginHorizontal: -3,
-    marginTop: fromMiddle ** 2 * 4,
-    height: 68,
+    marginTop: fromMiddle ** 2 * 3,
+    height: 57,
     transform: [{ rotate: `${fromMiddle * 10}deg` }],
   }),
 });

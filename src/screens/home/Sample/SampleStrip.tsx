@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { leaveSample } from '../../../state/session/sample';
 import { Button } from '../../../ui/Button';
+import { useLanguage } from '../../../ui/language';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 
 /** On every screen of the sample, so that nobody scores a real game in it. */
 export function SampleStrip() {
+  useLanguage();
   return (
     <View style={styles.strip}>
       <Text variant="label" tone="onBrass" style={styles.words} maxFontSizeMultiplier={1.4}>

@@ -9,6 +9,7 @@ import { useActionContext } from '../../../state/session/book';
 import { useDraft } from '../../../state/queries/game';
 import { useAction, useFormId } from '../../../state/useAction';
 import { dealText } from '../../../text/rules';
+import { useLanguage } from '../../../ui/language';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import type { ScreenProps } from '../../routes';
@@ -36,6 +37,7 @@ export function AddRoundScreen({ route }: ScreenProps<'AddRound'>) {
 }
 
 function AddRound({ log, draft }: { log: GameLog; draft: Draft | null }) {
+  useLanguage();
   const [freshId] = useFormId();
   const context = useActionContext();
   const add = useAction(addRound);

@@ -8,6 +8,7 @@ import type { GameLog } from '../../../domain/game/log';
 import { roundStep } from '../../../domain/game/replay';
 import { entriesOf } from '../../../domain/game/round';
 import type { Entries } from '../../../domain/records/game';
+import { useLanguage } from '../../../ui/language';
 import { Notice } from '../../../ui/Notice';
 import type { Routes, ScreenProps } from '../../routes';
 import { BriefEffects } from '../Edit/BriefEffects';
@@ -32,6 +33,7 @@ export function EditRoundScreen({ route }: ScreenProps<'EditRound'>) {
 }
 
 function EditRound({ log, roundIndex, seat }: Routes['EditRound'] & { log: GameLog }) {
+  useLanguage();
   const { game } = log;
   const step = roundStep(log, roundIndex);
   const asSaved = step ? entriesOf(game, step.before, step.round) : {};

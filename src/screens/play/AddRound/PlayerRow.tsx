@@ -15,6 +15,7 @@ import { memo } from '../../../ui/language';
 import { ScoreInput } from '../../../ui/ScoreInput';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
+import { useZoomed } from '../../../ui/useCramped';
 import { SeatName } from '../../shared/SeatName';
 import type { PadEvent } from './pad';
 
@@ -102,10 +103,12 @@ export const PlayerRow = memo(function PlayerRow({
     );
   }
 
+  const isZoomed = useZoomed();
   return (
     <View
       style={[
         styles.row(height),
+        isZoomed && styles.wrapped,
         typed !== null && styles.current,
         entry?.kind === 'win' && styles.won,
       ]}
@@ -115,7 +118,7 @@ export const PlayerRow = memo(function PlayerRow({
         repeats
         tabIndex={-1}
         testID={`player-${place}`}
-        style={styles.who}
+        style={[styles.who, isZoomed && styles.ownLine]}
         onPress={() => dispatch({ type: 'select', playerId })}
       >
         <SeatName playerId={playerId} letters={8} variant="button" maxFontSizeMultiplier={1.3} />
@@ -205,6 +208,8 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderBottomColor: theme.colors.rule,
   }),
+  wrapped: { flexWrap: 'wrap', paddingBottom: theme.space.xs },
+  ownLine: { minWidth: '100%' },
   current: { backgroundColor: theme.colors.primaryTint },
   won: { backgroundColor: theme.colors.brassTint },
   color: {

@@ -6,6 +6,7 @@ import { gameTypeName } from '../../../text/gameTypes';
 import { FeltPanel } from '../../../ui/FeltPanel';
 import { GameTypeCard } from '../../../ui/GameTypeCard';
 import { memo } from '../../../ui/language';
+import { lettersIn } from '../../../ui/scripts';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { textWidth } from '../../../ui/textWidth';
@@ -33,7 +34,10 @@ export const TypePicker = memo(function TypePicker({
           aria-checked={type === value}
           aria-label={gameTypeName(type)}
           testID={`type-${type}`}
-          style={[styles.choice(captionOf(type).length), type === value && styles.chosen]}
+          style={[
+            styles.choice(Math.ceil(lettersIn(captionOf(type)))),
+            type === value && styles.chosen,
+          ]}
           onPress={() => onChange(type)}
         >
           <GameTypeCard type={type} size={28} />

@@ -17,7 +17,7 @@ import { memo } from '../../../ui/language';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
-import { useCramped } from '../../../ui/useCramped';
+import { useCramped, useZoomed } from '../../../ui/useCramped';
 import { useShort } from '../../../ui/useShort';
 import { useAppNavigation } from '../../routes';
 import { useRefusalText } from '../../shared/useRefusalText';
@@ -32,10 +32,11 @@ interface Props {
 export function GameFooter({ log, onOpen }: Props) {
   const { game } = log;
   const nameOf = useNameOf();
-  const isShort = useShort();
+  const isZoomed = useZoomed();
+  const isShort = useShort() && !isZoomed;
   if (game.state !== 'active' && !isCopy(game)) return <EndedButtons gameId={game.id} />;
 
-  const line = [styles.line, isShort && styles.fill];
+  const line = [isZoomed ? styles.lines : styles.line, isShort && styles.fill];
   const canPlay = !checkRoundCanStart(game, replay(log).table);
   return (
     <View style={[styles.lines, isShort && styles.line]}>
@@ -83,7 +84,7 @@ function EndedButtons({ gameId }: { gameId: string }) {
   return (
     <>
       <Notice message={useRefusalText()(reopen.failure)} />
-      <View style={styles.line}>
+      <View style={useZoomed() ? styles.lines : styles.line}>
         <Button
           variant="secondary"
           label={t`Reopen`}

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { use } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { setLanguage } from '../../../actions/language';
@@ -8,6 +9,7 @@ import { useLanguage } from '../../../ui/language';
 import { Notice } from '../../../ui/Notice';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { OnFelt } from '../../../ui/tone';
 import { Touchable } from '../../../ui/Touchable';
 import { useRefusalText } from '../../shared/useRefusalText';
 
@@ -15,12 +17,13 @@ export const unreviewedText = () =>
   t`The translations were made by an AI model and have not yet been reviewed by native speakers.`;
 
 /** Each language in its own script, so that it can be found from any other. */
-export function LanguageChoice({ quiet = false }: { quiet?: boolean }) {
+export function LanguageChoice() {
+  const isOnFelt = use(OnFelt);
   const spoken = useLanguage();
   const { run, failure } = useAction(setLanguage);
   const describe = useRefusalText();
-  const [chosenTone, otherTone] = quiet
-    ? (['text', 'primary'] as const)
+  const [chosenTone, otherTone] = isOnFelt
+    ? (['text', 'muted'] as const)
     : (['onPrimary', 'text'] as const);
   return (
     <>
@@ -29,7 +32,7 @@ export function LanguageChoice({ quiet = false }: { quiet?: boolean }) {
         gap="none"
         role="radiogroup"
         aria-label={t`Language`}
-        style={!quiet && styles.track}
+        style={!isOnFelt && styles.track}
       >
         {LANGUAGE_CODES.map((language) => (
           <Touchable
@@ -37,7 +40,10 @@ export function LanguageChoice({ quiet = false }: { quiet?: boolean }) {
             role="radio"
             aria-checked={language === spoken}
             testID={`language-${language}`}
-            style={[styles.option, language === spoken && styles.chosen(quiet)]}
+            style={[
+              styles.option,
+              language === spoken && (isOnFelt ? styles.underlined : styles.chosen),
+            ]}
             onPress={() => run({ language })}
           >
             <Text
@@ -66,6 +72,12 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.sm,
     borderRadius: theme.radius.control,
   },
-  chosen: (quiet: boolean) => ({ backgroundColor: theme.colors[quiet ? 'sunken' : 'primary'] }),
+  chosen: { backgroundColor: theme.colors.primary },
+  underlined: {
+    paddingTop: 2,
+    borderRadius: 0,
+    borderBottomWidth: 2,
+    borderBottomColor: theme.colors.brass,
+  },
   name: { fontSize: 15 },
 }));
