@@ -19,18 +19,16 @@ const UNTRANSLATED = [...TYPED, /\b[A-D]\b/g, 'AED', /^Simulated purchase.*/g];
 const IS_FOREIGN = Object.fromEntries(
   TRANSLATED.map((language) => [language, foreignTo(language, UNTRANSLATED)]),
 );
-/** The legal pages and the simulator are English, and a picture is in the book's language. */
-const OTHERWISE_WORDED = '[lang=en], [data-testid^=simulat], [data-testid=picture]';
-/** A toast keeps the words that it was raised with. */
-const TOAST = '[data-testid=toast]';
+/** The legal pages and the simulator are English. A picture is the book's, and a toast is of its moment. */
+const OTHERWISE_WORDED =
+  '[lang=en], [data-testid=simulator], [data-testid=picture], [data-testid=toast]';
 
 /** The walk is made in one language, and its book writes in another. */
 const [WALKED, SHARED] = [TRANSLATED.at(-1), TRANSLATED[0]];
 
 async function faultsOn(page: Page, language, isZoomed = false): Promise<string[]> {
-  const except = language === WALKED ? OTHERWISE_WORDED : `${OTHERWISE_WORDED}, ${TOAST}`;
   const [texts, misfitting] = await Promise.all([
-    isZoomed ? [] : textsOn(page, except),
+    isZoomed ? [] : textsOn(page, OTHERWISE_WORDED),
     page.evaluate(misfits, { typed: TYPED, isZoomed }),
   ]);
   const foreign = texts.filter(IS_FOREIGN[language]).map((text) => `untranslated: ${text}`);

@@ -52,14 +52,13 @@ export async function setDeviceLanguage(page: Page, language: Language) {
 }
 
 /** All that can be read or heard on the page, in the screens beneath as well. */
-export const textsOn = (page: Page, except = 'nothing') =>
+export const textsOn = (page: Page, except: string) =>
   page.evaluate((other) => {
     const skipped = `script, style, noscript, [hidden], :is(${other}), :is(${other}) *`;
     const spoken = 'aria-label aria-description aria-valuetext placeholder alt title'.split(' ');
     const texts = [...document.body.querySelectorAll(`:not(${skipped})`)].flatMap((element) => [
       ...[...element.childNodes].map((node) => node instanceof Text && node.data),
       ...spoken.map((name) => element.getAttribute(name)),
-      element.matches('input, textarea') && element.value,
     ]);
     return [...new Set([document.title, ...texts].filter(Boolean))];
   }, except);

@@ -83,6 +83,8 @@ function Balances({ balances, fund, overspent, archivedIds = [] }: BalanceChange
   );
 }
 
+const ROOM_FOR_A_WORD = { minWidth: 120 };
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -123,7 +125,7 @@ export function BalancePreview({ preview, heading, children, ...props }: Props) 
       footer={
         <>
           <Notice message={props.error} />
-          <Inline>
+          <Inline wrap>
             <IconButton
               icon={Share2}
               label={t`Share with the group`}
@@ -139,6 +141,7 @@ export function BalancePreview({ preview, heading, children, ...props }: Props) 
               busy={props.busy}
               disabled={!preview}
               testID="confirm"
+              style={ROOM_FOR_A_WORD}
               onPress={props.onConfirm}
             />
           </Inline>

@@ -39,7 +39,7 @@ export function PickButton<T extends string>({
         style={[styles.button, { maxWidth: width / 2 }]}
         onPress={() => setOpen(true)}
       >
-        <Text variant="label" tone="primary" numberOfLines={1} style={styles.chosen}>
+        <Text variant="label" tone="primary" style={styles.chosen}>
           {chosen}
         </Text>
         <Icon icon={ChevronDown} tone="primary" size={16} />
