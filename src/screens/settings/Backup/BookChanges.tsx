@@ -123,6 +123,7 @@ function BalanceChanges({ loss, from, to, first }: BalanceProps) {
         )}
         {more > 0 && (
           <Button
+            small
             variant="quiet"
             label={plural(more, { one: 'Show # more balance', other: 'Show # more balances' })}
             testID="preview-more"

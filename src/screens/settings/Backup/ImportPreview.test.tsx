@@ -93,7 +93,7 @@ test('of several books it names each, and gives in full those that lose anything
   expect(main).toHaveTextContent('Main bookReplaced, with nothing lost · 1 game');
   expect(trip).toHaveTextContent('TripNew on this device · 1 game');
   expect(await shown('preview-loss')).toHaveTextContent(/only here:\s1 game/);
-  await told('Your other book stays as it is.');
+  await told(/^Your other book stays as it is/);
   await confirmPreview('1 → 0');
   expect((await act(() => shelf.books())).map(({ summary }) => summary.games)).toEqual([
     1, 0, 1, 1,

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import type { Chosen, Incoming } from '../../../state/backup/jobs';
 import { bookName } from '../../../text/books';
@@ -10,7 +11,7 @@ import { Segmented } from '../../../ui/Choice';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { Paper } from '../../../ui/Paper';
 import { RuledBox } from '../../../ui/Row';
-import { Stack } from '../../../ui/Stack';
+import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { BookChanges, changesAnything, type IncomingBook } from './BookChanges';
 
@@ -18,7 +19,7 @@ function BookTitle({ book, isBrief }: { book: IncomingBook; isBrief?: boolean })
   const { built, replaces, counts } = book;
   const replaced = isBrief ? t`Replaced, with nothing lost` : t`Replaces the book here`;
   return (
-    <Stack gap="none" testID="preview-book">
+    <Inline wrap justify="space-between" style={styles.title} testID="preview-book">
       <Text variant="label">{bookName(appI18n, replaces ?? built)}</Text>
       <Text variant="caption" tone="muted">
         {factLine(
@@ -26,7 +27,7 @@ function BookTitle({ book, isBrief }: { book: IncomingBook; isBrief?: boolean })
           isBrief && plural({ games: counts.games }, { one: '# game', other: '# games' }),
         )}
       </Text>
-    </Stack>
+    </Inline>
   );
 }
 
@@ -39,7 +40,7 @@ function EachBook({ books }: { books: IncomingBook[] }) {
       {inFull.map((book) => (
         <Stack key={book.built.id} gap="xs">
           <BookTitle book={book} />
-          <BookChanges book={book} />
+          <BookChanges book={book} firstBalances={1} />
         </Stack>
       ))}
       {inBrief.length > 0 && (
@@ -55,6 +56,23 @@ function EachBook({ books }: { books: IncomingBook[] }) {
   );
 }
 
+function Assurances({ staying, replacesAny }: { staying: number; replacesAny: boolean }) {
+  const others = plural(staying, {
+    one: 'Your other book stays as it is.',
+    other: 'Your # other books stay as they are.',
+  });
+  const lines = [
+    staying > 0 && others,
+    replacesAny && t`What is here now is kept as a safety copy.`,
+  ];
+  if (!lines.some(Boolean)) return null;
+  return (
+    <Text variant="caption" tone="muted" testID="preview-assurances">
+      {lines.filter(Boolean).join('\n')}
+    </Text>
+  );
+}
+
 function wording({ createdAt, isSafetyCopy }: Incoming, replacesAll: boolean) {
   const moment = momentText(createdAt);
   if (replacesAll) {
@@ -63,7 +81,7 @@ function wording({ createdAt, isSafetyCopy }: Incoming, replacesAll: boolean) {
       : t`Everything goes back to the backup of ${moment}.`;
     return { title: t`Replace all data?`, message };
   }
-  const title = isSafetyCopy ? t`Restore this safety copy?` : t`Restore this backup?`;
+  const title = isSafetyCopy ? t`Restore this copy?` : t`Restore this backup?`;
   return { title, message: t`Made ${moment}` };
 }
 
@@ -109,19 +127,9 @@ export function ImportPreview({ backup, onConfirm, onCancel }: Props) {
       ) : (
         <BookChanges book={books[0]!} firstBalances={hasChoice ? 1 : undefined} />
       )}
-      {staying > 0 && (
-        <Text variant="caption" tone="muted" testID="preview-staying">
-          {plural(staying, {
-            one: 'Your other book stays as it is.',
-            other: 'Your # other books stay as they are.',
-          })}
-        </Text>
-      )}
-      {replacesAny && (
-        <Text variant="caption" tone="muted">
-          {t`What is here now is kept as a safety copy.`}
-        </Text>
-      )}
+      <Assurances staying={staying} replacesAny={replacesAny} />
     </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({ title: { rowGap: 0 } });
