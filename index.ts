@@ -6,8 +6,6 @@ import { Platform } from 'react-native';
 
 import { App } from './src/App';
 
-/** A browser starts SQLite's thread only while the page's is free, and React would hold that. */
-const HEAD_START_MS = 25;
-
-if (Platform.OS === 'web') setTimeout(() => registerRootComponent(App), HEAD_START_MS);
+// A browser starts SQLite's thread only between two of the page's tasks.
+if (Platform.OS === 'web') setTimeout(() => registerRootComponent(App));
 else registerRootComponent(App);

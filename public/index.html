@@ -2,6 +2,22 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
+    <script data-worker="">
+      // SQLite starts on its thread while the app's scripts load, and db/browser/worker.ts takes it over.
+      if (document.currentScript.dataset.worker) {
+        window.earlyWorker = new Promise((resolve) => {
+          const worker = new Worker(document.currentScript.dataset.worker);
+          worker.addEventListener('message', () => resolve(worker), { once: true });
+          worker.onerror = (event) => {
+            event.preventDefault();
+            worker.terminate();
+            resolve();
+          };
+          // Any call makes it load its WebAssembly. This one touches no file.
+          worker.postMessage({ type: 'isInTransaction', data: {} });
+        }).catch(() => {});
+      }
+    </script>
     <meta
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
@@ -42,6 +58,19 @@
       }
       #root {
         display: flex;
+      }
+      /* Under the app, whose first screen covers it in the frame that it appears. */
+      #splash {
+        position: fixed;
+        inset: 0;
+        z-index: -1;
+        width: 144px;
+        height: 144px;
+        margin: auto;
+        contain: strict;
+      }
+      #not-loaded:not([hidden]) ~ #splash {
+        display: none;
       }
       #not-loaded {
         max-width: 320px;
@@ -119,6 +148,7 @@
       Rummy Score Ledger did not load in full. Your games are untouched. Check the connection and
       leave this page open: it keeps trying.
     </p>
+    <div id="splash" data-testid="splash" aria-hidden="true"><!-- scripts/mark.ts --></div>
     <div id="root"></div>
     <div id="tap-guard" data-testid="tap-guard" hidden onmousedown="return false;"></div>
   </body>

@@ -1,9 +1,17 @@
-import { copyFileSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { updateCatalogs } from './catalogs';
 import { fingerprint, isStamped } from './fingerprint';
+import { SPLASH, svgOf } from './mark';
 import { writeServiceWorker } from './service-worker';
 import { filesAt, OFFLINE, ROOT, runTool } from './tools';
 
@@ -11,8 +19,10 @@ const DIST = join(ROOT, 'dist');
 const STAMP = join(DIST, 'build-id.txt');
 const SOURCES = [
   ...['index.ts', 'src', 'public', 'web'],
-  ...['babel.config.js', 'metro.config.js', 'scripts/web-build.ts', 'scripts/service-worker.ts'],
+  ...['babel.config.js', 'metro.config.js'],
+  ...['scripts/web-build.ts', 'scripts/service-worker.ts', 'scripts/mark.ts'],
 ];
+const BUNDLES = '_expo/static/js/web';
 const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|svg|webmanifest)$/;
 
 function edit(file: string, change: (text: string) => string): void {
@@ -29,6 +39,17 @@ function renameVendorAssets(): void {
   }
 }
 
+/** Fills in what public/index.html leaves to the build. */
+function completePage(html: string): string {
+  const base = process.env.BASE_PATH ?? '';
+  const worker = readdirSync(join(DIST, BUNDLES)).find((name) => name.startsWith('worker-'));
+  if (!worker) throw new Error('The build has no worker for SQLite.');
+  return html
+    .replace(/(?<=["'])\/(?=icons\/|manifest|sw\.js)/g, `${base}/`)
+    .replace('data-worker=""', `data-worker="${base}/${BUNDLES}/${worker}"`)
+    .replace('<!-- scripts/mark.ts -->', svgOf(SPLASH));
+}
+
 export async function buildWeb(): Promise<void> {
   updateCatalogs();
   const id = fingerprint(SOURCES);
@@ -37,8 +58,7 @@ export async function buildWeb(): Promise<void> {
   renameVendorAssets();
 
   const page = join(DIST, 'index.html');
-  const base = process.env.BASE_PATH ?? '';
-  edit(page, (html) => html.replace(/(?<=["'])\/(?=icons\/|manifest|sw\.js)/g, `${base}/`));
+  edit(page, completePage);
   await writeServiceWorker(DIST, id);
 
   // Hosts with no rewrite rule answer an address such as /ledger with 404.html.

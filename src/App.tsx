@@ -1,9 +1,9 @@
-import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ComponentProps } from 'react';
+import { useDeferredValue, useEffect, type ComponentProps } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { hideSplash } from './platform/splash';
 import { stackAt } from './screens/linking';
 import { Navigator } from './screens/Navigator';
 import { SampleStrip } from './screens/home/Sample/SampleStrip';
@@ -32,8 +32,19 @@ interface Props {
 }
 
 export function App(props: Props) {
-  const language = useSpokenLanguage();
   return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <Worded {...props} />
+    </SafeAreaProvider>
+  );
+}
+
+function Worded(props: Props) {
+  const language = useSpokenLanguage();
+  // A deferred render pauses for each of SQLite's answers, so the books go on opening during it.
+  const hasWords = useDeferredValue(language !== undefined, false);
+  return (
+    hasWords &&
     language && (
       <InLanguage value={language}>
         <Screens {...props} />
@@ -53,28 +64,26 @@ function Screens({ navigation }: Props) {
   }, [status]);
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <TapGuard>
-        <StatusBar style={rt.themeName === 'dark' ? 'light' : 'dark'} />
-        <BackupHost>
-          {/* It is set up while the books open, and holds its screens back until they have. */}
-          {(status === 'open' || status === 'opening') && (
-            <AboveEveryScreen value={isSample ? SAMPLE_STRIP : null}>
-              <Navigator
-                key={restart?.count}
-                {...navigation}
-                {...(restart && { initialState: stackAt(restart.path) })}
-              />
-            </AboveEveryScreen>
-          )}
-          {status === 'upgrading' && <UpgradeScreen />}
-          {status !== 'open' && status !== 'opening' && status !== 'upgrading' && (
-            <StorageProblemScreen problem={status} onRetry={openAndAttachBook} />
-          )}
-        </BackupHost>
-        {isDamaged && <NewBookDialog onClose={ignoreDamage} />}
-        {status === 'open' && <StorageGone />}
-      </TapGuard>
-    </SafeAreaProvider>
+    <TapGuard>
+      <StatusBar style={rt.themeName === 'dark' ? 'light' : 'dark'} />
+      <BackupHost>
+        {/* It is set up while the books open, and holds its screens back until they have. */}
+        {(status === 'open' || status === 'opening') && (
+          <AboveEveryScreen value={isSample ? SAMPLE_STRIP : null}>
+            <Navigator
+              key={restart?.count}
+              {...navigation}
+              {...(restart && { initialState: stackAt(restart.path) })}
+            />
+          </AboveEveryScreen>
+        )}
+        {status === 'upgrading' && <UpgradeScreen />}
+        {status !== 'open' && status !== 'opening' && status !== 'upgrading' && (
+          <StorageProblemScreen problem={status} onRetry={openAndAttachBook} />
+        )}
+      </BackupHost>
+      {isDamaged && <NewBookDialog onClose={ignoreDamage} />}
+      {status === 'open' && <StorageGone />}
+    </TapGuard>
   );
 }

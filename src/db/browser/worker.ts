@@ -3,6 +3,13 @@ import { forgetMessage, noteTraffic } from './garbage';
 
 type Listener = (event: { data: unknown }) => void;
 
+declare global {
+  interface Window {
+    /** The one that index.html starts. It resolves once SQLite has loaded, or failed to. */
+    earlyWorker?: Promise<Worker | undefined>;
+  }
+}
+
 const NOT_LOADED = 'SQLite’s worker did not load';
 /** The second is how SQLite's own loader reports WebAssembly that it could not fetch or compile. */
 const LOAD_FAILURE = new RegExp(`${NOT_LOADED}|Aborted\\(`);
@@ -11,7 +18,7 @@ const LOAD_FAILURE = new RegExp(`${NOT_LOADED}|Aborted\\(`);
  * All that expo-sqlite uses of a Worker. It makes one for the life of the page and never listens
  * for its failure, so a script that does not load would leave every call waiting for ever.
  */
-function restartable(BrowserWorker: typeof Worker) {
+function restartable(BrowserWorker: typeof Worker, started?: Worker) {
   return class {
     private worker: Worker | undefined;
     private listener: Listener = () => undefined;
@@ -32,7 +39,8 @@ function restartable(BrowserWorker: typeof Worker) {
 
     /** Only the first call can meet the failure, as the others wait for the database that it opens. */
     private start(id: number): Worker {
-      const worker = new BrowserWorker(this.url);
+      const worker = started ?? new BrowserWorker(this.url);
+      started = undefined;
       worker.onerror = (event) => {
         event.preventDefault();
         worker.terminate();
@@ -49,8 +57,9 @@ function restartable(BrowserWorker: typeof Worker) {
 
 /** Opens a database so that SQLite's failure to load is an error, and the next call tries again. */
 export async function guardingLoad<T>(open: () => Promise<T>): Promise<T> {
+  const started = await window.earlyWorker;
   const BrowserWorker = globalThis.Worker;
-  globalThis.Worker = restartable(BrowserWorker) as unknown as typeof Worker;
+  globalThis.Worker = restartable(BrowserWorker, started) as unknown as typeof Worker;
   try {
     return await open();
   } catch (cause) {
