@@ -28,7 +28,7 @@ type CoveredBook = { cover: Cover | null; book: Book };
 function stored({ cover, book }: CoveredBook): StoredBook {
   const { add, parts } = startRegrouping(FORMAT);
   toPages(book, 0).forEach(add);
-  return { cover, counts: countsOf(book), open: (use) => use(parts) };
+  return { cover, counts: countsOf(book), open: (work) => work(parts) };
 }
 
 export const writeBooks = async (createdAt: number, books: CoveredBook[], progress = quietly) =>

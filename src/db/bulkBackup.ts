@@ -106,7 +106,7 @@ async function byOwner({ cover, read }: Source, layout: Layout): Promise<StoredB
   return {
     cover,
     counts,
-    open: (use) => read((reader) => use((progress) => parts(reader, progress))),
+    open: (work) => read((reader) => work((progress) => parts(reader, progress))),
   };
 }
 
@@ -121,7 +121,7 @@ const byScan = ({ cover, read }: Source, layout: Layout, progress: Progress) =>
         add(page);
       }
     }
-    return { cover, counts, open: (use) => use(parts) };
+    return { cover, counts, open: (work) => work(parts) };
   });
 
 export interface Made extends Written {

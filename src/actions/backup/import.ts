@@ -39,7 +39,7 @@ async function adopt(context: DeviceContext, backup: Incoming, progress: Progres
   const { books: listed, looseFiles } = shelf.device.get();
   const books = entriesOf(backup);
   if (!books.every(({ file }) => looseFiles.includes(file))) {
-    return refuse({ code: 'fileFailed', cause: 'The checked books are no longer waiting' });
+    throw new Error('The checked books have been discarded');
   }
   const noRoom = checkRoom(listed.length, backup.staying.length + books.length);
   if (noRoom) return refuse(noRoom);

@@ -10,7 +10,7 @@ import { zip } from './zip';
 
 export interface StoredBook extends BookHead {
   /** Keeps the book open for as long as its parts are in use. */
-  open<T>(use: (parts: Stream<RawPart>) => Promise<T>): Promise<T>;
+  open<T>(work: (parts: Stream<RawPart>) => Promise<T>): Promise<T>;
 }
 
 export interface Written {
