@@ -69,13 +69,14 @@ const named = (field: string): Errand =>
     if (scene.view.overlay > overlay) yield 'confirm';
   };
 
-function* importSheet(scene: Scene) {
+function* previewSheet(scene: Scene) {
   yield* on('Import', 'leave-sample? open-settings open-import')(scene);
   if (shows(scene, 'import-paste')) yield 'import-paste import-cells confirm';
   yield 'import-paid|import-unpaid';
   if (scene.dice.chance(30)) yield 'import-guesses import-plusIsLoss-.* done';
-  yield 'confirm confirm?';
 }
+
+const importSheet = inTurn(previewSheet, 'confirm confirm?');
 
 const seated = named('player-name');
 
@@ -351,7 +352,7 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
   saveGroup: [1, newGroup],
   deleteGroup: [1, inTurn(reaching('group-row', newGroup), 'group-row delete-group confirm')],
 
-  'Import openSheets readSheet addResults': [1, importSheet],
+  'Import openSheets readSheet addAfterCopy': [1, importSheet],
   'previewUndo undoImport': [
     0.5,
     inTurn(reaching('undo-import', importSheet), 'undo-import share-preview confirm'),
@@ -374,6 +375,10 @@ export const ERRANDS: Record<string, [weight: number, errand: Errand]> = {
     inTurn(withoutUpi, indebted, 'open-ledger settle-up pay-to-\\d+ payee-pay-to remind-transfer'),
   ],
   createBook: [1, newBook],
+  addResults: [
+    0.3,
+    inTurn(previewSheet, 'import-destination import-to-new book-name done confirm confirm?'),
+  ],
   moveGame: [2, inTurn(amongBooks, scoreboard, 'menu move-game move-to confirm')],
   switchInHaste: [4, switchInHaste],
   switchBook: [3, inTurn(amongBooks, books, 'book|put-away-book')],
