@@ -1,5 +1,5 @@
 // Loaded as one file when a job begins: Metro moves what two lazy files share into the first load.
-export { checkBackup, type Incoming } from './check';
+export { checkBackup, type Incoming, type IncomingBook } from './check';
 export { keepDailyCopy } from './dailyCopy';
 export { deleteAllData, deleteBook } from './deleteBooks';
 export { describeCopies, type DescribedCopy } from './describeCopies';

@@ -9,7 +9,7 @@ import { pickFile } from '../../platform/pickFile';
 import { contextAtom, store } from '../session/book';
 import { begin, jobAtom, run } from './running';
 
-export type { Chosen, DescribedCopy } from '../../actions/backup/jobs';
+export type { Chosen, DescribedCopy, IncomingBook } from '../../actions/backup/jobs';
 export type Incoming = Backups.Incoming;
 
 export const loadBackups = (): Promise<typeof Backups> => import('../../actions/backup/jobs');

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { Loss, Missing } from '../../../domain/backup/loss';
 import { formatMoney } from '../../../domain/money/format';
-import type { Incoming } from '../../../state/backup/jobs';
+import type { IncomingBook } from '../../../state/backup/jobs';
 import { dateText } from '../../../text/dates';
 import { factLine } from '../../../text/lists';
 import { formatBalance } from '../../../text/money';
@@ -14,8 +14,6 @@ import { Paper } from '../../../ui/Paper';
 import { RuledBox } from '../../../ui/Row';
 import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-
-export type IncomingBook = Incoming['books'][number];
 
 type Counted = Loss['countsHere'];
 

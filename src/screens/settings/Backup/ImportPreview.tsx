@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Chosen, Incoming } from '../../../state/backup/jobs';
+import type { Chosen, Incoming, IncomingBook } from '../../../state/backup/jobs';
 import { bookName } from '../../../text/books';
 import { momentText } from '../../../text/dates';
 import { appI18n } from '../../../text/i18n';
@@ -13,7 +13,7 @@ import { Paper } from '../../../ui/Paper';
 import { RuledBox } from '../../../ui/Row';
 import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { BookChanges, changesAnything, type IncomingBook } from './BookChanges';
+import { BookChanges, changesAnything } from './BookChanges';
 
 function BookTitle({ book, isBrief }: { book: IncomingBook; isBrief?: boolean }) {
   const { built, replaces, counts } = book;
