@@ -24,7 +24,9 @@ const OTHERWISE_WORDED =
   '[lang=en], [data-testid=simulator], [data-testid=picture], [data-testid=toast]';
 
 /** The walk is made in one language, and its book writes in another. */
-const [WALKED, SHARED] = [TRANSLATED.at(-1), TRANSLATED[0]];
+const [WALKED, SHARED] = ['ta', 'hi'];
+/** Other runs see every screen in every language, but its sheets only in Tamil, which runs longest. */
+const IS_SOAK = Boolean(process.env.EVERY_LANGUAGE);
 
 async function faultsOn(page: Page, language, isZoomed = false): Promise<string[]> {
   const [texts, misfitting] = await Promise.all([
@@ -37,7 +39,7 @@ async function faultsOn(page: Page, language, isZoomed = false): Promise<string[
   );
 }
 
-/** Sees each stop in every language, at both sizes and in both themes, so that one walk serves all. */
+/** Sees a stop in each language, at both sizes and in both themes, so that one walk serves all. */
 function inspectorOf(page: Page) {
   const firstSeenAt = {};
   const isNew = (fault) => !(fault in firstSeenAt);
@@ -61,13 +63,14 @@ function inspectorOf(page: Page) {
     }
   }
 
-  async function inspect(place) {
-    await see(place, TRANSLATED.toReversed(), false);
+  async function inspect(place, languages = TRANSLATED) {
+    await see(place, languages.toReversed(), false);
     // A browser doubles its text by zooming, which halves the page.
     await page.setViewportSize({ width: 180, height: 320 });
     await page.emulateMedia({ colorScheme: themes.reverse()[0] });
-    await see(place, TRANSLATED, true);
+    await see(place, languages, true);
     await page.setViewportSize({ width: 360, height: 640 });
+    await setDeviceLanguage(page, WALKED);
   }
 
   return { firstSeenAt, inspect };
@@ -86,7 +89,8 @@ for (const { name, walks } of LEGS) {
       lines.push(...(await at(page, 'picture').locator('[dir]').allTextContents()));
       for (const line of lines.filter(IS_FOREIGN[SHARED]))
         firstSeenAt[`shared untranslated: ${line}`] ??= place;
-      await inspect(place);
+      const isScreen = !place.includes(' ');
+      await inspect(place, isScreen || IS_SOAK ? TRANSLATED : [WALKED]);
     };
     await walkLeg(page, walks, look, { language: SHARED }).finally(() =>
       expect.soft(firstSeenAt).toEqual({}),

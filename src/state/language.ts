@@ -5,7 +5,7 @@ import { lastLanguageChoice, markPage } from '../platform/pageLanguage';
 import { appI18n, loadCatalog } from '../text/i18n';
 import { languageOf, type Language } from '../text/languages';
 import { store } from './session/book';
-import { languageChoiceAtom } from './session/device';
+import { deviceAtom } from './session/device';
 
 const spokenAtom = atom(languageOf(appI18n.locale));
 
@@ -14,8 +14,8 @@ let requests = 0;
 /** Whether the app has words, which it lacks only if a browser can fetch no catalog at all. */
 async function speak(): Promise<boolean> {
   const request = ++requests;
-  const stored = store.get(languageChoiceAtom);
-  const choice = stored === undefined ? lastLanguageChoice() : stored;
+  const device = store.get(deviceAtom);
+  const choice = device ? device.language : lastLanguageChoice();
   const catalog = await loadCatalog(languageOf(choice) ?? deviceLanguage())
     .catch(() => loadCatalog(store.get(spokenAtom) ?? 'en'))
     .catch(() => undefined);
@@ -29,7 +29,8 @@ async function speak(): Promise<boolean> {
 
 /** Keeps the app's words in step with the setting. It resolves when the first have arrived. */
 export function followLanguage(): Promise<boolean> {
-  store.sub(languageChoiceAtom, speak);
+  // Not the choice alone: the same one is made again after its catalog has failed to arrive.
+  store.sub(deviceAtom, speak);
   return speak();
 }
 

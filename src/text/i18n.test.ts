@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 
-import { gamesText } from './counts';
 import { fullDateText } from './dates';
 import { i18nIn } from './i18n';
 import { LANGUAGE_CODES, preferredOf } from './languages';
@@ -19,7 +18,7 @@ test('each language has its own plurals', async () => {
 
 describe.each(LANGUAGE_CODES)('in %s', (language) => {
   test('numbers have Western digits in Indian groups', async () => {
-    expect(gamesText(1234567, await i18nIn(language))).toContain('12,34,567');
+    expect((await i18nIn(language)).number(1234567)).toBe('12,34,567');
   });
 
   test('every month and day has a name of its own, in the language’s script', async () => {

@@ -17,6 +17,9 @@ const LOOKS = {
   danger: { fill: 'lossTint', tone: 'loss' },
 } as const satisfies Record<string, { fill: ColorName | null; tone: Tone }>;
 
+/** For what fills a row that wraps: it takes a line of its own before it is crushed. */
+export const ROOM_FOR_A_WORD = { minWidth: 120 };
+
 interface Props {
   label: string;
   onPress: () => void;

@@ -91,7 +91,12 @@ function Chooser({
   return (
     <View role="heading" aria-level={1} style={styles.fill}>
       <Touchable {...button} aria-label={label} style={styles.chooser}>
-        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.chosen}>
+        <Text
+          variant="title"
+          numberOfLines={useZoomed() ? 3 : 1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.chosen}
+        >
           {title}
         </Text>
         <Icon icon={ChevronDown} tone="brass" size={22} />
@@ -147,7 +152,7 @@ export function Screen({
           )}
           {actions}
         </View>
-        <View style={[styles.fill, isZoomed && WHEN_ZOOMED.body]}>
+        <View style={[styles.fill, isZoomed && WHEN_ZOOMED[scroll ? 'body' : 'fixedBody']]}>
           {scroll ? (
             <ScrollBody ref={scrollRef} style={[column, styles.scrolled, !bleed && styles.gutters]}>
               {children}

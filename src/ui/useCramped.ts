@@ -15,4 +15,6 @@ export const useZoomed = (): boolean => useWindowDimensions().width < LEAST_WIDT
 export const WHEN_ZOOMED = {
   frame: { overflowX: 'hidden', overflowY: 'auto' } as ViewStyle,
   body: { minHeight: 160 },
+  /** One that scrolls only in part, as the rounds do above their totals. */
+  fixedBody: { minHeight: 280 },
 };

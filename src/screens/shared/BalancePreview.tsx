@@ -14,7 +14,7 @@ import {
   type BalanceChanges,
 } from '../../text/reports/balanceChanges';
 import type { Voice } from '../../text/voice';
-import { Button } from '../../ui/Button';
+import { Button, ROOM_FOR_A_WORD } from '../../ui/Button';
 import { FigureTable, type FigureLine } from '../../ui/FigureTable';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
@@ -82,8 +82,6 @@ function Balances({ balances, fund, overspent, archivedIds = [] }: BalanceChange
     </Stack>
   );
 }
-
-const ROOM_FOR_A_WORD = { minWidth: 120 };
 
 interface Props {
   title: string;

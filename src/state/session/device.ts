@@ -7,7 +7,7 @@ import { appI18n } from '../../text/i18n';
 import { store } from './book';
 import { isSampleAtom } from './sample';
 
-const deviceAtom = atom<Device | null>(null);
+export const deviceAtom = atom<Device | null>(null);
 
 let stopFollowing = () => {};
 
@@ -20,9 +20,6 @@ export function followDevice(device: DeviceDb): void {
 export const themeAtom = atom((get) => get(deviceAtom)?.theme);
 
 export const useTheme = () => useAtomValue(themeAtom) ?? 'system';
-
-/** Undefined until the device database has been read, and null to follow the device. */
-export const languageChoiceAtom = atom((get) => get(deviceAtom)?.language);
 
 const booksAtom = atom((get) => get(deviceAtom)?.books ?? []);
 

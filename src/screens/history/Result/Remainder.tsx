@@ -4,6 +4,7 @@ import Equal from 'lucide-react-native/icons/equal';
 import { magnitude, type Paise } from '../../../domain/money/paise';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
+import { ROOM_FOR_A_WORD } from '../../../ui/Button';
 import { Chip } from '../../../ui/Choice';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -17,7 +18,7 @@ export function LeftToAccountFor({ left }: { left: Paise }) {
   const amount = useMoney().format(magnitude(left));
   const gap = left > 0 ? t`${amount} lost` : t`${amount} won`;
   return (
-    <Stack fill gap="none">
+    <Stack fill gap="none" style={ROOM_FOR_A_WORD}>
       <Text variant="caption" tone="muted" maxFontSizeMultiplier={FOOTER_SCALE}>
         {t`Left to account for`}
       </Text>

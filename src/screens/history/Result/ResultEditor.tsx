@@ -7,7 +7,7 @@ import { LIMITS } from '../../../domain/limits';
 import { magnitude, ZERO } from '../../../domain/money/paise';
 import { useMoney } from '../../../state/queries/settings';
 import { useAction, useFormId } from '../../../state/useAction';
-import { Button } from '../../../ui/Button';
+import { Button, ROOM_FOR_A_WORD } from '../../../ui/Button';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { Notice } from '../../../ui/Notice';
 import { Paper } from '../../../ui/Paper';
@@ -126,13 +126,14 @@ export function ResultEditor({ first, gameId, onSaved }: Props) {
             onToWelfare={(restToWelfare) => change({ restToWelfare })}
             onFill={setLine}
           />
-          <Inline>
+          <Inline wrap>
             <LeftToAccountFor left={left} />
             <Button
               fill
               label={gameId ? t`Save correction` : t`Save result`}
               busy={busy}
               testID={gameId ? 'save-correction' : 'save-result'}
+              style={ROOM_FOR_A_WORD}
               onPress={submit}
             />
           </Inline>

@@ -79,5 +79,5 @@ const styles = StyleSheet.create((theme) => ({
     borderTopColor: theme.colors.rule,
   },
   padded: { paddingRight: theme.space.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));

@@ -8,7 +8,7 @@ import type { Step } from '../../../domain/game/replay';
 import type { Round, SeatEvent } from '../../../domain/records/game';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
-import { memo } from '../../../ui/language';
+import { memo, useLanguage } from '../../../ui/language';
 import { DRAW_DISTANCE, SCROLL_PROPS } from '../../../ui/scrolling';
 import { Text } from '../../../ui/Text';
 import { useAfterPaint } from '../../../ui/useAfterPaint';
@@ -106,6 +106,7 @@ const Lines = memo(function Lines({ steps, isOpen, playerIds, greyedIds, onPress
         drawDistance={DRAW_DISTANCE}
         ref={list}
         data={lines}
+        extraData={useLanguage()}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderLine}
