@@ -12,6 +12,7 @@ import { simulate } from '../simulation/simulate';
 import { Tally } from '../simulation/tally';
 import { soakFirefox } from './firefox';
 import { killRepeatedly } from './kills';
+import { soakLanguages } from './languages';
 import { soakScreens } from './screens';
 
 const IN_FULL = {
@@ -20,6 +21,7 @@ const IN_FULL = {
   backups: 50_000,
   sheets: 10_000,
   kills: 200,
+  tours: 1,
   steps: 50_000,
   'ios-steps': 10_000,
   'android-steps': 10_000,
@@ -109,6 +111,7 @@ main(async () => {
   if (options.backups > 0) await soakFiles('backups', fuzzBackups, options);
   if (options.sheets > 0) await soakFiles('sheets', fuzzSheets, options);
   if (options.kills > 0) await soakKills(options);
+  if (options.tours > 0) await soakLanguages(options);
   await soakScreens(options);
   console.log('No fault was found.');
 });
