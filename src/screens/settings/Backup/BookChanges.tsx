@@ -67,7 +67,7 @@ function CountChanges({ here = NONE, counts }: { here?: Counted; counts: Counted
     <RuledBox>
       <Inline wrap justify="space-between">
         {counted.map(([collection, name]) => (
-          <Stack key={collection} gap="none">
+          <Stack key={collection} gap="none" style={styles.count}>
             <Text variant="caption">{name}</Text>
             <Text
               variant="label"
@@ -179,6 +179,7 @@ export function BookChanges({ book, firstBalances = 2 }: Props) {
 }
 
 const styles = StyleSheet.create({
+  count: { maxWidth: '100%' },
   change: { rowGap: 0 },
   figures: { marginLeft: 'auto', flexShrink: 1 },
 });
