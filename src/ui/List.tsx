@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Paper } from './Paper';
-import { DRAW_DISTANCE, SCROLL_PROPS } from './scrolling';
+import { LIST_PROPS } from './scrolling';
 import { space } from './theme';
 import { placeInOrder, useReadingOrder } from './useReadingOrder';
+import { WhenSeen } from './WhenSeen';
 
 interface Props<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'extraData' | 'testID'> {
   data: readonly T[];
@@ -34,38 +35,39 @@ export function List<T>({
   const isRow = (item: T | undefined) => item !== undefined && !isHeading?.(item);
   const { listRef, restoreOrder } = useReadingOrder();
   return (
-    <View ref={listRef} style={styles.list}>
-      <FlashList
-        {...SCROLL_PROPS}
-        drawDistance={DRAW_DISTANCE}
-        {...props}
-        data={data}
-        keyExtractor={keyOf}
-        getItemType={(item) => (isRow(item) ? 'row' : 'heading')}
-        renderItem={({ item, index }) =>
-          isRow(item) ? (
-            <Paper
-              {...placeInOrder(index)}
-              openTop={isRow(data[index - 1])}
-              openBottom={isRow(data[index + 1])}
-            >
-              {renderRow(item, index)}
-            </Paper>
-          ) : (
-            <View {...placeInOrder(index)} style={styles.heading(index === 0)}>
-              {renderRow(item, index)}
-            </View>
-          )
-        }
-        ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-        ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
-        ListEmptyComponent={empty}
-        onCommitLayoutEffect={restoreOrder}
-        onEndReachedThreshold={1.5}
-        maintainVisibleContentPosition={STAY_AT_TOP}
-        contentContainerStyle={CONTENT}
-      />
-    </View>
+    <WhenSeen>
+      <View ref={listRef} style={styles.list}>
+        <FlashList
+          {...LIST_PROPS}
+          {...props}
+          data={data}
+          keyExtractor={keyOf}
+          getItemType={(item) => (isRow(item) ? 'row' : 'heading')}
+          renderItem={({ item, index }) =>
+            isRow(item) ? (
+              <Paper
+                {...placeInOrder(index)}
+                openTop={isRow(data[index - 1])}
+                openBottom={isRow(data[index + 1])}
+              >
+                {renderRow(item, index)}
+              </Paper>
+            ) : (
+              <View {...placeInOrder(index)} style={styles.heading(index === 0)}>
+                {renderRow(item, index)}
+              </View>
+            )
+          }
+          ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+          ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
+          ListEmptyComponent={empty}
+          onCommitLayoutEffect={restoreOrder}
+          onEndReachedThreshold={1.5}
+          maintainVisibleContentPosition={STAY_AT_TOP}
+          contentContainerStyle={CONTENT}
+        />
+      </View>
+    </WhenSeen>
   );
 }
 

@@ -1,4 +1,11 @@
-import { useEffect, useRef, type CSSProperties, type FocusEvent, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useRef,
+  type CSSProperties,
+  type FocusEvent,
+  type ReactNode,
+} from 'react';
 import { Platform, View } from 'react-native';
 
 interface Props {
@@ -57,5 +64,16 @@ function BrowserScene({ isFocused, isBehind, children }: Props) {
   );
 }
 
+const Stage = Platform.OS === 'web' ? BrowserScene : PhoneScene;
+
+/** Unlike a hook, this can be read on a condition, so that few parts render as it changes. */
+export const IsInFront = createContext(true);
+
 /** Holds one screen of the stack. In a browser it also moves the keyboard's focus. */
-export const Scene = Platform.OS === 'web' ? BrowserScene : PhoneScene;
+export function Scene(props: Props) {
+  return (
+    <IsInFront value={props.isFocused && !props.isBehind}>
+      <Stage {...props} />
+    </IsInFront>
+  );
+}

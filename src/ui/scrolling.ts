@@ -6,5 +6,10 @@ export const SCROLL_PROPS = {
   ...(Platform.OS === 'web' && { tabIndex: 0 as const }),
 } as const;
 
-/** How far past its edges a FlashList draws. This is its default on phones; a browser's is double. */
-export const DRAW_DISTANCE = 250;
+export const LIST_PROPS = {
+  ...SCROLL_PROPS,
+  // How far past its edges a FlashList draws. This is its default on phones; a browser's is double.
+  drawDistance: 250,
+  // It would otherwise fill its first screen two rows at a time, with a layout for each pair.
+  overrideProps: { initialDrawBatchSize: 16 },
+};

@@ -7,6 +7,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { lineRemarks, lineText, paymentMethodName } from '../../text/ledger';
 import { factLine } from '../../text/lists';
@@ -16,6 +17,7 @@ import { magnitude, negate } from '../../domain/money/paise';
 import { useNameOf } from '../../state/queries/players';
 import { useMoney, type Money } from '../../state/queries/settings';
 import { GameTypeCard } from '../../ui/GameTypeCard';
+import { memo } from '../../ui/language';
 import { Row } from '../../ui/Row';
 import { balanceTone } from '../../ui/tone';
 import { useAppNavigation } from '../routes';
@@ -28,11 +30,11 @@ export function useLineOpener() {
   const navigation = useAppNavigation();
   const [shownId, show] = useState<string | null>(null);
   return {
-    open({ kind, sourceId, gameId }: EntryLine | WelfareLine) {
+    open: useLatestCallback(({ kind, sourceId, gameId }: EntryLine | WelfareLine) => {
       if (gameId && (kind === 'settlement' || kind === 'collection'))
         navigation.navigate('GameDetail', { gameId });
       else show(sourceId);
-    },
+    }),
     sheet: shownId && <SourceSheet id={shownId} onClose={() => show(null)} />,
   };
 }
@@ -75,7 +77,14 @@ interface Props {
   onPress: (line: EntryLine) => void;
 }
 
-export function StatementRow({ line, onPress }: Props) {
+/** Each read gives new objects, so a line is compared by its fields. */
+export const StatementRow = ({ line, onPress }: Props) => (
+  <LineRow {...line} when={dayText(line.day)} onPress={onPress} />
+);
+
+type LineProps = Props['line'] & Pick<Props, 'onPress'> & { when: string };
+
+const LineRow = memo(function LineRow({ when, onPress, ...line }: LineProps) {
   const named = !('balance' in line);
   const nameOf = useNameOf();
   const money = useMoney();
@@ -83,7 +92,7 @@ export function StatementRow({ line, onPress }: Props) {
   const details = factLine(
     named && what,
     line.method && paymentMethodName(line.method),
-    dayText(line.day),
+    when,
     lineRemarks(line, money.currency),
   );
   return (
@@ -97,4 +106,4 @@ export function StatementRow({ line, onPress }: Props) {
       onPress={() => onPress(line)}
     />
   );
-}
+});

@@ -7,6 +7,7 @@ import type { Player } from '../../../domain/records/people';
 import { now } from '../../../state/clock';
 import { useMoney } from '../../../state/queries/settings';
 import { factLine } from '../../../text/lists';
+import { memo } from '../../../ui/language';
 import { PlayerChip } from '../../../ui/PlayerChip';
 import { Row } from '../../../ui/Row';
 import { balanceTone } from '../../../ui/tone';
@@ -23,13 +24,19 @@ function openFor(since: Day): string {
     : t`Since today`;
 }
 
-export function AccountRow({ player, balance, openSince }: PlayerAccount) {
+export const AccountRow = ({ player, balance, openSince }: PlayerAccount) => (
+  <BalanceRow player={player} balance={balance} age={openSince !== null && openFor(openSince)} />
+);
+
+type BalanceProps = Omit<PlayerAccount, 'openSince'> & { age: string | false };
+
+const BalanceRow = memo(function BalanceRow({ player, balance, age }: BalanceProps) {
   const navigation = useAppNavigation();
   const money = useMoney();
   return (
     <Row
       title={player.name}
-      subtitle={factLine(openSince !== null && openFor(openSince), player.archived && t`Archived`)}
+      subtitle={factLine(age, player.archived && t`Archived`)}
       leading={<PlayerChip player={player} faded={player.archived} />}
       value={money.balance(balance)}
       valueTone={balanceTone(balance)}
@@ -37,4 +44,4 @@ export function AccountRow({ player, balance, openSince }: PlayerAccount) {
       onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
     />
   );
-}
+});

@@ -1,18 +1,18 @@
 import { t } from '@lingui/core/macro';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { createContext, use, useCallback, useEffect, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Step } from '../../../domain/game/replay';
-import type { Round, SeatEvent } from '../../../domain/records/game';
+import type { SeatEvent } from '../../../domain/records/game';
 import { useNameOf } from '../../../state/queries/players';
 import { useMoney } from '../../../state/queries/settings';
-import { memo, useLanguage } from '../../../ui/language';
-import { DRAW_DISTANCE, SCROLL_PROPS } from '../../../ui/scrolling';
+import { useLanguage } from '../../../ui/language';
+import { LIST_PROPS, SCROLL_PROPS } from '../../../ui/scrolling';
 import { Text } from '../../../ui/Text';
-import { useAfterPaint } from '../../../ui/useAfterPaint';
 import { placeInOrder, useReadingOrder } from '../../../ui/useReadingOrder';
+import { WhenSeen } from '../../../ui/WhenSeen';
 import { BlankRow, RoundRow, type RoundRowProps } from './RoundRow';
 import { seatEventText } from './words';
 
@@ -25,28 +25,39 @@ interface Props extends Columns {
   isOpen: boolean;
 }
 
-/** A round that has just been saved, and that the list's own data does not have yet. */
-const JustSaved = createContext<Round | undefined>(undefined);
-
-/**
- * A list measures and renders several times to take a new row. So a saved round is first written
- * on the blank line that is already there, and the list grows once that has been painted.
- */
-export function Rounds({ steps, isOpen, ...columns }: Props) {
-  const listed = useAfterPaint(steps);
-  const last = steps.at(-1);
-  const hasGainedOne = steps.length === listed.length + 1 && steps.at(-2) === listed.at(-1);
-  const justSaved = isOpen && hasGainedOne && last?.kind === 'round' ? last.round : undefined;
-  return (
-    <JustSaved value={justSaved}>
-      <Lines {...columns} steps={justSaved ? listed : steps} isOpen={isOpen} />
-    </JustSaved>
-  );
+interface ListProps {
+  lines: readonly Line[];
+  renderLine: (line: Line, key?: number) => ReactElement;
 }
 
-function NextRow({ roundIndex, ...row }: Omit<RoundRowProps, 'round'> & { roundIndex: number }) {
-  const round = use(JustSaved);
-  return round ? <RoundRow {...row} round={round} /> : <BlankRow roundIndex={roundIndex} />;
+/** A recycling list measures and renders several times for each new row, so it must earn its place. */
+const MOST_PLAIN_LINES = { onOpening: 24, inPlay: 60 };
+
+export function Rounds({ steps, isOpen, playerIds, greyedIds, onPress }: Props) {
+  const nameOf = useNameOf();
+  const lines = useMemo((): readonly Line[] => {
+    const roundIndex = steps.at(-1)?.after.roundsPlayed ?? 0;
+    return isOpen ? [...steps, { kind: 'next', roundIndex }] : steps;
+  }, [steps, isOpen]);
+  const [openedShort] = useState(lines.length <= MOST_PLAIN_LINES.onOpening);
+
+  const renderLine: ListProps['renderLine'] = useCallback(
+    (line, key) => {
+      if (line.kind === 'next') return <BlankRow key="next" roundIndex={line.roundIndex} />;
+      if (line.kind === 'seat') return <SeatEventRow key={key} event={line.seatEvent} />;
+      const columns = { playerIds, greyedIds, nameOf, onPress };
+      return <RoundRow key={key} {...columns} round={line.round} />;
+    },
+    [playerIds, greyedIds, nameOf, onPress],
+  );
+
+  const list = { lines, renderLine };
+  if (openedShort && lines.length <= MOST_PLAIN_LINES.inPlay) return <PlainLines {...list} />;
+  return (
+    <WhenSeen>
+      <RecycledLines {...list} />
+    </WhenSeen>
+  );
 }
 
 function SeatEventRow({ event }: { event: SeatEvent }) {
@@ -60,35 +71,40 @@ function SeatEventRow({ event }: { event: SeatEvent }) {
   );
 }
 
+function PlainLines({ lines, renderLine }: ListProps) {
+  const scroll = useRef<ScrollView>(null);
+  const showNewest = useCallback(() => scroll.current?.scrollToEnd({ animated: false }), []);
+  return (
+    <ScrollView
+      {...SCROLL_PROPS}
+      ref={scroll}
+      style={[styles.fill, Platform.OS === 'web' && styles.heldAtEnd]}
+      contentContainerStyle={GROW}
+      onLayout={showNewest}
+      onContentSizeChange={showNewest}
+    >
+      {lines.map(renderLine)}
+      {lines.length === 0 && (
+        <Text tone="muted" align="center" style={styles.empty}>
+          {t`No rounds were played.`}
+        </Text>
+      )}
+    </ScrollView>
+  );
+}
+
+const GROW = { flexGrow: 1 };
 const FROM_NEWEST = { startRenderingFromBottom: true };
-const FROM_TOP = { disabled: true };
-/** Past this many rows, drawing from the top and then jumping to the end is the slower way. */
-const LONG = 24;
 
 const keyOf = (_: Line, place: number) => String(place);
-const typeOf = (line: Line) => (line.kind === 'seat' ? 'seat' : 'round');
+const typeOf = (line: Line) => line.kind;
 
-const Lines = memo(function Lines({ steps, isOpen, playerIds, greyedIds, onPress }: Props) {
-  const nameOf = useNameOf();
+function RecycledLines({ lines, renderLine }: ListProps) {
   const list = useRef<FlashListRef<Line>>(null);
   const { listRef, restoreOrder } = useReadingOrder();
-  const lines = useMemo((): readonly Line[] => {
-    const roundIndex = steps.at(-1)?.after.roundsPlayed ?? 0;
-    return isOpen ? [...steps, { kind: 'next', roundIndex }] : steps;
-  }, [steps, isOpen]);
-
-  const renderLine: ListRenderItem<Line> = useCallback(
-    ({ item, index }) => {
-      const row = { playerIds, greyedIds, nameOf, onPress };
-      return (
-        <View {...placeInOrder(index)}>
-          {item.kind === 'round' && <RoundRow {...row} round={item.round} />}
-          {item.kind === 'next' && <NextRow {...row} roundIndex={item.roundIndex} />}
-          {item.kind === 'seat' && <SeatEventRow event={item.seatEvent} />}
-        </View>
-      );
-    },
-    [playerIds, greyedIds, nameOf, onPress],
+  const renderItem: ListRenderItem<Line> = useCallback(
+    ({ item, index }) => <View {...placeInOrder(index)}>{renderLine(item)}</View>,
+    [renderLine],
   );
 
   // FlashList's own scrollToEnd ends on a timer, which throws if the screen has gone by then.
@@ -102,32 +118,28 @@ const Lines = memo(function Lines({ steps, isOpen, playerIds, greyedIds, onPress
   return (
     <View ref={listRef} style={styles.fill} onLayout={() => isLoaded.current && showNewest(false)}>
       <FlashList
-        {...SCROLL_PROPS}
-        drawDistance={DRAW_DISTANCE}
+        {...LIST_PROPS}
         ref={list}
         data={lines}
         extraData={useLanguage()}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        renderItem={renderLine}
+        renderItem={renderItem}
         onCommitLayoutEffect={restoreOrder}
-        maintainVisibleContentPosition={lines.length > LONG ? FROM_NEWEST : FROM_TOP}
+        maintainVisibleContentPosition={FROM_NEWEST}
         onLoad={() => {
           isLoaded.current = true;
           showNewest(false);
         }}
-        ListEmptyComponent={
-          <Text tone="muted" align="center" style={styles.empty}>
-            {t`No rounds were played.`}
-          </Text>
-        }
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create((theme) => ({
   fill: { flex: 1 },
+  // A browser counts such a box's scrolling from its end, so the newest row is in the first frame.
+  heldAtEnd: { flexDirection: 'column-reverse' },
   event: { padding: theme.space.sm, backgroundColor: theme.colors.primaryTint },
   empty: { padding: theme.space.xl },
 }));
