@@ -39,6 +39,17 @@ function PhoneTouchable({ role = 'button', onPress, repeats, style, children, ..
 /** index.html draws the pressed and focused states of whatever carries this. */
 const MARK = { touchable: '' };
 
+const RAISES_KEYBOARD = 'input:not([inputmode=none]), textarea';
+
+/**
+ * Spares a tap the mouse events that a browser makes up for it, and the move of the focus that they
+ * bring. That move is needed only to put a keyboard away.
+ */
+function skipMouseEvents(event: PointerEvent) {
+  if (event.pointerType === 'touch' && !document.activeElement?.matches(RAISES_KEYBOARD))
+    event.preventDefault();
+}
+
 /** A browser already knows how a button is pressed. Pressable would render again for each state. */
 function BrowserTouchable({ role = 'button', onPress, repeats, disabled, style, ...props }: Props) {
   function press(event: MouseEvent | KeyboardEvent) {
@@ -51,9 +62,10 @@ function BrowserTouchable({ role = 'button', onPress, repeats, disabled, style, 
     if (event.key === ' ' || event.key === 'Enter') press(event);
     else if (role === 'radio') moveAmongRadios(event);
   }
-  const inBrowser = {
+  const inBrowser: object = {
     dataSet: MARK,
     onClick: press,
+    onPointerDown: skipMouseEvents,
     ...(role !== 'button' && { onKeyDown }),
   };
   return (
