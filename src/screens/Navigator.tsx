@@ -6,7 +6,6 @@ import {
   type InitialState,
   type NavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { Platform } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
@@ -14,13 +13,12 @@ import { useUnistyles } from 'react-native-unistyles';
 import { DirtySheetGuard } from '../ui/Sheet';
 import { HomeScreen } from './home/Home/HomeScreen';
 import { ignoreDeparted } from './ignoreDeparted';
+import { Stack } from './keptStack';
 import { lazyScreen } from './lazyScreen';
 import { linking, ROUTE_NAMES } from './linking';
 import type { Routes } from './routes';
 import { ScreenFrame } from './ScreenFrame';
 import { LeaveGuard } from './shared/useLeaveGuard';
-
-const Stack = createNativeStackNavigator<Routes>();
 
 const SCREENS = ROUTE_NAMES.map((name) => (
   <Stack.Screen
@@ -28,7 +26,7 @@ const SCREENS = ROUTE_NAMES.map((name) => (
     name={name}
     component={name === 'Home' ? HomeScreen : lazyScreen(name)}
     // Nothing that a scorekeeper waits for is animated.
-    options={name === 'AddRound' || name === 'EditRound' ? { animation: 'none' } : undefined}
+    options={name === 'EditRound' ? { animation: 'none' } : undefined}
   />
 ));
 

@@ -1,8 +1,9 @@
-import { useLayoutEffect, useRef } from 'react';
+import { use, useLayoutEffect, useRef } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { displayFace } from './font';
+import { IsInFront } from './Scene';
 
 interface Props extends Pick<
   TextInputProps,
@@ -17,9 +18,10 @@ interface Props extends Pick<
 /** A score that the app's own keypad or a hardware keyboard fills. No system keyboard opens. */
 export function ScoreInput({ label, hasCursor, isWrong, onSelect, ...props }: Props) {
   const input = useRef<TextInput>(null);
+  const takesKeys = hasCursor && use(IsInFront);
   useLayoutEffect(() => {
-    if (hasCursor) input.current?.focus();
-  }, [hasCursor]);
+    if (takesKeys) input.current?.focus();
+  }, [takesKeys]);
   return (
     <TextInput
       {...props}

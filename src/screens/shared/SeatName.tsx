@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useNameOf } from '../../state/queries/players';
 import { shortName } from '../../text/shortName';
 import { useSeatedIds } from '../../ui/AtTable';
+import { memo } from '../../ui/language';
 import { scriptOf } from '../../ui/scripts';
 import { Text } from '../../ui/Text';
 
@@ -15,7 +16,7 @@ interface Props extends Omit<ComponentProps<typeof Text>, 'children' | 'testID'>
 }
 
 /** A name on one line. However it is cut, it differs from the others of its AtTable. */
-export function SeatName({ playerId, letters, style, ...look }: Props) {
+export const SeatName = memo(function SeatName({ playerId, letters, style, ...look }: Props) {
   const nameOf = useNameOf();
   const name = nameOf(playerId);
   const scale = Math.min(PixelRatio.getFontScale(), look.maxFontSizeMultiplier ?? Infinity);
@@ -35,7 +36,7 @@ export function SeatName({ playerId, letters, style, ...look }: Props) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },

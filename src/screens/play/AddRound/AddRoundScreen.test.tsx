@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { gameAfter } from '../../../../test/gameAfter';
 import { tapAll, tapId } from '../../../../test/gestures';
@@ -45,4 +45,26 @@ test.each(['add-round', 'cell-0-1'])('after %s, a digit draws one row', async (o
   drawn.mockClear();
   await tapId('key-4');
   expect(drawn).toHaveBeenCalledTimes(1);
+});
+
+test('the pad stays mounted, out of reach, and keeps nothing of its last round', async () => {
+  const { navigation } = await gameAfter('points', {});
+  await tapAll('add-round save-round sit-out');
+  const key = shown('key-1');
+  expect(screen.queryByTestId('total-0')).toBeNull();
+  await act(async () => navigation.goBack());
+  expect(screen.queryByTestId('key-1')).toBeNull();
+  expect(screen.queryByTestId('sit-out-0', { includeHiddenElements: true })).toBeNull();
+
+  await tapId('add-round');
+  expect(screen.queryByTestId('error')).toBeNull();
+  await tapAll('drop-0 drop-1 save-round add-round');
+  expect(shown('key-1') === key).toBe(true);
+  expect(screen.getByRole('heading', { name: 'Round 2' })).toBeOnTheScreen();
+  expect(shown('score-1')).toHaveDisplayValue('');
+  await tapAll('middle-0 drop-1 save-round');
+  expect(shown('total-0')).toHaveTextContent('60');
+
+  await tapAll('undo confirm add-round');
+  expect(shown('preview-0')).toHaveTextContent('Total 20');
 });

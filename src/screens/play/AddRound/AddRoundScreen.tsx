@@ -17,6 +17,7 @@ import { GameGate } from '../GameGate';
 import { useRefusalText } from '../../shared/useRefusalText';
 import { AsOpened } from './AsOpened';
 import { RoundForm } from './RoundForm';
+import { useOnReopen } from './useOnReopen';
 import { useReturnFromSave } from './useReturnFromSave';
 
 export function AddRoundScreen({ route }: ScreenProps<'AddRound'>) {
@@ -38,11 +39,15 @@ export function AddRoundScreen({ route }: ScreenProps<'AddRound'>) {
 
 function AddRound({ log, draft }: { log: GameLog; draft: Draft | null }) {
   useLanguage();
-  const [freshId] = useFormId();
+  const [freshId, renewId] = useFormId();
   const context = useActionContext();
   const add = useAction(addRound);
   const returnFromSave = useReturnFromSave();
   const describe = useRefusalText();
+  useOnReopen(() => {
+    renewId();
+    add.clearFailure();
+  });
   const round = { gameId: log.game.id, roundId: draft?.roundId ?? freshId };
   const obstacle = checkNextRound(log);
   if (obstacle) {

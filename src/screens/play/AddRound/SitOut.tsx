@@ -1,18 +1,21 @@
 import { t } from '@lingui/core/macro';
 import { useAtomValue } from 'jotai';
-import { useState } from 'react';
+import { use, useState } from 'react';
 
 import { useNameOf } from '../../../state/queries/players';
 import { useSeatedIds } from '../../../ui/AtTable';
 import { Button } from '../../../ui/Button';
 import { CheckRow } from '../../../ui/ChoiceRow';
 import { Paper } from '../../../ui/Paper';
+import { IsInFront } from '../../../ui/Scene';
 import { Sheet } from '../../../ui/Sheet';
 import type { PadControl } from './usePad';
 
 /** Apart from the rows, so that no slip of the thumb takes a player's score out of the round. */
 export function SitOut({ pad }: { pad: PadControl }) {
   const [isOpen, setOpen] = useState(false);
+  // A browser's Back puts the pad away from under its sheet.
+  if (isOpen && !use(IsInFront)) setOpen(false);
   return (
     <>
       <Button

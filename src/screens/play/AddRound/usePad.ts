@@ -7,6 +7,7 @@ import { readEntries } from '../../../domain/game/round';
 import { idsIn, type Table } from '../../../domain/game/table';
 import type { Entries, Game } from '../../../domain/records/game';
 import { openPad, press, slipIn, withLastWinner, type PadEvent } from './pad';
+import { useOnReopen } from './useOnReopen';
 
 export interface PadOptions {
   game: Game;
@@ -29,13 +30,15 @@ export function usePad({ game, table, initial, cursorId, asksAtOnce, ...on }: Pa
     const round = readEntries(game, table, entries);
     return round.ok ? null : round.refusal;
   }
-  const [{ padAtom, refusalAtom }] = useState(() => {
+  function open() {
     const pad = openPad(idsIn(table), game.rules.maxCount, initial, cursorId);
     return {
       padAtom: atom(pad),
       refusalAtom: atom(asksAtOnce ? faultIn(withLastWinner(pad)) : null),
     };
-  });
+  }
+  const [{ padAtom, refusalAtom }, setAtoms] = useState(open);
+  useOnReopen(() => setAtoms(open));
 
   const dispatch = useLatestCallback((event: PadEvent) => {
     const before = store.get(padAtom);

@@ -155,7 +155,21 @@ const PlayButtons = memo(function PlayButtons({
   );
 });
 
-function AddRoundButton({ gameId, isAside }: { gameId: string; isAside?: boolean }) {
+interface RoundButtonProps {
+  gameId: string;
+  isAside?: boolean;
+}
+
+/** Apart from the button, since every key of the pad changes the draft. */
+function AddRoundButton(props: RoundButtonProps) {
+  return <RoundButton {...props} isBegun={Boolean(useDraft(props.gameId))} />;
+}
+
+const RoundButton = memo(function RoundButton({
+  gameId,
+  isAside,
+  isBegun,
+}: RoundButtonProps & { isBegun: boolean }) {
   const isCramped = useCramped();
   const navigation = useAppNavigation();
   return (
@@ -163,13 +177,13 @@ function AddRoundButton({ gameId, isAside }: { gameId: string; isAside?: boolean
       fill
       small={isAside}
       variant={isAside ? 'quiet' : 'primary'}
-      label={useDraft(gameId) ? t`Continue round` : t`Add round`}
+      label={isBegun ? t`Continue round` : t`Add round`}
       icon={isCramped ? undefined : Plus}
       testID="add-round"
       onPress={() => navigation.navigate('AddRound', { gameId })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   lines: { gap: theme.space.sm },

@@ -13,6 +13,7 @@ import { dateText } from '../../../text/dates';
 import { playTitle, typeBesideName } from '../../../text/gameTypes';
 import { unbrokenFacts } from '../../../text/lists';
 import { dealsText, limitText } from '../../../text/rules';
+import { memo } from '../../../ui/language';
 import { Screen } from '../../../ui/Screen';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { CopyStrip } from '../Correction/CopyStrip';
@@ -43,7 +44,7 @@ function subtitleOf(log: GameLog, money: Money): string {
   );
 }
 
-function Scoreboard({ log }: { log: GameLog }) {
+const Scoreboard = memo(function Scoreboard({ log }: { log: GameLog }) {
   const { game, rounds } = log;
   const gameId = game.id;
   const navigation = useAppNavigation();
@@ -98,4 +99,4 @@ function Scoreboard({ log }: { log: GameLog }) {
       )}
     </Screen>
   );
-}
+});
