@@ -35,8 +35,9 @@ export const deleteGame = previewable<Deletion>(async (context, { gameId, withPa
   }
 
   changes.push(...unsettle(gameRecords), ...(copy ? await gameRemoval(db, copy.id) : []));
+  const postedBy = await readPosted(db, payments);
   for (const record of payments) {
-    changes.push(...strikeOut({ kind: 'payment', record, ...(await readPosted(db, record.id)) }));
+    changes.push(...strikeOut({ kind: 'payment', record, ...postedBy(record.id) }));
   }
   return withReversals(db, changes, entriesOfGame(gameRecords), await nextStamp(context));
 });

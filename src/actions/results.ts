@@ -18,9 +18,14 @@ async function areKnown(db: Db, { nets }: TypedResult): Promise<boolean> {
 /** Enters a game without rounds. */
 export const recordResult = previewable<TypedResult>(async (context, input) => {
   const { db } = context;
-  if (await findRecord(db, 'games', input.id)) return ALREADY_DONE;
-  if (!(await areKnown(db, input))) return NOT_FOUND;
-  const [seq, stamp] = await Promise.all([nextGameSeq(db), nextStamp(context)]);
+  const [repeat, isKnown, seq, stamp] = await Promise.all([
+    findRecord(db, 'games', input.id),
+    areKnown(db, input),
+    nextGameSeq(db),
+    nextStamp(context),
+  ]);
+  if (repeat) return ALREADY_DONE;
+  if (!isKnown) return NOT_FOUND;
   const result = resultFrom(input, { seq, startedAt: stamp.now }, stamp.now);
   if (!result.ok) return result;
   const { game } = result.value;

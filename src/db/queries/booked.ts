@@ -9,7 +9,7 @@ import {
 import type { Moves } from '../../domain/ledger/preview';
 import { changedId, written, type Change } from '../../domain/records/changes';
 import type { Db } from '../database';
-import { findByIds, selectRecords } from '../read';
+import { ANY_OF, findByIds, selectRecords } from '../read';
 import { readAccounts } from './ledger';
 import { readFund } from './welfare';
 
@@ -18,13 +18,18 @@ export async function readBalances(db: Db): Promise<Position> {
   return { balances: new Map(accounts.map(({ playerId, balance }) => [playerId, balance])), fund };
 }
 
-export async function readPosted(db: Db, sourceId: string): Promise<Posted> {
-  const from = <T extends 'ledgerEntries' | 'welfareEntries'>(collection: T) =>
-    selectRecords(db, collection, `select * from ${collection} where sourceId = ? order by rowid`, [
-      sourceId,
-    ]);
+/** Gives, for any of these records, its entries. */
+export async function readPosted(db: Db, records: readonly { id: string }[]) {
+  const ids = JSON.stringify(records.map(({ id }) => id));
+  const from = async <T extends 'ledgerEntries' | 'welfareEntries'>(collection: T) => {
+    const sql = `select * from ${collection} where sourceId ${ANY_OF} order by +rowid`;
+    return records.length > 0 ? selectRecords(db, collection, sql, [ids]) : [];
+  };
   const [ledger, welfare] = await Promise.all([from('ledgerEntries'), from('welfareEntries')]);
-  return { ledger, welfare };
+  return (id: string): Posted => ({
+    ledger: ledger.filter(({ sourceId }) => sourceId === id),
+    welfare: welfare.filter(({ sourceId }) => sourceId === id),
+  });
 }
 
 /** The records of one kind in which a field has this value, each with its entries. */
@@ -37,9 +42,8 @@ export async function readBookedBy<K extends LedgerKind>(
   const collection = LEDGER_COLLECTIONS[kind];
   const sql = `select * from ${collection} where ${field} = ?`;
   const records = await selectRecords(db, collection, sql, [value]);
-  return Promise.all(
-    records.map(async (record) => ({ kind, record, ...(await readPosted(db, record.id)) })),
-  );
+  const postedBy = await readPosted(db, records);
+  return records.map((record) => ({ kind, record, ...postedBy(record.id) }));
 }
 
 /** A ledger record of any kind, with its entries. */

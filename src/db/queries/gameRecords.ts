@@ -20,6 +20,6 @@ export async function readGameRecords(db: Db, gameId: string): Promise<GameRecor
     results,
     corrections,
     payments,
-    posted: await readPosted(db, settlement.id),
+    posted: (await readPosted(db, [settlement]))(settlement.id),
   };
 }

@@ -88,7 +88,7 @@ test.each([
   expect(await record(deeds)).toEqual({ balance, since, against });
 });
 
-test('one payment can be against more games than are read at first', async () => {
+test('one payment can be against many games', async () => {
   const games = Array.from({ length: 40 }, (_, place) => deed('game', `g${place}`, 3, 2));
   const { against } = await record([
     ...games,
