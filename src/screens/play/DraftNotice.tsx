@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { reopenGame } from '../../actions/play';
 import type { GameLog } from '../../domain/game/log';
@@ -41,16 +42,25 @@ export function DraftNotice({ log, onLeave }: Props) {
         kind="caution"
         testID="draft-notice"
         message={t`Round ${round} is typed but not saved, and will not count.`}
+        action={
+          !checkRoundCanStart(game, replay(log).table) && (
+            <Button
+              small
+              variant="secondary"
+              label={t`Go back to round ${round}`}
+              testID="back-to-draft"
+              style={styles.offer}
+              onPress={goBack}
+            />
+          )
+        }
       />
-      {!checkRoundCanStart(game, replay(log).table) && (
-        <Button
-          variant="secondary"
-          label={t`Go back to round ${round}`}
-          testID="back-to-draft"
-          onPress={goBack}
-        />
-      )}
       <Notice message={describe(reopen.failure)} />
     </Stack>
   );
 }
+
+// It takes the notice's padding too, and its label wraps.
+const styles = StyleSheet.create({
+  offer: { maxWidth: '40%', marginVertical: -6, marginRight: -8 },
+});

@@ -5,7 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 import type { GameLog } from '../../../domain/game/log';
 import { checkNextRound } from '../../../domain/game/play';
 import { isCopy } from '../../../domain/game/revise';
-import { allows } from '../../../domain/game/variants';
+import { allows, variantOf } from '../../../domain/game/variants';
 import { useKeepAwake } from '../../../state/feel';
 import { useMoney, type Money } from '../../../state/queries/settings';
 import { begunText } from '../../../text/begunText';
@@ -36,11 +36,14 @@ export function ScoreboardScreen({ route }: ScreenProps<'Scoreboard'>) {
 /** When it began tells it from another unfinished game of the same table. */
 function subtitleOf(log: GameLog, money: Money): string {
   const { game } = log;
+  const isLimitInTitle =
+    game.name === null && game.rules.limit === variantOf(game.type).presets.limit;
+  const length = (!isLimitInTitle && limitText(game)) || dealsText(game);
   return unbrokenFacts(
     typeBesideName(game),
     game.backdated || isCopy(game) ? dateText(game.day) : begunText(game),
     potText(log, money),
-    game.state === 'ended' ? t`Ended` : !isCopy(game) && (limitText(game) ?? dealsText(game)),
+    game.state === 'ended' ? t`Ended` : !isCopy(game) && length,
   );
 }
 
