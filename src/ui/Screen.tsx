@@ -93,7 +93,7 @@ function Chooser({
       <Touchable {...button} aria-label={label} style={styles.chooser}>
         <Text
           variant="title"
-          numberOfLines={useZoomed() ? 3 : 1}
+          numberOfLines={useZoomed() ? undefined : 1}
           maxFontSizeMultiplier={1.4}
           style={styles.chosen}
         >
