@@ -8,6 +8,8 @@ import { itemsAt, type View } from './view';
 const OF_THE_DEVICE = ['Books', 'Paywall', 'Help'];
 /** Whatever shows a name there took it from a book, and not from a field. */
 const NAMING = 'player-row|account|suggested-player|standing|leader|(seat|transfer)-\\d+';
+/** A sheet's row is known by its content, so it has the same id in each book that imports it. */
+const FROM_A_SHEET = /^[0-9a-z]{14}-\d+/;
 
 const nameOf = ({ name }) => name ?? 'Main book';
 const nameOn = (view: View) => itemsAt(view, 'switch-book|in-book')[0]?.texts.join('');
@@ -48,7 +50,7 @@ export function checkBooks(view: View, mirror: Mirror) {
   for (const { file, book } of listed) {
     for (const collection of BOOK_COLLECTIONS.filter((name) => name !== 'settings')) {
       for (const id of book[collection].flatMap(({ id, gameId }) => [id, gameId ?? id])) {
-        if ((fileOfRecord.get(id) ?? file) !== file)
+        if ((fileOfRecord.get(id) ?? file) !== file && !FROM_A_SHEET.test(id))
           throw new Error(`Two books have ${id}, one of them in ${collection}.`);
         fileOfRecord.set(id, file);
       }
