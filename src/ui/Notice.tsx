@@ -56,12 +56,12 @@ export function Notice({ message, kind = 'error', bare, action, testID }: Props)
 }
 
 const styles = StyleSheet.create((theme) => ({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
+  notice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.space.sm },
   boxed: (fill: ColorName) => ({
     paddingHorizontal: theme.space.md,
     paddingVertical: 10,
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors[fill],
   }),
-  message: { flex: 1, fontSize: 14, lineHeight: 19 },
+  message: { flex: 1, minWidth: 64, fontSize: 14, lineHeight: 19 },
 }));

@@ -71,6 +71,8 @@ export function TypedShareRow(
 const styles = StyleSheet.create((theme) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: theme.space.sm,
     minHeight: theme.size.target,
@@ -79,5 +81,5 @@ const styles = StyleSheet.create((theme) => ({
     borderTopColor: theme.colors.rule,
   },
   padded: { paddingRight: theme.space.md },
-  name: { flex: 1, minWidth: 0 },
+  name: { flex: 1, minWidth: 64 },
 }));

@@ -9,7 +9,9 @@ import { memo } from '../../../ui/language';
 import { lettersIn } from '../../../ui/scripts';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
-import { textWidth } from '../../../ui/textWidth';
+import { longestWord, textWidth } from '../../../ui/textWidth';
+
+const LETTER_WIDTH = 7;
 
 function captionOf(type: GameType): string {
   const shortNames: Partial<Record<GameType, string>> = {
@@ -34,10 +36,7 @@ export const TypePicker = memo(function TypePicker({
           aria-checked={type === value}
           aria-label={gameTypeName(type)}
           testID={`type-${type}`}
-          style={[
-            styles.choice(Math.ceil(lettersIn(captionOf(type)))),
-            type === value && styles.chosen,
-          ]}
+          style={[styles.choice(captionOf(type)), type === value && styles.chosen]}
           onPress={() => onChange(type)}
         >
           <GameTypeCard type={type} size={28} />
@@ -52,11 +51,11 @@ export const TypePicker = memo(function TypePicker({
 
 const styles = StyleSheet.create((theme) => ({
   hand: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: theme.space.xs },
-  choice: (letters: number) => ({
+  choice: (caption: string) => ({
     // The spare width goes to the longer names.
-    flexGrow: Math.max(1, letters - 5),
+    flexGrow: Math.max(1, lettersIn(caption) - 5),
     // With large text the cards take a second row, and their names stay whole.
-    flexBasis: textWidth(theme.size.target),
+    flexBasis: textWidth(Math.max(theme.size.target, longestWord(caption) * LETTER_WIDTH)),
     alignItems: 'center',
     gap: 2,
     paddingTop: 5,
