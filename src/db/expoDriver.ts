@@ -2,7 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'ex
 
 import type { Driver, Row } from './connection';
 
-const KEPT_STATEMENTS = 48;
+const KEPT_STATEMENTS = 160;
 
 /** Finalizing a statement that failed repeats the failure, in words that hide its cause. */
 const discard = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => undefined);
