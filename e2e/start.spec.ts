@@ -46,3 +46,15 @@ test('SQLite loads without waiting for the app, which then uses the same worker'
   await expect(at(page, 'welcome')).toBeVisible();
   expect(page.workers()).toHaveLength(1);
 });
+
+test('a screen that is opened by its address is fetched while the books open', async ({
+  page,
+  context,
+}) => {
+  const sendSqlite = await holdBack(context, '**/*.wasm');
+  const fetched = page.waitForResponse('**/laterScreens-*.js');
+  await page.goto('/new');
+  await fetched;
+  sendSqlite();
+  await expect(at(page, 'start-game')).toBeVisible();
+});
