@@ -202,6 +202,8 @@ const simulator = {
   routes: () => ROUTE_NAMES,
 
   async lookAfter(pause: Pause) {
+    // The app's clock must not move by how long SQLite takes to load.
+    await window.earlyWorker;
     await probe.run(pause);
     // Opening also waits for things that are not watched, such as the last page's lock.
     while (!document.querySelector('[role=main]'))
