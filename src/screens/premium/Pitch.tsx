@@ -16,6 +16,7 @@ import { Inline, Stack } from '../../ui/Stack';
 import { SUIT_PATHS } from '../../ui/suits';
 import { Text } from '../../ui/Text';
 import { themes } from '../../ui/theme';
+import { useCramped } from '../../ui/useCramped';
 import { standingText } from './words';
 
 const perks = () => [
@@ -67,7 +68,7 @@ export function Pitch({ standing }: { standing: Standing }) {
             </Text>
           )}
         </Stack>
-        <Hand />
+        {!useCramped() && <Hand />}
       </Inline>
       <Rule />
       <Stack role="list" gap="sm">
