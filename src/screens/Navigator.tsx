@@ -32,6 +32,8 @@ const SCREENS = ROUTE_NAMES.map((name) => (
 
 const SCREEN_OPTIONS = {
   headerShown: false,
+  // The stack would otherwise load and build a header for each screen of a browser, and not show it.
+  header: Platform.OS === 'web' ? () => null : undefined,
   // A browser's covered screen would get `display: none`, and its list would measure every row anew.
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
 } as const;
