@@ -20,6 +20,25 @@ function unzipWithin(file: Uint8Array, maxBytes: number): Unzipped | null {
   return bytes <= maxBytes ? parts : null;
 }
 
+/** How an entry in a zip's directory begins, and how far into it the checksum stands. */
+const ENTRY = { firstByte: 0x50, signature: 0x504b0102, checksum: 16 };
+
+function checksumsIn(zip: Uint8Array): Set<number> {
+  const view = new DataView(zip.buffer, zip.byteOffset, zip.length);
+  const starts = zip.subarray(0, -(ENTRY.checksum + 4));
+  const next = (from: number) => starts.indexOf(ENTRY.firstByte, from);
+  const checksums = new Set<number>();
+  for (let at = next(0); at >= 0; at = next(at + 1))
+    if (view.getUint32(at) === ENTRY.signature) checksums.add(view.getUint32(at + ENTRY.checksum));
+  return checksums;
+}
+
+/** fflate works out checksums only as it zips, so a changed digit would unzip without a word. */
+function isIntact(file: Uint8Array, parts: Unzipped): boolean {
+  const stated = checksumsIn(file);
+  return [...checksumsIn(zipSync(parts, { level: 0 }))].every((checksum) => stated.has(checksum));
+}
+
 const EMPTY_CELL = /<c\s[^<>]*\/>/g;
 const EMPTY_ROW = /<row\s[^<>]*(?:\/>|><\/row>)/g;
 
@@ -50,6 +69,7 @@ async function read(file: Uint8Array, limits: Limits): Promise<Grid[] | SheetRef
   const parts = unzipWithin(file, limits.bytes);
   if (!parts) return { code: 'pastLimit', limit: 'bytes' };
   if (!parts['xl/workbook.xml']) return { code: 'notWorkbook' };
+  if (!isIntact(file, parts)) return { code: 'workbookDamaged' };
 
   const used = { rows: 0, cells: 0 };
   for (const [name, part] of Object.entries(parts)) {

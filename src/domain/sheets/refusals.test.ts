@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { read, sheetFile } from '../../../test/sheets/reading';
 import { withSheetData } from '../../../test/sheets/workbooks';
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 
 const SHEET = 'Date,José,Ravi\n2026-10-03,10,-10';
 
@@ -22,6 +22,13 @@ test.each([
   ],
 ])('%s is refused with its cause', async (_, file, refusal) => {
   expect(await read(file)).toEqual({ refusal });
+});
+
+test('a workbook with one digit changed on its way is refused', async () => {
+  const file = Buffer.from(zipSync(unzipSync(sheetFile('night-rows.xlsx')), { level: 0 }));
+  expect((await read(file)).items).toHaveLength(3);
+  file.write('<v>800', file.indexOf('<v>300'));
+  expect(await read(file)).toEqual({ refusal: { code: 'workbookDamaged' } });
 });
 
 test('an error in a workbook is not taken for a blank, and formatting far below is no row', async () => {
