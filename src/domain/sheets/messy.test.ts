@@ -166,11 +166,54 @@ describe('a row for each night', () => {
     expect((await preview(sheet)).asks).toEqual(['running']);
   });
 
+  test.each([
+    'Date,A,B,C\n2026-10-03,100,-40,-60\n2026-10-10,-300,260,40\n2026-10-17,200,-300,100',
+    'Date,A,B,C\n2026-10-03,100,-40,-60\n2026-10-10,-300,360,\n2026-10-17,200,-300,100',
+    'Date,Player,Balance\n2026-10-03,A,30\n2026-10-03,B,-30\n2026-10-10,A,-25\n2026-10-10,B,25',
+  ])('too short to tell nets from running totals, is asked about: %#', async (sheet) => {
+    expect((await preview(sheet)).asks).toEqual(['running']);
+  });
+
+  const OCTOBER = 'Date,Note,A,B,C\n2026-10-13,,300,-100,-200\n2026-10-20,,-50,150,-100';
+
+  test.each([
+    ['Month total', 250],
+    ['Oct 2026 total', 250],
+    ['Total for October', 250],
+    ['Closing balance', 250],
+    ['Balance c/f', 250],
+    ['Opening balance', 250],
+    ['Total disaster', 500],
+  ])('with %p beside a date', async (note, A) => {
+    expect((await preview(`${OCTOBER}\n2026-10-31,${note},250,50,-300`)).totals.A).toBe(A);
+  });
+
+  test('with a bare subtotal under each month', async () => {
+    const sheet = `${OCTOBER}
+      ,,250,50,-300
+      2026-11-13,,10,-20,10
+      2026-11-20,,-50,20,30
+      ,,-40,0,40
+      2026-12-13,,5,-10,5`;
+    expect(await preview(sheet)).toMatchObject({
+      totals: { A: 215 },
+      notes: ['-4 summary', '-7 summary'],
+    });
+  });
+
+  test('with a line that settles up, and then nights that were each paid', async () => {
+    const sheet = `${OCTOBER}
+      2026-10-21,Settled up,-250,-50,300
+      2026-10-27,Paid,10,-20,10
+      2026-10-28,Paid,-10,20,-10`;
+    expect((await preview(sheet)).kinds).toBe('result result payment result result');
+  });
+
   test('with a row twice', async () => {
     const sheet = 'Date,A,B\n2026-10-03,10,-10\n2026-10-03,10,-10\n2026-10-04,-9,9';
     expect(await preview(sheet)).toMatchObject({
       totals: { A: 11 },
-      asks: ['keepRepeats'],
+      asks: ['running', 'keepRepeats'],
       notes: ['3 repeat'],
     });
     const once = { totals: { A: 1 }, asks: expect.arrayContaining(['keepRepeats']) };
@@ -258,9 +301,27 @@ describe('a row for each player and night', () => {
       रवि,24/10/2026,70`;
     expect(await preview(sheet)).toMatchObject({
       totals: { आशा: 30, रवि: -30 },
-      asks: ['keepRepeats'],
+      asks: ['running', 'keepRepeats'],
       notes: ['-5 repeat'],
     });
+  });
+
+  test.each([
+    ['Date,Name,Owes', 300],
+    ['Plus owes and minus gets\nDate,Name,Amount', -300],
+  ])('under %p, the sign is asked about', async (headings, Asha) => {
+    const sheet = `${headings}\n2026-10-13,Asha,-300\n2026-10-13,Ravi,300`;
+    expect(await preview(sheet)).toMatchObject({ totals: { Asha }, asks: ['plusIsLoss'] });
+  });
+
+  test('with each player’s dated total for the month', async () => {
+    const sheet = `
+      Date,Name,Net,Note
+      2026-10-13,Asha,30,
+      2026-10-13,Ravi,-30,
+      2026-10-31,Asha,30,Month total
+      2026-10-31,Ravi,-30,Month total`;
+    expect(await preview(sheet)).toMatchObject({ totals: { Asha: 30 }, stale: [] });
   });
 });
 
@@ -292,6 +353,13 @@ describe('Splitwise', () => {
       totals: { 'Ravi K': 20 },
       stale: [],
     });
+  });
+
+  test('two members of one name stay two people', async () => {
+    const namesakes = `
+      Date,Description,Category,Cost,Currency,Ravi,Ravi,Meena
+      2026-10-03,Rummy,General,300.00,INR,300.00,-100.00,-200.00`;
+    expect((await preview(namesakes)).totals).toEqual({ Ravi: 300, 'Ravi 2': -100, Meena: -200 });
   });
 
   test('its last row shows what leaving out a category costs', async () => {

@@ -13,6 +13,8 @@ export interface Night {
   /** Its number, by which two of one day are told apart. */
   label: string;
   title: string;
+  /** Any words that stand beside its figures. */
+  remarks: string;
   nets: Net[];
   /** Something in it could not be read, and has been noted. */
   isSpoilt: boolean;
@@ -24,9 +26,17 @@ export const newNight = (place: Place, date: Cell = '', label = '', title = ''):
   day: null,
   label,
   title,
+  remarks: '',
   nets: [],
   isSpoilt: false,
 });
+
+/** Each person's sum over some nights. */
+export type Sums = Map<number, number>;
+
+export function addTo(sums: Sums, { nets }: Night): void {
+  for (const { person, net } of nets) sums.set(person, (sums.get(person) ?? 0) + net);
+}
 
 /** Stands for the kitty where a sheet lists that among its players. */
 export const FUND = -1;

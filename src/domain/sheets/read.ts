@@ -1,6 +1,7 @@
 import { paise } from '../money/paise';
 import { accept, refuse, type Result } from '../result';
 import { findBlocks, holdsFigures, layoutOf, type Block } from './blocks';
+import { captionsOf } from './captions';
 import { agreeWith, openDesk, TooManyPeopleError, type Desk, type Request } from './desk';
 import { figureReader } from './figures';
 import type { Grid, SheetRefusal } from './grid';
@@ -53,7 +54,12 @@ const readByHeadings: LayoutReader = async (desk) => {
   const drafts =
     layout === 'splitwise'
       ? await readSplitwise(desk, blocks, reader)
-      : resultsOf(desk, await NIGHTS[layout](desk, blocks, reader), layout);
+      : resultsOf(
+          desk,
+          await NIGHTS[layout](desk, blocks, reader),
+          layout,
+          captionsOf(desk, blocks[0]),
+        );
   return { layout, columns, drafts };
 };
 

@@ -1,12 +1,15 @@
 import { paise } from '../money/paise';
+import type { Captions } from './captions';
 import { agreeWith, type Desk } from './desk';
 import type { Night } from './night';
 
-const TITLE_ROWS = 3;
 const SAYS_RUNNING = /\b(running|cumulative)\b/i;
+const MAY_BE_RUNNING = /\b(balances?|totals?|standings)\b/i;
 /** Nets change from night to night by about their own size or more. Totals change by far less. */
 const SMOOTH = 0.7;
 const NIGHTS_TO_TELL = 6;
+/** Over fewer nights, totals can swing as widely as nets do. */
+const NIGHTS_TO_TRUST = 10;
 
 function lookOver(nights: readonly Night[]) {
   const last = new Map<number, number>();
@@ -32,7 +35,7 @@ function lookOver(nights: readonly Night[]) {
 }
 
 /** Running totals add up to nothing on every night, just as nets do, so other signs must tell. */
-function guessRunning({ stated, name, rows }: Desk, nights: readonly Night[]) {
+function guessRunning({ stated }: Desk, nights: readonly Night[], { text, saysNets }: Captions) {
   const { last, sums, hasGaps, carriesOver, roughness } = lookOver(nights);
   const areStated = (figures: Map<number, number>) =>
     stated.size > 0 &&
@@ -41,20 +44,23 @@ function guessRunning({ stated, name, rows }: Desk, nights: readonly Night[]) {
     return { value: false, inDoubt: roughness < SMOOTH && !hasGaps };
   if (areStated(last)) return { value: true, inDoubt: true };
 
-  const titles = rows.slice(0, TITLE_ROWS).filter((row) => row.filter(Boolean).length === 1);
-  const isSaid = SAYS_RUNNING.test([name, ...titles.flat()].join(' '));
+  const isSaid = SAYS_RUNNING.test(text);
+  const isUnproven =
+    !saysNets &&
+    stated.size === 0 &&
+    (nights.length < NIGHTS_TO_TRUST || MAY_BE_RUNNING.test(text));
   const isSmooth = roughness < SMOOTH && (!hasGaps || nights.length >= NIGHTS_TO_TELL);
   // The fewer the nights, the rougher their totals can happen to be.
-  const byChance = 3.5 / Math.sqrt(nights.length);
-  const doubtful = Math.max(
-    SMOOTH,
-    carriesOver ? 2 * byChance : Math.min(hasGaps ? 0.9 : 1.2, byChance),
-  );
-  return { value: isSmooth || (isSaid && !hasGaps), inDoubt: isSaid || roughness < doubtful };
+  const byChance = 4.5 / Math.sqrt(nights.length);
+  const doubtful = Math.max(SMOOTH, carriesOver ? 2 * byChance : Math.min(1.2, byChance));
+  return {
+    value: isSmooth || (isSaid && !hasGaps),
+    inDoubt: isSaid || isUnproven || roughness < doubtful,
+  };
 }
 
 /** The nights from the earliest, each with its own nets even where the sheet keeps running totals. */
-export function withOwnNets(desk: Desk, listed: readonly Night[]): Night[] {
+export function withOwnNets(desk: Desk, listed: readonly Night[], captions: Captions): Night[] {
   const days = listed.flatMap(({ day }) => day ?? []);
   const forward = days[0]! > days.at(-1)! ? [...listed].reverse() : listed;
   // One without a day, such as "Brought forward", keeps its place after the one before.
@@ -63,7 +69,7 @@ export function withOwnNets(desk: Desk, listed: readonly Night[]): Night[] {
     .map((night) => ({ night, day: (latest = night.day ?? latest) }))
     .sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day))
     .map(({ night }) => night);
-  const guess = guessRunning(desk, nights);
+  const guess = guessRunning(desk, nights, captions);
   if (!desk.decide('running', { ...guess, options: [false, true] })) return nights;
 
   const last = new Map<number, number>();

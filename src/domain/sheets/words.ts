@@ -23,7 +23,8 @@ const MEANINGS = {
   welfare: /^(welfare( fund)?|fund|kitty|house|rake)$/,
   statistic:
     /\b(average|avg|mean|median|rank(ing)?|position|count|nights|games|sessions|played|players|wins|losses|best|worst|highest|lowest|biggest|m(ax|in)imum|std ?dev|streak|check(sum)?|diff(erence)?|tally|cumulative|running|attendance|pot|roi)\b|%|औसत/,
-  total: /\b((sub)?totals?|sum|overall|ytd)\b|^((closing|final) )?balance$|कुल|మొత్తం|மொத்தம்/,
+  total:
+    /\b((sub)?totals?|sum|overall|ytd|c\/f|carried forward)\b|^((closing|final) )?balance$|कुल|మొత్తం|மொத்தம்/,
   aside:
     /\b(host(ed)?|venue|location|notes?|remarks?|comments?|winners?|losers?)\b|^(#|(s[lr]? ?)?no|id|index|pos|place|(week)?day|month|year|season|time|hours|type|stakes?|rate|paid|settled|status|currency)$/,
 };
@@ -47,6 +48,13 @@ export function summaryIn(labels: readonly (Cell | undefined)[]): 'total' | 'sta
     return 'statistic';
   return meanings.some((one) => one === 'total' || one === 'net') ? 'total' : null;
 }
+
+const TOTAL_LABEL =
+  /^((\S+ ([-\d]+ )?)?(sub ?)?totals?( (for|till|to|so|as) .*)?|closing balance|(balance )?(c\/f|carried forward)):?$/i;
+
+/** Beside a date, only a plain label makes a total: "Total disaster" is a remark on a real night. */
+export const isTotalLabel = (cell: Cell): boolean =>
+  typeof cell === 'string' && TOTAL_LABEL.test(cell.trim());
 
 /** A fixed word, such as a code, however it was retyped. */
 export const wordIn = (cell?: Cell): string =>

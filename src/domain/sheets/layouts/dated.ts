@@ -1,27 +1,37 @@
 import { daysOf } from '../calendar';
 import type { Desk } from '../desk';
 import { isBlank } from '../grid';
-import type { Night } from '../night';
+import { addTo, type Night, type Sums } from '../night';
 
 const lineOf = ({ place }: Night) => place.row ?? place.column ?? 0;
 
-/** Takes out the lines that have no label, but hold the sums of all before them. */
+const BROUGHT_FORWARD = /\b(opening|b\/f|brought forward)\b/i;
+
+const newTally = () => ({ sums: new Map() as Sums, nights: 0 });
+
+/** One night's figures may come again by chance, unless the line says that it brings them forward. */
+function sumsUp({ date, remarks, nets }: Night, tally: ReturnType<typeof newTally>): boolean {
+  const mayBeTotal = BROUGHT_FORWARD.test(remarks) || (isBlank(date) && tally.nights > 1);
+  return mayBeTotal && nets.every(({ person, net }) => net === (tally.sums.get(person) ?? 0));
+}
+
+/** Takes out lines that are not called totals, but sum all before them, or all since the last such. */
 function withoutBareTotals(desk: Desk, nights: Night[]): Night[] {
-  const sums = new Map<number, number>();
-  let summed = 0;
-  return nights.filter(({ date, nets, place }) => {
-    if (nets.every(({ net }) => net === 0)) return true;
-    const isTotal =
-      isBlank(date) &&
-      summed > 1 &&
-      nets.every(({ person, net }) => net === (sums.get(person) ?? 0));
-    if (isTotal) desk.leaveOut('summary', place);
-    else summed += 1;
-    for (const { person, net } of nets) {
-      if (isTotal) desk.state(person, net);
-      else sums.set(person, (sums.get(person) ?? 0) + net);
+  const whole = newTally();
+  let part = newTally();
+  return nights.filter((night) => {
+    if (night.nets.every(({ net }) => net === 0)) return true;
+    if (sumsUp(night, whole) || sumsUp(night, part)) {
+      desk.leaveOut('summary', night.place);
+      if (isBlank(night.date)) for (const { person, net } of night.nets) desk.state(person, net);
+      part = newTally();
+      return false;
     }
-    return !isTotal;
+    for (const tally of [whole, part]) {
+      addTo(tally.sums, night);
+      tally.nights += 1;
+    }
+    return true;
   });
 }
 

@@ -5,7 +5,7 @@ import { inTurns, type Desk } from '../desk';
 import { figureColumns, type FigureReader } from '../figures';
 import { textOf } from '../grid';
 import { addFigure, newNight, partyNamed, type Night } from '../night';
-import { summaryIn } from '../words';
+import { isTotalLabel, summaryIn } from '../words';
 import { dated } from './dated';
 
 /** A row for each night, and a column for each player. */
@@ -23,7 +23,7 @@ export async function readNightRows(desk: Desk, blocks: Block[], reader: FigureR
       const cells = desk.rows[row]!;
       const words = cells.filter((cell) => cell !== '' && isAbsence(cell));
       const labels = dateOrSerialIn(cells[date!])
-        ? words.filter((word) => /^(grand |sub ?)?totals?:?$/i.test(textOf(word)))
+        ? cells.filter(isTotalLabel)
         : [cells[date!], words[0]];
       const summary = summaryIn(labels);
       if (summary) {
@@ -33,6 +33,7 @@ export async function readNightRows(desk: Desk, blocks: Block[], reader: FigureR
         return;
       }
       const night = newNight({ row }, cells[date!], textOf(cells[game!]), textOf(cells[title!]));
+      night.remarks = words.join(' ');
       for (const { own, person } of players) addFigure(night, person, reader.figureAt(row, own));
       nights.push(night);
     });

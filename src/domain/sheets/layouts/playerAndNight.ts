@@ -8,7 +8,7 @@ import { isBlank, remembering, textOf, type Cell } from '../grid';
 import { grouped } from '../grouped';
 import { newNight, partyNamed, type Night } from '../night';
 import { sumOf } from '../reading';
-import { isName, summaryIn } from '../words';
+import { isName, isTotalLabel, summaryIn } from '../words';
 
 interface Line {
   row: number;
@@ -34,8 +34,11 @@ async function readLines(desk: Desk, blocks: Block[], reader: FigureReader): Pro
     let above = { date: '' as Cell, label: '' };
 
     await inTurns(body, desk.progress, (row) => {
-      const [date = '', name, game, title] = places.map((at) => desk.rows[row]![at]);
-      const summary = [name, date, isBlank(date) ? game : ''].find((cell) => summaryOf(cell));
+      const cells = desk.rows[row]!;
+      const [date = '', name, game, title] = places.map((at) => cells[at]);
+      const summary = [name, date, isBlank(date) ? game : '', cells.find(isTotalLabel)].find(
+        (cell) => summaryOf(cell),
+      );
       if (!summary && !isBlank(date) && textOf(date) !== textOf(above.date))
         above = { date, label: '' };
       if (!summary && !isBlank(game)) above = { ...above, label: textOf(game) };

@@ -59,6 +59,19 @@ function decideCurrency(desk: Desk, blocks: Block[]): string {
   return desk.decide('currency', { value: options[0] ?? '', options, inDoubt: options.length > 1 });
 }
 
+/** Each column is another account, so a namesake is numbered, and can be matched in the preview. */
+function membersOf(desk: Desk, columns: Block['columns']) {
+  const counts = new Map<string, number>();
+  return columns
+    .filter(({ role }) => role === 'net')
+    .map((column) => {
+      const name = withoutUnit(column.heading);
+      const count = (counts.get(nameKey(name)) ?? 0) + 1;
+      counts.set(nameKey(name), count);
+      return { column, person: desk.personNamed(count > 1 ? `${name} ${count}` : name) };
+    });
+}
+
 /** Splitwise's export. Plus is one who gets, so in a payment it is the payer. */
 export async function readSplitwise(desk: Desk, blocks: Block[], reader: FigureReader) {
   const currency = decideCurrency(desk, blocks);
@@ -66,9 +79,7 @@ export async function readSplitwise(desk: Desk, blocks: Block[], reader: FigureR
   for (const { body, columns } of blocks) {
     const roles: Role[] = ['date', 'title', 'category', 'cost', 'currency'];
     const places = roles.map((role) => columnOf(columns, role));
-    const people = columns
-      .filter(({ role }) => role === 'net')
-      .map((column) => ({ column, person: desk.personNamed(withoutUnit(column.heading)) }));
+    const people = membersOf(desk, columns);
 
     await inTurns(body, desk.progress, (row) => {
       const [date, description, category, cost, code] = places.map((at) => desk.rows[row]![at]);
