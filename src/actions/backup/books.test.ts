@@ -10,6 +10,7 @@ import { changesToRemindOf, lastBackupOfAll } from '../../domain/backup/reminder
 import { LIMITS } from '../../domain/limits';
 import { emptyBook } from '../../domain/records/collections';
 import { generateSeason } from '../../domain/sample/season';
+import { copiesFor } from '../../domain/safetyCopies/copy';
 import { savePlayer } from '../players';
 import { checkBackup } from './check';
 import { keepDailyCopy } from './dailyCopy';
@@ -134,6 +135,48 @@ test('a backup that names no book replaces the open one, or is added', async () 
   await shelf.switchTo(club.id);
   valueOf(await restore(shelf, file));
   expect(await booksOn(shelf)).toEqual([main, { ...club, book }, added]);
+});
+
+test('a copy from before books had ids goes back into the first book, whichever is open', async () => {
+  const { shelf, ids } = await deviceWith(['Club']);
+  await shelf.switchTo(ids[1]);
+  const [main, club] = await booksOn(shelf);
+  mockDisk.copies.set('1', valueOf(await writeBackup({ createdAt: 1, book: season(7) })));
+  const [copy] = await describeCopies(shelf.device.get().books);
+  valueOf(await restore(shelf, copy));
+  expect(await booksOn(shelf)).toEqual([{ ...main, book: byId(season(7)) }, club]);
+});
+
+test('a damaged book is offered no copy of another, listed or deleted', async () => {
+  const { shelf, ids } = await deviceWith(['Club', 'Trip']);
+  mockDisk.copies.set('1', valueOf(await writeBackup({ createdAt: 1, book: season(7) })));
+  for (const id of ids) await addPlayer(shelf, id, 'Late');
+  await keepDailyCopy(contextOf(shelf), quietly);
+  valueOf(await deleteBook(contextOf(shelf), ids[2], quietly));
+  const { books } = shelf.device.get();
+  const offered = async (id, listed) =>
+    copiesFor(id, listed, await describeCopies(listed)).map(({ bookId }) => bookId);
+  expect(await offered(ids[0], books)).toEqual([ids[0], ids[0]]);
+  expect(await offered(ids[1], books)).toEqual([ids[1]]);
+  expect(await offered('lost', [books[0], { ...books[1], id: 'lost' }])).toEqual([ids[1]]);
+});
+
+test('a book keeps the name that it has been given since its backup', async () => {
+  const { shelf, ids } = await deviceWith([]);
+  const { data } = await exported(shelf);
+  await shelf.changeCover(ids[0], { name: 'Family' });
+  valueOf(await restore(shelf, data));
+  expect(await booksOn(shelf)).toMatchObject([{ name: 'Family' }]);
+});
+
+test('an empty book that is used while the preview waits is not dropped', async () => {
+  const { data } = await exported((await deviceWith([])).shelf);
+  const shelf = await startShelf();
+  const checked = valueOf(await checkBackup(contextOf(shelf), data, quietly));
+  await addPlayer(shelf, contextOf(shelf).bookId, 'Late');
+  const [used] = await booksOn(shelf);
+  valueOf(await importBackup(contextOf(shelf), checked, quietly));
+  expect(await booksOn(shelf)).toMatchObject([used, { name: 'Main book 2' }]);
 });
 
 const lastPage = ({ pages }, name) => pages.findLast(({ table }) => table === name);

@@ -40,7 +40,7 @@ export interface Incoming {
   untouched: ListedBook[];
 }
 
-async function untouchedAmong(shelf: Shelf, books: ListedBook[]): Promise<ListedBook[]> {
+export async function untouchedAmong(shelf: Shelf, books: ListedBook[]): Promise<ListedBook[]> {
   const untouched: ListedBook[] = [];
   for (const book of books.filter(({ name }) => name === null)) {
     // Its file is asked, since the summary of a damaged book is an empty one's.
@@ -67,7 +67,7 @@ export async function checkBackup(
   const unwanted = new Set<ListedBook>();
 
   async function build(parts: AsyncIterable<Book>, head: BookHead, createdAt: number) {
-    const cover = head.cover ?? here(bookId)!;
+    const cover = head.cover ?? here((isSafetyCopy && source.bookId) || bookId)!;
     const old = here(cover.id)?.summary.mark ?? NEW_MARK;
     const mark = isSafetyCopy ? markOfRestored(old, head.counts) : markOfReplaced(old, createdAt);
     const built = await shelf.build(cover, (db) =>

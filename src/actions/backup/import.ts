@@ -5,7 +5,7 @@ import { accept, refuse } from '../../domain/result';
 import { bookName } from '../../text/books';
 import { appI18n } from '../../text/i18n';
 import type { DeviceContext } from '../context';
-import type { Incoming } from './check';
+import { untouchedAmong, type Incoming } from './check';
 import type { Job } from './export';
 import { keepOutgoing } from './keepCopy';
 
@@ -23,19 +23,28 @@ function asAdded(backup: Incoming, id: string): Incoming {
   };
 }
 
-/** A book stays where this device has it, and one that comes alone is wanted in sight. */
+/** A preview can wait under other screens, and a book that is used meanwhile must stay. */
+async function sparingUsed({ shelf }: DeviceContext, backup: Incoming): Promise<Incoming> {
+  const untouched = await untouchedAmong(shelf, backup.untouched);
+  const used = backup.untouched.filter((book) => !untouched.includes(book));
+  return { ...backup, untouched, staying: [...backup.staying, ...used] };
+}
+
+/** A book keeps its name and place on this device, and one that comes alone is wanted in sight. */
 const entriesOf = ({ books, staying }: Incoming): ListedBook[] =>
   namedApart(
     books.map(({ built, replaces }) => ({
       ...built,
+      name: replaces?.name ?? built.name,
       isPutAway: replaces?.isPutAway ?? (books.length > 1 && built.isPutAway),
     })),
     staying,
     (book) => bookName(appI18n, book),
   );
 
-async function adopt(context: DeviceContext, backup: Incoming, progress: Progress): Job {
+async function adopt(context: DeviceContext, offered: Incoming, progress: Progress): Job {
   const { shelf, bookId } = context;
+  const backup = await sparingUsed(context, offered);
   const { books: listed, looseFiles } = shelf.device.get();
   const books = entriesOf(backup);
   if (!books.every(({ file }) => looseFiles.includes(file))) {

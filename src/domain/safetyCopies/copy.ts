@@ -87,3 +87,17 @@ export const copiesAmong = (files: readonly StoredFile[]): SafetyCopy[] =>
     .map(copyIn)
     .filter((copy) => typeof copy !== 'string')
     .sort((a, b) => b.serial - a.serial || b.createdAt - a.createdAt);
+
+/** Those that are not another book's. A damaged book may have lost its id along with the list. */
+export function copiesFor<T extends SafetyCopy>(
+  id: string | null,
+  listed: readonly { id: string }[],
+  copies: readonly T[],
+): T[] {
+  const isOfAnother = ({ bookId }: T) =>
+    bookId === null
+      ? listed.length > 1
+      : listed.some((book) => book.id === bookId) ||
+        copies.some((copy) => copy.bookId === bookId && copy.reason === 'deletion');
+  return copies.filter((copy) => copy.bookId === id || !isOfAnother(copy));
+}

@@ -7,6 +7,7 @@ import Upload from 'lucide-react-native/icons/upload';
 
 import {
   COPIES_MAX_BYTES,
+  copiesFor,
   type Contents,
   type CopyReason,
   type SafetyCopy,
@@ -98,12 +99,9 @@ interface Props {
 export function SafetyCopiesSheet({ forOpenBook, onRestore, onClose }: Props) {
   const { data, error, refetch } = useSafetyCopies();
   const openId = useOpenBookId();
-  const others = useBooks().filter(({ id }) => id !== openId);
-  const copies = data?.filter(
-    ({ bookId }) => !forOpenBook || !others.some(({ id }) => id === bookId),
-  );
-  const namesBook =
-    others.length > 0 || !!copies?.some(({ cover }) => cover && cover.id !== openId);
+  const books = useBooks();
+  const copies = data && forOpenBook ? copiesFor(openId, books, data) : data;
+  const namesBook = books.length > 1 || !!copies?.some(({ cover }) => cover && cover.id !== openId);
   const megabytes = COPIES_MAX_BYTES / 2 ** 20;
 
   function choose(deed: (copy: SafetyCopy) => void, copy: SafetyCopy) {
