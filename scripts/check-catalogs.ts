@@ -7,7 +7,7 @@ import { formatter } from '@lingui/format-po';
 import { LANGUAGE_CODES } from '../src/text/languages';
 import { updateCatalogs } from './catalogs';
 import { fingerprint } from './fingerprint';
-import { ROOT, runTool } from './tools';
+import { ROOT } from './tools';
 
 const FOLDER = 'src/text/catalogs';
 const FAULTS_LISTED = 30;
