@@ -2,7 +2,7 @@ import { parseAmount } from '../input/numbers';
 import { LIMITS } from '../limits';
 import { paise, type Paise } from '../money/paise';
 import type { Cell } from './grid';
-import { CURRENCY } from './words';
+import { CURRENCY, LOST, WON } from './words';
 
 export type DecimalMark = '.' | ',';
 
@@ -13,6 +13,7 @@ const DECORATION = new RegExp(
   String.raw`${CURRENCY}|/[-=]|^'|^=|"|[\u200b-\u200f\u202a-\u202e]`,
   'gi',
 );
+const SIGN_WORD = new RegExp(String.raw`^(?:(${WON})|${LOST})\b|(?:(${WON})|${LOST})\.?$`, 'i');
 const SIGNED = /^(?:\(\s*-?([^-+]+)\)|-([^-+]+)|([^-+]+)-|\+?([^-+]+))$/;
 
 /** A spreadsheet holds 7.9 as 7.899999999, and a third of 100 has no end. */
@@ -39,6 +40,7 @@ export function amountIn(cell: Cell = '', mark: DecimalMark): Paise | null {
   if (written.length > LONGEST_AMOUNT || !/\p{Nd}/u.test(written)) return null;
   const text = written
     .replace(/[−–—‐‑－]/g, '-')
+    .replace(SIGN_WORD, (_, before, after) => (before || after ? '' : '-'))
     .replace(DECORATION, ' ')
     .trim();
   if (SCIENTIFIC.test(text)) return nearestPaise(Number(text.replace(',', '.')));

@@ -389,3 +389,17 @@ test('a workbook opens at its first sheet with results', async () => {
   const reading = await read(workbook);
   expect([reading.sheet, reading.items[0].day, doubtsIn(reading)]).toEqual([2, '2024-10-03', []]);
 });
+
+test.each([
+  `Date,Asha,Ravi,Meena
+   13 Oct 2026,300 Cr,100 Dr.,Rs 200Dr
+   17 Oct 2026,lost 150,won 250,Lost 100`,
+  `Date,Player,Won/Lost,Amount
+   13 Oct 2026,Asha,Won,150
+   13 Oct 2026,Ravi,won,150
+   13 Oct 2026,Meena,Lost,300`,
+])('words give the signs of %s', async (sheet) => {
+  const { totals, notes } = await preview(sheet);
+  expect(totals).toEqual({ Asha: 150, Ravi: 150, Meena: -300 });
+  expect(notes).toEqual([]);
+});

@@ -4,6 +4,9 @@ import { textOf, type Cell } from './grid';
 
 export const CURRENCY = String.raw`(?:${RUPEE_SYMBOLS}|[$€£¥]|usd|eur|gbp|aed|sgd|cad|aud|nzd|chf|sar|qar|myr|lkr|npr)`;
 
+/** Words that stand for an amount's sign. */
+export const [WON, LOST] = ['cr|won|win', 'dr|lost|loss'];
+
 const LONGEST_HEADING = 80;
 const UNIT = new RegExp(String.raw`\s*[([](?:(?:in\s)?${CURRENCY}|removed)[)\]]$`, 'i');
 

@@ -7,8 +7,8 @@ import type { FigureReader } from '../figures';
 import { isBlank, remembering, textOf, type Cell } from '../grid';
 import { grouped } from '../grouped';
 import { newNight, partyNamed, type Night } from '../night';
-import { sumOf } from '../reading';
-import { isName, isTotalLabel, summaryIn } from '../words';
+import { sumOf, type Column } from '../reading';
+import { isName, isTotalLabel, LOST, summaryIn, WON } from '../words';
 
 interface Line {
   row: number;
@@ -20,16 +20,30 @@ interface Line {
   net: Paise | null;
 }
 
+const SAYS_WON = new RegExp(`^(${WON}|w)$`, 'i');
+const SAYS_LOST = new RegExp(`^(${LOST}|l)$`, 'i');
+
+/** A column that says who won and who lost, beside amounts that may then have no sign. */
+function sideColumn({ rows }: Desk, { body, columns }: Block): number {
+  const says = (at: number, words: RegExp) =>
+    body.some((row) => words.test(textOf(rows[row]![at])));
+  const isSide = ({ role, at }: Column) =>
+    role === 'ignore' && says(at, SAYS_LOST) && says(at, SAYS_WON);
+  return columns.find(isSide)?.at ?? -1;
+}
+
 async function readLines(desk: Desk, blocks: Block[], reader: FigureReader): Promise<Line[]> {
   const lines: Line[] = [];
   const summaryOf = remembering((cell) => summaryIn([cell]));
   const partyOf = remembering((cell) => (isName(cell) ? partyNamed(desk, cell) : null));
-  for (const { body, columns } of blocks) {
+  for (const block of blocks) {
+    const { body, columns } = block;
     const places = (['date', 'name', 'game', 'title'] as const).map((role) =>
       columnOf(columns, role),
     );
     const figures = columns.filter(({ role }) => isFigureRole(role));
     const nets = figures.filter(({ role }) => role === 'net');
+    const side = sideColumn(desk, block);
     // A date or a number that is merged over a night's lines stands only in the first.
     let above = { date: '' as Cell, label: '' };
 
@@ -44,7 +58,8 @@ async function readLines(desk: Desk, blocks: Block[], reader: FigureReader): Pro
       if (!summary && !isBlank(game)) above = { ...above, label: textOf(game) };
       const figure = reader.figureAt(row, summary && nets.length > 0 ? nets : figures);
       if (figure === null) return;
-      const net = figure === 'unreadable' ? null : figure;
+      const hasLost = SAYS_LOST.test(textOf(cells[side]));
+      const net = figure === 'unreadable' ? null : paise(hasLost ? -Math.abs(figure) : figure);
       const person = summary === name ? null : partyOf(name);
       if (summary) {
         if (person !== null && summaryOf(summary) === 'total') desk.state(person, net);
