@@ -104,6 +104,8 @@ export function createDeviceDb(files: Files) {
         await store(next).catch(() => undefined);
         hold(next);
       }),
+    /** A phone's write-ahead log keeps earlier records, with the names and dues of deleted books. */
+    emptyLog: () => inTurn(async () => connection?.exec('pragma wal_checkpoint(truncate)')),
     close: () =>
       inTurn(async () => {
         await connection?.close();

@@ -40,6 +40,13 @@ test('the books are found again without the device database, and a dropped one l
   expect(stored()).toEqual(['books.db', 'device.db']);
 });
 
+test('no file keeps the name of a dropped book, not even a write-ahead log', async () => {
+  const club = await addBook(await launch(), 'Thursday club');
+  await shelf.adopt({ dropped: [club] });
+  const keeping = stored().filter((name) => readFileSync(pathOf(name)).includes('Thursday club'));
+  expect(keeping).toEqual([]);
+});
+
 test('a damaged file is kept, outside the folder that Android backs up, until all data is deleted', async () => {
   const club = await addBook(await launch(), 'Club');
   const damaged = 'not a database. '.repeat(500);

@@ -255,6 +255,7 @@ export class Shelf {
       await this.device.change(({ looseFiles }) => ({
         looseFiles: looseFiles.filter((file) => !loose.includes(file)),
       }));
+      await this.device.emptyLog();
     } catch {}
   }
 }
