@@ -54,6 +54,8 @@ test('names are checked, and so is the number of books', async () => {
   const id = await addBook(shelf, 'Club');
   const codeOf = async (action, input) => (await attempt(action, input)).refusal?.code;
   expect(await codeOf(createBook, named(' '))).toBe('nameBlank');
+  expect(await codeOf(createBook, named('Main book'))).toBe('bookNameTaken');
+  expect(await codeOf(renameBook, { id, name: 'main book' })).toBe('bookNameTaken');
   expect(await codeOf(createBook, named('CLUB'))).toBe('bookNameTaken');
   expect(await codeOf(createBook, { ...named('Trip'), currency: '12' })).toBe('currencyUnreadable');
   expect(await codeOf(renameBook, { id: contextOf(shelf).bookId, name: 'club' })).toBe(

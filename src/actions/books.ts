@@ -5,6 +5,8 @@ import { activePlayers } from '../domain/people';
 import { create } from '../domain/records/changes';
 import { DEFAULT_SETTINGS } from '../domain/records/settings';
 import { accept, refuse, type Result } from '../domain/result';
+import { withShownNames } from '../text/books';
+import { appI18n } from '../text/i18n';
 import type { Context, DeviceAction, DeviceContext } from './context';
 
 interface Creating extends NewBook {
@@ -22,7 +24,7 @@ export async function createBook(
 ): Promise<Result<void>> {
   const { books } = shelf.device.get();
   if (books.some(({ id }) => id === typed.id)) return accept(undefined);
-  const checked = checkNewBook(books, typed);
+  const checked = checkNewBook(withShownNames(appI18n, books), typed);
   if (!checked.ok) return checked;
 
   const { id, name, currency } = checked.value;
@@ -40,7 +42,7 @@ export async function createBook(
 }
 
 export const renameBook: DeviceAction<{ id: string; name: string }> = async ({ shelf }, book) => {
-  const name = checkBookName(shelf.device.get().books, book);
+  const name = checkBookName(withShownNames(appI18n, shelf.device.get().books), book);
   return name.ok ? accept(await shelf.changeCover(book.id, { name: name.value })) : name;
 };
 

@@ -10,6 +10,10 @@ import { factLine } from './lists';
 export const bookName = (i18n: I18n, { name }: Pick<Cover, 'name'>): string =>
   name ?? i18n._(msg`Main book`);
 
+/** For checking a name, which must not be the one that an unnamed book goes by. */
+export const withShownNames = (i18n: I18n, books: readonly Cover[]): Cover[] =>
+  books.map((book) => ({ ...book, name: bookName(i18n, book) }));
+
 export const contentsText = ({ players: count, games }: Summary): string =>
   count + games === 0
     ? t`No players yet`
