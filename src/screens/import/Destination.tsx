@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { checkNewBook } from '../../domain/books/list';
 import type { Refusal } from '../../domain/refusal';
 import { useBooks, useNameAmongBooks } from '../../state/session/device';
-import { bookName } from '../../text/books';
+import { bookName, withShownNames } from '../../text/books';
 import { appI18n } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { RadioRow } from '../../ui/ChoiceRow';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 function DestinationSheet({ plan, openName, onClose }: Props) {
-  const books = useBooks();
+  const books = withShownNames(appI18n, useBooks());
   const refusalText = useRefusalText();
   const chosen = plan.newBook?.name ?? null;
   const [name, setName] = useState(chosen);
