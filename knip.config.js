@@ -17,8 +17,9 @@ module.exports = {
         'scripts/package.ts',
         'web/*.{ts,tsx}',
         'src/db/browser/fileSystem.ts',
-        // Started as a worker.
+        // Started as a worker or a process.
         'src/platform/fileWriter.ts',
+        'test/sheets/limits.ts',
         'src/**/*.web.{ts,tsx}',
       ],
       // Named in e2e/support/fonts.conf.
