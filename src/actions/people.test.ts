@@ -6,7 +6,7 @@ import { readSettings } from '../db/queries/settings';
 import { findRecord } from '../db/read';
 import { update } from '../domain/records/changes';
 import { saveGroup } from './groups';
-import { addSeatEvent, changeRules, discardGame } from './play';
+import { addSeatEvent, changeRules, discardGame, endGame } from './play';
 import { admitPlayers, archivePlayer, findOrAddPlayer, restorePlayer, savePlayer } from './players';
 import { setDefaultRules } from './settings';
 
@@ -89,6 +89,25 @@ test('a group remembers its rules, and a corrected stake', async () => {
     buyIn: 50_00,
     limit: 251,
   });
+});
+
+test('a group keeps nothing of a game with no rounds, or of the kind of pool that it was not', async () => {
+  const { db, run, start } = await scorekeeper();
+  await run(saveGroup, { id: 'friday', name: 'Friday', playerIds: ['A', 'B'] });
+  const begin = (type, buyIn) => start(type, { buyIn }, { groupId: 'friday' });
+  const remembered = async () => (await findRecord(db, 'groups', 'friday')).rules;
+  const pool101 = rulesOf('pool101', { buyIn: 100_00 });
+  await begin('pool101', 100_00);
+  await start('pool101', { buyIn: 5_00 });
+
+  await run(discardGame, { gameId: await begin('pool101', 1000_00) });
+  await run(endGame, { gameId: await begin('pool51', 1000_00) });
+  expect(await remembered()).toEqual({ pool101 });
+
+  const pool201 = rulesOf('pool201', { buyIn: 200_00 });
+  const gameId = await begin('pool101', 200_00);
+  await run(changeRules, { gameId, type: 'pool201', rules: pool201 });
+  expect(await remembered()).toEqual({ pool101, pool201 });
 });
 
 test('new defaults leave games alone, and outlast any game that is not made the default', async () => {

@@ -1,5 +1,6 @@
 import type { Db } from '../db/database';
 import { readGameLog } from '../db/queries/games';
+import { readOtherGroupRules } from '../db/queries/groupGames';
 import { findRecord } from '../db/read';
 import * as correction from '../domain/game/correction';
 import * as dealer from '../domain/game/dealer';
@@ -74,13 +75,26 @@ const checkNewcomers: Alongside = async (db, before, after) => {
   return refusal ? refuse(refusal) : accept([]);
 };
 
-/** A group that took its rules from this game takes the new ones too. */
-const changeGroupRules: Alongside = async (db, before, { game }) => {
-  const group = game.groupId === null ? undefined : await findRecord(db, 'groups', game.groupId);
-  if (!group || !sameRules(before.game.rules, group.rules[game.type])) return accept([]);
-  return accept([
-    update('groups', { ...group, rules: { ...group.rules, [game.type]: game.rules } }),
-  ]);
+/**
+ * A group that took its rules from this game takes the new ones too. If the game leaves no trace or
+ * becomes another kind of pool, the group goes back to what it played by before.
+ */
+const changeGroupRules: Alongside = async (db, { game: was }, after) => {
+  const isGone = leavesNoTrace(after);
+  const { type, rules: newRules, groupId } = after.game;
+  if (groupId === null || (!isGone && type === was.type && sameRules(was.rules, newRules))) {
+    return accept([]);
+  }
+  const group = await findRecord(db, 'groups', groupId);
+  if (!group || !sameRules(was.rules, group.rules[was.type])) return accept([]);
+
+  const rules = { ...group.rules, [type]: newRules };
+  if (isGone || type !== was.type) {
+    const former = await readOtherGroupRules(db, was);
+    if (former) rules[was.type] = former;
+    else delete rules[was.type];
+  }
+  return accept([update('groups', { ...group, rules })]);
 };
 
 export const addRound = gameAction(play.addRound, dropDraft);
@@ -100,10 +114,15 @@ export const changeRules = gameAction(correction.changeRules, changeGroupRules, 
 export const relabelGame = gameAction(lifecycle.relabelGame);
 export const endGame = gameAction(
   (log, _, now) => lifecycle.endGame(log, now),
+  changeGroupRules,
   dropDraftIfFinished,
 );
 export const reopenGame = gameAction((log, _, now) => lifecycle.reopenGame(log, now));
-export const discardGame = gameAction((log, _, now) => lifecycle.discardGame(log, now), dropDraft);
+export const discardGame = gameAction(
+  (log, _, now) => lifecycle.discardGame(log, now),
+  changeGroupRules,
+  dropDraft,
+);
 
 /** Keeps the Add Round form. A form with nothing in it leaves no draft. */
 export const saveDraft: Action<play.NewRound & OfGame> = (context, { gameId, roundId, entries }) =>

@@ -61,10 +61,11 @@ async function start(world) {
   const isSound = areSoundRules(setup) && maySitDown(model, setup);
   const makesDefault = roll.chance(20);
   if (!(await act('startGame', { ...input, ...typed, makesDefault }, may && isSound))) return;
-  seatGame(world, { ...setup, ...label });
+  const isPast = label.day < tonight;
+  seatGame(world, { ...setup, ...label, isPast });
   if (makesDefault) makeDefault(model, type, rules);
   // A game that is entered afterwards is not the group's last.
-  if (groupId && label.day >= tonight) group.rules[type] = rules;
+  if (groupId && !isPast) group.rules[type] = rules;
 }
 
 async function rematch(world, game) {
@@ -261,6 +262,18 @@ function capped(move, { maxCount }) {
   return { ...move, marks: Object.fromEntries(Object.entries(move.marks).map(cap)) };
 }
 
+/** A group that has this game's rules goes back to its game before, and takes those of `next`. */
+function replaceInGroup(model, { id, type, rules, groupId }, next) {
+  const remembered = model.groups.get(groupId)?.rules;
+  if (!isDeepStrictEqual(remembered?.[type], rules)) return;
+  const former = [...model.games.values()]
+    .filter((other) => other.id !== id && other.groupId === groupId && other.type === type)
+    .findLast(({ isPast }) => !isPast);
+  if (former) remembered[type] = former.rules;
+  else delete remembered[type];
+  if (next) remembered[next.type] = next.rules;
+}
+
 async function changeRules(world, game) {
   const { roll, act, model } = world;
   const input = anyNewRules(roll, game);
@@ -277,8 +290,7 @@ async function changeRules(world, game) {
   const moves = await editPlay(world, ['changeRules', input], next, edited);
   if (!moves) return;
 
-  const remembered = model.groups.get(game.groupId)?.rules;
-  if (isDeepStrictEqual(remembered?.[next.type], game.rules)) remembered[next.type] = next.rules;
+  replaceInGroup(model, game, next);
   const endOf = () => [endsItself(game), roundsOf(game).length].join();
   const [end, { state }] = [endOf(), game];
   setMoves(Object.assign(game, input), moves);
@@ -288,13 +300,16 @@ async function changeRules(world, game) {
 
 async function relabel(world, game) {
   const { typed, label, may } = anyLabel(world, game);
-  if (await world.act('relabelGame', typed, may && isUnfinished(game))) Object.assign(game, label);
+  if (!(await world.act('relabelGame', typed, may && isUnfinished(game)))) return;
+  if (label.day !== game.day) game.isPast = label.day < nightAt(game.startedAt);
+  Object.assign(game, label);
 }
 
 const discarding =
   (action) =>
   async ({ act, model }, game) => {
     if (!(await act(action, {}, game.state !== 'settled'))) return;
+    if (game.moves.length === 0) replaceInGroup(model, game, null);
     if (game.moves.length === 0 || game.corrects) model.games.delete(game.id);
     else Object.assign(game, { state: 'abandoned', draft: undefined });
   };

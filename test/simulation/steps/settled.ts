@@ -113,6 +113,7 @@ async function saveCorrection(world, copy) {
   const { type, rules, name, day, order, starters, firstDealer } = copy;
   Object.assign(game, { type, rules, name, day, order, starters, firstDealer, voided: false });
   game.chosenDealer = copy.chosenDealer;
+  game.isPast = copy.isPast;
   game.moves = await withStoredIds(game.id, copy.moves);
   game.split = asChosen(game, split);
   model.games.delete(copy.id);
