@@ -8,6 +8,8 @@ import {
 } from 'react';
 import { Platform, View } from 'react-native';
 
+import { wasLastInput } from './lastInput';
+
 interface Props {
   isFocused: boolean;
   /** Its content is out of date, and must be neither seen nor pressed. */
@@ -37,13 +39,6 @@ const SHOWN: CSSProperties = {
 // Keeps the layout and the scroll position, and takes the content from Tab and screen readers.
 const COVERED: CSSProperties = { ...SHOWN, contentVisibility: 'hidden' };
 
-// Moving the focus forces a layout, which a tap should not pay for.
-let isOnKeyboard = false;
-if (Platform.OS === 'web') {
-  window.addEventListener('keydown', () => (isOnKeyboard = true), true);
-  window.addEventListener('pointerdown', () => (isOnKeyboard = false), true);
-}
-
 function BrowserScene({ isFocused, isBehind, children }: Props) {
   const isShown = isFocused && !isBehind;
   const scene = useRef<HTMLDivElement>(null);
@@ -52,7 +47,8 @@ function BrowserScene({ isFocused, isBehind, children }: Props) {
     if (!isShown) return;
     // The keyboard goes on from the button that led away. A field would raise a phone's keyboard.
     lastButton.current?.focus({ preventScroll: true });
-    if (isOnKeyboard && !scene.current?.contains(document.activeElement)) scene.current?.focus();
+    if (wasLastInput('keyboard') && !scene.current?.contains(document.activeElement))
+      scene.current?.focus();
   }, [isShown]);
   function remember({ target }: FocusEvent<HTMLElement>) {
     lastButton.current = target.matches('button:focus-visible') ? target : null;

@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { displayFace } from './font';
+import { wasLastInput } from './lastInput';
 import { IsInFront } from './Scene';
 
 interface Props extends Pick<
@@ -15,12 +16,19 @@ interface Props extends Pick<
   onSelect: () => void;
 }
 
+const isFocusFree = () => document.activeElement === document.body;
+
 /** A score that the app's own keypad or a hardware keyboard fills. No system keyboard opens. */
 export function ScoreInput({ label, hasCursor, isWrong, onSelect, ...props }: Props) {
   const input = useRef<TextInput>(null);
   const takesKeys = hasCursor && use(IsInFront);
   useLayoutEffect(() => {
-    if (takesKeys) input.current?.focus();
+    if (!takesKeys) return undefined;
+    if (!wasLastInput('touch') || !isFocusFree()) return void input.current?.focus();
+    // Under a thumb it waits for a keyboard's first key, which then lands in it.
+    const takeKey = () => isFocusFree() && input.current?.focus();
+    window.addEventListener('keydown', takeKey, true);
+    return () => window.removeEventListener('keydown', takeKey, true);
   }, [takesKeys]);
   return (
     <TextInput

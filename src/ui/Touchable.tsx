@@ -75,7 +75,8 @@ function BrowserTouchable({ role = 'button', onPress, repeats, disabled, style, 
       {...inBrowser}
       role={role}
       aria-disabled={disabled || undefined}
-      style={[styles.base, style]}
+      // Each box that clips is one more for a browser to track at every frame, and a pad has forty.
+      style={[!repeats && styles.base, style]}
     />
   );
 }

@@ -91,8 +91,8 @@ function NewGameForm(sources: SeatingSources) {
   }
 
   async function submit() {
-    setTried(true);
     if (!rules.ok) {
+      setTried(true);
       return isStakeAtFault(rules.refusal) || rules.refusal.deals ? reveal('stake') : openRules();
     }
     const seating = await players.finish();

@@ -108,7 +108,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRightWidth: 1,
     borderRightColor: theme.colors.edge,
   },
-  cell: { flex: 1, minHeight: theme.size.target, justifyContent: 'center' },
+  cell: { flex: 1, minHeight: theme.size.target, justifyContent: 'center', overflow: 'visible' },
   greyed: { backgroundColor: theme.colors.sunken },
   won: { backgroundColor: theme.colors.brassTint },
 }));
