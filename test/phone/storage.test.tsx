@@ -111,7 +111,7 @@ test('a damaged file is reported, and left as it is', async () => {
 
 test('reads that overlap get their own rows, and only so many statements are kept', async () => {
   const driver = await openExpoDriver(':memory:');
-  const numbers = Array.from({ length: 100 }, (_, number) => number);
+  const numbers = Array.from({ length: 400 }, (_, number) => number);
   const pair = (n) => driver.all('select ? as n union all select ?', [n, n + 1]);
   await pair(0);
   expect(await Promise.all(numbers.map(pair))).toEqual(numbers.map((n) => [{ n }, { n: n + 1 }]));
