@@ -39,14 +39,16 @@ function PhoneTouchable({ role = 'button', onPress, repeats, style, children, ..
 /** index.html draws the pressed and focused states of whatever carries this. */
 const MARK = { touchable: '' };
 
-const RAISES_KEYBOARD = 'input:not([inputmode=none]), textarea';
+const raisesKeyboard = (field: Element | null) =>
+  (field instanceof HTMLInputElement || field instanceof HTMLTextAreaElement) &&
+  field.inputMode !== 'none';
 
 /**
  * Spares a tap the mouse events that a browser makes up for it, and the move of the focus that they
  * bring. That move is needed only to put a keyboard away.
  */
 function skipMouseEvents(event: PointerEvent) {
-  if (event.pointerType === 'touch' && !document.activeElement?.matches(RAISES_KEYBOARD))
+  if (event.pointerType === 'touch' && !raisesKeyboard(document.activeElement))
     event.preventDefault();
 }
 
