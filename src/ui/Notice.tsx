@@ -45,7 +45,7 @@ export function Notice({ message, kind = 'error', bare, action, testID }: Props)
         role={isError ? 'alert' : undefined}
         testID={testID ?? (isError ? 'error' : undefined)}
         tone={isError ? 'loss' : 'text'}
-        style={styles.message}
+        style={[styles.message, !!action && styles.besideAction]}
       >
         {message}
       </Text>
@@ -63,5 +63,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors[fill],
   }),
-  message: { flex: 1, minWidth: 64, fontSize: 14, lineHeight: 19 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minWidth: 64, fontSize: 14, lineHeight: 19 },
+  // The action goes below before the words get narrower than this.
+  besideAction: { flexBasis: 144 },
 }));

@@ -16,7 +16,11 @@ export function DiscardGameDialog({ log, onClose }: { log: GameLog; onClose: () 
     <ConfirmDialog
       destructive
       title={t`Discard this game?`}
-      message={t`No money moves, and it cannot be resumed. Its rounds stay in History.`}
+      message={
+        log.rounds.length > 0
+          ? t`No money moves, and it cannot be resumed. Its rounds stay in History.`
+          : t`No money moves, and it cannot be resumed.`
+      }
       confirmLabel={t`Discard`}
       busy={discard.busy}
       error={useRefusalText()(discard.failure)}
