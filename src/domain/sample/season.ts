@@ -6,6 +6,7 @@ import { enter } from '../ledger/enter';
 import { paymentFrom } from '../ledger/payment';
 import { fundMovementFrom } from '../ledger/welfare';
 import { fractionOf } from '../money/paise';
+import { newPlayer } from '../people';
 import type { GameType } from '../records/rules';
 import type { Book } from '../records/collections';
 import { LEADER_TAKES_ALL, prizeOf } from '../settlement/outcome';
@@ -38,15 +39,7 @@ function addPeople({ book, roll }: Notebook, count: number, createdAt: number) {
     const repeat = Math.floor(place / NAMES.length);
     const initial = repeat === 0 ? '' : ` ${repeat.toString(36).toUpperCase()}`;
     const name = `${NAMES[place % NAMES.length]}${initial}`;
-    return {
-      id: roll.id(),
-      name,
-      archived: false,
-      upiId: null,
-      payTo: null,
-      mergedIntoId: null,
-      createdAt,
-    };
+    return newPlayer(roll.id(), name, createdAt);
   });
   const ids = book.players.map((player) => player.id);
   const groups = Math.max(1, Math.min(GROUP_NAMES.length, Math.floor(count / NAMES.length)));
