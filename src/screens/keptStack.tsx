@@ -38,7 +38,11 @@ function KeptStackView({ state, ...stack }: ComponentProps<typeof NativeStackVie
 
   return (
     // Each route has a key of its own, which would mount it anew.
-    <Flap isOpen={isOpen} flap={kept && cloneElement(kept.pad.render(), { key: PAD })}>
+    <Flap
+      isOpen={isOpen}
+      onBack={() => top.navigation.goBack()}
+      flap={kept && cloneElement(kept.pad.render(), { key: PAD })}
+    >
       <NativeStackView {...stack} state={{ ...state, routes, index: routes.length - 1 }} />
     </Flap>
   );

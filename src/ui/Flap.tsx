@@ -2,8 +2,11 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useEdgeSwipe } from './useEdgeSwipe';
+
 interface Props {
   isOpen: boolean;
+  onBack: () => void;
   /** A Scene. */
   flap: ReactNode;
   children: ReactNode;
@@ -13,7 +16,8 @@ interface Props {
 const IS_PHONE = Platform.OS !== 'web';
 
 /** Lays one screen over the others, or puts it away while it stays mounted. */
-export function Flap({ isOpen, flap, children }: Props) {
+export function Flap({ isOpen, onBack, flap, children }: Props) {
+  const swipe = useEdgeSwipe(onBack);
   // A field that is put away would go on taking a keyboard's keys.
   useEffect(() => (isOpen ? () => Keyboard.dismiss() : undefined), [isOpen]);
   return (
@@ -22,7 +26,7 @@ export function Flap({ isOpen, flap, children }: Props) {
         {children}
       </View>
       {flap && (
-        <View collapsable={false} style={[styles.flap, !isOpen && styles.away]}>
+        <View {...swipe} collapsable={false} style={[styles.flap, !isOpen && styles.away]}>
           {flap}
         </View>
       )}

@@ -89,10 +89,24 @@ describe('Back', () => {
     expect(await findRecord(db, 'games', gameId)).toMatchObject({ state: 'active' });
   });
 
+  /** Offers a drag to the views above Save, outermost first, as React Native's responders do. */
+  function dragOverPad(from, to) {
+    const views = [];
+    for (let view = screen.getByTestId('save-round'); view; view = view.parent)
+      if (view.type === 'View') views.unshift(view.props);
+    const at = (pageX) => ({ nativeEvent: { pageX } });
+    for (const view of views) view.onStartShouldSetResponderCapture?.(at(from));
+    const responder = views.find((view) => view.onMoveShouldSetResponderCapture?.(at(to)));
+    return act(async () => void responder?.onResponderRelease(at(to)));
+  }
+
   test('closes the pad, and saves no round', async () => {
     await gameAfter('pool101', {}, { A: 0, B: 5, C: 7 });
     await tapAll('add-round win-0 drop-1 drop-2');
-    await back();
+    await dragOverPad(100, 300);
+    await dragOverPad(5, 30);
+    expect(screen.getByTestId('save-round')).toBeOnTheScreen();
+    await (isAndroid ? back() : dragOverPad(5, 200));
     expect(screen.queryByTestId('save-round')).toBeNull();
     expect(screen.getByTestId('total-1')).toHaveTextContent('5');
   });
