@@ -54,5 +54,7 @@ export async function playRounds(page: Page, ...rounds: (number | null)[][]): Pr
     await typeScores(page, scores);
     await tap(page, 'save-round');
     await expect(at(page, 'save-round')).toBeHidden();
+    // The address follows a moment later, and a reload until then would open the next round's pad.
+    await expect(page).not.toHaveURL(/\/round$/);
   }
 }

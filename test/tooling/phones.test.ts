@@ -37,7 +37,14 @@ function linkedPackages(platform) {
 
 // Generates both projects, which fails on a broken config or plugin.
 beforeAll(() => {
-  for (const path of ['app.config.ts', 'package.json', 'assets', 'scripts']) {
+  for (const path of [
+    'app.config.ts',
+    'lingui.config.js',
+    'src/text/catalogs',
+    'package.json',
+    'assets',
+    'scripts',
+  ]) {
     fs.cpSync(join(ROOT, path), join(project, path), { recursive: true });
   }
   fs.symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');

@@ -62,5 +62,5 @@ export function DraftNotice({ log, onLeave }: Props) {
 
 // It takes the notice's padding too, and its label wraps.
 const styles = StyleSheet.create({
-  offer: { maxWidth: 128, marginVertical: -6, marginRight: -8 },
+  offer: { width: 128, marginVertical: -6, marginRight: -8 },
 });
