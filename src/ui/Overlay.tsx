@@ -106,7 +106,7 @@ const styles = StyleSheet.create((theme) => ({
   scrim: { flex: 1, backgroundColor: theme.colors.scrim },
   outside: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   frame: (centred: boolean) => ({ flex: 1, paddingHorizontal: centred ? theme.space.xl : 0 }),
-  gap: { flexGrow: 1, minHeight: theme.space.xl },
+  gap: { zIndex: 1, flexGrow: 1, minHeight: theme.space.xl },
   panel: (centred: boolean, maxWidth: number) => ({
     flexShrink: 1,
     alignSelf: 'center',

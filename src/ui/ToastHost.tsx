@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Text } from './Text';
 import { hideToast, toastAtom } from './toast';
 import { OnFelt } from './tone';
+import { useZoomed, WHEN_ZOOMED } from './useCramped';
 
 /** Each screen and sheet has a host. The one that came to the front last shows the toast. */
 const hostsAtom = atom<string[]>([]);
@@ -21,6 +22,7 @@ interface Props {
 /** Sits at the foot of its parent, which ends above the main action. */
 export function ToastHost({ muted, onlyNew }: Props) {
   const store = useStore();
+  const isZoomed = useZoomed();
   const [earlier] = useState(() => onlyNew && store.get(toastAtom));
   const id = useId();
   const navigation = use(NavigationContext);
@@ -43,7 +45,10 @@ export function ToastHost({ muted, onlyNew }: Props) {
   if (!toast || muted || toast === earlier) return null;
   const { message, action } = toast;
   return (
-    <View pointerEvents={action ? 'box-none' : 'none'} style={styles.host}>
+    <View
+      pointerEvents={action ? 'box-none' : 'none'}
+      style={[styles.host, isZoomed && WHEN_ZOOMED.toast]}
+    >
       <View role="alert" testID="toast" style={styles.toast}>
         <OnFelt value>
           <Text style={styles.message}>{message}</Text>
@@ -67,12 +72,15 @@ export function ToastHost({ muted, onlyNew }: Props) {
 const styles = StyleSheet.create((theme) => ({
   host: {
     position: 'absolute',
+    top: theme.space.sm,
     left: theme.space.lg,
     right: theme.space.lg,
     bottom: theme.space.sm,
     alignItems: 'center',
   },
   toast: {
+    // Above a tall sheet it hangs down, and does not leave the screen.
+    marginTop: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
     maxWidth: '100%',

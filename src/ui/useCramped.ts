@@ -17,4 +17,6 @@ export const WHEN_ZOOMED = {
   body: { minHeight: 160 },
   /** One that scrolls only in part, as the rounds do above their totals. */
   fixedBody: { minHeight: 280 },
+  /** The body's foot may be scrolled out of sight. */
+  toast: { position: 'fixed' as 'absolute' },
 };
