@@ -48,8 +48,11 @@ export function misfits({ typed, isZoomed }: { typed: string[]; isZoomed: boolea
     return false;
   }
 
+  /** A toast floats over the rest on purpose, as what is pinned does over what scrolls. */
   const scrollerOf = (element) =>
-    !element || /auto|scroll/.test(getComputedStyle(element).overflow)
+    !element ||
+    element.matches('[data-testid=toast]') ||
+    /auto|scroll/.test(getComputedStyle(element).overflow)
       ? element
       : scrollerOf(element.parentElement);
 
